@@ -1,0 +1,53 @@
+import { migrate } from "./migrate";
+import type { Sql } from "./sql";
+
+type Work<Result> = (sql: Sql) => Promise<Result>;
+
+/** Work must use the `sql` that it is given: calling back in would wait forever. */
+export interface Database {
+  read<Result>(work: Work<Result>): Promise<Result>;
+  /** Runs the work in one transaction: all of it is kept, or none. */
+  write<Result>(work: Work<Result>): Promise<Result>;
+  /** Rewrites the file, so that nothing deleted lingers in it or in its log. */
+  compact(): Promise<void>;
+}
+
+async function inTransaction<Result>(
+  sql: Sql,
+  work: Work<Result>,
+): Promise<Result> {
+  await sql.exec("BEGIN IMMEDIATE");
+  try {
+    const result = await work(sql);
+    await sql.exec("COMMIT");
+    return result;
+  } catch (error) {
+    // After a full disk SQLite has rolled back by itself, and refuses to again.
+    await sql.exec("ROLLBACK").catch(() => undefined);
+    throw error;
+  }
+}
+
+/** Migrates the connection and puts it behind one queue, so that transactions never overlap. */
+export async function openDatabase(sql: Sql): Promise<Database> {
+  let queue: Promise<unknown> = Promise.resolve();
+  function enqueue<Result>(work: Work<Result>): Promise<Result> {
+    const result = queue.then(() => work(sql));
+    queue = result.catch(() => undefined);
+    return result;
+  }
+
+  await sql.exec(`
+    PRAGMA journal_mode = WAL;
+    PRAGMA foreign_keys = ON;
+    PRAGMA secure_delete = ON;
+  `);
+  await inTransaction(sql, migrate);
+
+  return {
+    read: enqueue,
+    write: (work) => enqueue(() => inTransaction(sql, work)),
+    compact: () =>
+      enqueue(() => sql.exec("VACUUM; PRAGMA wal_checkpoint(TRUNCATE);")),
+  };
+}

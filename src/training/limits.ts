@@ -1,0 +1,15 @@
+export interface Range {
+  min: number;
+  max: number;
+}
+
+/** Binds what the user enters, not what is imported. */
+export const REPS: Range = { min: 0, max: 100 };
+export const TARGET_SETS: Range = { min: 1, max: 10 };
+export const TARGET_REPS: Range = { min: 1, max: 50 };
+export const REST_SEC: Range = { min: 15, max: 300 };
+export const DEFAULT_REST_SEC = 60;
+
+export function clamp(value: number, { min, max }: Range): number {
+  return Math.min(max, Math.max(min, value));
+}
