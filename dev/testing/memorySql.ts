@@ -1,0 +1,33 @@
+import initSqlJs, { type Database } from "sql.js";
+import type { Sql, SqlValue } from "../../src/db/sql";
+
+export interface MemorySql extends Sql {
+  /** The database file as it would lie on disk. It resets the connection's pragmas. */
+  fileBytes(): Promise<Uint8Array>;
+}
+
+/** Real SQLite, compiled to WebAssembly, with its file in memory. */
+export function createMemorySql(): MemorySql {
+  const opening: Promise<Database> = initSqlJs().then(
+    (engine) => new engine.Database(),
+  );
+  return {
+    async exec(script) {
+      (await opening).exec(script);
+    },
+    async run(statement, params = []) {
+      (await opening).run(statement, [...params]);
+    },
+    async all<Row>(statement: string, params: readonly SqlValue[] = []) {
+      const prepared = (await opening).prepare(statement, [...params]);
+      try {
+        const rows: Row[] = [];
+        while (prepared.step()) rows.push(prepared.getAsObject() as Row);
+        return rows;
+      } finally {
+        prepared.free();
+      }
+    },
+    fileBytes: async () => (await opening).export(),
+  };
+}

@@ -1,0 +1,94 @@
+import type { Flags } from "../../src/services/flags/types";
+import type { RestAlert } from "../../src/services/restAlerts/types";
+import type { Services } from "../../src/services/types";
+import type { Instant } from "../../src/training/types";
+import {
+  createMemoryHealthSink,
+  type MemoryHealthSink,
+} from "../standIns/health";
+import { observable } from "../standIns/observable";
+import { createMemorySql, type MemorySql } from "./memorySql";
+
+/** A Monday, at noon in UTC. */
+export const TEST_START: Instant = Date.UTC(2026, 0, 5, 12);
+
+export interface TestServices extends Services {
+  health: MemoryHealthSink;
+  /** Every launch with these services opens this same database. */
+  sql: MemorySql;
+  /** Time stands still unless a test moves it. */
+  clock: { set(instant: Instant): void; advance(milliseconds: number): void };
+  setForeground(active: boolean): void;
+  /** What the user felt, heard or shared, oldest first: `beep`, `speak de: …` */
+  effects: string[];
+  scheduledAlert(): RestAlert | null;
+}
+
+/** Services for plain Node. Launch a second store with the same ones to act out a restart. */
+export function createTestServices<Overrides extends Partial<Services>>(
+  overrides?: Overrides,
+): TestServices & Overrides {
+  const sql = createMemorySql();
+  const foreground = observable(true);
+  const effects: string[] = [];
+  let now = TEST_START;
+  let idCount = 0;
+  let flags: Flags | null = null;
+  let alert: RestAlert | null = null;
+
+  function note(effect: string): void {
+    effects.push(effect);
+  }
+
+  const services: TestServices = {
+    sql,
+    effects,
+    clock: {
+      set: (instant) => void (now = instant),
+      advance: (milliseconds) => void (now += milliseconds),
+    },
+    setForeground: foreground.set,
+    scheduledAlert: () => alert,
+
+    connectSql: async () => sql,
+    now: () => now,
+    newId: () =>
+      `00000000-0000-4000-8000-${String(++idCount).padStart(12, "0")}`,
+    device: {
+      language: "en",
+      units: "lb",
+      weekStart: 1,
+      isInForeground: foreground.get,
+      onForegroundChange: foreground.subscribe,
+      openSettings: async () => note("open settings"),
+      clearCache: async () => note("clear cache"),
+    },
+    flags: {
+      read: async () => flags,
+      write: async (written) => void (flags = written),
+      clear: async () => void (flags = null),
+    },
+    haptics: {
+      setCompleted: () => note("haptic set"),
+      record: () => note("haptic record"),
+      tick: () => note("haptic tick"),
+    },
+    audio: {
+      beep: async () => note("beep"),
+      speak: async (text, language) => note(`speak ${language}: ${text}`),
+      stopSpeaking: () => note("stop speaking"),
+      attachVideo: () => () => undefined,
+    },
+    restAlerts: {
+      schedule: async (scheduled) => void (alert = scheduled),
+      cancel: async () => void (alert = null),
+    },
+    health: createMemoryHealthSink(),
+    sharing: {
+      shareText: async (text) => note(`share text: ${text}`),
+      shareImage: async () => note("share image"),
+    },
+    clips: { urlOf: (path) => `https://clips.invalid/${path}` },
+  };
+  return Object.assign(services, overrides);
+}

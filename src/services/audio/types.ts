@@ -1,0 +1,20 @@
+import type { Language } from "../../catalog/types";
+
+export interface PausableVideo {
+  pause(): void;
+  resume(): void;
+}
+
+/** Owns the audio session. Its sounds duck the user's music and give it back. */
+export interface AudioSession {
+  /** Like `speak`, it waits its turn, resolves once over and never rejects. */
+  beep(): Promise<void>;
+  speak(text: string, language: Language): Promise<void>;
+  /** Ends the current speech and drops any that waits. */
+  stopSpeaking(): void;
+  /**
+   * A video stays attached for as long as it should be playing, so that it can
+   * be held still around a sound on iOS. Returns a function that detaches it.
+   */
+  attachVideo(video: PausableVideo): () => void;
+}

@@ -1,0 +1,16 @@
+import type { Language, Units } from "../../catalog/types";
+import type { WeekStart } from "../../training/dates";
+
+export interface Device {
+  /** The first of the user's languages that the app speaks, or else English. */
+  readonly language: Language;
+  readonly units: Units;
+  readonly weekStart: WeekStart;
+  isInForeground(): boolean;
+  /** Returns a function that stops listening. */
+  onForegroundChange(listener: (active: boolean) => void): () => void;
+  /** Opens the app's page in the system's settings. */
+  openSettings(): Promise<void>;
+  /** Removes share images, exports and copies of picked files. */
+  clearCache(): Promise<void>;
+}
