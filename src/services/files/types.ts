@@ -1,0 +1,24 @@
+export interface PickedFile {
+  name: string;
+  /** In bytes, known before the file is read. */
+  size: number;
+  bytes(): Promise<Uint8Array>;
+}
+
+export const FILE_TYPES = {
+  csv: { mimeType: "text/csv", UTI: "public.comma-separated-values-text" },
+  json: { mimeType: "application/json", UTI: "public.json" },
+} as const;
+
+export interface OutgoingFile {
+  name: string;
+  type: keyof typeof FILE_TYPES;
+  text: string;
+}
+
+export interface Files {
+  /** Opens the system's picker. Null if the user cancels. */
+  pick(): Promise<PickedFile | null>;
+  /** Opens the share sheet, which doesn't tell whether the file was kept. */
+  share(file: OutgoingFile): Promise<void>;
+}

@@ -1,0 +1,88 @@
+import de from "../../catalog/data/text/de.json";
+import en from "../../catalog/data/text/en.json";
+import es from "../../catalog/data/text/es.json";
+import fr from "../../catalog/data/text/fr.json";
+import it from "../../catalog/data/text/it.json";
+import { fold } from "../text";
+import otherNames from "./otherNames.json";
+
+const DUMBBELL =
+  /\b(dumb?bells?|db|halteres?|halter|mancuernas?|manubrio?)\b|\bkurzhanteln?/g;
+const FILLER =
+  /\b((each|per) (side|arm|leg|hand)|with|avec|aux?|mit|con|com|de|en|a|l)\b/g;
+
+/**
+ * People do these with dumbbells or nothing, so a name needs no equipment.
+ * A bare "Squat" or "Bench Press" is more often a barbell's, and a wrong match
+ * would set records that no dumbbell can beat.
+ */
+const DUMBBELL_BY_DEFAULT = new Set(
+  `arnold-press around-the-world bridge-press bulgarian-split-squat
+  chest-supported-reverse-fly concentration-curl cross-body-curl curtsy-lunge
+  dead-bug deadlift-to-row floor-fly floor-pullover forward-lunge frog-pump
+  front-raise goblet-squat hammer-curl incline-curl incline-y-raise
+  lateral-lunge lateral-raise leg-raise lunge-to-curl one-arm-floor-press
+  plank-pull-through renegade-row reverse-lunge russian-twist
+  seated-lateral-raise side-bend side-lying-external-rotation
+  side-plank-hip-lift single-leg-calf-raise single-leg-hip-thrust
+  single-leg-romanian-deadlift split-stance-row squeeze-press step-up
+  superman-pull svend-press tate-press toe-reach v-up waiter-curl walking-lunge
+  weighted-crunch weighted-sit-up windmill zottman-curl`.split(/\s+/),
+);
+
+/** The same goes for these names, though not for their exercises' other names. */
+const DUMBBELL_NAMES = [
+  "One-Arm Row",
+  "Seated Palms Up Wrist Curl",
+  "Seated Triceps Press",
+  "Triceps Kickback",
+];
+
+/** The same for a name in any word order, singular or plural. */
+function wordsOf(name: string): string {
+  return fold(name)
+    .replace(DUMBBELL, " ")
+    .replace(FILLER, " ")
+    .replace(/\bsingle\b/, "one")
+    .replace(/\bflies\b/, "fly")
+    .split(" ")
+    .map((word) => word.replace(/(e?s+)+$|e$/, ""))
+    .filter(Boolean)
+    .sort()
+    .join(" ");
+}
+
+let idsByWords: Map<string, string> | undefined;
+
+function indexNames(): Map<string, string> {
+  const index = new Map<string, string>();
+  const texts: Record<string, { name: string }>[] = [it, es, de, fr, en];
+  for (const text of texts) {
+    for (const [id, { name }] of Object.entries(text)) {
+      index.set(wordsOf(name), id);
+    }
+  }
+  for (const [id, names] of Object.entries(otherNames)) {
+    for (const name of names) index.set(wordsOf(name), id);
+  }
+  return index;
+}
+
+export interface CatalogMatch {
+  exerciseId: string;
+  /** False where the name leaves the equipment open, so the user must say. */
+  certain: boolean;
+}
+
+/** Every word must fit, so "cable" or "barbell" in a name rules a match out. */
+export function matchCatalog(name: string): CatalogMatch | null {
+  idsByWords ??= indexNames();
+  const words = wordsOf(name);
+  const exerciseId = idsByWords.get(words);
+  if (!exerciseId) return null;
+  const certain =
+    fold(name).search(DUMBBELL) >= 0 ||
+    DUMBBELL_BY_DEFAULT.has(exerciseId) ||
+    DUMBBELL_NAMES.some((known) => wordsOf(known) === words);
+  return { exerciseId, certain };
+}

@@ -1,0 +1,42 @@
+/** Lower-case words, without accents or punctuation, one space apart. */
+export function fold(text: string): string {
+  return text
+    .normalize("NFKD")
+    .toLowerCase()
+    .replace(/\p{M}/gu, "")
+    .replaceAll("ß", "ss")
+    .replace(/[^\p{L}\p{N}]+/gu, " ")
+    .trim();
+}
+
+/** A name on one line, as it is stored and shown. */
+export function tidyName(text: string): string {
+  return text
+    .normalize("NFC")
+    .replace(/[\s\p{Cc}]+/gu, " ")
+    .trim();
+}
+
+/** Equal for spellings of one name. Signs count: "Dips +" is not "Dips -". */
+export function nameKey(name: string): string {
+  return tidyName(name)
+    .normalize("NFKC")
+    .toLowerCase()
+    .replace(/[‘’]/g, "'")
+    .replace(/[–—]/g, "-");
+}
+
+/** A file repeats few values many times, so each is worked out once. */
+export function remembering<Result>(
+  read: (text: string) => Result,
+): (text: string) => Result {
+  const results = new Map<string, Result>();
+  return (text) => {
+    let result = results.get(text);
+    if (result === undefined) {
+      result = read(text);
+      results.set(text, result);
+    }
+    return result;
+  };
+}
