@@ -1,0 +1,72 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View, type ViewProps } from "react-native";
+import {
+  radius,
+  size,
+  space,
+  toneFill,
+  useTheme,
+  type TintedTone,
+} from "../theme";
+import { Button, type ButtonProps } from "./Button";
+import { Icon, type IconShape } from "./Icon";
+import { Text } from "./Text";
+
+interface BannerProps extends ViewProps {
+  title?: string;
+  message: string;
+  tone?: TintedTone;
+  icon?: IconShape;
+  action?: ButtonProps;
+}
+
+export function Banner({
+  title,
+  message,
+  tone = "ink",
+  icon,
+  action,
+  style,
+  ...rest
+}: BannerProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View
+      role={tone === "danger" ? "alert" : "status"}
+      aria-live="polite"
+      style={[
+        styles.banner,
+        { backgroundColor: toneFill(colors, tone) },
+        style,
+      ]}
+      {...rest}
+    >
+      {icon && <Icon icon={icon} tone={tone} size={18} />}
+      <View style={styles.words}>
+        {title ? <Text variant="labelSmall">{title}</Text> : null}
+        <Text variant="caption">{message}</Text>
+      </View>
+      {action && (
+        <Button
+          variant="plain"
+          size="small"
+          style={styles.action}
+          {...action}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 10,
+    minHeight: size.target,
+    paddingHorizontal: 14,
+    borderRadius: radius.button,
+  },
+  words: { flex: 1, gap: space.xxs, paddingVertical: 10 },
+  action: { maxWidth: "40%", paddingHorizontal: 0 },
+});

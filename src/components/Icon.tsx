@@ -1,0 +1,35 @@
+import type { LucideIcon } from "lucide-react-native";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { toneColor, useTheme, type Tone } from "../theme";
+
+/** Import each from `lucide-react-native/icons/<name>`: the index bundles them all. */
+export type IconShape = LucideIcon;
+
+interface IconProps {
+  icon: IconShape;
+  size?: number;
+  tone?: Tone;
+  filled?: boolean;
+  bold?: boolean;
+}
+
+export function Icon({
+  icon: Shape,
+  size = 20,
+  tone = "ink",
+  filled,
+  bold,
+}: IconProps): ReactElement {
+  const color = toneColor(useTheme().colors, tone);
+  return (
+    <View aria-hidden>
+      <Shape
+        size={size}
+        color={color}
+        fill={filled ? color : "none"}
+        strokeWidth={bold ? 2.4 : 1.8}
+      />
+    </View>
+  );
+}

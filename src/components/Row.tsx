@@ -1,0 +1,147 @@
+import Check from "lucide-react-native/icons/check";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { radius, space, useTheme } from "../theme";
+import { Divider } from "./Divider";
+import { Icon, type IconShape } from "./Icon";
+import { Text } from "./Text";
+import { Touchable, type TouchableProps } from "./Touchable";
+
+interface RowBasics extends Pick<TouchableProps, "disabled" | "testID"> {
+  label: string;
+  hint?: string;
+  icon?: IconShape;
+}
+
+interface RowProps
+  extends RowBasics, Pick<TouchableProps, "role" | "aria-checked"> {
+  value?: string;
+  /** Takes the place of the chevron. */
+  trailing?: ReactNode;
+  /** Centred and red. It belongs alone in its group. */
+  destructive?: boolean;
+  onPress?: () => void;
+}
+
+export function Row({
+  label,
+  hint,
+  icon,
+  value,
+  trailing,
+  destructive,
+  onPress,
+  ...rest
+}: RowProps): ReactElement {
+  const tone = destructive ? "danger" : "ink";
+  const content = (
+    <>
+      {icon && <Icon icon={icon} tone={tone} />}
+      <View style={styles.words}>
+        <Text variant="row" tone={tone} align={destructive ? "center" : "left"}>
+          {label}
+        </Text>
+        {hint ? (
+          <Text variant="caption" tone="muted">
+            {hint}
+          </Text>
+        ) : null}
+      </View>
+      {value ? (
+        <Text tone="muted" align="right" style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {trailing ??
+        (onPress && !destructive && (
+          <Icon icon={ChevronRight} tone="faint" size={18} />
+        ))}
+    </>
+  );
+  return (
+    <View>
+      <Divider inset={space.lg} />
+      {onPress ? (
+        <Touchable onPress={onPress} style={styles.row} {...rest}>
+          {content}
+        </Touchable>
+      ) : (
+        <View testID={rest.testID} style={styles.row}>
+          {content}
+        </View>
+      )}
+    </View>
+  );
+}
+
+interface TickRowProps extends RowBasics {
+  selected: boolean;
+  onPress: () => void;
+}
+
+export function TickRow({ selected, ...rest }: TickRowProps): ReactElement {
+  return (
+    <Row
+      role="radio"
+      aria-checked={selected}
+      trailing={selected && <Icon icon={Check} bold />}
+      {...rest}
+    />
+  );
+}
+
+interface SwitchRowProps extends RowBasics {
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+/** The whole row is the switch, so the toggle in it is only a drawing. */
+export function SwitchRow({
+  value,
+  onChange,
+  ...rest
+}: SwitchRowProps): ReactElement {
+  const { colors } = useTheme();
+  const toggle = (
+    <View
+      style={[
+        styles.track,
+        value && styles.trackOn,
+        { backgroundColor: value ? colors.ink : colors.track },
+      ]}
+    >
+      <View
+        style={[
+          styles.thumb,
+          { backgroundColor: value ? colors.onInk : colors.thumb },
+        ]}
+      />
+    </View>
+  );
+  return (
+    <Row
+      role="switch"
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      trailing={toggle}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    minHeight: 52,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+  },
+  words: { flex: 1, gap: space.xxs, paddingVertical: space.sm },
+  value: { maxWidth: "45%" },
+  track: { width: 50, padding: 3, borderRadius: radius.round },
+  trackOn: { alignItems: "flex-end" },
+  thumb: { width: 24, height: 24, borderRadius: radius.round },
+});

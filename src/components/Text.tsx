@@ -1,0 +1,45 @@
+import type { ReactElement } from "react";
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from "react-native";
+import {
+  MAX_FONT_SCALE,
+  tabularFigures,
+  toneColor,
+  typography,
+  useTheme,
+  type TextVariant,
+  type Tone,
+} from "../theme";
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  tone?: Tone;
+  align?: "left" | "center" | "right";
+  /** For figures that tick or stand in columns. The numeral variants always are. */
+  tabular?: boolean;
+}
+
+export function Text({
+  variant = "body",
+  tone = "ink",
+  align,
+  tabular,
+  style,
+  ...rest
+}: TextProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[
+        typography[variant],
+        tabular && tabularFigures,
+        { color: toneColor(colors, tone), textAlign: align },
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}

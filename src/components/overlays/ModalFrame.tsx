@@ -1,0 +1,64 @@
+import type { ReactElement, ReactNode } from "react";
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  StyleSheet,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { space, useTheme } from "../../theme";
+
+interface ModalFrameProps {
+  label: string;
+  /** Called for a tap outside, Android's back button and Escape. */
+  onDismiss: () => void;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** The dimmed, keyboard-aware ground of sheets and dialogs. */
+export function ModalFrame({
+  label,
+  onDismiss,
+  style,
+  children,
+}: ModalFrameProps): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      aria-label={label}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onDismiss}
+    >
+      <GestureHandlerRootView
+        style={[styles.fill, { backgroundColor: colors.scrim }]}
+      >
+        <KeyboardAvoidingView
+          behavior="padding"
+          onAccessibilityEscape={onDismiss}
+          style={[styles.fill, { paddingTop: insets.top + space.xl }, style]}
+        >
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            testID="backdrop"
+            onPress={onDismiss}
+            style={[StyleSheet.absoluteFill, styles.backdrop]}
+          />
+          {children}
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  backdrop: { opacity: 0 },
+});

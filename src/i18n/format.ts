@@ -1,0 +1,142 @@
+import type { Language, Units } from "../catalog/types";
+import { MINUTE, utcOffsetAt } from "../training/dates";
+import type { Instant, Lift, LocalDay } from "../training/types";
+import { fromKg, isSameWeight } from "../training/weights";
+import { translator } from "./index";
+
+const DATE_STYLES = {
+  /** Oct 6 */
+  short: { day: "numeric", month: "short" },
+  /** Oct 6, 2026 */
+  medium: { day: "numeric", month: "short", year: "numeric" },
+  /** October 6, 2026 */
+  long: { day: "numeric", month: "long", year: "numeric" },
+  /** Tue, Oct 6 */
+  weekdayShort: { weekday: "short", day: "numeric", month: "short" },
+  /** Tuesday, October 6 */
+  weekdayLong: { weekday: "long", day: "numeric", month: "long" },
+  /** Tue, Oct 6, 2026 */
+  full: { weekday: "short", day: "numeric", month: "short", year: "numeric" },
+  weekday: { weekday: "long" },
+  weekdayInitial: { weekday: "narrow" },
+  month: { month: "short" },
+  monthYear: { month: "long", year: "numeric" },
+  time: { hour: "numeric", minute: "2-digit" },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+type DateStyle = keyof typeof DATE_STYLES;
+export type DayStyle = Exclude<DateStyle, "time">;
+
+/** Weights go in as kilograms and come out in the user's units. */
+export interface Format {
+  language: Language;
+  units: Units;
+  number: (value: number, maxDecimals?: number) => string;
+  /** 22.5 */
+  weightValue: (weightKg: number) => string;
+  /** 22.5 lb, or Bodyweight */
+  weight: (weightKg: number) => string;
+  /** 1,250 */
+  volumeValue: (volumeKg: number) => string;
+  /** 1,250 lb */
+  volume: (volumeKg: number) => string;
+  /** 10 × 20 lb */
+  set: (lift: Lift) => string;
+  /** 1:05, or 1:01:05 */
+  clock: (seconds: number) => string;
+  /** 45 s, 40 min, or 1 h 5 min */
+  duration: (seconds: number) => string;
+  /** 120 kcal */
+  calories: (kcal: number) => string;
+  day: (day: LocalDay, style?: DayStyle) => string;
+  /** The time on the clock of the place where it happened. */
+  time: (instant: Instant, utcOffsetMin?: number) => string;
+}
+
+/** An Intl formatter is slow to make and quick to use. */
+function cached<Key, Value>(make: (key: Key) => Value): (key: Key) => Value {
+  const made = new Map<Key, Value>();
+  return (key) => {
+    const value = made.get(key) ?? make(key);
+    made.set(key, value);
+    return value;
+  };
+}
+
+function clock(seconds: number): string {
+  const whole = Math.max(0, Math.floor(seconds));
+  const hours = Math.floor(whole / 3600);
+  const minutes = Math.floor(whole / 60) % 60;
+  return [...(hours > 0 ? [hours] : []), minutes, whole % 60]
+    .map((part, index) => String(part).padStart(index === 0 ? 1 : 2, "0"))
+    .join(":");
+}
+
+/** `locale` adds a region's habits, such as en-GB's, to the language. */
+export function createFormat(
+  language: Language,
+  units: Units,
+  locale: string = language,
+): Format {
+  const t = translator(language, "common");
+  const numbers = cached(
+    (maximumFractionDigits: number) =>
+      new Intl.NumberFormat(locale, { maximumFractionDigits }),
+  );
+  // Dates are written in UTC, so that the device's time zone cannot shift them.
+  const dates = cached(
+    (style: DateStyle) =>
+      new Intl.DateTimeFormat(locale, {
+        ...DATE_STYLES[style],
+        timeZone: "UTC",
+      }),
+  );
+
+  function number(value: number, maxDecimals = 0): string {
+    return numbers(maxDecimals).format(value);
+  }
+
+  function weightValue(weightKg: number): string {
+    const value = fromKg(weightKg, units);
+    // A dial's 11.25 keeps both decimals; a converted 11.3398 needs only one.
+    const isExact = Math.abs(value - Number(value.toFixed(2))) < 1e-6;
+    return number(value, isExact ? 2 : 1);
+  }
+
+  function weight(weightKg: number): string {
+    return isSameWeight(weightKg, 0)
+      ? t("bodyweight")
+      : `${weightValue(weightKg)} ${units}`;
+  }
+
+  function volumeValue(volumeKg: number): string {
+    const value = fromKg(volumeKg, units);
+    return number(value, value < 1000 ? 1 : 0);
+  }
+
+  function duration(seconds: number): string {
+    if (Math.round(seconds) < 60) return `${number(seconds)} s`;
+    const total = Math.round(seconds / 60);
+    const minutes = t("minutes", { minutes: total % 60 });
+    if (total < 60) return minutes;
+    const hours = t("hours", { hours: number(Math.floor(total / 60)) });
+    return total % 60 === 0 ? hours : `${hours} ${minutes}`;
+  }
+
+  return {
+    language,
+    units,
+    number,
+    weightValue,
+    weight,
+    volumeValue,
+    volume: (volumeKg) => `${volumeValue(volumeKg)} ${units}`,
+    set: ({ reps, weightKg }) => `${number(reps)} × ${weight(weightKg)}`,
+    clock,
+    duration,
+    calories: (kcal) => `${number(kcal)} kcal`,
+    day: (day, style = "medium") => dates(style).format(Date.parse(day)),
+    time: (instant, utcOffsetMin = utcOffsetAt(instant)) =>
+      dates("time").format(instant + utcOffsetMin * MINUTE),
+  };
+}
