@@ -113,6 +113,7 @@ function unitsInTitle(title: string): Units | null {
 }
 
 function trackerOf(titles: string[], at: Header["at"]): Tracker | null {
+  if (!("exercise" in at || "reps" in at)) return null;
   if ("workoutId" in at && "sourceKey" in at) return "Detent";
   if (titles.includes("exercise title") || titles.includes("set index")) {
     return "Hevy";

@@ -11,7 +11,7 @@ import { fold, nameKey, remembering, tidyName } from "../text";
 import { dateReader, writeWallTime } from "./dates";
 import { unguardFormula } from "./formulas";
 import type { Column } from "./header";
-import { readNumber, readSeconds } from "./numbers";
+import { readAsThousands, readNumber, readSeconds } from "./numbers";
 import { readTable, type Row, type Table } from "./table";
 import type {
   FileExercise,
@@ -40,6 +40,13 @@ function sourceNamed(text: string): SetSource {
   return source === "sensor" || source === "sensor_edited" ? source : "manual";
 }
 
+function readReps(text: string): number | null {
+  // Nothing tells whether 1,000 is one rep or a thousand.
+  if (readAsThousands(text) !== null) return null;
+  const reps = text === "" ? 0 : within(readNumber(text), FILE_REPS);
+  return Number.isInteger(reps) ? reps : null;
+}
+
 function exerciseReader(tracker: Tracker): (row: Row) => FileExercise {
   const exercises = new Map<string, FileExercise>();
   const keyOf = remembering(nameKey);
@@ -65,18 +72,14 @@ function setReader(table: Table): (row: Row) => FileSet | SkipReason {
   const readExercise = exerciseReader(tracker);
   const readWeight = weightReader(table);
   const folded = remembering(fold);
-  const repsIn = remembering((text) =>
-    text === "" ? 0 : within(readNumber(text), FILE_REPS),
-  );
+  const repsIn = remembering(readReps);
 
   return (row) => {
     // A row of units, a totals row or a remark below the table.
     if (!row.text("exercise") && !/\d/.test(row.text("date"))) return "notASet";
     const mark = folded(row.text("setType") || row.text("setOrder"));
     const reps = repsIn(row.text("reps"));
-    if (reps === null || !Number.isInteger(reps)) {
-      throw cellError("badReps", row.cell("reps"));
-    }
+    if (reps === null) throw cellError("badReps", row.cell("reps"));
     if (reps === 0) {
       if (REST_MARK.test(mark)) return "rest";
       if (NOTE_MARK.test(mark)) return "notASet";

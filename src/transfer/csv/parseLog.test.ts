@@ -1,0 +1,229 @@
+import { readFileSync } from "node:fs";
+import Papa from "papaparse";
+import { parseLog } from "./parseLog";
+
+const fixture = (name) => readFileSync(`dev/fixtures/${name}.csv`, "utf8");
+const setsOf = (text) => parseLog(text).workouts.flatMap(({ sets }) => sets);
+const startsOf = (text) =>
+  parseLog(text).workouts.map(({ start }) =>
+    new Date(start).toISOString().slice(0, 16),
+  );
+
+function problemOf(text) {
+  try {
+    return parseLog(text);
+  } catch (error) {
+    return error.problem;
+  }
+}
+
+const HEADER = "Date;Workout Name;Exercise Name;Set Order;Weight (kg);Reps";
+const strong = (...rows) =>
+  [
+    HEADER,
+    ...rows.map(
+      ({ date = "2024-01-31 18:05:00", weight = "10", reps = "8" }) =>
+        `${date};A;Curl;1;${weight};${reps}`,
+    ),
+  ].join("\n");
+
+describe("dialects", () => {
+  test("Strong keeps warm-ups, notes and durations, and explains the other rows", () => {
+    expect(parseLog(fixture("strong"))).toMatchObject({
+      tracker: "Strong",
+      needsUnits: true,
+      skipped: { rest: [4], timed: [8], noReps: [], notASet: [] },
+      workouts: [
+        {
+          name: "Upper body",
+          sourceKey: "Strong 2024-01-08 18:05",
+          durationSec: 3960,
+          note: "Slept well\nFelt strong",
+          sets: [
+            { type: "warmup", reps: 12, note: "Slow, with a pause" },
+            { type: "working", reps: 10, weight: 22.5 },
+            { reps: 8 },
+            { reps: 10 },
+            { reps: 12 },
+          ],
+        },
+        { durationSec: 2100, sets: [{ reps: 5 }, { reps: 12 }, { weight: 0 }] },
+      ],
+    });
+  });
+
+  test.each([
+    [
+      "Date,Workout Name,Exercise Name,Set Order,kg,Reps,km,Seconds,Notes",
+      "2024-01-31 18:05:00,A,Curl,0,12.5,8,0,0,",
+      "kg",
+    ],
+    [
+      "Datum,Workout-Name,Dauer,Name der Übung,Reihenfolge festlegen,Gewicht,Wiederh.,Entfernung,Sekunden,Notizen,Workout-Notizen,RPE",
+      "2024-01-31 18:05:00,A,1h,Curl,1,12.5,8,0,0,,,",
+      null,
+    ],
+    [
+      "Date,Nom de l'entraînement,Durée,Nom de l'exercice,Ordre de la série,Poids,Réps,Distance,Secondes,Notes,Notes d'entraînement,RPE",
+      "2024-01-31 18:05:00,A,1h,Curl,D,12.5,8,0,0,,,",
+      null,
+    ],
+    [
+      "Date;Workout Name;Exercise Name;Set Order;Weight;Weight Unit;Reps;RPE;Distance;Distance Unit;Seconds;Notes;Workout Notes;Workout Duration",
+      "2024-01-31 18:05:00;A;Curl;1;12.5;lbs;8;;;;0;;;264h 1m",
+      "lb",
+    ],
+    [
+      "Workout #;Date;Workout Name;Duration (sec);Exercise Name;Set Order;Weight (kg);Reps;RPE;Distance (meters);Seconds;Notes;Workout Notes",
+      '"1";"2024-01-31 18:05:00";"A";"60";"Curl";"1";"12.5";"8";"";"";"";"a\nb";""',
+      "kg",
+    ],
+    [
+      "title,start_time,end_time,description,exercise_title,set_index,set_type,weight_lbs,reps,distance_km",
+      'A,"31 Jan 2024, 18:05",,,Curl,0,dropset,12.5,8,',
+      "lb",
+    ],
+    [
+      "Date,Exercise,Category,Weight (kgs),Reps,Distance,Distance Unit,Time",
+      "2024-01-31,Curl,Biceps,12.5,8,,,",
+      "kg",
+    ],
+  ])("%s", (header, row, units) => {
+    expect(setsOf(`${header}\n${row}`)).toMatchObject([
+      { exercise: { name: "Curl" }, weight: 12.5, reps: 8, units },
+    ]);
+  });
+
+  test("Hevy's workouts come out oldest first", () => {
+    expect(parseLog(fixture("hevy")).workouts).toMatchObject([
+      { name: "Push", durationSec: 2100, sets: [{ weight: 0 }, { reps: 10 }] },
+      {
+        note: "Short on time",
+        sets: [{ type: "warmup" }, { type: "working" }],
+      },
+    ]);
+  });
+
+  test("FitNotes keeps identical rows, and names with a bare comma", () => {
+    expect(setsOf(fixture("fitnotes"))).toMatchObject([
+      { weight: 25, units: "lb" },
+      { weight: 25, units: "lb" },
+      {
+        exercise: { name: "Overhead Press (Each Side, Dumbbells)" },
+        weight: 7.5,
+        units: "kg",
+        note: "Easy, go up",
+      },
+      { reps: 120 },
+    ]);
+  });
+
+  test("a note on a row that is no set moves to the workout", () => {
+    const text = fixture("fitnotes").replace("0:15:00,", "0:15:00,Windy, cold");
+    expect(parseLog(text).workouts[0].note).toBe("Cycling: Windy, cold");
+  });
+
+  test("two workouts in one minute stay apart", () => {
+    const text = strong({}, { date: "2024-01-31 18:05:40" });
+    expect(parseLog(text).workouts.map((each) => each.sourceKey)).toEqual([
+      "Strong 2024-01-31 18:05",
+      "Strong 2024-01-31 18:05 #2",
+    ]);
+  });
+});
+
+describe.each(["strong", "hevy", "fitnotes"])("%s, saved again", (name) => {
+  const text = fixture(name);
+  const rows = Papa.parse(text.trim()).data;
+  const width = Math.max(...rows.map((row) => row.length));
+  const european = rows.map((row) =>
+    Array.from({ length: width }, (_, index) =>
+      (row[index] ?? "").replace(/^(\d+)\.(\d+)$/, "$1,$2"),
+    ),
+  );
+
+  test.each([
+    [
+      "semicolons and decimal commas",
+      Papa.unparse(european, { delimiter: ";" }),
+    ],
+    ["tabs", Papa.unparse(rows, { delimiter: "\t" })],
+    ["mixed line ends", text.replace("\n", "\r\n").replace(/\n$/, "\r")],
+    ["capitals", text.replace(/.*/, (header) => header.toUpperCase())],
+    ["empty rows", text.replaceAll("\n", "\n,,,\n \n")],
+    ["a title", `\uFEFFsep=,\nMy log; 2024\n\n${text}`],
+  ])("with %s", (_, saved) => {
+    expect(parseLog(saved).workouts).toEqual(parseLog(text).workouts);
+  });
+});
+
+describe("dates", () => {
+  test.each([
+    ["Jun 14, 2026, 12:52 PM", "2026-06-14T12:52"],
+    ["Jun 14, 2026, 12:52\u202fAM", "2026-06-14T00:52"],
+    ["3 févr. 2025, 07:34", "2025-02-03T07:34"],
+    ["3 juil. 2025 à 07:34", "2025-07-03T07:34"],
+    ["3 août 2025, 07:34", "2025-08-03T07:34"],
+    ["3. März 2025, 07:34", "2025-03-03T07:34"],
+    ["3 de dic de 2025, 7:34 p. m.", "2025-12-03T19:34"],
+    ["3 giu 2025, 07:34", "2025-06-03T07:34"],
+    ["3 Out 2025, 07:34", "2025-10-03T07:34"],
+    ["2025-02-03T07:34:00", "2025-02-03T07:34"],
+    ["2025/02/03", "2025-02-03T12:00"],
+    ["03.02.2025 07:34", "2025-02-03T07:34"],
+    ["1/31/24 7:34", "2024-01-31T07:34"],
+    ["45322,75", "2024-01-31T18:00"],
+  ])("%s", (date, start) => {
+    expect(startsOf(strong({ date }))).toEqual([start]);
+  });
+
+  test("one clear date settles the order of the others", () => {
+    expect(
+      startsOf(strong({ date: "01/02/2024" }, { date: "13/02/2024" })),
+    ).toEqual(["2024-02-01T12:00", "2024-02-13T12:00"]);
+  });
+});
+
+test.each([
+  [["1,250", "12.5"], 1250],
+  [["1,250", "12,5"], 1.25],
+  [["1.250", "12,5"], 1250],
+  [["22.046"], 22.046],
+  [["1 002,5"], 1002.5],
+  [["1.25E+01"], 12.5],
+  [["12,5 kg"], 12.5],
+])("the first of the weights %j is %d", (weights, weight) => {
+  const text = strong(...weights.map((each) => ({ weight: each })));
+  expect(setsOf(text)[0].weight).toBe(weight);
+});
+
+test.each([
+  [
+    { code: "ambiguousDate", value: "01/02/2024" },
+    strong({ date: "01/02/2024" }),
+  ],
+  [{ code: "badDate", row: 3 }, strong({}, { date: "2024-02-31" })],
+  [{ code: "badDate" }, strong({ date: "3 jui 2025" })],
+  [{ code: "badDate" }, strong({ date: "" })],
+  [{ code: "ambiguousWeight", row: 2 }, strong({ weight: "1,250" })],
+  [{ code: "badWeight", value: "#VALUE!" }, strong({ weight: "#VALUE!" })],
+  [{ code: "badWeight" }, strong({ weight: "6.123.492" })],
+  [{ code: "badReps" }, strong({ reps: "7.5" })],
+  [{ code: "badReps" }, strong({ reps: "1,000" })],
+  [{ code: "badUnit", value: "st" }, fixture("fitnotes").replace("lbs", "st")],
+  [{ code: "unnamedSet", row: 2 }, strong({}).replace("Curl", "")],
+  [{ code: "surplusCells", row: 3 }, fixture("strong").replace("22.5", "22,5")],
+  [
+    { code: "surplusCells", row: 2 },
+    fixture("fitnotes").replace("25.0", "25,0"),
+  ],
+  [{ code: "brokenQuotes", row: 2 }, strong({}, {}).replace("Curl", '"Curl')],
+  [{ code: "missingColumn", column: "reps" }, strong({}).replace("Reps", "X")],
+  [{ code: "repeatedColumn" }, `${HEADER};Reps\n2024-01-31;A;Curl;1;5;5;6`],
+  [{ code: "noSets" }, HEADER],
+  [{ code: "foreignFile" }, "Date,Payee,Amount\n2024-01-31,Gym,30"],
+  [{ code: "foreignFile" }, "Date,Description,Category,Notes,Amount"],
+  [{ code: "backupNotCsv" }, '{"format":"detent-backup"}'],
+])("refuses with %j", (problem, text) => {
+  expect(problemOf(text)).toMatchObject(problem);
+});
