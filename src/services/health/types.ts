@@ -21,7 +21,6 @@ export interface HealthSink {
    * workout's own, so a deletion finds it even if the app was killed mid-write.
    */
   saveWorkout(workout: HealthWorkout): Promise<string>;
-  /** A record that is not there counts as deleted. */
   delete(recordId: string): Promise<void>;
   /** Opens the place where access is granted. */
   openSettings(): Promise<void>;

@@ -14,4 +14,6 @@ export interface RestAlerts {
   schedule(alert: RestAlert): Promise<void>;
   /** Removes the alert, whether it is still to come or already shown. */
   cancel(): Promise<void>;
+  /** Present where alerts may come late until the user allows exact alarms. */
+  openExactAlarmSettings?: () => Promise<void>;
 }

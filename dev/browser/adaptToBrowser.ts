@@ -1,0 +1,30 @@
+import { getLocales } from "expo-localization";
+import { readLocalePreferences } from "../../src/services/device/localePreferences";
+import type { Services } from "../../src/services/types";
+import { standIns } from "../standIns";
+import { panelOpen } from "../panel/panelOpen";
+import { applyLaunchParameters } from "./launchParameters";
+
+/** Replaces what works in a phone's development build but not in a browser. */
+export function adaptToBrowser(services: Services): Services {
+  return {
+    ...services,
+    async connectSql() {
+      const sql = await services.connectSql();
+      await applyLaunchParameters(sql, services);
+      return sql;
+    },
+    device: {
+      ...services.device,
+      // The library's web calendar numbers weekdays unlike its phone ones.
+      ...readLocalePreferences({ getLocales, getCalendars: () => [] }),
+      openSettings: async () => panelOpen.set(true),
+      clearCache: async () => standIns.shareSheet.shown.set(null),
+    },
+    health: {
+      ...services.health,
+      openSettings: async () => panelOpen.set(true),
+    },
+    sharing: standIns.shareSheet,
+  };
+}

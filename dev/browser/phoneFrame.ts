@@ -1,0 +1,50 @@
+import { AppRegistry } from "react-native";
+import { ControlPanel } from "../panel/ControlPanel";
+import { PANEL_COLORS } from "../panel/colors";
+
+const WIDE_WINDOW = "(min-width: 800px)";
+
+// The body itself is the phone, so that modals, which attach to it, stay inside.
+const FRAME_CSS = `
+  aside#stand-ins { display: none; }
+  @media ${WIDE_WINDOW} {
+    html {
+      display: flex; justify-content: center; align-items: center; gap: 48px;
+      background: ${PANEL_COLORS.page};
+    }
+    html > body, aside#stand-ins { height: min(844px, 100vh - 40px); }
+    html > body {
+      width: 390px; contain: paint; border-radius: 28px;
+      box-shadow: 0 0 0 8px ${PANEL_COLORS.bezel}, 0 0 0 9px ${PANEL_COLORS.control};
+    }
+    aside#stand-ins { display: flex; width: 320px; }
+    #stand-ins-tab { display: none; }
+  }`;
+
+/** In a wide window, shows the app at a phone's size beside the control panel. */
+export function mountPhoneFrame(): void {
+  const style = document.createElement("style");
+  style.textContent = FRAME_CSS;
+  document.head.append(style);
+
+  // React Native's window size is read from the visual viewport.
+  Object.defineProperties(visualViewport, {
+    width: { get: () => document.body.clientWidth },
+    height: { get: () => document.body.clientHeight },
+    scale: { value: 1 },
+  });
+  visualViewport?.dispatchEvent(new Event("resize"));
+
+  const aside = document.createElement("aside");
+  aside.id = "stand-ins";
+  document.documentElement.append(aside);
+  AppRegistry.registerComponent("stand-ins", () => ControlPanel);
+
+  // Rendered only once it can be seen, so that its texts never shadow the app's.
+  const wide = matchMedia(WIDE_WINDOW);
+  function renderPanel(): void {
+    AppRegistry.runApplication("stand-ins", { rootTag: aside });
+  }
+  if (wide.matches) renderPanel();
+  else wide.addEventListener("change", renderPanel, { once: true });
+}

@@ -1,0 +1,13 @@
+import { standIns } from "../standIns";
+import { keepAcrossReloads } from "./keepAcrossReloads";
+import { mountPhoneFrame } from "./phoneFrame";
+import { preloadAssets } from "./preloadAssets";
+
+export function preparePage(): void {
+  window.standIns = standIns;
+  keepAcrossReloads("health", standIns.health.state);
+  keepAcrossReloads("airplaneMode", standIns.airplaneMode);
+  keepAcrossReloads("restAlert", standIns.restAlerts.scheduled);
+  mountPhoneFrame();
+  preloadAssets();
+}

@@ -1,0 +1,23 @@
+import type { ReactElement } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+import { Note } from "./parts";
+import { HealthSection } from "./sections/HealthSection";
+import { MusicSection } from "./sections/MusicSection";
+import { NetworkSection } from "./sections/NetworkSection";
+import { RestAlertSection } from "./sections/RestAlertSection";
+
+export function ControlPanel(): ReactElement {
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <Note>
+        Stand-ins for the world around the phone. None is in a release.
+      </Note>
+      <HealthSection />
+      <MusicSection />
+      <NetworkSection />
+      <RestAlertSection />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: 10 } });

@@ -1,0 +1,3 @@
+import { observable } from "../standIns/observable";
+
+export const panelOpen = observable(false);

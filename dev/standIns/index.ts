@@ -1,0 +1,20 @@
+import { createMemoryHealthSink } from "./health";
+import { createStandInMusic } from "./music";
+import { observable } from "./observable";
+import { createMemoryRestAlerts } from "./restAlerts";
+import { createStandInShareSheet } from "./shareSheet";
+
+/** The dev entry's stand-ins. Scripts reach them as `window.standIns`. */
+export const standIns = {
+  health: createMemoryHealthSink(),
+  music: createStandInMusic(),
+  restAlerts: createMemoryRestAlerts(),
+  shareSheet: createStandInShareSheet(),
+  airplaneMode: observable(false),
+};
+
+declare global {
+  interface Window {
+    standIns: typeof standIns;
+  }
+}

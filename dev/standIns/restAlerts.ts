@@ -1,0 +1,18 @@
+import type {
+  RestAlert,
+  RestAlerts,
+} from "../../src/services/restAlerts/types";
+import { observable, type Observable } from "./observable";
+
+export interface MemoryRestAlerts extends RestAlerts {
+  scheduled: Observable<RestAlert | null>;
+}
+
+export function createMemoryRestAlerts(): MemoryRestAlerts {
+  const scheduled = observable<RestAlert | null>(null);
+  return {
+    scheduled,
+    schedule: async (alert) => scheduled.set(alert),
+    cancel: async () => scheduled.set(null),
+  };
+}

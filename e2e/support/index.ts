@@ -1,0 +1,3 @@
+export { expect } from "@playwright/test";
+export { openApp, restartApp, setForeground } from "./app";
+export { test } from "./test";

@@ -1,0 +1,38 @@
+import { test as base, expect } from "@playwright/test";
+import { removeWhatHermesLacks } from "./hermes";
+
+// Only React's development build says these, about libraries' SVG props.
+const DOM_PROP_WARNINGS = [
+  /React does not recognize the .* prop/,
+  /Unknown event handler property/,
+  /for a non-boolean attribute/,
+  /Invalid DOM property/,
+];
+
+export const test = base.extend<{
+  /** Lets through a console error that the test provokes on purpose. */
+  allowConsoleError: (pattern: RegExp) => void;
+}>({
+  allowConsoleError: [
+    async ({ context }, run) => {
+      const allowed = [...DOM_PROP_WARNINGS];
+      const errors: string[] = [];
+      await context.addInitScript(removeWhatHermesLacks);
+      context.on("weberror", (event) =>
+        errors.push(event.error().stack || String(event.error())),
+      );
+      context.on("console", (message) => {
+        if (message.type() !== "error") return;
+        errors.push(`${message.text()} (${message.location().url})`);
+      });
+
+      await run((pattern) => allowed.push(pattern));
+
+      const unexpected = errors.filter(
+        (error) => !allowed.some((pattern) => pattern.test(error)),
+      );
+      expect(unexpected, "errors in the console").toEqual([]);
+    },
+    { auto: true },
+  ],
+});

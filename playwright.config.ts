@@ -1,0 +1,37 @@
+import { defineConfig } from "@playwright/test";
+import { findChromium } from "./e2e/support/chromium";
+
+const port = process.env.E2E_PORT ?? "8090";
+const runningServer = process.env.E2E_BASE_URL;
+const baseURL = runningServer ?? `http://127.0.0.1:${port}`;
+
+export default defineConfig({
+  testDir: "e2e",
+  testMatch: "*.spec.ts",
+  fullyParallel: true,
+  workers: runningServer ? 1 : 2,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: "list",
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  use: {
+    baseURL,
+    viewport: { width: 390, height: 844 },
+    locale: "en-US",
+    timezoneId: "Europe/Copenhagen",
+    actionTimeout: 30_000,
+    screenshot: "only-on-failure",
+    launchOptions: {
+      executablePath: findChromium(),
+      // A phone plays sound without waiting for a first tap.
+      args: ["--autoplay-policy=no-user-gesture-required"],
+    },
+  },
+  webServer: runningServer
+    ? undefined
+    : {
+        command: `npm run build:preview && npm run preview -- ${port}`,
+        url: baseURL,
+        timeout: 900_000,
+      },
+});

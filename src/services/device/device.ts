@@ -1,0 +1,47 @@
+import type { AppState, Linking } from "react-native";
+import { readLocalePreferences } from "./localePreferences";
+import type { Device } from "./types";
+
+interface DeviceLibraries {
+  localization: Parameters<typeof readLocalePreferences>[0];
+  appState: Pick<AppState, "currentState" | "addEventListener">;
+  linking: Pick<Linking, "openSettings">;
+  listCache(): { delete(): void }[];
+}
+
+export function createDevice({
+  localization,
+  appState,
+  linking,
+  listCache,
+}: DeviceLibraries): Device {
+  // An "inactive" iOS app, as under a system prompt, still runs and plays sound.
+  function isInForeground(): boolean {
+    return appState.currentState !== "background";
+  }
+
+  return {
+    ...readLocalePreferences(localization),
+    isInForeground,
+    onForegroundChange(listener) {
+      let wasActive = isInForeground();
+      const subscription = appState.addEventListener("change", (state) => {
+        const active = state !== "background";
+        if (active === wasActive) return;
+        wasActive = active;
+        listener(active);
+      });
+      return () => subscription.remove();
+    },
+    openSettings: () => linking.openSettings(),
+    async clearCache() {
+      for (const entry of listCache()) {
+        try {
+          entry.delete();
+        } catch {
+          // The system keeps protected entries of its own in the same folder.
+        }
+      }
+    },
+  };
+}
