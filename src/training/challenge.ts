@@ -1,0 +1,59 @@
+import { groupBy } from "../utils/collections";
+import { DAY } from "./dates";
+import { countsForRecords } from "./totals";
+import type { ChallengeLift, Enrollment, Instant, LoggedSet } from "./types";
+
+export const CHALLENGE_LENGTH = 18;
+export const DAYS_PER_WEEK = 3;
+const LONGEST_PAUSE = 14 * DAY;
+
+export type DayState = "locked" | "available" | "done";
+
+export function newEnrollment(id: string, now: Instant): Enrollment {
+  return {
+    id,
+    startedAt: now,
+    currentDay: 1,
+    status: "active",
+    lastActiveAt: now,
+  };
+}
+
+export function dayState(enrollment: Enrollment | null, day: number): DayState {
+  if (!enrollment || enrollment.status === "abandoned") return "locked";
+  if (enrollment.status === "completed" || day < enrollment.currentDay)
+    return "done";
+  return day === enrollment.currentDay ? "available" : "locked";
+}
+
+export function withDayDone(enrollment: Enrollment): Enrollment {
+  return enrollment.currentDay === CHALLENGE_LENGTH
+    ? { ...enrollment, status: "completed" }
+    : { ...enrollment, currentDay: enrollment.currentDay + 1 };
+}
+
+export function withActivity(enrollment: Enrollment, at: Instant): Enrollment {
+  return { ...enrollment, lastActiveAt: Math.max(enrollment.lastActiveAt, at) };
+}
+
+/** Whether to ask "resume or restart". */
+export function hasLapsed(enrollment: Enrollment, now: Instant): boolean {
+  return (
+    enrollment.status === "active" &&
+    now - enrollment.lastActiveAt > LONGEST_PAUSE
+  );
+}
+
+/** Each exercise's heaviest set, with the most reps at that weight. */
+export function bestLifts(sets: readonly LoggedSet[]): ChallengeLift[] {
+  const byExercise = groupBy(
+    sets.filter(countsForRecords),
+    (set) => set.exerciseId,
+  );
+  return [...byExercise.values()].map((ofExercise) => {
+    const [{ exerciseId, reps, weightKg }] = ofExercise.sort(
+      (a, b) => b.weightKey - a.weightKey || b.reps - a.reps,
+    );
+    return { exerciseId, reps, weightKg };
+  });
+}

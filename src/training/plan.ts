@@ -1,0 +1,189 @@
+import type {
+  LiveWorkout,
+  LoggedSet,
+  Plan,
+  PlanItem,
+  PlannedExercise,
+} from "./types";
+
+type Progress = Pick<LiveWorkout, "plan" | "sets">;
+
+export interface CurrentSet {
+  item: PlanItem;
+  /** Names this one set, so that a second tap cannot act on the next. */
+  slot: string;
+  number: number;
+  count: number;
+  isLastOfWorkout: boolean;
+}
+
+export function setsOf(
+  item: PlanItem,
+  sets: readonly LoggedSet[],
+): LoggedSet[] {
+  return sets.filter((set) => set.planItemId === item.id);
+}
+
+export function plannedSets(item: PlanItem): number {
+  return item.targetSets + item.extraSets;
+}
+
+export function setsLeft(item: PlanItem, sets: readonly LoggedSet[]): number {
+  return plannedSets(item) - item.skippedSets - setsOf(item, sets).length;
+}
+
+export function currentSet({ plan, sets }: Progress): CurrentSet | null {
+  const item = plan.items.find(({ id }) => id === plan.currentItemId);
+  if (!item) return null;
+  const count = plannedSets(item);
+  const number = count - setsLeft(item, sets) + 1;
+  return {
+    item,
+    slot: `${item.id}:${number}`,
+    number,
+    count,
+    isLastOfWorkout:
+      number === count &&
+      plan.items.every(
+        (other) => other === item || setsLeft(other, sets) === 0,
+      ),
+  };
+}
+
+function asItem(exercise: PlannedExercise, id: number): PlanItem {
+  const { exerciseId, targetSets, baseReps, targetReps, weightKg, advice } =
+    exercise;
+  return {
+    id,
+    exerciseId,
+    targetSets,
+    baseReps,
+    targetReps,
+    weightKg,
+    advice,
+    extraSets: 0,
+    skippedSets: 0,
+  };
+}
+
+function nextItemId(plan: Plan): number {
+  return Math.max(0, ...plan.items.map(({ id }) => id)) + 1;
+}
+
+function withItem(
+  plan: Plan,
+  itemId: number,
+  change: (item: PlanItem) => Partial<PlanItem>,
+): Plan {
+  return {
+    ...plan,
+    items: plan.items.map((item) =>
+      item.id === itemId ? { ...item, ...change(item) } : item,
+    ),
+  };
+}
+
+/** Stays while the exercise has sets left, and comes back round to any jumped over. */
+function moveOn({ plan, sets }: Progress): Plan {
+  const here = Math.max(
+    0,
+    plan.items.findIndex(({ id }) => id === plan.currentItemId),
+  );
+  const next = [...plan.items.slice(here), ...plan.items.slice(0, here)].find(
+    (item) => setsLeft(item, sets) > 0,
+  );
+  return next
+    ? { ...plan, currentItemId: next.id }
+    : { ...plan, currentItemId: null, restDeadline: null };
+}
+
+export function newPlan(
+  exercises: readonly PlannedExercise[],
+  restSec: number,
+): Plan {
+  const items = exercises.map((exercise, index) => asItem(exercise, index + 1));
+  return {
+    items,
+    currentItemId: items[0]?.id ?? null,
+    restSec,
+    restDeadline: null,
+  };
+}
+
+/** Follows a logged set, which `sets` already holds. Its weight carries over. */
+export function afterSet(
+  { plan, sets }: Progress,
+  itemId: number,
+  weightKg: number,
+): Plan {
+  return moveOn({ plan: withItem(plan, itemId, () => ({ weightKg })), sets });
+}
+
+function skip({ plan, sets }: Progress, itemId: number, most: number): Plan {
+  const skipped = withItem(plan, itemId, (item) => ({
+    skippedSets: item.skippedSets + Math.min(most, setsLeft(item, sets)),
+  }));
+  return moveOn({ plan: skipped, sets });
+}
+
+export function withSetSkipped(progress: Progress, itemId: number): Plan {
+  return skip(progress, itemId, 1);
+}
+
+export function withExerciseSkipped(progress: Progress, itemId: number): Plan {
+  return skip(progress, itemId, Infinity);
+}
+
+export function withSetAdded({ plan }: Progress, itemId: number): Plan {
+  return {
+    ...withItem(plan, itemId, (item) => ({ extraSets: item.extraSets + 1 })),
+    currentItemId: itemId,
+  };
+}
+
+/** Going to a finished exercise gives back its skipped sets, or else adds one. */
+export function withJumpTo({ plan, sets }: Progress, itemId: number): Plan {
+  const reopened = withItem(plan, itemId, (item) => {
+    if (setsLeft(item, sets) > 0) return {};
+    return item.skippedSets > 0
+      ? { skippedSets: 0 }
+      : { extraSets: item.extraSets + 1 };
+  });
+  return { ...reopened, currentItemId: itemId };
+}
+
+export function withExerciseAdded(
+  { plan }: Progress,
+  exercise: PlannedExercise,
+): Plan {
+  const item = asItem(exercise, nextItemId(plan));
+  return {
+    ...plan,
+    items: [...plan.items, item],
+    currentItemId: plan.currentItemId ?? item.id,
+  };
+}
+
+/** Sets already logged stay with the old exercise; the new one takes the rest. */
+export function withSwap(
+  { plan, sets }: Progress,
+  itemId: number,
+  exercise: PlannedExercise,
+): Plan {
+  const replacement = asItem(exercise, nextItemId(plan));
+  const items = plan.items.flatMap((item) => {
+    if (item.id !== itemId) return [item];
+    const done = setsOf(item, sets).length;
+    if (done === 0) return [replacement];
+    return [
+      { ...item, skippedSets: plannedSets(item) - done },
+      { ...replacement, targetSets: Math.max(1, item.targetSets - done) },
+    ];
+  });
+  const isCurrent = (plan.currentItemId ?? itemId) === itemId;
+  return {
+    ...plan,
+    items,
+    currentItemId: isCurrent ? replacement.id : plan.currentItemId,
+  };
+}

@@ -1,0 +1,74 @@
+import type { CatalogItem } from "../catalog/types";
+import { groupBy } from "../utils/collections";
+import { clamp, TARGET_REPS, TARGET_SETS } from "./limits";
+import { workingLift } from "./outings";
+import type { LoggedSet, PlanItem, TemplateItem } from "./types";
+
+/** The exercise to use in place of another, by the other's id. */
+export type StandingSwaps = Readonly<Record<string, string>>;
+
+/** An item whose weight the trainer suggests. */
+export function trainerItem(
+  exerciseId: string,
+  targetSets: number = 3,
+  targetReps: number = 10,
+): TemplateItem {
+  return {
+    exerciseId,
+    targetSets,
+    targetReps,
+    weightKg: null,
+    weightOnce: false,
+  };
+}
+
+export function fromCatalogItems(
+  items: readonly CatalogItem[],
+  hasBench: boolean,
+): TemplateItem[] {
+  return items.map(
+    ({ exerciseId, noBenchExerciseId, targetSets, targetReps }) =>
+      trainerItem(
+        hasBench ? exerciseId : (noBenchExerciseId ?? exerciseId),
+        targetSets,
+        targetReps,
+      ),
+  );
+}
+
+/** The targets stay. The weight was the other exercise's, so it goes. */
+export function swapped(item: TemplateItem, exerciseId: string): TemplateItem {
+  return trainerItem(exerciseId, item.targetSets, item.targetReps);
+}
+
+export function withStandingSwaps(
+  items: readonly TemplateItem[],
+  swaps: StandingSwaps,
+): TemplateItem[] {
+  return items.map((item) => {
+    const replacementId = swaps[item.exerciseId];
+    return replacementId ? swapped(item, replacementId) : item;
+  });
+}
+
+/** A workout as it was really done, as items to repeat it or to plan from. */
+export function itemsAsDone(
+  sets: readonly LoggedSet[],
+  planItems: readonly PlanItem[],
+): (TemplateItem & { weightKg: number })[] {
+  return [...groupBy(sets, (set) => set.exerciseId)].map(
+    ([exerciseId, all]) => {
+      const working = all.filter((set) => set.type === "working");
+      const done = working.length > 0 ? working : all;
+      const { reps, weightKg } = workingLift(done);
+      const planned = planItems.find((item) => item.exerciseId === exerciseId);
+      return {
+        exerciseId,
+        targetSets: clamp(done.length, TARGET_SETS),
+        targetReps: planned?.baseReps ?? clamp(reps, TARGET_REPS),
+        weightKg,
+        weightOnce: false,
+      };
+    },
+  );
+}
