@@ -1,3 +1,4 @@
+import { createQueue } from "../utils/queue";
 import { migrate } from "./migrate";
 import type { Sql } from "./sql";
 
@@ -30,13 +31,6 @@ async function inTransaction<Result>(
 
 /** Migrates the connection and puts it behind one queue, so that transactions never overlap. */
 export async function openDatabase(sql: Sql): Promise<Database> {
-  let queue: Promise<unknown> = Promise.resolve();
-  function enqueue<Result>(work: Work<Result>): Promise<Result> {
-    const result = queue.then(() => work(sql));
-    queue = result.catch(() => undefined);
-    return result;
-  }
-
   await sql.exec(`
     PRAGMA journal_mode = WAL;
     PRAGMA foreign_keys = ON;
@@ -44,8 +38,9 @@ export async function openDatabase(sql: Sql): Promise<Database> {
   `);
   await inTransaction(sql, migrate);
 
+  const enqueue = createQueue();
   return {
-    read: enqueue,
+    read: (work) => enqueue(() => work(sql)),
     write: (work) => enqueue(() => inTransaction(sql, work)),
     compact: () =>
       enqueue(() => sql.exec("VACUUM; PRAGMA wal_checkpoint(TRUNCATE);")),

@@ -1,0 +1,60 @@
+import type { Lift, Outing } from "../training/types";
+import { groupBy } from "../utils/collections";
+import type { Sql } from "./sql";
+
+/** The trainer looks back this far: two misses running step back. */
+const OUTINGS_JUDGED = 2;
+
+type Targets = NonNullable<Outing["targets"]>;
+type Row = Lift &
+  Pick<Outing, "startedAt" | "localDay"> & {
+    exerciseId: string;
+    workoutId: string;
+  } & (Targets | Record<keyof Targets, null>);
+
+function asOuting(rows: [Row, ...Row[]]): Outing {
+  const [first] = rows;
+  return {
+    startedAt: first.startedAt,
+    localDay: first.localDay,
+    targets:
+      first.targetSets === null
+        ? null
+        : {
+            targetSets: first.targetSets,
+            baseReps: first.baseReps,
+            targetReps: first.targetReps,
+          },
+    sets: rows.map(({ reps, weightKg }) => ({ reps, weightKg })),
+  };
+}
+
+/** Each exercise's latest outings in completed workouts, newest first. */
+export async function readLatestOutings(
+  sql: Sql,
+  exerciseIds: readonly string[],
+  before: number = Number.MAX_SAFE_INTEGER,
+): Promise<Record<string, Outing[]>> {
+  const rows = await sql.all<Row>(
+    `SELECT t.exerciseId, t.workoutId, t.startedAt, t.localDay,
+            s.reps, s.weightKg, p.targetSets, p.baseReps, p.targetReps
+     FROM json_each(?) AS wanted
+     CROSS JOIN exercise_totals AS t ON t.exerciseId = wanted.value AND t.startedAt IN (
+       SELECT startedAt FROM exercise_totals
+       WHERE exerciseId = wanted.value AND startedAt < ? AND workingSetCount > 0
+       ORDER BY startedAt DESC LIMIT ${OUTINGS_JUDGED})
+     CROSS JOIN sets AS s
+       ON s.workoutId = t.workoutId AND s.exerciseId = t.exerciseId AND s.type = 'working'
+     LEFT JOIN plan_items AS p ON p.workoutId = s.workoutId AND p.id = s.planItemId
+     ORDER BY t.startedAt DESC, t.workoutId, s.sequence`,
+    [JSON.stringify([...new Set(exerciseIds)]), before],
+  );
+  return Object.fromEntries(
+    [...groupBy(rows, (row) => row.exerciseId)].map(
+      ([exerciseId, ofExercise]) => [
+        exerciseId,
+        [...groupBy(ofExercise, (row) => row.workoutId).values()].map(asOuting),
+      ],
+    ),
+  );
+}
