@@ -1,0 +1,41 @@
+import { miniSerializeError, type SerializedError } from "@reduxjs/toolkit";
+import { createApi, fakeBaseQuery } from "@reduxjs/toolkit/query/react";
+import type { Database } from "../db/database";
+import type { Sql } from "../db/sql";
+
+/**
+ * "History" is whatever follows from completed workouts. "Records" also follows
+ * the sets of the workout in progress.
+ */
+const TAGS = ["History", "Records", "Challenge", "Health"] as const;
+
+/** Cached database reads. Each area adds its own with `injectEndpoints`. */
+export const reads = createApi({
+  reducerPath: "reads",
+  baseQuery: fakeBaseQuery<SerializedError>(),
+  tagTypes: TAGS,
+  endpoints: () => ({}),
+});
+
+/** Dispatched after a completed workout is added, edited or deleted. */
+export function historyChanged(): ReturnType<typeof reads.util.invalidateTags> {
+  return reads.util.invalidateTags([...TAGS]);
+}
+
+type QueryFn<Argument, Result> = (
+  argument: Argument,
+  api: { extra: unknown },
+) => Promise<{ data: Result } | { error: SerializedError }>;
+
+/** Makes an endpoint's `queryFn` from a function in `db/`. */
+export function reading<Argument, Result>(
+  read: (sql: Sql, argument: Argument) => Promise<Result>,
+): QueryFn<Argument, Result> {
+  return (argument, { extra }) =>
+    (extra as { db: Database }).db
+      .read((sql) => read(sql, argument))
+      .then(
+        (data) => ({ data }),
+        (error: unknown) => ({ error: miniSerializeError(error) }),
+      );
+}

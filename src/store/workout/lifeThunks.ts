@@ -1,0 +1,114 @@
+import type { UnknownAction } from "@reduxjs/toolkit";
+import { markCompleted, markDiscarded } from "../../db/closeWorkout";
+import { readLiveWorkout, writePlan } from "../../db/plans";
+import { insertWorkouts, updateWorkout } from "../../db/workouts";
+import { newPlan } from "../../training/plan";
+import { withRestSettled } from "../../training/rest";
+import { hasExpired, newWorkout } from "../../training/workoutLife";
+import { historyChanged } from "../reads";
+import { selectProfile } from "../setup/selectors";
+import { setupChanged } from "../setup/slice";
+import { readSetup } from "../setup/thunks";
+import type { AppThunk } from "../types";
+import { readSuggestions, type Outline } from "./outline";
+import { selectHasLiveWorkout } from "./selectors";
+import {
+  planChanged,
+  workoutClosed,
+  workoutLoaded,
+  workoutStarted,
+} from "./slice";
+import { step, type Step } from "./step";
+
+export function loadLiveWorkout(): AppThunk {
+  return (dispatch, _getState, { db, services, inTurn }) =>
+    inTurn(async () => {
+      const live = await db.read(readLiveWorkout);
+      dispatch(
+        workoutLoaded(
+          live && { ...live, plan: withRestSettled(live.plan, services.now()) },
+        ),
+      );
+    });
+}
+
+/** Does nothing while another workout is in progress. */
+export function startWorkout(outline: Outline): AppThunk {
+  return (dispatch, getState, { db, services, inTurn }) =>
+    inTurn(async () => {
+      const state = getState();
+      if (selectHasLiveWorkout(state)) return;
+      const { bodyWeightKg, restDefaultSec } = selectProfile(state);
+      const { name, muscleGroup, templateId, challengeDay, enrollmentId } =
+        outline;
+      const workout = newWorkout({
+        id: services.newId(),
+        startedAt: services.now(),
+        name,
+        muscleGroup,
+        templateId,
+        challengeDay,
+        enrollmentId,
+        bodyWeightKg,
+      });
+      const live = await db.write(async (sql) => {
+        const exercises = await readSuggestions(
+          sql,
+          state,
+          outline,
+          workout.startedAt,
+        );
+        const plan = newPlan(exercises, restDefaultSec);
+        await insertWorkouts(sql, [workout]);
+        await writePlan(sql, workout.id, plan);
+        return { workout, plan, sets: [] };
+      });
+      dispatch(workoutStarted(live));
+    });
+}
+
+export function noteLiveWorkout(note: string): AppThunk {
+  return step(async ({ sql, live, now }) => {
+    const patch = { note, updatedAt: now };
+    await updateWorkout(sql, live.workout.id, patch);
+    return [planChanged({ ...live, workout: { ...live.workout, ...patch } })];
+  });
+}
+
+async function discard({ sql, live, now }: Step): Promise<UnknownAction[]> {
+  const workoutId = live.workout.id;
+  await markDiscarded(sql, workoutId, now);
+  return [workoutClosed({ workoutId, state: "discarded" }), historyChanged()];
+}
+
+async function finish(
+  context: Step,
+  keepDayOpen: boolean,
+): Promise<UnknownAction[]> {
+  const { sql, live, state, now } = context;
+  if (live.sets.length === 0) return discard(context);
+  const { healthSync } = selectProfile(state);
+  await markCompleted(sql, live, { now, healthSync, keepDayOpen });
+  return [
+    setupChanged(await readSetup(sql, ["enrollment", "templates"])),
+    workoutClosed({ workoutId: live.workout.id, state: "completed" }),
+    historyChanged(),
+  ];
+}
+
+/** Completes the workout, or discards it if it has no sets. */
+export function saveWorkout({
+  keepDayOpen = false,
+}: { keepDayOpen?: boolean } = {}): AppThunk {
+  return step((context) => finish(context, keepDayOpen));
+}
+
+export function discardWorkout(): AppThunk {
+  return step(discard);
+}
+
+export function closeExpiredWorkout(): AppThunk {
+  return step(async (context) =>
+    hasExpired(context.live.workout, context.now) ? finish(context, false) : [],
+  );
+}
