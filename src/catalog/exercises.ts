@@ -27,7 +27,7 @@ const TEXTS: Record<Language, Record<string, ExerciseText>> = {
 };
 
 /** About the catalog's median, for exercises that it does not know. */
-const OWN_CALORIES_PER_REP = 0.7;
+const OWN_CALORIES_PER_REP = 0.9;
 
 const MUSCLES_OF_GROUP: Record<MuscleGroup, Muscle[]> = {
   chest: ["chest"],
