@@ -1,0 +1,57 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { space } from "../../theme";
+import type { DialSteps, Lift } from "../../training/types";
+import { Card } from "../Card";
+import { RepsStepper } from "../CountStepper";
+import { Divider } from "../Divider";
+import { WeightStepper } from "../WeightStepper";
+
+interface LiftFieldsProps {
+  lift: Lift;
+  steps: DialSteps;
+  repsHint?: string;
+  /** Replaces snapping to the nearest step. */
+  snap?: (typedKg: number) => number;
+  onChange: (change: Partial<Lift>) => void;
+}
+
+/** Reps and weight side by side, large enough to read from across the room. */
+export function LiftFields({
+  lift,
+  steps,
+  repsHint,
+  snap,
+  onChange,
+}: LiftFieldsProps): ReactElement {
+  const { t } = useTranslation("sets");
+  return (
+    <Card padded={false} style={styles.card}>
+      <View style={styles.half}>
+        <RepsStepper
+          size="large"
+          value={lift.reps}
+          hint={repsHint}
+          onChange={(reps) => onChange({ reps })}
+        />
+      </View>
+      <Divider vertical />
+      <View style={styles.half}>
+        <WeightStepper
+          size="large"
+          value={lift.weightKg}
+          steps={steps}
+          snap={snap}
+          hint={t("perDumbbell")}
+          onChange={(weightKg) => onChange({ weightKg })}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row" },
+  half: { flex: 1, padding: 10 },
+});
