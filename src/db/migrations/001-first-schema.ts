@@ -39,6 +39,15 @@ CREATE TABLE import_batches (
   importedAt INTEGER NOT NULL
 ) STRICT;
 
+-- What each name in an imported file became, so that a later export follows suit.
+CREATE TABLE import_matches (
+  importBatchId TEXT NOT NULL REFERENCES import_batches ON DELETE CASCADE,
+  nameKey TEXT NOT NULL,
+  matchedId TEXT NOT NULL,
+  halved INTEGER NOT NULL CHECK (halved IN (0, 1)),
+  PRIMARY KEY (importBatchId, nameKey)
+) STRICT;
+
 CREATE TABLE own_exercises (
   id TEXT PRIMARY KEY,
   name TEXT NOT NULL CHECK (name <> ''),

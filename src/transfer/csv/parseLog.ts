@@ -35,6 +35,10 @@ function typedText(row: Row, column: Column, tracker: Tracker): string {
   return text.replaceAll("\\n", "\n").replaceAll("\0", "");
 }
 
+function idIn(row: Row, column: Column, tracker: Tracker): string | null {
+  return (tracker === "Detent" && typedText(row, column, tracker)) || null;
+}
+
 function sourceNamed(text: string): SetSource {
   const source = text.toLowerCase();
   return source === "sensor" || source === "sensor_edited" ? source : "manual";
@@ -54,7 +58,7 @@ function exerciseReader(tracker: Tracker): (row: Row) => FileExercise {
     const named = keyOf(row.text("exercise"));
     if (!named)
       throw new TransferError({ code: "unnamedSet", row: row.number });
-    const id = (tracker === "Detent" && row.text("exerciseId")) || null;
+    const id = idIn(row, "exerciseId", tracker);
     const key = id ? `${id} ${named}` : named;
     let exercise = exercises.get(key);
     if (!exercise) {
@@ -80,7 +84,8 @@ function setReader(table: Table): (row: Row) => FileSet | SkipReason {
     const mark = folded(row.text("setType") || row.text("setOrder"));
     const reps = repsIn(row.text("reps"));
     if (reps === null) throw cellError("badReps", row.cell("reps"));
-    if (reps === 0) {
+    // Detent itself can log a set of 0 reps.
+    if (reps === 0 && !(tracker === "Detent" && row.text("reps"))) {
       if (REST_MARK.test(mark)) return "rest";
       if (NOTE_MARK.test(mark)) return "notASet";
       const measured = row.text("seconds") + row.text("distance");
@@ -111,7 +116,7 @@ function workoutFinder({ header, rows }: Table): (row: Row) => FileWorkout {
       : readSeconds(row.text("duration"));
     return {
       id,
-      sourceKey: row.text("sourceKey") || null,
+      sourceKey: idIn(row, "sourceKey", tracker),
       start,
       utcOffsetMin: within(readNumber(row.text("utcOffset")), UTC_OFFSET_MIN),
       durationSec: within(seconds, FILE_DURATION_SEC),
@@ -123,7 +128,7 @@ function workoutFinder({ header, rows }: Table): (row: Row) => FileWorkout {
   }
 
   return (row) => {
-    const id = (tracker === "Detent" && row.text("workoutId")) || null;
+    const id = idIn(row, "workoutId", tracker);
     const written = id ?? row.text("date");
     let workout = workouts.get(written);
     if (!workout) {

@@ -1,0 +1,273 @@
+import { defineStrings } from "../defineStrings";
+
+export const fileProblems = defineStrings({
+  en: {
+    tooLarge:
+      "This file is larger than {{limitMb}} MB, the most that Detent reads.",
+    emptyFile: "This file is empty. Export it again.",
+    unreadableFile:
+      "This file couldn’t be opened. If it is in a cloud drive, download it first.",
+    notUtf8:
+      "This file isn’t text in the UTF-8 encoding. Choose the original file, or save it as UTF-8 (in a spreadsheet, “CSV UTF-8”).",
+    foreignFile:
+      "This file has no header row from Strong, Hevy, FitNotes or Detent. Choose a CSV export from one of them.",
+    backupNotCsv:
+      "This is a Detent backup. Open it with “Restore a backup” in Settings.",
+    noSets: "This file holds no sets: none of its rows has any reps.",
+    unitNeeded:
+      "This file doesn’t say whether its weights are in kg or lb. Choose the unit that you used in the other app.",
+    missingColumn:
+      "This file has no column for $t(column.{{column}}). Export it again, and keep every column.",
+    column: {
+      date: "the date",
+      exercise: "the exercise",
+      weight: "the weight",
+      reps: "the reps",
+    },
+    repeatedColumn: "Two columns are named “{{value}}”. Remove or rename one.",
+    brokenQuotes:
+      "Row {{row}} has a quotation mark that isn’t closed properly. Correct it, or export the file again.",
+    surplusCells:
+      "Row {{row}} has more cells than the header. Put any name or number that holds a separator in quotation marks.",
+    unnamedSet: "Row {{row}} has reps but no exercise. Fill in its name.",
+    badDate:
+      "Row {{row}}: “{{value}}” isn’t a date. Write it like 2024-01-31 18:05.",
+    ambiguousDate:
+      "Row {{row}}: the file doesn’t show whether the day or the month comes first in dates like “{{value}}”. Choose the original export, or write dates like 2024-01-31.",
+    badWeight:
+      "Row {{row}}: “{{value}}” isn’t a weight. Write a number like 22.5, or leave it empty for bodyweight.",
+    ambiguousWeight:
+      "Row {{row}}: the mark in the weight “{{value}}” could stand for decimals or thousands. Write it with at most two decimals and no thousands separator.",
+    badReps:
+      "Row {{row}}: “{{value}}” isn’t a number of reps. Write a whole number, in digits alone.",
+    badUnit: "Row {{row}}: “{{value}}” isn’t a weight unit. Write kg or lb.",
+    notBackup:
+      "This file isn’t a Detent backup. A backup’s name starts with “detent-backup”. For a CSV file, use “Import workouts” in Settings.",
+    newerBackup:
+      "This backup is from a newer version of Detent. Update the app, then try again.",
+    unreadableBackup:
+      "This backup was cut short or edited, and is no longer valid JSON. Choose another copy.",
+    damagedBackup:
+      "This backup has a missing or impossible value ({{place}}). Choose another copy.",
+    workoutRunning:
+      "A workout is in progress. Save or discard it before you restore a backup.",
+  },
+  fr: {
+    tooLarge:
+      "Ce fichier dépasse {{limitMb}} Mo, la taille maximale que Detent peut lire.",
+    emptyFile: "Ce fichier est vide. Exportez-le à nouveau.",
+    unreadableFile:
+      "Impossible d’ouvrir ce fichier. S’il est dans le cloud, téléchargez-le d’abord.",
+    notUtf8:
+      "Ce fichier n’est pas un texte encodé en UTF-8. Choisissez le fichier d’origine ou enregistrez-le en UTF-8 (dans un tableur, « CSV UTF-8 »).",
+    foreignFile:
+      "Ce fichier n’a pas de ligne d’en-tête de Strong, Hevy, FitNotes ou Detent. Choisissez un export CSV de l’une de ces apps.",
+    backupNotCsv:
+      "Ce fichier est une sauvegarde Detent. Ouvrez-le avec « Restaurer une sauvegarde » dans les réglages.",
+    noSets:
+      "Ce fichier ne contient aucune série : aucune ligne n’a de répétitions.",
+    unitNeeded:
+      "Ce fichier n’indique pas si ses poids sont en kg ou en lb. Choisissez l’unité que vous utilisiez dans l’autre app.",
+    missingColumn:
+      "Ce fichier n’a pas de colonne pour $t(column.{{column}}). Exportez-le à nouveau en gardant toutes les colonnes.",
+    column: {
+      date: "la date",
+      exercise: "l’exercice",
+      weight: "le poids",
+      reps: "les répétitions",
+    },
+    repeatedColumn:
+      "Deux colonnes s’appellent « {{value}} ». Supprimez-en une ou renommez-la.",
+    brokenQuotes:
+      "La ligne {{row}} contient un guillemet mal refermé. Corrigez-le ou exportez à nouveau le fichier.",
+    surplusCells:
+      "La ligne {{row}} a plus de cellules que l’en-tête. Mettez entre guillemets tout nom ou nombre contenant un séparateur.",
+    unnamedSet:
+      "La ligne {{row}} a des répétitions mais pas d’exercice. Ajoutez son nom.",
+    badDate:
+      "Ligne {{row}} : « {{value}} » n’est pas une date. Écrivez-la sous la forme 2024-01-31 18:05.",
+    ambiguousDate:
+      "Ligne {{row}} : le fichier ne permet pas de savoir si le jour ou le mois vient en premier dans « {{value}} ». Choisissez l’export d’origine ou écrivez les dates sous la forme 2024-01-31.",
+    badWeight:
+      "Ligne {{row}} : « {{value}} » n’est pas un poids. Écrivez un nombre comme 22.5, ou laissez vide pour le poids du corps.",
+    ambiguousWeight:
+      "Ligne {{row}} : dans le poids « {{value}} », le séparateur peut marquer les décimales ou les milliers. Écrivez-le avec deux décimales au plus, sans séparateur de milliers.",
+    badReps:
+      "Ligne {{row}} : « {{value}} » n’est pas un nombre de répétitions. Écrivez un nombre entier, en chiffres uniquement.",
+    badUnit:
+      "Ligne {{row}} : « {{value}} » n’est pas une unité de poids. Écrivez kg ou lb.",
+    notBackup:
+      "Ce fichier n’est pas une sauvegarde Detent, dont le nom commence par « detent-backup ». Pour un fichier CSV, utilisez « Importer des séances » dans les réglages.",
+    newerBackup:
+      "Cette sauvegarde provient d’une version plus récente de Detent. Mettez l’app à jour, puis réessayez.",
+    unreadableBackup:
+      "Cette sauvegarde a été tronquée ou modifiée et n’est plus un JSON valide. Choisissez une autre copie.",
+    damagedBackup:
+      "Cette sauvegarde contient une valeur manquante ou impossible ({{place}}). Choisissez une autre copie.",
+    workoutRunning:
+      "Une séance est en cours. Enregistrez-la ou abandonnez-la avant de restaurer une sauvegarde.",
+  },
+  de: {
+    tooLarge:
+      "Diese Datei ist größer als {{limitMb}} MB. Mehr kann Detent nicht lesen.",
+    emptyFile: "Diese Datei ist leer. Exportiere sie noch einmal.",
+    unreadableFile:
+      "Diese Datei ließ sich nicht öffnen. Liegt sie in einer Cloud, lade sie zuerst herunter.",
+    notUtf8:
+      "Diese Datei ist kein Text in der Kodierung UTF-8. Wähle die Originaldatei oder speichere sie als UTF-8 (im Tabellenprogramm „CSV UTF-8“).",
+    foreignFile:
+      "Diese Datei hat keine Kopfzeile von Strong, Hevy, FitNotes oder Detent. Wähle einen CSV-Export aus einer dieser Apps.",
+    backupNotCsv:
+      "Das ist ein Detent-Backup. Öffne es in den Einstellungen mit „Backup wiederherstellen“.",
+    noSets:
+      "Diese Datei enthält keine Sätze: In keiner Zeile stehen Wiederholungen.",
+    unitNeeded:
+      "In dieser Datei steht nicht, ob die Gewichte in kg oder lb sind. Wähle die Einheit, die du in der anderen App benutzt hast.",
+    missingColumn:
+      "In dieser Datei fehlt die Spalte für $t(column.{{column}}). Exportiere sie noch einmal mit allen Spalten.",
+    column: {
+      date: "das Datum",
+      exercise: "die Übung",
+      weight: "das Gewicht",
+      reps: "die Wiederholungen",
+    },
+    repeatedColumn:
+      "Zwei Spalten heißen „{{value}}“. Entferne eine oder benenne sie um.",
+    brokenQuotes:
+      "In Zeile {{row}} ist ein Anführungszeichen nicht richtig geschlossen. Korrigiere es oder exportiere die Datei noch einmal.",
+    surplusCells:
+      "Zeile {{row}} hat mehr Zellen als die Kopfzeile. Setze Namen oder Zahlen mit einem Trennzeichen in Anführungszeichen.",
+    unnamedSet:
+      "Zeile {{row}} hat Wiederholungen, aber keine Übung. Trage den Namen ein.",
+    badDate:
+      "Zeile {{row}}: „{{value}}“ ist kein Datum. Schreibe es wie 2024-01-31 18:05.",
+    ambiguousDate:
+      "Zeile {{row}}: Die Datei zeigt nicht, ob in „{{value}}“ der Tag oder der Monat vorn steht. Wähle den Originalexport oder schreibe das Datum wie 2024-01-31.",
+    badWeight:
+      "Zeile {{row}}: „{{value}}“ ist kein Gewicht. Schreibe eine Zahl wie 22.5 oder lass die Zelle für Körpergewicht leer.",
+    ambiguousWeight:
+      "Zeile {{row}}: Im Gewicht „{{value}}“ kann das Zeichen Dezimalstellen oder Tausender trennen. Schreibe es mit höchstens zwei Dezimalstellen und ohne Tausenderzeichen.",
+    badReps:
+      "Zeile {{row}}: „{{value}}“ ist keine Anzahl von Wiederholungen. Schreibe eine ganze Zahl, nur mit Ziffern.",
+    badUnit:
+      "Zeile {{row}}: „{{value}}“ ist keine Gewichtseinheit. Schreibe kg oder lb.",
+    notBackup:
+      "Diese Datei ist kein Detent-Backup. Dessen Name beginnt mit „detent-backup“. Nutze für eine CSV-Datei „Trainings importieren“ in den Einstellungen.",
+    newerBackup:
+      "Dieses Backup stammt aus einer neueren Version von Detent. Aktualisiere die App und versuche es erneut.",
+    unreadableBackup:
+      "Dieses Backup wurde abgeschnitten oder bearbeitet und ist kein gültiges JSON mehr. Wähle eine andere Kopie.",
+    damagedBackup:
+      "In diesem Backup fehlt ein Wert oder ist ungültig ({{place}}). Wähle eine andere Kopie.",
+    workoutRunning:
+      "Ein Training läuft gerade. Speichere oder verwirf es, bevor du ein Backup wiederherstellst.",
+  },
+  es: {
+    tooLarge:
+      "Este archivo supera los {{limitMb}} MB, el máximo que lee Detent.",
+    emptyFile: "Este archivo está vacío. Vuelve a exportarlo.",
+    unreadableFile:
+      "No se pudo abrir este archivo. Si está en la nube, descárgalo primero.",
+    notUtf8:
+      "Este archivo no es texto con codificación UTF-8. Elige el archivo original o guárdalo como UTF-8 (en una hoja de cálculo, «CSV UTF-8»).",
+    foreignFile:
+      "Este archivo no tiene un encabezado de Strong, Hevy, FitNotes o Detent. Elige un CSV exportado desde una de esas apps.",
+    backupNotCsv:
+      "Es una copia de seguridad de Detent. Ábrela con «Restaurar una copia» en Ajustes.",
+    noSets: "Este archivo no contiene series: ninguna fila tiene repeticiones.",
+    unitNeeded:
+      "Este archivo no indica si los pesos están en kg o en lb. Elige la unidad que usabas en la otra app.",
+    missingColumn:
+      "A este archivo le falta la columna para $t(column.{{column}}). Vuelve a exportarlo con todas las columnas.",
+    column: {
+      date: "la fecha",
+      exercise: "el ejercicio",
+      weight: "el peso",
+      reps: "las repeticiones",
+    },
+    repeatedColumn:
+      "Hay dos columnas llamadas «{{value}}». Quita una o cámbiale el nombre.",
+    brokenQuotes:
+      "La fila {{row}} tiene unas comillas mal cerradas. Corrígelas o vuelve a exportar el archivo.",
+    surplusCells:
+      "La fila {{row}} tiene más celdas que el encabezado. Pon entre comillas los nombres o números que contengan un separador.",
+    unnamedSet:
+      "La fila {{row}} tiene repeticiones pero no ejercicio. Escribe su nombre.",
+    badDate:
+      "Fila {{row}}: «{{value}}» no es una fecha. Escríbela como 2024-01-31 18:05.",
+    ambiguousDate:
+      "Fila {{row}}: el archivo no aclara si en «{{value}}» va primero el día o el mes. Elige la exportación original o escribe las fechas como 2024-01-31.",
+    badWeight:
+      "Fila {{row}}: «{{value}}» no es un peso. Escribe un número como 22.5 o déjalo vacío para el peso corporal.",
+    ambiguousWeight:
+      "Fila {{row}}: en el peso «{{value}}» el signo puede separar decimales o miles. Escríbelo con dos decimales como máximo y sin separador de miles.",
+    badReps:
+      "Fila {{row}}: «{{value}}» no es un número de repeticiones. Escribe un número entero, solo con cifras.",
+    badUnit:
+      "Fila {{row}}: «{{value}}» no es una unidad de peso. Escribe kg o lb.",
+    notBackup:
+      "Este archivo no es una copia de Detent, cuyo nombre empieza por «detent-backup». Para un CSV, usa «Importar entrenamientos» en Ajustes.",
+    newerBackup:
+      "Esta copia es de una versión más reciente de Detent. Actualiza la app y vuelve a intentarlo.",
+    unreadableBackup:
+      "Esta copia está incompleta o se ha editado y ya no es un JSON válido. Elige otra.",
+    damagedBackup:
+      "En esta copia falta un valor o no es válido ({{place}}). Elige otra.",
+    workoutRunning:
+      "Hay un entrenamiento en curso. Guárdalo o descártalo antes de restaurar una copia.",
+  },
+  it: {
+    tooLarge:
+      "Questo file supera i {{limitMb}} MB, il massimo che Detent può leggere.",
+    emptyFile: "Questo file è vuoto. Esportalo di nuovo.",
+    unreadableFile:
+      "Impossibile aprire questo file. Se è nel cloud, scaricalo prima.",
+    notUtf8:
+      "Questo file non è un testo con codifica UTF-8. Scegli il file originale o salvalo in UTF-8 (in un foglio di calcolo, «CSV UTF-8»).",
+    foreignFile:
+      "Questo file non ha un’intestazione di Strong, Hevy, FitNotes o Detent. Scegli un CSV esportato da una di queste app.",
+    backupNotCsv:
+      "Questo è un backup di Detent. Aprilo con «Ripristina un backup» nelle impostazioni.",
+    noSets: "Questo file non contiene serie: nessuna riga ha ripetizioni.",
+    unitNeeded:
+      "Questo file non indica se i pesi sono in kg o in lb. Scegli l’unità che usavi nell’altra app.",
+    missingColumn:
+      "In questo file manca la colonna per $t(column.{{column}}). Esportalo di nuovo con tutte le colonne.",
+    column: {
+      date: "la data",
+      exercise: "l’esercizio",
+      weight: "il peso",
+      reps: "le ripetizioni",
+    },
+    repeatedColumn:
+      "Due colonne si chiamano «{{value}}». Eliminane una o rinominala.",
+    brokenQuotes:
+      "La riga {{row}} ha virgolette non chiuse correttamente. Correggile o esporta di nuovo il file.",
+    surplusCells:
+      "La riga {{row}} ha più celle dell’intestazione. Metti tra virgolette i nomi o i numeri che contengono un separatore.",
+    unnamedSet:
+      "La riga {{row}} ha ripetizioni ma nessun esercizio. Inserisci il nome.",
+    badDate:
+      "Riga {{row}}: «{{value}}» non è una data. Scrivila come 2024-01-31 18:05.",
+    ambiguousDate:
+      "Riga {{row}}: il file non chiarisce se in «{{value}}» viene prima il giorno o il mese. Scegli l’esportazione originale o scrivi le date come 2024-01-31.",
+    badWeight:
+      "Riga {{row}}: «{{value}}» non è un peso. Scrivi un numero come 22.5 o lascia vuoto per il corpo libero.",
+    ambiguousWeight:
+      "Riga {{row}}: nel peso «{{value}}» il segno può separare i decimali o le migliaia. Scrivilo con al massimo due decimali e senza separatore delle migliaia.",
+    badReps:
+      "Riga {{row}}: «{{value}}» non è un numero di ripetizioni. Scrivi un numero intero, solo in cifre.",
+    badUnit:
+      "Riga {{row}}: «{{value}}» non è un’unità di peso. Scrivi kg o lb.",
+    notBackup:
+      "Questo file non è un backup di Detent, il cui nome inizia con «detent-backup». Per un CSV, usa «Importa allenamenti» nelle impostazioni.",
+    newerBackup:
+      "Questo backup proviene da una versione più recente di Detent. Aggiorna l’app e riprova.",
+    unreadableBackup:
+      "Questo backup è stato troncato o modificato e non è più un JSON valido. Scegli un’altra copia.",
+    damagedBackup:
+      "In questo backup un valore manca o non è valido ({{place}}). Scegli un’altra copia.",
+    workoutRunning:
+      "C’è un allenamento in corso. Salvalo o scartalo prima di ripristinare un backup.",
+  },
+});
