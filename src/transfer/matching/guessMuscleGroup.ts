@@ -1,5 +1,7 @@
+import { bundledFacts } from "../../catalog/exercises";
 import { MUSCLE_GROUPS, type MuscleGroup } from "../../catalog/types";
 import { fold } from "../text";
+import { matchCatalog } from "./matchCatalog";
 
 /** The first that fits wins: a leg curl is no curl, and an upright row no row. */
 const HINTS: readonly (readonly [MuscleGroup, RegExp])[] = [
@@ -41,6 +43,7 @@ function hintIn(text: string): MuscleGroup | undefined {
 export function guessMuscleGroup(name: string, category: string): MuscleGroup {
   return (
     muscleGroupNamed(category) ??
+    bundledFacts(matchCatalog(name)?.exerciseId ?? "")?.muscleGroup ??
     hintIn(category) ??
     hintIn(name) ??
     "full_body"

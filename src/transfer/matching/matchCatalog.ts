@@ -1,8 +1,5 @@
-import de from "../../catalog/data/text/de.json";
-import en from "../../catalog/data/text/en.json";
-import es from "../../catalog/data/text/es.json";
-import fr from "../../catalog/data/text/fr.json";
-import it from "../../catalog/data/text/it.json";
+import { bundledExercises } from "../../catalog/exercises";
+import { LANGUAGES } from "../../catalog/types";
 import { fold } from "../text";
 import otherNames from "./otherNames.json";
 
@@ -56,11 +53,9 @@ let idsByWords: Map<string, string> | undefined;
 
 function indexNames(): Map<string, string> {
   const index = new Map<string, string>();
-  const texts: Record<string, { name: string }>[] = [it, es, de, fr, en];
-  for (const text of texts) {
-    for (const [id, { name }] of Object.entries(text)) {
-      index.set(wordsOf(name), id);
-    }
+  // English comes last, so that it wins where two languages share a name.
+  for (const { id, name } of LANGUAGES.toReversed().flatMap(bundledExercises)) {
+    index.set(wordsOf(name), id);
   }
   for (const [id, names] of Object.entries(otherNames)) {
     for (const name of names) index.set(wordsOf(name), id);

@@ -1,5 +1,6 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { FILE_TYPES, type Files } from "../../src/services/files/types";
+import { download } from "./download";
 
 /** A browser has no share sheet for files, so it downloads them. */
 export const browserFiles: Files = {
@@ -14,11 +15,7 @@ export const browserFiles: Files = {
     };
   },
   async share({ name, type, text }) {
-    const link = document.createElement("a");
-    link.download = name;
-    link.href = URL.createObjectURL(
-      new Blob([text], { type: FILE_TYPES[type].mimeType }),
-    );
-    link.click();
+    const blob = new Blob([text], { type: FILE_TYPES[type].mimeType });
+    download(URL.createObjectURL(blob), name);
   },
 };

@@ -1,0 +1,11 @@
+import { readPastImports, type PastImport } from "../../db/imports";
+import { reading, reads } from "../reads";
+
+export const { usePastImportsQuery } = reads.injectEndpoints({
+  endpoints: (build) => ({
+    pastImports: build.query<PastImport[], void>({
+      queryFn: reading(readPastImports),
+      providesTags: ["History"],
+    }),
+  }),
+});

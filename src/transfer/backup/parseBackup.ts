@@ -1,0 +1,156 @@
+import { z } from "zod";
+import { bundledFacts } from "../../catalog/exercises";
+import type { Instant } from "../../training/types";
+import { FILE_INSTANT } from "../limits";
+import { TransferError } from "../problems";
+import { BACKUP_FORMAT, BACKUP_VERSION, looksLikeBackup } from "./format";
+import { TABLE_NAMES, TABLES, type TableName, type Tables } from "./tables";
+
+export interface Backup {
+  createdAt: Instant;
+  tables: Tables;
+}
+
+const LABEL = z.object({
+  format: z.literal(BACKUP_FORMAT),
+  version: z.int().min(1),
+});
+
+const STORED_TABLE = z.object({
+  columns: z.array(z.string()),
+  rows: z.array(z.unknown()),
+});
+
+const CONTENTS = z.object({
+  createdAt: z.int().min(FILE_INSTANT.min).max(FILE_INSTANT.max),
+  tables: z.record(z.string(), STORED_TABLE),
+});
+
+/** Names the place as `sets 12 reps`, with rows counted from 1. */
+function damagedAt(...path: PropertyKey[]): TransferError {
+  const place = path
+    .map((step) => (typeof step === "number" ? step + 1 : String(step)))
+    .join(" ");
+  return new TransferError({ code: "damagedBackup", place });
+}
+
+function checked<Value>(
+  schema: z.ZodType<Value>,
+  value: unknown,
+  ...path: PropertyKey[]
+): Value {
+  const result = schema.safeParse(value);
+  if (result.success) return result.data;
+  throw damagedAt(...path, ...(result.error.issues[0]?.path ?? []));
+}
+
+function readJson(text: string): unknown {
+  if (!looksLikeBackup(text)) throw new TransferError({ code: "notBackup" });
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw new TransferError({ code: "unreadableBackup" });
+  }
+}
+
+function readRows(
+  table: TableName,
+  stored: z.infer<typeof STORED_TABLE> | undefined,
+): unknown[] {
+  if (!stored) throw damagedAt(table);
+  const { columns, rows } = stored;
+  return rows.map((values, index) => {
+    if (!Array.isArray(values) || values.length !== columns.length) {
+      throw damagedAt(table, index);
+    }
+    const row: Record<string, unknown> = {};
+    columns.forEach((column, at) => (row[column] = values[at]));
+    return checked<unknown>(TABLES[table], row, table, index);
+  });
+}
+
+function checkEach<Row>(
+  table: TableName,
+  column: string,
+  rows: readonly Row[],
+  isSound: (row: Row, index: number) => unknown,
+): void {
+  const index = rows.findIndex((row, at) => !isSound(row, at));
+  if (index >= 0) throw damagedAt(table, index, column);
+}
+
+function checkExerciseIds(tables: Tables): void {
+  const own = tables.own_exercises;
+  checkEach("own_exercises", "id", own, ({ id }) => !bundledFacts(id));
+  const ownIds = new Set(own.map(({ id }) => id));
+  for (const table of TABLE_NAMES) {
+    for (const column of ["exerciseId", "replacementId"]) {
+      if (!(column in TABLES[table].shape)) continue;
+      checkEach<Record<string, unknown>>(
+        table,
+        column,
+        tables[table],
+        (row) => {
+          const id = String(row[column]);
+          return ownIds.has(id) || bundledFacts(id);
+        },
+      );
+    }
+  }
+}
+
+/** What the app relies on, and the database's own constraints would let through. */
+function checkLinks(tables: Tables): void {
+  const { profile, workouts, sets, enrollments, plan_positions } = tables;
+  if (profile.length !== 1) throw damagedAt("profile");
+  checkExerciseIds(tables);
+
+  const setIds = new Map<string, Set<string>>();
+  checkEach(
+    "workouts",
+    "id",
+    workouts,
+    ({ id }) => !setIds.has(id) && setIds.set(id, new Set()),
+  );
+  for (const { id, state } of workouts) {
+    if (state === "discarded") setIds.delete(id);
+  }
+  checkEach("sets", "workoutId", sets, (set) => setIds.has(set.workoutId));
+  checkEach("sets", "id", sets, ({ workoutId, id }) => {
+    const taken = setIds.get(workoutId);
+    return !taken?.has(id) && taken?.add(id);
+  });
+
+  // Either would be out of sight, and yet stop the user from starting another.
+  checkEach(
+    "workouts",
+    "state",
+    workouts,
+    ({ id, state }) =>
+      state !== "in_progress" || plan_positions[0]?.workoutId === id,
+  );
+  checkEach(
+    "enrollments",
+    "status",
+    enrollments,
+    ({ status }, index) =>
+      status !== "active" || index === enrollments.length - 1,
+  );
+}
+
+/** Checks every value, or throws a `TransferError` that names the first bad one. */
+export function parseBackup(text: string): Backup {
+  const json = readJson(text);
+  if (checked(LABEL, json).version > BACKUP_VERSION) {
+    throw new TransferError({ code: "newerBackup" });
+  }
+  const contents = checked(CONTENTS, json);
+  const tables = Object.fromEntries(
+    TABLE_NAMES.map((table) => [
+      table,
+      readRows(table, contents.tables[table]),
+    ]),
+  ) as Tables;
+  checkLinks(tables);
+  return { createdAt: contents.createdAt, tables };
+}

@@ -1,0 +1,63 @@
+import { insertRows, type Sql, type SqlValue } from "../../db/sql";
+import { readLiveWorkout } from "../../db/plans";
+import { insertWorkouts } from "../../db/workouts";
+import { newWorkout } from "../../training/workoutLife";
+import { groupBy } from "../../utils/collections";
+import { TransferError } from "../problems";
+import { storeSets, type OnProgress } from "../storeSets";
+import type { Backup } from "./parseBackup";
+import { columnsOf, TABLE_NAMES, type TableName, type Tables } from "./tables";
+
+const BROKEN_CONSTRAINT = /(UNIQUE|CHECK|FOREIGN KEY) constraint failed.*/;
+
+function fill(
+  sql: Sql,
+  table: TableName,
+  tables: Tables,
+  onProgress?: OnProgress,
+): Promise<void> {
+  if (table === "workouts") {
+    // Nothing is queued for the health dashboard, so nothing may wait for it.
+    const workouts = tables.workouts.map((row) =>
+      newWorkout({
+        ...row,
+        healthSyncState: row.healthRecordId === null ? "off" : "synced",
+      }),
+    );
+    return insertWorkouts(sql, workouts);
+  }
+  if (table === "sets") {
+    const changes = [...groupBy(tables.sets, (set) => set.workoutId)].map(
+      ([workoutId, put]) => ({ workoutId, put }),
+    );
+    return storeSets(sql, changes, onProgress);
+  }
+  const rows: Record<string, SqlValue>[] = tables[table];
+  return insertRows(sql, table, columnsOf(table), rows);
+}
+
+/** Replaces everything, in the caller's transaction. */
+export async function restoreBackup(
+  sql: Sql,
+  { tables }: Backup,
+  onProgress?: OnProgress,
+): Promise<void> {
+  if (await readLiveWorkout(sql)) {
+    throw new TransferError({ code: "workoutRunning" });
+  }
+  // Records and totals go with their sets and workouts, and are rebuilt with them.
+  for (const table of TABLE_NAMES.toReversed()) {
+    await sql.run(`DELETE FROM ${table}`);
+  }
+  try {
+    for (const table of TABLE_NAMES) await fill(sql, table, tables, onProgress);
+  } catch (error) {
+    const place = BROKEN_CONSTRAINT.exec(String(error))?.[0];
+    throw place ? new TransferError({ code: "damagedBackup", place }) : error;
+  }
+  // A deletion stays queued, unless the backup brings its workout back.
+  await sql.run(
+    `DELETE FROM health_queue
+     WHERE action = 'write' OR workoutId IN (SELECT id FROM workouts)`,
+  );
+}

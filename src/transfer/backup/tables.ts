@@ -1,0 +1,194 @@
+import { z } from "zod";
+import {
+  DUMBBELL_MODELS,
+  LANGUAGES,
+  LEVELS,
+  MUSCLE_GROUPS,
+  UNITS,
+} from "../../catalog/types";
+import { CHALLENGE_DAYS } from "../../catalog/workouts";
+import {
+  REST_SEC,
+  TARGET_REPS,
+  TARGET_SETS,
+  type Range,
+} from "../../training/limits";
+import type { Advice } from "../../training/types";
+import { FILE_REPS, UTC_OFFSET_MIN } from "../limits";
+
+function wholeIn({ min, max }: Range): z.ZodNumber {
+  return z.int().min(min).max(max);
+}
+
+const id = z.string().min(1);
+const name = z.string().min(1);
+const text = z.string();
+const flag = z.literal([0, 1]);
+const count = z.int().min(0);
+const amount = z.number().min(0);
+const bodyWeightKg = z.number().positive().nullable();
+const instant = wholeIn({ min: Date.UTC(1900, 0), max: Date.UTC(2300, 0) });
+const localDay = z.iso.date().regex(/^(19|2[012])/);
+const muscleGroup = z.enum(MUSCLE_GROUPS);
+const challengeDay = wholeIn({ min: 1, max: CHALLENGE_DAYS.length });
+/** The player draws a row for each. */
+const setsInPlan = wholeIn({ min: 0, max: 1000 });
+
+// Typed so that a new kind of advice cannot be left out.
+const ADVICE: { [Kind in Advice]: Kind } = {
+  first_time: "first_time",
+  step_up: "step_up",
+  hold: "hold",
+  step_back: "step_back",
+  after_break: "after_break",
+  reps_before_jump: "reps_before_jump",
+  reps_at_top: "reps_at_top",
+  new_rep_target: "new_rep_target",
+  own_weight: "own_weight",
+  planned: "planned",
+  repeat: "repeat",
+};
+
+/** What a backup holds of each table. A table comes after those that it refers to. */
+export const TABLES = {
+  profile: z.object({
+    id,
+    units: z.enum(UNITS),
+    language: z.enum(LANGUAGES).nullable(),
+    dumbbellModel: z.enum(DUMBBELL_MODELS),
+    bodyWeightKg,
+    healthSync: flag,
+    restDefaultSec: wholeIn(REST_SEC),
+    experience: z.enum(LEVELS),
+    hasBench: flag,
+    voiceCoach: flag,
+  }),
+  own_dial_steps: z.object({
+    model: z.enum(DUMBBELL_MODELS),
+    units: z.enum(UNITS),
+    step: z.number().positive(),
+  }),
+  import_batches: z.object({
+    id,
+    tracker: text,
+    fileName: text,
+    importedAt: instant,
+  }),
+  import_matches: z.object({
+    importBatchId: id,
+    nameKey: text,
+    matchedId: id,
+    halved: flag,
+  }),
+  own_exercises: z.object({
+    id,
+    name,
+    muscleGroup,
+    cues: text,
+    archived: flag,
+    importBatchId: id.nullable(),
+  }),
+  exercise_notes: z.object({ exerciseId: id, note: text }),
+  standing_swaps: z.object({ exerciseId: id, replacementId: id }),
+  templates: z.object({
+    id,
+    name,
+    muscleGroup,
+    plannedFrom: text.nullable(),
+    position: z.int(),
+  }),
+  template_items: z.object({
+    templateId: id,
+    position: z.int(),
+    exerciseId: id,
+    targetSets: wholeIn(TARGET_SETS),
+    targetReps: wholeIn(TARGET_REPS),
+    weightKg: amount.nullable(),
+    weightOnce: flag,
+  }),
+  enrollments: z.object({
+    id,
+    startedAt: instant,
+    currentDay: challengeDay,
+    status: z.enum(["active", "completed", "abandoned"]),
+    lastActiveAt: instant,
+  }),
+  workouts: z.object({
+    id,
+    state: z.enum(["in_progress", "completed", "discarded"]),
+    name: text.nullable(),
+    muscleGroup,
+    templateId: id.nullable(),
+    challengeDay: challengeDay.nullable(),
+    enrollmentId: id.nullable(),
+    startedAt: instant,
+    endedAt: instant.nullable(),
+    updatedAt: instant,
+    editedAt: instant.nullable(),
+    localDay,
+    utcOffsetMin: wholeIn(UTC_OFFSET_MIN),
+    bodyWeightKg,
+    note: text,
+    healthRecordId: text.nullable(),
+    importBatchId: id.nullable(),
+    sourceKey: text.nullable(),
+  }),
+  plan_items: z.object({
+    workoutId: id,
+    id: z.int(),
+    position: z.int(),
+    exerciseId: id,
+    targetSets: wholeIn(TARGET_SETS),
+    baseReps: wholeIn(TARGET_REPS),
+    targetReps: wholeIn(TARGET_REPS),
+    weightKg: amount,
+    advice: z.enum(ADVICE),
+    extraSets: setsInPlan,
+    skippedSets: setsInPlan,
+  }),
+  plan_positions: z.object({
+    workoutId: id,
+    currentItemId: z.int().nullable(),
+    restSec: wholeIn(REST_SEC),
+    restDeadline: instant.nullable(),
+  }),
+  sets: z.object({
+    workoutId: id,
+    id,
+    exerciseId: id,
+    planItemId: z.int().nullable(),
+    sequence: z.int(),
+    reps: wholeIn(FILE_REPS),
+    weightKg: amount,
+    source: z.enum(["manual", "sensor", "sensor_edited"]),
+    type: z.enum(["working", "warmup"]),
+    note: text,
+    completedAt: instant,
+  }),
+  challenge_results: z.object({
+    enrollmentId: id,
+    day: challengeDay,
+    workoutId: id.nullable(),
+    localDay,
+    durationSec: count,
+    setCount: count,
+    volumeKg: amount,
+  }),
+  challenge_lifts: z.object({
+    enrollmentId: id,
+    day: challengeDay,
+    position: z.int(),
+    exerciseId: id,
+    reps: wholeIn(FILE_REPS),
+    weightKg: amount,
+  }),
+};
+
+export type TableName = keyof typeof TABLES;
+export type Tables = { [Name in TableName]: z.infer<(typeof TABLES)[Name]>[] };
+
+export const TABLE_NAMES = Object.keys(TABLES) as TableName[];
+
+export function columnsOf(table: TableName): string[] {
+  return Object.keys(TABLES[table].shape);
+}
