@@ -1,0 +1,134 @@
+import { translator } from "../i18n";
+import { fold, remembering } from "../transfer/text";
+import { sumBy } from "../utils/collections";
+import { bundledExercises } from "./exercises";
+import type { Exercise, Language, MuscleGroup } from "./types";
+
+export interface ExerciseFilter {
+  query: string;
+  muscleGroup: MuscleGroup | null;
+  hasVideo: boolean;
+  noBench: boolean;
+  ownOnly: boolean;
+}
+
+export const NO_FILTER: ExerciseFilter = {
+  query: "",
+  muscleGroup: null,
+  hasVideo: false,
+  noBench: false,
+  ownOnly: false,
+};
+
+/** Without an umlaut key, "Drücken" is typed "Druecken". */
+function wordsOf(text: string): string[] {
+  return fold(text)
+    .replace(/([aou])e/g, "$1")
+    .split(" ")
+    .filter(Boolean);
+}
+
+/** Runs each word into those after it, so that "situp" starts a word of "Sit-Up". */
+function wordStarts(text: string): string {
+  return wordsOf(text)
+    .map((_word, index, words) => ` ${words.slice(index).join("")}`)
+    .join("");
+}
+
+/** The ways in which a typed word can fit an exercise, the best first. */
+type Fits = ((word: string) => boolean)[];
+
+function fitsOf(
+  exercise: Exercise,
+  englishName: string,
+  language: Language,
+  startsOf: typeof wordStarts,
+): Fits {
+  const translators = [
+    translator(language, "common"),
+    translator("en", "common"),
+  ];
+  const muscles = (list: Exercise["primaryMuscles"]): string[] =>
+    translators.flatMap((t) => list.map((muscle) => t(`muscle.${muscle}`)));
+  const startsWordOf = (...texts: string[]): Fits[number] => {
+    const starts = texts.map(startsOf).join("");
+    return (word) => starts.includes(` ${word}`);
+  };
+  const name = wordsOf(exercise.name).join(" ");
+  return [
+    startsWordOf(exercise.name),
+    // German joins its words: "Bankdrücken".
+    (word) => name.includes(word),
+    startsWordOf(englishName),
+    startsWordOf(
+      ...muscles(exercise.primaryMuscles),
+      ...translators.map((t) => t(`muscleGroup.${exercise.muscleGroup}`)),
+    ),
+    startsWordOf(...muscles(exercise.secondaryMuscles)),
+  ];
+}
+
+/** No name in the catalog says that it is done with dumbbells, though people do. */
+const EQUIPMENT = wordStarts(
+  "with dumbbells db avec haltères mit Kurzhanteln Hanteln kh con mancuernas manubrio",
+);
+
+function rank(fits: Fits, words: readonly string[]): number {
+  return sumBy(words, (word) => {
+    const place = fits.findIndex((fit) => fit(word));
+    if (place >= 0) return place;
+    return words.length > 1 && EQUIPMENT.includes(` ${word}`)
+      ? fits.length
+      : Infinity;
+  });
+}
+
+function passes(exercise: Exercise, filter: ExerciseFilter): boolean {
+  return (
+    (filter.muscleGroup ?? exercise.muscleGroup) === exercise.muscleGroup &&
+    !(filter.hasVideo && exercise.videoPath === null) &&
+    !(filter.noBench && exercise.needsBench) &&
+    !(filter.ownOnly && exercise.bundled)
+  );
+}
+
+/** Indexes the exercises once. Results come best first, and by name among equals. */
+export function createExerciseSearch(
+  exercises: readonly Exercise[],
+  language: Language,
+): (filter: ExerciseFilter) => Exercise[] {
+  const english = new Map(
+    bundledExercises("en").map(({ id, name }) => [id, name]),
+  );
+  const { compare } = new Intl.Collator(language);
+  const startsOf = remembering(wordStarts);
+  const index = [...exercises]
+    .sort((a, b) => compare(a.name, b.name))
+    .map((exercise) => ({
+      exercise,
+      name: fold(exercise.name),
+      fits: fitsOf(
+        exercise,
+        english.get(exercise.id) ?? "",
+        language,
+        startsOf,
+      ),
+    }));
+
+  return (filter) => {
+    // "Curls" also finds "Curl".
+    const words = wordsOf(filter.query).map((word) =>
+      word.replace(/(...)s$/, "$1"),
+    );
+    const typed = fold(filter.query);
+    return index
+      .filter(({ exercise }) => passes(exercise, filter))
+      .map(({ exercise, fits, name }) => ({
+        exercise,
+        rank: name === typed ? -1 : rank(fits, words),
+      }))
+      .filter((entry) => entry.rank < Infinity)
+      .sort((a, b) => a.rank - b.rank)
+      .map(({ exercise }) => exercise);
+  };
+}

@@ -1,0 +1,113 @@
+import { Image } from "expo-image";
+import { VideoView } from "expo-video";
+import Pause from "lucide-react-native/icons/pause";
+import Play from "lucide-react-native/icons/play";
+import VideoOff from "lucide-react-native/icons/video-off";
+import { useEffect, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
+import { thumbnailOf } from "../../catalog/thumbnails";
+import type { Exercise } from "../../catalog/types";
+import { radius, space, useTheme } from "../../theme";
+import { Icon } from "../Icon";
+import { Touchable } from "../Touchable";
+import { useLoopingPlayer } from "./useLoopingPlayer";
+
+/** After this a stream is called unavailable, though it still plays if it arrives. */
+const PATIENCE_MS = 8000;
+
+const ICONS = { playing: Pause, paused: Play, unavailable: VideoOff };
+
+interface ClipStreamProps {
+  exercise: Exercise;
+  url: string;
+  inView: boolean;
+  /** Asks to be mounted afresh. */
+  onRetry: () => void;
+}
+
+/** One attempt to stream a clip, under its thumbnail until there is a frame to show. */
+export function ClipStream({
+  exercise,
+  url,
+  inView,
+  onRetry,
+}: ClipStreamProps): ReactElement {
+  const { t } = useTranslation("exercise");
+  const { colors } = useTheme();
+  const [paused, setPaused] = useState(useReducedMotion());
+  const [hasFrame, setHasFrame] = useState(false);
+  const [isLate, setIsLate] = useState(false);
+  const { player, status } = useLoopingPlayer(url, inView && !paused);
+  const isUnavailable = status === "error" || (isLate && !hasFrame);
+  const showsClip = hasFrame && !isUnavailable;
+  const state = isUnavailable ? "unavailable" : paused ? "paused" : "playing";
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsLate(true), PATIENCE_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  // Coming back into view counts as reopening the exercise.
+  useEffect(() => {
+    if (isUnavailable && !inView) return onRetry;
+  }, [inView, isUnavailable, onRetry]);
+
+  return (
+    <Touchable
+      aria-label={t(`video.${state}`)}
+      onPress={isUnavailable ? onRetry : () => setPaused(!paused)}
+      style={StyleSheet.absoluteFill}
+    >
+      <View aria-hidden style={styles.layers}>
+        <VideoView
+          player={player}
+          contentFit="contain"
+          nativeControls={false}
+          playsInline
+          allowsVideoFrameAnalysis={false}
+          // Android's default surface ignores rounded corners and screen transitions.
+          surfaceType="textureView"
+          onFirstFrameRender={() => setHasFrame(true)}
+          style={styles.clip}
+        />
+        {!showsClip && (
+          <View
+            testID="exercise-still"
+            style={[StyleSheet.absoluteFill, { backgroundColor: colors.card }]}
+          >
+            <Image
+              alt=""
+              source={thumbnailOf(exercise.id)}
+              contentFit="contain"
+              style={styles.clip}
+            />
+          </View>
+        )}
+        {(showsClip || state !== "playing") && (
+          <View style={[styles.sign, { backgroundColor: colors.soft }]}>
+            <Icon
+              icon={ICONS[state]}
+              tone="muted"
+              size={14}
+              filled={!isUnavailable}
+            />
+          </View>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  layers: { flex: 1, pointerEvents: "none" },
+  clip: { position: "absolute", width: "100%", height: "100%" },
+  sign: {
+    position: "absolute",
+    right: space.md,
+    bottom: space.md,
+    padding: space.sm,
+    borderRadius: radius.round,
+  },
+});

@@ -1,0 +1,87 @@
+import Check from "lucide-react-native/icons/check";
+import PersonStanding from "lucide-react-native/icons/person-standing";
+import UserRound from "lucide-react-native/icons/user-round";
+import Video from "lucide-react-native/icons/video";
+import {
+  memo,
+  type Dispatch,
+  type ReactElement,
+  type SetStateAction,
+} from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import type { ExerciseFilter } from "../../catalog/search";
+import { space } from "../../theme";
+import { Chip, ChipRow } from "../Chip";
+import { SearchField } from "../SearchField";
+import { MuscleGroupChips } from "./MuscleGroupChips";
+
+const SWITCHES = [
+  ["hasVideo", Video],
+  ["noBench", PersonStanding],
+  ["ownOnly", UserRound],
+] as const;
+
+interface ExerciseFiltersProps {
+  filter: ExerciseFilter;
+  onChange: Dispatch<SetStateAction<ExerciseFilter>>;
+}
+
+export function ExerciseFilters({
+  filter: { query, ...chosen },
+  onChange,
+}: ExerciseFiltersProps): ReactElement {
+  const { t } = useTranslation("exercise");
+  return (
+    <View style={styles.filters}>
+      <SearchField
+        label={t("search")}
+        value={query}
+        maxLength={80}
+        onChangeText={(typed) => onChange({ ...chosen, query: typed })}
+      />
+      <FilterChips {...chosen} onChange={onChange} />
+    </View>
+  );
+}
+
+const FilterChips = memo(function FilterChips({
+  onChange,
+  ...chosen
+}: Omit<ExerciseFilter, "query"> &
+  Pick<ExerciseFiltersProps, "onChange">): ReactElement {
+  const { t } = useTranslation(["exercise", "common"]);
+  const choose = (patch: Partial<ExerciseFilter>): void =>
+    onChange((filter) => ({ ...filter, ...patch }));
+  return (
+    <View>
+      <ChipRow>
+        <Chip
+          label={t("common:all")}
+          selected={chosen.muscleGroup === null}
+          onPress={() => choose({ muscleGroup: null })}
+        />
+        <MuscleGroupChips
+          value={chosen.muscleGroup}
+          onChange={(muscleGroup) => choose({ muscleGroup })}
+        />
+      </ChipRow>
+      <ChipRow>
+        {SWITCHES.map(([name, icon]) => (
+          <Chip
+            key={name}
+            role="checkbox"
+            label={t(`filter.${name}`)}
+            icon={chosen[name] ? Check : icon}
+            selected={chosen[name]}
+            onPress={() => choose({ [name]: !chosen[name] })}
+          />
+        ))}
+      </ChipRow>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  filters: { gap: space.sm, paddingHorizontal: space.gutter },
+});

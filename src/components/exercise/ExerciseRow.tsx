@@ -1,0 +1,60 @@
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import type { Exercise } from "../../catalog/types";
+import { space } from "../../theme";
+import { Icon, type IconShape } from "../Icon";
+import { Text } from "../Text";
+import { Touchable } from "../Touchable";
+import { ExerciseThumbnail } from "./ExerciseThumbnail";
+
+export interface ExerciseRowProps {
+  exercise: Exercise;
+  /** Shows what a tap does. */
+  icon?: IconShape;
+  onPress: (exercise: Exercise) => void;
+}
+
+export const ExerciseRow = memo(function ExerciseRow({
+  exercise,
+  icon = ChevronRight,
+  onPress,
+}: ExerciseRowProps): ReactElement {
+  const { t } = useTranslation(["exercise", "common"]);
+  const details = exercise.bundled
+    ? [
+        exercise.primaryMuscles
+          .map((muscle) => t(`common:muscle.${muscle}`))
+          .join(", "),
+        exercise.needsBench && t("bench"),
+      ]
+    : [t(`common:muscleGroup.${exercise.muscleGroup}`), t("own")];
+  return (
+    <Touchable
+      testID="exercise-row"
+      onPress={() => onPress(exercise)}
+      style={styles.row}
+    >
+      <ExerciseThumbnail exercise={exercise} size={68} />
+      <View style={styles.words}>
+        <Text variant="label">{exercise.name}</Text>
+        <Text variant="caption" tone="muted">
+          {details.filter(Boolean).join(" · ")}
+        </Text>
+      </View>
+      <Icon icon={icon} tone="faint" size={18} />
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    paddingHorizontal: space.gutter,
+    paddingVertical: 6,
+  },
+  words: { flex: 1, gap: space.xxs },
+});

@@ -1,0 +1,78 @@
+import { useIsFocused } from "@react-navigation/native";
+import {
+  useReducer,
+  useState,
+  useSyncExternalStore,
+  type ReactElement,
+} from "react";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { muscleIntensity } from "../../catalog/muscles";
+import type { Exercise } from "../../catalog/types";
+import { useServices } from "../../hooks/useServices";
+import { radius, useTheme } from "../../theme";
+import { ClipStream } from "./ClipStream";
+import { MuscleFigure } from "./MuscleFigure";
+
+interface ExerciseVideoProps {
+  exercise: Exercise;
+  /** Gives it its size, which nothing inside it changes. */
+  style?: StyleProp<ViewStyle>;
+}
+
+/** An exercise's looping clip, or its muscles if it has none. */
+export function ExerciseVideo({
+  exercise,
+  style,
+}: ExerciseVideoProps): ReactElement {
+  const { colors, scheme } = useTheme();
+  const { clips, device } = useServices();
+  const isFocused = useIsFocused();
+  const inForeground = useSyncExternalStore(
+    device.onForegroundChange,
+    device.isInForeground,
+  );
+  const [attempt, retry] = useReducer((count: number) => count + 1, 0);
+  const url =
+    exercise.videoPath &&
+    clips.urlOf(exercise.videoPath.replace("{theme}", scheme));
+
+  return (
+    <View
+      testID="exercise-video"
+      style={[styles.box, { backgroundColor: colors.card }, style]}
+    >
+      {url ? (
+        <ClipStream
+          key={`${exercise.id} ${url} ${attempt}`}
+          exercise={exercise}
+          url={url}
+          inView={isFocused && inForeground}
+          onRetry={retry}
+        />
+      ) : (
+        <FittedFigure exercise={exercise} />
+      )}
+    </View>
+  );
+}
+
+function FittedFigure({ exercise }: { exercise: Exercise }): ReactElement {
+  const [side, setSide] = useState(0);
+  return (
+    <View
+      onLayout={({ nativeEvent: { layout } }) =>
+        setSide(Math.min(layout.width, layout.height))
+      }
+      style={[StyleSheet.absoluteFill, styles.centred]}
+    >
+      {side > 0 && (
+        <MuscleFigure intensity={muscleIntensity([exercise])} width={side} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { overflow: "hidden", borderRadius: radius.card },
+  centred: { alignItems: "center", justifyContent: "center" },
+});

@@ -1,0 +1,25 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { MUSCLE_GROUPS, type MuscleGroup } from "../../catalog/types";
+import { Chip } from "../Chip";
+
+interface MuscleGroupChipsProps {
+  value: MuscleGroup | null;
+  onChange: (group: MuscleGroup) => void;
+}
+
+/** A chip for each group, to go in a `ChipRow`. */
+export function MuscleGroupChips({
+  value,
+  onChange,
+}: MuscleGroupChipsProps): ReactElement[] {
+  const { t } = useTranslation();
+  return MUSCLE_GROUPS.map((group) => (
+    <Chip
+      key={group}
+      label={t(`muscleGroup.${group}`)}
+      selected={group === value}
+      onPress={() => onChange(group)}
+    />
+  ));
+}

@@ -1,0 +1,6 @@
+export { muscleIntensity } from "../../catalog/muscles";
+export * from "./ExercisePickerSheet";
+export * from "./ExerciseThumbnail";
+export * from "./ExerciseVideo";
+export * from "./MuscleFigure";
+export * from "./SwapSheet";

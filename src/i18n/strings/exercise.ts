@@ -1,0 +1,155 @@
+import { defineStrings } from "../defineStrings";
+
+export const exercise = defineStrings({
+  en: {
+    search: "Search exercises",
+    results: "Results",
+    bench: "Bench",
+    own: "Your exercise",
+    figure: "Muscles worked: {{muscles}}",
+    idleFigure: "No muscles worked",
+    filter: {
+      hasVideo: "Has video",
+      noBench: "No bench",
+      ownOnly: "Mine",
+    },
+    noMatch: {
+      title: "No exercises found",
+      message: "Try another name or a muscle, or use fewer filters.",
+      action: "Show all exercises",
+    },
+    video: {
+      playing: "Pause video",
+      paused: "Play video",
+      unavailable: "Video unavailable. Try again",
+    },
+    swap: {
+      title: "Swap {{name}}",
+      subtitle: "Closest alternatives first",
+      keep: "Always use this instead",
+      none: "No alternatives left",
+      noneMessage: "You can add your own in the Exercises tab.",
+    },
+  },
+  fr: {
+    search: "Rechercher un exercice",
+    results: "Résultats",
+    bench: "Banc",
+    own: "Votre exercice",
+    figure: "Muscles sollicités : {{muscles}}",
+    idleFigure: "Aucun muscle sollicité",
+    filter: {
+      hasVideo: "Avec vidéo",
+      noBench: "Sans banc",
+      ownOnly: "Perso",
+    },
+    noMatch: {
+      title: "Aucun exercice trouvé",
+      message: "Essayez un autre nom ou un muscle, ou retirez des filtres.",
+      action: "Voir tous les exercices",
+    },
+    video: {
+      playing: "Mettre la vidéo en pause",
+      paused: "Lire la vidéo",
+      unavailable: "Vidéo indisponible. Réessayer",
+    },
+    swap: {
+      title: "Remplacer {{name}}",
+      subtitle: "Les plus proches d’abord",
+      keep: "Toujours faire ce remplacement",
+      none: "Plus aucune alternative",
+      noneMessage: "Vous pouvez créer les vôtres dans l’onglet Exercices.",
+    },
+  },
+  de: {
+    search: "Übungen suchen",
+    results: "Treffer",
+    bench: "Bank",
+    own: "Eigene Übung",
+    figure: "Beanspruchte Muskeln: {{muscles}}",
+    idleFigure: "Keine Muskeln beansprucht",
+    filter: {
+      hasVideo: "Mit Video",
+      noBench: "Ohne Bank",
+      ownOnly: "Eigene",
+    },
+    noMatch: {
+      title: "Keine Übung gefunden",
+      message:
+        "Suche nach einem anderen Namen oder einem Muskel, oder nutze weniger Filter.",
+      action: "Alle Übungen zeigen",
+    },
+    video: {
+      playing: "Video anhalten",
+      paused: "Video abspielen",
+      unavailable: "Video nicht verfügbar. Erneut versuchen",
+    },
+    swap: {
+      title: "{{name}} ersetzen",
+      subtitle: "Die ähnlichsten zuerst",
+      keep: "Immer so ersetzen",
+      none: "Keine Alternative übrig",
+      noneMessage: "Im Tab „Übungen“ kannst du eigene anlegen.",
+    },
+  },
+  es: {
+    search: "Buscar ejercicios",
+    results: "Resultados",
+    bench: "Banco",
+    own: "Ejercicio propio",
+    figure: "Músculos trabajados: {{muscles}}",
+    idleFigure: "Ningún músculo trabajado",
+    filter: {
+      hasVideo: "Con vídeo",
+      noBench: "Sin banco",
+      ownOnly: "Míos",
+    },
+    noMatch: {
+      title: "No se han encontrado ejercicios",
+      message: "Prueba con otro nombre o un músculo, o usa menos filtros.",
+      action: "Ver todos los ejercicios",
+    },
+    video: {
+      playing: "Pausar vídeo",
+      paused: "Reproducir vídeo",
+      unavailable: "Vídeo no disponible. Reintentar",
+    },
+    swap: {
+      title: "Cambiar {{name}}",
+      subtitle: "Los más parecidos primero",
+      keep: "Hacer siempre este cambio",
+      none: "No quedan alternativas",
+      noneMessage: "Puedes crear los tuyos en la pestaña Ejercicios.",
+    },
+  },
+  it: {
+    search: "Cerca esercizi",
+    results: "Risultati",
+    bench: "Panca",
+    own: "Esercizio tuo",
+    figure: "Muscoli coinvolti: {{muscles}}",
+    idleFigure: "Nessun muscolo coinvolto",
+    filter: {
+      hasVideo: "Con video",
+      noBench: "Senza panca",
+      ownOnly: "Miei",
+    },
+    noMatch: {
+      title: "Nessun esercizio trovato",
+      message: "Prova con un altro nome o un muscolo, oppure usa meno filtri.",
+      action: "Mostra tutti gli esercizi",
+    },
+    video: {
+      playing: "Metti in pausa il video",
+      paused: "Riproduci il video",
+      unavailable: "Video non disponibile. Riprova",
+    },
+    swap: {
+      title: "Sostituisci {{name}}",
+      subtitle: "Prima i più simili",
+      keep: "Sostituisci sempre così",
+      none: "Nessuna alternativa rimasta",
+      noneMessage: "Puoi creare i tuoi nella scheda Esercizi.",
+    },
+  },
+});
