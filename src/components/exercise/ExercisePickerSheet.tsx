@@ -1,5 +1,5 @@
 import Plus from "lucide-react-native/icons/plus";
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
 import type { Exercise } from "../../catalog/types";
 import { useAppSelector } from "../../store/hooks";
 import { selectProfile } from "../../store/setup/selectors";
@@ -9,7 +9,6 @@ import { ExerciseBrowser } from "./ExerciseBrowser";
 interface ExercisePickerSheetProps {
   visible: boolean;
   title: string;
-  footer?: ReactNode;
   /** The sheet stays until its owner hides it. */
   onPick: (exercise: Exercise) => void;
   onClose: () => void;

@@ -3,3 +3,4 @@ export { sets } from "./sets";
 export { fileProblems } from "./fileProblems";
 export { importing } from "./importing";
 export { yourData } from "./yourData";
+export { exercise } from "./exercise";
