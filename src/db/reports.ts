@@ -1,0 +1,84 @@
+import type {
+  LocalDay,
+  NewRecord,
+  Outing,
+  PersonalRecord,
+} from "../training/types";
+import { readLatestOutings } from "./outings";
+import { readNewRecords } from "./records";
+import { readSets } from "./sets";
+import { IN_LIST, type Sql } from "./sql";
+import type { WorkoutWithSets } from "./storedTotals";
+import { readWorkout } from "./workouts";
+
+/** A record's date is its workout's day, wherever the phone is now. */
+export interface DatedRecord extends PersonalRecord {
+  localDay: LocalDay;
+}
+
+const DATED_RECORDS = `SELECT r.*, w.localDay
+  FROM records AS r CROSS JOIN workouts AS w ON w.id = r.workoutId`;
+
+/** The heaviest set, the biggest set, then the most reps at each weight from the top. */
+export function readExerciseRecords(
+  sql: Sql,
+  exerciseId: string,
+): Promise<DatedRecord[]> {
+  return sql.all(
+    `${DATED_RECORDS} WHERE r.exerciseId = ? ORDER BY r.kind DESC, r.weightKey DESC`,
+    [exerciseId],
+  );
+}
+
+/** One record per exercise, the newest first: its heaviest set, or its most reps if never loaded. */
+export function readHeadlineRecords(
+  sql: Sql,
+  exerciseIds?: readonly string[],
+): Promise<DatedRecord[]> {
+  return sql.all(
+    `${DATED_RECORDS}
+     WHERE (r.kind = 'max_weight' OR r.weightKey = 0 AND NOT EXISTS (
+       SELECT 1 FROM records WHERE exerciseId = r.exerciseId AND kind = 'max_weight'))
+       ${exerciseIds ? `AND r.exerciseId ${IN_LIST}` : ""}
+     ORDER BY w.localDay DESC, r.achievedAt, r.exerciseId`,
+    exerciseIds ? [JSON.stringify(exerciseIds)] : [],
+  );
+}
+
+export interface WorkoutReport extends WorkoutWithSets {
+  newRecords: (NewRecord & DatedRecord)[];
+  /** What Share offers: the new records, or with none the exercises' standing ones. */
+  toShare: DatedRecord[];
+  /** Each exercise's outings before this workout, the latest first. */
+  earlier: Record<string, Outing[]>;
+}
+
+export async function readWorkoutReport(
+  sql: Sql,
+  workoutId: string,
+): Promise<WorkoutReport | null> {
+  const workout = await readWorkout(sql, workoutId);
+  if (!workout || workout.state === "discarded") return null;
+  const sets = await readSets(sql, [workoutId]);
+  const exerciseIds = [...new Set(sets.map((set) => set.exerciseId))];
+  const newRecords = (await readNewRecords(sql, workout, sets)).map(
+    (record) => ({
+      ...record,
+      localDay: workout.localDay,
+    }),
+  );
+  return {
+    workout,
+    sets,
+    newRecords,
+    toShare:
+      newRecords.length > 0
+        ? newRecords
+        : await readHeadlineRecords(sql, exerciseIds),
+    earlier: await readLatestOutings(
+      sql,
+      exerciseIds,
+      workout.state === "completed" ? workout.startedAt : undefined,
+    ),
+  };
+}

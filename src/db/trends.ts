@@ -1,0 +1,117 @@
+import type { ExerciseActivity } from "../training/balance";
+import { DAY } from "../training/dates";
+import {
+  daysPerPoint,
+  MAX_POINTS,
+  weeklyVolumes,
+  type DaySpan,
+  type DayValue,
+  type Metric,
+  type WeekBars,
+} from "../training/trends";
+import { sumBy } from "../utils/collections";
+import type { Sql, SqlValue } from "./sql";
+
+const METRIC_COLUMNS: Record<Metric, string> = {
+  weight: "bestWeightKg",
+  oneRepMax: "bestOneRepMaxKg",
+  volume: "volumeKg",
+  reps: "bestReps",
+};
+
+const DAYS_INTO_SPAN = "CAST(julianday(localDay) - julianday(?1) AS INTEGER)";
+
+// The instants, a day wider than any time zone needs, let the primary key narrow the search.
+const WITHIN_SPAN =
+  "localDay BETWEEN ?1 AND ?2 AND startedAt BETWEEN ?3 AND ?4";
+
+function spanParams({ from, to }: DaySpan): SqlValue[] {
+  return [from, to, Date.parse(from) - DAY, Date.parse(to) + 2 * DAY];
+}
+
+export interface VolumeTrend {
+  bars: DayValue[];
+  workoutCount: number;
+  volumeKg: number;
+}
+
+export async function readVolumeTrend(
+  sql: Sql,
+  span: WeekBars,
+): Promise<VolumeTrend> {
+  const rows = await sql.all<{ bar: number; count: number; volumeKg: number }>(
+    `SELECT ${DAYS_INTO_SPAN} / CAST(?3 AS INTEGER) AS bar, count(*) AS count, sum(volumeKg) AS volumeKg
+     FROM workouts WHERE state = 'completed' AND localDay BETWEEN ?1 AND ?2 GROUP BY bar`,
+    [span.from, span.to, span.weeksPerBar * 7],
+  );
+  return {
+    bars: weeklyVolumes(
+      span,
+      new Map(rows.map((row) => [row.bar, row.volumeKg])),
+    ),
+    workoutCount: sumBy(rows, (row) => row.count),
+    volumeKg: sumBy(rows, (row) => row.volumeKg),
+  };
+}
+
+export interface TrendRequest extends DaySpan {
+  exerciseId: string;
+  metric: Metric;
+}
+
+/** A point for each training day, or where those are too many, the best of each stretch of days. */
+export async function readExerciseTrend(
+  sql: Sql,
+  { exerciseId, metric, ...span }: TrendRequest,
+): Promise<DayValue[]> {
+  const column = METRIC_COLUMNS[metric];
+  // Beside max(), SQLite takes a bare column from the row that holds the maximum.
+  const bestOfEvery = (days: number): Promise<DayValue[]> =>
+    sql.all(
+      `SELECT localDay AS day, max(${column}) AS value FROM exercise_totals
+       WHERE ${WITHIN_SPAN} AND exerciseId = ?5 AND ${column} IS NOT NULL
+       GROUP BY ${DAYS_INTO_SPAN} / CAST(?6 AS INTEGER) ORDER BY day LIMIT ${MAX_POINTS + 1}`,
+      [...spanParams(span), exerciseId, days],
+    );
+  const daily = await bestOfEvery(1);
+  return daily.length > MAX_POINTS ? bestOfEvery(daysPerPoint(span)) : daily;
+}
+
+/** Every exercise in the journal, the latest first. */
+export function readExerciseActivity(
+  sql: Sql,
+  span: DaySpan,
+): Promise<ExerciseActivity[]> {
+  // Hops from one exercise to the next, so that rows outside the span are never read.
+  return sql.all(
+    `WITH RECURSIVE done (id) AS (
+       SELECT min(exerciseId) FROM exercise_totals
+       UNION ALL
+       SELECT (SELECT min(exerciseId) FROM exercise_totals WHERE exerciseId > id)
+       FROM done WHERE id IS NOT NULL)
+     SELECT id AS exerciseId,
+       (SELECT total(workingSetCount) FROM exercise_totals
+        WHERE exerciseId = id AND ${WITHIN_SPAN}) AS setCount,
+       (SELECT localDay FROM exercise_totals
+        WHERE exerciseId = id ORDER BY startedAt DESC LIMIT 1) AS lastDay
+     FROM done WHERE id IS NOT NULL ORDER BY lastDay DESC, setCount DESC, id`,
+    spanParams(span),
+  );
+}
+
+export interface ExerciseOverview extends DaySpan {
+  workoutCount: number;
+}
+
+/** Null for an exercise that is in no completed workout. */
+export async function readExerciseOverview(
+  sql: Sql,
+  exerciseId: string,
+): Promise<ExerciseOverview | null> {
+  const [overview] = await sql.all<ExerciseOverview>(
+    `SELECT count(*) AS workoutCount, min(localDay) AS "from", max(localDay) AS "to"
+     FROM exercise_totals WHERE exerciseId = ?`,
+    [exerciseId],
+  );
+  return overview?.workoutCount ? overview : null;
+}

@@ -1,0 +1,48 @@
+import { readPlanItems } from "../../db/plans";
+import type { WorkoutWithSets } from "../../db/storedTotals";
+import {
+  oneStepHeavier,
+  originOf,
+  type RaisedItem,
+} from "../../training/planNext";
+import { itemsAsDone } from "../../training/templates";
+import { selectDial, selectOwnTemplates } from "../setup/selectors";
+import { saveTemplate } from "../setup/thunks";
+import type { AppThunk } from "../types";
+
+export interface NextPlan {
+  templateId: string;
+  items: RaisedItem[];
+  replacesEarlier: boolean;
+}
+
+/** Saves the workout as a template with each exercise one dial step heavier. */
+export function planNext(
+  { workout, sets }: WorkoutWithSets,
+  name: string,
+): AppThunk<NextPlan> {
+  return async (dispatch, getState, { db, services }) => {
+    const planItems = await db.read((sql) => readPlanItems(sql, workout.id));
+    const dial = selectDial(getState());
+    const items = itemsAsDone(sets, planItems).map((item) =>
+      oneStepHeavier(item, dial),
+    );
+    const templates = selectOwnTemplates(getState());
+    const plannedFrom = originOf(workout, templates);
+    const earlier = templates.find(
+      (entry) => entry.plannedFrom === plannedFrom,
+    );
+    // The id stays, so that workouts done from the earlier plan keep their origin.
+    const id = earlier?.id ?? services.newId();
+    await dispatch(
+      saveTemplate({
+        id,
+        name,
+        muscleGroup: workout.muscleGroup,
+        plannedFrom,
+        items,
+      }),
+    );
+    return { templateId: id, items, replacesEarlier: earlier !== undefined };
+  };
+}

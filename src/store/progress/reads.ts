@@ -1,0 +1,96 @@
+import {
+  PAGE_SIZE,
+  readConsistency,
+  readJournalPage,
+  readJournalSpan,
+  readWorkoutsPerDay,
+  type JournalCursor,
+  type JournalEntry,
+} from "../../db/journal";
+import {
+  readExerciseRecords,
+  readHeadlineRecords,
+  readWorkoutReport,
+  type WorkoutReport,
+} from "../../db/reports";
+import type { Sql } from "../../db/sql";
+import {
+  readExerciseActivity,
+  readExerciseOverview,
+  readExerciseTrend,
+  readVolumeTrend,
+} from "../../db/trends";
+import type { DaySpan } from "../../training/trends";
+import { reading, reads } from "../reads";
+
+async function readLastWorkout(sql: Sql): Promise<WorkoutReport | null> {
+  const [latest] = await readJournalPage(sql, {}, null, 1);
+  return latest ? readWorkoutReport(sql, latest.id) : null;
+}
+
+function cursorAfter(page: JournalEntry[]): JournalCursor | undefined {
+  const last = page[PAGE_SIZE - 1];
+  return (
+    last && { localDay: last.localDay, startedAt: last.startedAt, id: last.id }
+  );
+}
+
+export const progressReads = reads.injectEndpoints({
+  endpoints: (build) => {
+    const following = <Result, Argument = void>(
+      tag: "History" | "Records",
+      read: (sql: Sql, argument: Argument) => Promise<Result>,
+    ): ReturnType<typeof build.query<Result, Argument>> =>
+      build.query<Result, Argument>({
+        queryFn: reading(read),
+        providesTags: [tag],
+      });
+
+    return {
+      journal: build.infiniteQuery<
+        JournalEntry[],
+        Partial<DaySpan>,
+        JournalCursor | null
+      >({
+        infiniteQueryOptions: {
+          initialPageParam: null,
+          getNextPageParam: cursorAfter,
+        },
+        queryFn: reading((sql, { queryArg, pageParam }) =>
+          readJournalPage(sql, queryArg, pageParam),
+        ),
+        providesTags: ["History"],
+        keepUnusedDataFor: 0,
+      }),
+      workoutReport: build.query<WorkoutReport | null, string>({
+        queryFn: reading(readWorkoutReport),
+        providesTags: ["Records", "Health"],
+      }),
+      journalSpan: following("History", readJournalSpan),
+      workoutsPerDay: following("History", readWorkoutsPerDay),
+      lastWorkout: following("History", readLastWorkout),
+      consistency: following("History", readConsistency),
+      volumeTrend: following("History", readVolumeTrend),
+      exerciseTrend: following("History", readExerciseTrend),
+      exerciseActivity: following("History", readExerciseActivity),
+      exerciseOverview: following("History", readExerciseOverview),
+      exerciseRecords: following("Records", readExerciseRecords),
+      headlineRecords: following("Records", (sql) => readHeadlineRecords(sql)),
+    };
+  },
+});
+
+export const {
+  useJournalInfiniteQuery,
+  useJournalSpanQuery,
+  useWorkoutsPerDayQuery,
+  useWorkoutReportQuery,
+  useLastWorkoutQuery,
+  useConsistencyQuery,
+  useVolumeTrendQuery,
+  useExerciseTrendQuery,
+  useExerciseActivityQuery,
+  useExerciseOverviewQuery,
+  useExerciseRecordsQuery,
+  useHeadlineRecordsQuery,
+} = progressReads;
