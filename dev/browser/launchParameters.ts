@@ -1,8 +1,10 @@
 import { z } from "zod";
 import { DUMBBELL_MODELS, LANGUAGES, UNITS } from "../../src/catalog/types";
 import { openDatabase } from "../../src/db/database";
+import { readProfile, writeProfile } from "../../src/db/profile";
 import type { Sql } from "../../src/db/sql";
 import type { Services } from "../../src/services/types";
+import { DEFAULT_PROFILE } from "../../src/store/setup/selectors";
 import { standIns } from "../standIns";
 import { HEALTH_ANSWERS } from "../standIns/health";
 
@@ -33,17 +35,15 @@ export async function applyLaunchParameters(
   }
   const database = await openDatabase(connection);
   await database.write(async (sql) => {
-    if ((await sql.all("SELECT 1 FROM profile")).length > 0) return;
-    await sql.run(
-      "INSERT INTO profile VALUES (?, ?, ?, ?, NULL, ?, 60, 'beginner', 1, 0)",
-      [
-        services.newId(),
-        parameters.units ?? services.device.units,
-        parameters.lang ?? null,
-        parameters.model ?? "manual_a",
-        parameters.health ? 1 : 0,
-      ],
-    );
+    if (await readProfile(sql)) return;
+    await writeProfile(sql, {
+      ...DEFAULT_PROFILE,
+      id: services.newId(),
+      units: parameters.units ?? services.device.units,
+      language: parameters.lang ?? null,
+      dumbbellModel: parameters.model ?? DEFAULT_PROFILE.dumbbellModel,
+      healthSync: parameters.health !== undefined,
+    });
   });
   // From here a reload is a plain restart, even after "Delete all my data".
   history.replaceState(null, "", location.pathname);

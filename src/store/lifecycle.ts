@@ -1,4 +1,4 @@
-import { createAction } from "@reduxjs/toolkit";
+import { createAction, isAnyOf } from "@reduxjs/toolkit";
 
 /** The stored data is loaded and the 12-hour rule has run. */
 export const appLaunched = createAction("app/launched");
@@ -7,3 +7,5 @@ export const appLaunched = createAction("app/launched");
 export const appForegrounded = createAction("app/foregrounded");
 
 export const appBackgrounded = createAction("app/backgrounded");
+
+export const appOpened = isAnyOf(appLaunched, appForegrounded);

@@ -1,9 +1,19 @@
+import { buzzOnSet } from "./cues/haptics";
+import { scheduleRestAlert } from "./cues/restAlert";
+import { beepAfterRest } from "./cues/restBeep";
+import { coachByVoice } from "./cues/voiceCoach";
+import { syncHealth } from "./health/worker";
 import { mirrorFlags } from "./setup/mirrorFlags";
 import type { Listen } from "./types";
 import { refreshRecordReads } from "./workout/refreshRecordReads";
 
 /** Every effect that follows an action. Each area registers its own here. */
 export const LISTENERS: readonly ((listen: Listen) => void)[] = [
+  buzzOnSet,
+  beepAfterRest,
+  scheduleRestAlert,
+  coachByVoice,
+  syncHealth,
   mirrorFlags,
   refreshRecordReads,
 ];

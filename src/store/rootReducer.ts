@@ -1,6 +1,12 @@
 import { combineSlices } from "@reduxjs/toolkit";
+import { healthSlice } from "./health/slice";
 import { reads } from "./reads";
 import { setupSlice } from "./setup/slice";
 import { workoutSlice } from "./workout/slice";
 
-export const rootReducer = combineSlices(reads, setupSlice, workoutSlice);
+export const rootReducer = combineSlices(
+  reads,
+  healthSlice,
+  setupSlice,
+  workoutSlice,
+);

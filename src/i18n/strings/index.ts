@@ -1,6 +1,10 @@
+export { about } from "./about";
 export { common } from "./common";
+export { cues } from "./cues";
+export { health } from "./health";
 export { sets } from "./sets";
 export { fileProblems } from "./fileProblems";
 export { importing } from "./importing";
 export { yourData } from "./yourData";
 export { exercise } from "./exercise";
+export { wipe } from "./wipe";

@@ -6,7 +6,7 @@ import type {
 } from "expo-audio";
 import type * as ExpoSpeech from "expo-speech";
 import type { Language } from "../../catalog/types";
-import { createTurns } from "../inTurn";
+import { createQueue } from "../../utils/queue";
 import type { AudioSession, PausableVideo } from "./types";
 
 export interface SoundPlayer extends Pick<
@@ -73,7 +73,7 @@ export function createAudioSession({
   sounds,
   holdsVideo,
 }: AudioSessionOptions): AudioSession {
-  const inTurn = createTurns();
+  const inTurn = createQueue();
   const videos = new Set<PausableVideo>();
   let holding = false;
   let speechRound = 0;

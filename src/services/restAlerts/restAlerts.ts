@@ -1,6 +1,6 @@
 import type * as Notifications from "expo-notifications";
 import type { Instant } from "../../training/types";
-import { createTurns } from "../inTurn";
+import { createQueue } from "../../utils/queue";
 import type { RestAlert, RestAlerts } from "./types";
 
 export type NotificationLibrary = Pick<
@@ -27,7 +27,7 @@ export function createRestAlerts(
   library: NotificationLibrary,
   now: () => Instant,
 ): RestAlerts {
-  const inTurn = createTurns();
+  const inTurn = createQueue();
   let asked = false;
 
   // In the foreground the app beeps, and a rest ends with one sound only.

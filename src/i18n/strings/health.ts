@@ -1,0 +1,111 @@
+import { defineStrings } from "../defineStrings";
+
+export const health = defineStrings({
+  en: {
+    title: "Health",
+    sync: "Health sync",
+    allow: "Allow access",
+    dashboard: { appleHealth: "Apple Health", healthConnect: "Health Connect" },
+    hint: {
+      purpose:
+        "Adds each workout you save to {{dashboard}}, with its estimated calories.",
+      denied:
+        "Permission was denied. Allow workouts and calories for Detent in the settings of {{dashboard}}, and sync comes back on.",
+      unavailable:
+        "{{dashboard}} isn’t available on this device. Install or update it to sync your workouts.",
+    },
+    state: {
+      pending: "Sending to {{dashboard}}…",
+      synced: "Synced to {{dashboard}}",
+      failed: "Health sync failed. It will be retried at the next launch.",
+      off: "Health sync off",
+    },
+  },
+  fr: {
+    title: "Santé",
+    sync: "Synchronisation santé",
+    allow: "Autoriser l’accès",
+    dashboard: { appleHealth: "Apple Santé", healthConnect: "Santé Connect" },
+    hint: {
+      purpose:
+        "Ajoute chaque séance enregistrée à {{dashboard}}, avec ses calories estimées.",
+      denied:
+        "L’accès a été refusé. Dans {{dashboard}}, autorisez les séances et les calories pour Detent, et la synchronisation reprendra.",
+      unavailable:
+        "{{dashboard}} n’est pas disponible sur cet appareil. Installez l’app ou mettez-la à jour pour synchroniser vos séances.",
+    },
+    state: {
+      pending: "Envoi vers {{dashboard}}…",
+      synced: "Synchronisée avec {{dashboard}}",
+      failed:
+        "La synchronisation a échoué. Nouvel essai au prochain lancement.",
+      off: "Synchronisation santé désactivée",
+    },
+  },
+  de: {
+    title: "Gesundheit",
+    sync: "Health-Synchronisierung",
+    allow: "Zugriff erlauben",
+    dashboard: { appleHealth: "Apple Health", healthConnect: "Health Connect" },
+    hint: {
+      purpose:
+        "Überträgt jedes gespeicherte Training mit den geschätzten Kalorien an {{dashboard}}.",
+      denied:
+        "Der Zugriff wurde abgelehnt. Erlaube Detent in {{dashboard}} Trainings und Kalorien, dann läuft die Synchronisierung wieder.",
+      unavailable:
+        "{{dashboard}} ist auf diesem Gerät nicht verfügbar. Installiere oder aktualisiere die App, um Trainings zu übertragen.",
+    },
+    state: {
+      pending: "Wird an {{dashboard}} übertragen …",
+      synced: "Mit {{dashboard}} synchronisiert",
+      failed:
+        "Synchronisierung fehlgeschlagen. Neuer Versuch beim nächsten Start.",
+      off: "Health-Synchronisierung aus",
+    },
+  },
+  es: {
+    title: "Salud",
+    sync: "Sincronización de salud",
+    allow: "Permitir el acceso",
+    dashboard: {
+      appleHealth: "Salud de Apple",
+      healthConnect: "Health Connect",
+    },
+    hint: {
+      purpose:
+        "Añade a {{dashboard}} cada entrenamiento que guardes, con sus calorías estimadas.",
+      denied:
+        "Se ha denegado el permiso. En {{dashboard}}, permite a Detent escribir entrenamientos y calorías, y la sincronización volverá.",
+      unavailable:
+        "{{dashboard}} no está disponible en este dispositivo. Instala o actualiza la app para sincronizar tus entrenamientos.",
+    },
+    state: {
+      pending: "Enviando a {{dashboard}}…",
+      synced: "Sincronizado con {{dashboard}}",
+      failed:
+        "La sincronización ha fallado. Se reintentará al volver a abrir la app.",
+      off: "Sincronización de salud desactivada",
+    },
+  },
+  it: {
+    title: "Salute",
+    sync: "Sincronizzazione salute",
+    allow: "Consenti l’accesso",
+    dashboard: { appleHealth: "Apple Salute", healthConnect: "Health Connect" },
+    hint: {
+      purpose:
+        "Registra in {{dashboard}} ogni allenamento che salvi, con le calorie stimate.",
+      denied:
+        "Il permesso è stato negato. In {{dashboard}} consenti a Detent allenamenti e calorie, e la sincronizzazione riprenderà.",
+      unavailable:
+        "{{dashboard}} non è disponibile su questo dispositivo. Installa o aggiorna l’app per sincronizzare gli allenamenti.",
+    },
+    state: {
+      pending: "Sincronizzazione con {{dashboard}}…",
+      synced: "Sincronizzato con {{dashboard}}",
+      failed:
+        "Sincronizzazione non riuscita. Nuovo tentativo al prossimo avvio.",
+      off: "Sincronizzazione salute disattivata",
+    },
+  },
+});

@@ -1,0 +1,43 @@
+import { createSelector } from "@reduxjs/toolkit";
+import { translator } from "../../i18n";
+import type { RestAlert } from "../../services/restAlerts/types";
+import { appOpened } from "../lifecycle";
+import type { Listen } from "../types";
+import { selectRestDeadline, selectSetToDo } from "../workout/selectors";
+import { restEnded } from "../workout/slice";
+import { selectFormat, selectNextWeightKg } from "./selectors";
+
+const selectRestAlert = createSelector(
+  [selectRestDeadline, selectSetToDo, selectNextWeightKg, selectFormat],
+  (at, set, weightKg, format): RestAlert | null => {
+    if (at === null || !set) return null;
+    const t = translator(format.language, "cues");
+    return {
+      at,
+      title: t("restOver"),
+      body: t("nextSet", {
+        exercise: set.exercise.name,
+        number: set.number,
+        total: set.count,
+        lift: format.set({ reps: set.item.targetReps, weightKg }),
+      }),
+      channelName: t("channel"),
+    };
+  },
+);
+
+/** Keeps the scheduled notification equal to the running rest. */
+export function scheduleRestAlert(listen: Listen): void {
+  listen({
+    predicate: (action, state, before) =>
+      appOpened(action) || selectRestAlert(state) !== selectRestAlert(before),
+    effect: async (action, { getState, extra: { services } }) => {
+      // Out of sight, the notification is this rest's one sound, and must stay.
+      if (restEnded.match(action) && !services.device.isInForeground()) return;
+      const alert = selectRestAlert(getState());
+      await (alert
+        ? services.restAlerts.schedule(alert)
+        : services.restAlerts.cancel());
+    },
+  });
+}
