@@ -1,10 +1,16 @@
-import type { LucideIcon } from "lucide-react-native";
-import type { ReactElement } from "react";
+import type { ComponentType, ReactElement } from "react";
 import { View } from "react-native";
 import { toneColor, useTheme, type Tone } from "../theme";
 
+export interface ShapeProps {
+  size: number;
+  color: string;
+  fill: string;
+  strokeWidth: number;
+}
+
 /** Import each from `lucide-react-native/icons/<name>`: the index bundles them all. */
-export type IconShape = LucideIcon;
+export type IconShape = ComponentType<ShapeProps>;
 
 interface IconProps {
   icon: IconShape;

@@ -63,7 +63,22 @@ export function OptionCard({
   );
 }
 
+interface OptionListProps {
+  /** What a screen reader calls the group. */
+  label: string;
+  children: ReactNode;
+}
+
+export function OptionList({ label, children }: OptionListProps): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.list}>
+      {children}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  list: { gap: 10 },
   card: {
     justifyContent: "center",
     gap: space.sm,

@@ -4,7 +4,7 @@ import { space, stroke, useTheme } from "../theme";
 import { Input, type InputProps } from "./Input";
 import { Text } from "./Text";
 
-interface TextFieldProps extends InputProps {
+export interface TextFieldProps extends InputProps {
   label: string;
   hint?: string;
   error?: string | null;

@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radius, size, space, useTheme } from "../../theme";
 import { IconButton } from "../IconButton";
 import { Text } from "../Text";
+import { useConfirm } from "./context";
 import { Layer } from "./Layer";
 import { ModalFrame } from "./ModalFrame";
 import { useSheetMotion } from "./useSheetMotion";
@@ -18,6 +19,8 @@ export interface SheetProps {
   title: string;
   subtitle?: string;
   onClose: () => void;
+  /** Makes it ask before it closes. */
+  unsaved?: boolean;
   /** Gives it a fixed height and no scrolling, for a child that is a list. */
   tall?: boolean;
   /** Turn it off to let the children reach the edges. */
@@ -36,6 +39,7 @@ function OpenSheet({
   title,
   subtitle,
   onClose,
+  unsaved,
   tall,
   padded = true,
   footer,
@@ -45,11 +49,23 @@ function OpenSheet({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const { slide, drag } = useSheetMotion(onClose);
+  const confirm = useConfirm();
+
+  function dismiss(): void {
+    if (!unsaved) return onClose();
+    void confirm({
+      title: t("unsaved.title"),
+      confirmLabel: t("discard"),
+      cancelLabel: t("unsaved.keepEditing"),
+      destructive: true,
+    }).then((agreed) => agreed && onClose());
+  }
+
+  const { slide, drag } = useSheetMotion(dismiss);
   const layout = [styles.content, padded && styles.gutters];
 
   return (
-    <ModalFrame label={title} onDismiss={onClose} style={styles.frame}>
+    <ModalFrame label={title} onDismiss={dismiss} style={styles.frame}>
       <Animated.View
         testID={testID}
         style={[
@@ -79,7 +95,7 @@ function OpenSheet({
                 icon={X}
                 label={t("close")}
                 variant="soft"
-                onPress={onClose}
+                onPress={dismiss}
               />
             </View>
           </View>

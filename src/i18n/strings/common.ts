@@ -42,6 +42,15 @@ export const common = defineStrings({
     exerciseCount_other: "{{count, number}} exercises",
     workoutCount_one: "{{count, number}} workout",
     workoutCount_other: "{{count, number}} workouts",
+    unsaved: {
+      title: "Discard your changes?",
+      keepEditing: "Keep editing",
+    },
+    restLength: {
+      label: "Rest length",
+      shorter: "{{seconds}} seconds less",
+      longer: "{{seconds}} seconds more",
+    },
     stepper: {
       decrease: "Decrease: {{label}}",
       increase: "Increase: {{label}}",
@@ -91,6 +100,15 @@ export const common = defineStrings({
     exerciseCount_other: "{{count, number}} exercices",
     workoutCount_one: "{{count, number}} séance",
     workoutCount_other: "{{count, number}} séances",
+    unsaved: {
+      title: "Abandonner vos modifications ?",
+      keepEditing: "Continuer à modifier",
+    },
+    restLength: {
+      label: "Durée du repos",
+      shorter: "{{seconds}} secondes de moins",
+      longer: "{{seconds}} secondes de plus",
+    },
     stepper: {
       decrease: "Diminuer : {{label}}",
       increase: "Augmenter : {{label}}",
@@ -140,6 +158,15 @@ export const common = defineStrings({
     exerciseCount_other: "{{count, number}} Übungen",
     workoutCount_one: "{{count, number}} Training",
     workoutCount_other: "{{count, number}} Trainings",
+    unsaved: {
+      title: "Änderungen verwerfen?",
+      keepEditing: "Weiter bearbeiten",
+    },
+    restLength: {
+      label: "Pausenlänge",
+      shorter: "{{seconds}} Sekunden weniger",
+      longer: "{{seconds}} Sekunden mehr",
+    },
     stepper: {
       decrease: "Verringern: {{label}}",
       increase: "Erhöhen: {{label}}",
@@ -189,6 +216,15 @@ export const common = defineStrings({
     exerciseCount_other: "{{count, number}} ejercicios",
     workoutCount_one: "{{count, number}} entrenamiento",
     workoutCount_other: "{{count, number}} entrenamientos",
+    unsaved: {
+      title: "¿Descartar los cambios?",
+      keepEditing: "Seguir editando",
+    },
+    restLength: {
+      label: "Duración del descanso",
+      shorter: "{{seconds}} segundos menos",
+      longer: "{{seconds}} segundos más",
+    },
     stepper: {
       decrease: "Reducir: {{label}}",
       increase: "Aumentar: {{label}}",
@@ -238,6 +274,15 @@ export const common = defineStrings({
     exerciseCount_other: "{{count, number}} esercizi",
     workoutCount_one: "{{count, number}} allenamento",
     workoutCount_other: "{{count, number}} allenamenti",
+    unsaved: {
+      title: "Scartare le modifiche?",
+      keepEditing: "Continua a modificare",
+    },
+    restLength: {
+      label: "Durata del recupero",
+      shorter: "{{seconds}} secondi in meno",
+      longer: "{{seconds}} secondi in più",
+    },
     stepper: {
       decrease: "Diminuisci: {{label}}",
       increase: "Aumenta: {{label}}",

@@ -8,3 +8,6 @@ export { importing } from "./importing";
 export { yourData } from "./yourData";
 export { exercise } from "./exercise";
 export { wipe } from "./wipe";
+export { onboarding } from "./onboarding";
+export { settings } from "./settings";
+export { shell } from "./shell";

@@ -1,0 +1,77 @@
+import { useFonts } from "expo-font";
+import { hide as hideSplash, preventAutoHideAsync } from "expo-splash-screen";
+import { useEffect, type ReactElement, type ReactNode } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from "react-native-safe-area-context";
+import { Provider } from "react-redux";
+import { OverlayProvider } from "./components/overlays/OverlayProvider";
+import { ServicesContext } from "./hooks/useServices";
+import { Navigation } from "./navigation/Navigation";
+import { NewerDatabaseError } from "./db/migrate";
+import type { Services } from "./services/types";
+import { ErrorBoundary } from "./shell/ErrorBoundary";
+import { LocaleProvider } from "./shell/LocaleProvider";
+import { ThemeProvider } from "./shell/ThemeProvider";
+import { Trouble } from "./shell/Trouble";
+import { useLaunch } from "./shell/useLaunch";
+import { UserLocale } from "./shell/UserLocale";
+import { FONT_FILES } from "./theme/fonts";
+
+void preventAutoHideAsync();
+
+interface AppProps {
+  services: Services;
+}
+
+export function App({ services }: AppProps): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ThemeProvider>
+          <Launcher services={services} />
+        </ThemeProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function Launcher({ services }: AppProps): ReactNode {
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  const [launch, retry] = useLaunch(services);
+  // Without its fonts the app still works, in the system's.
+  const isWaiting = launch.status === "opening" || !(fontsLoaded || fontError);
+
+  useEffect(() => {
+    if (!isWaiting) hideSplash();
+  }, [isWaiting]);
+
+  if (isWaiting) return null;
+  if (launch.status === "failed") {
+    const isNewer = launch.error instanceof NewerDatabaseError;
+    return (
+      <LocaleProvider language={launch.language} units={services.device.units}>
+        {isNewer ? (
+          <Trouble kind="newer" onRetry={retry} />
+        ) : (
+          <Trouble kind="unopened" error={launch.error} onRetry={retry} />
+        )}
+      </LocaleProvider>
+    );
+  }
+  return (
+    <ServicesContext value={services}>
+      <Provider store={launch.store}>
+        <UserLocale>
+          <ErrorBoundary>
+            <OverlayProvider>
+              <Navigation />
+            </OverlayProvider>
+          </ErrorBoundary>
+        </UserLocale>
+      </Provider>
+    </ServicesContext>
+  );
+}

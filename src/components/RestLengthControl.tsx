@@ -1,0 +1,100 @@
+import Slider from "@react-native-community/slider";
+import Minus from "lucide-react-native/icons/minus";
+import Plus from "lucide-react-native/icons/plus";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useFormat } from "../hooks/useFormat";
+import { size, space, useTheme } from "../theme";
+import { clamp, REST_SEC } from "../training/limits";
+import { IconButton } from "./IconButton";
+import { Text } from "./Text";
+
+const SLIDER_STEP_SEC = 5;
+const BUTTON_STEP_SEC = 15;
+
+interface RestLengthControlProps {
+  /** In seconds. */
+  value: number;
+  /** Follows a tap or the end of a drag. The new length shows until its promise settles. */
+  onChange: (seconds: number) => unknown;
+  /** Shows the length as a large numeral instead of a caption. */
+  large?: boolean;
+}
+
+export function RestLengthControl({
+  value,
+  onChange,
+  large,
+}: RestLengthControlProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const format = useFormat();
+  const [unsaved, setUnsaved] = useState<number | null>(null);
+  const seconds = unsaved ?? value;
+  const length = format.clock(seconds);
+
+  async function commit(wanted: number): Promise<void> {
+    const next = clamp(wanted, REST_SEC);
+    setUnsaved(next);
+    try {
+      await onChange(next);
+    } finally {
+      setUnsaved((latest) => (latest === next ? null : latest));
+    }
+  }
+
+  return (
+    <View style={styles.control}>
+      <Text
+        aria-live="polite"
+        align="center"
+        variant={large ? "numeral" : "caption"}
+        tone={large ? "ink" : "muted"}
+      >
+        {large ? length : `${t("restLength.label")} · ${length}`}
+      </Text>
+      <View style={styles.line}>
+        <IconButton
+          icon={Minus}
+          variant="soft"
+          label={t("restLength.shorter", { seconds: BUTTON_STEP_SEC })}
+          disabled={seconds <= REST_SEC.min}
+          onPress={() => void commit(seconds - BUTTON_STEP_SEC)}
+        />
+        <Slider
+          aria-label={t("restLength.label")}
+          aria-valuemin={REST_SEC.min}
+          aria-valuemax={REST_SEC.max}
+          aria-valuenow={seconds}
+          minimumValue={REST_SEC.min}
+          maximumValue={REST_SEC.max}
+          step={SLIDER_STEP_SEC}
+          value={seconds}
+          tapToSeek
+          onValueChange={(dragged) =>
+            setUnsaved(dragged === value ? null : dragged)
+          }
+          onSlidingComplete={(dragged) => void commit(dragged)}
+          minimumTrackTintColor={colors.ink}
+          maximumTrackTintColor={colors.outline}
+          thumbTintColor={colors.ink}
+          style={styles.slider}
+        />
+        <IconButton
+          icon={Plus}
+          variant="soft"
+          label={t("restLength.longer", { seconds: BUTTON_STEP_SEC })}
+          disabled={seconds >= REST_SEC.max}
+          onPress={() => void commit(seconds + BUTTON_STEP_SEC)}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  control: { alignSelf: "stretch" },
+  line: { flexDirection: "row", alignItems: "center", gap: space.md },
+  slider: { flex: 1, height: size.target },
+});

@@ -1,0 +1,205 @@
+import { defineStrings } from "../defineStrings";
+
+export const onboarding = defineStrings({
+  en: {
+    progress: "Step {{step}} of {{total}}",
+    welcome: {
+      overline: "Welcome to Detent",
+      title: "Stronger, one click at a time.",
+      message:
+        "Your trainer for adjustable dumbbells. It guides every set, keeps the count and knows when to turn the dial.",
+      start: "Get started",
+      restore: "Restore a backup",
+    },
+    units: {
+      title: "Pounds or kilograms?",
+      subtitle:
+        "Choose what’s printed on your dial. You can switch at any time.",
+    },
+    model: {
+      title: "Which dumbbells do you have?",
+      subtitle: "Detent only suggests weights you can dial.",
+      differs: "My dial differs",
+    },
+    health: {
+      title: "Make every workout count",
+      subtitle:
+        "Detent can add your finished workouts and their calories to {{dashboard}}.",
+      appleHealth: "Apple Health",
+      healthConnect: "Health Connect",
+      switch: "Health sync",
+      privacy: "Detent only writes. It never reads your health data.",
+      denied:
+        "Access wasn’t granted, so sync stays off. You can set it up later in Settings.",
+      unavailable:
+        "Health sync isn’t available on this device. Everything else works without it.",
+    },
+    you: {
+      title: "A little about you",
+      subtitle:
+        "So that your first workout fits. Your answers stay on this device.",
+      finish: "Finish",
+    },
+  },
+  fr: {
+    progress: "Étape {{step}} sur {{total}}",
+    welcome: {
+      overline: "Bienvenue dans Detent",
+      title: "Plus de force, cran après cran.",
+      message:
+        "Votre coach pour haltères réglables. Il guide chaque série, tient les comptes et sait quand passer au cran suivant.",
+      start: "Commencer",
+      restore: "Restaurer une sauvegarde",
+    },
+    units: {
+      title: "Livres ou kilogrammes ?",
+      subtitle:
+        "Choisissez l’unité inscrite sur votre sélecteur. Vous pourrez en changer à tout moment.",
+    },
+    model: {
+      title: "Quels haltères avez-vous ?",
+      subtitle: "Detent ne propose que des poids que vous pouvez régler.",
+      differs: "Mon sélecteur est différent",
+    },
+    health: {
+      title: "Chaque séance compte",
+      subtitle:
+        "Detent peut ajouter vos séances terminées et leurs calories à {{dashboard}}.",
+      appleHealth: "l’app Santé",
+      healthConnect: "Santé Connect",
+      switch: "Synchronisation santé",
+      privacy:
+        "Detent ne fait qu’écrire. Il ne lit jamais vos données de santé.",
+      denied:
+        "L’accès n’a pas été accordé : la synchronisation reste désactivée. Vous pourrez l’activer dans les réglages.",
+      unavailable:
+        "La synchronisation n’est pas disponible sur cet appareil. Tout le reste fonctionne sans elle.",
+    },
+    you: {
+      title: "Parlez-nous de vous",
+      subtitle:
+        "Pour une première séance à votre mesure. Vos réponses restent sur cet appareil.",
+      finish: "Terminer",
+    },
+  },
+  de: {
+    progress: "Schritt {{step}} von {{total}}",
+    welcome: {
+      overline: "Willkommen bei Detent",
+      title: "Stärker werden, Klick für Klick.",
+      message:
+        "Dein Trainer für verstellbare Hanteln. Er führt durch jeden Satz, schreibt mit und weiß, wann die nächste Stufe dran ist.",
+      start: "Los geht’s",
+      restore: "Backup wiederherstellen",
+    },
+    units: {
+      title: "Pfund oder Kilogramm?",
+      subtitle:
+        "Wähle, was auf deinem Drehrad steht. Du kannst jederzeit wechseln.",
+    },
+    model: {
+      title: "Welche Hanteln hast du?",
+      subtitle: "Detent schlägt nur Gewichte vor, die du einstellen kannst.",
+      differs: "Meine Stufen sind anders",
+    },
+    health: {
+      title: "Jedes Training zählt",
+      subtitle:
+        "Detent kann deine abgeschlossenen Trainings samt Kalorien in {{dashboard}} eintragen.",
+      appleHealth: "Apple Health",
+      healthConnect: "Health Connect",
+      switch: "Health-Synchronisierung",
+      privacy: "Detent schreibt nur. Deine Gesundheitsdaten liest es nie.",
+      denied:
+        "Der Zugriff wurde nicht erlaubt, daher bleibt die Synchronisierung aus. Du kannst sie später in den Einstellungen einrichten.",
+      unavailable:
+        "Die Synchronisierung ist auf diesem Gerät nicht verfügbar. Alles andere funktioniert auch ohne.",
+    },
+    you: {
+      title: "Kurz zu dir",
+      subtitle:
+        "Damit dein erstes Training passt. Deine Angaben bleiben auf diesem Gerät.",
+      finish: "Fertig",
+    },
+  },
+  es: {
+    progress: "Paso {{step}} de {{total}}",
+    welcome: {
+      overline: "Te damos la bienvenida a Detent",
+      title: "Más fuerte, clic a clic.",
+      message:
+        "Tu entrenador para mancuernas ajustables. Guía cada serie, lleva la cuenta y sabe cuándo subir de peso.",
+      start: "Empezar",
+      restore: "Restaurar una copia",
+    },
+    units: {
+      title: "¿Libras o kilogramos?",
+      subtitle:
+        "Elige la unidad que aparece en tu selector. Puedes cambiarla cuando quieras.",
+    },
+    model: {
+      title: "¿Qué mancuernas tienes?",
+      subtitle: "Detent solo sugiere pesos que puedes seleccionar.",
+      differs: "Mi selector es distinto",
+    },
+    health: {
+      title: "Cada sesión cuenta",
+      subtitle:
+        "Detent puede añadir tus entrenamientos terminados y sus calorías a {{dashboard}}.",
+      appleHealth: "la app Salud",
+      healthConnect: "Salud conectada",
+      switch: "Sincronizar con Salud",
+      privacy: "Detent solo escribe. Nunca lee tus datos de salud.",
+      denied:
+        "No se ha concedido el acceso, así que la sincronización sigue desactivada. Puedes activarla más tarde en Ajustes.",
+      unavailable:
+        "La sincronización no está disponible en este dispositivo. Todo lo demás funciona sin ella.",
+    },
+    you: {
+      title: "Un poco sobre ti",
+      subtitle:
+        "Para que tu primera sesión sea a tu medida. Tus respuestas se quedan en este dispositivo.",
+      finish: "Terminar",
+    },
+  },
+  it: {
+    progress: "Passo {{step}} di {{total}}",
+    welcome: {
+      overline: "Ti diamo il benvenuto in Detent",
+      title: "Più forte, uno scatto alla volta.",
+      message:
+        "Il tuo trainer per manubri regolabili. Guida ogni serie, tiene il conto e sa quando salire di peso.",
+      start: "Inizia",
+      restore: "Ripristina un backup",
+    },
+    units: {
+      title: "Libbre o chilogrammi?",
+      subtitle:
+        "Scegli l’unità stampata sul tuo selettore. Puoi cambiarla quando vuoi.",
+    },
+    model: {
+      title: "Quali manubri hai?",
+      subtitle: "Detent suggerisce solo pesi che puoi impostare.",
+      differs: "Il mio selettore è diverso",
+    },
+    health: {
+      title: "Ogni allenamento conta",
+      subtitle:
+        "Detent può aggiungere gli allenamenti completati e le calorie a {{dashboard}}.",
+      appleHealth: "Salute",
+      healthConnect: "Connessione Salute",
+      switch: "Sincronizzazione salute",
+      privacy: "Detent scrive soltanto. Non legge mai i tuoi dati sanitari.",
+      denied:
+        "L’accesso non è stato concesso, quindi la sincronizzazione resta spenta. Potrai attivarla nelle Impostazioni.",
+      unavailable:
+        "La sincronizzazione non è disponibile su questo dispositivo. Tutto il resto funziona comunque.",
+    },
+    you: {
+      title: "Qualcosa su di te",
+      subtitle:
+        "Per un primo allenamento su misura. Le risposte restano su questo dispositivo.",
+      finish: "Fine",
+    },
+  },
+});

@@ -1,0 +1,348 @@
+import { defineStrings } from "../defineStrings";
+
+export const settings = defineStrings({
+  en: {
+    title: "Settings",
+    groups: {
+      general: "General",
+      dumbbells: "Dumbbells",
+      training: "Training",
+      you: "About you",
+      youFootnote:
+        "These shape your starting weights, your exercises and the calorie estimate.",
+    },
+    language: {
+      label: "Language",
+      device: "Follow the device",
+    },
+    units: {
+      label: "Units",
+      lb: "Pounds (lb)",
+      kg: "Kilograms (kg)",
+    },
+    model: {
+      label: "Dumbbell model",
+      sensing: "Senses the weight and counts your reps",
+      run: "{{from}}–{{to}} in {{by}} steps",
+    },
+    dial: {
+      label: "Dial steps",
+      standard: "Standard",
+      own: "Custom",
+      explanation: "Match the numbers on your dial. Tap a step to remove it.",
+      add: "New step ({{units}})",
+      count_one: "{{count}} step",
+      count_other: "{{count}} steps",
+      remove: "Remove {{weight}}",
+      clear: "Clear all",
+      reset: "Reset",
+      problem: {
+        unreadable: "Enter a weight, such as 7 or 12.5.",
+        tooMany: "A dial can have at most {{max}} steps.",
+        tooFew: "A dial needs at least {{min}} steps.",
+      },
+    },
+    outOfRange:
+      "Enter a weight from {{min, number}} to {{max, number}} {{units}}.",
+    rest: {
+      label: "Rest default",
+      hint: "Each workout starts with this rest between sets.",
+    },
+    voice: {
+      label: "Voice coach",
+      hint: "Calls out each set as it comes up",
+    },
+    bodyWeight: {
+      label: "Body weight",
+      field: "Body weight ({{units}})",
+      hint: "Optional. Only used to estimate calories.",
+      unset: "Not set",
+    },
+    experience: {
+      label: "Experience",
+      beginner: "New to lifting, or back after a long break",
+      intermediate: "Six months or more of regular lifting",
+      advanced: "Several years of regular lifting",
+    },
+    bench: {
+      label: "I have a bench",
+      hint: "Without one, you get floor and standing versions",
+    },
+  },
+  fr: {
+    title: "Réglages",
+    groups: {
+      general: "Général",
+      dumbbells: "Haltères",
+      training: "Entraînement",
+      you: "À propos de vous",
+      youFootnote:
+        "Ces réponses déterminent vos poids de départ, vos exercices et l’estimation des calories.",
+    },
+    language: {
+      label: "Langue",
+      device: "Comme l’appareil",
+    },
+    units: {
+      label: "Unités",
+      lb: "Livres (lb)",
+      kg: "Kilogrammes (kg)",
+    },
+    model: {
+      label: "Modèle d’haltère",
+      sensing: "Détecte le poids et compte vos répétitions",
+      run: "{{from}}–{{to}} par crans de {{by}}",
+    },
+    dial: {
+      label: "Crans du sélecteur",
+      standard: "Standard",
+      own: "Personnalisés",
+      explanation:
+        "Reproduisez les chiffres de votre sélecteur. Touchez un cran pour le retirer.",
+      add: "Nouveau cran ({{units}})",
+      count_one: "{{count}} cran",
+      count_other: "{{count}} crans",
+      remove: "Retirer {{weight}}",
+      clear: "Tout effacer",
+      reset: "Réinitialiser",
+      problem: {
+        unreadable: "Saisissez un poids, par exemple 7 ou 12,5.",
+        tooMany: "Un sélecteur a au plus {{max}} crans.",
+        tooFew: "Il faut au moins {{min}} crans.",
+      },
+    },
+    outOfRange:
+      "Saisissez un poids entre {{min, number}} et {{max, number}} {{units}}.",
+    rest: {
+      label: "Repos par défaut",
+      hint: "Chaque séance commence avec ce repos entre les séries.",
+    },
+    voice: {
+      label: "Coach vocal",
+      hint: "Annonce chaque série à voix haute",
+    },
+    bodyWeight: {
+      label: "Poids corporel",
+      field: "Poids corporel ({{units}})",
+      hint: "Facultatif. Sert uniquement à estimer les calories.",
+      unset: "Non indiqué",
+    },
+    experience: {
+      label: "Expérience",
+      beginner: "Je débute ou reprends après une longue pause",
+      intermediate: "Au moins six mois de pratique régulière",
+      advanced: "Plusieurs années de pratique régulière",
+    },
+    bench: {
+      label: "J’ai un banc",
+      hint: "Sans banc, les exercices se font au sol ou debout",
+    },
+  },
+  de: {
+    title: "Einstellungen",
+    groups: {
+      general: "Allgemein",
+      dumbbells: "Hanteln",
+      training: "Training",
+      you: "Über dich",
+      youFootnote:
+        "Danach richten sich deine Startgewichte, deine Übungen und die Kalorienschätzung.",
+    },
+    language: {
+      label: "Sprache",
+      device: "Wie das Gerät",
+    },
+    units: {
+      label: "Einheiten",
+      lb: "Pfund (lb)",
+      kg: "Kilogramm (kg)",
+    },
+    model: {
+      label: "Hantelmodell",
+      sensing: "Erkennt das Gewicht und zählt mit",
+      run: "{{from}}–{{to}} in Stufen von {{by}}",
+    },
+    dial: {
+      label: "Gewichtsstufen",
+      standard: "Standard",
+      own: "Angepasst",
+      explanation:
+        "Übernimm die Zahlen von deinem Drehrad. Tippe auf eine Stufe, um sie zu entfernen.",
+      add: "Neue Stufe ({{units}})",
+      count_one: "{{count}} Stufe",
+      count_other: "{{count}} Stufen",
+      remove: "{{weight}} entfernen",
+      clear: "Alle entfernen",
+      reset: "Zurücksetzen",
+      problem: {
+        unreadable: "Gib ein Gewicht ein, zum Beispiel 7 oder 12,5.",
+        tooMany: "Es sind höchstens {{max}} Stufen möglich.",
+        tooFew: "Es sind mindestens {{min}} Stufen nötig.",
+      },
+    },
+    outOfRange:
+      "Gib ein Gewicht von {{min, number}} bis {{max, number}} {{units}} ein.",
+    rest: {
+      label: "Standardpause",
+      hint: "Mit dieser Satzpause beginnt jedes Training.",
+    },
+    voice: {
+      label: "Sprachcoach",
+      hint: "Sagt jeden Satz an",
+    },
+    bodyWeight: {
+      label: "Körpergewicht",
+      field: "Körpergewicht ({{units}})",
+      hint: "Freiwillig. Dient nur der Kalorienschätzung.",
+      unset: "Keine Angabe",
+    },
+    experience: {
+      label: "Erfahrung",
+      beginner: "Neu dabei oder zurück nach langer Pause",
+      intermediate: "Seit mindestens sechs Monaten regelmäßig dabei",
+      advanced: "Seit mehreren Jahren regelmäßig dabei",
+    },
+    bench: {
+      label: "Ich habe eine Bank",
+      hint: "Ohne Bank trainierst du am Boden oder im Stehen",
+    },
+  },
+  es: {
+    title: "Ajustes",
+    groups: {
+      general: "General",
+      dumbbells: "Mancuernas",
+      training: "Entrenamiento",
+      you: "Sobre ti",
+      youFootnote:
+        "Con esto se ajustan tus pesos iniciales, tus ejercicios y la estimación de calorías.",
+    },
+    language: {
+      label: "Idioma",
+      device: "El del dispositivo",
+    },
+    units: {
+      label: "Unidades",
+      lb: "Libras (lb)",
+      kg: "Kilogramos (kg)",
+    },
+    model: {
+      label: "Modelo",
+      sensing: "Detecta el peso y cuenta tus repeticiones",
+      run: "{{from}}–{{to}} en pasos de {{by}}",
+    },
+    dial: {
+      label: "Pesos del selector",
+      standard: "Estándar",
+      own: "Personalizados",
+      explanation:
+        "Copia los números de tu selector. Toca un peso para quitarlo.",
+      add: "Nuevo peso ({{units}})",
+      count_one: "{{count}} peso",
+      count_other: "{{count}} pesos",
+      remove: "Quitar {{weight}}",
+      clear: "Quitar todos",
+      reset: "Restablecer",
+      problem: {
+        unreadable: "Escribe un peso, por ejemplo 7 o 12,5.",
+        tooMany: "Un selector admite {{max}} pesos como máximo.",
+        tooFew: "Hacen falta al menos {{min}} pesos.",
+      },
+    },
+    outOfRange:
+      "Escribe un peso entre {{min, number}} y {{max, number}} {{units}}.",
+    rest: {
+      label: "Descanso habitual",
+      hint: "Cada entrenamiento empieza con este descanso entre series.",
+    },
+    voice: {
+      label: "Entrenador por voz",
+      hint: "Anuncia cada serie en voz alta",
+    },
+    bodyWeight: {
+      label: "Peso corporal",
+      field: "Peso corporal ({{units}})",
+      hint: "Opcional. Solo se usa para estimar las calorías.",
+      unset: "Sin indicar",
+    },
+    experience: {
+      label: "Experiencia",
+      beginner: "Empiezo o vuelvo tras un parón largo",
+      intermediate: "Seis meses o más de práctica regular",
+      advanced: "Varios años de práctica regular",
+    },
+    bench: {
+      label: "Tengo un banco",
+      hint: "Sin banco, harás variantes en el suelo o de pie",
+    },
+  },
+  it: {
+    title: "Impostazioni",
+    groups: {
+      general: "Generali",
+      dumbbells: "Manubri",
+      training: "Allenamento",
+      you: "Su di te",
+      youFootnote:
+        "Servono per i pesi iniziali, la scelta degli esercizi e la stima delle calorie.",
+    },
+    language: {
+      label: "Lingua",
+      device: "Come il telefono",
+    },
+    units: {
+      label: "Unità",
+      lb: "Libbre (lb)",
+      kg: "Chilogrammi (kg)",
+    },
+    model: {
+      label: "Modello",
+      sensing: "Rileva il peso e conta le ripetizioni",
+      run: "{{from}}–{{to}} a scatti di {{by}}",
+    },
+    dial: {
+      label: "Scatti del selettore",
+      standard: "Standard",
+      own: "Personalizzati",
+      explanation:
+        "Riporta i numeri del tuo selettore. Tocca uno scatto per rimuoverlo.",
+      add: "Nuovo scatto ({{units}})",
+      count_one: "{{count}} scatto",
+      count_other: "{{count}} scatti",
+      remove: "Rimuovi {{weight}}",
+      clear: "Rimuovi tutti",
+      reset: "Ripristina",
+      problem: {
+        unreadable: "Inserisci un peso, ad esempio 7 o 12,5.",
+        tooMany: "Un selettore può avere al massimo {{max}} scatti.",
+        tooFew: "Servono almeno {{min}} scatti.",
+      },
+    },
+    outOfRange:
+      "Inserisci un peso tra {{min, number}} e {{max, number}} {{units}}.",
+    rest: {
+      label: "Recupero predefinito",
+      hint: "Ogni allenamento inizia con questo recupero tra le serie.",
+    },
+    voice: {
+      label: "Coach vocale",
+      hint: "Annuncia ogni serie a voce",
+    },
+    bodyWeight: {
+      label: "Peso corporeo",
+      field: "Peso corporeo ({{units}})",
+      hint: "Facoltativo. Serve solo a stimare le calorie.",
+      unset: "Non indicato",
+    },
+    experience: {
+      label: "Esperienza",
+      beginner: "Inizio ora o riprendo dopo una lunga pausa",
+      intermediate: "Almeno sei mesi di allenamento regolare",
+      advanced: "Diversi anni di allenamento regolare",
+    },
+    bench: {
+      label: "Ho una panca",
+      hint: "Senza panca, farai varianti a terra o in piedi",
+    },
+  },
+});

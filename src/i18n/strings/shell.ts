@@ -1,0 +1,149 @@
+import { defineStrings } from "../defineStrings";
+
+export const shell = defineStrings({
+  en: {
+    tabs: {
+      Home: "Home",
+      Exercises: "Exercises",
+      Journal: "Journal",
+      Settings: "Settings",
+    },
+    unopened: {
+      title: "Your journal couldn’t be opened",
+      message:
+        "Nothing has been changed or deleted. Check that there is free storage, then try again.",
+      secondTab:
+        "Is Detent open in another tab? Close it first: only one tab can use your journal.",
+      action: "Try again",
+    },
+    newer: {
+      title: "Detent needs an update",
+      message:
+        "A newer version wrote your journal, and this one can’t read it. Your data is untouched. Update the app to carry on.",
+      action: "Check again",
+    },
+    crashed: {
+      title: "Something went wrong",
+      message:
+        "Every set you logged is safe. If you were in a workout, you can resume it from Home.",
+      action: "Back to Home",
+    },
+    detail: "Details: {{detail}}",
+  },
+  fr: {
+    tabs: {
+      Home: "Accueil",
+      Exercises: "Exercices",
+      Journal: "Journal",
+      Settings: "Réglages",
+    },
+    unopened: {
+      title: "Impossible d’ouvrir votre journal",
+      message:
+        "Rien n’a été modifié ni supprimé. Vérifiez qu’il reste de l’espace libre, puis réessayez.",
+      secondTab:
+        "Detent est ouvert dans un autre onglet ? Fermez-le d’abord : un seul onglet peut utiliser votre journal.",
+      action: "Réessayer",
+    },
+    newer: {
+      title: "Detent doit être mis à jour",
+      message:
+        "Votre journal vient d’une version plus récente, et celle-ci ne peut pas le lire. Vos données sont intactes. Mettez l’app à jour pour continuer.",
+      action: "Vérifier à nouveau",
+    },
+    crashed: {
+      title: "Un problème est survenu",
+      message:
+        "Toutes vos séries sont enregistrées. Si une séance était en cours, reprenez-la depuis l’accueil.",
+      action: "Retour à l’accueil",
+    },
+    detail: "Détails : {{detail}}",
+  },
+  de: {
+    tabs: {
+      Home: "Start",
+      Exercises: "Übungen",
+      Journal: "Tagebuch",
+      Settings: "Einstellungen",
+    },
+    unopened: {
+      title: "Dein Tagebuch lässt sich nicht öffnen",
+      message:
+        "Es wurde nichts geändert oder gelöscht. Prüfe, ob noch Speicher frei ist, und versuche es erneut.",
+      secondTab:
+        "Ist Detent in einem anderen Tab geöffnet? Schließe ihn zuerst: Nur ein Tab kann dein Tagebuch nutzen.",
+      action: "Erneut versuchen",
+    },
+    newer: {
+      title: "Detent braucht ein Update",
+      message:
+        "Dein Tagebuch stammt aus einer neueren Version, und diese kann es nicht lesen. Deine Daten sind unverändert. Aktualisiere die App, um weiterzumachen.",
+      action: "Erneut prüfen",
+    },
+    crashed: {
+      title: "Etwas ist schiefgelaufen",
+      message:
+        "Alle erfassten Sätze sind gespeichert. Ein laufendes Training kannst du auf der Startseite fortsetzen.",
+      action: "Zur Startseite",
+    },
+    detail: "Details: {{detail}}",
+  },
+  es: {
+    tabs: {
+      Home: "Inicio",
+      Exercises: "Ejercicios",
+      Journal: "Diario",
+      Settings: "Ajustes",
+    },
+    unopened: {
+      title: "No se ha podido abrir tu diario",
+      message:
+        "No se ha cambiado ni eliminado nada. Comprueba que queda espacio libre y vuelve a intentarlo.",
+      secondTab:
+        "¿Tienes Detent abierto en otra pestaña? Ciérrala primero: solo una pestaña puede usar tu diario.",
+      action: "Reintentar",
+    },
+    newer: {
+      title: "Detent necesita actualizarse",
+      message:
+        "Tu diario procede de una versión más reciente y esta no puede leerlo. Tus datos están intactos. Actualiza la app para continuar.",
+      action: "Volver a comprobar",
+    },
+    crashed: {
+      title: "Algo ha salido mal",
+      message:
+        "Todas tus series están a salvo. Si estabas entrenando, puedes continuar desde Inicio.",
+      action: "Volver a Inicio",
+    },
+    detail: "Detalles: {{detail}}",
+  },
+  it: {
+    tabs: {
+      Home: "Home",
+      Exercises: "Esercizi",
+      Journal: "Diario",
+      Settings: "Impostazioni",
+    },
+    unopened: {
+      title: "Impossibile aprire il tuo diario",
+      message:
+        "Nulla è stato modificato o eliminato. Controlla che ci sia spazio libero, poi riprova.",
+      secondTab:
+        "Detent è aperto in un’altra scheda? Prima chiudila: solo una scheda può usare il tuo diario.",
+      action: "Riprova",
+    },
+    newer: {
+      title: "Detent va aggiornato",
+      message:
+        "Il tuo diario viene da una versione più recente e questa non può leggerlo. I tuoi dati sono intatti. Aggiorna l’app per continuare.",
+      action: "Controlla di nuovo",
+    },
+    crashed: {
+      title: "Qualcosa è andato storto",
+      message:
+        "Tutte le serie registrate sono al sicuro. Se ti stavi allenando, puoi riprendere dalla Home.",
+      action: "Torna alla Home",
+    },
+    detail: "Dettagli: {{detail}}",
+  },
+});

@@ -1,0 +1,41 @@
+import type { StaticParamList } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useAppSelector } from "../store/hooks";
+import { selectIsOnboarded } from "../store/setup/selectors";
+import { Onboarding } from "./onboarding/Onboarding";
+import { Tabs } from "./Tabs";
+
+function useIsOnboarded(): boolean {
+  return useAppSelector(selectIsOnboarded);
+}
+
+function useIsNewUser(): boolean {
+  return !useIsOnboarded();
+}
+
+// A screen that is in both groups closes when one group gives way to the other.
+export const RootStack = createNativeStackNavigator({
+  screenOptions: { headerShown: false },
+  groups: {
+    NewUser: {
+      if: useIsNewUser,
+      screens: {
+        Onboarding,
+      },
+    },
+    Onboarded: {
+      if: useIsOnboarded,
+      screens: {
+        Tabs,
+      },
+    },
+  },
+});
+
+export type RootStackParamList = StaticParamList<typeof RootStack>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}

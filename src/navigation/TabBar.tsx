@@ -1,0 +1,89 @@
+import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import Dumbbell from "lucide-react-native/icons/dumbbell";
+import House from "lucide-react-native/icons/house";
+import Settings from "lucide-react-native/icons/settings";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Icon, Text, Touchable } from "../components";
+import { radius, size, space, useTheme } from "../theme";
+
+const ICONS = {
+  Home: House,
+  Exercises: Dumbbell,
+  Journal: CalendarDays,
+  Settings,
+};
+
+export function TabBar({
+  state,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement {
+  const { t } = useTranslation("shell");
+  const { colors } = useTheme();
+  return (
+    <View
+      style={[
+        styles.bar,
+        {
+          backgroundColor: colors.card,
+          borderColor: colors.divider,
+          paddingBottom: insets.bottom,
+        },
+      ]}
+    >
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map((route, index) => {
+          const name = route.name as keyof typeof ICONS;
+          const selected = index === state.index;
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-selected={selected}
+              style={styles.tab}
+              onPress={() => {
+                navigation.emit({
+                  type: "tabPress",
+                  target: route.key,
+                  canPreventDefault: true,
+                });
+                if (!selected) navigation.navigate(name);
+              }}
+            >
+              <View
+                style={[
+                  styles.pill,
+                  { backgroundColor: selected ? colors.ink : colors.card },
+                ]}
+              >
+                <Icon icon={ICONS[name]} tone={selected ? "onInk" : "muted"} />
+              </View>
+              <Text
+                variant="tiny"
+                tone={selected ? "ink" : "muted"}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.2}
+              >
+                {t(`tabs.${name}`)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { alignItems: "center", borderTopWidth: StyleSheet.hairlineWidth },
+  tabs: { flexDirection: "row", width: "100%", maxWidth: size.content },
+  tab: { flex: 1, alignItems: "center", gap: 3, paddingVertical: space.sm },
+  pill: {
+    paddingHorizontal: space.lg,
+    paddingVertical: 5,
+    borderRadius: radius.round,
+  },
+});

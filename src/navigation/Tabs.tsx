@@ -1,0 +1,17 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { View } from "react-native";
+import { Home } from "./screens/home/Home";
+import { Journal } from "./screens/journal/Journal";
+import { ExerciseLibrary } from "./screens/library/ExerciseLibrary";
+import { Settings } from "./screens/settings/Settings";
+import { TabBar } from "./TabBar";
+
+export const Tabs = createBottomTabNavigator({
+  screenOptions: { headerShown: false },
+  tabBar: (props) => (
+    <View>
+      <TabBar {...props} />
+    </View>
+  ),
+  screens: { Home, Exercises: ExerciseLibrary, Journal, Settings },
+});

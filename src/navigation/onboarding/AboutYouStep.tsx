@@ -1,0 +1,59 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { LEVELS } from "../../catalog/types";
+import { FooterTray, Group, TextField, TickRow } from "../../components";
+import { DEFAULT_PROFILE } from "../../store/setup/selectors";
+import { BenchRow } from "../screens/settings/BenchRow";
+import { useBodyWeightField } from "../screens/settings/useBodyWeightField";
+import { Step, type StepProps } from "./Step";
+
+export function AboutYouStep({
+  flow,
+  profile,
+  change,
+}: StepProps): ReactElement {
+  const { t } = useTranslation(["onboarding", "settings", "common"]);
+  const { field, reading, submit } = useBodyWeightField(
+    profile.bodyWeightKg,
+    (bodyWeightKg) => flow.next({ bodyWeightKg }),
+  );
+
+  function keepTypedWeight(): void {
+    if (reading !== "invalid") change({ bodyWeightKg: reading });
+  }
+
+  function skip(): void {
+    const { bodyWeightKg, experience, hasBench } = DEFAULT_PROFILE;
+    flow.next({ bodyWeightKg, experience, hasBench });
+  }
+
+  return (
+    <Step
+      flow={flow}
+      title={t("you.title")}
+      subtitle={t("you.subtitle")}
+      footer={
+        <FooterTray
+          secondary={{ label: t("common:skip"), onPress: skip }}
+          primary={{ label: t("you.finish"), onPress: submit }}
+        />
+      }
+    >
+      <TextField onBlur={keepTypedWeight} {...field} />
+      <Group title={t("settings:experience.label")}>
+        {LEVELS.map((experience) => (
+          <TickRow
+            key={experience}
+            label={t(`common:level.${experience}`)}
+            hint={t(`settings:experience.${experience}`)}
+            selected={experience === profile.experience}
+            onPress={() => change({ experience })}
+          />
+        ))}
+      </Group>
+      <Group>
+        <BenchRow profile={profile} change={change} />
+      </Group>
+    </Step>
+  );
+}

@@ -1,0 +1,77 @@
+import ArrowRight from "lucide-react-native/icons/arrow-right";
+import Heart from "lucide-react-native/icons/heart";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Banner, Card, Group, Icon, Logo, SwitchRow } from "../../components";
+import { useServices } from "../../hooks/useServices";
+import type { HealthAccess } from "../../services/health/types";
+import { radius, space } from "../../theme";
+import { Step, type StepProps } from "./Step";
+
+export function HealthStep({ flow, profile, change }: StepProps): ReactElement {
+  const { t } = useTranslation("onboarding");
+  const { health } = useServices();
+  const [access, setAccess] = useState<HealthAccess | null>(null);
+
+  async function turnOn(): Promise<void> {
+    const answer = await health
+      .requestPermission()
+      .catch((): HealthAccess => "unavailable");
+    setAccess(answer);
+    change({ healthSync: answer === "granted" });
+  }
+
+  return (
+    <Step
+      flow={flow}
+      title={t("health.title")}
+      subtitle={t("health.subtitle", {
+        dashboard: t(`health.${health.dashboard}`),
+      })}
+    >
+      <View aria-hidden style={styles.picture}>
+        <Card style={styles.tile}>
+          <Logo size={68} />
+        </Card>
+        <Icon icon={ArrowRight} tone="faint" size={24} />
+        <Card style={styles.tile}>
+          <Icon icon={Heart} tone="danger" size={48} filled />
+        </Card>
+      </View>
+      {access && access !== "granted" && (
+        <Banner
+          message={t(
+            access === "unavailable" ? "health.unavailable" : "health.denied",
+          )}
+        />
+      )}
+      <Group footnote={t("health.privacy")}>
+        <SwitchRow
+          label={t("health.switch")}
+          value={profile.healthSync}
+          onChange={(on) =>
+            on ? void turnOn() : change({ healthSync: false })
+          }
+        />
+      </Group>
+    </Step>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: {
+    flexGrow: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space.lg,
+  },
+  tile: {
+    width: 104,
+    height: 104,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.listCard,
+  },
+});

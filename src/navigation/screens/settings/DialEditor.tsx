@@ -1,0 +1,145 @@
+import X from "lucide-react-native/icons/x";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { modelName, standardSteps } from "../../../catalog/dials";
+import type { DumbbellModel, Units } from "../../../catalog/types";
+import {
+  Button,
+  Chip,
+  ChipRow,
+  FooterTray,
+  SectionHeading,
+  Sheet,
+  Text,
+  TextField,
+  useAttempt,
+} from "../../../components";
+import { useFormat } from "../../../hooks/useFormat";
+import { useAppDispatch, useAppSelector } from "../../../store/hooks";
+import { selectModelSteps } from "../../../store/setup/selectors";
+import { saveOwnDial } from "../../../store/setup/thunks";
+import {
+  addTypedSteps,
+  areSameSteps,
+  STEP_COUNT,
+  STEP_WEIGHT,
+  type StepProblem,
+} from "../../../training/ownDial";
+
+interface DialEditorProps {
+  model: DumbbellModel;
+  units: Units;
+  onClose: () => void;
+}
+
+export function DialEditor({
+  model,
+  units,
+  onClose,
+}: DialEditorProps): ReactElement {
+  const { t } = useTranslation(["settings", "common"]);
+  const format = useFormat();
+  const dispatch = useAppDispatch();
+  const attempt = useAttempt();
+  const standard = standardSteps(model, units);
+  const saved = useAppSelector((state) =>
+    selectModelSteps(state, model, units),
+  );
+  const [steps, setSteps] = useState(saved);
+  const [typed, setTyped] = useState("");
+  const [problem, setProblem] = useState<StepProblem | "tooFew" | null>(null);
+
+  function edit(nextSteps: number[], nextTyped = typed): void {
+    setSteps(nextSteps);
+    setTyped(nextTyped);
+    setProblem(null);
+  }
+
+  function add(): void {
+    const result = addTypedSteps(steps, typed, units);
+    if (typeof result === "string") setProblem(result);
+    else edit(result, "");
+  }
+
+  async function save(): Promise<void> {
+    // A weight that is still in the field is meant to be on the dial too.
+    const result = addTypedSteps(steps, typed, units);
+    if (typeof result === "string") return setProblem(result);
+    if (result.length < STEP_COUNT.min) return setProblem("tooFew");
+    const own = areSameSteps(result, standard) ? null : result;
+    if (await attempt(dispatch(saveOwnDial(model, units, own)))) onClose();
+  }
+
+  const error =
+    problem === "outOfRange"
+      ? t("outOfRange", { ...STEP_WEIGHT[units], units })
+      : problem && t(`dial.problem.${problem}`, { ...STEP_COUNT });
+
+  return (
+    <Sheet
+      title={t("dial.label")}
+      subtitle={modelName(model)}
+      unsaved={typed !== "" || !areSameSteps(steps, saved)}
+      onClose={onClose}
+      footer={
+        <FooterTray
+          secondary={{
+            label: t("dial.reset"),
+            disabled: areSameSteps(steps, standard),
+            onPress: () => edit(standard, ""),
+          }}
+          primary={{ label: t("common:save"), onPress: () => void save() }}
+        />
+      }
+    >
+      <Text variant="bodySmall" tone="muted">
+        {t("dial.explanation")}
+      </Text>
+      <TextField
+        label={t("dial.add", { units })}
+        error={error}
+        inputMode="decimal"
+        maxLength={500}
+        blurOnSubmit={false}
+        value={typed}
+        onChangeText={(text) => edit(steps, text)}
+        onSubmitEditing={add}
+        trailing={
+          <Button
+            label={t("common:add")}
+            variant="outlined"
+            size="medium"
+            disabled={typed === ""}
+            onPress={add}
+          />
+        }
+      />
+      <View>
+        <SectionHeading title={t("dial.count", { count: steps.length })}>
+          <Button
+            label={t("dial.clear")}
+            variant="plain"
+            size="small"
+            disabled={steps.length === 0}
+            onPress={() => edit([])}
+          />
+        </SectionHeading>
+        <ChipRow wrap>
+          {steps.map((step) => (
+            <Chip
+              key={step}
+              role="button"
+              icon={X}
+              label={format.number(step, 2)}
+              aria-label={t("dial.remove", {
+                weight: `${format.number(step, 2)} ${units}`,
+              })}
+              onPress={() => edit(steps.filter((other) => other !== step))}
+            />
+          ))}
+        </ChipRow>
+      </View>
+    </Sheet>
+  );
+}

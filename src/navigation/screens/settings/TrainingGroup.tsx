@@ -1,0 +1,51 @@
+import AudioLines from "lucide-react-native/icons/audio-lines";
+import Timer from "lucide-react-native/icons/timer";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  Button,
+  Group,
+  RestLengthControl,
+  Sheet,
+  SwitchRow,
+} from "../../../components";
+import { useFormat } from "../../../hooks/useFormat";
+import { SheetRow } from "./SheetRow";
+import { useProfileEditor } from "./useProfileEditor";
+
+export function TrainingGroup(): ReactElement {
+  const { t } = useTranslation(["settings", "common"]);
+  const format = useFormat();
+  const { profile, change } = useProfileEditor();
+  return (
+    <Group title={t("groups.training")}>
+      <SheetRow
+        label={t("rest.label")}
+        icon={Timer}
+        value={format.clock(profile.restDefaultSec)}
+      >
+        {(close) => (
+          <Sheet
+            title={t("rest.label")}
+            subtitle={t("rest.hint")}
+            onClose={close}
+            footer={<Button label={t("common:done")} onPress={close} />}
+          >
+            <RestLengthControl
+              large
+              value={profile.restDefaultSec}
+              onChange={(restDefaultSec) => change({ restDefaultSec })}
+            />
+          </Sheet>
+        )}
+      </SheetRow>
+      <SwitchRow
+        label={t("voice.label")}
+        hint={t("voice.hint")}
+        icon={AudioLines}
+        value={profile.voiceCoach}
+        onChange={(voiceCoach) => void change({ voiceCoach })}
+      />
+    </Group>
+  );
+}

@@ -1,0 +1,33 @@
+import { useEffect, useState } from "react";
+import type { Language } from "../catalog/types";
+import type { Services } from "../services/types";
+import { launchStore, type AppStore } from "../store/launch";
+
+type Launch =
+  | { status: "opening" }
+  | { status: "ready"; store: AppStore }
+  | { status: "failed"; error: unknown; language: Language };
+
+async function attemptLaunch(services: Services): Promise<Launch> {
+  try {
+    return { status: "ready", store: await launchStore(services) };
+  } catch (error) {
+    // The profile is out of reach, but its language is mirrored outside the database.
+    const flags = await services.flags.read().catch(() => null);
+    return {
+      status: "failed",
+      error,
+      language: flags?.language ?? services.device.language,
+    };
+  }
+}
+
+/** Opens the database and the store. The second value tries again. */
+export function useLaunch(services: Services): [Launch, () => void] {
+  const [launch, setLaunch] = useState<Launch>({ status: "opening" });
+  const isOpening = launch.status === "opening";
+  useEffect(() => {
+    if (isOpening) void attemptLaunch(services).then(setLaunch);
+  }, [isOpening, services]);
+  return [launch, () => setLaunch({ status: "opening" })];
+}
