@@ -20,6 +20,7 @@ export function createDevServices(): Services {
     ...createPortableServices(standIns.music.listenTo(Audio)),
     restAlerts: standIns.restAlerts,
     health: standIns.health,
+    dumbbell: standIns.dumbbell,
     clips: {
       urlOf: (path) =>
         standIns.airplaneMode.get() ? UNPLAYABLE_CLIP : clips.urlOf(path),

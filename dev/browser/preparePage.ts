@@ -5,6 +5,7 @@ import { preloadAssets } from "./preloadAssets";
 
 export function preparePage(): void {
   window.standIns = standIns;
+  keepAcrossReloads("dumbbell", standIns.dumbbell.world);
   keepAcrossReloads("health", standIns.health.state);
   keepAcrossReloads("airplaneMode", standIns.airplaneMode);
   keepAcrossReloads("restAlert", standIns.restAlerts.scheduled);

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { Note } from "./parts";
+import { DumbbellSection } from "./sections/DumbbellSection";
 import { HealthSection } from "./sections/HealthSection";
 import { MusicSection } from "./sections/MusicSection";
 import { NetworkSection } from "./sections/NetworkSection";
@@ -12,6 +13,7 @@ export function ControlPanel(): ReactElement {
       <Note>
         Stand-ins for the world around the phone. None is in a release.
       </Note>
+      <DumbbellSection />
       <HealthSection />
       <MusicSection />
       <NetworkSection />

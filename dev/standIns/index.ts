@@ -1,3 +1,4 @@
+import { createFakeDumbbellSensor } from "./dumbbell";
 import { createMemoryHealthSink } from "./health";
 import { createStandInMusic } from "./music";
 import { observable } from "./observable";
@@ -6,6 +7,7 @@ import { createStandInShareSheet } from "./shareSheet";
 
 /** The dev entry's stand-ins. Scripts reach them as `window.standIns`. */
 export const standIns = {
+  dumbbell: createFakeDumbbellSensor(() => Date.now()),
   health: createMemoryHealthSink(),
   music: createStandInMusic(),
   restAlerts: createMemoryRestAlerts(),

@@ -3,6 +3,10 @@ import type { RestAlert } from "../../src/services/restAlerts/types";
 import type { Services } from "../../src/services/types";
 import type { Instant } from "../../src/training/types";
 import {
+  createFakeDumbbellSensor,
+  type FakeDumbbellSensor,
+} from "../standIns/dumbbell";
+import {
   createMemoryHealthSink,
   type MemoryHealthSink,
 } from "../standIns/health";
@@ -14,6 +18,7 @@ export const TEST_START: Instant = Date.UTC(2026, 0, 5, 12);
 
 export interface TestServices extends Services {
   health: MemoryHealthSink;
+  dumbbell: FakeDumbbellSensor;
   /** Every launch with these services opens this same database. */
   sql: MemorySql;
   /** Time stands still unless a test moves it. */
@@ -84,6 +89,7 @@ export function createTestServices<Overrides extends Partial<Services>>(
       cancel: async () => void (alert = null),
     },
     health: createMemoryHealthSink(),
+    dumbbell: createFakeDumbbellSensor(() => now),
     sharing: {
       shareText: async (text) => note(`share text: ${text}`),
       shareImage: async () => note("share image"),

@@ -2,6 +2,7 @@ import * as Audio from "expo-audio";
 import * as Notifications from "expo-notifications";
 import { Linking, Platform } from "react-native";
 import { createClips } from "./clips/clips";
+import { createPhoneDumbbellSensor } from "./dumbbell/phoneSensor";
 import { createPhoneHealthSink } from "./health/phoneSink";
 import { createPortableServices } from "./portable";
 import { createRestAlerts } from "./restAlerts/restAlerts";
@@ -26,6 +27,7 @@ export function createPhoneServices(): Services {
     ...createPortableServices(Audio),
     restAlerts: createPhoneRestAlerts(),
     health: createPhoneHealthSink(),
+    dumbbell: createPhoneDumbbellSensor(),
     clips: createClips(process.env.EXPO_PUBLIC_VIDEO_BASE_URL ?? ""),
   };
 }

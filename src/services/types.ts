@@ -3,6 +3,7 @@ import type { Instant } from "../training/types";
 import type { AudioSession } from "./audio/types";
 import type { Clips } from "./clips/types";
 import type { Device } from "./device/types";
+import type { DumbbellSensor } from "./dumbbell/types";
 import type { FlagStore } from "./flags/types";
 import type { Haptics } from "./haptics/types";
 import type { HealthSink } from "./health/types";
@@ -20,6 +21,7 @@ export interface Services {
   audio: AudioSession;
   restAlerts: RestAlerts;
   health: HealthSink;
+  dumbbell: DumbbellSensor;
   sharing: Sharing;
   clips: Clips;
 }

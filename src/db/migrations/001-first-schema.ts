@@ -147,6 +147,18 @@ CREATE TABLE plan_positions (
   FOREIGN KEY (workoutId, currentItemId) REFERENCES plan_items
 ) STRICT;
 
+-- What the sensor has counted of the running set. It goes when the workout closes.
+CREATE TABLE sensor_tally (
+  workoutId TEXT PRIMARY KEY REFERENCES plan_positions ON DELETE CASCADE,
+  slot TEXT NOT NULL,
+  counted INTEGER NOT NULL CHECK (counted >= 0),
+  dialKg REAL NOT NULL CHECK (dialKg >= 0),
+  repOffset INTEGER,
+  correctedKg REAL CHECK (correctedKg >= 0),
+  splitFrom TEXT,
+  isExtra INTEGER NOT NULL CHECK (isExtra IN (0, 1))
+) STRICT;
+
 CREATE TABLE sets (
   workoutId TEXT NOT NULL REFERENCES workouts ON DELETE CASCADE,
   id TEXT NOT NULL,

@@ -1,0 +1,152 @@
+import { SECOND } from "../../training/dates";
+import type { SensorEvent } from "../../training/sensorEvents";
+import type { Instant } from "../../training/types";
+import { createEmitter } from "../../utils/emitter";
+import { createQueue } from "../../utils/queue";
+import type { Manager } from "./library";
+import { openLink, type Link } from "./link";
+import type { BluetoothPermission } from "./permission";
+import { createRadio } from "./radio";
+import { scan } from "./scan";
+import { runScope } from "./scope";
+import {
+  SensorError,
+  type Connection,
+  type DumbbellSensor,
+  type Obstacle,
+} from "./types";
+
+const FIRST_WAIT = SECOND / 2;
+const LONGEST_WAIT = 15 * SECOND;
+
+interface BleOptions {
+  createManager(): Manager;
+  permission: BluetoothPermission;
+  now(): Instant;
+}
+
+export function createBleDumbbellSensor({
+  createManager,
+  permission,
+  now,
+}: BleOptions): DumbbellSensor {
+  const radio = createRadio(createManager, permission);
+  const events = createEmitter<SensorEvent>();
+  const connections = createEmitter<Connection>();
+  const batteryLevels = createEmitter<number>();
+  // Each starts only when the one before it is cleaned up: the library has one
+  // slot for a scan's listener, and a late cancel would cut the next connection.
+  const scanInTurn = createQueue();
+  const connectInTurn = createQueue();
+
+  let wanted: { id: string; controller: AbortController } | null = null;
+  let link: Link | null = null;
+  let endWait: (() => void) | undefined;
+  radio.onReady(() => endWait?.());
+
+  function letGo(): void {
+    wanted?.controller.abort();
+    wanted = null;
+    link = null;
+    endWait?.();
+  }
+
+  function want(id: string): AbortSignal {
+    letGo();
+    const controller = new AbortController();
+    wanted = { id, controller };
+    connections.emit({ status: "connecting" });
+    return controller.signal;
+  }
+
+  function giveUp(): void {
+    letGo();
+    connections.emit({ status: "disconnected" });
+  }
+
+  /** Resolves when the connection fails or is lost. */
+  async function hold(
+    id: string,
+    signal: AbortSignal,
+    onConnected: () => void,
+  ): Promise<Obstacle> {
+    const obstacle = await runScope(signal, async (scope) => {
+      const manager = await radio.acquire(scope);
+      const opened = await openLink(scope, {
+        manager,
+        id,
+        now,
+        onEvent: events.emit,
+        onBattery: batteryLevels.emit,
+      });
+      if (!scope.isOpen()) return;
+      link = opened;
+      connections.emit({ status: "connected" });
+      onConnected();
+    });
+    link = null;
+    return obstacle;
+  }
+
+  function wait(milliseconds: number): Promise<void> {
+    return new Promise((resolve) => {
+      const timer = setTimeout(resolve, milliseconds);
+      endWait = () => {
+        clearTimeout(timer);
+        resolve();
+      };
+    });
+  }
+
+  async function heal(
+    id: string,
+    signal: AbortSignal,
+    cause: Obstacle,
+  ): Promise<void> {
+    let obstacle = cause;
+    let failures = 0;
+    while (!signal.aborted) {
+      const waiting = wait(
+        Math.min(FIRST_WAIT * 2 ** failures++, LONGEST_WAIT),
+      );
+      connections.emit({ status: "reconnecting", obstacle });
+      await waiting;
+      obstacle = await hold(id, signal, () => (failures = 0));
+    }
+  }
+
+  return {
+    requestPermission: radio.requestPermission,
+    scan: (onFound, signal) => scanInTurn(() => scan(radio, onFound, signal)),
+    connect: (id) =>
+      new Promise((resolve, reject) => {
+        const signal = want(id);
+        void connectInTurn(async () => {
+          let hasConnected = false;
+          const obstacle = await hold(id, signal, () => {
+            hasConnected = true;
+            resolve();
+          });
+          if (hasConnected) return heal(id, signal, obstacle);
+          if (!signal.aborted) giveUp();
+          reject(new SensorError(obstacle));
+        });
+      }),
+    reconnect(id) {
+      if (wanted?.id === id) return endWait?.();
+      const signal = want(id);
+      void connectInTurn(async () =>
+        heal(id, signal, await hold(id, signal, () => undefined)),
+      );
+    },
+    disconnect() {
+      giveUp();
+      return connectInTurn(() => undefined);
+    },
+    battery: async () => link?.battery() ?? null,
+    onEvent: events.subscribe,
+    onConnectionChange: connections.subscribe,
+    onBatteryChange: batteryLevels.subscribe,
+    onBluetoothReady: radio.onReady,
+  };
+}

@@ -1,0 +1,63 @@
+import { createEmitter } from "../../utils/emitter";
+import type { Manager, RadioState } from "./library";
+import type { BluetoothPermission } from "./permission";
+import type { Scope } from "./scope";
+import { SensorError, type Obstacle } from "./types";
+
+export interface Radio {
+  requestPermission(): Promise<void>;
+  /** Waits for Bluetooth to be on, and fails the scope whenever it is not. */
+  acquire(scope: Scope): Promise<Manager>;
+  onReady(listener: () => void): () => void;
+}
+
+// "Unknown" and "Resetting" pass by themselves. iOS stays unknown while it prompts.
+const OBSTACLES: Partial<Record<RadioState, Obstacle>> = {
+  PoweredOff: "bluetoothOff",
+  Unauthorized: "denied",
+  Unsupported: "noBluetooth",
+};
+
+export function createRadio(
+  createManager: () => Manager,
+  permission: BluetoothPermission,
+): Radio {
+  const states = createEmitter<RadioState>();
+  let created: Manager | undefined;
+
+  /** Creating the manager is what prompts on iOS, so it waits until it is needed. */
+  function manager(): Manager {
+    if (!created) {
+      created = createManager();
+      created.onStateChange(states.emit);
+    }
+    return created;
+  }
+
+  return {
+    async requestPermission() {
+      // Android rejects if the app has just left the screen, which is a refusal.
+      await permission.request().catch(() => undefined);
+      manager();
+    },
+    async acquire(scope) {
+      if (!(await scope.wait(permission.isGranted())))
+        throw new SensorError("denied");
+      return scope.wait(
+        new Promise((resolve) => {
+          function follow(state: RadioState): void {
+            const obstacle = OBSTACLES[state];
+            if (obstacle) scope.end(new SensorError(obstacle));
+            else if (state === "PoweredOn") resolve(manager());
+          }
+          scope.defer(states.subscribe(follow));
+          manager().state().then(follow, scope.end);
+        }),
+      );
+    },
+    onReady: (listener) =>
+      states.subscribe((state) => {
+        if (state === "PoweredOn") listener();
+      }),
+  };
+}
