@@ -3,6 +3,7 @@ import { readLocalePreferences } from "../../src/services/device/localePreferenc
 import type { Services } from "../../src/services/types";
 import { standIns } from "../standIns";
 import { panelOpen } from "../panel/panelOpen";
+import { browserFiles } from "./browserFiles";
 import { applyLaunchParameters } from "./launchParameters";
 
 /** Replaces what works in a phone's development build but not in a browser. */
@@ -26,5 +27,6 @@ export function adaptToBrowser(services: Services): Services {
       openSettings: async () => panelOpen.set(true),
     },
     sharing: standIns.shareSheet,
+    files: browserFiles,
   };
 }

@@ -11,6 +11,7 @@ import {
   type MemoryHealthSink,
 } from "../standIns/health";
 import { observable } from "../standIns/observable";
+import { createMemoryFiles, type MemoryFiles } from "./memoryFiles";
 import { createMemorySql, type MemorySql } from "./memorySql";
 
 /** A Monday, at noon in UTC. */
@@ -18,6 +19,7 @@ export const TEST_START: Instant = Date.UTC(2026, 0, 5, 12);
 
 export interface TestServices extends Services {
   health: MemoryHealthSink;
+  files: MemoryFiles;
   dumbbell: FakeDumbbellSensor;
   /** Every launch with these services opens this same database. */
   sql: MemorySql;
@@ -90,6 +92,7 @@ export function createTestServices<Overrides extends Partial<Services>>(
     },
     health: createMemoryHealthSink(),
     dumbbell: createFakeDumbbellSensor(() => now),
+    files: createMemoryFiles(),
     sharing: {
       shareText: async (text) => note(`share text: ${text}`),
       shareImage: async () => note("share image"),

@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
+import * as DocumentPicker from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
 import * as Haptics from "expo-haptics";
 import * as Localization from "expo-localization";
@@ -11,6 +12,7 @@ import * as ViewShot from "react-native-view-shot";
 import { createAudioSession, type AudioLibrary } from "./audio/audioSession";
 import { SOUNDS } from "./audio/sounds";
 import { createDevice } from "./device/device";
+import { createPhoneFiles } from "./files/phoneFiles";
 import { createFlagStore } from "./flags/flagStore";
 import { createHaptics } from "./haptics/haptics";
 import { createSharing } from "./sharing/sharing";
@@ -23,6 +25,7 @@ export type PortableServices = Pick<
   | "now"
   | "newId"
   | "device"
+  | "files"
   | "flags"
   | "haptics"
   | "audio"
@@ -47,6 +50,7 @@ export function createPortableServices(audio: AudioLibrary): PortableServices {
       linking: Linking,
       listCache: () => Paths.cache.list(),
     }),
+    files: createPhoneFiles(DocumentPicker, { File, Paths }, Sharing),
     flags: createFlagStore(AsyncStorage),
     haptics: createHaptics(Haptics),
     audio: createAudioSession({

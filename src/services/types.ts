@@ -4,6 +4,7 @@ import type { AudioSession } from "./audio/types";
 import type { Clips } from "./clips/types";
 import type { Device } from "./device/types";
 import type { DumbbellSensor } from "./dumbbell/types";
+import type { Files } from "./files/types";
 import type { FlagStore } from "./flags/types";
 import type { Haptics } from "./haptics/types";
 import type { HealthSink } from "./health/types";
@@ -23,5 +24,6 @@ export interface Services {
   health: HealthSink;
   dumbbell: DumbbellSensor;
   sharing: Sharing;
+  files: Files;
   clips: Clips;
 }

@@ -79,31 +79,20 @@ function checkEach<Row>(
   if (index >= 0) throw damagedAt(table, index, column);
 }
 
-function checkExerciseIds(tables: Tables): void {
-  const own = tables.own_exercises;
-  checkEach("own_exercises", "id", own, ({ id }) => !bundledFacts(id));
-  const ownIds = new Set(own.map(({ id }) => id));
-  for (const table of TABLE_NAMES) {
-    for (const column of ["exerciseId", "replacementId"]) {
-      if (!(column in TABLES[table].shape)) continue;
-      checkEach<Record<string, unknown>>(
-        table,
-        column,
-        tables[table],
-        (row) => {
-          const id = String(row[column]);
-          return ownIds.has(id) || bundledFacts(id);
-        },
-      );
-    }
-  }
-}
-
 /** What the app relies on, and the database's own constraints would let through. */
 function checkLinks(tables: Tables): void {
   const { profile, workouts, sets, enrollments, plan_positions } = tables;
   if (profile.length !== 1) throw damagedAt("profile");
-  checkExerciseIds(tables);
+
+  const own = tables.own_exercises;
+  const ownIds = new Set(own.map(({ id }) => id));
+  checkEach("own_exercises", "id", own, ({ id }) => !bundledFacts(id));
+  checkEach(
+    "sets",
+    "exerciseId",
+    sets,
+    ({ exerciseId }) => ownIds.has(exerciseId) || bundledFacts(exerciseId),
+  );
 
   const setIds = new Map<string, Set<string>>();
   checkEach(
