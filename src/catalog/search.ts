@@ -1,5 +1,5 @@
 import { translator } from "../i18n";
-import { fold, remembering } from "../transfer/text";
+import { fold, remembering } from "../utils/text";
 import { sumBy } from "../utils/collections";
 import { bundledExercises } from "./exercises";
 import type { Exercise, Language, MuscleGroup } from "./types";

@@ -1,7 +1,7 @@
 import { DAY, HOUR, MINUTE, SECOND } from "../../training/dates";
 import { FILE_INSTANT, within } from "../limits";
 import { cellError, type Cell } from "../problems";
-import { fold, remembering } from "../text";
+import { fold, remembering } from "../../utils/text";
 import type { Row } from "./table";
 import type { WallTime } from "./types";
 

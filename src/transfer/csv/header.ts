@@ -1,6 +1,6 @@
 import type { Units } from "../../catalog/types";
 import { TransferError } from "../problems";
-import { fold } from "../text";
+import { fold } from "../../utils/text";
 import type { Tracker } from "./types";
 import { unitsNamed } from "./weights";
 

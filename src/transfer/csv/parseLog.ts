@@ -7,7 +7,7 @@ import {
   within,
 } from "../limits";
 import { cellError, TransferError } from "../problems";
-import { fold, nameKey, remembering, tidyName } from "../text";
+import { fold, nameKey, remembering, tidyName } from "../../utils/text";
 import { dateReader, writeWallTime } from "./dates";
 import { unguardFormula } from "./formulas";
 import type { Column } from "./header";

@@ -1,7 +1,7 @@
 import type { Units } from "../../catalog/types";
 import { FILE_WEIGHT, within } from "../limits";
 import { cellError } from "../problems";
-import { fold, remembering } from "../text";
+import { fold, remembering } from "../../utils/text";
 import { readAsThousands, readNumber } from "./numbers";
 import type { Row, Table } from "./table";
 import type { FileSet } from "./types";

@@ -6,7 +6,7 @@ import type { Sql } from "../../db/sql";
 import type { FileExercise, TrainingLog } from "../csv/types";
 import { guessMuscleGroup } from "../matching/guessMuscleGroup";
 import { matchCatalog } from "../matching/matchCatalog";
-import { nameKey } from "../text";
+import { nameKey } from "../../utils/text";
 
 /** What becomes of one of the file's exercises. The preview can change it. */
 export interface Choice {

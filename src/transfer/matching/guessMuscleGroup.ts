@@ -1,6 +1,6 @@
 import { bundledFacts } from "../../catalog/exercises";
 import { MUSCLE_GROUPS, type MuscleGroup } from "../../catalog/types";
-import { fold } from "../text";
+import { fold } from "../../utils/text";
 import { matchCatalog } from "./matchCatalog";
 
 /** The first that fits wins: a leg curl is no curl, and an upright row no row. */

@@ -1,6 +1,6 @@
 import { bundledExercises } from "../../catalog/exercises";
 import { LANGUAGES } from "../../catalog/types";
-import { fold } from "../text";
+import { fold } from "../../utils/text";
 import otherNames from "./otherNames.json";
 
 const DUMBBELL =
