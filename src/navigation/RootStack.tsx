@@ -3,6 +3,10 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useAppSelector } from "../store/hooks";
 import { selectIsOnboarded } from "../store/setup/selectors";
 import { Onboarding } from "./onboarding/Onboarding";
+import { ExerciseDetail } from "./screens/library/ExerciseDetail";
+import { ExerciseEditor } from "./screens/library/ExerciseEditor";
+import { MyWorkouts } from "./screens/ownWorkouts/MyWorkouts";
+import { TemplateEditor } from "./screens/ownWorkouts/TemplateEditor";
 import { Tabs } from "./Tabs";
 
 function useIsOnboarded(): boolean {
@@ -27,6 +31,10 @@ export const RootStack = createNativeStackNavigator({
       if: useIsOnboarded,
       screens: {
         Tabs,
+        ExerciseDetail,
+        ExerciseEditor,
+        MyWorkouts,
+        TemplateEditor,
       },
     },
   },

@@ -7,6 +7,8 @@ export { fileProblems } from "./fileProblems";
 export { importing } from "./importing";
 export { yourData } from "./yourData";
 export { exercise } from "./exercise";
+export { library } from "./library";
+export { ownWorkouts } from "./ownWorkouts";
 export { wipe } from "./wipe";
 export { onboarding } from "./onboarding";
 export { settings } from "./settings";

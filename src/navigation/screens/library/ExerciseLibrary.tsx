@@ -1,8 +1,94 @@
-import type { ReactElement } from "react";
+import { useNavigation } from "@react-navigation/native";
+import Archive from "lucide-react-native/icons/archive";
+import Plus from "lucide-react-native/icons/plus";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Screen } from "../../../components";
+import { StyleSheet, View } from "react-native";
+import {
+  AddCard,
+  Group,
+  IconButton,
+  Row,
+  Screen,
+  Sheet,
+} from "../../../components";
+import { ExerciseBrowser } from "../../../components/exercise/ExerciseBrowser";
+import { ExerciseRow } from "../../../components/exercise/ExerciseRow";
+import { useAppSelector } from "../../../store/hooks";
+import {
+  selectExerciseOf,
+  selectOwnExercises,
+} from "../../../store/setup/selectors";
+import { space } from "../../../theme";
 
 export function ExerciseLibrary(): ReactElement {
-  const { t } = useTranslation("shell");
-  return <Screen title={t("tabs.Exercises")} />;
+  const { t } = useTranslation("library");
+  const navigation = useNavigation();
+  const exerciseOf = useAppSelector(selectExerciseOf);
+  const archived = useAppSelector(selectOwnExercises).filter(
+    (own) => own.archived,
+  );
+  const [showsArchive, setShowsArchive] = useState(false);
+
+  function create(): void {
+    navigation.navigate("ExerciseEditor", {});
+  }
+
+  function open({ id }: { id: string }): void {
+    setShowsArchive(false);
+    navigation.navigate("ExerciseDetail", { exerciseId: id });
+  }
+
+  return (
+    <Screen
+      title={t("title")}
+      actions={
+        <IconButton icon={Plus} label={t("editor.new")} onPress={create} />
+      }
+      scroll={false}
+      padded={false}
+      contentStyle={styles.content}
+    >
+      <ExerciseBrowser
+        ground="page"
+        onPress={open}
+        footer={
+          <View style={styles.footer}>
+            <AddCard label={t("createOwn")} onPress={create} />
+            {archived.length > 0 && (
+              <Group>
+                <Row
+                  icon={Archive}
+                  label={t("archived.title")}
+                  value={String(archived.length)}
+                  onPress={() => setShowsArchive(true)}
+                />
+              </Group>
+            )}
+          </View>
+        }
+      />
+      <Sheet
+        visible={showsArchive}
+        title={t("archived.title")}
+        padded={false}
+        onClose={() => setShowsArchive(false)}
+      >
+        <View>
+          {archived.map(({ id }) => (
+            <ExerciseRow key={id} exercise={exerciseOf(id)} onPress={open} />
+          ))}
+        </View>
+      </Sheet>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: space.md },
+  footer: {
+    gap: space.md,
+    paddingHorizontal: space.gutter,
+    paddingTop: space.md,
+  },
+});

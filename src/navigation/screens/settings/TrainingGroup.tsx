@@ -10,6 +10,7 @@ import {
   SwitchRow,
 } from "../../../components";
 import { useFormat } from "../../../hooks/useFormat";
+import { MyWorkoutsRow } from "../ownWorkouts/MyWorkoutsRow";
 import { SheetRow } from "./SheetRow";
 import { useProfileEditor } from "./useProfileEditor";
 
@@ -46,6 +47,7 @@ export function TrainingGroup(): ReactElement {
         value={profile.voiceCoach}
         onChange={(voiceCoach) => void change({ voiceCoach })}
       />
+      <MyWorkoutsRow />
     </Group>
   );
 }

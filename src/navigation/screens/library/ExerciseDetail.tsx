@@ -1,0 +1,101 @@
+import {
+  useNavigation,
+  type StaticScreenProps,
+} from "@react-navigation/native";
+import Archive from "lucide-react-native/icons/archive";
+import Pencil from "lucide-react-native/icons/pencil";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import {
+  Banner,
+  Card,
+  IconButton,
+  Screen,
+  Text,
+  useAttempt,
+} from "../../../components";
+import { ExerciseVideo } from "../../../components/exercise";
+import { useAppDispatch, useAppSelector } from "../../../store/hooks";
+import { selectOwnExercise } from "../../../store/library/selectors";
+import { saveOwnExercise } from "../../../store/library/thunks";
+import { selectExerciseOf } from "../../../store/setup/selectors";
+import { space } from "../../../theme";
+import { ExerciseFactBadges } from "./ExerciseFactBadges";
+import { ExerciseNoteRow } from "./ExerciseNoteRow";
+import { MusclesWorked } from "./MusclesWorked";
+import { RemoveExerciseButton } from "./RemoveExerciseButton";
+import { Technique } from "./Technique";
+
+/** Leaves the start of the technique in sight under the video. */
+const VIDEO_SHARE_OF_HEIGHT = 0.38;
+
+export function ExerciseDetail({
+  route,
+}: StaticScreenProps<{ exerciseId: string }>): ReactElement {
+  const { exerciseId } = route.params;
+  const { t } = useTranslation(["library", "common"]);
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const attempt = useAttempt();
+  const { height } = useWindowDimensions();
+  const exercise = useAppSelector(selectExerciseOf)(exerciseId);
+  const own = useAppSelector((state) => selectOwnExercise(state, exerciseId));
+
+  return (
+    <Screen
+      testID="exercise-detail"
+      actions={
+        own && (
+          <IconButton
+            icon={Pencil}
+            label={t("editor.edit")}
+            onPress={() =>
+              navigation.navigate("ExerciseEditor", { exerciseId })
+            }
+          />
+        )
+      }
+    >
+      <View style={styles.top}>
+        <View style={styles.title}>
+          <Text variant="overline" tone="muted">
+            {t(`common:muscleGroup.${exercise.muscleGroup}`)}
+          </Text>
+          <Text role="heading" variant="cardTitle">
+            {exercise.name}
+          </Text>
+        </View>
+        {own?.archived && (
+          <Banner
+            icon={Archive}
+            message={t("archived.notice")}
+            action={{
+              label: t("archived.restore"),
+              onPress: () =>
+                void attempt(
+                  dispatch(saveOwnExercise({ ...own, archived: false })),
+                ),
+            }}
+          />
+        )}
+        <Card padded={false}>
+          <ExerciseVideo
+            exercise={exercise}
+            style={{ height: Math.round(height * VIDEO_SHARE_OF_HEIGHT) }}
+          />
+        </Card>
+        {exercise.bundled && <ExerciseFactBadges exercise={exercise} />}
+      </View>
+      {exercise.cues.length > 0 && <Technique exercise={exercise} />}
+      <ExerciseNoteRow exercise={exercise} />
+      {exercise.bundled && <MusclesWorked exercise={exercise} />}
+      {own && !own.archived && <RemoveExerciseButton exercise={own} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { gap: space.md },
+  title: { gap: space.xs },
+});

@@ -1,0 +1,105 @@
+import type { StaticScreenProps } from "@react-navigation/native";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View, type ScrollView } from "react-native";
+import { useAnimatedRef } from "react-native-reanimated";
+import {
+  AddCard,
+  Button,
+  Screen,
+  SectionHeading,
+  Text,
+  TextField,
+  useAttempt,
+  useToast,
+} from "../../../components";
+import { ExercisePickerSheet } from "../../../components/exercise";
+import { MuscleGroupField } from "../../../components/exercise/MuscleGroupField";
+import { useLeaveGuard } from "../../../hooks/useLeaveGuard";
+import { useAppDispatch } from "../../../store/hooks";
+import { saveTemplate } from "../../../store/setup/thunks";
+import { space } from "../../../theme";
+import { MAX_NAME_LENGTH } from "../../../training/ownExercises";
+import { TemplateItems } from "./TemplateItems";
+import { useTemplateForm, type TemplateEditorParams } from "./useTemplateForm";
+import { useTemplateSummary } from "./useTemplateSummary";
+
+export function TemplateEditor({
+  route,
+}: StaticScreenProps<TemplateEditorParams | undefined>): ReactElement {
+  const { t } = useTranslation(["ownWorkouts", "library", "common"]);
+  const dispatch = useAppDispatch();
+  const attempt = useAttempt();
+  const toast = useToast();
+  const summaryOf = useTemplateSummary();
+  const scroller = useAnimatedRef<ScrollView>();
+  const { name, slots, template, hasChanges, change, add } = useTemplateForm(
+    route.params,
+  );
+  const leave = useLeaveGuard(hasChanges);
+  const [isPicking, setIsPicking] = useState(false);
+  const [showsErrors, setShowsErrors] = useState(false);
+  const isEmpty = slots.length === 0;
+
+  async function save(): Promise<void> {
+    setShowsErrors(true);
+    if (!template.name || isEmpty) return scroller.current?.scrollTo({ y: 0 });
+    await dispatch(saveTemplate(template));
+    toast(t("saved"));
+    leave();
+  }
+
+  return (
+    <Screen
+      title={t(route.params?.templateId ? "edit" : "new")}
+      scrollRef={scroller}
+      footer={
+        <Button label={t("common:save")} onPress={() => void attempt(save())} />
+      }
+    >
+      <TextField
+        label={t("library:name")}
+        placeholder={t("namePlaceholder")}
+        value={name}
+        maxLength={Math.max(MAX_NAME_LENGTH, name.length)}
+        error={
+          showsErrors && !template.name ? t("library:nameError.missing") : null
+        }
+        onChangeText={(typed) => change({ name: typed })}
+      />
+      <View style={styles.items}>
+        <SectionHeading
+          title={isEmpty ? t("exercises") : summaryOf(template.items)}
+        />
+        {!isEmpty && (
+          <TemplateItems
+            slots={slots}
+            scroller={scroller}
+            onChange={(changed) => change({ slots: changed })}
+          />
+        )}
+        <AddCard label={t("addExercise")} onPress={() => setIsPicking(true)} />
+        {showsErrors && isEmpty && (
+          <Text role="alert" variant="caption" tone="danger">
+            {t("noExercises")}
+          </Text>
+        )}
+      </View>
+      <MuscleGroupField
+        value={template.muscleGroup}
+        onChange={(chosenGroup) => change({ chosenGroup })}
+      />
+      <ExercisePickerSheet
+        visible={isPicking}
+        title={t("addExercise")}
+        onPick={({ id }) => {
+          add(id);
+          setIsPicking(false);
+        }}
+        onClose={() => setIsPicking(false)}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ items: { gap: space.sm } });
