@@ -1,6 +1,6 @@
 // Screens are tested in Chromium, so Jest needs no React Native runtime.
 module.exports = {
   testEnvironment: "node",
-  testMatch: ["<rootDir>/{src,dev}/**/*.test.ts"],
+  testMatch: ["<rootDir>/{src,dev,tools/release}/**/*.test.ts"],
   testTimeout: 60_000,
 };

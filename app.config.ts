@@ -1,0 +1,115 @@
+import type { ExpoConfig } from "expo/config";
+import packageJson from "./package.json";
+import systemTexts from "./src/i18n/systemTexts.json";
+
+const isDevelopment = process.env.APP_VARIANT === "development";
+const appId = isDevelopment ? "app.detent.trainer.dev" : "app.detent.trainer";
+
+if (
+  !isDevelopment &&
+  !/^https:\/\/[^\s/]+\S*$/.test(process.env.EXPO_PUBLIC_VIDEO_BASE_URL ?? "")
+) {
+  throw new Error(
+    "Set EXPO_PUBLIC_VIDEO_BASE_URL to the HTTPS address where media/ is published, " +
+      "or set APP_VARIANT=development. See docs/releasing.md.",
+  );
+}
+
+function androidPermissions(...names: string[]): string[] {
+  return names.map((name) => `android.permission.${name}`);
+}
+
+const config: ExpoConfig = {
+  name: isDevelopment ? "Detent Dev" : "Detent",
+  slug: "detent",
+  scheme: "detent",
+  version: packageJson.version,
+  platforms: ["ios", "android"],
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  icon: isDevelopment ? "./assets/icon-dev.png" : "./assets/icon.png",
+  locales: Object.fromEntries(
+    Object.entries(systemTexts).map(([language, texts]) => [
+      language,
+      {
+        ios: {
+          NSBluetoothAlwaysUsageDescription: texts.bluetooth,
+          NSHealthShareUsageDescription: texts.healthRead,
+          NSHealthUpdateUsageDescription: texts.healthWrite,
+        },
+        android: { privacy_statement: texts.privacy },
+      },
+    ]),
+  ),
+  ios: {
+    bundleIdentifier: appId,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: appId,
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptive-icon.png",
+      monochromeImage: "./assets/adaptive-icon.png",
+      backgroundColor: isDevelopment ? "#F35F2C" : "#0A0A0A",
+    },
+    permissions: androidPermissions(
+      "SCHEDULE_EXACT_ALARM",
+      "health.WRITE_EXERCISE",
+      "health.WRITE_ACTIVE_CALORIES_BURNED",
+    ),
+    // The template and the libraries' own manifests would bring these along.
+    blockedPermissions: [
+      ...androidPermissions(
+        "READ_EXTERNAL_STORAGE",
+        "WRITE_EXTERNAL_STORAGE",
+        "SYSTEM_ALERT_WINDOW",
+        "RECORD_AUDIO",
+        "RECEIVE_BOOT_COMPLETED",
+      ),
+      "com.google.android.c2dm.permission.RECEIVE",
+    ],
+  },
+  plugins: [
+    "./plugins/withoutPush",
+    "./plugins/withPrivacyStatement",
+    ["expo-build-properties", { android: { minSdkVersion: 26 } }],
+    ["expo-dev-client", { addGeneratedScheme: isDevelopment }],
+    ["expo-localization", { supportedLocales: Object.keys(systemTexts) }],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/splash-light.png",
+        imageWidth: 160,
+        backgroundColor: "#FAFAFA",
+        dark: { image: "./assets/splash-dark.png", backgroundColor: "#0A0A0A" },
+      },
+    ],
+    [
+      "expo-audio",
+      {
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        enableBackgroundPlayback: false,
+      },
+    ],
+    ["expo-notifications", { icon: "./assets/notification-icon.png" }],
+    [
+      "react-native-ble-plx",
+      {
+        neverForLocation: true,
+        bluetoothAlwaysPermission: systemTexts.en.bluetooth,
+      },
+    ],
+    [
+      "@kingstinct/react-native-healthkit",
+      {
+        background: false,
+        NSHealthShareUsageDescription: systemTexts.en.healthRead,
+        NSHealthUpdateUsageDescription: systemTexts.en.healthWrite,
+      },
+    ],
+  ],
+};
+
+export default config;

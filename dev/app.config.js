@@ -1,0 +1,10 @@
+// The slug and scheme are the app's, so that its development build opens this entry.
+module.exports = {
+  name: "Detent",
+  slug: "detent",
+  scheme: "detent",
+  version: require("../package.json").version,
+  platforms: ["ios", "android", "web"],
+  userInterfaceStyle: "automatic",
+  web: { bundler: "metro", output: "single", favicon: "../assets/favicon.png" },
+};

@@ -1,0 +1,180 @@
+import js from "@eslint/js";
+import reactHooks from "eslint-plugin-react-hooks";
+import { defineConfig, globalIgnores } from "eslint/config";
+import globals from "globals";
+import typescript from "typescript-eslint";
+
+const TESTS = ["**/*.test.ts", "e2e/**"];
+
+const NO_DEV = {
+  regex: "(^|/)dev/",
+  message: "Stand-ins are handed in by the dev entry, never imported.",
+};
+const NO_RUNTIME = {
+  regex: "^(react|expo)($|[-/])|^@(react-native|react-navigation|expo)",
+  message:
+    "This layer runs without React or a phone. Take what it needs as an argument.",
+};
+
+function noLayers(...layers) {
+  return {
+    regex: `^(\\.\\./)+(${layers.join("|")})($|/)`,
+    allowTypeImports: true,
+    message:
+      "Imports run from screens to the store, then the database, then the training rules.",
+  };
+}
+
+const SCREEN_LAYERS = ["navigation", "components", "hooks"];
+
+function restrictImports(files, ...patterns) {
+  const paths = [
+    ...["lucide-react-native", "victory-native", "date-fns"].map((name) => ({
+      name,
+      allowTypeImports: true,
+      message:
+        "Import the one module that you need: the index bundles them all.",
+    })),
+    {
+      name: "react-native",
+      importNames: ["Alert"],
+      message: "Use useConfirm or Dialog.",
+    },
+  ];
+  return {
+    files,
+    ignores: TESTS,
+    rules: {
+      "@typescript-eslint/no-restricted-imports": [
+        "error",
+        { paths, patterns: [NO_DEV, ...patterns] },
+      ],
+    },
+  };
+}
+
+const MISSING_IN_HERMES = [
+  ...[
+    "RelativeTimeFormat",
+    "ListFormat",
+    "DisplayNames",
+    "DurationFormat",
+    "Locale",
+    "Segmenter",
+  ].map((property) => ({ object: "Intl", property })),
+  ...[
+    "toSorted",
+    "formatToParts",
+    "formatRange",
+    "isSubsetOf",
+    "symmetricDifference",
+  ].map((property) => ({ property })),
+  { object: "Object", property: "groupBy" },
+  { object: "Map", property: "groupBy" },
+  { object: "Array", property: "fromAsync" },
+  { object: "crypto" },
+].map((api) => ({
+  ...api,
+  message: "Hermes lacks this on at least one platform.",
+}));
+
+const ITERATOR_HELPER = {
+  selector:
+    "MemberExpression[property.name=/^(map|filter|flatMap|reduce|some|every|find|forEach|take|drop|toArray)$/] > CallExpression.object[arguments.length=0][callee.property.name=/^(keys|values|entries)$/]",
+  message: "Hermes lacks iterator helpers. Spread into an array first.",
+};
+const COLOR_LITERAL = {
+  selector: "Literal[value=/^(#[0-9a-f]{3,8}$|(rgb|hsl)a?\\()/i]",
+  message: "Colours live in src/theme.",
+};
+
+export default defineConfig(
+  globalIgnores([
+    "**/dist",
+    "**/.expo",
+    "**/.cache",
+    "android",
+    "ios",
+    "test-results",
+    "playwright-report",
+  ]),
+  js.configs.recommended,
+  typescript.configs.recommended,
+  {
+    linterOptions: { noInlineConfig: true },
+    languageOptions: { globals: globals.node },
+    rules: {
+      eqeqeq: "error",
+      "no-restricted-globals": [
+        "error",
+        { name: "__DEV__", message: "The dev entry hands in what differs." },
+      ],
+      "no-restricted-properties": [
+        "error",
+        ...["mock", "doMock"].map((property) => ({
+          object: "jest",
+          property,
+          message: "Hand in a double instead.",
+        })),
+      ],
+      "@typescript-eslint/consistent-type-imports": "error",
+      "@typescript-eslint/no-unused-vars": [
+        "error",
+        { argsIgnorePattern: "^_", ignoreRestSiblings: true },
+      ],
+    },
+  },
+  {
+    files: ["**/*.js"],
+    rules: { "@typescript-eslint/no-require-imports": "off" },
+  },
+  {
+    files: ["**/*.{ts,tsx}"],
+    ignores: TESTS,
+    rules: {
+      "@typescript-eslint/explicit-function-return-type": [
+        "error",
+        { allowExpressions: true },
+      ],
+    },
+  },
+  {
+    files: ["{src,dev}/**/*.{ts,tsx}"],
+    extends: [reactHooks.configs.flat.recommended],
+  },
+  {
+    files: ["src/**/*.{ts,tsx}"],
+    ignores: TESTS,
+    rules: {
+      "no-console": "error",
+      "no-restricted-properties": ["error", ...MISSING_IN_HERMES],
+      "no-restricted-syntax": ["error", ITERATOR_HELPER, COLOR_LITERAL],
+      "@typescript-eslint/no-non-null-assertion": "error",
+    },
+  },
+  {
+    files: ["src/theme/**"],
+    rules: { "no-restricted-syntax": ["error", ITERATOR_HELPER] },
+  },
+  restrictImports(["index.ts", "src/**"]),
+  restrictImports([`src/{${SCREEN_LAYERS}}/**`], noLayers("db")),
+  restrictImports(
+    ["src/services/**"],
+    noLayers(...SCREEN_LAYERS, "store", "db"),
+  ),
+  restrictImports(
+    ["src/store/**"],
+    { ...NO_RUNTIME, regex: "^(react-native|expo)($|[-/])" },
+    noLayers("navigation", "components"),
+  ),
+  restrictImports(
+    ["src/{db,transfer}/**"],
+    NO_RUNTIME,
+    noLayers(...SCREEN_LAYERS, "store", "services"),
+  ),
+  restrictImports(
+    ["src/training/**"],
+    NO_RUNTIME,
+    noLayers(...SCREEN_LAYERS, "store", "services", "db", "i18n"),
+  ),
+);
