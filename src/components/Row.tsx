@@ -39,20 +39,18 @@ export function Row({
     <>
       {icon && <Icon icon={icon} tone={tone} />}
       <View style={styles.words}>
-        <Text variant="row" tone={tone} align={destructive ? "center" : "left"}>
-          {label}
-        </Text>
+        <View style={[styles.line, destructive && styles.centred]}>
+          <Text variant="row" tone={tone}>
+            {label}
+          </Text>
+          {value ? <Text tone="muted">{value}</Text> : null}
+        </View>
         {hint ? (
           <Text variant="caption" tone="muted">
             {hint}
           </Text>
         ) : null}
       </View>
-      {value ? (
-        <Text tone="muted" align="right" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
       {trailing ??
         (onPress && !destructive && (
           <Icon icon={ChevronRight} tone="faint" size={18} />
@@ -140,7 +138,14 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
   },
   words: { flex: 1, gap: space.xxs, paddingVertical: space.sm },
-  value: { maxWidth: "45%" },
+  // A value that does not fit beside its label drops below it.
+  line: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    columnGap: space.md,
+  },
+  centred: { justifyContent: "center" },
   track: { width: 50, padding: 3, borderRadius: radius.round },
   trackOn: { alignItems: "flex-end" },
   thumb: { width: 24, height: 24, borderRadius: radius.round },

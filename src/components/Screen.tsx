@@ -4,6 +4,7 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import { use, type ReactElement, type ReactNode, type Ref } from "react";
 import {
   KeyboardAvoidingView,
+  Platform,
   ScrollView,
   StyleSheet,
   View,
@@ -112,6 +113,8 @@ export function Screen({
         {scroll ? (
           <ScrollView
             ref={scrollRef}
+            // Lets a keyboard scroll a screen that holds only text.
+            tabIndex={Platform.select({ web: 0 })}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[layout, styles.scrolled, contentStyle]}
           >

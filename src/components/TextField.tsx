@@ -1,13 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { space, stroke, useTheme } from "../theme";
+import { Field, type FieldProps } from "./Field";
 import { Input, type InputProps } from "./Input";
-import { Text } from "./Text";
 
-export interface TextFieldProps extends InputProps {
-  label: string;
-  hint?: string;
-  error?: string | null;
+export interface TextFieldProps extends InputProps, FieldProps {
   /** Stands beside the box, as a unit or a button does. */
   trailing?: ReactNode;
 }
@@ -22,10 +19,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <View style={styles.field}>
-      <Text variant="captionStrong" tone="muted">
-        {label}
-      </Text>
+    <Field label={label} hint={hint} error={error}>
       <View style={styles.line}>
         <Input
           aria-label={label}
@@ -39,22 +33,11 @@ export function TextField({
         />
         {trailing}
       </View>
-      {error ? (
-        <Text role="alert" aria-live="polite" variant="caption" tone="danger">
-          {error}
-        </Text>
-      ) : null}
-      {hint && !error ? (
-        <Text variant="caption" tone="muted">
-          {hint}
-        </Text>
-      ) : null}
-    </View>
+    </Field>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { gap: 6 },
   line: { flexDirection: "row", alignItems: "center", gap: space.sm },
   input: { flex: 1, borderWidth: stroke.outline },
   single: { minHeight: 50 },

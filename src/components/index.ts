@@ -7,6 +7,7 @@ export * from "./Chip";
 export * from "./CountStepper";
 export * from "./Divider";
 export * from "./EmptyState";
+export * from "./Field";
 export * from "./FooterTray";
 export * from "./Group";
 export * from "./Icon";

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import {
   KeyboardAvoidingView,
   Modal,
@@ -26,6 +27,7 @@ export function ModalFrame({
   style,
   children,
 }: ModalFrameProps): ReactElement {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
@@ -45,8 +47,8 @@ export function ModalFrame({
           style={[styles.fill, { paddingTop: insets.top + space.xl }, style]}
         >
           <Pressable
-            aria-hidden
-            tabIndex={-1}
+            role="button"
+            aria-label={t("dismiss")}
             testID="backdrop"
             onPress={onDismiss}
             style={[StyleSheet.absoluteFill, styles.backdrop]}

@@ -25,9 +25,6 @@ export const onboarding = defineStrings({
       title: "Make every workout count",
       subtitle:
         "Detent can add your finished workouts and their calories to {{dashboard}}.",
-      appleHealth: "Apple Health",
-      healthConnect: "Health Connect",
-      switch: "Health sync",
       privacy: "Detent only writes. It never reads your health data.",
       denied:
         "Access wasn’t granted, so sync stays off. You can set it up later in Settings.",
@@ -59,15 +56,12 @@ export const onboarding = defineStrings({
     model: {
       title: "Quels haltères avez-vous ?",
       subtitle: "Detent ne propose que des poids que vous pouvez régler.",
-      differs: "Mon sélecteur est différent",
+      differs: "Autres crans",
     },
     health: {
       title: "Chaque séance compte",
       subtitle:
         "Detent peut ajouter vos séances terminées et leurs calories à {{dashboard}}.",
-      appleHealth: "l’app Santé",
-      healthConnect: "Santé Connect",
-      switch: "Synchronisation santé",
       privacy:
         "Detent ne fait qu’écrire. Il ne lit jamais vos données de santé.",
       denied:
@@ -98,17 +92,14 @@ export const onboarding = defineStrings({
         "Wähle, was auf deinem Drehrad steht. Du kannst jederzeit wechseln.",
     },
     model: {
-      title: "Welche Hanteln hast du?",
-      subtitle: "Detent schlägt nur Gewichte vor, die du einstellen kannst.",
-      differs: "Meine Stufen sind anders",
+      title: "Welche Hanteln benutzt du?",
+      subtitle: "Jeder Vorschlag passt zu ihren Stufen.",
+      differs: "Andere Stufen",
     },
     health: {
       title: "Jedes Training zählt",
       subtitle:
         "Detent kann deine abgeschlossenen Trainings samt Kalorien in {{dashboard}} eintragen.",
-      appleHealth: "Apple Health",
-      healthConnect: "Health Connect",
-      switch: "Health-Synchronisierung",
       privacy: "Detent schreibt nur. Deine Gesundheitsdaten liest es nie.",
       denied:
         "Der Zugriff wurde nicht erlaubt, daher bleibt die Synchronisierung aus. Du kannst sie später in den Einstellungen einrichten.",
@@ -140,15 +131,12 @@ export const onboarding = defineStrings({
     model: {
       title: "¿Qué mancuernas tienes?",
       subtitle: "Detent solo sugiere pesos que puedes seleccionar.",
-      differs: "Mi selector es distinto",
+      differs: "El mío es distinto",
     },
     health: {
       title: "Cada sesión cuenta",
       subtitle:
         "Detent puede añadir tus entrenamientos terminados y sus calorías a {{dashboard}}.",
-      appleHealth: "la app Salud",
-      healthConnect: "Salud conectada",
-      switch: "Sincronizar con Salud",
       privacy: "Detent solo escribe. Nunca lee tus datos de salud.",
       denied:
         "No se ha concedido el acceso, así que la sincronización sigue desactivada. Puedes activarla más tarde en Ajustes.",
@@ -180,15 +168,12 @@ export const onboarding = defineStrings({
     model: {
       title: "Quali manubri hai?",
       subtitle: "Detent suggerisce solo pesi che puoi impostare.",
-      differs: "Il mio selettore è diverso",
+      differs: "Il mio è diverso",
     },
     health: {
       title: "Ogni allenamento conta",
       subtitle:
         "Detent può aggiungere gli allenamenti completati e le calorie a {{dashboard}}.",
-      appleHealth: "Salute",
-      healthConnect: "Connessione Salute",
-      switch: "Sincronizzazione salute",
       privacy: "Detent scrive soltanto. Non legge mai i tuoi dati sanitari.",
       denied:
         "L’accesso non è stato concesso, quindi la sincronizzazione resta spenta. Potrai attivarla nelle Impostazioni.",

@@ -22,7 +22,7 @@ export const settings = defineStrings({
     },
     model: {
       label: "Dumbbell model",
-      sensing: "Senses the weight and counts your reps",
+      sensing: "Senses weight and reps",
       run: "{{from}}–{{to}} in {{by}} steps",
     },
     dial: {
@@ -90,7 +90,7 @@ export const settings = defineStrings({
     },
     model: {
       label: "Modèle d’haltère",
-      sensing: "Détecte le poids et compte vos répétitions",
+      sensing: "Détecte poids et répétitions",
       run: "{{from}}–{{to}} par crans de {{by}}",
     },
     dial: {
@@ -159,7 +159,7 @@ export const settings = defineStrings({
     },
     model: {
       label: "Hantelmodell",
-      sensing: "Erkennt das Gewicht und zählt mit",
+      sensing: "Erkennt Gewicht und Wdh.",
       run: "{{from}}–{{to}} in Stufen von {{by}}",
     },
     dial: {
@@ -228,7 +228,7 @@ export const settings = defineStrings({
     },
     model: {
       label: "Modelo",
-      sensing: "Detecta el peso y cuenta tus repeticiones",
+      sensing: "Detecta peso y repeticiones",
       run: "{{from}}–{{to}} en pasos de {{by}}",
     },
     dial: {
@@ -297,7 +297,7 @@ export const settings = defineStrings({
     },
     model: {
       label: "Modello",
-      sensing: "Rileva il peso e conta le ripetizioni",
+      sensing: "Rileva peso e ripetizioni",
       run: "{{from}}–{{to}} a scatti di {{by}}",
     },
     dial: {

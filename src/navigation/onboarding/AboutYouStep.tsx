@@ -1,7 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { LEVELS } from "../../catalog/types";
-import { FooterTray, Group, TextField, TickRow } from "../../components";
+import {
+  Field,
+  FooterTray,
+  Group,
+  SegmentedControl,
+  TextField,
+} from "../../components";
 import { DEFAULT_PROFILE } from "../../store/setup/selectors";
 import { BenchRow } from "../screens/settings/BenchRow";
 import { useBodyWeightField } from "../screens/settings/useBodyWeightField";
@@ -40,17 +46,20 @@ export function AboutYouStep({
       }
     >
       <TextField onBlur={keepTypedWeight} {...field} />
-      <Group title={t("settings:experience.label")}>
-        {LEVELS.map((experience) => (
-          <TickRow
-            key={experience}
-            label={t(`common:level.${experience}`)}
-            hint={t(`settings:experience.${experience}`)}
-            selected={experience === profile.experience}
-            onPress={() => change({ experience })}
-          />
-        ))}
-      </Group>
+      <Field
+        label={t("settings:experience.label")}
+        hint={t(`settings:experience.${profile.experience}`)}
+      >
+        <SegmentedControl
+          label={t("settings:experience.label")}
+          options={LEVELS.map((value) => ({
+            value,
+            label: t(`common:level.${value}`),
+          }))}
+          value={profile.experience}
+          onChange={(experience) => change({ experience })}
+        />
+      </Field>
       <Group>
         <BenchRow profile={profile} change={change} />
       </Group>

@@ -6,18 +6,21 @@ import { StyleSheet, View } from "react-native";
 import { Banner, Card, Group, Icon, Logo, SwitchRow } from "../../components";
 import { useServices } from "../../hooks/useServices";
 import type { HealthAccess } from "../../services/health/types";
+import { readHealthAccess } from "../../store/health/thunks";
+import { useAppDispatch } from "../../store/hooks";
 import { radius, space } from "../../theme";
 import { Step, type StepProps } from "./Step";
 
 export function HealthStep({ flow, profile, change }: StepProps): ReactElement {
-  const { t } = useTranslation("onboarding");
+  const { t } = useTranslation(["onboarding", "health"]);
   const { health } = useServices();
+  const dispatch = useAppDispatch();
   const [access, setAccess] = useState<HealthAccess | null>(null);
 
   async function turnOn(): Promise<void> {
-    const answer = await health
-      .requestPermission()
-      .catch((): HealthAccess => "unavailable");
+    const answer = await dispatch(readHealthAccess("requestPermission")).catch(
+      (): HealthAccess => "unavailable",
+    );
     setAccess(answer);
     change({ healthSync: answer === "granted" });
   }
@@ -27,7 +30,7 @@ export function HealthStep({ flow, profile, change }: StepProps): ReactElement {
       flow={flow}
       title={t("health.title")}
       subtitle={t("health.subtitle", {
-        dashboard: t(`health.${health.dashboard}`),
+        dashboard: t(`health:dashboard.${health.dashboard}`),
       })}
     >
       <View aria-hidden style={styles.picture}>
@@ -48,7 +51,7 @@ export function HealthStep({ flow, profile, change }: StepProps): ReactElement {
       )}
       <Group footnote={t("health.privacy")}>
         <SwitchRow
-          label={t("health.switch")}
+          label={t("health:sync")}
           value={profile.healthSync}
           onChange={(on) =>
             on ? void turnOn() : change({ healthSync: false })

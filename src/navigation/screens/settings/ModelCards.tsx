@@ -58,7 +58,7 @@ function ModelCard({
     >
       <DialRuler steps={steps} tone={selected ? "onInk" : "faint"} />
       <Text variant="caption" tone={selected ? "mutedOnInk" : "muted"}>
-        {runs.join(" · ")}
+        {runs.join("; ")}
       </Text>
     </OptionCard>
   );
