@@ -118,6 +118,12 @@ export default defineConfig(
         })),
       ],
       "@typescript-eslint/consistent-type-imports": "error",
+      // React Navigation is typed by extending an interface in a global namespace.
+      "@typescript-eslint/no-namespace": ["error", { allowDeclarations: true }],
+      "@typescript-eslint/no-empty-object-type": [
+        "error",
+        { allowInterfaces: "with-single-extends" },
+      ],
       "@typescript-eslint/no-unused-vars": [
         "error",
         { argsIgnorePattern: "^_", ignoreRestSiblings: true },

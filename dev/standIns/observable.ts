@@ -1,22 +1,20 @@
+import { createEmitter, type Emitter } from "../../src/utils/emitter";
+
 /** A stand-in's state, which the control panel watches. */
-export interface Observable<Value> {
+export interface Observable<Value> extends Pick<Emitter<Value>, "subscribe"> {
   get(): Value;
   set(value: Value): void;
-  subscribe(listener: (value: Value) => void): () => void;
 }
 
 export function observable<Value>(initial: Value): Observable<Value> {
   let current = initial;
-  const listeners = new Set<(value: Value) => void>();
+  const { emit, subscribe } = createEmitter<Value>();
   return {
     get: () => current,
     set(value) {
       current = value;
-      for (const listener of [...listeners]) listener(value);
+      emit(value);
     },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
   };
 }

@@ -10,6 +10,7 @@ export * from "./EmptyState";
 export * from "./Field";
 export * from "./FooterTray";
 export * from "./Group";
+export * from "./HealthSyncNote";
 export * from "./Icon";
 export * from "./IconButton";
 export * from "./Logo";

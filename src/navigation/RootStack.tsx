@@ -3,6 +3,8 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useAppSelector } from "../store/hooks";
 import { selectIsOnboarded } from "../store/setup/selectors";
 import { Onboarding } from "./onboarding/Onboarding";
+import { About } from "./screens/about/About";
+import { Licences } from "./screens/about/Licences";
 import { ExerciseDetail } from "./screens/library/ExerciseDetail";
 import { ExerciseEditor } from "./screens/library/ExerciseEditor";
 import { MyWorkouts } from "./screens/ownWorkouts/MyWorkouts";
@@ -31,6 +33,8 @@ export const RootStack = createNativeStackNavigator({
       if: useIsOnboarded,
       screens: {
         Tabs,
+        About,
+        Licences,
         ExerciseDetail,
         ExerciseEditor,
         MyWorkouts,

@@ -25,7 +25,7 @@ export const health = defineStrings({
     title: "Santé",
     sync: "Synchronisation santé",
     allow: "Autoriser l’accès",
-    dashboard: { appleHealth: "Apple Santé", healthConnect: "Santé Connect" },
+    dashboard: { appleHealth: "Santé", healthConnect: "Santé Connect" },
     hint: {
       purpose:
         "Ajoute chaque séance enregistrée à {{dashboard}}, avec ses calories estimées.",
@@ -68,8 +68,8 @@ export const health = defineStrings({
     sync: "Sincronización de salud",
     allow: "Permitir el acceso",
     dashboard: {
-      appleHealth: "Salud de Apple",
-      healthConnect: "Health Connect",
+      appleHealth: "Salud",
+      healthConnect: "Salud conectada",
     },
     hint: {
       purpose:
@@ -91,7 +91,7 @@ export const health = defineStrings({
     title: "Salute",
     sync: "Sincronizzazione salute",
     allow: "Consenti l’accesso",
-    dashboard: { appleHealth: "Apple Salute", healthConnect: "Health Connect" },
+    dashboard: { appleHealth: "Salute", healthConnect: "Connessione Salute" },
     hint: {
       purpose:
         "Registra in {{dashboard}} ogni allenamento che salvi, con le calorie stimate.",

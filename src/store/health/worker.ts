@@ -74,7 +74,9 @@ export function syncHealth(listen: Listen): void {
       oneAtATime(() => dispatch(drain())).catch(() => undefined),
   });
   listen({
-    matcher: appOpened,
+    predicate: (action, state, before) =>
+      appOpened(action) ||
+      selectProfile(state).healthSync !== selectProfile(before).healthSync,
     effect: async (_action, { dispatch }) => {
       await dispatch(readHealthAccess("checkPermission")).catch(
         () => undefined,

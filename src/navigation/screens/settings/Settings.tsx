@@ -1,9 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Screen } from "../../../components";
+import { AboutAppGroup } from "./AboutAppGroup";
 import { AboutYouGroup } from "./AboutYouGroup";
+import { DeleteDataGroup } from "./DeleteDataGroup";
 import { DumbbellsGroup } from "./DumbbellsGroup";
 import { GeneralGroup } from "./GeneralGroup";
+import { HealthSyncGroup } from "./HealthSyncGroup";
 import { TrainingGroup } from "./TrainingGroup";
 
 export function Settings(): ReactElement {
@@ -14,6 +17,9 @@ export function Settings(): ReactElement {
       <DumbbellsGroup />
       <TrainingGroup />
       <AboutYouGroup />
+      <HealthSyncGroup />
+      <AboutAppGroup />
+      <DeleteDataGroup />
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import {
 } from "../../../components";
 import { useFormat } from "../../../hooks/useFormat";
 import { MyWorkoutsRow } from "../ownWorkouts/MyWorkoutsRow";
+import { ExactAlarmRow } from "./ExactAlarmRow";
 import { SheetRow } from "./SheetRow";
 import { useProfileEditor } from "./useProfileEditor";
 
@@ -40,6 +41,7 @@ export function TrainingGroup(): ReactElement {
           </Sheet>
         )}
       </SheetRow>
+      <ExactAlarmRow />
       <SwitchRow
         label={t("voice.label")}
         hint={t("voice.hint")}

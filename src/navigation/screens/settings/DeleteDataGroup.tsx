@@ -1,0 +1,30 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Group, Row, useConfirm, useToast } from "../../../components";
+import { useDashboardName } from "../../../hooks/useDashboardName";
+import { useAppDispatch } from "../../../store/hooks";
+import { deleteAllData } from "../../../store/wipe";
+
+export function DeleteDataGroup(): ReactElement {
+  const { t } = useTranslation("wipe");
+  const dashboard = useDashboardName();
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const toast = useToast();
+
+  async function askAndDelete(): Promise<void> {
+    const agreed = await confirm({
+      title: t("title"),
+      message: t("message", { dashboard }),
+      confirmLabel: t("confirm"),
+      destructive: true,
+    });
+    if (agreed) await dispatch(deleteAllData()).catch(() => toast(t("failed")));
+  }
+
+  return (
+    <Group>
+      <Row destructive label={t("row")} onPress={() => void askAndDelete()} />
+    </Group>
+  );
+}
