@@ -3,6 +3,7 @@ import { scheduleRestAlert } from "./cues/restAlert";
 import { beepAfterRest } from "./cues/restBeep";
 import { coachByVoice } from "./cues/voiceCoach";
 import { syncHealth } from "./health/worker";
+import { followDumbbell, storeTally } from "./sensor/listeners";
 import { mirrorFlags } from "./setup/mirrorFlags";
 import type { Listen } from "./types";
 import { refreshRecordReads } from "./workout/refreshRecordReads";
@@ -14,6 +15,8 @@ export const LISTENERS: readonly ((listen: Listen) => void)[] = [
   scheduleRestAlert,
   coachByVoice,
   syncHealth,
+  followDumbbell,
+  storeTally,
   mirrorFlags,
   refreshRecordReads,
 ];

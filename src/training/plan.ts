@@ -141,6 +141,16 @@ export function withSetAdded({ plan }: Progress, itemId: number): Plan {
   };
 }
 
+export function withExtraSetDropped(
+  { plan, sets }: Progress,
+  itemId: number,
+): Plan {
+  const dropped = withItem(plan, itemId, (item) => ({
+    extraSets: item.extraSets - 1,
+  }));
+  return moveOn({ plan: dropped, sets });
+}
+
 /** Going to a finished exercise gives back its skipped sets, or else adds one. */
 export function withJumpTo({ plan, sets }: Progress, itemId: number): Plan {
   const reopened = withItem(plan, itemId, (item) => {

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { Language } from "../../catalog/types";
+import type { PairedDevice } from "../../db/pairedDevice";
 import type { OwnDial } from "../../db/profile";
 import type { StandingSwaps } from "../../training/templates";
 import type {
@@ -13,6 +14,7 @@ import type {
 export interface Setup {
   profile: Profile | null;
   ownDials: OwnDial[];
+  pairedDevice: PairedDevice | null;
   ownExercises: OwnExercise[];
   exerciseNotes: Record<string, string>;
   standingSwaps: StandingSwaps;
@@ -29,6 +31,7 @@ const initialState: SetupState = {
   deviceLanguage: "en",
   profile: null,
   ownDials: [],
+  pairedDevice: null,
   ownExercises: [],
   exerciseNotes: {},
   standingSwaps: {},

@@ -2,6 +2,7 @@ import type { DumbbellModel, Units } from "../../catalog/types";
 import { readLatestEnrollment } from "../../db/enrollments";
 import { readExerciseNotes, writeExerciseNote } from "../../db/exerciseNotes";
 import { readOwnExercises } from "../../db/ownExercises";
+import { readPairedDevice } from "../../db/pairedDevice";
 import {
   readOwnDials,
   readProfile,
@@ -30,6 +31,7 @@ export type ProfileAnswers = Partial<Omit<Profile, "id">>;
 const READERS: { [Part in keyof Setup]: (sql: Sql) => Promise<Setup[Part]> } = {
   profile: readProfile,
   ownDials: readOwnDials,
+  pairedDevice: readPairedDevice,
   ownExercises: readOwnExercises,
   exerciseNotes: readExerciseNotes,
   standingSwaps: readStandingSwaps,

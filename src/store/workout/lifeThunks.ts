@@ -1,6 +1,7 @@
 import type { UnknownAction } from "@reduxjs/toolkit";
 import { markCompleted, markDiscarded } from "../../db/closeWorkout";
 import { readLiveWorkout, writePlan } from "../../db/plans";
+import { readTally } from "../../db/sensorTally";
 import { insertWorkouts, updateWorkout } from "../../db/workouts";
 import { newPlan } from "../../training/plan";
 import { withRestSettled } from "../../training/rest";
@@ -14,6 +15,7 @@ import { readSuggestions, type Outline } from "./outline";
 import { selectHasLiveWorkout } from "./selectors";
 import {
   planChanged,
+  tallyChanged,
   workoutClosed,
   workoutLoaded,
   workoutStarted,
@@ -24,11 +26,13 @@ export function loadLiveWorkout(): AppThunk {
   return (dispatch, _getState, { db, services, inTurn }) =>
     inTurn(async () => {
       const live = await db.read(readLiveWorkout);
+      const tally = await db.read(readTally);
       dispatch(
         workoutLoaded(
           live && { ...live, plan: withRestSettled(live.plan, services.now()) },
         ),
       );
+      dispatch(tallyChanged(tally));
     });
 }
 

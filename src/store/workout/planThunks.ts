@@ -1,3 +1,4 @@
+import type { UnknownAction } from "@reduxjs/toolkit";
 import { writePlan } from "../../db/plans";
 import { updateWorkout } from "../../db/workouts";
 import {
@@ -22,22 +23,25 @@ import { planChanged, restEnded } from "./slice";
 import { step, type Step } from "./step";
 import { readTrainer } from "./trainer";
 
+export async function storePlan(
+  { sql, live, now }: Step,
+  plan: Plan,
+): Promise<UnknownAction> {
+  await writePlan(sql, live.workout.id, plan);
+  await updateWorkout(sql, live.workout.id, { updatedAt: now });
+  return planChanged({
+    ...live,
+    workout: { ...live.workout, updatedAt: now },
+    plan,
+  });
+}
+
 export function changePlan(
   change: (step: Step) => Plan | Promise<Plan>,
 ): AppThunk {
   return step(async (context) => {
-    const { sql, live, now } = context;
     const plan = await change(context);
-    if (plan === live.plan) return [];
-    await writePlan(sql, live.workout.id, plan);
-    await updateWorkout(sql, live.workout.id, { updatedAt: now });
-    return [
-      planChanged({
-        ...live,
-        workout: { ...live.workout, updatedAt: now },
-        plan,
-      }),
-    ];
+    return plan === context.live.plan ? [] : [await storePlan(context, plan)];
   });
 }
 

@@ -1,9 +1,18 @@
 import { createSelector } from "@reduxjs/toolkit";
 import type { Exercise } from "../../catalog/types";
 import { currentSet, type CurrentSet } from "../../training/plan";
+import {
+  isBodyweight,
+  newTally,
+  sensedValues,
+  unsensedValues,
+  withEntered,
+  type Tally,
+} from "../../training/tally";
 import type {
   DialSteps,
   Instant,
+  Lift,
   LiveWorkout,
   SetValues,
 } from "../../training/types";
@@ -49,14 +58,55 @@ export const selectSetToDo: (state: RootState) => SetToDo | null =
     },
   );
 
+function selectEntered(state: RootState): Partial<Lift> {
+  return state.workout.entered;
+}
+
+function selectLiveDialKg(state: RootState): number | null {
+  return state.sensor.readings.dialKg;
+}
+
+/** The sensor's part in the current set, which outlasts a lost connection. */
+export const selectTally: (state: RootState) => Tally | null = createSelector(
+  [
+    selectSetToDo,
+    (state: RootState) => state.workout.tally,
+    selectEntered,
+    selectLiveDialKg,
+  ],
+  (set, stored, entered, dialKg) => {
+    if (stored) return stored;
+    if (!set || dialKg === null) return null;
+    if ((entered.weightKg ?? set.plannedKg) === 0) return null;
+    return withEntered(newTally(set.slot, dialKg), entered, set.exercise);
+  },
+);
+
+/** The tally, for as long as the sensor is counting into it. */
+export function selectCountingTally(state: RootState): Tally | null {
+  const tally = selectTally(state);
+  return tally && !isBodyweight(tally) && selectLiveDialKg(state) !== null
+    ? tally
+    : null;
+}
+
+export function selectRestReps(state: RootState): number {
+  return state.workout.restReps;
+}
+
 /** What Complete Set would log now. */
 export const selectEntry: (state: RootState) => SetValues | null =
   createSelector(
-    [selectSetToDo, (state: RootState) => state.workout.entered],
-    (set, entered): SetValues | null =>
-      set && {
-        reps: entered.reps ?? set.item.targetReps,
-        weightKg: snapToDial(entered.weightKg ?? set.plannedKg, set.steps),
+    [selectSetToDo, selectEntered, selectTally, selectCountingTally],
+    (set, entered, tally, counting): SetValues | null => {
+      if (!set) return null;
+      const { exercise, item, steps, plannedKg } = set;
+      if (counting) return sensedValues(counting, exercise);
+      if (tally) return unsensedValues(tally, exercise, item.targetReps, steps);
+      return {
+        reps: entered.reps ?? item.targetReps,
+        weightKg: snapToDial(entered.weightKg ?? plannedKg, steps),
         source: "manual",
-      },
+      };
+    },
   );

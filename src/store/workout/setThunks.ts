@@ -1,89 +1,74 @@
+import type { UnknownAction } from "@reduxjs/toolkit";
 import { changeWorkoutSets } from "../../db/changeSets";
 import { writePlan } from "../../db/plans";
-import { readNewRecords } from "../../db/records";
-import type { Sql } from "../../db/sql";
-import type { WorkoutWithSets } from "../../db/storedTotals";
-import { afterSet, currentSet, withSetAdded } from "../../training/plan";
-import { withoutRest, withRestStarted } from "../../training/rest";
 import { withCorrection } from "../../training/corrections";
-import type { Lift, NewRecord, SetValues } from "../../training/types";
-import { nextSequence } from "../../training/workoutLife";
+import { afterSet, withExtraSetDropped } from "../../training/plan";
+import { withoutRest, withRestStarted } from "../../training/rest";
+import { isUntouched, withEntered } from "../../training/tally";
+import type { Lift } from "../../training/types";
+import { applyBacklog } from "../sensor/backlog";
 import type { AppThunk } from "../types";
-import { selectEntry } from "./selectors";
-import { setCorrected, setLogged, setUndone } from "./slice";
-import { step } from "./step";
+import { storePlan } from "./planThunks";
+import {
+  selectCountingTally,
+  selectEntry,
+  selectSetToDo,
+  selectTally,
+} from "./selectors";
+import {
+  setCorrected,
+  setLogged,
+  setUndone,
+  tallyChanged,
+  valueEntered,
+} from "./slice";
+import { commit, step, type Step } from "./step";
+import { recordsOfLatestSet, writeSet } from "./writeSet";
 
-async function recordsOfLatestSet(
-  sql: Sql,
-  { workout, sets }: WorkoutWithSets,
-): Promise<NewRecord[]> {
-  const latest = sets.at(-1);
-  const ofExercise = sets.filter(
-    (set) => set.exerciseId === latest?.exerciseId,
-  );
-  const records = await readNewRecords(sql, workout, ofExercise);
-  return records.filter((record) => record.setId === latest?.id);
-}
-
-/**
- * Logs the set in `slot`, unless the workout has moved past it. With `then` as
- * "continue", the same exercise's next set starts at once, an extra one if need be.
- */
-export function logSet(
-  slot: string,
-  values: SetValues,
-  then: "rest" | "continue" = "rest",
-): AppThunk {
-  return step(async ({ sql, live, now, newId }) => {
-    const current = currentSet(live);
-    if (current?.slot !== slot) return [];
-    const { item } = current;
-    const { id: workoutId, startedAt } = live.workout;
-
-    const newSet = {
-      ...values,
-      id: newId(),
-      exerciseId: item.exerciseId,
-      planItemId: item.id,
-      sequence: nextSequence(live.sets),
-      type: "working",
-      note: "",
-      // A clock set back must not put a set before the ones that it followed.
-      completedAt: Math.max(now, live.sets.at(-1)?.completedAt ?? startedAt),
-    } as const;
-    const stored = await changeWorkoutSets(
-      sql,
-      { workoutId, put: [newSet] },
-      now,
-    );
-
-    const needsExtraSet =
-      then === "continue" && current.number === current.count;
-    const moved = afterSet(
-      {
-        plan: needsExtraSet ? withSetAdded(live, item.id) : live.plan,
-        sets: stored.sets,
-      },
-      item.id,
-      values.weightKg,
-    );
-    const plan =
-      then === "rest" ? withRestStarted(moved, now) : withoutRest(moved);
-    await writePlan(sql, workoutId, plan);
-
-    const records = await recordsOfLatestSet(sql, stored);
-    return stored.sets
-      .slice(-1)
-      .map((set) => setLogged({ live: { ...stored, plan }, set, records }));
-  });
-}
-
-/** Logs what the Player's fields hold. */
-export function completeSet(slot: string): AppThunk {
+/** Takes a change in the Player's fields. On a sensed set it is a correction. */
+export function enterValues(values: Partial<Lift>): AppThunk {
   return async (dispatch, getState) => {
-    const entry = selectEntry(getState());
-    if (entry) await dispatch(logSet(slot, entry));
+    const set = selectSetToDo(getState());
+    const tally = selectTally(getState());
+    dispatch(
+      set && tally
+        ? tallyChanged(withEntered(tally, values, set.exercise))
+        : valueEntered(values),
+    );
   };
+}
+
+async function complete(context: Step, slot: string): Promise<UnknownAction[]> {
+  const { live, state, now } = context;
+  const set = selectSetToDo(state);
+  const entry = selectEntry(state);
+  const tally = selectCountingTally(state);
+  if (!set || !entry) return [];
+  if (!tally || !isUntouched(tally)) {
+    if (slot !== set.slot) return [];
+    return [setLogged(await writeSet(context, set, entry, "rest"))];
+  }
+
+  // The dial has logged the set that the user means, so only its rest is owed.
+  const isOwedRest =
+    tally.splitFrom !== null && [tally.splitFrom, set.slot].includes(slot);
+  if (!isOwedRest) return [];
+  const plan = tally.isExtra
+    ? withExtraSetDropped(live, set.item.id)
+    : live.plan;
+  return [
+    await storePlan(context, withRestStarted(plan, now)),
+    tallyChanged(null),
+  ];
+}
+
+/** Logs what the Player's fields hold, unless the workout has moved past `slot`. */
+export function completeSet(slot: string): AppThunk {
+  return (dispatch, _getState, { inTurn }) =>
+    inTurn(async () => {
+      await dispatch(applyBacklog());
+      await dispatch(commit((context) => complete(context, slot)));
+    });
 }
 
 export function correctLiveSet(setId: string, lift: Lift): AppThunk {

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { currentSet } from "../../training/plan";
+import type { Tally } from "../../training/tally";
 import type {
   Lift,
   LiveWorkout,
@@ -11,6 +12,10 @@ interface WorkoutState {
   live: LiveWorkout | null;
   /** What the user changed in the current set's fields. */
   entered: Partial<Lift>;
+  /** Once the sensor has a part in the current set, this replaces `entered`. */
+  tally: Tally | null;
+  /** Lifts sensed during this rest. They count only if the user starts the set. */
+  restReps: number;
   /** The records that the latest set broke. */
   freshRecords: NewRecord[];
 }
@@ -26,9 +31,11 @@ export interface WorkoutClosed {
   state: "completed" | "discarded";
 }
 
+const BLANK_SET = { entered: {}, tally: null, restReps: 0 };
+
 const initialState: WorkoutState = {
+  ...BLANK_SET,
   live: null,
-  entered: {},
   freshRecords: [],
 };
 
@@ -37,7 +44,7 @@ function slotOf(live: LiveWorkout | null): string | undefined {
 }
 
 // Every action here reports what the database has already committed, apart from
-// the fields being filled in and a rest running out.
+// the fields being filled in, by hand or by sensor, and a rest running out.
 export const workoutSlice = createSlice({
   name: "workout",
   initialState,
@@ -54,12 +61,14 @@ export const workoutSlice = createSlice({
       live: payload,
     }),
     planChanged(state, { payload }: PayloadAction<LiveWorkout>) {
-      if (slotOf(state.live) !== slotOf(payload)) state.entered = {};
+      if (slotOf(state.live) !== slotOf(payload))
+        Object.assign(state, BLANK_SET);
+      if (payload.plan.restDeadline === null) state.restReps = 0;
       state.live = payload;
     },
     setLogged: (_state, { payload }: PayloadAction<SetLogged>) => ({
+      ...BLANK_SET,
       live: payload.live,
-      entered: {},
       freshRecords: payload.records,
     }),
     setCorrected(state, { payload }: PayloadAction<Omit<SetLogged, "set">>) {
@@ -70,6 +79,7 @@ export const workoutSlice = createSlice({
       _state,
       { payload }: PayloadAction<Omit<SetLogged, "records">>,
     ) => ({
+      ...BLANK_SET,
       live: payload.live,
       entered: { reps: payload.set.reps, weightKg: payload.set.weightKg },
       freshRecords: [],
@@ -77,9 +87,25 @@ export const workoutSlice = createSlice({
     valueEntered(state, { payload }: PayloadAction<Partial<Lift>>) {
       Object.assign(state.entered, payload);
     },
+    tallyChanged(state, { payload }: PayloadAction<Tally | null>) {
+      // One that was stored just before a kill can be of a set logged since.
+      if (payload && payload.slot !== slotOf(state.live)) return;
+      // Lifts at another weight are not the coming set's.
+      if (state.tally && state.tally.dialKg !== payload?.dialKg)
+        state.restReps = 0;
+      state.tally = payload;
+    },
+    liftedDuringRest(
+      state,
+      { payload }: PayloadAction<{ tally: Tally; reps: number }>,
+    ) {
+      state.tally = payload.tally;
+      state.restReps += payload.reps;
+    },
     /** The rest ran out `lateMs` ago. Skipping it is a `planChanged`. */
     restEnded(state, _action: PayloadAction<{ lateMs: number }>) {
       if (state.live) state.live.plan.restDeadline = null;
+      state.restReps = 0;
     },
     workoutClosed: (_state, _action: PayloadAction<WorkoutClosed>) =>
       initialState,
@@ -94,6 +120,8 @@ export const {
   setCorrected,
   setUndone,
   valueEntered,
+  tallyChanged,
+  liftedDuringRest,
   restEnded,
   workoutClosed,
 } = workoutSlice.actions;

@@ -1,0 +1,70 @@
+import { isAnyOf } from "@reduxjs/toolkit";
+import { writeTally } from "../../db/sensorTally";
+import { isStale } from "../../training/sensorEvents";
+import { appForegrounded, appLaunched } from "../lifecycle";
+import type { Listen } from "../types";
+import { workoutClosed, workoutStarted } from "../workout/slice";
+import { catchUpWithSensor } from "./backlog";
+import { selectConnectionStatus, selectPairedDevice } from "./selectors";
+import { arrived, connectionChanged } from "./slice";
+import { checkOnDumbbell, noteDumbbellSeen, refreshBattery } from "./thunks";
+
+export function followDumbbell(listen: Listen): void {
+  listen({
+    actionCreator: appLaunched,
+    effect: (_action, { dispatch, getState, extra: { services } }) => {
+      const { dumbbell } = services;
+      dumbbell.onEvent((event) => {
+        if (!isStale(event, services.now())) dispatch(arrived(event));
+      });
+      dumbbell.onBatteryChange(
+        (percent) => void dispatch(noteDumbbellSeen(percent)),
+      );
+      dumbbell.onConnectionChange((connection) => {
+        if (selectConnectionStatus(getState()) === "connected")
+          void dispatch(noteDumbbellSeen(null));
+        dispatch(connectionChanged(connection));
+        if (connection.status === "connected") void dispatch(refreshBattery());
+        else dispatch(arrived({ type: "gap" }));
+      });
+      // Any earlier, and loading the pairing would connect with nobody listening.
+      followPairing(listen);
+    },
+  });
+
+  listen({
+    matcher: isAnyOf(appLaunched, appForegrounded, workoutStarted),
+    effect: (_action, { dispatch }) => dispatch(checkOnDumbbell()),
+  });
+
+  listen({
+    matcher: isAnyOf(arrived, workoutClosed),
+    // The Player shows a failure, and the next arrival tries again.
+    effect: (_action, { dispatch }) =>
+      dispatch(catchUpWithSensor()).catch(() => undefined),
+  });
+}
+
+/** Forgetting, a change of model, a wipe and a restore all come down to this. */
+function followPairing(listen: Listen): void {
+  listen({
+    predicate: (_action, state, before) =>
+      selectPairedDevice(state)?.id !== selectPairedDevice(before)?.id,
+    effect: (_action, { dispatch, getState, extra: { services } }) =>
+      selectPairedDevice(getState())
+        ? dispatch(checkOnDumbbell())
+        : services.dumbbell.disconnect(),
+  });
+}
+
+/** The screen does not wait for this write. If it fails, the next rep's makes up for it. */
+export function storeTally(listen: Listen): void {
+  listen({
+    predicate: (_action, state, before) =>
+      state.workout.tally !== before.workout.tally,
+    effect: (_action, { getState, extra: { db } }) =>
+      db
+        .write((sql) => writeTally(sql, getState().workout.tally))
+        .catch(() => undefined),
+  });
+}

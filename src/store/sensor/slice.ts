@@ -1,0 +1,56 @@
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import type { Connection } from "../../services/dumbbell/types";
+import type { RepEvent, SensorEvent } from "../../training/sensorEvents";
+import type { Instant } from "../../training/types";
+
+/** A gap in the connection queues with the events, since their order matters. */
+export type Arrival = SensorEvent | { type: "gap" };
+
+/** The dumbbell, as the arrivals applied so far describe it. */
+export interface Readings {
+  /** Null whenever the sensor is not live. */
+  dialKg: number | null;
+  turnedAt: Instant;
+  latestRep: RepEvent | null;
+  /** No rep has come since the last gap. */
+  isAfterGap: boolean;
+}
+
+interface SensorState {
+  connection: Connection;
+  readings: Readings;
+  /** Each stays here until it is applied, so that a failed write loses none. */
+  backlog: Arrival[];
+  isStuck: boolean;
+}
+
+const initialState: SensorState = {
+  connection: { status: "disconnected" },
+  readings: { dialKg: null, turnedAt: 0, latestRep: null, isAfterGap: false },
+  backlog: [],
+  isStuck: false,
+};
+
+export const sensorSlice = createSlice({
+  name: "sensor",
+  initialState,
+  reducers: {
+    connectionChanged(state, { payload }: PayloadAction<Connection>) {
+      state.connection = payload;
+    },
+    arrived(state, { payload }: PayloadAction<Arrival>) {
+      state.backlog.push(payload);
+    },
+    arrivalApplied(state, { payload }: PayloadAction<Partial<Readings>>) {
+      state.backlog.shift();
+      state.isStuck = false;
+      Object.assign(state.readings, payload);
+    },
+    backlogStuck(state) {
+      state.isStuck = true;
+    },
+  },
+});
+
+export const { connectionChanged, arrived, arrivalApplied, backlogStuck } =
+  sensorSlice.actions;

@@ -1,0 +1,72 @@
+import { changeWorkoutSets } from "../../db/changeSets";
+import { writePlan } from "../../db/plans";
+import { readNewRecords } from "../../db/records";
+import type { Sql } from "../../db/sql";
+import type { WorkoutWithSets } from "../../db/storedTotals";
+import { afterSet, withSetAdded, type CurrentSet } from "../../training/plan";
+import { withoutRest, withRestStarted } from "../../training/rest";
+import type { NewRecord, SetValues } from "../../training/types";
+import { nextSequence } from "../../training/workoutLife";
+import type { SetLogged } from "./slice";
+import type { Step } from "./step";
+
+export async function recordsOfLatestSet(
+  sql: Sql,
+  { workout, sets }: WorkoutWithSets,
+): Promise<NewRecord[]> {
+  const latest = sets.at(-1);
+  const ofExercise = sets.filter(
+    (set) => set.exerciseId === latest?.exerciseId,
+  );
+  const records = await readNewRecords(sql, workout, ofExercise);
+  return records.filter((record) => record.setId === latest?.id);
+}
+
+/**
+ * Logs the current set. With `then` as "continue", the same exercise's next set
+ * starts at once, an extra one if need be.
+ */
+export async function writeSet(
+  { sql, live, now, newId }: Step,
+  current: CurrentSet,
+  values: SetValues,
+  then: "rest" | "continue",
+): Promise<SetLogged> {
+  const { item } = current;
+  const { id: workoutId, startedAt } = live.workout;
+
+  const newSet = {
+    ...values,
+    id: newId(),
+    exerciseId: item.exerciseId,
+    planItemId: item.id,
+    sequence: nextSequence(live.sets),
+    type: "working",
+    note: "",
+    // A clock set back must not put a set before the ones that it followed.
+    completedAt: Math.max(now, live.sets.at(-1)?.completedAt ?? startedAt),
+  } as const;
+  const stored = await changeWorkoutSets(
+    sql,
+    { workoutId, put: [newSet] },
+    now,
+  );
+
+  const needsExtraSet = then === "continue" && current.number === current.count;
+  const moved = afterSet(
+    {
+      plan: needsExtraSet ? withSetAdded(live, item.id) : live.plan,
+      sets: stored.sets,
+    },
+    item.id,
+    values.weightKg,
+  );
+  const plan =
+    then === "rest" ? withRestStarted(moved, now) : withoutRest(moved);
+  await writePlan(sql, workoutId, plan);
+
+  const set = stored.sets.at(-1);
+  if (!set) throw new Error("The set was not stored.");
+  const records = await recordsOfLatestSet(sql, stored);
+  return { live: { ...stored, plan }, set, records };
+}
