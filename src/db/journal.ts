@@ -8,8 +8,8 @@ export const PAGE_SIZE = 20;
 export type JournalCursor = Pick<Workout, "localDay" | "startedAt" | "id">;
 
 export interface JournalEntry extends Workout {
-  /** The exercises whose heaviest or biggest set to date is in this workout. */
-  recordCount: number;
+  /** Whether an exercise's heaviest or biggest set to date is in this workout. */
+  holdsRecord: 0 | 1;
 }
 
 /** Newest first, from after the cursor. */
@@ -20,8 +20,8 @@ export function readJournalPage(
   size: number = PAGE_SIZE,
 ): Promise<JournalEntry[]> {
   return sql.all(
-    `SELECT w.*, (SELECT count(DISTINCT exerciseId) FROM records INDEXED BY records_by_set
-                  WHERE workoutId = w.id AND kind <> 'max_reps_at_weight') AS recordCount
+    `SELECT w.*, EXISTS (SELECT 1 FROM records INDEXED BY records_by_set
+                  WHERE workoutId = w.id AND kind <> 'max_reps_at_weight') AS holdsRecord
      FROM workouts AS w
      WHERE state = 'completed' AND localDay BETWEEN ?1 AND ?2
        AND (localDay < ?2 OR (startedAt, id) < (?3, ?4))

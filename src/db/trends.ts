@@ -29,7 +29,7 @@ function spanParams({ from, to }: DaySpan): SqlValue[] {
   return [from, to, Date.parse(from) - DAY, Date.parse(to) + 2 * DAY];
 }
 
-export interface VolumeTrend {
+export interface VolumeTrend extends WeekBars {
   bars: DayValue[];
   workoutCount: number;
   volumeKg: number;
@@ -45,6 +45,7 @@ export async function readVolumeTrend(
     [span.from, span.to, span.weeksPerBar * 7],
   );
   return {
+    ...span,
     bars: weeklyVolumes(
       span,
       new Map(rows.map((row) => [row.bar, row.volumeKg])),
@@ -59,22 +60,30 @@ export interface TrendRequest extends DaySpan {
   metric: Metric;
 }
 
+export interface ExerciseTrend extends TrendRequest {
+  points: DayValue[];
+}
+
 /** A point for each training day, or where those are too many, the best of each stretch of days. */
 export async function readExerciseTrend(
   sql: Sql,
-  { exerciseId, metric, ...span }: TrendRequest,
-): Promise<DayValue[]> {
-  const column = METRIC_COLUMNS[metric];
+  request: TrendRequest,
+): Promise<ExerciseTrend> {
+  const column = METRIC_COLUMNS[request.metric];
   // Beside max(), SQLite takes a bare column from the row that holds the maximum.
   const bestOfEvery = (days: number): Promise<DayValue[]> =>
     sql.all(
       `SELECT localDay AS day, max(${column}) AS value FROM exercise_totals
        WHERE ${WITHIN_SPAN} AND exerciseId = ?5 AND ${column} IS NOT NULL
        GROUP BY ${DAYS_INTO_SPAN} / CAST(?6 AS INTEGER) ORDER BY day LIMIT ${MAX_POINTS + 1}`,
-      [...spanParams(span), exerciseId, days],
+      [...spanParams(request), request.exerciseId, days],
     );
   const daily = await bestOfEvery(1);
-  return daily.length > MAX_POINTS ? bestOfEvery(daysPerPoint(span)) : daily;
+  const points =
+    daily.length > MAX_POINTS
+      ? await bestOfEvery(daysPerPoint(request))
+      : daily;
+  return { ...request, points };
 }
 
 /** Every exercise in the journal, the latest first. */
@@ -101,6 +110,9 @@ export function readExerciseActivity(
 
 export interface ExerciseOverview extends DaySpan {
   workoutCount: number;
+  bestWeightKg: number;
+  bestOneRepMaxKg: number;
+  bestReps: number;
 }
 
 /** Null for an exercise that is in no completed workout. */
@@ -109,7 +121,9 @@ export async function readExerciseOverview(
   exerciseId: string,
 ): Promise<ExerciseOverview | null> {
   const [overview] = await sql.all<ExerciseOverview>(
-    `SELECT count(*) AS workoutCount, min(localDay) AS "from", max(localDay) AS "to"
+    `SELECT count(*) AS workoutCount, min(localDay) AS "from", max(localDay) AS "to",
+       coalesce(max(bestWeightKg), 0) AS bestWeightKg, coalesce(max(bestReps), 0) AS bestReps,
+       coalesce(max(bestOneRepMaxKg), 0) AS bestOneRepMaxKg
      FROM exercise_totals WHERE exerciseId = ?`,
     [exerciseId],
   );

@@ -1,5 +1,6 @@
 import type { MuscleGroup } from "../catalog/types";
 import { DAY, daysBetween, HOUR, MINUTE, utcOffsetAt } from "./dates";
+import type { Range } from "./limits";
 import type { Instant, Lift, LocalDay, NewSet, Workout } from "./types";
 import { durationSec, endOf, nextSequence } from "./workoutLife";
 
@@ -39,6 +40,9 @@ function placed(
   return { localDay, utcOffsetMin, startedAt, endedAt: startedAt + length };
 }
 
+export const START_HOUR: Range = { min: 0, max: 23 };
+export const DURATION_MIN: Range = { min: 1, max: 300 };
+
 export interface When {
   day: LocalDay;
   hour: number;
@@ -70,6 +74,8 @@ export function movedTo(workout: Workout, day: LocalDay, now: Instant): Timing {
 
 export type TypedSet = Lift & Pick<NewSet, "id" | "exerciseId">;
 
+export const BY_HAND = { source: "manual", type: "working", note: "" } as const;
+
 /** Sets entered afterwards follow the others, and date from the workout's end. */
 export function lateSets(
   typed: readonly TypedSet[],
@@ -85,9 +91,7 @@ export function lateSets(
       earlier.findLast((set) => set.exerciseId === exerciseId)?.planItemId ??
       null,
     sequence: nextSequence(earlier) + index,
-    source: "manual",
-    type: "working",
-    note: "",
+    ...BY_HAND,
     completedAt: endOf(workout, earlier),
   }));
 }

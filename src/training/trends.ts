@@ -1,5 +1,5 @@
-import { sumBy } from "../utils/collections";
 import { addDays, daysBetween, startOfWeek, type WeekStart } from "./dates";
+import { clamp } from "./limits";
 import type { LocalDay } from "./types";
 
 export const CHART_RANGES = ["1m", "3m", "6m", "1y", "all"] as const;
@@ -38,6 +38,12 @@ export function spanOf(
   return { from: addDays(to, -days), to };
 }
 
+/** Three months, unless one holds everything or three hold nothing. */
+export function openingRange(today: LocalDay, trained: DaySpan): ChartRange {
+  if (daysBetween(trained.from, today) <= RANGE_DAYS["1m"]) return "1m";
+  return daysBetween(trained.to, today) <= RANGE_DAYS["3m"] ? "3m" : "all";
+}
+
 export function daysPerPoint({ from, to }: DaySpan): number {
   return Math.ceil((daysBetween(from, to) + 1) / MAX_POINTS);
 }
@@ -70,12 +76,15 @@ export function weeklyVolumes(
   });
 }
 
-/** The mean from the first point above zero on, so a new user is not averaged with the time before they began. */
-export function averageSinceStart(points: readonly DayValue[]): number {
-  const first = points.findIndex(({ value }) => value > 0);
-  return first < 0
-    ? 0
-    : sumBy(points, ({ value }) => value) / (points.length - first);
+/** The weeks that an average is taken over: none from before the first workout. */
+export function weeksSince(
+  firstDay: LocalDay,
+  { to, weeks }: WeekBars,
+): number {
+  return clamp(Math.ceil((daysBetween(firstDay, to) + 1) / 7), {
+    min: 1,
+    max: weeks,
+  });
 }
 
 export function monthOf(day: LocalDay): DaySpan {

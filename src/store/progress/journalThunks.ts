@@ -15,7 +15,13 @@ import {
   type TypedSet,
   type When,
 } from "../../training/pastWorkouts";
-import type { Lift, LocalDay, LoggedSet, Workout } from "../../training/types";
+import type {
+  Lift,
+  LocalDay,
+  LoggedSet,
+  Template,
+  Workout,
+} from "../../training/types";
 import { endOf, newWorkout } from "../../training/workoutLife";
 import { historyChanged } from "../reads";
 import { selectExerciseOf, selectProfile } from "../setup/selectors";
@@ -133,14 +139,14 @@ export function deleteWorkout(workoutId: string): AppThunk {
 
 export interface PastWorkout extends When {
   id: string;
-  /** What it takes from the template that it followed, if any. */
-  origin?: Pick<Workout, "name" | "templateId" | "muscleGroup">;
+  /** The template that it followed, if any. */
+  template?: Template;
   sets: TypedSet[];
 }
 
 export function logPastWorkout({
   id,
-  origin,
+  template,
   sets,
   ...when
 }: PastWorkout): AppThunk {
@@ -153,10 +159,11 @@ export function logPastWorkout({
       state: "completed",
       bodyWeightKg,
       healthSyncState: healthSync ? "pending" : "off",
-      muscleGroup: commonGroup(
-        sets.map((set) => exerciseOf(set.exerciseId).muscleGroup),
-      ),
-      ...origin,
+      name: template?.source === "user" ? template.name : null,
+      templateId: template?.id ?? null,
+      muscleGroup:
+        template?.muscleGroup ??
+        commonGroup(sets.map((set) => exerciseOf(set.exerciseId).muscleGroup)),
       ...timingOf(when, now),
     });
     await insertWorkouts(sql, [workout]);

@@ -1,0 +1,96 @@
+import { addDays, daysBetween } from "../../training/dates";
+import type { DaySpan, DayValue } from "../../training/trends";
+import type { LocalDay } from "../../training/types";
+
+export const CHART_HEIGHT = 190;
+const MOST_GAPS = 4;
+const DIGIT_WIDTH = 6.5;
+
+export interface Series extends DaySpan {
+  /** In the units that the axis shows. */
+  points: readonly DayValue[];
+  /** Draws bars, each this many days wide, instead of a line. */
+  barDays?: number;
+}
+
+/** Round whole numbers that enclose the values, five at most. */
+export function roundTicks(low: number, high: number): number[] {
+  for (let magnitude = 1; ; magnitude *= 10) {
+    for (const step of [magnitude, 2 * magnitude, 5 * magnitude]) {
+      const first = Math.floor(low / step);
+      const gaps = Math.max(1, Math.ceil(high / step) - first);
+      if (gaps <= MOST_GAPS) {
+        return Array.from(
+          { length: gaps + 1 },
+          (_, gap) => (first + gap) * step,
+        );
+      }
+    }
+  }
+}
+
+export interface PlacedPoint extends DayValue {
+  /** Days into the span. */
+  x: number;
+  /** From the chart's left edge, in points. */
+  left: number;
+}
+
+export interface ChartLayout {
+  frame: {
+    width: number;
+    height: number;
+    padding: { top: number; right: number; bottom: number; left: number };
+    domain: { x: [number, number]; y: [number, number] };
+  };
+  ticks: number[];
+  dates: LocalDay[];
+  points: PlacedPoint[];
+  /** Undefined for a line. */
+  barWidth?: number;
+}
+
+export function layOut(
+  { from, to, points, barDays = 0 }: Series,
+  width: number,
+): ChartLayout {
+  const values = points.map(({ value }) => value);
+  const ticks = barDays
+    ? roundTicks(0, Math.max(...values))
+    : roundTicks(Math.min(...values) * 0.95, Math.max(...values) * 1.05);
+  const top = Math.max(...ticks);
+  const padding = {
+    top: 8,
+    right: 8,
+    bottom: 8,
+    left: (String(top).length + 2) * DIGIT_WIDTH,
+  };
+  const days = barDays ? points.length * barDays : daysBetween(from, to);
+  const dayWidth = (width - padding.left - padding.right) / days;
+  return {
+    frame: {
+      width,
+      height: CHART_HEIGHT,
+      padding,
+      domain: { x: [0, days], y: [Math.min(...ticks), top] },
+    },
+    ticks,
+    dates: [from, addDays(from, Math.floor(days / 2)), to],
+    points: points.map((point) => {
+      const x = daysBetween(from, point.day) + barDays / 2;
+      return { ...point, x, left: padding.left + x * dayWidth };
+    }),
+    barWidth: barDays ? barDays * dayWidth * 0.66 : undefined,
+  };
+}
+
+export function nearestPoint(
+  points: readonly PlacedPoint[],
+  left: number,
+): PlacedPoint {
+  return points.reduce((nearest, point) =>
+    Math.abs(point.left - left) < Math.abs(nearest.left - left)
+      ? point
+      : nearest,
+  );
+}

@@ -1,0 +1,62 @@
+import { useNavigation } from "@react-navigation/native";
+import StickyNote from "lucide-react-native/icons/sticky-note";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { IconButton, Text, Touchable } from "../../../components";
+import { ExerciseThumbnail } from "../../../components/exercise";
+import { ExerciseNoteSheet } from "../../../components/workout/ExerciseNoteSheet";
+import { useAppSelector } from "../../../store/hooks";
+import {
+  selectExerciseNote,
+  selectExerciseOf,
+} from "../../../store/setup/selectors";
+import { space } from "../../../theme";
+
+export function ExerciseHeading({
+  exerciseId,
+}: {
+  exerciseId: string;
+}): ReactElement {
+  const { t } = useTranslation("journal");
+  const navigation = useNavigation();
+  const exercise = useAppSelector(selectExerciseOf)(exerciseId);
+  const note = useAppSelector((state) => selectExerciseNote(state, exerciseId));
+  const [isNoting, setIsNoting] = useState(false);
+  return (
+    <View style={styles.line}>
+      <Touchable
+        onPress={() => navigation.navigate("ExerciseDetail", { exerciseId })}
+        style={[styles.line, styles.fill]}
+      >
+        <ExerciseThumbnail exercise={exercise} size={48} />
+        <View style={styles.fill}>
+          <Text variant="label">{exercise.name}</Text>
+          {note !== "" && (
+            <Text variant="caption" tone="muted">
+              {note}
+            </Text>
+          )}
+        </View>
+      </Touchable>
+      <IconButton
+        icon={StickyNote}
+        label={t("exerciseNote", { exercise: exercise.name })}
+        variant="plain"
+        tone="muted"
+        onPress={() => setIsNoting(true)}
+      />
+      {isNoting && (
+        <ExerciseNoteSheet
+          exercise={exercise}
+          onClose={() => setIsNoting(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: "row", alignItems: "center", gap: space.md },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,159 @@
+import {
+  useNavigation,
+  usePreventRemove,
+  type StaticScreenProps,
+} from "@react-navigation/native";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import ListPlus from "lucide-react-native/icons/list-plus";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import {
+  Button,
+  Card,
+  CountStepper,
+  Group,
+  Row,
+  Screen,
+  useAttempt,
+  useConfirm,
+} from "../../../components";
+import { useFormat } from "../../../hooks/useFormat";
+import { useServices } from "../../../hooks/useServices";
+import { useToday } from "../../../hooks/useToday";
+import { useAppDispatch } from "../../../store/hooks";
+import { draftSets } from "../../../store/progress/draftSets";
+import { logPastWorkout } from "../../../store/progress/journalThunks";
+import { radius, space } from "../../../theme";
+import { addDays } from "../../../training/dates";
+import {
+  BY_HAND,
+  DURATION_MIN,
+  START_HOUR,
+  type TypedSet,
+} from "../../../training/pastWorkouts";
+import type { Template } from "../../../training/types";
+import { DateSheet } from "./DateSheet";
+import { SetsEditor } from "./SetsEditor";
+import { TemplateSheet } from "./TemplateSheet";
+
+/** Enters a workout after the fact. Nothing is stored until Save. */
+export function LogWorkout({
+  route,
+}: StaticScreenProps<{ day?: string }>): ReactElement {
+  const { t } = useTranslation(["journal", "common"]);
+  const format = useFormat();
+  const navigation = useNavigation();
+  const services = useServices();
+  const dispatch = useAppDispatch();
+  const attempt = useAttempt();
+  const confirm = useConfirm();
+  const yesterday = addDays(useToday(), -1);
+  const [when, setWhen] = useState({
+    day: route.params.day ?? yesterday,
+    hour: 18,
+    minutes: 45,
+  });
+  const [template, setTemplate] = useState<Template>();
+  const [sets, setSets] = useState<TypedSet[]>([]);
+  const [sheet, setSheet] = useState<"date" | "template" | null>(null);
+  const [isSaving, setIsSaving] = useState(false);
+
+  usePreventRemove(sets.length > 0 && !isSaving, ({ data }) => {
+    void confirm({
+      title: t("past.leaveTitle"),
+      message: t("past.leaveMessage"),
+      confirmLabel: t("common:discard"),
+      destructive: true,
+    }).then((agreed) => agreed && navigation.dispatch(data.action));
+  });
+
+  async function fillFrom(chosen: Template): Promise<void> {
+    setSets(await dispatch(draftSets(chosen.items)));
+    setTemplate(chosen);
+    setSheet(null);
+  }
+
+  async function save(): Promise<void> {
+    setIsSaving(true);
+    const past = { id: services.newId(), template, sets, ...when };
+    if (await attempt(dispatch(logPastWorkout(past)))) navigation.goBack();
+    else setIsSaving(false);
+  }
+
+  return (
+    <Screen
+      testID="log-workout"
+      title={t("past.title")}
+      subtitle={template?.name}
+      footer={
+        <Button
+          label={t("common:save")}
+          disabled={sets.length === 0 || isSaving}
+          onPress={() => void save()}
+        />
+      }
+    >
+      <Group>
+        <Row
+          icon={CalendarDays}
+          label={t("date")}
+          value={format.day(when.day, "full")}
+          onPress={() => setSheet("date")}
+        />
+      </Group>
+      <Card style={styles.time}>
+        <CountStepper
+          label={t("past.hour")}
+          range={START_HOUR}
+          value={when.hour}
+          onChange={(hour) => setWhen({ ...when, hour })}
+        />
+        <CountStepper
+          label={t("past.minutes")}
+          range={DURATION_MIN}
+          value={when.minutes}
+          onChange={(minutes) => setWhen({ ...when, minutes })}
+        />
+      </Card>
+      {sets.length === 0 && (
+        <Button
+          variant="soft"
+          size="medium"
+          icon={ListPlus}
+          label={t("past.fromTemplate")}
+          onPress={() => setSheet("template")}
+        />
+      )}
+      <SetsEditor
+        sets={sets.map((set) => ({ ...set, ...BY_HAND }))}
+        onAdd={(exerciseId, lift) =>
+          setSets([...sets, { ...lift, exerciseId, id: services.newId() }])
+        }
+        onEdit={({ id }, lift) =>
+          setSets(
+            sets.map((set) => (set.id === id ? { ...set, ...lift } : set)),
+          )
+        }
+        onDelete={({ id }) => setSets(sets.filter((set) => set.id !== id))}
+      />
+      {sheet === "date" && (
+        <DateSheet
+          day={when.day}
+          onPick={(day) => setWhen({ ...when, day })}
+          onClose={() => setSheet(null)}
+        />
+      )}
+      {sheet === "template" && (
+        <TemplateSheet
+          onPick={(chosen) => void attempt(fillFrom(chosen))}
+          onClose={() => setSheet(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  time: { gap: space.md, borderRadius: radius.tray },
+});

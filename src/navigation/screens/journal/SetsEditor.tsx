@@ -1,0 +1,117 @@
+import Plus from "lucide-react-native/icons/plus";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Button, useAttempt } from "../../../components";
+import { ExercisePickerSheet } from "../../../components/exercise";
+import { SetEditorSheet } from "../../../components/workout/SetEditorSheet";
+import { SetRow, type ShownSet } from "../../../components/workout/SetRow";
+import { useAppDispatch } from "../../../store/hooks";
+import { draftSets } from "../../../store/progress/draftSets";
+import { space } from "../../../theme";
+import type { TypedSet } from "../../../training/pastWorkouts";
+import { trainerItem } from "../../../training/templates";
+import type { Lift } from "../../../training/types";
+import { groupBy } from "../../../utils/collections";
+import { ExerciseHeading } from "./ExerciseHeading";
+
+interface SetsEditorProps<Entry> {
+  sets: readonly Entry[];
+  recordSetIds?: readonly string[];
+  onAdd: (exerciseId: string, lift: Lift) => unknown;
+  onEdit: (set: Entry, lift: Lift) => unknown;
+  onDelete: (set: Entry) => unknown;
+}
+
+/** A workout's sets by exercise. Where a callback returns a promise, its sheet waits for it. */
+export function SetsEditor<Entry extends TypedSet & Omit<ShownSet, "setNo">>({
+  sets,
+  recordSetIds,
+  onAdd,
+  onEdit,
+  onDelete,
+}: SetsEditorProps<Entry>): ReactElement {
+  const { t } = useTranslation("journal");
+  const dispatch = useAppDispatch();
+  const attempt = useAttempt();
+  const [editing, setEditing] = useState<(Entry & ShownSet) | null>(null);
+  /** The set that the new one starts out as. */
+  const [adding, setAdding] = useState<TypedSet>();
+  const [isPicking, setIsPicking] = useState(false);
+  const byExercise = groupBy(sets, (set) => set.exerciseId);
+
+  async function startAdding(exerciseId: string): Promise<void> {
+    setIsPicking(false);
+    const like =
+      byExercise.get(exerciseId) ??
+      (await dispatch(draftSets([trainerItem(exerciseId, 1)])));
+    setAdding(like.at(-1));
+  }
+
+  return (
+    <>
+      {[...byExercise].map(([exerciseId, ofExercise]) => (
+        <View key={exerciseId} testID="exercise-sets" style={styles.exercise}>
+          <ExerciseHeading exerciseId={exerciseId} />
+          {ofExercise
+            .map((set, index) => ({ ...set, setNo: index + 1 }))
+            .map((set) => (
+              <SetRow
+                key={set.id}
+                set={set}
+                isRecord={recordSetIds?.includes(set.id)}
+                onPress={() => setEditing(set)}
+              />
+            ))}
+          <Button
+            variant="soft"
+            size="small"
+            icon={Plus}
+            label={t("addSet")}
+            onPress={() => void attempt(startAdding(exerciseId))}
+          />
+        </View>
+      ))}
+      <Button
+        variant="outlined"
+        size="medium"
+        icon={Plus}
+        label={t("addExercise")}
+        onPress={() => setIsPicking(true)}
+        style={styles.dashed}
+      />
+      <ExercisePickerSheet
+        visible={isPicking}
+        title={t("addExercise")}
+        onPick={({ id }) => void attempt(startAdding(id))}
+        onClose={() => setIsPicking(false)}
+      />
+      {adding && (
+        <SetEditorSheet
+          set={{
+            ...adding,
+            setNo: (byExercise.get(adding.exerciseId)?.length ?? 0) + 1,
+          }}
+          onSave={async (lift) => await onAdd(adding.exerciseId, lift)}
+          onClose={() => setAdding(undefined)}
+        />
+      )}
+      {editing && (
+        <SetEditorSheet
+          set={editing}
+          onSave={async (lift) => await onEdit(editing, lift)}
+          removal={{
+            label: t("deleteSet"),
+            onPress: async () => await onDelete(editing),
+          }}
+          onClose={() => setEditing(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  exercise: { gap: space.sm },
+  dashed: { borderStyle: "dashed" },
+});

@@ -1,0 +1,129 @@
+import { useNavigation } from "@react-navigation/native";
+import { FlashList } from "@shopify/flash-list";
+import Star from "lucide-react-native/icons/star";
+import { memo, useMemo, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Badge, Button, EmptyState, SectionHeading } from "../../../components";
+import type { JournalEntry } from "../../../db/journal";
+import { useFormat } from "../../../hooks/useFormat";
+import { useToday } from "../../../hooks/useToday";
+import { useJournalInfiniteQuery } from "../../../store/progress/reads";
+import { size, space } from "../../../theme";
+import { monthOf, type DaySpan } from "../../../training/trends";
+import type { LocalDay } from "../../../training/types";
+import { ReadFailure } from "../progress/ReadFailure";
+import { WorkoutCard } from "../summary/WorkoutCard";
+import { MonthCalendar } from "./MonthCalendar";
+
+const Entry = memo(function Entry({
+  entry,
+}: {
+  entry: JournalEntry;
+}): ReactElement {
+  const { t } = useTranslation("sets");
+  return (
+    <View style={styles.entry}>
+      <WorkoutCard
+        testID="journal-row"
+        workout={entry}
+        mark={
+          entry.holdsRecord === 1 && (
+            <Badge tone="record" icon={Star} label={t("record")} />
+          )
+        }
+      />
+    </View>
+  );
+});
+
+/** The calendar, and below it the workouts of the chosen day or from the shown month back. */
+export function WorkoutList({
+  header,
+}: {
+  header: ReactElement;
+}): ReactElement {
+  const { t } = useTranslation("journal");
+  const format = useFormat();
+  const navigation = useNavigation();
+  const today = useToday();
+  const [chosenMonth, setMonth] = useState<DaySpan | null>(null);
+  const [day, setDay] = useState<LocalDay | null>(null);
+  const month = chosenMonth ?? monthOf(today);
+  const isPast = month.to < today;
+
+  const upToMonth = isPast ? { to: month.to } : {};
+  const read = useJournalInfiniteQuery(
+    day ? { from: day, to: day } : upToMonth,
+  );
+  const entries = useMemo(() => read.data?.pages.flat(), [read.data]);
+  const monthTitle = isPast
+    ? t("upTo", { month: format.day(month.from, "monthYear") })
+    : t("latest");
+
+  function showMonth(shown: DaySpan | null): void {
+    setMonth(shown);
+    setDay(null);
+  }
+
+  return (
+    <FlashList
+      data={entries}
+      keyExtractor={(entry) => entry.id}
+      renderItem={({ item }) => <Entry entry={item} />}
+      onEndReached={() => {
+        if (read.hasNextPage) void read.fetchNextPage();
+      }}
+      onEndReachedThreshold={1}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {header}
+          <MonthCalendar
+            month={month}
+            onMonth={showMonth}
+            selected={day}
+            onSelect={(tapped) => setDay(tapped === day ? null : tapped)}
+          />
+          <ReadFailure of={read} />
+          <SectionHeading
+            title={day ? format.day(day, "long") : monthTitle}
+            style={styles.heading}
+          >
+            {(day !== null || isPast) && (
+              <Button
+                variant="plain"
+                size="small"
+                label={t("showAll")}
+                onPress={() => showMonth(null)}
+                style={styles.showAll}
+              />
+            )}
+          </SectionHeading>
+        </View>
+      }
+      ListEmptyComponent={
+        entries && (
+          <EmptyState
+            title={t(day ? "restDay" : "nothingEarlier")}
+            action={{
+              label: t("past.title"),
+              variant: "outlined",
+              onPress: () =>
+                navigation.navigate("LogWorkout", { day: day ?? month.to }),
+            }}
+          />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.gutter, paddingBottom: space.lg },
+  header: { gap: space.md },
+  heading: { minHeight: size.target, marginTop: -space.sm },
+  showAll: { paddingHorizontal: 0 },
+  entry: { paddingBottom: 10 },
+});

@@ -1,0 +1,88 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Card, Group, ProgressBar, Row, Text } from "../../../components";
+import { MuscleFigure } from "../../../components/exercise";
+import { useFormat } from "../../../hooks/useFormat";
+import { space } from "../../../theme";
+import { REGION_MUSCLES, type RegionLoad } from "../../../training/balance";
+import { Section } from "./Section";
+
+export function MuscleBalance({
+  loads,
+}: {
+  loads: readonly RegionLoad[];
+}): ReactElement {
+  const { t } = useTranslation(["charts", "common"]);
+  const format = useFormat();
+  const navigation = useNavigation();
+  const most = Math.max(1, ...loads.map(({ setCount }) => setCount));
+  const intensity = Object.fromEntries(
+    loads.flatMap(({ region, setCount }) =>
+      REGION_MUSCLES[region].map((muscle) => [muscle, setCount / most]),
+    ),
+  );
+  const neglected = loads.filter((load) => load.neglected);
+
+  return (
+    <>
+      <Section title={t("setsPerGroup")}>
+        <Card testID="muscle-balance" style={styles.card}>
+          <View style={styles.figure}>
+            <MuscleFigure intensity={intensity} width={250} />
+          </View>
+          {loads.map(({ region, setCount }) => (
+            <View key={region} style={styles.load}>
+              <View accessible style={styles.line}>
+                <Text variant="labelSmall">
+                  {t(`common:muscleGroup.${region}`)}
+                </Text>
+                <Text variant="caption" tone="muted">
+                  {format.number(setCount)}
+                </Text>
+              </View>
+              <ProgressBar
+                aria-hidden
+                label={t(`common:muscleGroup.${region}`)}
+                value={setCount / most}
+              />
+            </View>
+          ))}
+        </Card>
+      </Section>
+      {neglected.length > 0 && (
+        <Section title={t("neglected")}>
+          <Group>
+            {neglected.map(({ region, daysSince }) => (
+              <Row
+                key={region}
+                testID="neglected-group"
+                label={t(`common:muscleGroup.${region}`)}
+                hint={
+                  daysSince === null
+                    ? t("never")
+                    : t("daysAgo", { count: daysSince })
+                }
+                onPress={() =>
+                  navigation.navigate("MuscleGroups", { group: region })
+                }
+              />
+            ))}
+          </Group>
+        </Section>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.md },
+  figure: { alignItems: "center" },
+  load: { gap: space.xs },
+  line: {
+    flexDirection: "row",
+    alignItems: "baseline",
+    justifyContent: "space-between",
+  },
+});

@@ -1,0 +1,68 @@
+import { useState, type ReactElement } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useToday } from "../../../hooks/useToday";
+import { useAppSelector } from "../../../store/hooks";
+import { useExerciseActivityQuery } from "../../../store/progress/reads";
+import { selectExerciseOf } from "../../../store/setup/selectors";
+import { space, useTheme } from "../../../theme";
+import { regionLoads } from "../../../training/balance";
+import {
+  openingRange,
+  spanOf,
+  type ChartRange,
+  type DaySpan,
+} from "../../../training/trends";
+import { MuscleBalance } from "./MuscleBalance";
+import { RangeControl } from "./RangeControl";
+import { ReadFailure } from "./ReadFailure";
+import { StrengthChart } from "./StrengthChart";
+import { VolumeChart } from "./VolumeChart";
+
+interface ProgressProps {
+  /** Scrolls away above the charts. */
+  header: ReactElement;
+  /** From the journal's first workout to its latest. */
+  trained: DaySpan;
+}
+
+export function Progress({ header, trained }: ProgressProps): ReactElement {
+  const { colors } = useTheme();
+  const today = useToday();
+  const exerciseOf = useAppSelector(selectExerciseOf);
+  const [range, setRange] = useState<ChartRange>(openingRange(today, trained));
+  const span = spanOf(range, today, trained);
+  const read = useExerciseActivityQuery(span);
+
+  return (
+    <ScrollView
+      stickyHeaderIndices={[1]}
+      contentContainerStyle={styles.content}
+    >
+      {header}
+      <View style={[styles.range, { backgroundColor: colors.page }]}>
+        <RangeControl value={range} onChange={setRange} />
+      </View>
+      <View style={styles.charts}>
+        <VolumeChart span={span} firstDay={trained.from} />
+        <ReadFailure of={read} />
+        {read.data && (
+          <>
+            <StrengthChart activity={read.data} span={span} />
+            <MuscleBalance
+              loads={regionLoads(read.data, exerciseOf, {
+                firstDay: trained.from,
+                today,
+              })}
+            />
+          </>
+        )}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.gutter, paddingBottom: space.xl },
+  range: { paddingVertical: space.sm },
+  charts: { gap: space.gutter, paddingTop: space.sm },
+});

@@ -1,0 +1,94 @@
+import ChevronsUpDown from "lucide-react-native/icons/chevrons-up-down";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import {
+  Card,
+  Divider,
+  Group,
+  Icon,
+  Sheet,
+  Text,
+  TickRow,
+  Touchable,
+} from "../../../components";
+import { ExerciseThumbnail } from "../../../components/exercise";
+import { useFormat } from "../../../hooks/useFormat";
+import { useAppSelector } from "../../../store/hooks";
+import { selectExerciseOf } from "../../../store/setup/selectors";
+import { space } from "../../../theme";
+import type { ExerciseActivity } from "../../../training/balance";
+import type { DaySpan } from "../../../training/trends";
+import { ExerciseChart } from "./ExerciseChart";
+import { Section } from "./Section";
+
+interface StrengthChartProps {
+  activity: readonly ExerciseActivity[];
+  span: DaySpan;
+}
+
+/** The chart of one exercise, chosen from those in the journal. */
+export function StrengthChart({
+  activity,
+  span,
+}: StrengthChartProps): ReactNode {
+  const { t } = useTranslation("charts");
+  const format = useFormat();
+  const exerciseOf = useAppSelector(selectExerciseOf);
+  const [chosenId, setChosenId] = useState<string>();
+  const [isChoosing, setIsChoosing] = useState(false);
+  const shown =
+    activity.find(({ exerciseId }) => exerciseId === chosenId) ?? activity[0];
+  if (!shown) return null;
+  const exercise = exerciseOf(shown.exerciseId);
+
+  return (
+    <Section title={t("strength")}>
+      <Card style={styles.card}>
+        <Touchable
+          testID="chart-exercise"
+          accessibilityHint={t("chooseExercise")}
+          onPress={() => setIsChoosing(true)}
+          style={styles.chooser}
+        >
+          <ExerciseThumbnail exercise={exercise} size={44} />
+          <Text variant="label" style={styles.name}>
+            {exercise.name}
+          </Text>
+          <Icon icon={ChevronsUpDown} tone="muted" size={18} />
+        </Touchable>
+        <Divider />
+        <ExerciseChart exerciseId={exercise.id} span={span} />
+      </Card>
+      {isChoosing && (
+        <Sheet title={t("chooseExercise")} onClose={() => setIsChoosing(false)}>
+          <Group>
+            {activity.map(({ exerciseId, lastDay }) => (
+              <TickRow
+                key={exerciseId}
+                label={exerciseOf(exerciseId).name}
+                hint={format.day(lastDay)}
+                selected={exerciseId === exercise.id}
+                onPress={() => {
+                  setChosenId(exerciseId);
+                  setIsChoosing(false);
+                }}
+              />
+            ))}
+          </Group>
+        </Sheet>
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.sm, paddingTop: space.md },
+  chooser: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    marginBottom: space.xs,
+  },
+  name: { flex: 1 },
+});

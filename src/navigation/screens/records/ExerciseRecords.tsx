@@ -1,0 +1,81 @@
+import Share from "lucide-react-native/icons/share";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Button, Group, Icon, Row } from "../../../components";
+import type { DatedRecord } from "../../../db/reports";
+import { useFormat } from "../../../hooks/useFormat";
+import { useExerciseRecordsQuery } from "../../../store/progress/reads";
+import { ReadFailure } from "../progress/ReadFailure";
+import { Section } from "../progress/Section";
+import { recordValue } from "./recordWords";
+import { ShareRecordSheet } from "./ShareRecordSheet";
+
+const WEIGHTS_AT_FIRST = 4;
+
+/** Every record of one exercise. A tap shares it. */
+export function ExerciseRecords({
+  exerciseId,
+}: {
+  exerciseId: string;
+}): ReactElement {
+  const { t } = useTranslation("records");
+  const format = useFormat();
+  const read = useExerciseRecordsQuery(exerciseId);
+  const [sharing, setSharing] = useState<DatedRecord | null>(null);
+  const [showsAll, setShowsAll] = useState(false);
+  const records = read.data ?? [];
+  const overall = records.filter(({ kind }) => kind !== "max_reps_at_weight");
+  const byWeight = records.filter(({ kind }) => kind === "max_reps_at_weight");
+
+  function row(record: DatedRecord): ReactElement {
+    const day = format.day(record.localDay);
+    return (
+      <Row
+        key={`${record.kind} ${record.weightKey}`}
+        testID="record"
+        label={recordValue(record, format)}
+        hint={
+          overall.includes(record)
+            ? `${t(`kind.${record.kind}`)} · ${day}`
+            : day
+        }
+        trailing={<Icon icon={Share} tone="muted" size={18} />}
+        onPress={() => setSharing(record)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <ReadFailure of={read} />
+      {overall.length > 0 && (
+        <Section title={t("title")}>
+          <Group>{overall.map(row)}</Group>
+        </Section>
+      )}
+      {byWeight.length > 0 && (
+        <Section title={t("repsByWeight")}>
+          <Group>
+            {(showsAll ? byWeight : byWeight.slice(0, WEIGHTS_AT_FIRST)).map(
+              row,
+            )}
+          </Group>
+          {!showsAll && byWeight.length > WEIGHTS_AT_FIRST && (
+            <Button
+              variant="plain"
+              size="small"
+              label={t("showAll", { total: byWeight.length })}
+              onPress={() => setShowsAll(true)}
+            />
+          )}
+        </Section>
+      )}
+      {sharing && (
+        <ShareRecordSheet
+          records={[sharing]}
+          onClose={() => setSharing(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,119 @@
+import Star from "lucide-react-native/icons/star";
+import type { ReactElement, Ref } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import Svg, { Line } from "react-native-svg";
+import { Text } from "../../../components";
+import type { DatedRecord } from "../../../db/reports";
+import { useFormat } from "../../../hooks/useFormat";
+import { useAppSelector } from "../../../store/hooks";
+import { selectExerciseOf } from "../../../store/setup/selectors";
+import { space, useTheme } from "../../../theme";
+
+const WIDTH = 216;
+const DIAL_SIZE = 120;
+const NOTCHES = Array.from({ length: 36 }, (_, notch) => notch * 10);
+
+/** A selector dial, turned all the way round to a star. */
+function Dial(): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden>
+      <Svg width={DIAL_SIZE} height={DIAL_SIZE} viewBox="-60 -60 120 120">
+        {NOTCHES.map((angle) => (
+          <Line
+            key={angle}
+            y1={-58}
+            y2={angle % 30 === 0 ? -46 : -52}
+            transform={`rotate(${angle})`}
+            stroke={angle === 0 ? colors.record : colors.ink}
+            strokeOpacity={angle === 0 ? 1 : 0.12 + angle / 480}
+            strokeWidth={angle === 0 ? 3.5 : 2}
+            strokeLinecap="round"
+          />
+        ))}
+      </Svg>
+      <View style={[StyleSheet.absoluteFill, styles.centred]}>
+        <Star size={44} color={colors.record} fill={colors.record} />
+      </View>
+    </View>
+  );
+}
+
+interface ImageCardProps {
+  record: DatedRecord;
+  ref: Ref<View>;
+}
+
+/** It is a picture, so its text ignores the system's text size. */
+export function ImageCard({ record, ref }: ImageCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const format = useFormat();
+  const { name } = useAppSelector(selectExerciseOf)(record.exerciseId);
+  const { value, detail } = {
+    max_weight: { value: format.weight(record.value), detail: null },
+    max_volume: {
+      value: format.volume(record.value),
+      detail: format.set(record),
+    },
+    max_reps_at_weight: {
+      value: t("repCount", { count: record.reps }),
+      detail: format.weight(record.weightKg),
+    },
+  }[record.kind];
+  const fontSize = Math.min(48, (1.55 * WIDTH) / value.length);
+  const fixed = { align: "center", allowFontScaling: false } as const;
+
+  return (
+    <View
+      ref={ref}
+      collapsable={false}
+      testID="image-card"
+      style={[styles.card, styles.centred, { backgroundColor: colors.page }]}
+    >
+      <Dial />
+      <Text
+        {...fixed}
+        variant="headlineSmall"
+        numberOfLines={3}
+        style={styles.name}
+      >
+        {name}
+      </Text>
+      <View>
+        <Text
+          {...fixed}
+          variant="title"
+          style={{ fontSize, lineHeight: fontSize * 1.2 }}
+        >
+          {value}
+        </Text>
+        {detail && (
+          <Text {...fixed} variant="labelSmall" tone="muted">
+            {detail}
+          </Text>
+        )}
+      </View>
+      <Text {...fixed} variant="overline" tone="record">
+        {format.day(record.localDay)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    width: WIDTH,
+    height: (WIDTH * 16) / 9,
+    gap: space.lg,
+    padding: space.sm,
+  },
+  centred: { alignItems: "center", justifyContent: "center" },
+  name: {
+    alignSelf: "stretch",
+    fontSize: 19,
+    lineHeight: 24,
+    marginTop: space.xs,
+  },
+});

@@ -1,0 +1,90 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Badge, Card, Divider, Text } from "../../../components";
+import type { WorkoutReport } from "../../../db/reports";
+import { useFormat } from "../../../hooks/useFormat";
+import { useAppSelector } from "../../../store/hooks";
+import { selectExerciseOf } from "../../../store/setup/selectors";
+import { space } from "../../../theme";
+import { changeSince } from "../../../training/comparison";
+import type { Lift } from "../../../training/types";
+import { groupBy } from "../../../utils/collections";
+import { ChangeBadge } from "../progress/ChangeBadge";
+import { Section } from "../progress/Section";
+import { writeSets } from "../progress/writeSets";
+
+interface VerdictProps {
+  last: readonly Lift[] | undefined;
+  now: readonly Lift[];
+}
+
+function Verdict({ last, now }: VerdictProps): ReactElement {
+  const { t } = useTranslation(["summary", "common"]);
+  const format = useFormat();
+  const change = last && changeSince(last, now);
+  if (!change?.by) return <Badge label={t(change ? "same" : "firstTime")} />;
+  return (
+    <ChangeBadge
+      by={change.by}
+      write={
+        change.of === "weight"
+          ? format.weight
+          : (count) => t("common:repCount", { count })
+      }
+    />
+  );
+}
+
+export function AgainstLastTime({
+  sets,
+  earlier,
+}: Pick<WorkoutReport, "sets" | "earlier">): ReactElement {
+  const { t } = useTranslation("summary");
+  const format = useFormat();
+  const exerciseOf = useAppSelector(selectExerciseOf);
+  return (
+    <Section title={t("againstLast")}>
+      <Card padded={false}>
+        {[...groupBy(sets, (set) => set.exerciseId)].map(
+          ([exerciseId, now], index) => {
+            const last = earlier[exerciseId]?.[0]?.sets;
+            return (
+              <View key={exerciseId}>
+                {index > 0 && <Divider inset={space.lg} />}
+                <View
+                  accessible
+                  testID="exercise-comparison"
+                  style={styles.row}
+                >
+                  <View style={styles.line}>
+                    <Text variant="label" style={styles.name}>
+                      {exerciseOf(exerciseId).name}
+                    </Text>
+                    <Verdict last={last} now={now} />
+                  </View>
+                  <Text variant="bodySmall">{writeSets(now, format)}</Text>
+                  {last && (
+                    <Text variant="caption" tone="muted">
+                      {t("lastTime", { sets: writeSets(last, format) })}
+                    </Text>
+                  )}
+                </View>
+              </View>
+            );
+          },
+        )}
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    gap: space.xxs,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  line: { flexDirection: "row", alignItems: "center", gap: space.sm },
+  name: { flex: 1 },
+});

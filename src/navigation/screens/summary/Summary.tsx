@@ -1,0 +1,156 @@
+import ImageIcon from "lucide-react-native/icons/image";
+import Share from "lucide-react-native/icons/share";
+import { useState, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import {
+  Button,
+  Card,
+  FooterTray,
+  Group,
+  Screen,
+  SwitchRow,
+  Text,
+  useAttempt,
+  useConfirm,
+} from "../../../components";
+import { useWorkoutName } from "../../../hooks/useWorkoutName";
+import { useAppDispatch, useAppSelector } from "../../../store/hooks";
+import { useWorkoutReportQuery } from "../../../store/progress/reads";
+import { selectEnrollment } from "../../../store/setup/selectors";
+import {
+  discardWorkout,
+  noteLiveWorkout,
+  saveWorkout,
+} from "../../../store/workout/lifeThunks";
+import { selectLiveWorkout } from "../../../store/workout/selectors";
+import { space } from "../../../theme";
+import { dayState } from "../../../training/challenge";
+import type { LiveWorkout } from "../../../training/types";
+import { endOf } from "../../../training/workoutLife";
+import { ReadFailure } from "../progress/ReadFailure";
+import { NewRecords } from "../records/NewRecords";
+import { ShareRecordSheet } from "../records/ShareRecordSheet";
+import { useShare } from "../records/useShare";
+import { AgainstLastTime } from "./AgainstLastTime";
+import { MusclesWorked } from "./MusclesWorked";
+import { useLastPresent } from "./useLastPresent";
+import { WorkoutNote } from "./WorkoutNote";
+import { WorkoutStats } from "./WorkoutStats";
+
+export function Summary(): ReactNode {
+  const live = useLastPresent(useAppSelector(selectLiveWorkout));
+  return live && <LiveSummary {...live} />;
+}
+
+function LiveSummary({ workout, plan, sets }: LiveWorkout): ReactElement {
+  const { t } = useTranslation(["summary", "records", "common"]);
+  const dispatch = useAppDispatch();
+  const attempt = useAttempt();
+  const confirm = useConfirm();
+  const share = useShare();
+  const nameOf = useWorkoutName();
+  const enrollment = useAppSelector(selectEnrollment);
+  const read = useWorkoutReportQuery(workout.id);
+  const report = useLastPresent(read.data);
+  const [keepDayOpen, setKeepDayOpen] = useState(false);
+  const [showsCard, setShowsCard] = useState(false);
+
+  const toShare = report?.toShare ?? [];
+  const endedEarly = plan.currentItemId !== null;
+  const canKeepDayOpen =
+    endedEarly &&
+    workout.challengeDay !== null &&
+    workout.enrollmentId === enrollment?.id &&
+    dayState(enrollment, workout.challengeDay) === "available";
+
+  async function discard(): Promise<void> {
+    const agreed = await confirm({
+      title: t("discardTitle"),
+      message: t("discardMessage"),
+      confirmLabel: t("common:discard"),
+      destructive: true,
+    });
+    if (agreed) await attempt(dispatch(discardWorkout()));
+  }
+
+  return (
+    <Screen
+      testID="summary"
+      back={{ label: t("backToWorkout") }}
+      actions={
+        <Button
+          variant="soft"
+          size="small"
+          icon={ImageIcon}
+          label={t("records:imageCard")}
+          disabled={toShare.length === 0}
+          onPress={() => setShowsCard(true)}
+        />
+      }
+      footer={
+        <FooterTray
+          secondary={{
+            label: t("common:share"),
+            icon: Share,
+            disabled: toShare.length === 0,
+            onPress: () => share.text(toShare),
+          }}
+          primary={{
+            label: t("common:save"),
+            onPress: () => void attempt(dispatch(saveWorkout({ keepDayOpen }))),
+          }}
+        />
+      }
+    >
+      <View style={styles.heading}>
+        <Text variant="overline" tone="muted">
+          {t(endedEarly ? "endedEarly" : "complete")}
+        </Text>
+        <Text role="heading" variant="headline">
+          {t("headline")}
+        </Text>
+        <Text tone="muted">{nameOf(workout)}</Text>
+      </View>
+      <Card>
+        <WorkoutStats workout={{ ...workout, endedAt: endOf(workout, sets) }} />
+      </Card>
+      {canKeepDayOpen && (
+        <Group>
+          <SwitchRow
+            label={t("keepDayOpen")}
+            hint={t("keepDayOpenHint", { day: workout.challengeDay })}
+            value={keepDayOpen}
+            onChange={setKeepDayOpen}
+          />
+        </Group>
+      )}
+      <ReadFailure of={read} />
+      {report && sets.length > 0 && (
+        <>
+          <NewRecords records={report.newRecords} />
+          <AgainstLastTime sets={sets} earlier={report.earlier} />
+          <MusclesWorked sets={sets} />
+        </>
+      )}
+      <WorkoutNote
+        stored={workout.note}
+        save={(note) => dispatch(noteLiveWorkout(note))}
+      />
+      <Button
+        variant="dangerPlain"
+        size="small"
+        label={t("common:discard")}
+        onPress={() => void discard()}
+      />
+      {showsCard && (
+        <ShareRecordSheet
+          records={toShare}
+          onClose={() => setShowsCard(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { gap: space.xs } });
