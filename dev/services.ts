@@ -5,6 +5,7 @@ import { createClips } from "../src/services/clips/clips";
 import { createPortableServices } from "../src/services/portable";
 import type { Services } from "../src/services/types";
 import { adaptToBrowser } from "./browser/adaptToBrowser";
+import { withRequestedSampleSets } from "./sampleHistory/atNextLaunch";
 import { standIns } from "./standIns";
 
 const UNPLAYABLE_CLIP = "data:video/mp4,";
@@ -26,5 +27,7 @@ export function createDevServices(): Services {
         standIns.airplaneMode.get() ? UNPLAYABLE_CLIP : clips.urlOf(path),
     },
   };
-  return inBrowser ? adaptToBrowser(services) : services;
+  return withRequestedSampleSets(
+    inBrowser ? adaptToBrowser(services) : services,
+  );
 }

@@ -5,6 +5,7 @@ import { readProfile, writeProfile } from "../../src/db/profile";
 import type { Sql } from "../../src/db/sql";
 import type { Services } from "../../src/services/types";
 import { DEFAULT_PROFILE } from "../../src/store/setup/selectors";
+import { writeSampleHistory } from "../sampleHistory";
 import { standIns } from "../standIns";
 import { HEALTH_ANSWERS } from "../standIns/health";
 
@@ -14,6 +15,7 @@ const LaunchParameters = z
     units: z.enum(UNITS),
     lang: z.enum(LANGUAGES),
     history: z.coerce.number().int().min(0),
+    seed: z.coerce.number().int(),
     health: z.enum(HEALTH_ANSWERS),
   })
   .partial();
@@ -43,6 +45,10 @@ export async function applyLaunchParameters(
       language: parameters.lang ?? null,
       dumbbellModel: parameters.model ?? DEFAULT_PROFILE.dumbbellModel,
       healthSync: parameters.health !== undefined,
+    });
+    await writeSampleHistory(sql, services, {
+      setCount: parameters.history ?? 0,
+      seed: parameters.seed,
     });
   });
   // From here a reload is a plain restart, even after "Delete all my data".

@@ -6,6 +6,7 @@ import { HealthSection } from "./sections/HealthSection";
 import { MusicSection } from "./sections/MusicSection";
 import { NetworkSection } from "./sections/NetworkSection";
 import { RestAlertSection } from "./sections/RestAlertSection";
+import { SampleHistorySection } from "./sections/SampleHistorySection";
 
 export function ControlPanel(): ReactElement {
   return (
@@ -18,6 +19,7 @@ export function ControlPanel(): ReactElement {
       <MusicSection />
       <NetworkSection />
       <RestAlertSection />
+      <SampleHistorySection />
     </ScrollView>
   );
 }

@@ -9,6 +9,9 @@ import { ExerciseDetail } from "./screens/library/ExerciseDetail";
 import { ExerciseEditor } from "./screens/library/ExerciseEditor";
 import { MyWorkouts } from "./screens/ownWorkouts/MyWorkouts";
 import { TemplateEditor } from "./screens/ownWorkouts/TemplateEditor";
+import { LogWorkout } from "./screens/journal/LogWorkout";
+import { WorkoutDetail } from "./screens/journal/WorkoutDetail";
+import { Records } from "./screens/records/Records";
 import { Tabs } from "./Tabs";
 
 function useIsOnboarded(): boolean {
@@ -39,6 +42,9 @@ export const RootStack = createNativeStackNavigator({
         ExerciseEditor,
         MyWorkouts,
         TemplateEditor,
+        WorkoutDetail,
+        LogWorkout,
+        Records,
       },
     },
   },

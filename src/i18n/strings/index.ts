@@ -13,3 +13,7 @@ export { wipe } from "./wipe";
 export { onboarding } from "./onboarding";
 export { settings } from "./settings";
 export { shell } from "./shell";
+export { summary } from "./summary";
+export { records } from "./records";
+export { charts } from "./charts";
+export { journal } from "./journal";

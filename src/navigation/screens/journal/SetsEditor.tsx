@@ -5,15 +5,17 @@ import { StyleSheet, View } from "react-native";
 import { Button, useAttempt } from "../../../components";
 import { ExercisePickerSheet } from "../../../components/exercise";
 import { SetEditorSheet } from "../../../components/workout/SetEditorSheet";
-import { SetRow, type ShownSet } from "../../../components/workout/SetRow";
+import { SetRow } from "../../../components/workout/SetRow";
 import { useAppDispatch } from "../../../store/hooks";
 import { draftSets } from "../../../store/progress/draftSets";
 import { space } from "../../../theme";
 import type { TypedSet } from "../../../training/pastWorkouts";
 import { trainerItem } from "../../../training/templates";
-import type { Lift } from "../../../training/types";
+import type { Lift, LoggedSet } from "../../../training/types";
 import { groupBy } from "../../../utils/collections";
 import { ExerciseHeading } from "./ExerciseHeading";
+
+type ShownSet = TypedSet & Pick<LoggedSet, "type" | "source" | "note">;
 
 interface SetsEditorProps<Entry> {
   sets: readonly Entry[];
@@ -24,7 +26,7 @@ interface SetsEditorProps<Entry> {
 }
 
 /** A workout's sets by exercise. Where a callback returns a promise, its sheet waits for it. */
-export function SetsEditor<Entry extends TypedSet & Omit<ShownSet, "setNo">>({
+export function SetsEditor<Entry extends ShownSet>({
   sets,
   recordSetIds,
   onAdd,
@@ -34,7 +36,9 @@ export function SetsEditor<Entry extends TypedSet & Omit<ShownSet, "setNo">>({
   const { t } = useTranslation("journal");
   const dispatch = useAppDispatch();
   const attempt = useAttempt();
-  const [editing, setEditing] = useState<(Entry & ShownSet) | null>(null);
+  const [editing, setEditing] = useState<(Entry & { setNo: number }) | null>(
+    null,
+  );
   /** The set that the new one starts out as. */
   const [adding, setAdding] = useState<TypedSet>();
   const [isPicking, setIsPicking] = useState(false);
