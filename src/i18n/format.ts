@@ -32,6 +32,8 @@ export interface Format {
   language: Language;
   units: Units;
   number: (value: number, maxDecimals?: number) => string;
+  /** 0.25 as 25% */
+  percent: (fraction: number) => string;
   /** 22.5 */
   weightValue: (weightKg: number) => string;
   /** 22.5 lb, or Bodyweight */
@@ -83,6 +85,9 @@ export function createFormat(
     (maximumFractionDigits: number) =>
       new Intl.NumberFormat(locale, { maximumFractionDigits }),
   );
+  const percents = cached(
+    (style: "percent") => new Intl.NumberFormat(locale, { style }),
+  );
   // Dates are written in UTC, so that the device's time zone cannot shift them.
   const dates = cached(
     (style: DateStyle) =>
@@ -127,6 +132,7 @@ export function createFormat(
     language,
     units,
     number,
+    percent: (fraction) => percents("percent").format(fraction),
     weightValue,
     weight,
     volumeValue,

@@ -54,14 +54,14 @@ export async function launchStore(services: Services): Promise<AppStore> {
   dispatch(setupChanged({ deviceLanguage: services.device.language }));
   await dispatch(reloadFromDatabase());
   await dispatch(applyTwelveHourRule());
-  dispatch(appLaunched());
+  dispatch(appLaunched(services.now()));
 
+  const inOrder = createQueue();
   services.device.onForegroundChange((active) => {
-    if (active)
-      void dispatch(applyTwelveHourRule()).then(() =>
-        dispatch(appForegrounded()),
-      );
-    else dispatch(appBackgrounded());
+    void inOrder(async () => {
+      if (active) await dispatch(applyTwelveHourRule());
+      dispatch(active ? appForegrounded(services.now()) : appBackgrounded());
+    });
   });
   return store;
 }

@@ -7,7 +7,7 @@ import type { Sql } from "../db/sql";
  * "History" is whatever follows from completed workouts. "Records" also follows
  * the sets of the workout in progress.
  */
-const TAGS = ["History", "Records", "Challenge", "Health"] as const;
+const TAGS = ["History", "Records", "Health"] as const;
 
 /** Cached database reads. Each area adds its own with `injectEndpoints`. */
 export const reads = createApi({

@@ -1,7 +1,13 @@
 import { groupBy } from "../utils/collections";
-import { DAY } from "./dates";
+import { DAY, daysBetween } from "./dates";
 import { countsForRecords } from "./totals";
-import type { ChallengeLift, Enrollment, Instant, LoggedSet } from "./types";
+import type {
+  ChallengeLift,
+  Enrollment,
+  Instant,
+  LocalDay,
+  LoggedSet,
+} from "./types";
 
 export const CHALLENGE_LENGTH = 18;
 export const DAYS_PER_WEEK = 3;
@@ -56,4 +62,23 @@ export function bestLifts(sets: readonly LoggedSet[]): ChallengeLift[] {
     );
     return { exerciseId, reps, weightKg };
   });
+}
+
+export function daysDone(enrollment: Enrollment | null): number {
+  if (enrollment?.status === "completed") return CHALLENGE_LENGTH;
+  return enrollment?.status === "active" ? enrollment.currentDay - 1 : 0;
+}
+
+export function weekOf(day: number): number {
+  return Math.ceil(day / DAYS_PER_WEEK);
+}
+
+export function phaseOf(week: number): "foundation" | "strength" | "peak" {
+  if (week <= 2) return "foundation";
+  return week <= 4 ? "strength" : "peak";
+}
+
+/** Training today would leave no rest day since the last workout. */
+export function isBackToBack(lastDay: LocalDay, today: LocalDay): boolean {
+  return daysBetween(lastDay, today) <= 1;
 }

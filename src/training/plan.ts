@@ -1,3 +1,4 @@
+import { sumBy } from "../utils/collections";
 import type {
   LiveWorkout,
   LoggedSet,
@@ -134,10 +135,14 @@ export function withExerciseSkipped(progress: Progress, itemId: number): Plan {
   return skip(progress, itemId, Infinity);
 }
 
-export function withSetAdded({ plan }: Progress, itemId: number): Plan {
+/** A set added to a finished exercise is the next to be done. */
+export function withSetAdded({ plan, sets }: Progress, itemId: number): Plan {
+  const wasFinished = plan.items.some(
+    (item) => item.id === itemId && setsLeft(item, sets) === 0,
+  );
   return {
     ...withItem(plan, itemId, (item) => ({ extraSets: item.extraSets + 1 })),
-    currentItemId: itemId,
+    currentItemId: wasFinished ? itemId : plan.currentItemId,
   };
 }
 
@@ -196,4 +201,23 @@ export function withSwap(
     items,
     currentItemId: isCurrent ? replacement.id : plan.currentItemId,
   };
+}
+
+/** No set is left. A workout begun empty has no course: it lasts until the user ends it. */
+export function hasRunItsCourse({ workout, plan, sets }: LiveWorkout): boolean {
+  const beganEmpty =
+    !workout.name && !workout.templateId && !workout.challengeDay;
+  return plan.currentItemId === null && sets.length > 0 && !beganEmpty;
+}
+
+/** The share of the planned sets that are logged or skipped. */
+export function shareDone({ plan, sets }: Progress): number {
+  const total = sumBy(plan.items, plannedSets);
+  return total === 0
+    ? 0
+    : 1 - sumBy(plan.items, (item) => setsLeft(item, sets)) / total;
+}
+
+export function lastWorkedItem({ plan, sets }: Progress): PlanItem | undefined {
+  return plan.items.find(({ id }) => id === sets.at(-1)?.planItemId);
 }

@@ -8,6 +8,7 @@ import type {
   Units,
 } from "../../catalog/types";
 import { BUILT_IN_WORKOUTS } from "../../catalog/workouts";
+import { estimateMinutes } from "../../training/duration";
 import { DEFAULT_REST_SEC } from "../../training/limits";
 import { fromCatalogItems, type StandingSwaps } from "../../training/templates";
 import type {
@@ -16,6 +17,7 @@ import type {
   OwnExercise,
   Profile,
   Template,
+  TemplateItem,
 } from "../../training/types";
 import { toKg } from "../../training/weights";
 import type { RootState } from "../types";
@@ -150,4 +152,14 @@ export const selectTemplates: (state: RootState) => Template[] = createSelector(
       items: fromCatalogItems(items, hasBench),
     })),
   ],
+);
+
+type MinutesOf = (items: readonly TemplateItem[]) => number;
+
+/** How long a workout takes with the user's own rest. */
+export const selectMinutesOf: (state: RootState) => MinutesOf = createSelector(
+  [selectExerciseOf, (state: RootState) => selectProfile(state).restDefaultSec],
+  (exerciseOf, restSec): MinutesOf =>
+    (items) =>
+      estimateMinutes(items, exerciseOf, restSec),
 );

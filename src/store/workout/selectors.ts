@@ -14,6 +14,7 @@ import type {
   Instant,
   Lift,
   LiveWorkout,
+  NewRecord,
   SetValues,
 } from "../../training/types";
 import { snapToDial, stepsFor } from "../../training/weights";
@@ -110,3 +111,8 @@ export const selectEntry: (state: RootState) => SetValues | null =
       };
     },
   );
+
+/** A record that the latest set broke. */
+export function selectFreshRecord(state: RootState): NewRecord | undefined {
+  return state.workout.freshRecords[0];
+}
