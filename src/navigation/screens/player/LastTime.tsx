@@ -1,0 +1,38 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Text } from "../../../components";
+import { useFormat } from "../../../hooks/useFormat";
+import { useLatestOutingsQuery } from "../../../store/workout/reads";
+import type { SetToDo } from "../../../store/workout/selectors";
+import type { LiveWorkout } from "../../../training/types";
+
+/** The matching set from last time or, where there is none, today's target. */
+export function LastTime({
+  live,
+  set,
+}: {
+  live: LiveWorkout;
+  set: SetToDo;
+}): ReactNode {
+  const { t } = useTranslation("player");
+  const format = useFormat();
+  const { currentData: outings } = useLatestOutingsQuery(
+    live.plan.items.map((item) => item.exerciseId),
+  );
+  const matching = outings?.[set.exercise.id]?.[0]?.sets[set.number - 1];
+  return (
+    outings && (
+      <View testID="last-time">
+        <Text variant="caption" tone="muted">
+          {t(matching ? "lastTime" : "target")}
+        </Text>
+        <Text variant="labelSmall">
+          {format.set(
+            matching ?? { reps: set.item.targetReps, weightKg: set.plannedKg },
+          )}
+        </Text>
+      </View>
+    )
+  );
+}

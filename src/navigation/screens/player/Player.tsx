@@ -1,0 +1,103 @@
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import ListOrdered from "lucide-react-native/icons/list-ordered";
+import { useEffect, useRef, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { IconButton, Screen } from "../../../components";
+import { useAppSelector } from "../../../store/hooks";
+import {
+  selectLiveWorkout,
+  selectSetToDo,
+} from "../../../store/workout/selectors";
+import { space } from "../../../theme";
+import { hasRunItsCourse, lastWorkedItem } from "../../../training/plan";
+import type { LoggedSet } from "../../../training/types";
+import { DoneSets } from "./DoneSets";
+import { LastTime } from "./LastTime";
+import { LiveSetEditor } from "./LiveSetEditor";
+import { NothingLeft } from "./NothingLeft";
+import { OverviewSheet } from "./OverviewSheet";
+import { PlayerFooter } from "./PlayerFooter";
+import { RestView } from "./RestView";
+import { SetView } from "./SetView";
+import { VoiceCoachButton } from "./VoiceCoachButton";
+import { WorkoutProgress } from "./WorkoutProgress";
+
+/** Leads to the Summary once, so that the user can come back to add a set. */
+function useSummaryWhen(isOver: boolean): void {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const hasLed = useRef(false);
+  useEffect(() => {
+    if (!isOver) hasLed.current = false;
+    else if (isFocused && !hasLed.current) {
+      hasLed.current = true;
+      navigation.navigate("Workout", { screen: "Summary" });
+    }
+  }, [isOver, isFocused, navigation]);
+}
+
+export function Player(): ReactElement {
+  const { t } = useTranslation("player");
+  const live = useAppSelector(selectLiveWorkout);
+  const set = useAppSelector(selectSetToDo);
+  const [showsOverview, setShowsOverview] = useState(false);
+  // Held here, so that a rest running out does not close the editor.
+  const [edited, setEdited] = useState<LoggedSet | null>(null);
+  useSummaryWhen(live !== null && hasRunItsCourse(live));
+  if (!live) return <Screen back={false} />;
+
+  const isResting = live.plan.restDeadline !== null;
+  const worked = lastWorkedItem(live);
+  return (
+    <Screen
+      testID="player"
+      back={{ icon: ChevronDown, label: t("minimise") }}
+      center={<WorkoutProgress live={live} />}
+      actions={
+        <>
+          <VoiceCoachButton />
+          <IconButton
+            icon={ListOrdered}
+            label={t("overview")}
+            onPress={() => setShowsOverview(true)}
+          />
+        </>
+      }
+      contentStyle={styles.content}
+      footer={
+        <PlayerFooter
+          slot={set?.slot}
+          isResting={isResting}
+          hasSets={live.sets.length > 0}
+        />
+      }
+    >
+      {worked && (isResting || !set) && (
+        <DoneSets live={live} item={worked} onEdit={setEdited} />
+      )}
+      {!set && <NothingLeft hasSets={live.sets.length > 0} />}
+      {set && isResting && <RestView live={live} next={set} />}
+      {set && !isResting && (
+        <>
+          <SetView live={live} set={set} />
+          <DoneSets
+            live={live}
+            item={set.item}
+            leading={<LastTime live={live} set={set} />}
+            onEdit={setEdited}
+          />
+        </>
+      )}
+      {edited && <LiveSetEditor set={edited} onClose={() => setEdited(null)} />}
+      {showsOverview && (
+        <OverviewSheet live={live} onClose={() => setShowsOverview(false)} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: space.sm, paddingTop: 0, paddingBottom: 0 },
+});

@@ -1,0 +1,106 @@
+import { useNavigation } from "@react-navigation/native";
+import Check from "lucide-react-native/icons/check";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Button, useConfirm } from "../../../components";
+import { useWrite } from "../../../hooks/useWrite";
+import { discardWorkout } from "../../../store/workout/lifeThunks";
+import { skipRest, skipSet } from "../../../store/workout/planThunks";
+import { completeSet } from "../../../store/workout/setThunks";
+import { space } from "../../../theme";
+
+interface PlayerFooterProps {
+  /** Undefined once no set is left. */
+  slot: string | undefined;
+  isResting: boolean;
+  hasSets: boolean;
+}
+
+// Complete Set stands a row higher than any button that follows it, here or in
+// the Summary, so that the second half of a double tap lands on none of them.
+export function PlayerFooter({
+  slot,
+  isResting,
+  hasSets,
+}: PlayerFooterProps): ReactElement {
+  const { t } = useTranslation(["player", "common"]);
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const write = useWrite();
+
+  function openSummary(): void {
+    navigation.navigate("Workout", { screen: "Summary" });
+  }
+
+  async function end(): Promise<void> {
+    const agreed = await confirm({
+      title: t("endTitle"),
+      message: t(hasSets ? "endMessage" : "endEmptyMessage"),
+      confirmLabel: t("endConfirm"),
+      cancelLabel: t("keepGoing"),
+      destructive: !hasSets,
+    });
+    if (!agreed) return;
+    if (!hasSets) await write(discardWorkout());
+    else if (!isResting || (await write(skipRest()))) openSummary();
+  }
+
+  const endButton = (
+    <Button
+      variant="dangerPlain"
+      size="small"
+      label={t("end")}
+      style={styles.third}
+      onPress={() => void end()}
+    />
+  );
+
+  if (slot === undefined) {
+    return hasSets ? (
+      <Button label={t("finish")} onPress={openSummary} />
+    ) : (
+      <View style={styles.row}>{endButton}</View>
+    );
+  }
+  if (isResting) {
+    return (
+      <View style={styles.row}>
+        {endButton}
+        <Button
+          testID="skip-rest"
+          size="medium"
+          label={t("skipRest")}
+          style={styles.twoThirds}
+          onPress={() => void write(skipRest())}
+        />
+      </View>
+    );
+  }
+  return (
+    <>
+      <Button
+        label={t("completeSet")}
+        icon={Check}
+        onPress={() => void write(completeSet(slot))}
+      />
+      <View style={[styles.row, styles.tight]}>
+        <Button
+          variant="plain"
+          size="small"
+          label={t("common:skip")}
+          style={styles.third}
+          onPress={() => void write(skipSet(slot))}
+        />
+        {endButton}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", justifyContent: "space-between", gap: space.sm },
+  tight: { marginVertical: -space.xs },
+  third: { minWidth: "33%", paddingHorizontal: space.sm },
+  twoThirds: { flex: 1 },
+});

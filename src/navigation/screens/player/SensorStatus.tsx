@@ -1,0 +1,3 @@
+export function SensorStatus(): null {
+  return null;
+}

@@ -1,0 +1,112 @@
+import Check from "lucide-react-native/icons/check";
+import RotateCw from "lucide-react-native/icons/rotate-cw";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Card, Icon, Text } from "../../../components";
+import { ExerciseThumbnail } from "../../../components/exercise/ExerciseThumbnail";
+import { ExerciseVideo } from "../../../components/exercise/ExerciseVideo";
+import { useFormat } from "../../../hooks/useFormat";
+import type { SetToDo } from "../../../store/workout/selectors";
+import { space, useTheme } from "../../../theme";
+import type { LoggedSet } from "../../../training/types";
+import { isSameWeight } from "../../../training/weights";
+
+function DialAdvice({
+  toKg,
+  fromKg,
+}: {
+  toKg: number;
+  fromKg: number;
+}): ReactElement {
+  const { t } = useTranslation("player");
+  const { colors } = useTheme();
+  const weight = useFormat().weight(toKg);
+  const mustTurn = toKg > 0 && !isSameWeight(toKg, fromKg);
+  return (
+    <View style={[styles.dial, { backgroundColor: colors.soft }]}>
+      <Icon
+        icon={mustTurn ? RotateCw : Check}
+        tone={mustTurn ? "ink" : "muted"}
+        size={17}
+        bold
+      />
+      <Text
+        variant={mustTurn ? "label" : "bodySmall"}
+        tone={mustTurn ? "ink" : "muted"}
+        style={styles.words}
+      >
+        {toKg === 0
+          ? t("noDumbbell")
+          : t(mustTurn ? "turnDial" : "keepDial", { weight })}
+      </Text>
+    </View>
+  );
+}
+
+interface UpNextProps {
+  next: SetToDo;
+  previous: LoggedSet | undefined;
+}
+
+/** Before a new exercise it shows the clip and the set-up too. */
+export function UpNext({ next, previous }: UpNextProps): ReactElement {
+  const { t } = useTranslation(["player", "sets"]);
+  const format = useFormat();
+  const { exercise, item, plannedKg } = next;
+  const isNewExercise = previous?.exerciseId !== exercise.id;
+  return (
+    <Card testID="up-next" padded={false}>
+      <View style={styles.body}>
+        {isNewExercise ? (
+          <ExerciseVideo
+            key={exercise.id}
+            exercise={exercise}
+            style={styles.clip}
+          />
+        ) : (
+          <ExerciseThumbnail exercise={exercise} size={64} />
+        )}
+        <View style={styles.words}>
+          <Text variant="caption" tone="muted">
+            {t("upNext")} ·{" "}
+            {t("setOf", { number: next.number, total: next.count })}
+          </Text>
+          <Text role="heading" variant="label">
+            {exercise.name}
+          </Text>
+          <Text variant="bodySmall">
+            {format.set({ reps: item.targetReps, weightKg: plannedKg })}
+            {exercise.perSide && ` · ${t("sets:perSide")}`}
+          </Text>
+        </View>
+      </View>
+      {isNewExercise && exercise.setup !== "" && (
+        <Text variant="caption" tone="muted" style={styles.setup}>
+          {exercise.setup}
+        </Text>
+      )}
+      <DialAdvice toKg={plannedKg} fromKg={previous?.weightKg ?? 0} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
+  clip: { width: 92, height: 92 },
+  words: { flex: 1 },
+  setup: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  dial: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: 10,
+  },
+});
