@@ -13,6 +13,7 @@ import { useFormat } from "../../../hooks/useFormat";
 import { MyWorkoutsRow } from "../ownWorkouts/MyWorkoutsRow";
 import { ExactAlarmRow } from "./ExactAlarmRow";
 import { SheetRow } from "./SheetRow";
+import { StandingSwapsRow } from "./StandingSwaps";
 import { useProfileEditor } from "./useProfileEditor";
 
 export function TrainingGroup(): ReactElement {
@@ -50,6 +51,7 @@ export function TrainingGroup(): ReactElement {
         onChange={(voiceCoach) => void change({ voiceCoach })}
       />
       <MyWorkoutsRow />
+      <StandingSwapsRow />
     </Group>
   );
 }

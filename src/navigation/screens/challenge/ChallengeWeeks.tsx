@@ -1,0 +1,45 @@
+import { Fragment, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { CHALLENGE_DAYS } from "../../../catalog/workouts";
+import { Card, Divider, SectionHeading } from "../../../components";
+import { space } from "../../../theme";
+import { dayState, phaseOf, weekOf } from "../../../training/challenge";
+import type { ChallengeResult, Enrollment } from "../../../training/types";
+import { groupBy } from "../../../utils/collections";
+import { ChallengeDayRow } from "./ChallengeDayRow";
+
+const WEEKS = [...groupBy(CHALLENGE_DAYS, ({ day }) => weekOf(day))];
+
+interface ChallengeWeeksProps {
+  enrollment: Enrollment | null;
+  results: readonly ChallengeResult[];
+}
+
+export function ChallengeWeeks({
+  enrollment,
+  results,
+}: ChallengeWeeksProps): ReactNode {
+  const { t } = useTranslation("challenge");
+  return WEEKS.map(([week, days]) => (
+    <View key={week} style={styles.week}>
+      <SectionHeading
+        title={`${t("week", { week })} · ${t(`phase.${phaseOf(week)}`)}`}
+      />
+      <Card padded={false}>
+        {days.map((entry, index) => (
+          <Fragment key={entry.day}>
+            {index > 0 && <Divider inset={60} />}
+            <ChallengeDayRow
+              entry={entry}
+              state={dayState(enrollment, entry.day)}
+              result={results.find(({ day }) => day === entry.day)}
+            />
+          </Fragment>
+        ))}
+      </Card>
+    </View>
+  ));
+}
+
+const styles = StyleSheet.create({ week: { gap: space.sm } });

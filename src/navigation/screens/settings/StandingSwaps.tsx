@@ -1,0 +1,82 @@
+import { useNavigation } from "@react-navigation/native";
+import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import {
+  Button,
+  Card,
+  EmptyState,
+  Row,
+  Screen,
+  Text,
+} from "../../../components";
+import { ExerciseThumbnail } from "../../../components/exercise";
+import { useWrite } from "../../../hooks/useWrite";
+import { useAppSelector } from "../../../store/hooks";
+import {
+  selectExerciseOf,
+  selectStandingSwaps,
+} from "../../../store/setup/selectors";
+import { undoSwap } from "../../../store/setup/thunks";
+import { space } from "../../../theme";
+
+export function StandingSwapsRow(): ReactElement {
+  const { t } = useTranslation("workouts");
+  const navigation = useNavigation();
+  const count = Object.keys(useAppSelector(selectStandingSwaps)).length;
+  return (
+    <Row
+      icon={ArrowLeftRight}
+      label={t("swaps.title")}
+      value={count > 0 ? String(count) : undefined}
+      onPress={() => navigation.navigate("StandingSwaps")}
+    />
+  );
+}
+
+export function StandingSwaps(): ReactElement {
+  const { t } = useTranslation(["workouts", "common"]);
+  const write = useWrite();
+  const exerciseOf = useAppSelector(selectExerciseOf);
+  const swaps = Object.entries(useAppSelector(selectStandingSwaps));
+  return (
+    <Screen title={t("swaps.title")} contentStyle={styles.content}>
+      {swaps.length === 0 && (
+        <EmptyState
+          icon={ArrowLeftRight}
+          title={t("swaps.emptyTitle")}
+          message={t("swaps.emptyMessage")}
+        />
+      )}
+      {swaps.map(([exerciseId, replacementId]) => (
+        <Card key={exerciseId} style={styles.swap}>
+          <ExerciseThumbnail exercise={exerciseOf(replacementId)} size={52} />
+          <View style={styles.words}>
+            <Text variant="labelSmall">{exerciseOf(replacementId).name}</Text>
+            <Text variant="caption" tone="muted">
+              {t("swaps.insteadOf", { name: exerciseOf(exerciseId).name })}
+            </Text>
+          </View>
+          <Button
+            variant="soft"
+            size="small"
+            label={t("common:undo")}
+            onPress={() => void write(undoSwap(exerciseId))}
+          />
+        </Card>
+      ))}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: space.md },
+  swap: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    padding: space.md,
+  },
+  words: { flex: 1 },
+});
