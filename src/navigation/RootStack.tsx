@@ -5,14 +5,20 @@ import { selectIsOnboarded } from "../store/setup/selectors";
 import { Onboarding } from "./onboarding/Onboarding";
 import { About } from "./screens/about/About";
 import { Licences } from "./screens/about/Licences";
+import { Challenge } from "./screens/challenge/Challenge";
+import { ChallengeFinish } from "./screens/challenge/ChallengeFinish";
 import { ExerciseDetail } from "./screens/library/ExerciseDetail";
 import { ExerciseEditor } from "./screens/library/ExerciseEditor";
+import { MuscleGroups } from "./screens/muscleGroups/MuscleGroups";
 import { MyWorkouts } from "./screens/ownWorkouts/MyWorkouts";
 import { TemplateEditor } from "./screens/ownWorkouts/TemplateEditor";
 import { LogWorkout } from "./screens/journal/LogWorkout";
 import { WorkoutDetail } from "./screens/journal/WorkoutDetail";
 import { Records } from "./screens/records/Records";
+import { Preview } from "./screens/preview/Preview";
+import { StandingSwaps } from "./screens/settings/StandingSwaps";
 import { Tabs } from "./Tabs";
+import { WorkoutStack } from "./WorkoutStack";
 
 function useIsOnboarded(): boolean {
   return useAppSelector(selectIsOnboarded);
@@ -38,6 +44,15 @@ export const RootStack = createNativeStackNavigator({
         Tabs,
         About,
         Licences,
+        MuscleGroups,
+        Preview,
+        Workout: {
+          screen: WorkoutStack,
+          options: { animation: "slide_from_bottom", gestureEnabled: false },
+        },
+        Challenge,
+        ChallengeFinish,
+        StandingSwaps,
         ExerciseDetail,
         ExerciseEditor,
         MyWorkouts,

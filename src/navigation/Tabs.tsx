@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { Home } from "./screens/home/Home";
 import { Journal } from "./screens/journal/Journal";
 import { ExerciseLibrary } from "./screens/library/ExerciseLibrary";
+import { MiniPlayer } from "./screens/player/MiniPlayer";
 import { Settings } from "./screens/settings/Settings";
 import { TabBar } from "./TabBar";
 
@@ -10,6 +11,7 @@ export const Tabs = createBottomTabNavigator({
   screenOptions: { headerShown: false },
   tabBar: (props) => (
     <View>
+      <MiniPlayer />
       <TabBar {...props} />
     </View>
   ),

@@ -1,0 +1,87 @@
+import { CommonActions, useNavigation } from "@react-navigation/native";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Dialog, useConfirm } from "../../../components";
+import { useWorkoutName } from "../../../hooks/useWorkoutName";
+import { useWrite } from "../../../hooks/useWrite";
+import { useAppSelector } from "../../../store/hooks";
+import type { AppThunk } from "../../../store/types";
+import {
+  discardWorkout,
+  saveWorkout,
+  startWorkout,
+} from "../../../store/workout/lifeThunks";
+import type { Outline } from "../../../store/workout/outline";
+import { selectLiveWorkout } from "../../../store/workout/selectors";
+
+interface BeginWorkout {
+  begin: (outline: Outline) => void;
+  /** Asks what becomes of a workout that is already in progress. */
+  conflictDialog: ReactNode;
+}
+
+export function useBeginWorkout(): BeginWorkout {
+  const { t } = useTranslation(["workouts", "common"]);
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const write = useWrite();
+  const nameOf = useWorkoutName();
+  const live = useAppSelector(selectLiveWorkout);
+  const [waiting, setWaiting] = useState<Outline | null>(null);
+
+  /** The Player lies straight on the tabs, so that minimising it reveals them. */
+  function openPlayer(): void {
+    setWaiting(null);
+    navigation.dispatch((state) =>
+      CommonActions.reset({
+        ...state,
+        index: 1,
+        routes: [
+          ...state.routes.slice(0, 1),
+          { key: "Workout", name: "Workout" },
+        ],
+      }),
+    );
+  }
+
+  async function start(outline: Outline, closeOther?: AppThunk): Promise<void> {
+    setWaiting(null);
+    if (closeOther && !(await write(closeOther))) return;
+    if (await write(startWorkout(outline))) openPlayer();
+  }
+
+  async function discardAndStart(outline: Outline): Promise<void> {
+    const agreed =
+      live?.sets.length === 0 ||
+      (await confirm({
+        title: t("conflict.discardTitle"),
+        message: t("conflict.discardMessage"),
+        confirmLabel: t("common:discard"),
+        destructive: true,
+      }));
+    if (agreed) await start(outline, discardWorkout());
+  }
+
+  return {
+    begin: (outline) => (live ? setWaiting(outline) : void start(outline)),
+    conflictDialog: live && waiting && (
+      <Dialog
+        title={t("conflict.title")}
+        message={`${nameOf(live.workout)} · ${t("common:setCount", { count: live.sets.length })}`}
+        onClose={() => setWaiting(null)}
+        actions={[
+          { label: t("conflict.resume"), onPress: openPlayer },
+          {
+            label: t("conflict.finish"),
+            onPress: () => void start(waiting, saveWorkout()),
+          },
+          {
+            label: t("conflict.discard"),
+            variant: "dangerPlain",
+            onPress: () => void discardAndStart(waiting),
+          },
+        ]}
+      />
+    ),
+  };
+}
