@@ -17,6 +17,8 @@ import { WorkoutDetail } from "./screens/journal/WorkoutDetail";
 import { Records } from "./screens/records/Records";
 import { Preview } from "./screens/preview/Preview";
 import { StandingSwaps } from "./screens/settings/StandingSwaps";
+import { Import } from "./screens/transfer/Import";
+import { Restore } from "./screens/transfer/Restore";
 import { Tabs } from "./Tabs";
 import { WorkoutStack } from "./WorkoutStack";
 
@@ -36,6 +38,7 @@ export const RootStack = createNativeStackNavigator({
       if: useIsNewUser,
       screens: {
         Onboarding,
+        Restore,
       },
     },
     Onboarded: {
@@ -60,6 +63,8 @@ export const RootStack = createNativeStackNavigator({
         WorkoutDetail,
         LogWorkout,
         Records,
+        Import,
+        Restore,
       },
     },
   },

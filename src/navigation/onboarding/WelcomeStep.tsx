@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
@@ -10,6 +11,7 @@ const SHORT_SCREEN = 720;
 
 export function WelcomeStep({ flow, ...editor }: StepProps): ReactElement {
   const { t } = useTranslation("onboarding");
+  const navigation = useNavigation();
   const isShort = useWindowDimensions().height < SHORT_SCREEN;
   return (
     <Screen
@@ -21,6 +23,12 @@ export function WelcomeStep({ flow, ...editor }: StepProps): ReactElement {
             <LanguageRow {...editor} />
           </Group>
           <Button label={t("welcome.start")} onPress={() => flow.next()} />
+          <Button
+            variant="plain"
+            size="small"
+            label={t("welcome.restore")}
+            onPress={() => navigation.navigate("Restore")}
+          />
         </>
       }
     >

@@ -1,3 +1,4 @@
+import type { Language } from "../../catalog/types";
 import {
   deleteImport,
   readImportContents,
@@ -87,11 +88,16 @@ export function pickBackup(): AppThunk<PickedBackup | null> {
   };
 }
 
-export function restore(backup: Backup, onProgress?: OnProgress): AppThunk {
-  return async (dispatch) => {
+/** Resolves to the language that the app speaks afterwards. */
+export function restore(
+  backup: Backup,
+  onProgress?: OnProgress,
+): AppThunk<Language> {
+  return async (dispatch, getState) => {
     await dispatch(rewrite((sql) => restoreBackup(sql, backup, onProgress)));
     // The backup may hold a workout that was left open. Launch tries this again.
     await dispatch(closeExpiredWorkout()).catch(() => undefined);
+    return selectLanguage(getState());
   };
 }
 

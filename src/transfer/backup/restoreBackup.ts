@@ -1,5 +1,7 @@
-import { insertRows, type Sql, type SqlValue } from "../../db/sql";
+import { queueHealthWork } from "../../db/healthQueue";
 import { readLiveWorkout } from "../../db/plans";
+import { insertRows, type Sql, type SqlValue } from "../../db/sql";
+import { emptyAllTables } from "../../db/tables";
 import { insertWorkouts } from "../../db/workouts";
 import { newWorkout } from "../../training/workoutLife";
 import { groupBy } from "../../utils/collections";
@@ -45,19 +47,22 @@ export async function restoreBackup(
   if (await readLiveWorkout(sql)) {
     throw new TransferError({ code: "workoutRunning" });
   }
-  // Records and totals go with their sets and workouts, and are rebuilt with them.
-  for (const table of TABLE_NAMES.toReversed()) {
-    await sql.run(`DELETE FROM ${table}`);
-  }
+  const deletions = await sql.all<{ workoutId: string }>(
+    "SELECT workoutId FROM health_queue WHERE action = 'delete'",
+  );
+  await emptyAllTables(sql);
+  // A broken link must fail here, where it can be explained, and not at the commit.
+  await sql.exec("PRAGMA defer_foreign_keys = OFF");
   try {
     for (const table of TABLE_NAMES) await fill(sql, table, tables, onProgress);
   } catch (error) {
     const place = BROKEN_CONSTRAINT.exec(String(error))?.[0];
     throw place ? new TransferError({ code: "damagedBackup", place }) : error;
   }
-  // A deletion stays queued, unless the backup brings its workout back.
-  await sql.run(
-    `DELETE FROM health_queue
-     WHERE action = 'write' OR workoutId IN (SELECT id FROM workouts)`,
-  );
+  // A health record's deletion stays queued, unless the backup brings its workout back.
+  const restored = new Set(tables.workouts.map(({ id }) => id));
+  for (const { workoutId } of deletions) {
+    if (!restored.has(workoutId))
+      await queueHealthWork(sql, workoutId, "delete");
+  }
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Screen } from "../../../components";
 import { AboutAppGroup } from "./AboutAppGroup";
+import { YourDataGroup } from "../transfer/YourDataGroup";
 import { AboutYouGroup } from "./AboutYouGroup";
 import { DeleteDataGroup } from "./DeleteDataGroup";
 import { DumbbellsGroup } from "./DumbbellsGroup";
@@ -20,6 +21,7 @@ export function Settings(): ReactElement {
       <HealthSyncGroup />
       <AboutAppGroup />
       <DeleteDataGroup />
+      <YourDataGroup />
     </Screen>
   );
 }

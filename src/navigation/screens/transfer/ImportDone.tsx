@@ -1,0 +1,50 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Button, Screen, Text } from "../../../components";
+import { space } from "../../../theme";
+import type { ImportPlan } from "../../../transfer/import/plan";
+import { FileSummary } from "./FileSummary";
+
+interface ImportDoneProps {
+  fileName: string;
+  plan: ImportPlan;
+}
+
+export function ImportDone({ fileName, plan }: ImportDoneProps): ReactElement {
+  const { t } = useTranslation("importing");
+  const navigation = useNavigation();
+  return (
+    <Screen
+      footer={
+        <Button
+          label={t("done.openJournal")}
+          onPress={() =>
+            navigation.navigate("Tabs", { screen: "Journal" }, { pop: true })
+          }
+        />
+      }
+    >
+      <View style={styles.words}>
+        <Text variant="overline" tone="muted">
+          {t("done.overline")}
+        </Text>
+        <Text role="heading" variant="headline">
+          {t("done.title")}
+        </Text>
+        <Text tone="muted">{t("done.message")}</Text>
+      </View>
+      <FileSummary
+        fileName={fileName}
+        days={plan.days}
+        setCount={plan.setCount}
+        exerciseCount={plan.exercises.length}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { gap: space.md },
+});

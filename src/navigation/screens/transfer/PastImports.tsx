@@ -1,0 +1,77 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Button, Group, Row, useConfirm, useToast } from "../../../components";
+import type { ImportContents } from "../../../db/imports";
+import { useFormat } from "../../../hooks/useFormat";
+import { useAppDispatch } from "../../../store/hooks";
+import { usePastImportsQuery } from "../../../store/transfer/reads";
+import { inspectImport, undoImport } from "../../../store/transfer/thunks";
+import { localDayAt } from "../../../training/dates";
+import type { TransferTask } from "./useTransferTask";
+
+const MOST_NAMED = 8;
+
+export function PastImports({
+  task,
+}: {
+  task: TransferTask;
+}): ReactElement | null {
+  const { t } = useTranslation(["importing", "common"]);
+  const dispatch = useAppDispatch();
+  const format = useFormat();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const { data: imports = [] } = usePastImportsQuery();
+
+  function warning({ workoutCount, setCount, edited }: ImportContents): string {
+    const workouts = t("common:workoutCount", { count: workoutCount });
+    const sets = t("common:setCount", { count: setCount });
+    const lines = [
+      t("past.confirmMessage", { counts: `${workouts}, ${sets}` }),
+    ];
+    if (edited.length > 0) lines.push("", t("past.edited"));
+    for (const { name, localDay } of edited.slice(0, MOST_NAMED)) {
+      lines.push(`${name ?? t("common:workout")} · ${format.day(localDay)}`);
+    }
+    const more = edited.length - MOST_NAMED;
+    if (more > 0) lines.push(t("past.more", { more }));
+    return lines.join("\n");
+  }
+
+  async function askAndUndo(batchId: string): Promise<void> {
+    const agreed = await confirm({
+      title: t("past.confirmTitle"),
+      message: warning(await dispatch(inspectImport(batchId))),
+      confirmLabel: t("common:remove"),
+      cancelLabel: t("past.keep"),
+      destructive: true,
+    });
+    if (!agreed) return;
+    await dispatch(undoImport(batchId));
+    toast(t("past.undone"));
+  }
+
+  if (imports.length === 0) return null;
+  return (
+    <Group title={t("past.title")}>
+      {imports.map(({ id, tracker, fileName, importedAt, workoutCount }) => (
+        <Row
+          key={id}
+          testID="past-import"
+          label={`${tracker} · ${t("common:workoutCount", { count: workoutCount })}`}
+          hint={`${format.day(localDayAt(importedAt))}\n${fileName}`}
+          trailing={
+            <Button
+              variant="soft"
+              size="small"
+              label={t("common:undo")}
+              aria-label={t("past.undoLabel", { fileName })}
+              disabled={task.busy}
+              onPress={() => task.run(() => askAndUndo(id))}
+            />
+          }
+        />
+      ))}
+    </Group>
+  );
+}

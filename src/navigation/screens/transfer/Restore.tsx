@@ -1,0 +1,112 @@
+import { useNavigation } from "@react-navigation/native";
+import Dumbbell from "lucide-react-native/icons/dumbbell";
+import FolderOpen from "lucide-react-native/icons/folder-open";
+import ListChecks from "lucide-react-native/icons/list-checks";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  Banner,
+  Group,
+  Row,
+  Screen,
+  useConfirm,
+  useToast,
+} from "../../../components";
+import { translator } from "../../../i18n";
+import { useAppDispatch, useAppSelector } from "../../../store/hooks";
+import { selectIsOnboarded } from "../../../store/setup/selectors";
+import {
+  pickBackup,
+  restore,
+  type PickedBackup,
+} from "../../../store/transfer/thunks";
+import { selectHasLiveWorkout } from "../../../store/workout/selectors";
+import { BackupPreview } from "./BackupPreview";
+import { TaskFooter } from "./TaskFooter";
+import { useTransferTask } from "./useTransferTask";
+import { Working } from "./Working";
+
+export function Restore(): ReactElement {
+  const { t } = useTranslation(["yourData", "fileProblems"]);
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const task = useTransferTask();
+  const isTraining = useAppSelector(selectHasLiveWorkout);
+  const replaces = useAppSelector(selectIsOnboarded);
+  const [picked, setPicked] = useState<PickedBackup | null>(null);
+
+  function askAndRestore({ backup }: PickedBackup): void {
+    task.run(async (onProgress) => {
+      const agreed = await confirm({
+        title: t("restore.confirmTitle"),
+        message: replaces
+          ? `${t("restore.replaces")} ${t("restore.final")}`
+          : undefined,
+        confirmLabel: t("restore.action"),
+        destructive: replaces,
+      });
+      if (!agreed) return;
+      onProgress(0);
+      const language = await dispatch(restore(backup, onProgress));
+      toast(translator(language, "yourData")("restore.done"));
+      // From onboarding, the navigator moves on by itself once there is a profile.
+      if (replaces) navigation.reset({ routes: [{ name: "Tabs" }] });
+    });
+  }
+
+  if (task.progress !== null) {
+    return <Working title={t("restore.working")} progress={task.progress} />;
+  }
+  if (picked) {
+    return (
+      <BackupPreview
+        picked={picked}
+        replaces={replaces}
+        task={task}
+        onBack={() => setPicked(null)}
+        onRestore={() => askAndRestore(picked)}
+      />
+    );
+  }
+  return (
+    <Screen
+      title={t("restore.title")}
+      subtitle={t("restore.intro")}
+      footer={
+        <TaskFooter
+          task={task}
+          label={t("chooseFile")}
+          disabled={isTraining}
+          onPress={() => task.run(() => dispatch(pickBackup()).then(setPicked))}
+        />
+      }
+    >
+      {isTraining && (
+        <Banner
+          tone="record"
+          icon={Dumbbell}
+          message={t("fileProblems:workoutRunning")}
+        />
+      )}
+      <Group>
+        <Row
+          icon={FolderOpen}
+          label={t("restore.choose")}
+          hint={t("restore.chooseHint")}
+        />
+        <Row
+          icon={ListChecks}
+          label={t("restore.review")}
+          hint={t("restore.reviewHint")}
+        />
+        <Row
+          icon={Dumbbell}
+          label={t("restore.carryOn")}
+          hint={t("restore.carryOnHint")}
+        />
+      </Group>
+    </Screen>
+  );
+}

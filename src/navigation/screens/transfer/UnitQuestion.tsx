@@ -1,0 +1,71 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { UNITS, type Units } from "../../../catalog/types";
+import { Button, OptionCard, Screen } from "../../../components";
+import { useFormat } from "../../../hooks/useFormat";
+import { space } from "../../../theme";
+import type { FileSet, TrainingLog } from "../../../transfer/csv/types";
+
+interface UnitQuestionProps {
+  log: TrainingLog;
+  onBack: () => void;
+  onAnswer: (units: Units) => void;
+}
+
+function lacksUnit({ units, weight }: FileSet): boolean {
+  return units === null && weight > 0;
+}
+
+/** Nothing is preselected: a wrong answer would skew every record. */
+export function UnitQuestion({
+  log,
+  onBack,
+  onAnswer,
+}: UnitQuestionProps): ReactElement {
+  const { t } = useTranslation(["importing", "fileProblems", "common"]);
+  const format = useFormat();
+  const [answer, setAnswer] = useState<Units | null>(null);
+  const example = log.workouts
+    .findLast(({ sets }) => sets.some(lacksUnit))
+    ?.sets.find(lacksUnit);
+
+  return (
+    <Screen
+      overline={t("preview.from", { tracker: log.tracker })}
+      title={t("unit.title")}
+      subtitle={t("fileProblems:unitNeeded")}
+      back={{ onPress: onBack }}
+      footer={
+        <Button
+          label={t("common:continue")}
+          disabled={!answer}
+          onPress={() => answer && onAnswer(answer)}
+        />
+      }
+    >
+      <View
+        role="radiogroup"
+        aria-label={t("unit.title")}
+        style={styles.options}
+      >
+        {UNITS.map((units) => (
+          <OptionCard
+            key={units}
+            label={t(`unit.${units}`)}
+            hint={
+              example &&
+              `${example.exercise.name} · ${example.reps} × ${format.number(example.weight, 2)} ${units}`
+            }
+            selected={answer === units}
+            onPress={() => setAnswer(units)}
+          />
+        ))}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { gap: space.md },
+});
