@@ -1,0 +1,23 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { modelName } from "../../../catalog/dials";
+import { Button } from "../../../components";
+import { useProfileEditor } from "../settings/useProfileEditor";
+import { PairingFrame } from "./PairingFrame";
+
+/** It touches no Bluetooth, so the owner of a manual model is never prompted. */
+export function ManualModel(): ReactElement {
+  const { t } = useTranslation("pairing");
+  const { profile, change } = useProfileEditor();
+  const names = { model: modelName(profile.dumbbellModel), connected: modelName("connected") };
+  return (
+    <PairingFrame
+      beacon={{ state: "idle" }}
+      heading={t("manual.heading")}
+      message={t("manual.message", names)}
+      footer={
+        <Button variant="outlined" label={t("manual.switch", names)} onPress={() => void change({ dumbbellModel: "connected" })} />
+      }
+    />
+  );
+}

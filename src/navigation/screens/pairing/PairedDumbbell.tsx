@@ -1,0 +1,68 @@
+import { useNavigation } from "@react-navigation/native";
+import BatteryLow from "lucide-react-native/icons/battery-low";
+import BluetoothSearching from "lucide-react-native/icons/bluetooth-searching";
+import Check from "lucide-react-native/icons/check";
+import { useCallback, useEffect, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Banner, Button, Group, Row, useAttempt, useConfirm } from "../../../components";
+import type { PairedDevice } from "../../../db/pairedDevice";
+import { useServices } from "../../../hooks/useServices";
+import { useAppDispatch, useAppSelector } from "../../../store/hooks";
+import { selectConnectionObstacle, selectConnectionStatus, selectIsBatteryLow } from "../../../store/sensor/selectors";
+import { checkOnDumbbell, forgetDumbbell } from "../../../store/sensor/thunks";
+import { Blocked, isPhoneObstacle } from "./Blocked";
+import { DeviceCard } from "./DeviceCard";
+import { PairingFrame } from "./PairingFrame";
+
+export function PairedDumbbell({ device }: { device: PairedDevice }): ReactElement {
+  const { t } = useTranslation(["pairing", "common"]);
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const attempt = useAttempt();
+  const confirm = useConfirm();
+  const { dumbbell } = useServices();
+  const isConnected = useAppSelector(selectConnectionStatus) === "connected";
+  const obstacle = useAppSelector(selectConnectionObstacle);
+  const isBatteryLow = useAppSelector(selectIsBatteryLow);
+
+  // The system can take a permission back, and only this screen may ask again.
+  const retry = useCallback(() => {
+    void dumbbell.requestPermission().then(() => dispatch(checkOnDumbbell()));
+  }, [dispatch, dumbbell]);
+  useEffect(retry, [retry]);
+
+  async function forget(): Promise<void> {
+    const agreed = await confirm({
+      title: t("forget.question", { name: device.name }),
+      message: t("forget.message"),
+      confirmLabel: t("forget.confirm"),
+      destructive: true,
+    });
+    if (agreed) await attempt(dispatch(forgetDumbbell()));
+  }
+
+  const details = (
+    <>
+      <DeviceCard device={device} />
+      {isBatteryLow && <Banner tone="danger" icon={BatteryLow} title={t("lowBattery.heading")} message={t("lowBattery.message")} />}
+      <Group>
+        <Row destructive label={t("forget.action")} onPress={() => void forget()} />
+      </Group>
+    </>
+  );
+
+  if (isPhoneObstacle(obstacle)) {
+    return <Blocked obstacle={obstacle} onRetry={retry}>{details}</Blocked>;
+  }
+  const stage = isConnected ? "ready" : "away";
+  return (
+    <PairingFrame
+      beacon={isConnected ? { state: "live", icon: Check } : { state: "searching", icon: BluetoothSearching }}
+      heading={t(`${stage}.heading`)}
+      message={t(`${stage}.message`)}
+      footer={<Button label={t("common:done")} onPress={() => navigation.goBack()} />}
+    >
+      {details}
+    </PairingFrame>
+  );
+}

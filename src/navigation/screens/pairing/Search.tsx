@@ -1,0 +1,73 @@
+import BluetoothSearching from "lucide-react-native/icons/bluetooth-searching";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import SearchX from "lucide-react-native/icons/search-x";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Banner, Button, Group, useAttempt } from "../../../components";
+import { SensorError, type NearbyDumbbell } from "../../../services/dumbbell/types";
+import { useAppDispatch } from "../../../store/hooks";
+import { pairDumbbell } from "../../../store/sensor/thunks";
+import { Blocked, isPhoneObstacle } from "./Blocked";
+import { DeviceRow } from "./DeviceRow";
+import { PairingFrame } from "./PairingFrame";
+import { useScan } from "./useScan";
+
+export function Search(): ReactElement {
+  const { t } = useTranslation(["pairing", "sensorObstacles"]);
+  const dispatch = useAppDispatch();
+  const attempt = useAttempt();
+  const { isScanning, found, obstacle, scanAgain } = useScan();
+  const [connectingId, setConnectingId] = useState<string | null>(null);
+  const [refusal, setRefusal] = useState<SensorError | null>(null);
+
+  async function pair(dumbbell: NearbyDumbbell): Promise<void> {
+    setRefusal(null);
+    setConnectingId(dumbbell.id);
+    await attempt(
+      dispatch(pairDumbbell(dumbbell)).catch((error: unknown) => {
+        if (!(error instanceof SensorError)) throw error;
+        setRefusal(error);
+      }),
+    );
+    setConnectingId(null);
+  }
+
+  function retry(): void {
+    setRefusal(null);
+    scanAgain();
+  }
+
+  if (isPhoneObstacle(obstacle)) return <Blocked obstacle={obstacle} onRetry={retry} />;
+
+  const isBusy = isScanning || connectingId !== null;
+  const emptyStage = isScanning ? "scanning" : "noneFound";
+  const stage = found.length > 0 ? "choose" : emptyStage;
+  return (
+    <PairingFrame
+      beacon={{ state: isBusy ? "searching" : "idle", icon: stage === "noneFound" ? SearchX : BluetoothSearching }}
+      heading={t(`${stage}.heading`)}
+      message={t(`${stage}.message`)}
+      footer={
+        <>
+          {refusal && (
+            <Banner tone="danger" icon={CircleAlert} title={t(`sensorObstacles:${refusal.obstacle}.heading`)} message={t(`sensorObstacles:${refusal.obstacle}.message`)} />
+          )}
+          {!isBusy && <Button variant={stage === "choose" ? "outlined" : "primary"} label={t("scanAgain")} onPress={retry} />}
+        </>
+      }
+    >
+      {found.length > 0 && (
+        <Group title={t("nearby")}>
+          {found.map((dumbbell) => (
+            <DeviceRow
+              key={dumbbell.id}
+              dumbbell={dumbbell}
+              isConnecting={dumbbell.id === connectingId}
+              onPress={connectingId === null ? () => void pair(dumbbell) : undefined}
+            />
+          ))}
+        </Group>
+      )}
+    </PairingFrame>
+  );
+}
