@@ -92,7 +92,10 @@ function passes(exercise: Exercise, filter: ExerciseFilter): boolean {
   );
 }
 
-/** Indexes the exercises once. Results come best first, and by name among equals. */
+/**
+ * Indexes the exercises once. With nothing typed they come by name. Otherwise the
+ * best fit comes first, and the shortest of equals: "Squat" before "Front Squat".
+ */
 export function createExerciseSearch(
   exercises: readonly Exercise[],
   language: Language,
@@ -106,7 +109,6 @@ export function createExerciseSearch(
     .sort((a, b) => compare(a.name, b.name))
     .map((exercise) => ({
       exercise,
-      name: fold(exercise.name),
       fits: fitsOf(
         exercise,
         english.get(exercise.id) ?? "",
@@ -116,19 +118,21 @@ export function createExerciseSearch(
     }));
 
   return (filter) => {
-    // "Curls" also finds "Curl".
+    // "Curls" finds "Curl", and "crunches" "Crunch".
     const words = wordsOf(filter.query).map((word) =>
-      word.replace(/(...)s$/, "$1"),
+      word.replace(/(...)e?s$/, "$1"),
     );
-    const typed = fold(filter.query);
     return index
       .filter(({ exercise }) => passes(exercise, filter))
-      .map(({ exercise, fits, name }) => ({
-        exercise,
-        rank: name === typed ? -1 : rank(fits, words),
-      }))
+      .map(({ exercise, fits }) => ({ exercise, rank: rank(fits, words) }))
       .filter((entry) => entry.rank < Infinity)
-      .sort((a, b) => a.rank - b.rank)
+      .sort(
+        (a, b) =>
+          a.rank - b.rank ||
+          (words.length > 0
+            ? a.exercise.name.length - b.exercise.name.length
+            : 0),
+      )
       .map(({ exercise }) => exercise);
   };
 }

@@ -1,0 +1,53 @@
+import { alternativesTo } from "./alternatives";
+import { bundledFacts, EXERCISE_FACTS } from "./exercises";
+import { muscleIntensity } from "./muscles";
+import type { ExerciseFacts } from "./types";
+
+const facts = (id: string) => bundledFacts(id) as ExerciseFacts;
+
+function idsFor(id: string, hasBench = true, excludeIds: string[] = []) {
+  return alternativesTo(facts(id), EXERCISE_FACTS, {
+    hasBench,
+    excludeIds,
+  }).map((entry) => entry.id);
+}
+
+test.each([
+  ["bench-press", "floor-press"],
+  ["pullover", "floor-pullover"],
+  ["lateral-raise", "seated-lateral-raise"],
+  ["skull-crusher", "floor-skull-crusher"],
+  ["calf-raise", "single-leg-calf-raise"],
+])("the closest to %s is %s", (id, closest) => {
+  expect(idsFor(id)[0]).toBe(closest);
+});
+
+test("a fly gives way to other flies before any press", () => {
+  expect(idsFor("chest-fly").slice(0, 2).sort()).toEqual([
+    "floor-fly",
+    "incline-fly",
+  ]);
+});
+
+test("every exercise has alternatives of its own group that need no bench", () => {
+  for (const { id, muscleGroup } of EXERCISE_FACTS) {
+    const found = idsFor(id, false);
+    expect(found.length).toBeGreaterThan(2);
+    expect(found).not.toContain(id);
+    for (const other of found)
+      expect(facts(other)).toMatchObject({ muscleGroup, needsBench: false });
+  }
+});
+
+test("what the workout already holds is not offered", () => {
+  expect(idsFor("bench-press", true, ["floor-press"])).toEqual(
+    idsFor("bench-press").slice(1),
+  );
+});
+
+test("a muscle is primary if any exercise makes it so, in either order", () => {
+  const pair = [facts("bench-press"), facts("skull-crusher")];
+  const expected = { chest: 1, triceps: 1, frontDelt: 0.5 };
+  expect(muscleIntensity(pair)).toMatchObject(expected);
+  expect(muscleIntensity(pair.toReversed())).toMatchObject(expected);
+});

@@ -1,0 +1,35 @@
+import { cuesProblem, exerciseNameProblem, readCues } from "./ownExercises";
+
+const existing = [
+  { id: "squat", name: "Squat" },
+  { id: "imported", name: "squat" },
+  { id: "carry", name: "Farmer’s Carry" },
+  { id: "old", name: "Halo", archived: true },
+];
+
+test.each([
+  ["new", " \t", "missing"],
+  ["new", "  farmer's   CARRY ", "taken"],
+  ["new", "halo", "archived"],
+  ["new", "Halo +", null],
+  ["carry", "Squat", "taken"],
+  ["carry", "Farmer's carry", null],
+  ["imported", "squat", null],
+])("naming %s %j is %s", (id, name, problem) => {
+  expect(exerciseNameProblem({ id, name }, existing)).toBe(problem);
+});
+
+test("a pasted list gives the same cues as a typed one", () => {
+  expect(
+    readCues(
+      "1. Ribs down\r\n\r\n • Walk  tall \n-\n1.5 steps a second\n2 s pause",
+    ),
+  ).toEqual(["Ribs down", "Walk tall", "1.5 steps a second", "2 s pause"]);
+});
+
+test("there is room for eight cues of 120 characters", () => {
+  const full = Array(8).fill("x".repeat(120));
+  expect(cuesProblem(full)).toBeNull();
+  expect(cuesProblem([...full, "x"])).toBe("tooMany");
+  expect(cuesProblem(["x".repeat(121)])).toBe("tooLong");
+});
