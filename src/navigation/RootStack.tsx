@@ -12,6 +12,7 @@ import { ExerciseEditor } from "./screens/library/ExerciseEditor";
 import { MuscleGroups } from "./screens/muscleGroups/MuscleGroups";
 import { MyWorkouts } from "./screens/ownWorkouts/MyWorkouts";
 import { TemplateEditor } from "./screens/ownWorkouts/TemplateEditor";
+import { Pairing } from "./screens/pairing/Pairing";
 import { LogWorkout } from "./screens/journal/LogWorkout";
 import { WorkoutDetail } from "./screens/journal/WorkoutDetail";
 import { Records } from "./screens/records/Records";
@@ -47,6 +48,7 @@ export const RootStack = createNativeStackNavigator({
         Tabs,
         About,
         Licences,
+        Pairing,
         MuscleGroups,
         Preview,
         Workout: {

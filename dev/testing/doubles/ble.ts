@@ -7,7 +7,11 @@ import {
   type RadioState,
   type Reading,
 } from "../../../src/services/dumbbell/library";
-import { DIAL, DUMBBELL_SERVICE, REP } from "../../../src/services/dumbbell/profile";
+import {
+  DIAL,
+  DUMBBELL_SERVICE,
+  REP,
+} from "../../../src/services/dumbbell/profile";
 import { createEmitter } from "../../../src/utils/emitter";
 import {
   OTHER_DUMBBELL,
@@ -61,14 +65,16 @@ export function createBleDouble(world: Observable<DumbbellWorld>): BleDouble {
   }
 
   function endMonitor(listener: Listener<Reading>, error: BleFailure): void {
-    if (monitors.delete(listener)) void Promise.resolve().then(() => listener(error, null));
+    if (monitors.delete(listener))
+      void Promise.resolve().then(() => listener(error, null));
   }
 
   function drop(): void {
     const id = connectedId;
     if (id === null) return;
     connectedId = null;
-    for (const listener of monitors.keys()) endMonitor(listener, failure("DeviceDisconnected"));
+    for (const listener of monitors.keys())
+      endMonitor(listener, failure("DeviceDisconnected"));
     disconnections.emit(id);
   }
 
@@ -76,25 +82,37 @@ export function createBleDouble(world: Observable<DumbbellWorld>): BleDouble {
     if (connectedId !== id) throw failure("DeviceNotConnected");
   }
 
-  watch(world, "weightKg", (weightKg) => notify(DIAL.uuid, dialBytes(weightKg)));
-  watch(world, "repCount", (count) => notify(REP.uuid, [...uint16(count), 0, 0]));
+  watch(world, "weightKg", (weightKg) =>
+    notify(DIAL.uuid, dialBytes(weightKg)),
+  );
+  watch(world, "repCount", (count) =>
+    notify(REP.uuid, [...uint16(count), 0, 0]),
+  );
   watch(world, "batteryPct", (percent) => notify(BATTERY_LEVEL, [percent]));
   watch(world, "awake", drop);
   watch(world, "bluetooth", drop);
 
   return {
     notify,
-    openHandles: () => scans.length + monitors.size + Number(connectedId !== null),
+    openHandles: () =>
+      scans.length + monitors.size + Number(connectedId !== null),
 
     state: async () => RADIO_STATES[world.get().bluetooth],
     onStateChange: (listener) => ({
-      remove: watch(world, "bluetooth", (state) => listener(RADIO_STATES[state])),
+      remove: watch(world, "bluetooth", (state) =>
+        listener(RADIO_STATES[state]),
+      ),
     }),
     async startDeviceScan(_services, _options, listener) {
       function advertise({ awake, otherNearby }: DumbbellWorld): void {
         const bare = { localName: null, serviceUUIDs: null };
         listener(null, { ...bare, id: "5A", name: "Headphones", rssi: -40 });
-        if (awake) listener(null, { ...bare, ...OUR_DUMBBELL, serviceUUIDs: [DUMBBELL_SERVICE] });
+        if (awake)
+          listener(null, {
+            ...bare,
+            ...OUR_DUMBBELL,
+            serviceUUIDs: [DUMBBELL_SERVICE],
+          });
         if (otherNearby) listener(null, { ...bare, ...OTHER_DUMBBELL });
       }
       scans.push(world.subscribe(advertise));
@@ -104,7 +122,8 @@ export function createBleDouble(world: Observable<DumbbellWorld>): BleDouble {
     async connectToDevice(id) {
       if (connectedId === id) throw failure("DeviceAlreadyConnected");
       // iOS waits for an absent device without end.
-      if (id === OUR_DUMBBELL.id && !world.get().awake) await new Promise(() => undefined);
+      if (id === OUR_DUMBBELL.id && !world.get().awake)
+        await new Promise(() => undefined);
       connectedId = id;
     },
     async cancelDeviceConnection(id) {
@@ -116,7 +135,8 @@ export function createBleDouble(world: Observable<DumbbellWorld>): BleDouble {
         if (dropped === id) listener();
       }),
     }),
-    discoverAllServicesAndCharacteristicsForDevice: async (id) => requireConnection(id),
+    discoverAllServicesAndCharacteristicsForDevice: async (id) =>
+      requireConnection(id),
     async characteristicsForDevice(id) {
       requireConnection(id);
       if (id !== OUR_DUMBBELL.id) throw failure("ServiceNotFound");
@@ -129,7 +149,9 @@ export function createBleDouble(world: Observable<DumbbellWorld>): BleDouble {
     },
     monitorCharacteristicForDevice(_id, _service, uuid, listener) {
       monitors.set(listener, uuid);
-      return { remove: () => endMonitor(listener, failure("OperationCancelled")) };
+      return {
+        remove: () => endMonitor(listener, failure("OperationCancelled")),
+      };
     },
   };
 }

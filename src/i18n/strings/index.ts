@@ -11,6 +11,8 @@ export { library } from "./library";
 export { onboarding } from "./onboarding";
 export { ownWorkouts } from "./ownWorkouts";
 export { player } from "./player";
+export { pairing } from "./pairing";
+export { sensorObstacles } from "./sensorObstacles";
 export { sets } from "./sets";
 export { settings } from "./settings";
 export { shell } from "./shell";

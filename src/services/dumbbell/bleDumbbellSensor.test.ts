@@ -1,4 +1,7 @@
-import { createDumbbellWorld, OUR_DUMBBELL } from "../../../dev/standIns/dumbbellWorld";
+import {
+  createDumbbellWorld,
+  OUR_DUMBBELL,
+} from "../../../dev/standIns/dumbbellWorld";
 import { createBleDouble } from "../../../dev/testing/doubles/ble";
 import { createBleDumbbellSensor } from "./bleDumbbellSensor";
 import { androidPermission, IOS_PERMISSION } from "./permission";
@@ -10,7 +13,11 @@ function setUp(permission = IOS_PERMISSION) {
   const { world, controls } = createDumbbellWorld();
   const manager = createBleDouble(world);
   const createManager = jest.fn(() => manager);
-  const sensor = createBleDumbbellSensor({ createManager, permission, now: Date.now });
+  const sensor = createBleDumbbellSensor({
+    createManager,
+    permission,
+    now: Date.now,
+  });
   const events = [];
   sensor.onEvent((event) => events.push(event));
   return { sensor, controls, manager, createManager, events };
@@ -45,23 +52,36 @@ test("scans only once iOS's prompt is answered", async () => {
 test.each([
   [30, ["ACCESS_FINE_LOCATION"]],
   [31, ["BLUETOOTH_SCAN", "BLUETOOTH_CONNECT"]],
-])("on Android API %i asks for %j, and only when told to", async (level, names) => {
-  const library = { check: async () => false, requestMultiple: jest.fn(async () => ({})) };
-  const { sensor, createManager } = setUp(androidPermission(library, level));
-  sensor.reconnect(id);
-  await jest.advanceTimersByTimeAsync(60_000);
-  await expect(sensor.connect(id)).rejects.toMatchObject({ obstacle: "denied" });
-  expect(library.requestMultiple).not.toHaveBeenCalled();
-  expect(createManager).not.toHaveBeenCalled();
+])(
+  "on Android API %i asks for %j, and only when told to",
+  async (level, names) => {
+    const library = {
+      check: async () => false,
+      requestMultiple: jest.fn(async () => ({})),
+    };
+    const { sensor, createManager } = setUp(androidPermission(library, level));
+    sensor.reconnect(id);
+    await jest.advanceTimersByTimeAsync(60_000);
+    await expect(sensor.connect(id)).rejects.toMatchObject({
+      obstacle: "denied",
+    });
+    expect(library.requestMultiple).not.toHaveBeenCalled();
+    expect(createManager).not.toHaveBeenCalled();
 
-  await sensor.requestPermission();
-  expect(library.requestMultiple).toHaveBeenCalledWith(names.map((name) => `android.permission.${name}`));
-});
+    await sensor.requestPermission();
+    expect(library.requestMultiple).toHaveBeenCalledWith(
+      names.map((name) => `android.permission.${name}`),
+    );
+  },
+);
 
 test("says so when a scan needs location services", async () => {
   const { sensor, manager } = setUp();
-  manager.startDeviceScan = async (_services, _options, listener) => listener({ errorCode: 601 }, null);
-  await expect(sensor.scan(jest.fn(), new AbortController().signal)).rejects.toMatchObject({ obstacle: "locationOff" });
+  manager.startDeviceScan = async (_services, _options, listener) =>
+    listener({ errorCode: 601 }, null);
+  await expect(
+    sensor.scan(jest.fn(), new AbortController().signal),
+  ).rejects.toMatchObject({ obstacle: "locationOff" });
 });
 
 test("backs off to 15 s, and starts afresh after a success", async () => {
@@ -69,11 +89,13 @@ test("backs off to 15 s, and starts afresh after a success", async () => {
   await sensor.connect(id);
   const waits = [];
   let last = Date.now();
-  const connect = jest.spyOn(manager, "connectToDevice").mockImplementation(async () => {
-    waits.push(Date.now() - last);
-    last = Date.now();
-    throw new Error("GATT 133");
-  });
+  const connect = jest
+    .spyOn(manager, "connectToDevice")
+    .mockImplementation(async () => {
+      waits.push(Date.now() - last);
+      last = Date.now();
+      throw new Error("GATT 133");
+    });
   controls.stop();
   await jest.advanceTimersByTimeAsync(50_000);
   expect(waits).toEqual([500, 1000, 2000, 4000, 8000, 15_000, 15_000]);
@@ -95,16 +117,24 @@ test("drops malformed packets, and dates a rep by its age", async () => {
   manager.notify(DIAL.uuid, [7, 220, 5]);
   manager.notify(REP.uuid, []);
   manager.notify(REP.uuid, [3, 0, 0x70, 0x17]);
-  expect(events.slice(1)).toEqual([{ type: "rep", repCount: 3, ts: Date.now() - 6000 }]);
+  expect(events.slice(1)).toEqual([
+    { type: "rep", repCount: 3, ts: Date.now() - 6000 },
+  ]);
 });
 
 test.each([
-  ["lacks a characteristic", "characteristicsForDevice", [{ uuid: DIAL.uuid, isNotifiable: true }]],
+  [
+    "lacks a characteristic",
+    "characteristicsForDevice",
+    [{ uuid: DIAL.uuid, isNotifiable: true }],
+  ],
   ["has an unreadable dial", "readCharacteristicForDevice", { value: null }],
 ])("lets go of a device that %s", async (_what, method, answer) => {
   const { sensor, manager, events } = setUp();
   jest.spyOn(manager, method).mockResolvedValue(answer);
-  await expect(sensor.connect(id)).rejects.toMatchObject({ obstacle: "unsupported" });
+  await expect(sensor.connect(id)).rejects.toMatchObject({
+    obstacle: "unsupported",
+  });
   expect(events).toEqual([]);
   expect(manager.openHandles()).toBe(0);
 });
@@ -112,7 +142,9 @@ test.each([
 test("works without a battery level", async () => {
   const { sensor, manager, controls, events } = setUp();
   await sensor.connect(id);
-  jest.spyOn(manager, "readCharacteristicForDevice").mockRejectedValue({ errorCode: 302 });
+  jest
+    .spyOn(manager, "readCharacteristicForDevice")
+    .mockRejectedValue({ errorCode: 302 });
   expect(await sensor.battery()).toBeNull();
   controls.rep();
   expect(events.at(-1).repCount).toBe(1);
@@ -134,6 +166,10 @@ test("leaves nothing open, at whatever step it is stopped", async () => {
     for (let tick = 0; tick < ticks; tick++) await Promise.resolve();
     controller.abort();
     await Promise.all([sensor.disconnect(), connecting, ...scans]);
-    expect([ticks, manager.openHandles(), jest.getTimerCount()]).toEqual([ticks, 0, 0]);
+    expect([ticks, manager.openHandles(), jest.getTimerCount()]).toEqual([
+      ticks,
+      0,
+      0,
+    ]);
   }
 });

@@ -1,5 +1,9 @@
 import { createFakeDumbbellSensor } from "../../../dev/standIns/dumbbell";
-import { createDumbbellWorld, OTHER_DUMBBELL, OUR_DUMBBELL } from "../../../dev/standIns/dumbbellWorld";
+import {
+  createDumbbellWorld,
+  OTHER_DUMBBELL,
+  OUR_DUMBBELL,
+} from "../../../dev/standIns/dumbbellWorld";
 import { createBleDouble } from "../../../dev/testing/doubles/ble";
 import { createBleDumbbellSensor } from "./bleDumbbellSensor";
 
@@ -12,7 +16,10 @@ function real() {
   const { world, controls, notePermissionRequest } = createDumbbellWorld();
   const sensor = createBleDumbbellSensor({
     createManager: () => createBleDouble(world),
-    permission: { isGranted: async () => true, request: async () => notePermissionRequest() },
+    permission: {
+      isGranted: async () => true,
+      request: async () => notePermissionRequest(),
+    },
     now: Date.now,
   });
   return { sensor, controls, world };
@@ -33,7 +40,13 @@ describe.each([
     const connections = [];
     sensor.onEvent((event) => events.push(event));
     sensor.onConnectionChange((connection) => connections.push(connection));
-    return { sensor, controls, world, events, connection: () => connections.at(-1) };
+    return {
+      sensor,
+      controls,
+      world,
+      events,
+      connection: () => connections.at(-1),
+    };
   }
 
   async function connected() {
@@ -47,7 +60,10 @@ describe.each([
     const { sensor, controls } = setUp();
     const found = [];
     const controller = new AbortController();
-    const scan = sensor.scan((dumbbell) => found.push(dumbbell), controller.signal);
+    const scan = sensor.scan(
+      (dumbbell) => found.push(dumbbell),
+      controller.signal,
+    );
     await aMinute();
     controller.abort();
     await scan;
@@ -55,16 +71,23 @@ describe.each([
     expect(found).toEqual([OUR_DUMBBELL]);
   });
 
-  test.each(["bluetoothOff", "denied"])("names the obstacle when it is %s", async (obstacle) => {
-    const { sensor, controls } = setUp();
-    const onReady = jest.fn();
-    sensor.onBluetoothReady(onReady);
-    controls.setBluetooth(obstacle);
-    await expect(sensor.scan(jest.fn(), new AbortController().signal)).rejects.toMatchObject({ obstacle });
-    await expect(sensor.connect(OUR_DUMBBELL.id)).rejects.toMatchObject({ obstacle });
-    controls.setBluetooth("on");
-    expect(onReady).toHaveBeenCalledTimes(1);
-  });
+  test.each(["bluetoothOff", "denied"])(
+    "names the obstacle when it is %s",
+    async (obstacle) => {
+      const { sensor, controls } = setUp();
+      const onReady = jest.fn();
+      sensor.onBluetoothReady(onReady);
+      controls.setBluetooth(obstacle);
+      await expect(
+        sensor.scan(jest.fn(), new AbortController().signal),
+      ).rejects.toMatchObject({ obstacle });
+      await expect(sensor.connect(OUR_DUMBBELL.id)).rejects.toMatchObject({
+        obstacle,
+      });
+      controls.setBluetooth("on");
+      expect(onReady).toHaveBeenCalledTimes(1);
+    },
+  );
 
   test("ends a scan when Bluetooth goes off", async () => {
     const { sensor, controls } = setUp();
@@ -106,7 +129,9 @@ describe.each([
   test("refuses a device without the profile, and invents no reading", async () => {
     const { sensor, controls, events, connection } = setUp();
     controls.setOtherNearby(true);
-    await expect(sensor.connect(OTHER_DUMBBELL.id)).rejects.toMatchObject({ obstacle: "unsupported" });
+    await expect(sensor.connect(OTHER_DUMBBELL.id)).rejects.toMatchObject({
+      obstacle: "unsupported",
+    });
     controls.rep();
     await aMinute();
     expect(events).toEqual([]);
@@ -116,7 +141,9 @@ describe.each([
   test("does not keep trying after a first connection fails", async () => {
     const { sensor, controls, connection } = setUp();
     controls.stop();
-    const outcome = sensor.connect(OUR_DUMBBELL.id).catch((error) => error.obstacle);
+    const outcome = sensor
+      .connect(OUR_DUMBBELL.id)
+      .catch((error) => error.obstacle);
     await aMinute();
     expect(await outcome).toBe("unreachable");
     controls.start();
@@ -129,7 +156,10 @@ describe.each([
     for (let flap = 0; flap < 5; flap++) {
       controls.stop();
       await aMinute();
-      expect(connection()).toEqual({ status: "reconnecting", obstacle: "unreachable" });
+      expect(connection()).toEqual({
+        status: "reconnecting",
+        obstacle: "unreachable",
+      });
       controls.rep();
       controls.start();
       await aMinute();
@@ -147,7 +177,10 @@ describe.each([
     controls.setBluetooth("bluetoothOff");
     sensor.reconnect(OUR_DUMBBELL.id);
     await aMinute();
-    expect(connection()).toEqual({ status: "reconnecting", obstacle: "bluetoothOff" });
+    expect(connection()).toEqual({
+      status: "reconnecting",
+      obstacle: "bluetoothOff",
+    });
     controls.setBluetooth("on");
     await jest.advanceTimersByTimeAsync(0);
     sensor.reconnect(OUR_DUMBBELL.id);
@@ -156,16 +189,19 @@ describe.each([
     expect(world.get().permissionRequests).toBe(0);
   });
 
-  test.each(["connected", "reconnecting"])("stays away after a disconnect while %s", async (status) => {
-    const { sensor, controls, events, connection } = await connected();
-    if (status === "reconnecting") controls.stop();
-    await aMinute();
-    await sensor.disconnect();
-    controls.start();
-    await aMinute();
-    controls.rep();
-    expect(connection()).toEqual({ status: "disconnected" });
-    expect(events).toEqual([]);
-    expect(jest.getTimerCount()).toBe(0);
-  });
+  test.each(["connected", "reconnecting"])(
+    "stays away after a disconnect while %s",
+    async (status) => {
+      const { sensor, controls, events, connection } = await connected();
+      if (status === "reconnecting") controls.stop();
+      await aMinute();
+      await sensor.disconnect();
+      controls.start();
+      await aMinute();
+      controls.rep();
+      expect(connection()).toEqual({ status: "disconnected" });
+      expect(events).toEqual([]);
+      expect(jest.getTimerCount()).toBe(0);
+    },
+  );
 });

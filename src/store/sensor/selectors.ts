@@ -23,6 +23,11 @@ export function selectConnectionObstacle(state: RootState): Obstacle | null {
   return connection.status === "reconnecting" ? connection.obstacle : null;
 }
 
+/** Null unless the sensor is live. */
+export function selectLiveDialKg(state: RootState): number | null {
+  return state.sensor.readings.dialKg;
+}
+
 export function selectIsBatteryLow(state: RootState): boolean {
   return (selectPairedDevice(state)?.batteryPct ?? 100) <= LOW_BATTERY_PCT;
 }

@@ -18,6 +18,7 @@ import type {
   SetValues,
 } from "../../training/types";
 import { snapToDial, stepsFor } from "../../training/weights";
+import { selectLiveDialKg } from "../sensor/selectors";
 import { selectDial, selectExerciseOf } from "../setup/selectors";
 import type { RootState } from "../types";
 
@@ -61,10 +62,6 @@ export const selectSetToDo: (state: RootState) => SetToDo | null =
 
 function selectEntered(state: RootState): Partial<Lift> {
   return state.workout.entered;
-}
-
-function selectLiveDialKg(state: RootState): number | null {
-  return state.sensor.readings.dialKg;
 }
 
 /** The sensor's part in the current set, which outlasts a lost connection. */

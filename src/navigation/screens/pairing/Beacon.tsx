@@ -31,7 +31,10 @@ export function Beacon({ state, icon }: BeaconProps): ReactElement {
   const diameter = clamp(useWindowDimensions().height - ROOM_BELOW, DIAMETER);
   const tone = state === "live" ? "live" : "ink";
   return (
-    <View aria-hidden style={[styles.beacon, { width: diameter, height: diameter }]}>
+    <View
+      aria-hidden
+      style={[styles.beacon, { width: diameter, height: diameter }]}
+    >
       {RING_SCALES.map((scale, index) => (
         <View
           key={scale}
@@ -47,12 +50,23 @@ export function Beacon({ state, icon }: BeaconProps): ReactElement {
         />
       ))}
       {state === "searching" && <Ripple />}
-      <View style={[styles.disc, styles.core, { backgroundColor: toneFill(colors, tone) }]} />
+      <View
+        style={[
+          styles.disc,
+          styles.core,
+          { backgroundColor: toneFill(colors, tone) },
+        ]}
+      />
       <View style={styles.art}>
         <DumbbellArt width={diameter * 0.78} isLit={state === "live"} />
       </View>
       {icon && (
-        <View style={[styles.seal, { backgroundColor: colors.card, borderColor: colors.outline }]}>
+        <View
+          style={[
+            styles.seal,
+            { backgroundColor: colors.card, borderColor: colors.outline },
+          ]}
+        >
           <Icon icon={icon} tone={tone} bold />
         </View>
       )}
@@ -71,12 +85,25 @@ function Ripple(): ReactElement {
     opacity: 0.6 * (1 - progress.get()),
     transform: [{ scale: CORE_SCALE + (1 - CORE_SCALE) * progress.get() }],
   }));
-  return <Animated.View style={[styles.disc, styles.ring, { borderColor: colors.ink }, spread]} />;
+  return (
+    <Animated.View
+      style={[styles.disc, styles.ring, { borderColor: colors.ink }, spread]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
-  beacon: { alignSelf: "center", alignItems: "center", justifyContent: "center" },
-  disc: { position: "absolute", width: "100%", height: "100%", borderRadius: radius.round },
+  beacon: {
+    alignSelf: "center",
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  disc: {
+    position: "absolute",
+    width: "100%",
+    height: "100%",
+    borderRadius: radius.round,
+  },
   ring: { borderWidth: stroke.outline },
   core: { transform: [{ scale: CORE_SCALE }] },
   art: { transform: [{ rotate: "-24deg" }] },

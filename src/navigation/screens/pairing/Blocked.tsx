@@ -18,7 +18,9 @@ const ICONS = {
 type PhoneObstacle = keyof typeof ICONS;
 
 /** The others lie with one dumbbell, not with the phone. */
-export function isPhoneObstacle(obstacle: Obstacle | null): obstacle is PhoneObstacle {
+export function isPhoneObstacle(
+  obstacle: Obstacle | null,
+): obstacle is PhoneObstacle {
   return obstacle !== null && obstacle in ICONS;
 }
 
@@ -28,7 +30,11 @@ interface BlockedProps {
   children?: ReactNode;
 }
 
-export function Blocked({ obstacle, onRetry, children }: BlockedProps): ReactElement {
+export function Blocked({
+  obstacle,
+  onRetry,
+  children,
+}: BlockedProps): ReactElement {
   const { t } = useTranslation(["sensorObstacles", "common"]);
   const { device } = useServices();
   const isDenied = obstacle === "denied";
@@ -40,8 +46,17 @@ export function Blocked({ obstacle, onRetry, children }: BlockedProps): ReactEle
       footer={
         obstacle !== "noBluetooth" && (
           <>
-            {isDenied && <Button label={t("openSettings")} onPress={() => void device.openSettings()} />}
-            <Button variant={isDenied ? "plain" : "primary"} label={t("common:tryAgain")} onPress={onRetry} />
+            {isDenied && (
+              <Button
+                label={t("openSettings")}
+                onPress={() => void device.openSettings()}
+              />
+            )}
+            <Button
+              variant={isDenied ? "plain" : "primary"}
+              label={t("common:tryAgain")}
+              onPress={onRetry}
+            />
           </>
         )
       }

@@ -18,15 +18,29 @@ interface DeviceRowProps {
   onPress?: () => void;
 }
 
-export function DeviceRow({ dumbbell, isConnecting, onPress }: DeviceRowProps): ReactElement {
+export function DeviceRow({
+  dumbbell,
+  isConnecting,
+  onPress,
+}: DeviceRowProps): ReactElement {
   const { t } = useTranslation("pairing");
   const { colors } = useTheme();
   const rssi = dumbbell.rssi ?? -Infinity;
-  const { strength } = SIGNALS.findLast(({ fromDbm }) => rssi >= fromDbm) ?? SIGNALS[0];
+  const { strength } =
+    SIGNALS.findLast(({ fromDbm }) => rssi >= fromDbm) ?? SIGNALS[0];
   const bars = (
     <View style={styles.bars}>
       {SIGNALS.map(({ fromDbm, barHeight: height }) => (
-        <View key={height} style={[styles.bar, { height, backgroundColor: rssi >= fromDbm ? colors.ink : colors.track }]} />
+        <View
+          key={height}
+          style={[
+            styles.bar,
+            {
+              height,
+              backgroundColor: rssi >= fromDbm ? colors.ink : colors.track,
+            },
+          ]}
+        />
       ))}
     </View>
   );
@@ -36,7 +50,13 @@ export function DeviceRow({ dumbbell, isConnecting, onPress }: DeviceRowProps): 
       icon={Dumbbell}
       label={dumbbell.name}
       hint={isConnecting ? t("status.connecting") : t(`signal.${strength}`)}
-      trailing={isConnecting ? <ActivityIndicator aria-hidden color={colors.ink} /> : bars}
+      trailing={
+        isConnecting ? (
+          <ActivityIndicator aria-hidden color={colors.ink} />
+        ) : (
+          bars
+        )
+      }
       onPress={onPress}
     />
   );

@@ -22,11 +22,26 @@ export function DumbbellArt({ width, isLit }: DumbbellArtProps): ReactElement {
         <G key={side} transform={`scale(${side} 1)`} fill={colors.ink}>
           <Rect x={30} y={-19} width={5} height={38} rx={2.5} />
           {PLATE_HEIGHTS.map((height, index) => (
-            <Rect key={height} x={37 + index * 11.5} y={-height / 2} width={9.5} height={height} rx={4} />
+            <Rect
+              key={height}
+              x={37 + index * 11.5}
+              y={-height / 2}
+              width={9.5}
+              height={height}
+              rx={4}
+            />
           ))}
           <Rect x={83} y={-17} width={13} height={34} rx={4} />
           {DIAL_NOTCHES.map((y) => (
-            <Rect key={y} x={86.5} y={y} width={6} height={2} rx={1} fill={colors.onInk} />
+            <Rect
+              key={y}
+              x={86.5}
+              y={y}
+              width={6}
+              height={2}
+              rx={1}
+              fill={colors.onInk}
+            />
           ))}
         </G>
       ))}

@@ -9,14 +9,21 @@ import { PairingFrame } from "./PairingFrame";
 export function ManualModel(): ReactElement {
   const { t } = useTranslation("pairing");
   const { profile, change } = useProfileEditor();
-  const names = { model: modelName(profile.dumbbellModel), connected: modelName("connected") };
+  const names = {
+    model: modelName(profile.dumbbellModel),
+    connected: modelName("connected"),
+  };
   return (
     <PairingFrame
       beacon={{ state: "idle" }}
       heading={t("manual.heading")}
       message={t("manual.message", names)}
       footer={
-        <Button variant="outlined" label={t("manual.switch", names)} onPress={() => void change({ dumbbellModel: "connected" })} />
+        <Button
+          variant="outlined"
+          label={t("manual.switch", names)}
+          onPress={() => void change({ dumbbellModel: "connected" })}
+        />
       }
     />
   );

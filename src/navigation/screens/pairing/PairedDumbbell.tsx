@@ -4,17 +4,32 @@ import BluetoothSearching from "lucide-react-native/icons/bluetooth-searching";
 import Check from "lucide-react-native/icons/check";
 import { useCallback, useEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Banner, Button, Group, Row, useAttempt, useConfirm } from "../../../components";
+import {
+  Banner,
+  Button,
+  Group,
+  Row,
+  useAttempt,
+  useConfirm,
+} from "../../../components";
 import type { PairedDevice } from "../../../db/pairedDevice";
 import { useServices } from "../../../hooks/useServices";
 import { useAppDispatch, useAppSelector } from "../../../store/hooks";
-import { selectConnectionObstacle, selectConnectionStatus, selectIsBatteryLow } from "../../../store/sensor/selectors";
+import {
+  selectConnectionObstacle,
+  selectConnectionStatus,
+  selectIsBatteryLow,
+} from "../../../store/sensor/selectors";
 import { checkOnDumbbell, forgetDumbbell } from "../../../store/sensor/thunks";
 import { Blocked, isPhoneObstacle } from "./Blocked";
 import { DeviceCard } from "./DeviceCard";
 import { PairingFrame } from "./PairingFrame";
 
-export function PairedDumbbell({ device }: { device: PairedDevice }): ReactElement {
+export function PairedDumbbell({
+  device,
+}: {
+  device: PairedDevice;
+}): ReactElement {
   const { t } = useTranslation(["pairing", "common"]);
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
@@ -44,23 +59,39 @@ export function PairedDumbbell({ device }: { device: PairedDevice }): ReactEleme
   const details = (
     <>
       <DeviceCard device={device} />
-      {isBatteryLow && <Banner tone="danger" icon={BatteryLow} title={t("lowBattery.heading")} message={t("lowBattery.message")} />}
+      {isBatteryLow && (
+        <Banner tone="danger" icon={BatteryLow} message={t("lowBattery")} />
+      )}
       <Group>
-        <Row destructive label={t("forget.action")} onPress={() => void forget()} />
+        <Row
+          destructive
+          label={t("forget.action")}
+          onPress={() => void forget()}
+        />
       </Group>
     </>
   );
 
   if (isPhoneObstacle(obstacle)) {
-    return <Blocked obstacle={obstacle} onRetry={retry}>{details}</Blocked>;
+    return (
+      <Blocked obstacle={obstacle} onRetry={retry}>
+        {details}
+      </Blocked>
+    );
   }
   const stage = isConnected ? "ready" : "away";
   return (
     <PairingFrame
-      beacon={isConnected ? { state: "live", icon: Check } : { state: "searching", icon: BluetoothSearching }}
+      beacon={
+        isConnected
+          ? { state: "live", icon: Check }
+          : { state: "searching", icon: BluetoothSearching }
+      }
       heading={t(`${stage}.heading`)}
       message={t(`${stage}.message`)}
-      footer={<Button label={t("common:done")} onPress={() => navigation.goBack()} />}
+      footer={
+        <Button label={t("common:done")} onPress={() => navigation.goBack()} />
+      }
     >
       {details}
     </PairingFrame>

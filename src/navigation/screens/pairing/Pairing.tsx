@@ -1,6 +1,9 @@
 import type { ReactElement } from "react";
 import { useAppSelector } from "../../../store/hooks";
-import { selectHasSensor, selectPairedDevice } from "../../../store/sensor/selectors";
+import {
+  selectHasSensor,
+  selectPairedDevice,
+} from "../../../store/sensor/selectors";
 import { ManualModel } from "./ManualModel";
 import { PairedDumbbell } from "./PairedDumbbell";
 import { Search } from "./Search";

@@ -14,12 +14,23 @@ interface PairingFrameProps {
 }
 
 /** Every state of pairing is a picture, a heading and what to do next. */
-export function PairingFrame({ beacon, heading, message, footer, children }: PairingFrameProps): ReactElement {
+export function PairingFrame({
+  beacon,
+  heading,
+  message,
+  footer,
+  children,
+}: PairingFrameProps): ReactElement {
   const { t } = useTranslation("pairing");
   return (
     <Screen
       center={
-        <Text role="heading" variant="label" align="center" style={styles.title}>
+        <Text
+          role="heading"
+          variant="label"
+          align="center"
+          style={styles.title}
+        >
           {t("title")}
         </Text>
       }
@@ -27,8 +38,12 @@ export function PairingFrame({ beacon, heading, message, footer, children }: Pai
     >
       <Beacon {...beacon} />
       <View aria-live="polite" style={styles.words}>
-        <Text role="heading" variant="cardTitle" align="center">{heading}</Text>
-        <Text tone="muted" align="center">{message}</Text>
+        <Text role="heading" variant="cardTitle" align="center">
+          {heading}
+        </Text>
+        <Text tone="muted" align="center">
+          {message}
+        </Text>
       </View>
       {children}
     </Screen>

@@ -4,7 +4,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Row } from "../../../components";
 import { useAppSelector } from "../../../store/hooks";
-import { selectConnectionStatus, selectPairedDevice } from "../../../store/sensor/selectors";
+import {
+  selectConnectionStatus,
+  selectPairedDevice,
+} from "../../../store/sensor/selectors";
 
 export function PairingRow(): ReactElement {
   const { t } = useTranslation("pairing");

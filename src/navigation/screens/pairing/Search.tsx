@@ -4,7 +4,10 @@ import SearchX from "lucide-react-native/icons/search-x";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner, Button, Group, useAttempt } from "../../../components";
-import { SensorError, type NearbyDumbbell } from "../../../services/dumbbell/types";
+import {
+  SensorError,
+  type NearbyDumbbell,
+} from "../../../services/dumbbell/types";
 import { useAppDispatch } from "../../../store/hooks";
 import { pairDumbbell } from "../../../store/sensor/thunks";
 import { Blocked, isPhoneObstacle } from "./Blocked";
@@ -37,22 +40,37 @@ export function Search(): ReactElement {
     scanAgain();
   }
 
-  if (isPhoneObstacle(obstacle)) return <Blocked obstacle={obstacle} onRetry={retry} />;
+  if (isPhoneObstacle(obstacle))
+    return <Blocked obstacle={obstacle} onRetry={retry} />;
 
   const isBusy = isScanning || connectingId !== null;
   const emptyStage = isScanning ? "scanning" : "noneFound";
   const stage = found.length > 0 ? "choose" : emptyStage;
   return (
     <PairingFrame
-      beacon={{ state: isBusy ? "searching" : "idle", icon: stage === "noneFound" ? SearchX : BluetoothSearching }}
+      beacon={{
+        state: isBusy ? "searching" : "idle",
+        icon: stage === "noneFound" ? SearchX : BluetoothSearching,
+      }}
       heading={t(`${stage}.heading`)}
       message={t(`${stage}.message`)}
       footer={
         <>
           {refusal && (
-            <Banner tone="danger" icon={CircleAlert} title={t(`sensorObstacles:${refusal.obstacle}.heading`)} message={t(`sensorObstacles:${refusal.obstacle}.message`)} />
+            <Banner
+              tone="danger"
+              icon={CircleAlert}
+              title={t(`sensorObstacles:${refusal.obstacle}.heading`)}
+              message={t(`sensorObstacles:${refusal.obstacle}.message`)}
+            />
           )}
-          {!isBusy && <Button variant={stage === "choose" ? "outlined" : "primary"} label={t("scanAgain")} onPress={retry} />}
+          {!isBusy && (
+            <Button
+              variant={stage === "choose" ? "outlined" : "primary"}
+              label={t("scanAgain")}
+              onPress={retry}
+            />
+          )}
         </>
       }
     >
@@ -63,7 +81,9 @@ export function Search(): ReactElement {
               key={dumbbell.id}
               dumbbell={dumbbell}
               isConnecting={dumbbell.id === connectingId}
-              onPress={connectingId === null ? () => void pair(dumbbell) : undefined}
+              onPress={
+                connectingId === null ? () => void pair(dumbbell) : undefined
+              }
             />
           ))}
         </Group>

@@ -1,6 +1,10 @@
 import { useEffect, useState } from "react";
 import { useServices } from "../../../hooks/useServices";
-import type { NearbyDumbbell, Obstacle, SensorError } from "../../../services/dumbbell/types";
+import type {
+  NearbyDumbbell,
+  Obstacle,
+  SensorError,
+} from "../../../services/dumbbell/types";
 import { SECOND } from "../../../training/dates";
 
 /** Long enough, too, to stay under Android's five scans in 30 seconds. */
@@ -40,7 +44,10 @@ export function useScan(): Findings & { scanAgain: () => void } {
     async function scan(): Promise<void> {
       if (round.mayPrompt) await dumbbell.requestPermission();
       timer = setTimeout(() => finish(null), SCAN_LENGTH);
-      await dumbbell.scan((found) => setFindings((known) => withFound(known, found)), controller.signal);
+      await dumbbell.scan(
+        (found) => setFindings((known) => withFound(known, found)),
+        controller.signal,
+      );
     }
 
     scan().catch((error: SensorError) => finish(error.obstacle));

@@ -7,6 +7,7 @@ import { Group, Sheet } from "../../../components";
 import { useAppSelector } from "../../../store/hooks";
 import { selectModelSteps } from "../../../store/setup/selectors";
 import { areSameSteps } from "../../../training/ownDial";
+import { PairingRow } from "../pairing/PairingRow";
 import { DialEditor } from "./DialEditor";
 import { ModelCards } from "./ModelCards";
 import { SheetRow } from "./SheetRow";
@@ -48,6 +49,7 @@ export function DumbbellsGroup(): ReactElement {
       >
         {(close) => <DialEditor model={model} units={units} onClose={close} />}
       </SheetRow>
+      <PairingRow />
     </Group>
   );
 }
