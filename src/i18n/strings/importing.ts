@@ -14,8 +14,6 @@ export const importing = defineStrings({
     },
     unit: {
       title: "Pounds or kilograms?",
-      lb: "Pounds (lb)",
-      kg: "Kilograms (kg)",
     },
     preview: {
       from: "From {{tracker}}",
@@ -92,8 +90,6 @@ export const importing = defineStrings({
     },
     unit: {
       title: "Livres ou kilogrammes ?",
-      lb: "Livres (lb)",
-      kg: "Kilogrammes (kg)",
     },
     preview: {
       from: "Depuis {{tracker}}",
@@ -171,8 +167,6 @@ export const importing = defineStrings({
     },
     unit: {
       title: "Pfund oder Kilogramm?",
-      lb: "Pfund (lb)",
-      kg: "Kilogramm (kg)",
     },
     preview: {
       from: "Aus {{tracker}}",
@@ -221,8 +215,8 @@ export const importing = defineStrings({
       overline: "Import abgeschlossen",
       title: "Dein Verlauf ist eingezogen.",
       message:
-        "Er zählt jetzt für Diagramme, Rekorde und Gewichtsvorschläge. Unter „Trainings importieren“ kannst du das rückgängig machen.",
-      openJournal: "Verlauf ansehen",
+        "Er zählt jetzt für Tagebuch, Rekorde und Gewichtsvorschläge. Unter „Trainings importieren“ kannst du das rückgängig machen.",
+      openJournal: "Tagebuch öffnen",
     },
     past: {
       title: "Frühere Importe",
@@ -248,8 +242,6 @@ export const importing = defineStrings({
     },
     unit: {
       title: "¿Libras o kilogramos?",
-      lb: "Libras (lb)",
-      kg: "Kilogramos (kg)",
     },
     preview: {
       from: "Desde {{tracker}}",
@@ -326,8 +318,6 @@ export const importing = defineStrings({
     },
     unit: {
       title: "Libbre o chilogrammi?",
-      lb: "Libbre (lb)",
-      kg: "Chilogrammi (kg)",
     },
     preview: {
       from: "Da {{tracker}}",

@@ -111,7 +111,7 @@ export const yourData = defineStrings({
       reviewHint: "Bis du bestätigst, ändert sich nichts.",
       carryOn: "Trainiere weiter",
       carryOnHint:
-        "Verlauf, Rekorde, Challenge und Einstellungen sind wieder da.",
+        "Tagebuch, Rekorde, Challenge und Einstellungen sind wieder da.",
       backupFrom: "Backup vom {{day}}",
       templates: "Eigene Trainings",
       ownExercises: "Eigene Übungen",

@@ -25,8 +25,8 @@ const name = z.string().min(1);
 const text = z.string();
 const flag = z.literal([0, 1]);
 const count = z.int().min(0);
-const amount = z.number().min(0);
-const bodyWeightKg = z.number().positive().nullable();
+const amount = z.number().min(0).max(1e12);
+const bodyWeightKg = amount.positive().nullable();
 const instant = wholeIn({ min: Date.UTC(1900, 0), max: Date.UTC(2300, 0) });
 const localDay = z.iso.date().regex(/^(19|2[012])/);
 const muscleGroup = z.enum(MUSCLE_GROUPS);
@@ -66,7 +66,7 @@ export const TABLES = {
   own_dial_steps: z.object({
     model: z.enum(DUMBBELL_MODELS),
     units: z.enum(UNITS),
-    step: z.number().positive(),
+    step: amount.positive(),
   }),
   import_batches: z.object({
     id,

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Screen } from "../../../components";
-import { AboutAppGroup } from "./AboutAppGroup";
 import { YourDataGroup } from "../transfer/YourDataGroup";
+import { AboutAppGroup } from "./AboutAppGroup";
 import { AboutYouGroup } from "./AboutYouGroup";
 import { DeleteDataGroup } from "./DeleteDataGroup";
 import { DumbbellsGroup } from "./DumbbellsGroup";
@@ -19,9 +19,9 @@ export function Settings(): ReactElement {
       <TrainingGroup />
       <AboutYouGroup />
       <HealthSyncGroup />
+      <YourDataGroup />
       <AboutAppGroup />
       <DeleteDataGroup />
-      <YourDataGroup />
     </Screen>
   );
 }

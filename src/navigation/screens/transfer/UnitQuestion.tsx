@@ -23,7 +23,12 @@ export function UnitQuestion({
   onBack,
   onAnswer,
 }: UnitQuestionProps): ReactElement {
-  const { t } = useTranslation(["importing", "fileProblems", "common"]);
+  const { t } = useTranslation([
+    "importing",
+    "fileProblems",
+    "settings",
+    "common",
+  ]);
   const format = useFormat();
   const [answer, setAnswer] = useState<Units | null>(null);
   const example = log.workouts
@@ -52,7 +57,7 @@ export function UnitQuestion({
         {UNITS.map((units) => (
           <OptionCard
             key={units}
-            label={t(`unit.${units}`)}
+            label={t(`settings:units.${units}`)}
             hint={
               example &&
               `${example.exercise.name} · ${example.reps} × ${format.number(example.weight, 2)} ${units}`

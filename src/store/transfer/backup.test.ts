@@ -1,0 +1,273 @@
+import { readFileSync } from "node:fs";
+import fc from "fast-check";
+import { writeSampleHistory } from "../../../dev/sampleHistory";
+import { createTestServices } from "../../../dev/testing";
+import { LANGUAGES } from "../../catalog/types";
+import { writeEnrollment } from "../../db/enrollments";
+import { DAY } from "../../training/dates";
+import { trainerItem } from "../../training/templates";
+import { columnsOf, TABLE_NAMES } from "../../transfer/backup/tables";
+import { MAX_FILE_BYTES } from "../../transfer/pickText";
+import { launchStore } from "../launch";
+import { saveOwnExercise } from "../library/thunks";
+import {
+  changeSetup,
+  completeOnboarding,
+  keepSwap,
+  saveExerciseNote,
+  saveOwnDial,
+  saveTemplate,
+} from "../setup/thunks";
+import { deleteAllData } from "../wipe";
+import { saveWorkout, startWorkout } from "../workout/lifeThunks";
+import { challengeOutline } from "../workout/outline";
+import { selectSetToDo } from "../workout/selectors";
+import { completeSet } from "../workout/setThunks";
+import {
+  pickBackup,
+  pickImport,
+  restore,
+  runImport,
+  shareBackup,
+} from "./thunks";
+
+const REBUILT = ["records", "exercise_totals"];
+const OF_THIS_PHONE = ["paired_device", "sensor_tally", "health_queue"];
+const REBUILT_COLUMNS = {
+  workouts: [
+    "setCount",
+    "repCount",
+    "volumeKg",
+    "caloriesEst",
+    "healthSyncState",
+  ],
+  sets: ["setNo", "weightKey"],
+};
+
+async function phone() {
+  const services = createTestServices();
+  const { dispatch, getState } = await launchStore(services);
+  const names = async (statement) =>
+    (await services.sql.all(statement)).map(({ name }) => name);
+  const tables = () =>
+    names(
+      "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite%'",
+    );
+  function pick(text) {
+    services.files.offer("backup.json", text);
+    return dispatch(pickBackup());
+  }
+  return {
+    services,
+    dispatch,
+    names,
+    tables,
+    pick,
+    restore: async (text) => dispatch(restore((await pick(text)).backup)),
+    async backUp() {
+      await dispatch(shareBackup());
+      return services.files.shared.at(-1).text;
+    },
+    async everything() {
+      const rows = {};
+      for (const table of await tables())
+        rows[table] = await services.sql.all(`SELECT * FROM ${table}`);
+      return rows;
+    },
+    async train(day, setCount = 2) {
+      await dispatch(startWorkout(challengeOutline(getState(), day)));
+      for (let set = 0; set < setCount; set++) {
+        services.clock.advance(90_000);
+        await dispatch(completeSet(selectSetToDo(getState()).slot));
+      }
+    },
+  };
+}
+
+/** Has something in every table that a backup holds. */
+async function usedPhone({
+  text = "Mine",
+  profile = {},
+  setCount = 20,
+  seed = 1,
+  isTraining = false,
+} = {}) {
+  const app = await phone();
+  const { dispatch, services } = app;
+  await dispatch(completeOnboarding(profile));
+  await writeSampleHistory(services.sql, services, { setCount, seed });
+  services.files.offer(text, readFileSync("dev/fixtures/hevy.csv"));
+  await dispatch(runImport(await dispatch(pickImport())));
+  await dispatch(saveOwnDial("manual_a", "kg", [2, 3.5, 7, 11.25]));
+  await dispatch(saveExerciseNote("squat", text));
+  await dispatch(keepSwap("shrug", "upright-row"));
+  const own = { id: "own", name: text, muscleGroup: "core" };
+  await dispatch(saveOwnExercise({ ...own, cues: [text], archived: false }));
+  await dispatch(
+    saveTemplate({ ...own, plannedFrom: null, items: [trainerItem("own")] }),
+  );
+  // The later enrollment sorts first by id, so the order must come from the file.
+  for (const [id, status] of [
+    ["b", "abandoned"],
+    ["a", "active"],
+  ]) {
+    const enrollment = {
+      id,
+      status,
+      currentDay: 1,
+      startedAt: services.now(),
+      lastActiveAt: services.now(),
+    };
+    await dispatch(
+      changeSetup("enrollment", (sql) => writeEnrollment(sql, enrollment)),
+    );
+  }
+  await app.train(1);
+  await dispatch(saveWorkout());
+  if (isTraining) await app.train(2);
+  return app;
+}
+
+test("every table and column is backed up, rebuilt or left on purpose", async () => {
+  const app = await phone();
+  expect((await app.tables()).sort()).toEqual(
+    [...TABLE_NAMES, ...REBUILT, ...OF_THIS_PHONE].sort(),
+  );
+  for (const table of TABLE_NAMES) {
+    const columns = await app.names(`PRAGMA table_info(${table})`);
+    expect(
+      columns.filter((column) => !columnsOf(table).includes(column)),
+    ).toEqual(REBUILT_COLUMNS[table] ?? []);
+  }
+});
+
+test("backup, wipe and restore give the same data", () =>
+  fc.assert(
+    fc.asyncProperty(
+      fc.record({
+        text: fc.string({ unit: "grapheme" }).map((text) => `"'${text}`),
+        profile: fc.record({
+          units: fc.constantFrom("kg", "lb"),
+          language: fc.constantFrom(null, ...LANGUAGES),
+          bodyWeightKg: fc.option(
+            fc.double({ min: 40, max: 150, noNaN: true }),
+          ),
+          hasBench: fc.boolean(),
+        }),
+        setCount: fc.integer({ min: 1, max: 300 }),
+        seed: fc.nat(),
+        isTraining: fc.boolean(),
+      }),
+      async (life) => {
+        const app = await usedPhone(life);
+        const before = await app.everything();
+        const empty = TABLE_NAMES.filter((table) => before[table].length === 0);
+        expect(empty).toEqual(life.isTraining ? [] : ["plan_positions"]);
+
+        const backup = await app.backUp();
+        await app.dispatch(deleteAllData());
+        await app.restore(backup);
+        expect(await app.everything()).toEqual(before);
+      },
+    ),
+    { seed: 8, numRuns: 15 },
+  ));
+
+test("a backup of 100,000 sets would fill under half of the size limit", async () => {
+  const backup = await (await usedPhone({ setCount: 1000 })).backUp();
+  expect(backup.length * 100).toBeLessThan(MAX_FILE_BYTES / 2);
+});
+
+test("restore says what will be lost, waits for a workout, and queues no health work", async () => {
+  const app = await usedPhone({ profile: { healthSync: true } });
+  const backup = await app.backUp();
+  await app.train(2);
+  await expect(app.restore(backup)).rejects.toThrow("workoutRunning");
+
+  app.services.health.setAnswer("fail");
+  await app.dispatch(saveWorkout());
+  expect((await app.pick(backup)).lost).toEqual({
+    workouts: 1,
+    challengeDays: 1,
+    templates: 0,
+    ownExercises: 0,
+  });
+  await app.restore(backup);
+  const { health_queue, challenge_results } = await app.everything();
+  expect(health_queue).toEqual([]);
+  expect(challenge_results).toHaveLength(1);
+});
+
+test("a workout left open in an old backup is completed", async () => {
+  const backup = await (await usedPhone({ isTraining: true })).backUp();
+  const app = await phone();
+  app.services.clock.advance(3 * DAY);
+  await app.restore(backup);
+  expect(
+    await app.names("SELECT DISTINCT state AS name FROM workouts"),
+  ).toEqual(["completed"]);
+});
+
+function edited(text, edit) {
+  const backup = JSON.parse(text);
+  edit(backup.tables, backup);
+  return JSON.stringify(backup);
+}
+
+const withCell = (table, column, value) => (text) =>
+  edited(text, (tables) => {
+    tables[table].rows[0][tables[table].columns.indexOf(column)] = value;
+  });
+
+test.each([
+  ["notBackup", () => "Date,Exercise"],
+  ["unreadableBackup", (text) => text.slice(0, -200)],
+  ["newerBackup", (text) => edited(text, (_, backup) => backup.version++)],
+  ["sets 1 reps", withCell("sets", "reps", "ten")],
+  ["sets 1 exerciseId", withCell("sets", "exerciseId", "nothing")],
+  ["sets 1 workoutId", withCell("sets", "workoutId", "nothing")],
+  [
+    "sets 2 id",
+    (text) => edited(text, ({ sets }) => sets.rows.unshift(sets.rows[0])),
+  ],
+  ["workouts 1 localDay", withCell("workouts", "localDay", "2024-02-31")],
+  ["workouts 1 state", withCell("workouts", "state", "in_progress")],
+  ["profile", (text) => edited(text, ({ profile }) => profile.rows.pop())],
+  ["templates", (text) => edited(text, (tables) => delete tables.templates)],
+  [/damagedBackup.*CHECK/, withCell("workouts", "endedAt", 0)],
+  [/damagedBackup.*FOREIGN KEY/, withCell("challenge_lifts", "day", 9)],
+])("a file refused with %s changes nothing", async (cause, damage) => {
+  const app = await usedPhone();
+  const backup = await app.backUp();
+  await app.dispatch(saveExerciseNote("squat", "Written since"));
+  const before = await app.everything();
+  await expect(app.restore(damage(backup))).rejects.toThrow(cause);
+  expect(await app.everything()).toEqual(before);
+});
+
+test("whichever value is edited, the file is refused or the app still starts", async () => {
+  const backup = await (await usedPhone({ isTraining: true })).backUp();
+  const cells = TABLE_NAMES.flatMap((table) =>
+    columnsOf(table).map((column) => [table, column]),
+  );
+  const values = [null, "", "x", "__proto__", -1, 0, 0.5, 7, 9e15, 1e300, []];
+  await fc.assert(
+    fc.asyncProperty(
+      fc.constantFrom(...cells),
+      fc.constantFrom(...values),
+      async ([table, column], value) => {
+        const app = await phone();
+        try {
+          await app.restore(withCell(table, column, value)(backup));
+        } catch (error) {
+          expect(error).toMatchObject({ problem: { code: "damagedBackup" } });
+          return;
+        }
+        const { getState } = await launchStore(app.services);
+        expect(getState().setup.profile).not.toBeNull();
+        expect(() => selectSetToDo(getState())).not.toThrow();
+      },
+    ),
+    { seed: 8, numRuns: 200, examples: [[["sets", "weightKg"], 1e300]] },
+  );
+});

@@ -1,0 +1,296 @@
+import { readFileSync } from "node:fs";
+import fc from "fast-check";
+import Papa from "papaparse";
+import { createTestServices } from "../../../dev/testing";
+import { LANGUAGES } from "../../catalog/types";
+import { MAX_FILE_BYTES } from "../../transfer/pickText";
+import { problemMessage } from "../../transfer/problemMessage";
+import { launchStore } from "../launch";
+import {
+  deleteJournalSet,
+  editJournalSet,
+  moveWorkout,
+  noteWorkout,
+} from "../progress/journalThunks";
+import { completeOnboarding, saveExerciseNote } from "../setup/thunks";
+import {
+  inspectImport,
+  pickImport,
+  runImport,
+  shareCsv,
+  undoImport,
+} from "./thunks";
+
+const fixture = (name) => readFileSync(`dev/fixtures/${name}.csv`, "utf8");
+
+async function phone(profile = {}) {
+  const services = createTestServices();
+  const { dispatch } = await launchStore(services);
+  await dispatch(completeOnboarding({ healthSync: true, ...profile }));
+  const all = (statement) => services.sql.all(statement);
+  function pick(content) {
+    services.files.offer("log.csv", content);
+    return dispatch(pickImport());
+  }
+  return {
+    services,
+    dispatch,
+    all,
+    pick,
+    column: async (statement) => (await all(statement)).flatMap(Object.values),
+    async importFile(content, changes = {}) {
+      const draft = await pick(content);
+      const choices = draft.choices.map((choice) => ({
+        ...choice,
+        ...changes[choice.exercise.name],
+      }));
+      return dispatch(runImport({ ...draft, choices, units: "kg" }));
+    },
+    async exportFile(decimalComma) {
+      await dispatch(shareCsv(decimalComma));
+      return services.files.shared.at(-1).text;
+    },
+  };
+}
+
+test("an import keeps other equipment apart, builds records and queues no health work", async () => {
+  const app = await phone();
+  await app.importFile(fixture("strong").replace("W,10.0", "W,40.0"));
+
+  expect(await app.column("SELECT name FROM own_exercises ORDER BY 1")).toEqual(
+    ["Garage special", "Hammer Curl (Cable)", "Squat"],
+  );
+  expect(
+    await app.column(
+      `SELECT value FROM records WHERE kind = 'max_weight'
+       AND exerciseId IN ('bench-press', 'hammer-curl') ORDER BY exerciseId`,
+    ),
+  ).toEqual([22.5, 25]);
+  expect(await app.all("SELECT * FROM workouts")).toMatchObject([
+    {
+      startedAt: new Date(2024, 0, 8, 18, 5, 30).getTime(),
+      localDay: "2024-01-08",
+      volumeKg: 480 + 405 + 250 + 360,
+      healthSyncState: "off",
+    },
+    { name: "Legs", muscleGroup: "legs", setCount: 3 },
+  ]);
+  expect(app.services.health.workouts()).toEqual([]);
+});
+
+test("a file with no unit needs one", async () => {
+  const app = await phone();
+  const draft = await app.pick(fixture("strong"));
+  await expect(app.dispatch(runImport(draft))).rejects.toThrow("unitNeeded");
+  await app.dispatch(runImport({ ...draft, units: "lb" }));
+  expect(await app.column("SELECT max(weightKg) FROM sets")).toEqual([
+    30 * 0.45359237,
+  ]);
+});
+
+test("assistance counts as bodyweight, and is kept as a note", async () => {
+  const app = await phone();
+  await app.importFile(fixture("fitnotes").replace("Abs,0.0", "Abs,-15"));
+  expect(
+    await app.all("SELECT weightKg, note FROM sets WHERE reps = 120"),
+  ).toEqual([{ weightKg: 0, note: "-15 kg" }]);
+});
+
+test("a double tap, or the same file again after edits, adds nothing", async () => {
+  const app = await phone();
+  const draft = await app.pick(fixture("hevy"));
+  await Promise.all([1, 2].map(() => app.dispatch(runImport(draft))));
+  const [set] = await app.all("SELECT * FROM sets");
+  await app.dispatch(deleteJournalSet(set.workoutId, set.id));
+  await app.dispatch(moveWorkout(set.workoutId, "2024-02-05"));
+
+  expect(await app.importFile(fixture("hevy"))).toMatchObject({
+    setCount: 0,
+    knownCount: 2,
+  });
+  expect(await app.all("SELECT * FROM sets")).toHaveLength(3);
+  expect(await app.all("SELECT * FROM import_batches")).toHaveLength(1);
+});
+
+test("a copy that lost its seconds in a spreadsheet adds nothing", async () => {
+  const app = await phone();
+  await app.importFile(fixture("strong"));
+  const saved = fixture("strong").replace(
+    /2024-01-(..) (..:..):../g,
+    "$1.01.24 $2",
+  );
+  expect((await app.importFile(saved)).setCount).toBe(0);
+});
+
+test("a later export adds only what is new, as matched before, and can be undone alone", async () => {
+  const app = await phone();
+  await app.importFile(fixture("fitnotes"), {
+    "Dumbbell Curl": { exerciseId: "hammer-curl", halved: true },
+  });
+  const state = () =>
+    Promise.all(
+      ["workouts", "sets", "records", "exercise_totals", "own_exercises"].map(
+        (table) => app.all(`SELECT * FROM ${table}`),
+      ),
+    );
+  const before = await state();
+
+  await app.importFile(
+    `${fixture("fitnotes")}2024-03-20,Crunches,Abs,0,kgs,33,,,,\n2024-03-25,Dumbbell Curl,Biceps,30,kgs,34,,,,`,
+  );
+  expect(
+    await app.all("SELECT * FROM sets WHERE reps IN (33, 34) ORDER BY reps"),
+  ).toMatchObject([
+    { setNo: 2, sequence: 3 },
+    { exerciseId: "hammer-curl", weightKg: 15 },
+  ]);
+
+  const [, later] = await app.column(
+    "SELECT id FROM import_batches ORDER BY rowid",
+  );
+  expect(await app.dispatch(inspectImport(later))).toEqual({
+    workoutCount: 1,
+    setCount: 2,
+    edited: [],
+  });
+  await app.dispatch(undoImport(later));
+  expect(await state()).toEqual(before);
+});
+
+test("undo names edited workouts, and keeps an exercise that the user has used since", async () => {
+  const app = await phone();
+  await app.importFile(fixture("strong"));
+  const [legs] = await app.all("SELECT * FROM workouts WHERE name = 'Legs'");
+  const [squat] = await app.column(
+    "SELECT id FROM own_exercises WHERE name = 'Squat'",
+  );
+  await app.dispatch(noteWorkout(legs.id, "Knee hurt"));
+  await app.dispatch(saveExerciseNote(squat, "Heels raised"));
+
+  expect(await app.dispatch(inspectImport(legs.importBatchId))).toMatchObject({
+    workoutCount: 2,
+    setCount: 8,
+    edited: [{ name: "Legs" }],
+  });
+  await app.dispatch(undoImport(legs.importBatchId));
+  expect(await app.column("SELECT name FROM own_exercises")).toEqual(["Squat"]);
+  expect(
+    await app.all("SELECT id FROM workouts UNION SELECT setId FROM records"),
+  ).toEqual([]);
+});
+
+test("an import that fails at its last step leaves nothing behind", async () => {
+  const app = await phone();
+  await app.services.sql.exec(
+    "CREATE TRIGGER full BEFORE INSERT ON records BEGIN SELECT raise(FAIL, 'disk full'); END",
+  );
+  await expect(app.importFile(fixture("strong"))).rejects.toThrow("disk full");
+  expect(
+    await app.all(
+      "SELECT id FROM workouts UNION SELECT id FROM own_exercises UNION SELECT id FROM import_batches",
+    ),
+  ).toEqual([]);
+});
+
+test.each([
+  ["notUtf8", Buffer.from(fixture("hevy").replace("Pull", "Rücken"), "latin1")],
+  ["notUtf8", Buffer.from(`\uFEFF${fixture("hevy")}`, "utf16le")],
+  ["emptyFile", " \n"],
+  ["missingColumn", fixture("hevy").replace("weight_kg", "load")],
+  ["ambiguousDate", fixture("fitnotes").replace(/2024-03-../g, "01/02/2024")],
+])("%s has its own message in each language", async (code, content) => {
+  const { problem } = await (
+    await phone()
+  )
+    .pick(content)
+    .catch((error) => error);
+  const messages = LANGUAGES.map((language) =>
+    problemMessage(problem, language),
+  );
+  expect(problem.code).toBe(code);
+  expect(new Set(messages).size).toBe(LANGUAGES.length);
+  expect(messages.join()).not.toMatch(/\{\{|\$t|column\.\w/);
+});
+
+test("a file past the limit is refused unread", async () => {
+  const app = await phone();
+  const bytes = jest.fn();
+  app.services.files.pick = async () => ({
+    name: "a.csv",
+    size: MAX_FILE_BYTES + 1,
+    bytes,
+  });
+  await expect(app.dispatch(pickImport())).rejects.toThrow("tooLarge");
+  expect(bytes).not.toHaveBeenCalled();
+});
+
+describe("the CSV export", () => {
+  const awkward = fc
+    .array(
+      fc.constantFrom(
+        "=1+1",
+        "+",
+        "-",
+        "@",
+        "'",
+        '"',
+        ",",
+        ";",
+        "\n",
+        "\\n",
+        "é",
+        "💪",
+        "a b",
+      ),
+      { minLength: 1, maxLength: 5 },
+    )
+    .map((parts) => `${parts.join("")}x`.trim());
+
+  test("holds no formula, adds nothing at home, and moves whole to another phone", () =>
+    fc.assert(
+      fc.asyncProperty(
+        awkward,
+        awkward,
+        fc.boolean(),
+        fc.constantFrom("kg", "lb"),
+        async (name, note, decimalComma, units) => {
+          const home = await phone({ units });
+          await home.importFile(
+            fixture("strong").replace(
+              '"Garage special"',
+              Papa.unparse([[name]]),
+            ),
+          );
+          const [set] = await home.all("SELECT * FROM sets");
+          await home.dispatch(noteWorkout(set.workoutId, note));
+          await home.dispatch(
+            editJournalSet(set.workoutId, set.id, { ...set, reps: 0 }),
+          );
+          const csv = await home.exportFile(decimalComma);
+
+          const cells = Papa.parse(csv, {
+            delimiter: decimalComma ? ";" : ",",
+          }).data.flat();
+          expect(
+            cells.filter((cell) => /^\s*[=+@]|^-(?!\d+$)/.test(cell)),
+          ).toEqual([]);
+          expect((await home.importFile(csv)).setCount).toBe(0);
+
+          const other = await phone({ units });
+          await other.importFile(csv);
+          const history = `SELECT startedAt, endedAt, workouts.note AS remark, reps, weightKey, type, sets.note, own_exercises.name
+          FROM workouts JOIN sets ON workoutId = workouts.id
+          LEFT JOIN own_exercises ON own_exercises.id = exerciseId ORDER BY startedAt, sequence`;
+          expect(await other.all(history)).toEqual(await home.all(history));
+          expect(await other.exportFile(decimalComma)).toBe(csv);
+        },
+      ),
+      { seed: 8, numRuns: 20, examples: [["=1+1", "'=A1", false, "lb"]] },
+    ));
+
+  test("is not offered as an empty file", async () => {
+    const app = await phone();
+    expect(await app.dispatch(shareCsv(false))).toBe(false);
+    expect(app.services.files.shared).toEqual([]);
+  });
+});

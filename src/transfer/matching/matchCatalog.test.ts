@@ -1,0 +1,71 @@
+import { bundledExercises, bundledFacts } from "../../catalog/exercises";
+import { guessMuscleGroup } from "./guessMuscleGroup";
+import { matchCatalog } from "./matchCatalog";
+import otherNames from "./otherNames.json";
+
+test.each([
+  ["en", "Dumbbell"],
+  ["fr", "Haltère"],
+  ["de", "Kurzhantel"],
+  ["es", "Mancuerna"],
+  ["it", "Manubrio"],
+])("every %s catalog name finds its own exercise", (language, dumbbell) => {
+  const exercises = bundledExercises(language);
+  expect(
+    exercises.map(({ name }) => [name, matchCatalog(`${name} (${dumbbell})`)]),
+  ).toEqual(
+    exercises.map(({ id, name }) => [name, { exerciseId: id, certain: true }]),
+  );
+});
+
+test("every other name leads to its exercise in the catalog", () => {
+  for (const [id, names] of Object.entries(otherNames)) {
+    expect(bundledFacts(id)?.id).toBe(id);
+    for (const name of names) expect(matchCatalog(name).exerciseId).toBe(id);
+  }
+});
+
+test.each([
+  ["Bicep Curl (Dumbbell)", "biceps-curl"],
+  ["Single Arm Tricep Extension (Dumbbell)", "one-arm-triceps-extension"],
+  ["Lateral Dumbbell Raise (Each Side)", "lateral-raise"],
+  ["Overhead Press (Each Side, Dumbbells)", "overhead-press"],
+  ["Dumbell Pullover", "pullover"],
+  ["DB flyes", "chest-fly"],
+  ["Dumbbell Lunges", "forward-lunge"],
+  ["Press de Hombros  (Mancuerna)", "overhead-press"],
+  ["Remo con Mancuerna", "one-arm-row"],
+  ["DEVELOPPE COUCHE INCLINE (HALTERE)", "incline-press"],
+  ["Sentadilla Búlgara", "bulgarian-split-squat"],
+  ["Concentration Curl", "concentration-curl"],
+  ["Step-up", "step-up"],
+])("%s is %s", (name, exerciseId) => {
+  expect(matchCatalog(name)).toEqual({ exerciseId, certain: true });
+});
+
+test.each(["Barbell", "Cable", "Band", "Smith Machine", "Langhantel", "Polea"])(
+  "nothing done with a %s matches",
+  (equipment) => {
+    const matches = bundledExercises("en").filter(({ name }) =>
+      matchCatalog(`${name} (${equipment})`),
+    );
+    expect(matches).toEqual([]);
+  },
+);
+
+test.each(["Squat", "Incline Bench Press", "Triceps Extension", "Bankdrücken"])(
+  "a bare %s is left to the user",
+  (name) => expect(matchCatalog(name).certain).toBe(false),
+);
+
+test.each([
+  ["Lying Leg Curl (Machine)", "", "legs"],
+  ["Hammer Curl (Cable)", "", "biceps"],
+  ["Upright Row (Barbell)", "", "shoulders"],
+  ["Jalón al Pecho (Cable)", "", "back"],
+  ["Hanging Leg Raise", "", "core"],
+  ["Body Saw", "Abs", "core"],
+  ["Garage special", "", "full_body"],
+])("%s in the category '%s' trains %s", (name, category, group) => {
+  expect(guessMuscleGroup(name, category)).toBe(group);
+});
