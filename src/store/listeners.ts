@@ -4,6 +4,7 @@ import { beepAfterRest } from "./cues/restBeep";
 import { coachByVoice } from "./cues/voiceCoach";
 import { syncHealth } from "./health/worker";
 import { followDumbbell, storeTally } from "./sensor/listeners";
+import { refreshAfterNoting } from "./progress/notes";
 import { mirrorFlags } from "./setup/mirrorFlags";
 import type { Listen } from "./types";
 import { refreshRecordReads } from "./workout/refreshRecordReads";
@@ -19,4 +20,5 @@ export const LISTENERS: readonly ((listen: Listen) => void)[] = [
   storeTally,
   mirrorFlags,
   refreshRecordReads,
+  refreshAfterNoting,
 ];

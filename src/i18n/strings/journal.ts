@@ -40,8 +40,6 @@ export const journal = defineStrings({
       hour: "Start (hour, 0–23)",
       minutes: "Duration (min)",
       fromTemplate: "Fill in from a workout",
-      leaveTitle: "Leave without saving?",
-      leaveMessage: "The sets you entered will be lost.",
     },
     plan: {
       action: "Plan next",
@@ -91,8 +89,6 @@ export const journal = defineStrings({
       hour: "Début (heure, 0–23)",
       minutes: "Durée (min)",
       fromTemplate: "Remplir d’après une séance",
-      leaveTitle: "Quitter sans enregistrer ?",
-      leaveMessage: "Les séries saisies seront perdues.",
     },
     plan: {
       action: "Planifier la suite",
@@ -142,8 +138,6 @@ export const journal = defineStrings({
       hour: "Beginn (Stunde, 0–23)",
       minutes: "Dauer (Min.)",
       fromTemplate: "Aus einem Training übernehmen",
-      leaveTitle: "Ohne Speichern verlassen?",
-      leaveMessage: "Die eingegebenen Sätze gehen verloren.",
     },
     plan: {
       action: "Nächstes planen",
@@ -193,8 +187,6 @@ export const journal = defineStrings({
       hour: "Inicio (hora, 0–23)",
       minutes: "Duración (min)",
       fromTemplate: "Rellenar con un entrenamiento",
-      leaveTitle: "¿Salir sin guardar?",
-      leaveMessage: "Se perderán las series que has anotado.",
     },
     plan: {
       action: "Planear el siguiente",
@@ -244,8 +236,6 @@ export const journal = defineStrings({
       hour: "Inizio (ora, 0–23)",
       minutes: "Durata (min)",
       fromTemplate: "Compila da un allenamento",
-      leaveTitle: "Uscire senza salvare?",
-      leaveMessage: "Le serie inserite andranno perse.",
     },
     plan: {
       action: "Pianifica il prossimo",

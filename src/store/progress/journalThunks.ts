@@ -127,12 +127,6 @@ export function moveWorkout(workoutId: string, day: LocalDay): AppThunk {
   });
 }
 
-export function noteWorkout(workoutId: string, note: string): AppThunk {
-  return changeHistory((sql, services) =>
-    updateWorkout(sql, workoutId, { note, editedAt: services.now() }),
-  );
-}
-
 export function deleteWorkout(workoutId: string): AppThunk {
   return changeHistory((sql) => deleteWorkouts(sql, [workoutId]));
 }

@@ -11,6 +11,7 @@ import {
   readExerciseRecords,
   readHeadlineRecords,
   readWorkoutReport,
+  type DatedRecord,
   type WorkoutReport,
 } from "../../db/reports";
 import type { Sql } from "../../db/sql";
@@ -35,7 +36,7 @@ function cursorAfter(page: JournalEntry[]): JournalCursor | undefined {
   );
 }
 
-export const progressReads = reads.injectEndpoints({
+const progressReads = reads.injectEndpoints({
   endpoints: (build) => {
     const following = <Result, Argument = void>(
       tag: "History" | "Records",
@@ -66,16 +67,18 @@ export const progressReads = reads.injectEndpoints({
         queryFn: reading(readWorkoutReport),
         providesTags: ["Records", "Health"],
       }),
-      journalSpan: following("History", readJournalSpan),
+      journalSpan: following<DaySpan | null>("History", readJournalSpan),
       workoutsPerDay: following("History", readWorkoutsPerDay),
-      lastWorkout: following("History", readLastWorkout),
+      lastWorkout: following<WorkoutReport | null>("History", readLastWorkout),
       consistency: following("History", readConsistency),
       volumeTrend: following("History", readVolumeTrend),
       exerciseTrend: following("History", readExerciseTrend),
       exerciseActivity: following("History", readExerciseActivity),
       exerciseOverview: following("History", readExerciseOverview),
       exerciseRecords: following("Records", readExerciseRecords),
-      headlineRecords: following("Records", (sql) => readHeadlineRecords(sql)),
+      headlineRecords: following<DatedRecord[]>("Records", (sql) =>
+        readHeadlineRecords(sql),
+      ),
     };
   },
 });

@@ -1,14 +1,11 @@
-import {
-  useNavigation,
-  usePreventRemove,
-  type StaticScreenProps,
-} from "@react-navigation/native";
+import type { StaticScreenProps } from "@react-navigation/native";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import ListPlus from "lucide-react-native/icons/list-plus";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import {
+  AddCard,
   Button,
   Card,
   CountStepper,
@@ -16,11 +13,12 @@ import {
   Row,
   Screen,
   useAttempt,
-  useConfirm,
 } from "../../../components";
 import { useFormat } from "../../../hooks/useFormat";
+import { useLeaveGuard } from "../../../hooks/useLeaveGuard";
 import { useServices } from "../../../hooks/useServices";
 import { useToday } from "../../../hooks/useToday";
+import { useWrite } from "../../../hooks/useWrite";
 import { useAppDispatch } from "../../../store/hooks";
 import { draftSets } from "../../../store/progress/draftSets";
 import { logPastWorkout } from "../../../store/progress/journalThunks";
@@ -43,11 +41,10 @@ export function LogWorkout({
 }: StaticScreenProps<{ day?: string }>): ReactElement {
   const { t } = useTranslation(["journal", "common"]);
   const format = useFormat();
-  const navigation = useNavigation();
   const services = useServices();
   const dispatch = useAppDispatch();
   const attempt = useAttempt();
-  const confirm = useConfirm();
+  const write = useWrite();
   const yesterday = addDays(useToday(), -1);
   const [when, setWhen] = useState({
     day: route.params.day ?? yesterday,
@@ -58,15 +55,7 @@ export function LogWorkout({
   const [sets, setSets] = useState<TypedSet[]>([]);
   const [sheet, setSheet] = useState<"date" | "template" | null>(null);
   const [isSaving, setIsSaving] = useState(false);
-
-  usePreventRemove(sets.length > 0 && !isSaving, ({ data }) => {
-    void confirm({
-      title: t("past.leaveTitle"),
-      message: t("past.leaveMessage"),
-      confirmLabel: t("common:discard"),
-      destructive: true,
-    }).then((agreed) => agreed && navigation.dispatch(data.action));
-  });
+  const leave = useLeaveGuard(sets.length > 0);
 
   async function fillFrom(chosen: Template): Promise<void> {
     setSets(await dispatch(draftSets(chosen.items)));
@@ -77,7 +66,7 @@ export function LogWorkout({
   async function save(): Promise<void> {
     setIsSaving(true);
     const past = { id: services.newId(), template, sets, ...when };
-    if (await attempt(dispatch(logPastWorkout(past)))) navigation.goBack();
+    if (await write(logPastWorkout(past))) leave();
     else setIsSaving(false);
   }
 
@@ -117,9 +106,7 @@ export function LogWorkout({
         />
       </Card>
       {sets.length === 0 && (
-        <Button
-          variant="soft"
-          size="medium"
+        <AddCard
           icon={ListPlus}
           label={t("past.fromTemplate")}
           onPress={() => setSheet("template")}

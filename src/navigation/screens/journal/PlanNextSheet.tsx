@@ -1,11 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { FooterTray, Sheet, Text, useAttempt } from "../../../components";
+import { FooterTray, Sheet, Text } from "../../../components";
 import { ExerciseThumbnail } from "../../../components/exercise";
 import { useFormat } from "../../../hooks/useFormat";
 import { useWorkoutName } from "../../../hooks/useWorkoutName";
-import { useAppDispatch, useAppSelector } from "../../../store/hooks";
+import { useWrite } from "../../../hooks/useWrite";
+import { useAppSelector } from "../../../store/hooks";
 import type { NextPlan } from "../../../store/progress/planNext";
 import { selectExerciseOf } from "../../../store/setup/selectors";
 import { deleteTemplate } from "../../../store/setup/thunks";
@@ -28,13 +29,12 @@ export function PlanNextSheet({
 }: PlanNextSheetProps): ReactElement {
   const { t } = useTranslation(["journal", "common"]);
   const format = useFormat();
-  const dispatch = useAppDispatch();
-  const attempt = useAttempt();
+  const write = useWrite();
   const nameOf = useWorkoutName();
   const exerciseOf = useAppSelector(selectExerciseOf);
 
   async function deletePlan(): Promise<void> {
-    if (await attempt(dispatch(deleteTemplate(plan.templateId)))) onClose();
+    if (await write(deleteTemplate(plan.templateId))) onClose();
   }
 
   return (

@@ -2,7 +2,7 @@ import Plus from "lucide-react-native/icons/plus";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Button, useAttempt } from "../../../components";
+import { AddCard, Button, useAttempt } from "../../../components";
 import { ExercisePickerSheet } from "../../../components/exercise";
 import { SetEditorSheet } from "../../../components/workout/SetEditorSheet";
 import { SetRow } from "../../../components/workout/SetRow";
@@ -76,14 +76,7 @@ export function SetsEditor<Entry extends ShownSet>({
           />
         </View>
       ))}
-      <Button
-        variant="outlined"
-        size="medium"
-        icon={Plus}
-        label={t("addExercise")}
-        onPress={() => setIsPicking(true)}
-        style={styles.dashed}
-      />
+      <AddCard label={t("addExercise")} onPress={() => setIsPicking(true)} />
       <ExercisePickerSheet
         visible={isPicking}
         title={t("addExercise")}
@@ -117,5 +110,4 @@ export function SetsEditor<Entry extends ShownSet>({
 
 const styles = StyleSheet.create({
   exercise: { gap: space.sm },
-  dashed: { borderStyle: "dashed" },
 });

@@ -13,7 +13,6 @@ import {
   EmptyState,
   IconButton,
   Screen,
-  useAttempt,
   useConfirm,
   useToast,
 } from "../../../components";
@@ -21,6 +20,7 @@ import { HealthSyncNote } from "../../../components/HealthSyncNote";
 import type { WorkoutReport } from "../../../db/reports";
 import { useFormat } from "../../../hooks/useFormat";
 import { useWorkoutName } from "../../../hooks/useWorkoutName";
+import { useWrite } from "../../../hooks/useWrite";
 import { useAppDispatch } from "../../../store/hooks";
 import {
   addJournalSet,
@@ -28,9 +28,9 @@ import {
   deleteWorkout,
   editJournalSet,
   moveWorkout,
-  noteWorkout,
   restoreJournalSet,
 } from "../../../store/progress/journalThunks";
+import { noteWorkout } from "../../../store/progress/notes";
 import { useWorkoutReportQuery } from "../../../store/progress/reads";
 import type { LoggedSet } from "../../../training/types";
 import { ReadFailure } from "../progress/ReadFailure";
@@ -69,7 +69,7 @@ function SavedWorkout({
   const format = useFormat();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const attempt = useAttempt();
+  const write = useWrite();
   const confirm = useConfirm();
   const toast = useToast();
   const nameOf = useWorkoutName();
@@ -83,15 +83,14 @@ function SavedWorkout({
       confirmLabel: t("common:delete"),
       destructive: true,
     });
-    if (agreed && (await attempt(dispatch(deleteWorkout(id)))))
-      navigation.goBack();
+    if (agreed && (await write(deleteWorkout(id)))) navigation.goBack();
   }
 
   async function deleteSet(set: LoggedSet): Promise<void> {
     if (sets.length === 1) return askToDelete(t("onlySetMessage"));
     await dispatch(deleteJournalSet(id, set.id));
     toast(t("setDeleted"), {
-      onUndo: () => void attempt(dispatch(restoreJournalSet(set))),
+      onUndo: () => void write(restoreJournalSet(set)),
     });
   }
 
@@ -135,7 +134,7 @@ function SavedWorkout({
       />
       <WorkoutNote
         stored={workout.note}
-        save={(note) => dispatch(noteWorkout(id, note))}
+        save={(note) => noteWorkout(id, note)}
       />
       <NewRecords records={newRecords} />
       <MusclesWorked sets={sets} />
@@ -148,7 +147,7 @@ function SavedWorkout({
       {sheet === "date" && (
         <DateSheet
           day={localDay}
-          onPick={(day) => void attempt(dispatch(moveWorkout(id, day)))}
+          onPick={(day) => void write(moveWorkout(id, day))}
           onClose={() => setSheet(null)}
         />
       )}

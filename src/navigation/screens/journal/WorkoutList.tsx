@@ -13,7 +13,7 @@ import { size, space } from "../../../theme";
 import { monthOf, type DaySpan } from "../../../training/trends";
 import type { LocalDay } from "../../../training/types";
 import { ReadFailure } from "../progress/ReadFailure";
-import { WorkoutCard } from "../summary/WorkoutCard";
+import { SavedWorkoutCard } from "../summary/SavedWorkoutCard";
 import { MonthCalendar } from "./MonthCalendar";
 
 const Entry = memo(function Entry({
@@ -24,7 +24,7 @@ const Entry = memo(function Entry({
   const { t } = useTranslation("sets");
   return (
     <View style={styles.entry}>
-      <WorkoutCard
+      <SavedWorkoutCard
         testID="journal-row"
         workout={entry}
         mark={

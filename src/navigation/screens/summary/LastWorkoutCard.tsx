@@ -5,7 +5,7 @@ import { Badge, EmptyState } from "../../../components";
 import { useLastWorkoutQuery } from "../../../store/progress/reads";
 import { ReadFailure } from "../progress/ReadFailure";
 import { Section } from "../progress/Section";
-import { WorkoutCard } from "./WorkoutCard";
+import { SavedWorkoutCard } from "./SavedWorkoutCard";
 
 export function LastWorkoutCard(): ReactElement {
   const { t } = useTranslation(["summary", "records"]);
@@ -18,7 +18,7 @@ export function LastWorkoutCard(): ReactElement {
         <EmptyState title={t("noWorkouts")} message={t("noWorkoutsHint")} />
       )}
       {read.data && (
-        <WorkoutCard
+        <SavedWorkoutCard
           testID="last-workout"
           workout={read.data.workout}
           mark={

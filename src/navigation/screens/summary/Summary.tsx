@@ -11,11 +11,11 @@ import {
   Screen,
   SwitchRow,
   Text,
-  useAttempt,
   useConfirm,
 } from "../../../components";
 import { useWorkoutName } from "../../../hooks/useWorkoutName";
-import { useAppDispatch, useAppSelector } from "../../../store/hooks";
+import { useWrite } from "../../../hooks/useWrite";
+import { useAppSelector } from "../../../store/hooks";
 import { useWorkoutReportQuery } from "../../../store/progress/reads";
 import { selectEnrollment } from "../../../store/setup/selectors";
 import {
@@ -45,8 +45,7 @@ export function Summary(): ReactNode {
 
 function LiveSummary({ workout, plan, sets }: LiveWorkout): ReactElement {
   const { t } = useTranslation(["summary", "records", "common"]);
-  const dispatch = useAppDispatch();
-  const attempt = useAttempt();
+  const write = useWrite();
   const confirm = useConfirm();
   const share = useShare();
   const nameOf = useWorkoutName();
@@ -71,7 +70,7 @@ function LiveSummary({ workout, plan, sets }: LiveWorkout): ReactElement {
       confirmLabel: t("common:discard"),
       destructive: true,
     });
-    if (agreed) await attempt(dispatch(discardWorkout()));
+    if (agreed) await write(discardWorkout());
   }
 
   return (
@@ -98,7 +97,7 @@ function LiveSummary({ workout, plan, sets }: LiveWorkout): ReactElement {
           }}
           primary={{
             label: t("common:save"),
-            onPress: () => void attempt(dispatch(saveWorkout({ keepDayOpen }))),
+            onPress: () => void write(saveWorkout({ keepDayOpen })),
           }}
         />
       }
@@ -133,10 +132,7 @@ function LiveSummary({ workout, plan, sets }: LiveWorkout): ReactElement {
           <MusclesWorked sets={sets} />
         </>
       )}
-      <WorkoutNote
-        stored={workout.note}
-        save={(note) => dispatch(noteLiveWorkout(note))}
-      />
+      <WorkoutNote stored={workout.note} save={noteLiveWorkout} />
       <Button
         variant="dangerPlain"
         size="small"

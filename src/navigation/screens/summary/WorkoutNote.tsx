@@ -1,16 +1,18 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { TextField, useAttempt } from "../../../components";
+import { TextField } from "../../../components";
+import { useWrite } from "../../../hooks/useWrite";
+import type { AppThunk } from "../../../store/types";
 
 interface WorkoutNoteProps {
   stored: string;
   /** Called for every keystroke, so that no way of leaving loses the text. */
-  save: (note: string) => Promise<void>;
+  save: (note: string) => AppThunk;
 }
 
 export function WorkoutNote({ stored, save }: WorkoutNoteProps): ReactElement {
   const { t } = useTranslation("summary");
-  const attempt = useAttempt();
+  const write = useWrite();
   const [note, setNote] = useState(stored);
   return (
     <TextField
@@ -20,7 +22,7 @@ export function WorkoutNote({ stored, save }: WorkoutNoteProps): ReactElement {
       value={note}
       onChangeText={(text) => {
         setNote(text);
-        void attempt(save(text));
+        void write(save(text));
       }}
     />
   );

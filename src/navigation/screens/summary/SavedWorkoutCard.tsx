@@ -8,7 +8,7 @@ import { radius, space } from "../../../theme";
 import type { Workout } from "../../../training/types";
 import { WorkoutStats } from "./WorkoutStats";
 
-interface WorkoutCardProps {
+interface SavedWorkoutCardProps {
   workout: Workout;
   /** Stands opposite the date. */
   mark: ReactNode;
@@ -16,11 +16,11 @@ interface WorkoutCardProps {
 }
 
 /** A saved workout in short. It opens the workout's detail. */
-export function WorkoutCard({
+export function SavedWorkoutCard({
   workout,
   mark,
   testID,
-}: WorkoutCardProps): ReactElement {
+}: SavedWorkoutCardProps): ReactElement {
   const format = useFormat();
   const navigation = useNavigation();
   const nameOf = useWorkoutName();
