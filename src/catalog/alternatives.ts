@@ -10,9 +10,11 @@ function sharedWork(a: ExerciseFacts, b: ExerciseFacts): number {
   return total(Math.min) / total(Math.max);
 }
 
-/** An id ends in its movement: "press", "fly", "row". */
-function movement({ id }: ExerciseFacts): string {
-  return id.slice(id.lastIndexOf("-") + 1);
+/** An id's last word is its movement ("press"), and counts for more than the rest ("floor"). */
+function sharedWords(a: ExerciseFacts, b: ExerciseFacts): number {
+  const [inA, inB] = [a.id.split("-"), b.id.split("-")];
+  const shared = inA.filter((word) => inB.includes(word)).length;
+  return shared + (inA.at(-1) === inB.at(-1) ? 5 : 0);
 }
 
 function closeness(original: ExerciseFacts, other: ExerciseFacts): number {
@@ -21,7 +23,7 @@ function closeness(original: ExerciseFacts, other: ExerciseFacts): number {
   return (
     10 * sharedWork(original, other) +
     3 * Number(other.pattern === original.pattern) +
-    3 * Number(movement(other) === movement(original)) +
+    0.5 * sharedWords(original, other) +
     Number(other.perSide === original.perSide) -
     Math.max(0, levelsHarder)
   );

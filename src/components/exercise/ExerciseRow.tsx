@@ -9,6 +9,8 @@ import { Text } from "../Text";
 import { Touchable } from "../Touchable";
 import { ExerciseThumbnail } from "./ExerciseThumbnail";
 
+const MUSCLES_SHOWN = 3;
+
 export interface ExerciseRowProps {
   exercise: Exercise;
   /** Shows what a tap does. */
@@ -22,14 +24,10 @@ export const ExerciseRow = memo(function ExerciseRow({
   onPress,
 }: ExerciseRowProps): ReactElement {
   const { t } = useTranslation(["exercise", "common"]);
-  const details = exercise.bundled
-    ? [
-        exercise.primaryMuscles
-          .map((muscle) => t(`common:muscle.${muscle}`))
-          .join(", "),
-        exercise.needsBench && t("bench"),
-      ]
-    : [t(`common:muscleGroup.${exercise.muscleGroup}`), t("own")];
+  const muscles = [...exercise.primaryMuscles, ...exercise.secondaryMuscles]
+    .slice(0, MUSCLES_SHOWN)
+    .map((muscle) => t(`common:muscle.${muscle}`));
+  const kind = t(exercise.bundled ? `common:level.${exercise.level}` : "own");
   return (
     <Touchable
       testID="exercise-row"
@@ -39,8 +37,11 @@ export const ExerciseRow = memo(function ExerciseRow({
       <ExerciseThumbnail exercise={exercise} size={68} />
       <View style={styles.words}>
         <Text variant="label">{exercise.name}</Text>
-        <Text variant="caption" tone="muted">
-          {details.filter(Boolean).join(" · ")}
+        <Text variant="caption" tone="muted" numberOfLines={1}>
+          {muscles.join(", ")}
+        </Text>
+        <Text variant="tiny" tone="muted">
+          {exercise.needsBench ? `${kind} · ${t("bench")}` : kind}
         </Text>
       </View>
       <Icon icon={icon} tone="faint" size={18} />

@@ -2,7 +2,7 @@ import type { ComponentProps, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ChipRow } from "../Chip";
-import { Text } from "../Text";
+import { Field } from "../Field";
 import { MuscleGroupChips } from "./MuscleGroupChips";
 
 interface MuscleGroupFieldProps extends ComponentProps<
@@ -13,22 +13,16 @@ interface MuscleGroupFieldProps extends ComponentProps<
 
 export function MuscleGroupField({
   error,
-  ...props
+  ...chips
 }: MuscleGroupFieldProps): ReactElement {
   const { t } = useTranslation("library");
   return (
-    <View role="radiogroup" aria-label={t("muscleGroup")}>
-      <Text variant="captionStrong" tone="muted">
-        {t("muscleGroup")}
-      </Text>
-      <ChipRow wrap>
-        <MuscleGroupChips {...props} />
-      </ChipRow>
-      {error ? (
-        <Text role="alert" variant="caption" tone="danger">
-          {error}
-        </Text>
-      ) : null}
-    </View>
+    <Field label={t("muscleGroup")} error={error}>
+      <View role="radiogroup" aria-label={t("muscleGroup")}>
+        <ChipRow wrap>
+          <MuscleGroupChips {...chips} />
+        </ChipRow>
+      </View>
+    </Field>
   );
 }

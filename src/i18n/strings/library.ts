@@ -4,6 +4,7 @@ export const library = defineStrings({
   en: {
     title: "Exercise Library",
     createOwn: "Create your own exercise",
+    toProgress: "Go to your progress",
     technique: "How to do it",
     breathing: "Breathing",
     mistake: "Common mistake",
@@ -64,6 +65,7 @@ export const library = defineStrings({
   fr: {
     title: "Exercices",
     createOwn: "Créer votre exercice",
+    toProgress: "Aller à vos progrès",
     technique: "Exécution",
     breathing: "Respiration",
     mistake: "Erreur fréquente",
@@ -124,6 +126,7 @@ export const library = defineStrings({
   de: {
     title: "Übungen",
     createOwn: "Eigene Übung anlegen",
+    toProgress: "Zu deinem Fortschritt",
     technique: "So geht’s",
     breathing: "Atmung",
     mistake: "Häufiger Fehler",
@@ -184,6 +187,7 @@ export const library = defineStrings({
   es: {
     title: "Ejercicios",
     createOwn: "Crea tu propio ejercicio",
+    toProgress: "Ir a tu progreso",
     technique: "Cómo se hace",
     breathing: "Respiración",
     mistake: "Error frecuente",
@@ -244,6 +248,7 @@ export const library = defineStrings({
   it: {
     title: "Esercizi",
     createOwn: "Crea un tuo esercizio",
+    toProgress: "Vai ai tuoi progressi",
     technique: "Come si esegue",
     breathing: "Respirazione",
     mistake: "Errore comune",

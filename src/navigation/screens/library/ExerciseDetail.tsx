@@ -3,24 +3,26 @@ import {
   type StaticScreenProps,
 } from "@react-navigation/native";
 import Archive from "lucide-react-native/icons/archive";
+import ChartLine from "lucide-react-native/icons/chart-line";
 import Pencil from "lucide-react-native/icons/pencil";
-import type { ReactElement } from "react";
+import { useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
 import {
-  Banner,
-  Card,
-  IconButton,
-  Screen,
-  Text,
-  useAttempt,
-} from "../../../components";
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ScrollView,
+} from "react-native";
+import { Banner, Card, IconButton, Screen, Text } from "../../../components";
 import { ExerciseVideo } from "../../../components/exercise";
-import { useAppDispatch, useAppSelector } from "../../../store/hooks";
+import { useWrite } from "../../../hooks/useWrite";
+import { useAppSelector } from "../../../store/hooks";
 import { selectOwnExercise } from "../../../store/library/selectors";
 import { saveOwnExercise } from "../../../store/library/thunks";
 import { selectExerciseOf } from "../../../store/setup/selectors";
 import { space } from "../../../theme";
+import { ExerciseProgress } from "../progress/ExerciseProgress";
+import { Section } from "../progress/Section";
 import { ExerciseFactBadges } from "./ExerciseFactBadges";
 import { ExerciseNoteRow } from "./ExerciseNoteRow";
 import { MusclesWorked } from "./MusclesWorked";
@@ -36,8 +38,9 @@ export function ExerciseDetail({
   const { exerciseId } = route.params;
   const { t } = useTranslation(["library", "common"]);
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
-  const attempt = useAttempt();
+  const write = useWrite();
+  const scroller = useRef<ScrollView>(null);
+  const progressTop = useRef(0);
   const { height } = useWindowDimensions();
   const exercise = useAppSelector(selectExerciseOf)(exerciseId);
   const own = useAppSelector((state) => selectOwnExercise(state, exerciseId));
@@ -45,16 +48,26 @@ export function ExerciseDetail({
   return (
     <Screen
       testID="exercise-detail"
+      scrollRef={scroller}
       actions={
-        own && (
+        <>
           <IconButton
-            icon={Pencil}
-            label={t("editor.edit")}
+            icon={ChartLine}
+            label={t("toProgress")}
             onPress={() =>
-              navigation.navigate("ExerciseEditor", { exerciseId })
+              scroller.current?.scrollTo({ y: progressTop.current })
             }
           />
-        )
+          {own && (
+            <IconButton
+              icon={Pencil}
+              label={t("editor.edit")}
+              onPress={() =>
+                navigation.navigate("ExerciseEditor", { exerciseId })
+              }
+            />
+          )}
+        </>
       }
     >
       <View style={styles.top}>
@@ -73,9 +86,7 @@ export function ExerciseDetail({
             action={{
               label: t("archived.restore"),
               onPress: () =>
-                void attempt(
-                  dispatch(saveOwnExercise({ ...own, archived: false })),
-                ),
+                void write(saveOwnExercise({ ...own, archived: false })),
             }}
           />
         )}
@@ -87,9 +98,24 @@ export function ExerciseDetail({
         </Card>
         {exercise.bundled && <ExerciseFactBadges exercise={exercise} />}
       </View>
-      {exercise.cues.length > 0 && <Technique exercise={exercise} />}
+      {exercise.cues.length > 0 && (
+        <Section title={t("technique")}>
+          <Technique exercise={exercise} />
+        </Section>
+      )}
       <ExerciseNoteRow exercise={exercise} />
-      {exercise.bundled && <MusclesWorked exercise={exercise} />}
+      {exercise.bundled && (
+        <Section title={t("muscles.title")}>
+          <MusclesWorked exercise={exercise} />
+        </Section>
+      )}
+      <View
+        onLayout={({ nativeEvent }) => {
+          progressTop.current = nativeEvent.layout.y;
+        }}
+      >
+        <ExerciseProgress exerciseId={exerciseId} />
+      </View>
       {own && !own.archived && <RemoveExerciseButton exercise={own} />}
     </Screen>
   );

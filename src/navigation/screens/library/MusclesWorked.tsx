@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { ExerciseFacts, Muscle } from "../../../catalog/types";
-import { Card, SectionHeading, Text } from "../../../components";
+import { Card, Text } from "../../../components";
 import { MuscleFigure, muscleIntensity } from "../../../components/exercise";
 import { radius, space, useTheme } from "../../../theme";
 
@@ -14,24 +14,21 @@ export function MusclesWorked({
   const { t } = useTranslation("library");
   const { colors } = useTheme();
   return (
-    <View style={styles.section}>
-      <SectionHeading title={t("muscles.title")} />
-      <Card style={styles.card}>
-        <MuscleFigure intensity={muscleIntensity([exercise])} width={250} />
-        <View style={styles.legends}>
-          <Legend
-            title={t("muscles.primary")}
-            color={colors.musclePrimary}
-            muscles={exercise.primaryMuscles}
-          />
-          <Legend
-            title={t("muscles.secondary")}
-            color={colors.muscleSecondary}
-            muscles={exercise.secondaryMuscles}
-          />
-        </View>
-      </Card>
-    </View>
+    <Card style={styles.card}>
+      <MuscleFigure intensity={muscleIntensity([exercise])} width={250} />
+      <View style={styles.legends}>
+        <Legend
+          title={t("muscles.primary")}
+          color={colors.musclePrimary}
+          muscles={exercise.primaryMuscles}
+        />
+        <Legend
+          title={t("muscles.secondary")}
+          color={colors.muscleSecondary}
+          muscles={exercise.secondaryMuscles}
+        />
+      </View>
+    </Card>
   );
 }
 
@@ -60,7 +57,6 @@ function Legend({ title, color, muscles }: LegendProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  section: { gap: 10 },
   card: { alignItems: "center", gap: space.xs, paddingTop: space.sm },
   legends: { flexDirection: "row", alignSelf: "stretch", gap: space.sm },
   legend: { flex: 1, alignItems: "center", gap: space.xxs },

@@ -9,7 +9,6 @@ import {
   Divider,
   Icon,
   NumberBadge,
-  SectionHeading,
   Text,
   type IconShape,
 } from "../../../components";
@@ -18,33 +17,30 @@ import { space } from "../../../theme";
 export function Technique({ exercise }: { exercise: Exercise }): ReactElement {
   const { t } = useTranslation("library");
   return (
-    <View style={styles.section}>
-      <SectionHeading title={t("technique")} />
-      <Card style={styles.card}>
-        {exercise.bundled && <Text>{exercise.setup}</Text>}
-        <View role="list" style={styles.section}>
-          {exercise.cues.map((cue, index) => (
-            <View key={index} role="listitem" style={[styles.line, styles.cue]}>
-              <NumberBadge value={index + 1} />
-              <Text variant="row" style={styles.words}>
-                {cue}
-              </Text>
-            </View>
-          ))}
-        </View>
-        {exercise.bundled && (
-          <>
-            <Divider />
-            <Tip icon={Wind} title={t("breathing")} text={exercise.breathing} />
-            <Tip
-              icon={TriangleAlert}
-              title={t("mistake")}
-              text={exercise.mistake}
-            />
-          </>
-        )}
-      </Card>
-    </View>
+    <Card style={styles.card}>
+      {exercise.bundled && <Text>{exercise.setup}</Text>}
+      <View role="list" style={styles.cues}>
+        {exercise.cues.map((cue, index) => (
+          <View key={index} role="listitem" style={[styles.line, styles.cue]}>
+            <NumberBadge value={index + 1} />
+            <Text variant="row" style={styles.words}>
+              {cue}
+            </Text>
+          </View>
+        ))}
+      </View>
+      {exercise.bundled && (
+        <>
+          <Divider />
+          <Tip icon={Wind} title={t("breathing")} text={exercise.breathing} />
+          <Tip
+            icon={TriangleAlert}
+            title={t("mistake")}
+            text={exercise.mistake}
+          />
+        </>
+      )}
+    </Card>
   );
 }
 
@@ -71,7 +67,7 @@ function Tip({ icon, title, text }: TipProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  section: { gap: 10 },
+  cues: { gap: 10 },
   card: { gap: space.lg },
   line: { flexDirection: "row", gap: space.md },
   cue: { alignItems: "center" },

@@ -6,18 +6,13 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScrollView } from "react-native";
 import { useAnimatedRef } from "react-native-reanimated";
-import {
-  AddCard,
-  EmptyState,
-  IconButton,
-  Screen,
-  useAttempt,
-} from "../../../components";
-import { useAppDispatch, useAppSelector } from "../../../store/hooks";
+import { AddCard, EmptyState, IconButton, Screen } from "../../../components";
+import { useWrite } from "../../../hooks/useWrite";
+import { useAppSelector } from "../../../store/hooks";
 import { selectOwnTemplates } from "../../../store/setup/selectors";
 import { reorderTemplates } from "../../../store/setup/thunks";
 import type { Template } from "../../../training/types";
-import { BuiltInSheet } from "./BuiltInSheet";
+import { TemplateSheet } from "../journal/TemplateSheet";
 import { OwnWorkoutCard } from "./OwnWorkoutCard";
 import { OwnWorkoutMenu } from "./OwnWorkoutMenu";
 import { DraggableList, PositionRow } from "./Reordering";
@@ -26,17 +21,16 @@ import type { TemplateEditorParams } from "./useTemplateForm";
 export function MyWorkouts(): ReactElement {
   const { t } = useTranslation("ownWorkouts");
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
-  const attempt = useAttempt();
+  const write = useWrite();
   const scroller = useAnimatedRef<ScrollView>();
   const templates = useAppSelector(selectOwnTemplates);
   const [menuId, setMenuId] = useState<string | null>(null);
-  const [showsBuiltIns, setShowsBuiltIns] = useState(false);
+  const [isCopying, setIsCopying] = useState(false);
   const chosen = templates.find(({ id }) => id === menuId);
 
   function edit(params: TemplateEditorParams): void {
     setMenuId(null);
-    setShowsBuiltIns(false);
+    setIsCopying(false);
     navigation.navigate("TemplateEditor", params);
   }
 
@@ -45,7 +39,7 @@ export function MyWorkouts(): ReactElement {
   }
 
   function reorder(order: Template[]): void {
-    void attempt(dispatch(reorderTemplates(order.map(({ id }) => id))));
+    void write(reorderTemplates(order.map(({ id }) => id)));
   }
 
   return (
@@ -88,14 +82,11 @@ export function MyWorkouts(): ReactElement {
       )}
       <AddCard
         icon={Copy}
-        label={t("copyBuiltIn")}
-        onPress={() => setShowsBuiltIns(true)}
+        label={t("copyExisting")}
+        onPress={() => setIsCopying(true)}
       />
-      {showsBuiltIns && (
-        <BuiltInSheet
-          onPick={duplicate}
-          onClose={() => setShowsBuiltIns(false)}
-        />
+      {isCopying && (
+        <TemplateSheet onPick={duplicate} onClose={() => setIsCopying(false)} />
       )}
       {chosen && (
         <OwnWorkoutMenu

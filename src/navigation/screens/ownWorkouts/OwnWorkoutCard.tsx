@@ -23,7 +23,7 @@ export function OwnWorkoutCard({
   onMore,
 }: OwnWorkoutCardProps): ReactElement {
   const { t } = useTranslation(["ownWorkouts", "common"]);
-  const summaryOf = useTemplateSummary();
+  const summary = useTemplateSummary(items);
   return (
     <Card padded={false} style={styles.card}>
       <Touchable testID="own-workout" onPress={onOpen} style={styles.body}>
@@ -32,7 +32,7 @@ export function OwnWorkoutCard({
         </Text>
         <Text variant="heading">{name}</Text>
         <Text variant="caption" tone="muted">
-          {summaryOf(items)}
+          {summary}
         </Text>
         <View aria-hidden style={styles.thumbnails}>
           {items.slice(0, THUMBNAILS).map(({ exerciseId }, index) => (

@@ -31,11 +31,11 @@ export function TemplateEditor({
   const dispatch = useAppDispatch();
   const attempt = useAttempt();
   const toast = useToast();
-  const summaryOf = useTemplateSummary();
   const scroller = useAnimatedRef<ScrollView>();
   const { name, slots, template, hasChanges, change, add } = useTemplateForm(
     route.params,
   );
+  const summary = useTemplateSummary(template.items);
   const leave = useLeaveGuard(hasChanges);
   const [isPicking, setIsPicking] = useState(false);
   const [showsErrors, setShowsErrors] = useState(false);
@@ -68,9 +68,7 @@ export function TemplateEditor({
         onChangeText={(typed) => change({ name: typed })}
       />
       <View style={styles.items}>
-        <SectionHeading
-          title={isEmpty ? t("exercises") : summaryOf(template.items)}
-        />
+        <SectionHeading title={isEmpty ? t("exercises") : summary} />
         {!isEmpty && (
           <TemplateItems
             slots={slots}

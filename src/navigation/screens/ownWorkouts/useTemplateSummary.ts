@@ -1,24 +1,11 @@
 import { useTranslation } from "react-i18next";
-import { useFormat } from "../../../hooks/useFormat";
 import { useAppSelector } from "../../../store/hooks";
-import {
-  selectExerciseOf,
-  selectProfile,
-} from "../../../store/setup/selectors";
-import { estimateMinutes } from "../../../training/duration";
+import { selectMinutesOf } from "../../../store/setup/selectors";
 import type { TemplateItem } from "../../../training/types";
 
 /** 25 min · 4 exercises */
-export function useTemplateSummary(): (
-  items: readonly TemplateItem[],
-) => string {
+export function useTemplateSummary(items: TemplateItem[]): string {
   const { t } = useTranslation();
-  const format = useFormat();
-  const exerciseOf = useAppSelector(selectExerciseOf);
-  const { restDefaultSec } = useAppSelector(selectProfile);
-  return (items) =>
-    [
-      format.duration(estimateMinutes(items, exerciseOf, restDefaultSec) * 60),
-      t("exerciseCount", { count: items.length }),
-    ].join(" · ");
+  const minutes = useAppSelector(selectMinutesOf)(items);
+  return `${t("minutes", { minutes })} · ${t("exerciseCount", { count: items.length })}`;
 }

@@ -1,0 +1,97 @@
+import facts from "../src/catalog/data/exercises.json";
+import de from "../src/catalog/data/text/de.json";
+import { expect, openApp, restartApp, test } from "./support";
+import { openExercise, pickExercise } from "./support/library";
+import {
+  button,
+  endWorkout,
+  logSet,
+  saveWorkout,
+  startWorkout,
+} from "./support/workout";
+
+test("check 11: language", async ({ page }) => {
+  await openApp(page, { lang: "de" });
+  await page.getByRole("tab", { name: "Übungen" }).click();
+  await pickExercise(page, "Bankdrücken");
+
+  const { cues, setup, breathing, mistake } = de["bench-press"];
+  await expect(
+    page.getByRole("heading", { name: "Bankdrücken" }),
+  ).toBeVisible();
+  await expect(page.getByRole("listitem")).toContainText(cues);
+  for (const text of [setup, breathing, mistake])
+    await expect(page.getByText(text)).toBeVisible();
+  await expect(
+    page.getByRole("img", { name: /^Beanspruchte Muskeln: Brust, .*Trizeps/ }),
+  ).toBeVisible();
+});
+
+test("search ignores accents and word order, and knows English names", async ({
+  page,
+}) => {
+  await openApp(page, { lang: "fr" });
+  await page.getByRole("tab", { name: "Exercices" }).click();
+  const search = page.getByRole("textbox", { name: "Rechercher un exercice" });
+  for (const query of ["couche developpe", "bench press"]) {
+    await search.fill("zzz");
+    await expect(page.getByText("Aucun exercice trouvé")).toBeVisible();
+    await search.fill(query);
+    await expect(
+      page.getByText("Développé couché", { exact: true }),
+    ).toBeInViewport();
+  }
+});
+
+test("filters narrow the list, and an empty one leads back to all", async ({
+  page,
+}) => {
+  await openApp(page, { lang: "en" });
+  await page.getByRole("tab", { name: "Exercises" }).click();
+  await page.getByRole("radio", { name: "Chest" }).click();
+  await page.getByRole("checkbox", { name: "No bench" }).click();
+  await expect(page.getByTestId("exercise-row")).toHaveCount(
+    facts.filter((entry) => entry.muscleGroup === "chest" && !entry.needsBench)
+      .length,
+  );
+  await expect(page.getByText("Bench Press")).toBeHidden();
+
+  await page.getByRole("checkbox", { name: "Mine" }).click();
+  await button(page, "Show all exercises").click();
+  await expect(page.getByText("Bench Press")).toBeInViewport();
+});
+
+test("a search made far down the list shows its best match", async ({
+  page,
+}) => {
+  await openApp(page, { lang: "en" });
+  await page.getByRole("tab", { name: "Exercises" }).click();
+  await page.getByText("Bench Press").hover();
+  await page.mouse.wheel(0, 5000);
+  await expect(page.getByText("Bench Press")).toBeHidden();
+  await page.getByRole("textbox", { name: "Search exercises" }).fill("squat");
+  await expect(page.getByText("Squat", { exact: true })).toBeInViewport();
+});
+
+test("an exercise shows the user's history and keeps their note", async ({
+  page,
+}) => {
+  await openApp(page, { model: "manual_b", units: "lb", lang: "en" });
+  await startWorkout(page);
+  await logSet(page, { reps: 9, weight: 35 });
+  await endWorkout(page);
+  await saveWorkout(page);
+
+  await openExercise(page, "Floor Press");
+  await button(page, "Go to your progress").click();
+  await expect(page.getByTestId("exercise-progress")).toBeInViewport();
+  await expect(page.getByTestId("exercise-progress")).toContainText("35 lb");
+  await button(page, "Add a note").click();
+  await page.getByRole("dialog").getByRole("textbox").fill("Use the thick mat");
+  await button(page, "Done").click();
+  await expect(button(page, "Use the thick mat")).toBeVisible();
+
+  await restartApp(page);
+  await openExercise(page, "Floor Press");
+  await expect(button(page, "Use the thick mat")).toBeVisible();
+});
