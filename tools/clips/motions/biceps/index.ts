@@ -1,0 +1,5 @@
+import type { Motions } from "../../motion/types";
+import { BENCH_CURLS } from "./benchCurls";
+import { STANDING_CURLS } from "./standingCurls";
+
+export const BICEPS: Motions = { ...STANDING_CURLS, ...BENCH_CURLS };
