@@ -4,7 +4,10 @@ import type { ExerciseFacts, ExerciseText } from "../../src/catalog/types";
 import type { Motion } from "./motion/types";
 import { MOTIONS } from "./motions";
 
-export interface Clip { exercise: ExerciseFacts; motion: Motion }
+export interface Clip {
+  exercise: ExerciseFacts;
+  motion: Motion;
+}
 
 export const EXERCISES = exercises as ExerciseFacts[];
 export const ENGLISH: Record<string, ExerciseText> = english;
@@ -20,7 +23,11 @@ export function clipOf(id: string): Clip {
 /** A muscle group's name stands for those of its exercises that have a motion. */
 export function clipsNamed(names: string[]): Clip[] {
   return names.flatMap((name) => {
-    const group = EXERCISES.filter(({ id, muscleGroup }) => muscleGroup === name && id in MOTIONS);
-    return group.length > 0 ? group.map(({ id }) => clipOf(id)) : [clipOf(name)];
+    const group = EXERCISES.filter(
+      ({ id, muscleGroup }) => muscleGroup === name && id in MOTIONS,
+    );
+    return group.length > 0
+      ? group.map(({ id }) => clipOf(id))
+      : [clipOf(name)];
   });
 }

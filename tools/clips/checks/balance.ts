@@ -10,25 +10,41 @@ import type { Findings } from "./findings";
 type Segment = [from: Bone, to: Bone, kg: number];
 
 const SEGMENTS: Segment[] = [
-  ["pelvis", "neck", 40], ["head", "head", 6],
-  ...SIDES.flatMap((side): Segment[] => [[`upperArm${side}`, `forearm${side}`, 2.3], [`forearm${side}`, `hand${side}`, 1.8], [`thigh${side}`, `shin${side}`, 8], [`shin${side}`, `foot${side}`, 4.9]]),
+  ["pelvis", "neck", 40],
+  ["head", "head", 6],
+  ...SIDES.flatMap((side): Segment[] => [
+    [`upperArm${side}`, `forearm${side}`, 2.3],
+    [`forearm${side}`, `hand${side}`, 1.8],
+    [`thigh${side}`, `shin${side}`, 8],
+    [`shin${side}`, `foot${side}`, 4.9],
+  ]),
 ];
 const DUMBBELL_KG = 10;
 /** The ball of a planted foot is 2 cm above its sole. */
 const PLANTED_WITHIN = 2.6;
 
-export function isPlanted(motion: Motion, { bones }: Figure, side: Side): boolean {
+export function isPlanted(
+  motion: Motion,
+  { bones }: Figure,
+  side: Side,
+): boolean {
   const ball = bones[`toes${side}`].position;
   return Math.min(ball.y, distanceToFurniture(motion)(ball)) < PLANTED_WITHIN;
 }
 
 function centreOfMass({ bones, dumbbells }: Figure): Vector3 {
   const masses = [
-    ...SEGMENTS.map(([from, to, kg]) => ({ position: bones[from].position.clone().lerp(bones[to].position, 0.47), kg })),
+    ...SEGMENTS.map(([from, to, kg]) => ({
+      position: bones[from].position.clone().lerp(bones[to].position, 0.47),
+      kg,
+    })),
     ...dumbbells.map(({ position }) => ({ position, kg: DUMBBELL_KG })),
   ];
   const total = masses.reduce((sum, { kg }) => sum + kg, 0);
-  return masses.reduce((centre, { position, kg }) => centre.addScaledVector(position, kg / total), new Vector3());
+  return masses.reduce(
+    (centre, { position, kg }) => centre.addScaledVector(position, kg / total),
+    new Vector3(),
+  );
 }
 
 /** A figure that stands on its feet alone keeps its weight over them, except in mid-step. */
@@ -39,11 +55,27 @@ export function checkBalance(motion: Motion, findings: Findings): void {
     const figure = figureAt(motion, moment);
     const planted = SIDES.filter((side) => isPlanted(motion, figure, side));
     const label = describeMoment(moment);
-    findings.expect("balance", `the number of planted feet, with no \`rests\` (${label})`, planted.length, [1, 2]);
+    findings.expect(
+      "balance",
+      `the number of planted feet, with no \`rests\` (${label})`,
+      planted.length,
+      [1, 2],
+    );
     if (planted.length === 0) continue;
-    const { min, max } = new Box3().setFromPoints(planted.flatMap((side) => [figure.bones[`foot${side}`].position, figure.bones[`toes${side}`].position]));
+    const { min, max } = new Box3().setFromPoints(
+      planted.flatMap((side) => [
+        figure.bones[`foot${side}`].position,
+        figure.bones[`toes${side}`].position,
+      ]),
+    );
     const { x, z } = centreOfMass(figure);
-    findings.expect("balance", `the centre of mass's x (${label})`, x, [min.x - 6, max.x + 6]);
-    findings.expect("balance", `the centre of mass's z (${label})`, z, [min.z - 3, max.z + 2]);
+    findings.expect("balance", `the centre of mass's x (${label})`, x, [
+      min.x - 6,
+      max.x + 6,
+    ]);
+    findings.expect("balance", `the centre of mass's z (${label})`, z, [
+      min.z - 3,
+      max.z + 2,
+    ]);
   }
 }

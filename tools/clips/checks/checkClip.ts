@@ -14,20 +14,45 @@ const PREVIEW_SIZE = 160;
 
 function checkEquipment({ exercise, motion }: Clip, findings: Findings): void {
   const benches = Number(exercise.needsBench);
-  findings.expect("catalog", "the number of dumbbells", figureAt(motion, START).dumbbells.length, [exercise.dumbbells, exercise.dumbbells]);
-  findings.expect("catalog", "the number of benches", motion.on && motion.on.kind !== "mat" ? 1 : 0, [benches, benches]);
+  findings.expect(
+    "catalog",
+    "the number of dumbbells",
+    figureAt(motion, START).dumbbells.length,
+    [exercise.dumbbells, exercise.dumbbells],
+  );
+  findings.expect(
+    "catalog",
+    "the number of benches",
+    motion.on && motion.on.kind !== "mat" ? 1 : 0,
+    [benches, benches],
+  );
 }
 
 function tintedPerThousand(picture: Picture): number {
   let tinted = 0;
-  for (let at = 0; at < picture.length; at += 4) if (picture[at]! > Math.max(60, 2 * picture[at + 2]!)) tinted++;
+  for (let at = 0; at < picture.length; at += 4)
+    if (picture[at]! > Math.max(60, 2 * picture[at + 2]!)) tinted++;
   return (1000 * tinted) / PREVIEW_SIZE ** 2;
 }
 
-function checkMusclesShow({ exercise, motion }: Clip, findings: Findings): void {
-  const render = createRenderer(stageFor(motion), tintFor({ ...exercise, secondaryMuscles: [] }, motion.side), PREVIEW_SIZE);
-  const shown = samples(motion, 1).flatMap((moment) => render(sceneAt(motion, moment))).map(tintedPerThousand);
-  findings.expect("muscle hidden", "the primary muscles' best share of 1000 pixels", Math.max(...shown), [1.5, 1000]);
+function checkMusclesShow(
+  { exercise, motion }: Clip,
+  findings: Findings,
+): void {
+  const render = createRenderer(
+    stageFor(motion),
+    tintFor({ ...exercise, secondaryMuscles: [] }, motion.side),
+    PREVIEW_SIZE,
+  );
+  const shown = samples(motion, 1)
+    .flatMap((moment) => render(sceneAt(motion, moment)))
+    .map(tintedPerThousand);
+  findings.expect(
+    "muscle hidden",
+    "the primary muscles' best share of 1000 pixels",
+    Math.max(...shown),
+    [1.5, 1000],
+  );
 }
 
 export function checkClip(clip: Clip): Findings["failures"] {

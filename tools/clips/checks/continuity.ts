@@ -8,7 +8,10 @@ import { figureAt } from "../scene/scene";
 import { isPlanted } from "./balance";
 import type { Findings } from "./findings";
 
-interface Still { figure: Figure; label: string }
+interface Still {
+  figure: Figure;
+  label: string;
+}
 
 const MOST_DEGREES_PER_FRAME = 28;
 const MOST_CM_PER_FRAME = 20;
@@ -16,18 +19,47 @@ const MOST_CM_PER_FRAME = 20;
 function checkPops(stills: Still[], findings: Findings): void {
   stills.slice(1).forEach(({ figure, label }, index) => {
     for (const bone of BONES) {
-      const [before, now] = [stills[index]!.figure.bones[bone], figure.bones[bone]];
-      findings.expect("pop", `${bone}'s turn in one frame (${label})`, before.rotation.angleTo(now.rotation) / RADIANS, [0, MOST_DEGREES_PER_FRAME]);
-      findings.expect("pop", `${bone}'s travel in one frame (${label})`, before.position.distanceTo(now.position), [0, MOST_CM_PER_FRAME]);
+      const [before, now] = [
+        stills[index]!.figure.bones[bone],
+        figure.bones[bone],
+      ];
+      findings.expect(
+        "pop",
+        `${bone}'s turn in one frame (${label})`,
+        before.rotation.angleTo(now.rotation) / RADIANS,
+        [0, MOST_DEGREES_PER_FRAME],
+      );
+      findings.expect(
+        "pop",
+        `${bone}'s travel in one frame (${label})`,
+        before.position.distanceTo(now.position),
+        [0, MOST_CM_PER_FRAME],
+      );
     }
   });
 }
 
-function expectSamePose(a: Figure, b: Figure, travel: Vector3, place: string, findings: Findings): void {
+function expectSamePose(
+  a: Figure,
+  b: Figure,
+  travel: Vector3,
+  place: string,
+  findings: Findings,
+): void {
   for (const bone of BONES) {
     const [from, to] = [a.bones[bone], b.bones[bone]];
-    findings.expect("loop seam", `${bone}'s jump ${place}`, from.position.clone().add(travel).distanceTo(to.position), [0, 0.3]);
-    findings.expect("loop seam", `${bone}'s turn ${place}`, from.rotation.angleTo(to.rotation) / RADIANS, [0, 2]);
+    findings.expect(
+      "loop seam",
+      `${bone}'s jump ${place}`,
+      from.position.clone().add(travel).distanceTo(to.position),
+      [0, 0.3],
+    );
+    findings.expect(
+      "loop seam",
+      `${bone}'s turn ${place}`,
+      from.rotation.angleTo(to.rotation) / RADIANS,
+      [0, 2],
+    );
   }
 }
 
@@ -36,22 +68,43 @@ function checkFeet(motion: Motion, stills: Still[], findings: Findings): void {
     let touchdown: Vector3 | undefined;
     for (const { figure, label } of stills) {
       const ball = figure.bones[`toes${side}`].position.clone().setY(0);
-      touchdown = isPlanted(motion, figure, side) ? (touchdown ?? ball) : undefined;
-      if (touchdown) findings.expect("foot slide", `foot${side}'s drift (${label})`, ball.distanceTo(touchdown), [0, 0.3]);
+      touchdown = isPlanted(motion, figure, side)
+        ? (touchdown ?? ball)
+        : undefined;
+      if (touchdown)
+        findings.expect(
+          "foot slide",
+          `foot${side}'s drift (${label})`,
+          ball.distanceTo(touchdown),
+          [0, 0.3],
+        );
     }
   }
 }
 
 export function checkContinuity(motion: Motion, findings: Findings): void {
   const moments = timeline(motion);
-  const stills = moments.map((moment) => ({ figure: figureAt(motion, moment), label: describeMoment(moment) }));
+  const stills = moments.map((moment) => ({
+    figure: figureAt(motion, moment),
+    label: describeMoment(moment),
+  }));
   checkPops(stills, findings);
   checkFeet(motion, stills, findings);
 
   // A walk may end further along, because the dissolve to the next camera hides the way back.
   const [first, last] = [stills[0]!.figure, stills.at(-1)!.figure];
-  const travel = last.bones.pelvis.position.clone().sub(first.bones.pelvis.position).setY(0);
+  const travel = last.bones.pelvis.position
+    .clone()
+    .sub(first.bones.pelvis.position)
+    .setY(0);
   expectSamePose(first, last, travel, "from the end to the start", findings);
   const swap = moments.findIndex(({ mirrored }) => mirrored);
-  if (swap > 0) expectSamePose(stills[swap - 1]!.figure, stills[swap]!.figure, travel.setScalar(0), "at the change of sides", findings);
+  if (swap > 0)
+    expectSamePose(
+      stills[swap - 1]!.figure,
+      stills[swap]!.figure,
+      travel.setScalar(0),
+      "at the change of sides",
+      findings,
+    );
 }

@@ -7,14 +7,22 @@ function fingerprint(motion: Motion): string {
   return samples(motion, 2)
     .map((moment) => figureAt(motion, moment))
     .flatMap(({ bones, dumbbells }) => [...Object.values(bones), ...dumbbells])
-    .flatMap(({ position, rotation }) => [...position, ...[...rotation].map((part) => part * 10)])
+    .flatMap(({ position, rotation }) => [
+      ...position,
+      ...[...rotation].map((part) => part * 10),
+    ])
     .map(Math.round)
     .join();
 }
 
 /** Every exercise has a motion of its own, and every motion an exercise. */
-export function checkCoverage(exerciseIds: string[], motions: Motions): string[] {
-  const problems = exerciseIds.filter((id) => !(id in motions)).map((id) => `${id} has no motion`);
+export function checkCoverage(
+  exerciseIds: string[],
+  motions: Motions,
+): string[] {
+  const problems = exerciseIds
+    .filter((id) => !(id in motions))
+    .map((id) => `${id} has no motion`);
   const owners = new Map<string, string>();
   for (const [id, motion] of Object.entries(motions)) {
     if (!exerciseIds.includes(id)) problems.push(`${id} is not in the catalog`);

@@ -7,7 +7,10 @@ import { FAR, type Sdf } from "../shapes/sdf";
 
 export type Distance = (point: Vector3) => number;
 
-export function distanceTo(shape: Sdf, { position, rotation }: Frame): Distance {
+export function distanceTo(
+  shape: Sdf,
+  { position, rotation }: Frame,
+): Distance {
   const inverse = rotation.clone().invert();
   const local = new Vector3();
   return (point) => {
@@ -17,5 +20,7 @@ export function distanceTo(shape: Sdf, { position, rotation }: Frame): Distance 
 }
 
 export function distanceToFurniture({ on }: Motion): Distance {
-  return on ? distanceTo(FURNITURE[on.kind].sdf, furnitureFrame(on)) : () => FAR;
+  return on
+    ? distanceTo(FURNITURE[on.kind].sdf, furnitureFrame(on))
+    : () => FAR;
 }

@@ -6,11 +6,14 @@ import { MOTIONS } from "../motions";
 const names = process.argv.slice(2);
 const allIds = EXERCISES.map(({ id }) => id);
 
-for (const clip of clipsNamed(names.length > 0 ? names : allIds.filter((id) => id in MOTIONS))) {
+for (const clip of clipsNamed(
+  names.length > 0 ? names : allIds.filter((id) => id in MOTIONS),
+)) {
   process.stdout.write(`${clip.exercise.id}: `);
   const failures = checkClip(clip);
   console.log(failures.size > 0 ? "FAILED" : "ok");
-  for (const [check, { message }] of failures) console.log(`  ${check}: ${message}`);
+  for (const [check, { message }] of failures)
+    console.log(`  ${check}: ${message}`);
   if (failures.size > 0) process.exitCode = 1;
 }
 

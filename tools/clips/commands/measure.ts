@@ -16,13 +16,38 @@ for (const { exercise, motion } of clipsNamed(process.argv.slice(2))) {
     const scene = sceneAt(motion, moment);
     const { bones, measures, dumbbells } = scene.figure;
     const joints = {
-      hips: bones.pelvis, head: bones.head,
-      ...sided((side) => ({ shoulder: bones[`upperArm${side}`], elbow: bones[`forearm${side}`], wrist: bones[`hand${side}`], knee: bones[`shin${side}`], ankle: bones[`foot${side}`] })),
+      hips: bones.pelvis,
+      head: bones.head,
+      ...sided((side) => ({
+        shoulder: bones[`upperArm${side}`],
+        elbow: bones[`forearm${side}`],
+        wrist: bones[`hand${side}`],
+        knee: bones[`shin${side}`],
+        ankle: bones[`foot${side}`],
+      })),
     };
     console.log(`${exercise.id}, ${describeMoment(moment)}`);
-    console.log("  angles:", ...Object.entries(measures).filter(([, value]) => Math.round(value) !== 0).map(([name, value]) => `${name}=${Math.round(value)}`));
-    console.log("  joints:", ...Object.entries(joints).map(([name, { position }]) => name + rounded(position)));
-    console.log("  dumbbells:", ...dumbbells.map(({ position }) => rounded(position)));
-    console.log("  gaps:", ...[...supportGaps(motion, scene)].filter(([, gap]) => gap < NEARBY).map(([bone, gap]) => `${bone}=${gap.toFixed(1)}`));
+    console.log(
+      "  angles:",
+      ...Object.entries(measures)
+        .filter(([, value]) => Math.round(value) !== 0)
+        .map(([name, value]) => `${name}=${Math.round(value)}`),
+    );
+    console.log(
+      "  joints:",
+      ...Object.entries(joints).map(
+        ([name, { position }]) => name + rounded(position),
+      ),
+    );
+    console.log(
+      "  dumbbells:",
+      ...dumbbells.map(({ position }) => rounded(position)),
+    );
+    console.log(
+      "  gaps:",
+      ...[...supportGaps(motion, scene)]
+        .filter(([, gap]) => gap < NEARBY)
+        .map(([bone, gap]) => `${bone}=${gap.toFixed(1)}`),
+    );
   }
 }

@@ -1,7 +1,7 @@
 import { mix, ramp } from "../math/scalar";
 import type { Paint } from "../mesh/types";
 import type { MusclePoint } from "../shapes/loft";
-import { FAR } from "../shapes/sdf";
+import { FAR, ellipsoid } from "../shapes/sdf";
 import {
   LEG_LENGTH,
   LOFTS,
@@ -19,6 +19,9 @@ const SHORTS_GREY = 0.085;
 const HEM_GREY = 0.05;
 const SHOE_GREY = 0.09;
 const SOLE_GREY = 0.8;
+
+/** The shorts hide other muscles, and show the glutes as a sewn-in panel. */
+const seatPanel = ellipsoid([10, 88.5, -9], [11.5, 9, 11]);
 
 function muscleAt(point: BodyPoint): MusclePoint {
   if (isOnArm(point)) return LOFTS.arm.muscleAt(...point.inArm);
@@ -59,14 +62,19 @@ export function paintBody(x: number, y: number, z: number): Paint {
     );
     grey = mix(grey, shoe, ramp(0.12, -0.12, point.shoe - point.leg));
   }
+  const inPanel = Math.min(-seatPanel(...point.at), point.at[0] - 0.5);
+  const shown = inPanel > -1.5 ? "glutes" : muscle;
   return {
     grey,
     cloth,
-    fibre,
-    muscle: muscleId(muscle, side),
-    belly: belly * ramp(0, 2.5, depth),
-    // Dark hems make a tinted muscle read as a panel of the shorts.
-    tintable: ramp(-0.15, 0.35, depth) * (1 - hem),
+    fibre: fibre * (1 - cloth),
+    muscle: muscleId(shown, side),
+    belly: shown === muscle ? belly * ramp(0, 2.5, depth) : 0,
+    tintable: mix(
+      ramp(-0.15, 0.35, depth),
+      ramp(-0.2, 0.3, inPanel) * (1 - hem),
+      cloth,
+    ),
     bones: boneWeights(point, side),
   };
 }

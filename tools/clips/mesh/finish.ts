@@ -59,14 +59,31 @@ function compacted(triangles: Uint32Array): Mesh["caster"] {
 }
 
 function pick(vectors: Float32Array, vertices: Uint32Array): Float32Array {
-  return Float32Array.from({ length: vertices.length * 3 }, (_, at) => vectors[vertices[Math.floor(at / 3)]! * 3 + (at % 3)]!);
+  return Float32Array.from(
+    { length: vertices.length * 3 },
+    (_, at) => vectors[vertices[Math.floor(at / 3)]! * 3 + (at % 3)]!,
+  );
 }
 
-function caster({ triangles, positions }: Surface, target: number): Mesh["caster"] {
+function caster(
+  { triangles, positions }: Surface,
+  target: number,
+): Mesh["caster"] {
   const welded = MeshoptSimplifier.generatePositionRemap(positions, 3);
   const closed = compacted(triangles.map((vertex) => welded[vertex]!));
-  const coarse = compacted(MeshoptSimplifier.simplify(closed.triangles, pick(positions, closed.vertices), 3, target * 3, 1)[0]);
-  return { ...coarse, vertices: coarse.vertices.map((vertex) => closed.vertices[vertex]!) };
+  const coarse = compacted(
+    MeshoptSimplifier.simplify(
+      closed.triangles,
+      pick(positions, closed.vertices),
+      3,
+      target * 3,
+      1,
+    )[0],
+  );
+  return {
+    ...coarse,
+    vertices: coarse.vertices.map((vertex) => closed.vertices[vertex]!),
+  };
 }
 
 function strongestBones(paints: Paint[]): Influences {
@@ -96,7 +113,11 @@ export function finish(
       ? simplified(dense, densePaints, options.triangles)
       : dense.triangles,
   );
-  const surface = { positions: pick(dense.positions, kept.vertices), normals: pick(dense.normals, kept.vertices), triangles: kept.triangles };
+  const surface = {
+    positions: pick(dense.positions, kept.vertices),
+    normals: pick(dense.normals, kept.vertices),
+    triangles: kept.triangles,
+  };
   const paints = [...kept.vertices].map((vertex) => densePaints[vertex]!);
   return {
     ...surface,

@@ -15,19 +15,38 @@ function fieldOf(value: unknown, name: string): unknown {
 }
 
 /** Every field follows its own curve through the waypoints that mention it. */
-function blend(knots: Knot<unknown>[], progress: number, path: string): unknown {
+function blend(
+  knots: Knot<unknown>[],
+  progress: number,
+  path: string,
+): unknown {
   const given = knots.filter(({ value }) => value !== undefined);
   const example = given[0]?.value;
   if (typeof example === "number") {
-    const ends = knots.filter((knot) => knot.value !== undefined || knot.at === 0 || knot.at === 1);
-    return monotoneCurve(ends.map(({ at, value }) => ({ at, value: Number(value ?? 0) })), progress);
+    const ends = knots.filter(
+      (knot) => knot.value !== undefined || knot.at === 0 || knot.at === 1,
+    );
+    return monotoneCurve(
+      ends.map(({ at, value }) => ({ at, value: Number(value ?? 0) })),
+      progress,
+    );
   }
-  if (typeof example !== "object") return given.findLast(({ at }) => at <= progress)?.value;
+  if (typeof example !== "object")
+    return given.findLast(({ at }) => at <= progress)?.value;
 
-  const blendField = (name: string): unknown => blend(knots.map(({ at, value }) => ({ at, value: fieldOf(value, name) })), progress, `${path}.${name}`);
-  const names = [...new Set(given.flatMap(({ value }) => Object.keys(value as object)))];
-  if (!Array.isArray(example)) return Object.fromEntries(names.map((name) => [name, blendField(name)]));
-  if (knots[0]?.value === undefined) throw new Error(`${path} must be set, because a move changes it`);
+  const blendField = (name: string): unknown =>
+    blend(
+      knots.map(({ at, value }) => ({ at, value: fieldOf(value, name) })),
+      progress,
+      `${path}.${name}`,
+    );
+  const names = [
+    ...new Set(given.flatMap(({ value }) => Object.keys(value as object))),
+  ];
+  if (!Array.isArray(example))
+    return Object.fromEntries(names.map((name) => [name, blendField(name)]));
+  if (knots[0]?.value === undefined)
+    throw new Error(`${path} must be set, because a move changes it`);
   return names.map(blendField);
 }
 
@@ -36,20 +55,44 @@ function footInFlight(from: Vec3, to: Vec3, share: number): Vec3 {
   const climbs = to[1] - from[1] > LEDGE;
   const across = ramp(climbs ? 0.3 : 0.06, 0.94, share);
   const level = mix(from[1], to[1], ramp(0, climbs ? 0.65 : 1, share));
-  return [mix(from[0], to[0], across), level + STEP_CLEARANCE * Math.sin(Math.PI * share), mix(from[2], to[2], across)];
+  return [
+    mix(from[0], to[0], across),
+    level + STEP_CLEARANCE * Math.sin(Math.PI * share),
+    mix(from[2], to[2], across),
+  ];
 }
 
-export function poseAt({ start, moves }: Motion, { move, progress, mirrored }: Moment): Pose {
+export function poseAt(
+  { start, moves }: Motion,
+  { move, progress, mirrored }: Moment,
+): Pose {
   const { via = [], to, step } = moves[move]!;
-  const first = amend(start, ...moves.slice(0, move).map((earlier) => earlier.to));
+  const first = amend(
+    start,
+    ...moves.slice(0, move).map((earlier) => earlier.to),
+  );
   const last = amend(first, to);
-  const waypoints = via.map(({ when, ...change }, index) => ({ at: when ?? (index + 1) / (via.length + 1), value: bySide(change) }));
-  const pose = blend([{ at: 0, value: first }, ...waypoints, { at: 1, value: last }], progress, "start") as Pose;
+  const waypoints = via.map(({ when, ...change }, index) => ({
+    at: when ?? (index + 1) / (via.length + 1),
+    value: bySide(change),
+  }));
+  const pose = blend(
+    [{ at: 0, value: first }, ...waypoints, { at: 1, value: last }],
+    progress,
+    "start",
+  ) as Pose;
   for (const side of SIDES) {
-    const [flight, origin, target] = [step?.[side], legOf(first, side).at, legOf(last, side).at];
+    const [flight, origin, target] = [
+      step?.[side],
+      legOf(first, side).at,
+      legOf(last, side).at,
+    ];
     if (!flight || !origin || !target) continue;
     const share = clamp((progress - flight[0]) / (flight[1] - flight[0]));
-    pose[`leg${side}`] = { ...legOf(pose, side), at: footInFlight(origin, target, share) };
+    pose[`leg${side}`] = {
+      ...legOf(pose, side),
+      at: footInFlight(origin, target, share),
+    };
   }
   return mirrored ? mirror(pose) : pose;
 }

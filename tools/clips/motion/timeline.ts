@@ -3,7 +3,11 @@ import type { Motion, Rep } from "./types";
 
 export const FPS = 24;
 
-export interface Moment { move: number; progress: number; mirrored?: boolean }
+export interface Moment {
+  move: number;
+  progress: number;
+  mirrored?: boolean;
+}
 
 export const START: Moment = { move: 0, progress: 0 };
 
@@ -14,7 +18,12 @@ const TEMPO: Record<Rep, { seconds: number; returnTakes: number }> = {
   even: { seconds: 1.5, returnTakes: 1 },
   cycle: { seconds: 1.25, returnTakes: 0 },
 };
-const PAUSE_SECONDS = { opening: 0.2, between: 0.08, turning: 0.25, closing: 0.3 };
+const PAUSE_SECONDS = {
+  opening: 0.2,
+  between: 0.08,
+  turning: 0.25,
+  closing: 0.3,
+};
 
 /** Part minimum-jerk, as limbs move, and part smoothstep, which is steadier under load. */
 function ease(t: number): number {
@@ -26,33 +35,62 @@ function hold(moment: Moment, seconds: number): Moment[] {
 }
 
 function sweep({ rep, moves }: Motion, stretch: number): Moment[] {
-  return moves.flatMap(({ seconds = TEMPO[rep].seconds, pause = PAUSE_SECONDS.between }, move) => {
-    const frames = 2 * Math.round((seconds * FPS) / 2) * stretch;
-    const moments = Array.from({ length: frames }, (_, frame) => ({ move, progress: ease((frame + 1) / frames) }));
-    return [...moments, ...hold({ move, progress: 1 }, move < moves.length - 1 ? pause : 0)];
-  });
+  return moves.flatMap(
+    ({ seconds = TEMPO[rep].seconds, pause = PAUSE_SECONDS.between }, move) => {
+      const frames = 2 * Math.round((seconds * FPS) / 2) * stretch;
+      const moments = Array.from({ length: frames }, (_, frame) => ({
+        move,
+        progress: ease((frame + 1) / frames),
+      }));
+      return [
+        ...moments,
+        ...hold({ move, progress: 1 }, move < moves.length - 1 ? pause : 0),
+      ];
+    },
+  );
 }
 
 function oneRep(motion: Motion): Moment[] {
   const out = [...hold(START, PAUSE_SECONDS.opening), ...sweep(motion, 1)];
   if (motion.rep === "cycle") return out;
-  const turning = hold(out.at(-1)!, motion.moves.at(-1)?.pause ?? PAUSE_SECONDS.turning);
-  return [...out, ...turning, ...sweep(motion, TEMPO[motion.rep].returnTakes).reverse(), START];
+  const turning = hold(
+    out.at(-1)!,
+    motion.moves.at(-1)?.pause ?? PAUSE_SECONDS.turning,
+  );
+  return [
+    ...out,
+    ...turning,
+    ...sweep(motion, TEMPO[motion.rep].returnTakes).reverse(),
+    START,
+  ];
 }
 
 /** Every frame that one camera sees. */
 export function timeline(motion: Motion): Moment[] {
   const rep = oneRep(motion);
-  const reps = motion.alternate ? [...rep, ...rep.map((moment) => ({ ...moment, mirrored: true }))] : rep;
+  const reps = motion.alternate
+    ? [...rep, ...rep.map((moment) => ({ ...moment, mirrored: true }))]
+    : rep;
   return [...reps, ...hold(reps.at(-1)!, PAUSE_SECONDS.closing)];
 }
 
 /** The start, then `perMove` evenly spread moments of each move. */
 export function samples({ moves }: Motion, perMove: number): Moment[] {
-  return [START, ...moves.flatMap((_, move) => Array.from({ length: perMove }, (_, index) => ({ move, progress: (index + 1) / perMove })))];
+  return [
+    START,
+    ...moves.flatMap((_, move) =>
+      Array.from({ length: perMove }, (_, index) => ({
+        move,
+        progress: (index + 1) / perMove,
+      })),
+    ),
+  ];
 }
 
 export function describeMoment({ move, progress, mirrored }: Moment): string {
-  const place = move + progress === 0 ? "start" : `move ${move + 1} at ${Math.round(progress * 100)}%`;
+  const place =
+    move + progress === 0
+      ? "start"
+      : `move ${move + 1} at ${Math.round(progress * 100)}%`;
   return mirrored ? `mirrored ${place}` : place;
 }

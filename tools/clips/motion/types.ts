@@ -12,10 +12,16 @@ export interface View {
   azimuth: number;
   elevation: number;
   /** A close-up frames only what lies above or below a height. */
-  above?: number; below?: number;
+  above?: number;
+  below?: number;
 }
 
-export interface Placement { kind: FurnitureKind; x?: number; z?: number; turn?: number }
+export interface Placement {
+  kind: FurnitureKind;
+  x?: number;
+  z?: number;
+  turn?: number;
+}
 
 /** A pose passed through without stopping; `when` is its share of the move. */
 export type Waypoint = PoseChange & { when?: number };
@@ -26,7 +32,8 @@ export interface Move {
   to: PoseChange;
   /** The share of the move in which a foot is carried to its new spot. */
   step?: Partial<Record<Side, Range>>;
-  seconds?: number; pause?: number;
+  seconds?: number;
+  pause?: number;
   /** What a coach would demand at the end of the move. */
   form?: Ranges;
 }

@@ -8,4 +8,13 @@ import { LEGS } from "./legs";
 import { SHOULDERS } from "./shoulders";
 import { TRICEPS } from "./triceps";
 
-export const MOTIONS: Motions = { ...CHEST, ...BACK, ...SHOULDERS, ...BICEPS, ...TRICEPS, ...LEGS, ...CORE, ...FULL_BODY };
+export const MOTIONS: Motions = {
+  ...CHEST,
+  ...BACK,
+  ...SHOULDERS,
+  ...BICEPS,
+  ...TRICEPS,
+  ...LEGS,
+  ...CORE,
+  ...FULL_BODY,
+};

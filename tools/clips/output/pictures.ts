@@ -20,11 +20,16 @@ export function onBackground(picture: Picture, theme: Theme): Uint8Array {
 }
 
 export function withStraightAlpha(picture: Picture): Uint8Array {
-  return Uint8Array.from(picture.map((value, at) => (at % 4 === 3 ? value : (value * 255) / (picture[at | 3] || 255))));
+  return Uint8Array.from(
+    picture.map((value, at) =>
+      at % 4 === 3 ? value : (value * 255) / (picture[at | 3] || 255),
+    ),
+  );
 }
 
 export function crossfade(from: Picture, to: Picture, share: number): Picture {
   const mixed = new Uint8ClampedArray(from.length);
-  for (let at = 0; at < mixed.length; at++) mixed[at] = mix(from[at]!, to[at]!, share);
+  for (let at = 0; at < mixed.length; at++)
+    mixed[at] = mix(from[at]!, to[at]!, share);
   return mixed;
 }

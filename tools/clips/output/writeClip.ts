@@ -3,21 +3,39 @@ import { START, timeline } from "../motion/timeline";
 import type { Motion } from "../motion/types";
 import { inProject } from "../paths";
 import { stageFor } from "../render/camera";
-import { createRenderer, type Picture, type Renderer } from "../render/renderer";
+import {
+  createRenderer,
+  type Picture,
+  type Renderer,
+} from "../render/renderer";
 import { tintFor } from "../render/shade";
 import { sceneAt } from "../scene/scene";
 import { encode } from "./ffmpeg";
-import { THEMES, crossfade, onBackground, withStraightAlpha, type Theme } from "./pictures";
+import {
+  BACKGROUNDS,
+  THEMES,
+  crossfade,
+  withStraightAlpha,
+  type Theme,
+} from "./pictures";
+import { toYuv } from "./yuv";
 
 export const VIDEO_SIZE = 720;
-const THUMBNAIL_SIZE = 480;
+const THUMBNAIL_SIZE = 432;
 const DISSOLVE_FRAMES = 4;
 
-/** With these colour tags and accurate rounding, players decode the backgrounds exactly. */
+/** With these colour tags, players decode the backgrounds exactly. */
 const H264 = {
-  vf: "scale=out_color_matrix=bt709:flags=accurate_rnd,format=yuv420p",
-  colorspace: "bt709", color_primaries: "bt709", color_trc: "iec61966-2-1", color_range: "tv",
-  "c:v": "libx264", preset: "faster", crf: "26", g: "600", threads: "1", movflags: "+faststart",
+  colorspace: "bt709",
+  color_primaries: "bt709",
+  color_trc: "iec61966-2-1",
+  color_range: "tv",
+  "c:v": "libx264",
+  preset: "faster",
+  crf: "27",
+  g: "600",
+  threads: "1",
+  movflags: "+faststart",
 };
 const WEBP = { "c:v": "libwebp", quality: "78" };
 
@@ -33,7 +51,11 @@ export function thumbnailFile(id: string): string {
 function film(motion: Motion, render: Renderer): Picture[] {
   const drawn = new Map<string, Picture[]>();
   const frames = timeline(motion).map((moment) => {
-    const key = [moment.move, moment.progress.toFixed(6), moment.mirrored].join();
+    const key = [
+      moment.move,
+      moment.progress.toFixed(6),
+      moment.mirrored,
+    ].join();
     const pictures = drawn.get(key) ?? render(sceneAt(motion, moment));
     drawn.set(key, pictures);
     return pictures;
@@ -42,20 +64,49 @@ function film(motion: Motion, render: Renderer): Picture[] {
     const next = frames[0]![(camera + 1) % motion.views.length]!;
     return frames.map((pictures, frame) => {
       const share = 1 - (frames.length - 1 - frame) / DISSOLVE_FRAMES;
-      return share > 0 ? crossfade(pictures[camera]!, next, share) : pictures[camera]!;
+      return share > 0
+        ? crossfade(pictures[camera]!, next, share)
+        : pictures[camera]!;
     });
   });
 }
 
-function* themed(pictures: Picture[], theme: Theme): Generator<Uint8Array> {
-  for (const picture of pictures) yield onBackground(picture, theme);
+function themed(pictures: Picture[], theme: Theme): Uint8Array[] {
+  const frames = new Map(
+    [...new Set(pictures)].map((picture) => [
+      picture,
+      toYuv(picture, VIDEO_SIZE, BACKGROUNDS[theme]),
+    ]),
+  );
+  return pictures.map((picture) => frames.get(picture)!);
 }
 
 export async function writeClip({ exercise, motion }: Clip): Promise<void> {
   const stage = stageFor(motion);
   const tint = tintFor(exercise, motion.side);
   const pictures = film(motion, createRenderer(stage, tint, VIDEO_SIZE));
-  for (const theme of THEMES) await encode({ pixelFormat: "rgb24", size: VIDEO_SIZE, frames: themed(pictures, theme) }, H264, videoFile(exercise.id, theme));
-  const [opening] = createRenderer(stage, tint, THUMBNAIL_SIZE)(sceneAt(motion, START));
-  await encode({ pixelFormat: "rgba", size: THUMBNAIL_SIZE, frames: [withStraightAlpha(opening!)] }, WEBP, thumbnailFile(exercise.id));
+  for (const theme of THEMES)
+    await encode(
+      {
+        pixelFormat: "yuv420p",
+        size: VIDEO_SIZE,
+        frames: themed(pictures, theme),
+      },
+      H264,
+      videoFile(exercise.id, theme),
+    );
+  const [opening] = createRenderer(
+    stage,
+    tint,
+    THUMBNAIL_SIZE,
+  )(sceneAt(motion, START));
+  await encode(
+    {
+      pixelFormat: "rgba",
+      size: THUMBNAIL_SIZE,
+      frames: [withStraightAlpha(opening!)],
+    },
+    WEBP,
+    thumbnailFile(exercise.id),
+  );
 }

@@ -11,15 +11,28 @@ import { THEMES, onBackground } from "./pictures";
 const SHEET_WIDTH = 2000;
 
 function posesWanted({ moves }: Motion): number {
-  return 1 + moves.reduce((sum, { via = [], step }) => sum + Math.min(via.length, 2) + (step || via.length === 0 ? 2 : 1), 0);
+  return (
+    1 +
+    moves.reduce(
+      (sum, { via = [], step }) =>
+        sum + Math.min(via.length, 2) + (step || via.length === 0 ? 2 : 1),
+      0,
+    )
+  );
 }
 
 /** The start and the end of every move, with the remaining poses spread between them. */
 function momentsShown({ moves }: Motion, count: number): Moment[] {
-  return [START, ...moves.flatMap((_, move) => {
-    const poses = Math.ceil((count - 1 - move) / moves.length);
-    return Array.from({ length: poses }, (_, index) => ({ move, progress: (index + 1) / poses }));
-  })];
+  return [
+    START,
+    ...moves.flatMap((_, move) => {
+      const poses = Math.ceil((count - 1 - move) / moves.length);
+      return Array.from({ length: poses }, (_, index) => ({
+        move,
+        progress: (index + 1) / poses,
+      }));
+    }),
+  ];
 }
 
 /** Each exercise from its first camera on the light background, then from its second on the dark. */
@@ -29,11 +42,26 @@ export async function writeSheet(clips: Clip[], file: string): Promise<void> {
   const columns = (2 * poses) / rowsEach;
   const size = Math.floor(SHEET_WIDTH / columns);
   const frames = clips.flatMap(({ exercise, motion }) => {
-    const render = createRenderer(stageFor(motion), tintFor(exercise, motion.side), size);
-    const shots = momentsShown(motion, poses).map((moment) => render(sceneAt(motion, moment)));
-    return THEMES.flatMap((theme, camera) => shots.map((pictures) => onBackground(pictures[camera]!, theme)));
+    const render = createRenderer(
+      stageFor(motion),
+      tintFor(exercise, motion.side),
+      size,
+    );
+    const shots = momentsShown(motion, poses).map((moment) =>
+      render(sceneAt(motion, moment)),
+    );
+    return THEMES.flatMap((theme, camera) =>
+      shots.map((pictures) => onBackground(pictures[camera]!, theme)),
+    );
   });
-  const labels = clips.map(({ exercise }, index) => `drawtext=text=${exercise.id}:fontsize=20:x=4:y=${index * rowsEach * size + 2}`);
+  const labels = clips.map(
+    ({ exercise }, index) =>
+      `drawtext=text=${exercise.id}:fontsize=20:x=4:y=${index * rowsEach * size + 2}`,
+  );
   const vf = [`tile=${columns}x${clips.length * rowsEach}`, ...labels].join();
-  await encode({ pixelFormat: "rgb24", size, frames }, { vf, "frames:v": "1", update: "1" }, file);
+  await encode(
+    { pixelFormat: "rgb24", size, frames },
+    { vf, "frames:v": "1", update: "1" },
+    file,
+  );
 }

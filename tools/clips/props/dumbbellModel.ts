@@ -18,7 +18,7 @@ interface Part {
   grey: number;
 }
 
-const GREY = { plate: 0.105, core: 0.02, steel: 0.5, dial: 0.035, mark: 0.95 };
+const GREY = { plate: 0.085, core: 0.02, steel: 0.5, dial: 0.035, mark: 0.95 };
 const SLOT_HALF_WIDTH = 2;
 const BEVEL = 0.22;
 const PLATE_GAP = 0.26;

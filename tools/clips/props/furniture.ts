@@ -9,7 +9,7 @@ export interface Furniture {
 
 export const BENCH_HEIGHT = 44;
 const HINGE_Z = 22;
-const PAD_GREY = 0.17;
+const PAD_GREY = 0.2;
 const FRAME_GREY = 0.34;
 
 const base = union(
@@ -74,10 +74,10 @@ function declineBench(): Furniture {
   const posts = [
     rod([0, 35, 22], [0, 54, 22], 2.2),
     rod([0, 35, 44], [0, 70, 53], 2.2),
-    rod([0, 70, 53], [0, 60, 83], 2.2),
+    rod([0, 70, 53], [0, 61, 84], 2.2),
   ];
   return upholstered(
-    union(0.1, pad, roller(70, 53), roller(60, 83)),
+    union(0.1, pad, roller(70, 53), roller(61, 84)),
     union(0.6, frame, ...posts),
   );
 }
@@ -88,8 +88,8 @@ export const FURNITURE = {
     base,
   ),
   incline30: adjustableBench(30),
- incline45: adjustableBench(45),
- incline55: adjustableBench(55),
+  incline45: adjustableBench(45),
+  incline55: adjustableBench(55),
   upright: adjustableBench(82),
   decline: declineBench(),
   // The mat's top is at floor level, so a floor pose works with or without it.

@@ -8,10 +8,15 @@ export const CAMERA_DISTANCE = 560;
 const MARGIN = 0.065;
 
 /** `back` points from the subject to the viewer. */
-export interface Axes { back: Vector3; right: Vector3; up: Vector3 }
+export interface Axes {
+  back: Vector3;
+  right: Vector3;
+  up: Vector3;
+}
 
 export interface Camera extends Axes {
-  azimuth: number; eye: Vector3;
+  azimuth: number;
+  eye: Vector3;
   /** The middle of the picture, on a plane one unit from the eye. */
   centre: Vector2;
   /** Picture widths per unit on that plane. */
@@ -19,15 +24,26 @@ export interface Camera extends Axes {
 }
 
 /** What stays fixed for a whole clip. */
-export interface Stage { bounds: Sphere; cameras: Camera[] }
+export interface Stage {
+  bounds: Sphere;
+  cameras: Camera[];
+}
 
 export function axesFrom(azimuth: number, elevation: number): Axes {
-  const back = new Vector3().setFromSphericalCoords(1, (90 - elevation) * RADIANS, azimuth * RADIANS);
+  const back = new Vector3().setFromSphericalCoords(
+    1,
+    (90 - elevation) * RADIANS,
+    azimuth * RADIANS,
+  );
   const right = new Vector3(0, 1, 0).cross(back).normalize();
   return { back, right, up: back.clone().cross(right) };
 }
 
-function fitCamera(scenes: Scene[], { azimuth, elevation, above = -Infinity, below = Infinity }: View, target: Vector3): Camera {
+function fitCamera(
+  scenes: Scene[],
+  { azimuth, elevation, above = -Infinity, below = Infinity }: View,
+  target: Vector3,
+): Camera {
   const axes = axesFrom(azimuth, elevation);
   const eye = target.clone().addScaledVector(axes.back, CAMERA_DISTANCE);
   const seen = new Box2();
@@ -38,7 +54,11 @@ function fitCamera(scenes: Scene[], { azimuth, elevation, above = -Infinity, bel
       forEachProbe(part, (point) => {
         if (point.y < lowest || point.y > below) return;
         point.sub(eye);
-        seen.expandByPoint(projected.set(point.dot(axes.right), point.dot(axes.up)).divideScalar(-point.dot(axes.back)));
+        seen.expandByPoint(
+          projected
+            .set(point.dot(axes.right), point.dot(axes.up))
+            .divideScalar(-point.dot(axes.back)),
+        );
       });
     }
   }
@@ -49,10 +69,18 @@ function fitCamera(scenes: Scene[], { azimuth, elevation, above = -Infinity, bel
 /** Fixed cameras that hold the whole motion. */
 export function stageFor(motion: Motion): Stage {
   const moments = samples(motion, 6);
-  const mirrored = motion.alternate ? moments.map((moment) => ({ ...moment, mirrored: true })) : [];
-  const scenes = [...moments, ...mirrored].map((moment) => sceneAt(motion, moment));
+  const mirrored = motion.alternate
+    ? moments.map((moment) => ({ ...moment, mirrored: true }))
+    : [];
+  const scenes = [...moments, ...mirrored].map((moment) =>
+    sceneAt(motion, moment),
+  );
   const box = new Box3();
-  for (const part of scenes.flatMap(({ all }) => all)) forEachProbe(part, (point) => box.expandByPoint(point));
+  for (const part of scenes.flatMap(({ all }) => all))
+    forEachProbe(part, (point) => box.expandByPoint(point));
   const bounds = box.getBoundingSphere(new Sphere());
-  return { bounds, cameras: motion.views.map((view) => fitCamera(scenes, view, bounds.center)) };
+  return {
+    bounds,
+    cameras: motion.views.map((view) => fitCamera(scenes, view, bounds.center)),
+  };
 }

@@ -12,7 +12,11 @@ export type Picture = Uint8ClampedArray;
 /** Draws a scene from each of the stage's cameras. */
 export type Renderer = (scene: Scene) => Picture[];
 
-function project({ positions }: Placed, { eye, back, right, up, centre, zoom }: Camera, size: number): Float32Array {
+function project(
+  { positions }: Placed,
+  { eye, back, right, up, centre, zoom }: Camera,
+  size: number,
+): Float32Array {
   const screen = new Float32Array(positions.length);
   for (let at = 0; at < positions.length; at += 3) {
     const x = positions[at]! - eye.x;
@@ -28,7 +32,11 @@ function project({ positions }: Placed, { eye, back, right, up, centre, zoom }: 
   return screen;
 }
 
-export function createRenderer({ bounds, cameras }: Stage, tint: Float32Array, size: number): Renderer {
+export function createRenderer(
+  { bounds, cameras }: Stage,
+  tint: Float32Array,
+  size: number,
+): Renderer {
   const buffer = depthBuffer(size * SUPERSAMPLING);
   return ({ all }) => {
     // Sky light and the floor's shadow are the same from every camera.
@@ -41,7 +49,12 @@ export function createRenderer({ bounds, cameras }: Stage, tint: Float32Array, s
         const { triangles, fibre } = part.mesh;
         const screen = project(part, camera, buffer.size);
         rasterise(buffer, screen, triangles, index << LAYER_SHIFT);
-        return { triangles, fibre, screen, colours: shade(part, sky[index]!, key[index]!, camera, tint) };
+        return {
+          triangles,
+          fibre,
+          screen,
+          colours: shade(part, sky[index]!, key[index]!, camera, tint),
+        };
       });
       const picture = new Uint8ClampedArray(size * size * 4);
       drawFloor(picture, size, floor, camera, bounds);

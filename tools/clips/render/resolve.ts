@@ -5,9 +5,13 @@ export const SUPERSAMPLING = 2;
 /** A sample's owner is its layer's index above this bit, and its triangle's offset below. */
 export const LAYER_SHIFT = 24;
 
-export interface Layer { triangles: Uint32Array; screen: Float32Array; colours: Float32Array; fibre: Float32Array }
+export interface Layer {
+  triangles: Uint32Array;
+  screen: Float32Array;
+  colours: Float32Array;
+  fibre: Float32Array;
+}
 
-const SAMPLES = SUPERSAMPLING ** 2;
 const CONTOUR_INK = 0.28;
 const FIBRE_PATTERN = Float32Array.from({ length: 1024 }, (_, index) => {
   const angle = (index / 1024) * 2 * Math.PI;
@@ -16,11 +20,22 @@ const FIBRE_PATTERN = Float32Array.from({ length: 1024 }, (_, index) => {
 
 /** Darkens a thin line wherever the surface stands clear of what is behind it. */
 function contour({ size, depth }: DepthBuffer, sample: number): number {
-  const behind = Math.min(depth[sample - 2]!, depth[sample + 2]!, depth[sample - 2 * size]!, depth[sample + 2 * size]!);
+  const behind = Math.min(
+    depth[sample - 2]!,
+    depth[sample + 2]!,
+    depth[sample - 2 * size]!,
+    depth[sample + 2 * size]!,
+  );
   return 1 - CONTOUR_INK * ramp(2, 6, depth[sample]! - behind);
 }
 
-function addSample(sum: Float64Array, buffer: DepthBuffer, layers: Layer[], x: number, y: number): void {
+function addSample(
+  sum: Float64Array,
+  buffer: DepthBuffer,
+  layers: Layer[],
+  x: number,
+  y: number,
+): void {
   const sample = y * buffer.size + x;
   if (buffer.depth[sample] === 0) return;
   const owner = buffer.owner[sample]!;
@@ -42,17 +57,39 @@ function addSample(sum: Float64Array, buffer: DepthBuffer, layers: Layer[], x: n
 
   let ink = contour(buffer, sample);
   if (colours[a * 4 + 3]! > 0) {
-    const grain = Math.min(colours[a * 4 + 3]!, colours[b * 4 + 3]!, colours[c * 4 + 3]!);
-    ink *= 1 + grain * FIBRE_PATTERN[((w * fibre[a]! + u * fibre[b]! + v * fibre[c]!) * 64) & 1023]!;
+    const grain = Math.min(
+      colours[a * 4 + 3]!,
+      colours[b * 4 + 3]!,
+      colours[c * 4 + 3]!,
+    );
+    ink *=
+      1 +
+      grain *
+        FIBRE_PATTERN[
+          ((w * fibre[a]! + u * fibre[b]! + v * fibre[c]!) * 64) & 1023
+        ]!;
   }
-  sum[0]! += ink * (w * colours[a * 4]! + u * colours[b * 4]! + v * colours[c * 4]!);
-  sum[1]! += ink * (w * colours[a * 4 + 1]! + u * colours[b * 4 + 1]! + v * colours[c * 4 + 1]!);
-  sum[2]! += ink * (w * colours[a * 4 + 2]! + u * colours[b * 4 + 2]! + v * colours[c * 4 + 2]!);
+  sum[0]! +=
+    ink * (w * colours[a * 4]! + u * colours[b * 4]! + v * colours[c * 4]!);
+  sum[1]! +=
+    ink *
+    (w * colours[a * 4 + 1]! +
+      u * colours[b * 4 + 1]! +
+      v * colours[c * 4 + 1]!);
+  sum[2]! +=
+    ink *
+    (w * colours[a * 4 + 2]! +
+      u * colours[b * 4 + 2]! +
+      v * colours[c * 4 + 2]!);
   sum[3]! += 1;
 }
 
 /** Averages the samples into premultiplied RGBA, over the shadow already in `pixels`. */
-export function resolve(pixels: Uint8ClampedArray, buffer: DepthBuffer, layers: Layer[]): void {
+export function resolve(
+  pixels: Uint8ClampedArray,
+  buffer: DepthBuffer,
+  layers: Layer[],
+): void {
   const { depth, size: width } = buffer;
   const size = width / SUPERSAMPLING;
   const sum = new Float64Array(4);
@@ -61,14 +98,27 @@ export function resolve(pixels: Uint8ClampedArray, buffer: DepthBuffer, layers: 
       const x = column * SUPERSAMPLING;
       const y = row * SUPERSAMPLING;
       const sample = y * width + x;
-      if (depth[sample]! + depth[sample + 1]! + depth[sample + width]! + depth[sample + width + 1]! === 0) continue;
+      const falling = depth[sample]! + depth[sample + width + 1]!;
+      const rising = depth[sample + 1]! + depth[sample + width]!;
+      if (falling + rising === 0) continue;
       sum[0] = sum[1] = sum[2] = sum[3] = 0;
-      for (let corner = 0; corner < SAMPLES; corner++) addSample(sum, buffer, layers, x + (corner & 1), y + (corner >> 1));
+      addSample(sum, buffer, layers, x, y);
+      const firstGreen = sum[1];
+      addSample(sum, buffer, layers, x + 1, y + 1);
+      // Where one diagonal finds an even surface, the other would add nothing.
+      const isEven =
+        Math.abs(sum[1] - 2 * firstGreen) < 8 &&
+        Math.abs(falling - rising) < 0.2;
+      if (!isEven) {
+        addSample(sum, buffer, layers, x + 1, y);
+        addSample(sum, buffer, layers, x, y + 1);
+      }
+      const share = isEven ? 0.5 : 0.25;
       const at = (row * size + column) * 4;
-      pixels[at] = sum[0] / SAMPLES;
-      pixels[at + 1] = sum[1] / SAMPLES;
-      pixels[at + 2] = sum[2] / SAMPLES;
-      pixels[at + 3] = mix(pixels[at + 3]!, 255, sum[3] / SAMPLES);
+      pixels[at] = sum[0] * share;
+      pixels[at + 1] = sum[1] * share;
+      pixels[at + 2] = sum[2] * share;
+      pixels[at + 3] = mix(pixels[at + 3]!, 255, sum[3] * share);
     }
   }
   // The contour needs a row on either side, so the outer rows repeat their neighbours.

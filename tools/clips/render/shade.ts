@@ -10,19 +10,28 @@ const PRIMARY = 2;
 const SECONDARY = 1;
 /** Linear red, green and blue for no tint, SECONDARY and PRIMARY. */
 const HUES = Float32Array.of(0, 0, 0, 0.84, 0.37, 0.2, 0.9, 0.115, 0.025);
+/** These work as one, whichever side lifts. */
+const MIDLINE = ["abs", "lowerBack"];
 const FIBRE_CONTRAST = 0.045;
 const TONE_STEPS = 2048;
 
 /** Linear light up to 2, with a soft shoulder, as a display value. */
 const TONE = Float32Array.from({ length: 2 * TONE_STEPS + 1 }, (_, index) => {
   const light = index / TONE_STEPS;
-  const limited = light < 0.7 ? light : 0.7 + 0.3 * Math.tanh((light - 0.7) / 0.3);
+  const limited =
+    light < 0.7 ? light : 0.7 + 0.3 * Math.tanh((light - 0.7) / 0.3);
   return 255 * limited ** (1 / 2.2);
 });
 
-export function tintFor({ primaryMuscles, secondaryMuscles }: Pick<ExerciseFacts, "primaryMuscles" | "secondaryMuscles">, onlySide?: Side): Float32Array {
+export function tintFor(
+  {
+    primaryMuscles,
+    secondaryMuscles,
+  }: Pick<ExerciseFacts, "primaryMuscles" | "secondaryMuscles">,
+  onlySide?: Side,
+): Float32Array {
   return muscleTable((muscle, side) => {
-    if (onlySide && side !== onlySide) return 0;
+    if (onlySide && side !== onlySide && !MIDLINE.includes(muscle)) return 0;
     if (primaryMuscles.includes(muscle)) return PRIMARY;
     return secondaryMuscles.includes(muscle) ? SECONDARY : 0;
   });
@@ -30,11 +39,22 @@ export function tintFor({ primaryMuscles, secondaryMuscles }: Pick<ExerciseFacts
 
 /** The corners of a soft key light, above and to the left of the camera. */
 export function softbox({ azimuth }: Camera): Axes[] {
-  return [axesFrom(azimuth - 58, 32), axesFrom(azimuth - 42, 30), axesFrom(azimuth - 56, 46), axesFrom(azimuth - 38, 44)];
+  return [
+    axesFrom(azimuth - 58, 32),
+    axesFrom(azimuth - 42, 30),
+    axesFrom(azimuth - 56, 46),
+    axesFrom(azimuth - 38, 44),
+  ];
 }
 
 /** Red, green, blue and the strength of the fibre pattern, for each vertex. */
-export function shade({ mesh, normals }: Placed, sky: Float32Array, key: Float32Array, { azimuth, back }: Camera, tint: Float32Array): Float32Array {
+export function shade(
+  { mesh, normals }: Placed,
+  sky: Float32Array,
+  key: Float32Array,
+  { azimuth, back }: Camera,
+  tint: Float32Array,
+): Float32Array {
   const colours = new Float32Array(sky.length * 4);
   const toKey = axesFrom(azimuth - 48, 38).back;
   const toRim = axesFrom(azimuth + 130, 22).back;
@@ -44,8 +64,10 @@ export function shade({ mesh, normals }: Placed, sky: Float32Array, key: Float32
     const y = normals[vertex * 3 + 1]!;
     const z = normals[vertex * 3 + 2]!;
     const facing = clamp(x * back.x + y * back.y + z * back.z);
-    const fromSky = 0.24 * (1 + y) + 0.3 * clamp(x * toRim.x + y * toRim.y + z * toRim.z);
-    const fromKey = 0.88 * smoothMax(x * toKey.x + y * toKey.y + z * toKey.z, 0, 0.2);
+    const fromSky =
+      0.24 * (1 + y) + 0.3 * clamp(x * toRim.x + y * toRim.y + z * toRim.z);
+    const fromKey =
+      0.88 * smoothMax(x * toKey.x + y * toKey.y + z * toKey.z, 0, 0.2);
     const direct = sky[vertex]! * fromSky + key[vertex]! * fromKey;
     const diffuse = direct + 0.05 + 0.14 * facing + 0.1 * clamp(0.4 - y * 0.6);
 
@@ -53,14 +75,19 @@ export function shade({ mesh, normals }: Placed, sky: Float32Array, key: Float32
     for (let squarings = 0; squarings < 4; squarings++) highlight *= highlight;
     // The glow at grazing angles keeps dark props apart from a dark background.
     const grazing = (1 - facing) * (1 - facing) * (1 - facing);
-    const sheen = mesh.gloss * highlight * direct + grazing * (0.03 + 0.06 * diffuse);
+    const sheen =
+      mesh.gloss * highlight * direct + grazing * (0.03 + 0.06 * diffuse);
 
     const role = tint[mesh.muscle[vertex]!]! | 0;
     const tinted = role ? mesh.tintable[vertex]! : 0;
-    const dyed = 1 - mesh.cloth[vertex]! * 0.3;
+    const dyed = 1 - mesh.cloth[vertex]! * 0.15;
     for (let channel = 0; channel < 3; channel++) {
-      const light = mix(mesh.grey[vertex]!, HUES[role * 3 + channel]! * dyed, tinted) * diffuse + sheen;
-      colours[vertex * 4 + channel] = TONE[(clamp(light, 0, 2) * TONE_STEPS) | 0]!;
+      const light =
+        mix(mesh.grey[vertex]!, HUES[role * 3 + channel]! * dyed, tinted) *
+          diffuse +
+        sheen;
+      colours[vertex * 4 + channel] =
+        TONE[(clamp(light, 0, 2) * TONE_STEPS) | 0]!;
     }
     colours[vertex * 4 + 3] = FIBRE_CONTRAST * ramp(0.8, 1, tinted);
   }

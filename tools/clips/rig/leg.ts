@@ -1,13 +1,38 @@
 import type { Quaternion, Vector3 } from "three";
-import { ANKLE_HEIGHT, ANKLE_TO_BALL, LENGTH, SIGN, attach, type LegBone, type Side } from "../figure/skeleton";
-import { FORWARD, along, axis, chain, euler, pointIn, vector, type Frame } from "../math/frames";
+import {
+  ANKLE_HEIGHT,
+  ANKLE_TO_BALL,
+  LENGTH,
+  SIGN,
+  attach,
+  type LegBone,
+  type Side,
+} from "../figure/skeleton";
+import {
+  FORWARD,
+  along,
+  axis,
+  chain,
+  euler,
+  pointIn,
+  vector,
+  type Frame,
+} from "../math/frames";
 import { length, type Vec3 } from "../math/scalar";
 import type { Leg } from "./pose";
 import { limbSpan, reachFor, type Limb, type LimbAim } from "./twoBone";
 
-export interface SolvedLeg { bones: Record<LegBone, Frame>; bend: number; miss: number }
+export interface SolvedLeg {
+  bones: Record<LegBone, Frame>;
+  bend: number;
+  miss: number;
+}
 
-interface Footing { ankle: Vector3; foot: Quaternion; toes: Quaternion }
+interface Footing {
+  ankle: Vector3;
+  foot: Quaternion;
+  toes: Quaternion;
+}
 
 const LEG: Limb = { upper: LENGTH.thigh, lower: LENGTH.shin, jointFaces: 1 };
 const UNLOCKED_KNEE = 5;
@@ -15,11 +40,21 @@ const UNLOCKED_KNEE = 5;
 const STANDING_SPREAD = 0.8;
 
 /** The heel rises about the ball of the foot, which stays put. */
-function footing(at: Vec3, { toeOut = 0, heel = 0 }: Leg, sign: number): Footing {
+function footing(
+  at: Vec3,
+  { toeOut = 0, heel = 0 }: Leg,
+  sign: number,
+): Footing {
   const toes = euler(0, toeOut * sign);
   const foot = euler(heel, toeOut * sign);
   const flatAnkle = vector(at, sign).add(vector([0, ANKLE_HEIGHT, 0]));
-  return { ankle: flatAnkle.add(axis(toes, ANKLE_TO_BALL)).sub(axis(foot, ANKLE_TO_BALL)), foot, toes };
+  return {
+    ankle: flatAnkle
+      .add(axis(toes, ANKLE_TO_BALL))
+      .sub(axis(foot, ANKLE_TO_BALL)),
+    foot,
+    toes,
+  };
 }
 
 function hipJoint(pelvis: Frame, side: Side): Vector3 {
@@ -29,14 +64,30 @@ function hipJoint(pelvis: Frame, side: Side): Vector3 {
 /** How far the pelvis must sink for a standing foot to reach its spot. */
 export function excessHeight(pelvis: Frame, leg: Leg, side: Side): number {
   if (!leg.at) return 0;
-  const offset = hipJoint(pelvis, side).sub(footing(leg.at, leg, SIGN[side]).ankle);
+  const offset = hipJoint(pelvis, side).sub(
+    footing(leg.at, leg, SIGN[side]).ankle,
+  );
   const span = limbSpan(LEG, Math.max(leg.bend ?? 0, UNLOCKED_KNEE));
   const spread = length(offset.x, offset.z);
-  return spread > STANDING_SPREAD * span ? 0 : Math.max(0, offset.y - Math.sqrt(span ** 2 - spread ** 2));
+  return spread > STANDING_SPREAD * span
+    ? 0
+    : Math.max(0, offset.y - Math.sqrt(span ** 2 - spread ** 2));
 }
 
-function fromAngles(pelvis: Frame, { raise = 0, spread = 0, roll = 0, bend = 0 }: Leg, sign: number): LimbAim {
-  return { rotation: chain(pelvis.rotation, euler(-raise, 0, spread * sign), euler(0, roll * sign)), bend, miss: 0 };
+function fromAngles(
+  pelvis: Frame,
+  { raise = 0, spread = 0, roll = 0, bend = 0 }: Leg,
+  sign: number,
+): LimbAim {
+  return {
+    rotation: chain(
+      pelvis.rotation,
+      euler(-raise, 0, spread * sign),
+      euler(0, roll * sign),
+    ),
+    bend,
+    miss: 0,
+  };
 }
 
 export function solveLeg(pelvis: Frame, leg: Leg, side: Side): SolvedLeg {
@@ -44,12 +95,25 @@ export function solveLeg(pelvis: Frame, leg: Leg, side: Side): SolvedLeg {
   const hip = hipJoint(pelvis, side);
   const planted = leg.at && footing(leg.at, leg, sign);
   const ankle = planted?.ankle ?? (leg.ankle && vector(leg.ankle, sign));
-  const pole = leg.knee ? vector(leg.knee, sign) : axis(planted?.toes ?? pelvis.rotation, FORWARD);
-  const { rotation, bend, miss } = ankle ? reachFor(LEG, ankle.sub(hip), pole) : fromAngles(pelvis, leg, sign);
+  const pole = leg.knee
+    ? vector(leg.knee, sign)
+    : axis(planted?.toes ?? pelvis.rotation, FORWARD);
+  const { rotation, bend, miss } = ankle
+    ? reachFor(LEG, ankle.sub(hip), pole)
+    : fromAngles(pelvis, leg, sign);
 
   const thigh = { position: hip, rotation };
-  const shin = { position: along(thigh, LENGTH.thigh), rotation: chain(rotation, euler(bend)) };
-  const foot = { position: along(shin, LENGTH.shin), rotation: planted?.foot ?? chain(shin.rotation, euler(leg.point ?? 0)) };
-  const toes = { position: pointIn(foot, ANKLE_TO_BALL), rotation: planted?.toes ?? foot.rotation };
+  const shin = {
+    position: along(thigh, LENGTH.thigh),
+    rotation: chain(rotation, euler(bend)),
+  };
+  const foot = {
+    position: along(shin, LENGTH.shin),
+    rotation: planted?.foot ?? chain(shin.rotation, euler(leg.point ?? 0)),
+  };
+  const toes = {
+    position: pointIn(foot, ANKLE_TO_BALL),
+    rotation: planted?.toes ?? foot.rotation,
+  };
   return { bones: { thigh, shin, foot, toes }, bend, miss };
 }

@@ -8,16 +8,25 @@ import type { Vec3 } from "../math/scalar";
 export interface Trunk {
   hips: Vec3;
   /** The whole body, about the hips. */
-  lean?: number; tilt?: number; facing?: number; roll?: number;
+  lean?: number;
+  tilt?: number;
+  facing?: number;
+  roll?: number;
   /** The chest, against the pelvis. */
-  spine?: number; twist?: number; sideBend?: number;
+  spine?: number;
+  twist?: number;
+  sideBend?: number;
   /** The head. */
-  nod?: number; look?: number;
+  nod?: number;
+  look?: number;
 }
 
 export interface Arm {
   /** Joint angles, used when none of `aim`, `reach`, `at` and `grip` is set. */
-  raise?: number; plane?: number; roll?: number; bend?: number;
+  raise?: number;
+  plane?: number;
+  roll?: number;
+  bend?: number;
   /** Direction of the upper arm. */
   aim?: Vec3;
   /** The wrist's offset from the resting shoulder; with `bend`, only its direction. */
@@ -30,37 +39,56 @@ export interface Arm {
   elbow?: Vec3;
   /** Directions and `reach` turn with the chest. */
   local?: boolean;
-  turn?: number; wrist?: number; thumb?: Vec3; fingers?: Vec3; palm?: Vec3;
-  shrug?: number; protract?: number;
+  turn?: number;
+  wrist?: number;
+  thumb?: Vec3;
+  fingers?: Vec3;
+  palm?: Vec3;
+  shrug?: number;
+  protract?: number;
   /** The shape of an empty hand. Without it, the hand holds a dumbbell. */
   hand?: HandShape;
 }
 
 export interface Leg {
   /** The spot under the ankle of a foot that stands flat. */
-  at?: Vec3; toeOut?: number; heel?: number;
+  at?: Vec3;
+  toeOut?: number;
+  heel?: number;
   /** The ankle's place, for a foot that follows its shin. */
   ankle?: Vec3;
   /** Where the kneecap faces. */
   knee?: Vec3;
   /** Joint angles, used when neither `at` nor `ankle` is set. */
-  raise?: number; spread?: number; roll?: number;
+  raise?: number;
+  spread?: number;
+  roll?: number;
   /** With `at`, the least that the knee bends. */
-  bend?: number; point?: number;
+  bend?: number;
+  point?: number;
 }
 
-export type HoldName = "goblet" | "waiter" | "overhead" | "handle" | "ends";
+export type HoldName = "goblet" | "waiter" | "handle" | "ends";
 
 /** A dumbbell that is in both hands, or in neither. */
 export interface Weight {
   hold?: HoldName;
   on?: "chest" | "pelvis" | "feet" | "room";
   /** Its centre. Without it, a held weight goes where the arms take it. */
-  at?: Vec3; pitch?: number; yaw?: number; roll?: number;
+  at?: Vec3;
+  pitch?: number;
+  yaw?: number;
+  roll?: number;
 }
 
 export interface Pose extends Trunk {
-  arms?: Arm; armL?: Arm; armR?: Arm; legs?: Leg; legL?: Leg; legR?: Leg; weight?: Weight;
+  arms?: Arm;
+  armL?: Arm;
+  armR?: Arm;
+  legs?: Leg;
+  legL?: Leg;
+  legR?: Leg;
+  weight?: Weight;
 }
 
 export type PoseChange = Partial<Pose>;

@@ -1,6 +1,22 @@
 import type { HandShape } from "../figure/hands";
-import { SIDES, SIGN, WRIST_TO_HANDLE, perSide, sided, type Side, type Skeleton, type TrunkBone } from "../figure/skeleton";
-import { WORLD, chain, euler, midpoint, pointIn, type Frame } from "../math/frames";
+import {
+  SIDES,
+  SIGN,
+  WRIST_TO_HANDLE,
+  perSide,
+  sided,
+  type Side,
+  type Skeleton,
+  type TrunkBone,
+} from "../figure/skeleton";
+import {
+  WORLD,
+  chain,
+  euler,
+  midpoint,
+  pointIn,
+  type Frame,
+} from "../math/frames";
 import { solveArm } from "./arm";
 import { HOLDS } from "./holds";
 import { excessHeight, solveLeg, type SolvedLeg } from "./leg";
@@ -9,38 +25,80 @@ import { armOf, legOf, type Pose, type Weight } from "./pose";
 import { placePelvis, solveTrunk } from "./trunk";
 import { holdInBothHands, type Arms } from "./twoHanded";
 
-export interface Figure { bones: Skeleton; measures: Measures; hands: Record<Side, HandShape>; dumbbells: Frame[] }
-
-function anchorOf({ on = "chest" }: Weight, trunk: Record<TrunkBone, Frame>, { L, R }: Record<Side, SolvedLeg>): Frame {
-  if (on === "room") return WORLD;
-  if (on !== "feet") return trunk[on];
-  return { position: midpoint(L.bones.foot.position, R.bones.foot.position), rotation: L.bones.shin.rotation.clone().slerp(R.bones.shin.rotation, 0.5) };
+export interface Figure {
+  bones: Skeleton;
+  measures: Measures;
+  hands: Record<Side, HandShape>;
+  dumbbells: Frame[];
 }
 
-function carry(weight: Weight, anchor: Frame, pose: Pose, chest: Frame, arms: Arms): { arms: Arms; dumbbell: Frame } {
+function anchorOf(
+  { on = "chest" }: Weight,
+  trunk: Record<TrunkBone, Frame>,
+  { L, R }: Record<Side, SolvedLeg>,
+): Frame {
+  if (on === "room") return WORLD;
+  if (on !== "feet") return trunk[on];
+  return {
+    position: midpoint(L.bones.foot.position, R.bones.foot.position),
+    rotation: L.bones.shin.rotation.clone().slerp(R.bones.shin.rotation, 0.5),
+  };
+}
+
+function carry(
+  weight: Weight,
+  anchor: Frame,
+  pose: Pose,
+  chest: Frame,
+  arms: Arms,
+): { arms: Arms; dumbbell: Frame } {
   const centre = weight.at && pointIn(anchor, weight.at);
   const tip = euler(weight.pitch ?? 0, weight.yaw, weight.roll);
-  if (weight.hold) return holdInBothHands(pose, chest, arms, { hold: HOLDS[weight.hold], centre, tip });
-  return { arms, dumbbell: { position: centre ?? anchor.position, rotation: chain(anchor.rotation, tip) } };
+  if (weight.hold)
+    return holdInBothHands(pose, chest, arms, {
+      hold: HOLDS[weight.hold],
+      centre,
+      tip,
+    });
+  return {
+    arms,
+    dumbbell: {
+      position: centre ?? anchor.position,
+      rotation: chain(anchor.rotation, tip),
+    },
+  };
 }
 
 export function solve(pose: Pose): Figure {
   const { weight } = pose;
   const pelvis = placePelvis(pose);
-  pelvis.position.y -= Math.max(...SIDES.map((side) => excessHeight(pelvis, legOf(pose, side), side)));
+  pelvis.position.y -= Math.max(
+    ...SIDES.map((side) => excessHeight(pelvis, legOf(pose, side), side)),
+  );
   const trunk = solveTrunk(pelvis, pose);
   const legs = perSide((side) => solveLeg(pelvis, legOf(pose, side), side));
-  const freeArms = perSide((side) => solveArm(trunk.chest, armOf(pose, side), side));
-  const carried = weight && carry(weight, anchorOf(weight, trunk, legs), pose, trunk.chest, freeArms);
+  const freeArms = perSide((side) =>
+    solveArm(trunk.chest, armOf(pose, side), side),
+  );
+  const carried =
+    weight &&
+    carry(weight, anchorOf(weight, trunk, legs), pose, trunk.chest, freeArms);
   const arms = carried?.arms ?? freeArms;
 
-  const emptyHand = (side: Side): HandShape | undefined => (weight?.hold ? HOLDS[weight.hold].hand : armOf(pose, side).hand);
+  const emptyHand = (side: Side): HandShape | undefined =>
+    weight?.hold ? HOLDS[weight.hold].hand : armOf(pose, side).hand;
   const gripped = SIDES.filter((side) => !emptyHand(side)).map((side) => {
     const { hand } = arms[side].bones;
-    return { position: pointIn(hand, WRIST_TO_HANDLE, SIGN[side]), rotation: hand.rotation };
+    return {
+      position: pointIn(hand, WRIST_TO_HANDLE, SIGN[side]),
+      rotation: hand.rotation,
+    };
   });
   return {
-    bones: { ...trunk, ...sided((side) => ({ ...arms[side].bones, ...legs[side].bones })) },
+    bones: {
+      ...trunk,
+      ...sided((side) => ({ ...arms[side].bones, ...legs[side].bones })),
+    },
     measures: measure(pose, trunk, arms, legs),
     hands: perSide((side) => emptyHand(side) ?? "fist"),
     dumbbells: carried ? [...gripped, carried.dumbbell] : gripped,

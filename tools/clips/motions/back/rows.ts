@@ -2,31 +2,78 @@ import { amend } from "../../motion/poses";
 import type { Motions } from "../../motion/types";
 import type { Arm } from "../../rig/pose";
 import { palmDownAt } from "../arms";
-import { CHEST_SUPPORT, FLAT_BENCH, HIGH_PLANK, KNEEL_ON_BENCH, LIE_ON_CHEST_SUPPORT } from "../stances";
+import {
+  CHEST_SUPPORT,
+  FLAT_BENCH,
+  HIGH_PLANK,
+  KNEEL_ON_BENCH,
+  LIE_ON_CHEST_SUPPORT,
+} from "../stances";
 import { view } from "../views";
 
-const STRETCHED: Arm = { reach: [2, -57.5, 0], elbow: [0.15, 0.3, -1], thumb: [0, 0, 1], protract: 10 };
+const STRETCHED: Arm = {
+  reach: [2, -57.5, 0],
+  elbow: [0.15, 0.3, -1],
+  thumb: [0, 0, 1],
+  protract: 10,
+};
 
 export const ROWS: Motions = {
   "one-arm-row": {
-    rep: "liftFirst", side: "R", on: FLAT_BENCH, views: [view(-68, 36), view(-105, 14)],
+    rep: "liftFirst",
+    side: "R",
+    on: FLAT_BENCH,
+    views: [view(-68, 36), view(-105, 14)],
     start: amend(KNEEL_ON_BENCH, { twist: 3, armR: STRETCHED }),
-    moves: [{ via: [{ armR: { reach: [5, -43, -18] } }], to: { twist: -4, armL: { protract: -3 }, armR: { reach: [7, -19, -23], protract: -14 } }, form: { shoulderR: [0, 35] } }],
+    moves: [
+      {
+        via: [{ armR: { reach: [5, -43, -18] } }],
+        to: {
+          twist: -4,
+          armL: { protract: -3 },
+          armR: { reach: [7, -19, -23], protract: -14 },
+        },
+        form: { shoulderR: [0, 35] },
+      },
+    ],
     form: { always: { trunk: [65, 90], forearmTiltR: [0, 22] } },
     rests: ["shinL", "handL"],
   },
   "chest-supported-row": {
-    rep: "liftFirst", on: CHEST_SUPPORT, views: [view(120, 30), view(80, 10)],
-    start: { ...LIE_ON_CHEST_SUPPORT, arms: { ...STRETCHED, reach: [7, -57, 0] } },
-    moves: [{ via: [{ arms: { reach: [9, -44, -17] } }], to: { arms: { reach: [10, -24, -25], protract: -14 } } }],
+    rep: "liftFirst",
+    on: CHEST_SUPPORT,
+    views: [view(120, 30), view(80, 10)],
+    start: {
+      ...LIE_ON_CHEST_SUPPORT,
+      arms: { ...STRETCHED, reach: [7, -57, 0] },
+    },
+    moves: [
+      {
+        via: [{ arms: { reach: [9, -44, -17] } }],
+        to: { arms: { reach: [10, -24, -25], protract: -14 } },
+      },
+    ],
     form: { always: { forearmTilt: [0, 25] } },
     rests: ["pelvis", "chest"],
   },
   "renegade-row": {
-    rep: "liftFirst", side: "R", views: [view(-62, 28), view(-95, 10)],
-    start: { ...HIGH_PLANK, armL: palmDownAt(19, 0, 47), armR: { grip: [20, 6.6, 44], elbow: [0.2, 0.3, -1] } },
-    moves: [{ via: [{ armR: { grip: [23, 18, 30] } }], to: { armR: { grip: [24, 30, 25], protract: -14 } } }],
-    form: { always: { twist: [-5, 5], forearmTiltR: [0, 35] } },
+    rep: "liftFirst",
+    side: "R",
+    views: [view(-62, 28), view(-95, 10)],
+    start: {
+      ...HIGH_PLANK,
+      lean: 72,
+      armL: { ...palmDownAt(19, 0, 47), protract: 5 },
+      armR: { grip: [20, 6.6, 42], elbow: [0.2, 0.3, -1], protract: -16 },
+      twist: -7,
+    },
+    moves: [
+      {
+        via: [{ armR: { grip: [23, 18, 28] } }],
+        to: { armR: { grip: [24, 36, 23] } },
+      },
+    ],
+    form: { always: { twist: [-8, 8], forearmTiltR: [0, 35] } },
     rests: ["handL", "toesL", "toesR"],
   },
 };

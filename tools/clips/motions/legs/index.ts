@@ -6,4 +6,11 @@ import { LUNGES } from "./lunges";
 import { SPLIT_STANCES } from "./splitStances";
 import { SQUATS } from "./squats";
 
-export const LEGS: Motions = { ...SQUATS, ...SPLIT_STANCES, ...LUNGES, ...HINGES, ...BRIDGES, ...CALF_RAISES };
+export const LEGS: Motions = {
+  ...SQUATS,
+  ...SPLIT_STANCES,
+  ...LUNGES,
+  ...HINGES,
+  ...BRIDGES,
+  ...CALF_RAISES,
+};
