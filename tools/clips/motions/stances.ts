@@ -61,11 +61,11 @@ export const SIT_AGAINST_BACKREST: Pose = {
 
 export const CHEST_SUPPORT: Placement = { kind: "incline30", turn: 180 };
 export const LIE_ON_CHEST_SUPPORT: Pose = {
-  hips: [0, 71.5, 4.5],
+  hips: [0, 72.7, 4.3],
   lean: 60,
   spine: -3,
   nod: -4,
-  legs: { at: [34, 0, -65.5], heel: 50, knee: [0.8, -1, 0.6] },
+  legs: { at: [35, 0, -64.3], heel: 50, knee: [0.8, -1, 0.6] },
 };
 
 export const MAT: Placement = { kind: "mat" };
@@ -83,11 +83,11 @@ export const HIGH_PLANK: Pose = {
 };
 /** The figure faces -X, so azimuth -90 sees its front. */
 export const LIE_ON_RIGHT_SIDE: Pose = {
-  hips: [6, 17, 10],
+  hips: [6, 17.6, 10],
   lean: -83,
   roll: -90,
   legs: { raise: 38, bend: 75, point: 20 },
-  legL: { spread: -5 },
-  legR: { spread: -2 },
+  legL: { spread: -1.5 },
+  legR: { spread: -5 },
   armR: { hand: "cup", at: [-8, 5, -86], elbow: [1, 0, 0] },
 };

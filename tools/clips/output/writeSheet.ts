@@ -11,14 +11,10 @@ import { THEMES, onBackground } from "./pictures";
 const SHEET_WIDTH = 2000;
 
 function posesWanted({ moves }: Motion): number {
-  return (
-    1 +
-    moves.reduce(
-      (sum, { via = [], step }) =>
-        sum + Math.min(via.length, 2) + (step || via.length === 0 ? 2 : 1),
-      0,
-    )
+  const isIntricate = moves.some(
+    ({ via = [], step }) => step ?? via.length > 1,
   );
+  return 1 + 2 * moves.length + (isIntricate && moves.length < 3 ? 2 : 0);
 }
 
 /** The start and the end of every move, with the remaining poses spread between them. */

@@ -52,14 +52,23 @@ export const PLANKS: Motions = {
       legL: { ankle: [0, 15.5, 82.5] },
       legR: { ankle: [0, 5.5, 79] },
       armL: {
-        local: true,
-        reach: [11, -45, 2],
-        elbow: [0.6, 0, -1],
-        thumb: [0, 0, 1],
+        grip: [0, 47.5, 9],
+        elbow: [0.4, 1, 0],
+        fingers: [0, -0.6, 1],
+        thumb: [-1, 0, 0],
       },
       armR: { hand: "fist", at: [26, 4, -52], elbow: [-1, -1, 0] },
     }),
-    moves: [{ to: { hips: [0, 37, 0], lean: -72.5, sideBend: 0 } }],
+    moves: [
+      {
+        to: {
+          hips: [0, 37, 0],
+          lean: -72.5,
+          sideBend: 0,
+          armL: { grip: [0, 60, 9] },
+        },
+      },
+    ],
     rests: ["forearmR", "footR"],
   },
 };
