@@ -1,3 +1,4 @@
+import { reloadAppAsync } from "expo";
 import { useFonts } from "expo-font";
 import { hide as hideSplash, preventAutoHideAsync } from "expo-splash-screen";
 import { useEffect, type ReactElement, type ReactNode } from "react";
@@ -38,9 +39,14 @@ export function App({ services }: AppProps): ReactElement {
   );
 }
 
+/** A failed open can leave the SQLite module unusable, so a retry reloads the app. */
+function retryLaunch(): void {
+  void reloadAppAsync();
+}
+
 function Launcher({ services }: AppProps): ReactNode {
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
-  const [launch, retry] = useLaunch(services);
+  const launch = useLaunch(services);
   // Without its fonts the app still works, in the system's.
   const isWaiting = launch.status === "opening" || !(fontsLoaded || fontError);
 
@@ -54,9 +60,9 @@ function Launcher({ services }: AppProps): ReactNode {
     return (
       <LocaleProvider language={launch.language} units={services.device.units}>
         {isNewer ? (
-          <Trouble kind="newer" onRetry={retry} />
+          <Trouble kind="newer" onRetry={retryLaunch} />
         ) : (
-          <Trouble kind="unopened" error={launch.error} onRetry={retry} />
+          <Trouble kind="unopened" error={launch.error} onRetry={retryLaunch} />
         )}
       </LocaleProvider>
     );

@@ -22,12 +22,12 @@ async function attemptLaunch(services: Services): Promise<Launch> {
   }
 }
 
-/** Opens the database and the store. The second value tries again. */
-export function useLaunch(services: Services): [Launch, () => void] {
+/** Opens the database and the store, once. */
+export function useLaunch(services: Services): Launch {
   const [launch, setLaunch] = useState<Launch>({ status: "opening" });
   const isOpening = launch.status === "opening";
   useEffect(() => {
     if (isOpening) void attemptLaunch(services).then(setLaunch);
   }, [isOpening, services]);
-  return [launch, () => setLaunch({ status: "opening" })];
+  return launch;
 }

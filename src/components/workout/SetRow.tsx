@@ -12,7 +12,10 @@ import { Text } from "../Text";
 import { Touchable } from "../Touchable";
 
 interface SetRowProps {
-  set: LoggedSet;
+  set: Pick<
+    LoggedSet,
+    "setNo" | "reps" | "weightKg" | "type" | "source" | "note"
+  >;
   isRecord?: boolean;
   onPress: () => void;
 }

@@ -1,4 +1,7 @@
-import { useNavigation } from "@react-navigation/native";
+import {
+  useNavigation,
+  type StaticScreenProps,
+} from "@react-navigation/native";
 import Play from "lucide-react-native/icons/play";
 import Plus from "lucide-react-native/icons/plus";
 import { useState, type ReactElement } from "react";
@@ -13,12 +16,16 @@ import { space } from "../../../theme";
 import { useBeginWorkout } from "../preview/useBeginWorkout";
 import { WorkoutCard } from "./WorkoutCard";
 
-export function MuscleGroups(): ReactElement {
+export function MuscleGroups({
+  route,
+}: StaticScreenProps<{ group: MuscleGroup } | undefined>): ReactElement {
   const { t } = useTranslation(["workouts", "common"]);
   const navigation = useNavigation();
   const templates = useAppSelector(selectTemplates);
   const { begin, conflictDialog } = useBeginWorkout();
-  const [muscleGroup, setMuscleGroup] = useState<MuscleGroup>("chest");
+  const [muscleGroup, setMuscleGroup] = useState(
+    route.params?.group ?? "chest",
+  );
   return (
     <Screen title={t("title")} contentStyle={styles.content}>
       <ChipRow wrap>

@@ -22,7 +22,6 @@ export function HowToSheet({
   return (
     <Sheet
       title={exercise.name}
-      subtitle={t("howTo")}
       onClose={onClose}
       footer={
         <Button
