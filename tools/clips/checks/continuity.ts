@@ -1,7 +1,7 @@
 import type { Vector3 } from "three";
 import { BONES, SIDES } from "../figure/skeleton";
 import { RADIANS } from "../math/scalar";
-import { describeMoment, timeline } from "../motion/timeline";
+import { describeMoment, getRepMoments } from "../motion/timeline";
 import type { Motion } from "../motion/types";
 import type { Figure } from "../rig/solve";
 import { figureAt } from "../scene/scene";
@@ -83,7 +83,7 @@ function checkFeet(motion: Motion, stills: Still[], findings: Findings): void {
 }
 
 export function checkContinuity(motion: Motion, findings: Findings): void {
-  const moments = timeline(motion);
+  const moments = getRepMoments(motion);
   const stills = moments.map((moment) => ({
     figure: figureAt(motion, moment),
     label: describeMoment(moment),
@@ -91,12 +91,13 @@ export function checkContinuity(motion: Motion, findings: Findings): void {
   checkPops(stills, findings);
   checkFeet(motion, stills, findings);
 
-  // A walk may end further along, because the dissolve to the next camera hides the way back.
+  // The dissolve hides a horizontal offset at the seam, unless thumbnailMove shifts the seam away from it.
   const [first, last] = [stills[0]!.figure, stills.at(-1)!.figure];
   const travel = last.bones.pelvis.position
     .clone()
     .sub(first.bones.pelvis.position)
     .setY(0);
+  if (motion.thumbnailMove !== undefined) travel.setScalar(0);
   expectSamePose(first, last, travel, "from the end to the start", findings);
   const swap = moments.findIndex(({ mirrored }) => mirrored);
   if (swap > 0)

@@ -65,13 +65,35 @@ function oneRep(motion: Motion): Moment[] {
   ];
 }
 
-/** Every frame that one camera sees. */
-export function timeline(motion: Motion): Moment[] {
+/** One moment per frame, from `start` through the rep and, with `alternate`, its mirror image. */
+export function getRepMoments(motion: Motion): Moment[] {
   const rep = oneRep(motion);
-  const reps = motion.alternate
+  return motion.alternate
     ? [...rep, ...rep.map((moment) => ({ ...moment, mirrored: true }))]
     : rep;
-  return [...reps, ...hold(reps.at(-1)!, PAUSE_SECONDS.closing)];
+}
+
+export function getThumbnailMoment({ thumbnailMove }: Motion): Moment {
+  return thumbnailMove === undefined
+    ? START
+    : { move: thumbnailMove, progress: 1 };
+}
+
+/** One camera's frames: the rep, rotated so that the thumbnail's moment is first. */
+export function getVideoMoments(motion: Motion): Moment[] {
+  const moments = getRepMoments(motion);
+  const thumbnail = getThumbnailMoment(motion);
+  const firstIndex = moments.findIndex(
+    ({ move, progress }) =>
+      move === thumbnail.move && progress === thumbnail.progress,
+  );
+  if (firstIndex < 0)
+    throw new Error(`thumbnailMove ${thumbnail.move} is not an index of moves`);
+  const rotated = [
+    ...moments.slice(firstIndex),
+    ...moments.slice(0, firstIndex),
+  ];
+  return [...rotated, ...hold(rotated.at(-1)!, PAUSE_SECONDS.closing)];
 }
 
 /** The start, then `perMove` evenly spread moments of each move. */

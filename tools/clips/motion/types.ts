@@ -51,6 +51,8 @@ export interface Motion {
   views: readonly [View, View];
   start: Pose;
   moves: Move[];
+  /** Index of the move whose end pose is the thumbnail and the video's first frame. Defaults to `start`. */
+  thumbnailMove?: number;
   form?: { always?: Ranges; start?: Ranges };
   /** Bones that must touch the floor or the furniture throughout. */
   rests?: Bone[];

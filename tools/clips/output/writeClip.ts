@@ -1,5 +1,5 @@
 import type { Clip } from "../catalog";
-import { START, timeline } from "../motion/timeline";
+import { getThumbnailMoment, getVideoMoments } from "../motion/timeline";
 import type { Motion } from "../motion/types";
 import { inProject } from "../paths";
 import { stageFor } from "../render/camera";
@@ -50,7 +50,7 @@ export function thumbnailFile(id: string): string {
 /** One rep from each camera. Each dissolves into the next, and the last into the first. */
 function film(motion: Motion, render: Renderer): Picture[] {
   const drawn = new Map<string, Picture[]>();
-  const frames = timeline(motion).map((moment) => {
+  const frames = getVideoMoments(motion).map((moment) => {
     const key = [
       moment.move,
       moment.progress.toFixed(6),
@@ -99,7 +99,7 @@ export async function writeClip({ exercise, motion }: Clip): Promise<void> {
     stage,
     tint,
     THUMBNAIL_SIZE,
-  )(sceneAt(motion, START));
+  )(sceneAt(motion, getThumbnailMoment(motion)));
   await encode(
     {
       pixelFormat: "rgba",
