@@ -34,7 +34,7 @@ const ROTATION = BUILT_IN_WORKOUTS.filter(({ id }) => id.endsWith("-complete"));
 const LONGEST_HISTORY_DAYS = 3650;
 
 /** Park and Miller's generator. */
-function seeded(seed: number): Random {
+export function seeded(seed: number): Random {
   const modulus = 2 ** 31 - 1;
   let state = ((Math.abs(seed) * 7919) % (modulus - 1)) + 1;
   return () => {

@@ -4,6 +4,8 @@ import type { Sql, SqlValue } from "../../src/db/sql";
 export interface MemorySql extends Sql {
   /** The database file as it would lie on disk. It resets the connection's pragmas. */
   fileBytes(): Promise<Uint8Array>;
+  /** Frees its memory, for tests that open thousands. */
+  close(): Promise<void>;
 }
 
 /** Real SQLite, compiled to WebAssembly, with its file in memory. */
@@ -29,5 +31,6 @@ export function createMemorySql(): MemorySql {
       }
     },
     fileBytes: async () => (await opening).export(),
+    close: async () => (await opening).close(),
   };
 }

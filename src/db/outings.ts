@@ -1,9 +1,7 @@
+import { OUTINGS_JUDGED } from "../training/outings";
 import type { Lift, Outing } from "../training/types";
 import { groupBy } from "../utils/collections";
 import type { Sql } from "./sql";
-
-/** The trainer looks back this far: two misses running step back. */
-const OUTINGS_JUDGED = 2;
 
 type Targets = NonNullable<Outing["targets"]>;
 type Row = Lift &
@@ -29,7 +27,7 @@ function asOuting(rows: [Row, ...Row[]]): Outing {
   };
 }
 
-/** Each exercise's latest outings in completed workouts, newest first. */
+/** Each exercise's latest outings in completed workouts, newest first. One without a single rep is none. */
 export async function readLatestOutings(
   sql: Sql,
   exerciseIds: readonly string[],
@@ -41,11 +39,12 @@ export async function readLatestOutings(
      FROM json_each(?) AS wanted
      CROSS JOIN exercise_totals AS t ON t.exerciseId = wanted.value AND t.startedAt IN (
        SELECT startedAt FROM exercise_totals
-       WHERE exerciseId = wanted.value AND startedAt < ? AND workingSetCount > 0
+       WHERE exerciseId = wanted.value AND startedAt < ? AND bestReps IS NOT NULL
        ORDER BY startedAt DESC LIMIT ${OUTINGS_JUDGED})
      CROSS JOIN sets AS s
        ON s.workoutId = t.workoutId AND s.exerciseId = t.exerciseId AND s.type = 'working'
      LEFT JOIN plan_items AS p ON p.workoutId = s.workoutId AND p.id = s.planItemId
+     WHERE t.bestReps IS NOT NULL
      ORDER BY t.startedAt DESC, t.workoutId, s.sequence`,
     [JSON.stringify([...new Set(exerciseIds)]), before],
   );

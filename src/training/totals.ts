@@ -29,6 +29,11 @@ export function equivalentWeight(lift: Lift, reps: number): number {
   return (lift.weightKg * (EPLEY_REPS + lift.reps)) / (EPLEY_REPS + reps);
 }
 
+/** The reps that are as hard at another weight as this lift was. */
+export function equivalentReps(lift: Lift, weightKg: number): number {
+  return (lift.weightKg * (EPLEY_REPS + lift.reps)) / weightKg - EPLEY_REPS;
+}
+
 export function countsForRecords(set: Pick<NewSet, "type" | "reps">): boolean {
   return set.type === "working" && set.reps > 0;
 }

@@ -146,18 +146,28 @@ export interface NewRecord extends PersonalRecord {
 }
 
 /** Why the trainer suggests what it does. */
-export type Advice =
-  | "first_time"
-  | "step_up"
-  | "hold"
-  | "step_back"
-  | "after_break"
-  | "reps_before_jump"
-  | "reps_at_top"
-  | "new_rep_target"
-  | "own_weight"
-  | "planned"
-  | "repeat";
+export const ADVICE = [
+  "first_time",
+  "heavy_start",
+  "step_up",
+  "big_step_up",
+  "hold",
+  "closing_in",
+  "build_up",
+  "step_back",
+  "too_heavy",
+  "after_break",
+  "reps_before_jump",
+  "reps_before_retry",
+  "reps_at_top",
+  "new_rep_target",
+  "nearest_step",
+  "own_weight",
+  "nearest_to_own",
+  "planned",
+  "repeat",
+] as const;
+export type Advice = (typeof ADVICE)[number];
 
 export interface PlannedExercise {
   exerciseId: string;

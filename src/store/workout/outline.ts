@@ -120,11 +120,13 @@ export async function readSuggestions(
     items.map((item) => item.exerciseId),
     now,
   );
-  return items.map((item) =>
-    isRepeat && item.weightKg !== null
-      ? { ...plan(item), advice: "repeat" }
-      : plan(item),
-  );
+  return items
+    .map(plan)
+    .map((suggested) =>
+      isRepeat && suggested.advice === "own_weight"
+        ? { ...suggested, advice: "repeat" }
+        : suggested,
+    );
 }
 
 export function loadSuggestions(outline: Outline): AppThunk<Suggested[]> {

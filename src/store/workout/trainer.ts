@@ -1,12 +1,9 @@
 import { readLatestOutings } from "../../db/outings";
 import type { Sql } from "../../db/sql";
 import { readStartTimesSince } from "../../db/workouts";
+import { EXERCISE_BREAK } from "../../training/breaks";
 import { localDayAt } from "../../training/dates";
-import {
-  EXERCISE_BREAK,
-  suggest,
-  type Lifter,
-} from "../../training/progression";
+import { suggest, type Lifter } from "../../training/progression";
 import type {
   Instant,
   Outing,

@@ -13,7 +13,7 @@ import {
   TARGET_SETS,
   type Range,
 } from "../../training/limits";
-import type { Advice } from "../../training/types";
+import { ADVICE } from "../../training/types";
 import { FILE_REPS, UTC_OFFSET_MIN } from "../limits";
 
 function wholeIn({ min, max }: Range): z.ZodNumber {
@@ -33,21 +33,6 @@ const muscleGroup = z.enum(MUSCLE_GROUPS);
 const challengeDay = wholeIn({ min: 1, max: CHALLENGE_DAYS.length });
 /** The player draws a row for each. */
 const setsInPlan = wholeIn({ min: 0, max: 1000 });
-
-// Typed so that a new kind of advice cannot be left out.
-const ADVICE: { [Kind in Advice]: Kind } = {
-  first_time: "first_time",
-  step_up: "step_up",
-  hold: "hold",
-  step_back: "step_back",
-  after_break: "after_break",
-  reps_before_jump: "reps_before_jump",
-  reps_at_top: "reps_at_top",
-  new_rep_target: "new_rep_target",
-  own_weight: "own_weight",
-  planned: "planned",
-  repeat: "repeat",
-};
 
 /** What a backup holds of each table. A table comes after those that it refers to. */
 export const TABLES = {

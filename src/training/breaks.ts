@@ -1,0 +1,33 @@
+import { DAY } from "./dates";
+import type { Instant } from "./types";
+
+/** This long without any training is a break. */
+const TRAINING_BREAK = 21 * DAY;
+/** So is this long without the exercise, whatever else was trained. */
+export const EXERCISE_BREAK = 84 * DAY;
+const YEAR = 365 * DAY;
+
+export interface Attendance {
+  /** When each workout of the last `EXERCISE_BREAK` began, oldest first. */
+  recentWorkouts: readonly Instant[];
+  now: Instant;
+}
+
+export function hadBreakSince(
+  since: Instant,
+  { recentWorkouts, now }: Attendance,
+): boolean {
+  const times = [...recentWorkouts.filter((time) => time > since), now];
+  return (
+    now - since > EXERCISE_BREAK ||
+    times.some(
+      (time, index) => time - (times[index - 1] ?? since) > TRAINING_BREAK,
+    )
+  );
+}
+
+/** The most of its old weight that an exercise may be taken up again with. */
+export function shareKept(since: Instant, now: Instant): number {
+  if (now - since > YEAR) return 0.65;
+  return now - since > EXERCISE_BREAK ? 0.8 : 1;
+}
