@@ -1,0 +1,38 @@
+import { createContext, use, type ReactElement, type ReactNode } from "react";
+import { Modal, Platform } from "react-native";
+import { FullWindowOverlay } from "react-native-screens";
+
+const IsInsideModalContext = createContext(false);
+
+interface ModalHostProps {
+  label: string;
+  onRequestClose: () => void;
+  children: ReactNode;
+}
+
+/**
+ * A transparent modal that is safe to nest. On iOS, unmounting a `Modal` that
+ * presents another dismisses only the child view controller, and the empty
+ * parent blocks all touches. `FullWindowOverlay` has no view controller.
+ */
+export function ModalHost({
+  label,
+  onRequestClose,
+  children,
+}: ModalHostProps): ReactElement {
+  const isNested = use(IsInsideModalContext);
+  if (isNested && Platform.OS === "ios") {
+    return <FullWindowOverlay>{children}</FullWindowOverlay>;
+  }
+  return (
+    <Modal
+      aria-label={label}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onRequestClose}
+    >
+      <IsInsideModalContext value>{children}</IsInsideModalContext>
+    </Modal>
+  );
+}
