@@ -5,7 +5,7 @@ import {
   type HealthJob,
   type HealthOutcome,
 } from "../../db/healthQueue";
-import { readWorkout } from "../../db/workouts";
+import { readWorkout, updateWorkout } from "../../db/workouts";
 import { createQueue } from "../../utils/queue";
 import { appOpened } from "../lifecycle";
 import { reads } from "../reads";
@@ -27,8 +27,11 @@ function mayWrite(): AppThunk<boolean> {
   };
 }
 
-/** A deletion is tried even with sync off, and fails until access is there. */
-function perform({ action, workoutId }: HealthJob): AppThunk<HealthOutcome> {
+/** A "delete" job runs even with sync disabled, and rejects until access is granted. */
+function runHealthJob({
+  action,
+  workoutId,
+}: HealthJob): AppThunk<HealthOutcome> {
   return async (dispatch, _getState, { db, services }) => {
     if (action === "delete") {
       await services.health.delete(workoutId);
@@ -36,6 +39,11 @@ function perform({ action, workoutId }: HealthJob): AppThunk<HealthOutcome> {
     }
     const workout = await db.read((sql) => readWorkout(sql, workoutId));
     if (!workout?.endedAt || !(await dispatch(mayWrite()))) return OFF;
+    // Store healthRecordId first: after a kill during saveWorkout, deleting the
+    // workout must still queue the deletion of its record.
+    await db.write((sql) =>
+      updateWorkout(sql, workoutId, { healthRecordId: workoutId }),
+    );
     const healthRecordId = await services.health.saveWorkout({
       id: workoutId,
       start: workout.startedAt,
@@ -51,7 +59,7 @@ function drain(afterTicket = 0): AppThunk {
   return async (dispatch, _getState, { db }) => {
     const job = await db.read((sql) => readHealthJobAfter(sql, afterTicket));
     if (!job) return;
-    const outcome = await dispatch(perform(job)).catch(() => FAILED);
+    const outcome = await dispatch(runHealthJob(job)).catch(() => FAILED);
     await db.write((sql) => settleHealthJob(sql, job, outcome));
     dispatch(reads.util.invalidateTags(["Health"]));
     await dispatch(drain(job.ticket));

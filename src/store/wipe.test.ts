@@ -1,0 +1,97 @@
+import { createTestServices } from "../../dev/testing";
+import {
+  flushListeners,
+  launchOnboardedStore,
+  logSet,
+  startShortWorkout,
+} from "../../dev/testing/storeHelpers";
+import { selectIsOnboarded } from "./setup/selectors";
+import { completeOnboarding, saveExerciseNote } from "./setup/thunks";
+import { deleteAllData } from "./wipe";
+import { saveWorkout } from "./workout/lifeThunks";
+
+const NOTE_TEXT = "my left shoulder clicks";
+
+let services, store;
+beforeEach(async () => {
+  services = createTestServices();
+  store = await launchOnboardedStore(services, { healthSync: true });
+  await store.dispatch(saveExerciseNote("bench-press", NOTE_TEXT));
+  await completeWorkout();
+});
+
+async function completeWorkout() {
+  await startShortWorkout(store);
+  await logSet(store);
+  await store.dispatch(saveWorkout());
+  await flushListeners();
+}
+
+async function wipeData() {
+  await store.dispatch(deleteAllData());
+  await flushListeners();
+}
+
+async function isNoteInDatabaseFile() {
+  return Buffer.from(await services.sql.fileBytes()).includes(NOTE_TEXT);
+}
+
+test("every table is emptied, including one that a later migration adds", async () => {
+  await services.sql.exec(`
+    CREATE TABLE photos (workoutId TEXT REFERENCES workouts);
+    INSERT INTO photos SELECT id FROM workouts;`);
+  await startShortWorkout(store);
+  await logSet(store);
+  await wipeData();
+
+  const tables = await services.sql.all(
+    "SELECT name FROM sqlite_schema WHERE type = 'table'",
+  );
+  expect(tables).toContainEqual({ name: "photos" });
+  for (const { name } of tables) {
+    const rows = await services.sql.all(`SELECT * FROM ${name}`);
+    expect({ name, rows }).toEqual({ name, rows: [] });
+  }
+});
+
+test("deleted text is removed from the database file", async () => {
+  expect(await isNoteInDatabaseFile()).toBe(true);
+  await wipeData();
+  expect(await isNoteInDatabaseFile()).toBe(false);
+});
+
+test("deleted text is removed from the store", async () => {
+  expect(JSON.stringify(store.getState())).toContain(NOTE_TEXT);
+  await wipeData();
+  expect(JSON.stringify(store.getState())).not.toContain(NOTE_TEXT);
+});
+
+test("the AsyncStorage flags are cleared", async () => {
+  expect(await services.flags.read()).not.toBeNull();
+  await wipeData();
+  expect(await services.flags.read()).toBeNull();
+});
+
+test("the cache directory is cleared", async () => {
+  await wipeData();
+  expect(services.effects).toContain("clear cache");
+});
+
+test("health records are kept", async () => {
+  await wipeData();
+  expect(services.health.workouts()).toHaveLength(1);
+});
+
+test("onboarding restarts", async () => {
+  await wipeData();
+  expect(selectIsOnboarded(store.getState())).toBe(false);
+});
+
+test("a workout after the wipe is stored and synced", async () => {
+  await wipeData();
+  await store.dispatch(completeOnboarding({ healthSync: true }));
+  await completeWorkout();
+  expect(
+    await services.sql.all("SELECT healthSyncState FROM workouts"),
+  ).toEqual([{ healthSyncState: "synced" }]);
+});
