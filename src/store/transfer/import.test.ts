@@ -10,8 +10,8 @@ import {
   deleteJournalSet,
   editJournalSet,
   moveWorkout,
-  noteWorkout,
 } from "../progress/journalThunks";
+import { noteWorkout } from "../progress/notes";
 import { completeOnboarding, saveExerciseNote } from "../setup/thunks";
 import {
   inspectImport,
