@@ -68,6 +68,7 @@ export function createTestServices<Overrides extends Partial<Services>>(
       isInForeground: foreground.get,
       onForegroundChange: foreground.subscribe,
       openSettings: async () => note("open settings"),
+      announce: () => undefined,
       clearCache: async () => note("clear cache"),
     },
     flags: {
