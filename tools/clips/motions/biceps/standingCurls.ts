@@ -1,40 +1,121 @@
-import type { Motions } from "../../motion/types";
+import type { Motions, Ranges } from "../../motion/types";
+import type { Arm } from "../../rig/pose";
 import { AT_SIDES } from "../arms";
 import { STAND } from "../stances";
 import { closeUp } from "../views";
 
+const SUPINATED_BOTTOM: Arm = {
+  raise: 15,
+  plane: 36,
+  roll: 8,
+  bend: 10,
+  turn: 78,
+};
+const SUPINATED_TOP: Arm = {
+  ...SUPINATED_BOTTOM,
+  roll: 14,
+  bend: 130,
+  turn: 84,
+};
+const PRONATED_BOTTOM: Arm = {
+  ...SUPINATED_BOTTOM,
+  raise: 17,
+  plane: 22,
+  bend: 12,
+  turn: -78,
+};
+const PRONATED_TOP: Arm = { ...SUPINATED_TOP, turn: -84 };
+
+const STRICT_CURL: Ranges = {
+  shoulder: [0, 20],
+  trunk: [-3, 3],
+  wrist: [0, 10],
+};
+
 export const STANDING_CURLS: Motions = {
   "biceps-curl": {
     rep: "liftFirst",
-    views: [closeUp(24, 6), closeUp(75, 4)],
-    start: {
-      ...STAND,
-      arms: { raise: 14, plane: 36, roll: 8, bend: 14, turn: 74 },
+    thumbnailMove: 0,
+    views: [closeUp(40, 6), closeUp(78, 4)],
+    start: { ...STAND, arms: SUPINATED_BOTTOM },
+    moves: [
+      { to: { arms: SUPINATED_TOP }, pause: 0.4, form: { elbow: [120, 145] } },
+    ],
+    form: {
+      always: { ...STRICT_CURL, turn: [70, 95] },
+      start: { elbow: [0, 15] },
     },
+  },
+  "hammer-curl": {
+    rep: "liftFirst",
+    thumbnailMove: 0,
+    views: [closeUp(44, 6), closeUp(82, 4)],
+    start: { ...STAND, arms: AT_SIDES },
     moves: [
       {
-        to: { arms: { raise: 15, roll: 14, bend: 132, turn: 84 } },
-        form: { elbow: [120, 145] },
+        to: { arms: { raise: 10, plane: 65, bend: 118 } },
+        form: { elbow: [110, 130] },
       },
     ],
     form: {
-      always: { shoulder: [0, 25], trunk: [-3, 5] },
+      always: { ...STRICT_CURL, turn: [-10, 10] },
       start: { elbow: [0, 15] },
     },
+  },
+  "reverse-curl": {
+    rep: "liftFirst",
+    views: [closeUp(-32, 8), closeUp(-72, 6)],
+    start: { ...STAND, arms: PRONATED_BOTTOM },
+    moves: [{ to: { arms: PRONATED_TOP }, form: { elbow: [120, 145] } }],
+    form: {
+      always: { ...STRICT_CURL, turn: [-95, -70] },
+      start: { elbow: [0, 15] },
+    },
+  },
+  "zottman-curl": {
+    rep: "cycle",
+    thumbnailMove: 1,
+    views: [closeUp(-14, 8), closeUp(-52, 8)],
+    start: { ...STAND, arms: SUPINATED_BOTTOM },
+    moves: [
+      {
+        seconds: 1,
+        to: { arms: SUPINATED_TOP },
+        form: { elbow: [120, 145], turn: [70, 95] },
+      },
+      {
+        seconds: 0.75,
+        to: { arms: PRONATED_TOP },
+        form: { elbow: [120, 145], turn: [-95, -70] },
+      },
+      {
+        seconds: 2,
+        to: { arms: PRONATED_BOTTOM },
+        form: { elbow: [0, 15], turn: [-95, -70] },
+      },
+      {
+        seconds: 0.75,
+        via: [{ arms: { raise: 19, plane: 42 } }],
+        to: { arms: SUPINATED_BOTTOM },
+      },
+    ],
+    form: { always: STRICT_CURL },
   },
   "cross-body-curl": {
     rep: "liftFirst",
     alternate: true,
-    views: [closeUp(12, 6), closeUp(55, 6)],
+    thumbnailMove: 0,
+    views: [closeUp(8, 6), closeUp(42, 6)],
     start: { ...STAND, arms: AT_SIDES },
     moves: [
       {
         seconds: 0.8,
         via: [{ armL: { roll: -14 } }],
-        to: { armL: { raise: 26, plane: 15, roll: -42, bend: 108 } },
+        to: { armL: { raise: 29, plane: 0, roll: -52, bend: 104 } },
+        form: { elbowL: [100, 130], elbowR: [0, 15] },
       },
     ],
-    form: { always: { shoulder: [0, 30] } },
+    form: { always: { shoulder: [0, 30], twist: [-3, 3], turn: [-10, 10] } },
   },
   "waiter-curl": {
     rep: "liftFirst",
@@ -42,9 +123,31 @@ export const STANDING_CURLS: Motions = {
     start: {
       ...STAND,
       weight: { hold: "waiter" },
-      arms: { raise: 10, bend: 45 },
+      arms: { raise: 14, bend: 38 },
     },
-    moves: [{ to: { arms: { raise: 20, bend: 112 } } }],
-    form: { always: { shoulder: [0, 35] } },
+    moves: [
+      { to: { arms: { raise: 18, bend: 112 } }, form: { elbow: [100, 125] } },
+    ],
+    form: { always: { shoulder: [0, 30], trunk: [-3, 3] } },
+  },
+  "drag-curl": {
+    rep: "liftFirst",
+    thumbnailMove: 0,
+    views: [closeUp(58, 8), closeUp(95, 4)],
+    start: {
+      ...STAND,
+      arms: { reach: [5, -53.5, 16], elbow: [0.1, -0.3, -1], turn: 84 },
+    },
+    moves: [
+      {
+        via: [{ arms: { reach: [5, -41, 13.5] } }],
+        to: { arms: { reach: [6, -28, 10], protract: -6 } },
+        form: { shoulder: [25, 50], elbow: [105, 130] },
+      },
+    ],
+    form: {
+      always: { trunk: [-3, 3], turn: [70, 95] },
+      start: { elbow: [0, 25] },
+    },
   },
 };

@@ -1,6 +1,5 @@
 import { amend } from "../../motion/poses";
 import type { Motions } from "../../motion/types";
-import type { Arm } from "../../rig/pose";
 import { palmDownAt } from "../arms";
 import {
   CHEST_SUPPORT,
@@ -10,15 +9,9 @@ import {
   LIE_ON_CHEST_SUPPORT,
 } from "../stances";
 import { view } from "../views";
+import { ROW_PAST_RIBS, STRETCHED } from "./rowArms";
 
-const STRETCHED: Arm = {
-  reach: [2, -57.5, 0],
-  elbow: [0.15, 0.3, -1],
-  thumb: [0, 0, 1],
-  protract: 10,
-};
-
-export const ROWS: Motions = {
+export const SUPPORTED_ROWS: Motions = {
   "one-arm-row": {
     rep: "liftFirst",
     side: "R",
@@ -36,7 +29,10 @@ export const ROWS: Motions = {
         form: { shoulderR: [0, 35] },
       },
     ],
-    form: { always: { trunk: [65, 90], forearmTiltR: [0, 22] } },
+    form: {
+      always: { trunk: [75, 90], twist: [-5, 5], forearmTiltR: [0, 22] },
+      start: { elbowR: [0, 25] },
+    },
     rests: ["shinL", "handL"],
   },
   "chest-supported-row": {
@@ -47,17 +43,13 @@ export const ROWS: Motions = {
       ...LIE_ON_CHEST_SUPPORT,
       arms: { ...STRETCHED, reach: [7, -57, 0] },
     },
-    moves: [
-      {
-        via: [{ arms: { reach: [9, -44, -17] } }],
-        to: { arms: { reach: [10, -24, -25], protract: -14 } },
-      },
-    ],
-    form: { always: { forearmTilt: [0, 25] } },
+    moves: [{ ...ROW_PAST_RIBS, pause: 0.6 }],
+    form: { always: { forearmTilt: [0, 25] }, start: { elbow: [0, 25] } },
     rests: ["pelvis", "chest"],
   },
   "renegade-row": {
     rep: "liftFirst",
+    thumbnailMove: 0,
     side: "R",
     views: [view(-62, 28), view(-95, 10)],
     start: {
@@ -71,6 +63,7 @@ export const ROWS: Motions = {
       {
         via: [{ armR: { grip: [23, 18, 28] } }],
         to: { armR: { grip: [24, 36, 23] } },
+        form: { shoulderR: [0, 40], elbowR: [85, 125] },
       },
     ],
     form: { always: { twist: [-8, 8], forearmTiltR: [0, 35] } },
