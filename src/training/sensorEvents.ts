@@ -17,37 +17,69 @@ export interface RepEvent {
 
 export type SensorEvent = WeightEvent | RepEvent;
 
-const FRESH_FOR = 5 * SECOND;
-/** Two reports of one rep are stamped no further apart than this. */
-const SAME_REP_WITHIN = SECOND;
-/** A counter that leaps further has wrapped round or started afresh. */
-const LONGEST_LEAP = 20;
-
-export function isStale({ ts }: SensorEvent, now: Instant): boolean {
-  return now - ts > FRESH_FOR;
+/** The dumbbell's running rep counter, as received so far. */
+export interface RepCounter {
+  latestValue: number;
+  latestAt: Instant;
+  /** Values that the last rebase skipped. Each is one rep if its event arrives late. */
+  skippedValues: number[];
 }
 
-/** It was overtaken by a later turn of the dial. A clock set back proves nothing. */
-export function predates(
+const MAX_EVENT_AGE_MS = 5 * SECOND;
+/** The largest difference between the timestamps of two events for one rep. */
+const DUPLICATE_WINDOW_MS = SECOND;
+/** A larger change means that the counter overflowed or was reset. */
+const MAX_COUNTER_DELTA = 20;
+
+export function isStale({ ts }: SensorEvent, now: Instant): boolean {
+  return now - ts > MAX_EVENT_AGE_MS;
+}
+
+/** False if `appliedAt` is in the future, which means that the clock was set back. */
+export function isOutOfOrder(
   { ts }: SensorEvent,
-  turnedAt: Instant,
+  appliedAt: Instant,
   now: Instant,
 ): boolean {
-  return ts < turnedAt && turnedAt <= now;
+  return ts < appliedAt && appliedAt <= now;
 }
 
 /**
- * How many reps an event adds: none for a repeat, several after missed events.
- * When `rebasing`, whatever the counter did since `latest` is not this set's.
+ * `addedReps` is 0 for a duplicate event and above 1 after missed events.
+ * With `isRebasing`, missed events are not recovered: they may precede the set.
  */
-export function newReps(
-  event: RepEvent,
-  latest: RepEvent | null,
-  rebasing: boolean,
-): number {
-  if (event.repCount === undefined || latest?.repCount === undefined) return 1;
-  const leap = event.repCount - latest.repCount;
-  if (Math.abs(leap) > LONGEST_LEAP) return 1;
-  if (!rebasing) return Math.max(0, leap);
-  return leap <= 0 && event.ts - latest.ts <= SAME_REP_WITHIN ? 0 : 1;
+export function advanceRepCounter(
+  counter: RepCounter | null,
+  { repCount, ts }: RepEvent,
+  isRebasing: boolean,
+): { counter: RepCounter | null; addedReps: number } {
+  if (repCount === undefined) return { counter: null, addedReps: 1 };
+
+  const latest = { latestValue: repCount, latestAt: ts };
+  const afterReset = {
+    counter: { ...latest, skippedValues: [] },
+    addedReps: 1,
+  };
+  if (!counter) return afterReset;
+  const delta = repCount - counter.latestValue;
+  if (Math.abs(delta) > MAX_COUNTER_DELTA) return afterReset;
+
+  if (delta > 0 && isRebasing) {
+    const skippedValues = Array.from(
+      { length: delta - 1 },
+      (_, index) => counter.latestValue + 1 + index,
+    );
+    return { counter: { ...latest, skippedValues }, addedReps: 1 };
+  }
+  if (delta > 0)
+    return { counter: { ...counter, ...latest }, addedReps: delta };
+
+  const isLaterRep = ts - counter.latestAt > DUPLICATE_WINDOW_MS;
+  if (isRebasing && isLaterRep) return afterReset;
+  if (!counter.skippedValues.includes(repCount))
+    return { counter, addedReps: 0 };
+  const skippedValues = counter.skippedValues.filter(
+    (value) => value !== repCount,
+  );
+  return { counter: { ...counter, skippedValues }, addedReps: 1 };
 }

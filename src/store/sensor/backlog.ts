@@ -2,8 +2,8 @@ import type { UnknownAction } from "@reduxjs/toolkit";
 import { currentSet } from "../../training/plan";
 import { restLeftMs } from "../../training/rest";
 import {
-  newReps,
-  predates,
+  advanceRepCounter,
+  isOutOfOrder,
   type RepEvent,
   type WeightEvent,
 } from "../../training/sensorEvents";
@@ -28,39 +28,48 @@ import { commit } from "../workout/step";
 import { writeSet } from "../workout/writeSet";
 import { arrivalApplied, backlogStuck, type Arrival } from "./slice";
 
-function afterRep(state: RootState, event: RepEvent): UnknownAction[] {
-  const { latestRep, isAfterGap } = state.sensor.readings;
+function getRepActions(state: RootState, event: RepEvent): UnknownAction[] {
+  const { repCounter, isAfterGap } = state.sensor.readings;
   const plan = selectLiveWorkout(state)?.plan;
   const tally = selectCountingTally(state);
-  if (!plan || !tally) return [arrivalApplied({ latestRep: event })];
+  const isResting = plan !== undefined && restLeftMs(plan, event.ts) > 0;
+  const isFirstRep = !(isResting ? selectRestReps(state) : tally?.counted);
+  const { counter, addedReps } = advanceRepCounter(
+    repCounter,
+    event,
+    isFirstRep || isAfterGap,
+  );
+  if (addedReps === 0) return [arrivalApplied({})];
 
-  const isResting = restLeftMs(plan, event.ts) > 0;
-  const isFirst = (isResting ? selectRestReps(state) : tally.counted) === 0;
-  const reps = newReps(event, latestRep, isFirst || isAfterGap);
-  if (reps === 0) return [arrivalApplied({})];
+  const applied = arrivalApplied({ repCounter: counter, isAfterGap: false });
+  if (!tally) return [applied];
   return [
     isResting
-      ? liftedDuringRest({ tally, reps })
-      : tallyChanged(withReps(tally, reps)),
-    arrivalApplied({ latestRep: event, isAfterGap: false }),
+      ? liftedDuringRest({ tally, reps: addedReps })
+      : tallyChanged(withReps(tally, addedReps)),
+    applied,
   ];
 }
 
-function afterWeight(
+function getWeightActions(
   state: RootState,
   { weightKg, ts }: WeightEvent,
 ): UnknownAction[] {
   const { dialKg, turnedAt } = state.sensor.readings;
   const tally = selectTally(state);
-  const isTurn = dialKg !== null && !isSameWeight(dialKg, weightKg);
+  const hasChanged = dialKg !== null && !isSameWeight(dialKg, weightKg);
   return [
     tallyChanged(tally && withDial(tally, weightKg)),
-    arrivalApplied({ dialKg: weightKg, turnedAt: isTurn ? ts : turnedAt }),
+    arrivalApplied({
+      dialKg: weightKg,
+      dialReadAt: ts,
+      turnedAt: hasChanged ? ts : turnedAt,
+    }),
   ];
 }
 
-/** Storing the tally keeps the dial's last weight in the field. */
-function afterGap(state: RootState): UnknownAction[] {
+/** Stores the derived tally, so that the weight field keeps the last `dialKg`. */
+function getGapActions(state: RootState): UnknownAction[] {
   return [
     tallyChanged(selectTally(state)),
     arrivalApplied({ dialKg: null, isAfterGap: true }),
@@ -93,19 +102,21 @@ function splitSetAt(dialKg: number): AppThunk {
   };
 }
 
-function apply(arrival: Arrival): AppThunk {
+function applyArrival(arrival: Arrival): AppThunk {
   return async (dispatch, getState, { services }) => {
-    const { turnedAt } = getState().sensor.readings;
+    const { dialReadAt, turnedAt } = getState().sensor.readings;
+    // A rep is obsolete after a weight change, and a weight after any later weight.
+    const appliedAt = arrival.type === "rep" ? turnedAt : dialReadAt;
     let actions: UnknownAction[];
     if (arrival.type === "gap") {
-      actions = afterGap(getState());
-    } else if (predates(arrival, turnedAt, services.now())) {
+      actions = getGapActions(getState());
+    } else if (isOutOfOrder(arrival, appliedAt, services.now())) {
       actions = [arrivalApplied({})];
     } else if (arrival.type === "rep") {
-      actions = afterRep(getState(), arrival);
+      actions = getRepActions(getState(), arrival);
     } else {
       await dispatch(splitSetAt(arrival.weightKg));
-      actions = afterWeight(getState(), arrival);
+      actions = getWeightActions(getState(), arrival);
     }
     for (const action of actions) dispatch(action);
   };
@@ -116,7 +127,7 @@ export function applyBacklog(): AppThunk {
   return async (dispatch, getState) => {
     try {
       for (const arrival of getState().sensor.backlog)
-        await dispatch(apply(arrival));
+        await dispatch(applyArrival(arrival));
     } catch (error) {
       dispatch(backlogStuck());
       throw error;

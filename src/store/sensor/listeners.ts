@@ -1,6 +1,7 @@
 import { isAnyOf } from "@reduxjs/toolkit";
 import { writeTally } from "../../db/sensorTally";
 import { isStale } from "../../training/sensorEvents";
+import type { Tally } from "../../training/tally";
 import { appForegrounded, appLaunched } from "../lifecycle";
 import type { Listen } from "../types";
 import { workoutClosed, workoutStarted } from "../workout/slice";
@@ -57,14 +58,25 @@ function followPairing(listen: Listen): void {
   });
 }
 
-/** The screen does not wait for this write. If it fails, the next rep's makes up for it. */
+/**
+ * Writes the tally in the background. At most one write is queued, so a burst
+ * of reps does not delay Complete Set. The next change repairs a failed write.
+ */
 export function storeTally(listen: Listen): void {
+  let isWriting = false;
   listen({
-    predicate: (_action, state, before) =>
-      state.workout.tally !== before.workout.tally,
-    effect: (_action, { getState, extra: { db } }) =>
-      db
-        .write((sql) => writeTally(sql, getState().workout.tally))
-        .catch(() => undefined),
+    predicate: (_action, state, previousState) =>
+      state.workout.tally !== previousState.workout.tally,
+    effect: async (_action, { getState, extra: { db } }) => {
+      if (isWriting) return;
+      isWriting = true;
+      let writtenTally: Tally | null;
+      do {
+        const { tally } = getState().workout;
+        await db.write((sql) => writeTally(sql, tally)).catch(() => undefined);
+        writtenTally = tally;
+      } while (writtenTally !== getState().workout.tally);
+      isWriting = false;
+    },
   });
 }

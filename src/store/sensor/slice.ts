@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { Connection } from "../../services/dumbbell/types";
-import type { RepEvent, SensorEvent } from "../../training/sensorEvents";
+import type { RepCounter, SensorEvent } from "../../training/sensorEvents";
 import type { Instant } from "../../training/types";
 
 /** A gap in the connection queues with the events, since their order matters. */
@@ -10,8 +10,11 @@ export type Arrival = SensorEvent | { type: "gap" };
 export interface Readings {
   /** Null whenever the sensor is not live. */
   dialKg: number | null;
+  /** The timestamp of the latest weight event. */
+  dialReadAt: Instant;
+  /** The timestamp of the latest weight event that changed `dialKg`. */
   turnedAt: Instant;
-  latestRep: RepEvent | null;
+  repCounter: RepCounter | null;
   /** No rep has come since the last gap. */
   isAfterGap: boolean;
 }
@@ -26,7 +29,13 @@ interface SensorState {
 
 const initialState: SensorState = {
   connection: { status: "disconnected" },
-  readings: { dialKg: null, turnedAt: 0, latestRep: null, isAfterGap: false },
+  readings: {
+    dialKg: null,
+    dialReadAt: 0,
+    turnedAt: 0,
+    repCounter: null,
+    isAfterGap: false,
+  },
   backlog: [],
   isStuck: false,
 };

@@ -16,6 +16,7 @@ import {
   selectTally,
 } from "./selectors";
 import {
+  emptySetRejected,
   setCorrected,
   setLogged,
   setUndone,
@@ -38,7 +39,10 @@ export function enterValues(values: Partial<Lift>): AppThunk {
   };
 }
 
-async function complete(context: Step, slot: string): Promise<UnknownAction[]> {
+async function writeCompletion(
+  context: Step,
+  slot: string,
+): Promise<UnknownAction[]> {
   const { live, state, now } = context;
   const set = selectSetToDo(state);
   const entry = selectEntry(state);
@@ -49,10 +53,13 @@ async function complete(context: Step, slot: string): Promise<UnknownAction[]> {
     return [setLogged(await writeSet(context, set, entry, "rest"))];
   }
 
-  // The dial has logged the set that the user means, so only its rest is owed.
-  const isOwedRest =
-    tally.splitFrom !== null && [tally.splitFrom, set.slot].includes(slot);
-  if (!isOwedRest) return [];
+  if (tally.splitFrom === null) {
+    const isActiveSet = slot === set.slot && live.plan.restDeadline === null;
+    return isActiveSet ? [emptySetRejected()] : [];
+  }
+
+  // A weight change already logged the set at `splitFrom`, so only the rest starts.
+  if (![tally.splitFrom, set.slot].includes(slot)) return [];
   const plan = tally.isExtra
     ? withExtraSetDropped(live, set.item.id)
     : live.plan;
@@ -67,7 +74,7 @@ export function completeSet(slot: string): AppThunk {
   return (dispatch, _getState, { inTurn }) =>
     inTurn(async () => {
       await dispatch(applyBacklog());
-      await dispatch(commit((context) => complete(context, slot)));
+      await dispatch(commit((context) => writeCompletion(context, slot)));
     });
 }
 

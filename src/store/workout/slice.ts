@@ -16,6 +16,8 @@ interface WorkoutState {
   tally: Tally | null;
   /** Lifts sensed during this rest. They count only if the user starts the set. */
   restReps: number;
+  /** Complete Set was pressed on this set while its tally had no reps. */
+  isEmptySetRejected: boolean;
   /** The records that the latest set broke. */
   freshRecords: NewRecord[];
 }
@@ -31,7 +33,12 @@ export interface WorkoutClosed {
   state: "completed" | "discarded";
 }
 
-const BLANK_SET = { entered: {}, tally: null, restReps: 0 };
+const BLANK_SET = {
+  entered: {},
+  tally: null,
+  restReps: 0,
+  isEmptySetRejected: false,
+};
 
 const initialState: WorkoutState = {
   ...BLANK_SET,
@@ -102,6 +109,9 @@ export const workoutSlice = createSlice({
       state.tally = payload.tally;
       state.restReps += payload.reps;
     },
+    emptySetRejected(state) {
+      state.isEmptySetRejected = true;
+    },
     /** The rest ran out `lateMs` ago. Skipping it is a `planChanged`. */
     restEnded(state, _action: PayloadAction<{ lateMs: number }>) {
       if (state.live) state.live.plan.restDeadline = null;
@@ -122,6 +132,7 @@ export const {
   valueEntered,
   tallyChanged,
   liftedDuringRest,
+  emptySetRejected,
   restEnded,
   workoutClosed,
 } = workoutSlice.actions;

@@ -1,0 +1,205 @@
+import { flushListeners, launchTestApp } from "../../../dev/testing";
+import {
+  createItem,
+  launchPairedApp,
+  startPairedWorkout,
+} from "../../../dev/testing/sensorApp";
+import { OTHER_DUMBBELL } from "../../../dev/standIns/dumbbellWorld";
+import { SECOND } from "../../training/dates";
+import { updateProfile } from "../setup/thunks";
+import { deleteAllData } from "../wipe";
+import { discardWorkout } from "../workout/lifeThunks";
+import { enterValues } from "../workout/setThunks";
+import {
+  selectConnectionStatus,
+  selectIsBatteryLow,
+  selectPairedDevice,
+} from "./selectors";
+import { forgetDumbbell, pairDumbbell } from "./thunks";
+
+describe("a lost connection", () => {
+  test("keeps the reps counted so far", async () => {
+    const app = await startPairedWorkout();
+    await app.performReps(5);
+    await app.dropConnection();
+    expect(app.getSensorStatus()).toBe("connectionLost");
+    expect(app.getEntry()).toEqual({ reps: 5, weightKg: 10, source: "sensor" });
+  });
+
+  test("before the first rep prefills the target and the last dial weight", async () => {
+    const app = await startPairedWorkout();
+    await app.setDial(15);
+    await app.dropConnection();
+    expect(app.getEntry()).toEqual({
+      reps: 10,
+      weightKg: 15,
+      source: "manual",
+    });
+  });
+
+  test("lets the user finish the set manually", async () => {
+    const app = await startPairedWorkout();
+    await app.performReps(5);
+    await app.dropConnection();
+    await app.dispatch(enterValues({ reps: 10 }));
+    await app.completeSet();
+    expect(await app.readStoredSets()).toEqual([
+      { reps: 10, weightKg: 10, source: "sensor_edited" },
+    ]);
+  });
+});
+
+describe("a restored connection", () => {
+  test("rebases the counter, so that manually entered reps count once", async () => {
+    const app = await startPairedWorkout();
+    await app.performReps(3);
+    await app.dropConnection();
+    await app.performReps(2);
+    await app.dispatch(enterValues({ reps: 5 }));
+    await app.restoreConnection();
+    await app.performReps(1);
+    expect(app.getEntry().reps).toBe(6);
+  });
+
+  test("applies a weight change made while disconnected", async () => {
+    const app = await startPairedWorkout();
+    await app.performReps(5);
+    await app.dropConnection();
+    await app.setDial(15);
+    await app.restoreConnection();
+    expect(await app.readStoredSets()).toMatchObject([
+      { reps: 5, weightKg: 10 },
+    ]);
+    expect(app.getEntry()).toMatchObject({ reps: 0, weightKg: 15 });
+  });
+});
+
+describe("a flapping connection", () => {
+  const EXPECTED_SETS = [{ reps: 10, weightKg: 10, source: "sensor" }];
+
+  test("yields one set with every received rep", async () => {
+    const app = await startPairedWorkout();
+    for (let cycle = 0; cycle < 10; cycle++) {
+      await app.performReps(1);
+      await app.dropConnection();
+      app.services.clock.advance(SECOND);
+      await app.restoreConnection();
+    }
+    await app.completeSet();
+    expect(await app.readStoredSets()).toEqual(EXPECTED_SETS);
+  });
+
+  test("yields the same set when all events arrive in one tick", async () => {
+    const app = await startPairedWorkout();
+    const { dumbbell } = app.services;
+    for (let cycle = 0; cycle < 10; cycle++) {
+      dumbbell.rep();
+      dumbbell.stop();
+      dumbbell.start();
+    }
+    await app.completeSet();
+    expect(await app.readStoredSets()).toEqual(EXPECTED_SETS);
+  });
+});
+
+describe("a kill during a set", () => {
+  test("keeps the count, and counting continues after the relaunch", async () => {
+    const app = await startPairedWorkout();
+    await app.performReps(5);
+    await app.relaunch(20 * SECOND);
+    await app.performReps(3);
+    expect(app.getEntry()).toEqual({ reps: 8, weightKg: 10, source: "sensor" });
+  });
+
+  test("keeps the corrections", async () => {
+    const app = await startPairedWorkout();
+    await app.performReps(5);
+    await app.dispatch(enterValues({ reps: 6, weightKg: 12.5 }));
+    await flushListeners();
+    await app.relaunch();
+    expect(app.getEntry()).toEqual({
+      reps: 6,
+      weightKg: 12.5,
+      source: "sensor_edited",
+    });
+  });
+
+  test("keeps the count when the dumbbell is unreachable at the relaunch", async () => {
+    const app = await startPairedWorkout();
+    await app.performReps(5);
+    await app.dropConnection();
+    await app.relaunch();
+    expect(app.getEntry().reps).toBe(5);
+  });
+
+  test("directly after Complete Set commits does not copy the count to the next set", async () => {
+    const app = await startPairedWorkout();
+    await app.performReps(5);
+    app.injectFault({ kind: "kill", at: "COMMIT" });
+    await expect(app.completeSet()).rejects.toThrow("kill");
+    await app.relaunch();
+    expect(await app.readStoredSets()).toHaveLength(1);
+    expect(app.getEntry().reps).toBe(0);
+  });
+
+  test("does not restore the count of a discarded workout", async () => {
+    const app = await startPairedWorkout();
+    await app.performReps(5);
+    await app.dispatch(discardWorkout());
+    await app.startWorkout([createItem("floor-press")]);
+    await app.relaunch();
+    expect(app.getEntry().reps).toBe(0);
+  });
+});
+
+describe("pairing", () => {
+  test("stores nothing for an unsupported device", async () => {
+    const app = await launchTestApp({ dumbbellModel: "connected" });
+    app.services.dumbbell.setOtherNearby(true);
+    await expect(
+      app.dispatch(pairDumbbell(OTHER_DUMBBELL)),
+    ).rejects.toMatchObject({ obstacle: "unsupported" });
+    expect(app.select(selectPairedDevice)).toBeNull();
+  });
+
+  test.each([
+    ["forgetting the dumbbell", forgetDumbbell()],
+    ["choosing a manual model", updateProfile({ dumbbellModel: "manual_a" })],
+    ["deleting all data", deleteAllData()],
+  ])("ends its connection on %s", async (_title, thunk) => {
+    const app = await launchPairedApp();
+    await app.dispatch(thunk);
+    await flushListeners();
+    expect(app.select(selectConnectionStatus)).toBe("disconnected");
+  });
+
+  test("does not reconnect at launch while a manual model is selected", async () => {
+    const app = await launchPairedApp();
+    await app.dispatch(updateProfile({ dumbbellModel: "manual_a" }));
+    await app.relaunch();
+    expect(app.select(selectConnectionStatus)).toBe("disconnected");
+  });
+
+  test("reconnects without requesting permission", async () => {
+    const app = await startPairedWorkout();
+    await app.dropConnection();
+    await app.suspendAndResume(SECOND);
+    await app.relaunch();
+    await app.restoreConnection();
+    expect(app.select(selectConnectionStatus)).toBe("connected");
+    expect(app.services.dumbbell.world.get().permissionRequests).toBe(0);
+  });
+
+  test.each([
+    [21, false],
+    [20, true],
+  ])(
+    "reports a battery level of %i as low: %s",
+    async (batteryPct, expected) => {
+      const app = await launchPairedApp();
+      app.services.dumbbell.setBattery(batteryPct);
+      await flushListeners();
+      expect(app.select(selectIsBatteryLow)).toBe(expected);
+    },
+  );
+});

@@ -1,0 +1,64 @@
+import { isUntouched } from "../../training/tally";
+import { isSameWeight, snapToDial } from "../../training/weights";
+import type { RootState } from "../types";
+import {
+  selectCountingTally,
+  selectEntry,
+  selectRestDeadline,
+  selectRestReps,
+  selectSetToDo,
+} from "../workout/selectors";
+import {
+  selectConnectionStatus,
+  selectHasSensor,
+  selectIsSensorStuck,
+  selectLiveDialKg,
+  selectPairedDevice,
+} from "./selectors";
+
+/** The states of an active set while the dumbbell is connected. */
+export type LiveSetStatus =
+  | "ready"
+  | "dialMismatch"
+  | "counting"
+  | "corrected"
+  | "loggedByDial"
+  | "noReps"
+  | "bodyweight";
+
+export type PlayerSensorStatus =
+  | LiveSetStatus
+  | "hidden"
+  | "unpaired"
+  | "connecting"
+  | "connectionLost"
+  | "writeFailed"
+  | "repsDuringRest";
+
+function selectLiveSetStatus(state: RootState): LiveSetStatus {
+  const set = selectSetToDo(state);
+  const tally = selectCountingTally(state);
+  if (!set || !tally) return "bodyweight";
+
+  const isCorrected = selectEntry(state)?.source === "sensor_edited";
+  if (!isUntouched(tally)) return isCorrected ? "corrected" : "counting";
+  if (tally.splitFrom !== null) return "loggedByDial";
+  if (state.workout.isEmptySetRejected) return "noReps";
+  if (isCorrected) return "corrected";
+  const isDialAsPlanned =
+    set.plannedKg === 0 ||
+    isSameWeight(snapToDial(tally.dialKg, set.steps), set.plannedKg);
+  return isDialAsPlanned ? "ready" : "dialMismatch";
+}
+
+/** Returns a string, so that a rep that leaves the status unchanged causes no render. */
+export function selectPlayerSensorStatus(state: RootState): PlayerSensorStatus {
+  if (!selectHasSensor(state)) return "hidden";
+  if (selectIsSensorStuck(state)) return "writeFailed";
+  if (selectRestReps(state) > 0) return "repsDuringRest";
+  if (selectConnectionStatus(state) === "reconnecting") return "connectionLost";
+  if (selectRestDeadline(state) !== null) return "hidden";
+  if (!selectPairedDevice(state)) return "unpaired";
+  if (selectLiveDialKg(state) === null) return "connecting";
+  return selectLiveSetStatus(state);
+}
