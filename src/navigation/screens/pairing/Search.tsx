@@ -19,29 +19,31 @@ export function Search(): ReactElement {
   const { t } = useTranslation(["pairing", "sensorObstacles"]);
   const dispatch = useAppDispatch();
   const attempt = useAttempt();
-  const { isScanning, found, obstacle, scanAgain } = useScan();
+  const { isScanning, found, obstacle, restartScan, stopScan } = useScan();
   const [connectingId, setConnectingId] = useState<string | null>(null);
-  const [refusal, setRefusal] = useState<SensorError | null>(null);
+  const [connectError, setConnectError] = useState<SensorError | null>(null);
 
-  async function pair(dumbbell: NearbyDumbbell): Promise<void> {
-    setRefusal(null);
+  async function connectDumbbell(dumbbell: NearbyDumbbell): Promise<void> {
+    setConnectError(null);
     setConnectingId(dumbbell.id);
+    // A running scan competes with the connection attempt for the radio.
+    stopScan();
     await attempt(
       dispatch(pairDumbbell(dumbbell)).catch((error: unknown) => {
         if (!(error instanceof SensorError)) throw error;
-        setRefusal(error);
+        setConnectError(error);
       }),
     );
     setConnectingId(null);
   }
 
-  function retry(): void {
-    setRefusal(null);
-    scanAgain();
+  function retryScan(): void {
+    setConnectError(null);
+    restartScan();
   }
 
   if (isPhoneObstacle(obstacle))
-    return <Blocked obstacle={obstacle} onRetry={retry} />;
+    return <Blocked obstacle={obstacle} onRetry={retryScan} />;
 
   const isBusy = isScanning || connectingId !== null;
   const emptyStage = isScanning ? "scanning" : "noneFound";
@@ -56,19 +58,19 @@ export function Search(): ReactElement {
       message={t(`${stage}.message`)}
       footer={
         <>
-          {refusal && (
+          {connectError && (
             <Banner
               tone="danger"
               icon={CircleAlert}
-              title={t(`sensorObstacles:${refusal.obstacle}.heading`)}
-              message={t(`sensorObstacles:${refusal.obstacle}.message`)}
+              title={t(`sensorObstacles:${connectError.obstacle}.heading`)}
+              message={t(`sensorObstacles:${connectError.obstacle}.message`)}
             />
           )}
           {!isBusy && (
             <Button
               variant={stage === "choose" ? "outlined" : "primary"}
               label={t("scanAgain")}
-              onPress={retry}
+              onPress={retryScan}
             />
           )}
         </>
@@ -82,7 +84,9 @@ export function Search(): ReactElement {
               dumbbell={dumbbell}
               isConnecting={dumbbell.id === connectingId}
               onPress={
-                connectingId === null ? () => void pair(dumbbell) : undefined
+                connectingId === null
+                  ? () => void connectDumbbell(dumbbell)
+                  : undefined
               }
             />
           ))}

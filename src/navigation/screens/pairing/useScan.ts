@@ -7,70 +7,87 @@ import type {
 } from "../../../services/dumbbell/types";
 import { SECOND } from "../../../training/dates";
 
-/** Long enough, too, to stay under Android's five scans in 30 seconds. */
-const SCAN_LENGTH = 12 * SECOND;
+/** Also keeps restarts under Android's limit of five scans in 30 seconds. */
+const SCAN_TIMEOUT_MS = 12 * SECOND;
 
-interface Findings {
+type ScanState =
+  | { status: "scanning"; canPrompt: boolean }
+  | { status: "stopped"; obstacle: Obstacle | null };
+
+interface Scan {
   isScanning: boolean;
-  /** In the order found, so that no row moves under a finger. */
+  /** In discovery order, so that rows keep their positions. */
   found: NearbyDumbbell[];
   obstacle: Obstacle | null;
+  restartScan(): void;
+  stopScan(): void;
 }
 
-const STARTED: Findings = { isScanning: true, found: [], obstacle: null };
-
-function withFound(findings: Findings, dumbbell: NearbyDumbbell): Findings {
-  const byId = new Map(findings.found.map((known) => [known.id, known]));
-  return { ...findings, found: [...byId.set(dumbbell.id, dumbbell).values()] };
+function upsertDumbbell(
+  dumbbells: NearbyDumbbell[],
+  dumbbell: NearbyDumbbell,
+): NearbyDumbbell[] {
+  const byId = new Map(dumbbells.map((known) => [known.id, known]));
+  return [...byId.set(dumbbell.id, dumbbell).values()];
 }
 
-/** Asks for permission and scans, and scans again once an obstacle may have gone. */
-export function useScan(): Findings & { scanAgain: () => void } {
+/** Requests permission and scans. A failed scan restarts when its cause may have cleared. */
+export function useScan(): Scan {
   const { dumbbell, device } = useServices();
-  const [round, setRound] = useState({ mayPrompt: true });
-  const [findings, setFindings] = useState(STARTED);
-  const isBlocked = findings.obstacle !== null;
+  const [state, setState] = useState<ScanState>({
+    status: "scanning",
+    canPrompt: true,
+  });
+  const [found, setFound] = useState<NearbyDumbbell[]>([]);
+  const obstacle = state.status === "stopped" ? state.obstacle : null;
 
   useEffect(() => {
+    if (state.status !== "scanning") return;
+    const { canPrompt } = state;
     const controller = new AbortController();
     let timer: ReturnType<typeof setTimeout> | undefined;
 
-    function finish(obstacle: Obstacle | null): void {
-      if (controller.signal.aborted) return;
-      controller.abort();
-      setFindings(({ found }) => ({ found, obstacle, isScanning: false }));
+    function finishScan(cause: Obstacle | null): void {
+      if (!controller.signal.aborted)
+        setState({ status: "stopped", obstacle: cause });
     }
 
-    async function scan(): Promise<void> {
-      if (round.mayPrompt) await dumbbell.requestPermission();
-      timer = setTimeout(() => finish(null), SCAN_LENGTH);
+    async function runScan(): Promise<void> {
+      if (canPrompt) await dumbbell.requestPermission();
+      timer = setTimeout(() => finishScan(null), SCAN_TIMEOUT_MS);
       await dumbbell.scan(
-        (found) => setFindings((known) => withFound(known, found)),
+        (nearby) => setFound((known) => upsertDumbbell(known, nearby)),
         controller.signal,
       );
     }
 
-    scan().catch((error: SensorError) => finish(error.obstacle));
+    runScan().catch((error: SensorError) => finishScan(error.obstacle));
     return () => {
       clearTimeout(timer);
       controller.abort();
     };
-  }, [dumbbell, round]);
+  }, [dumbbell, state]);
 
-  function startRound(mayPrompt: boolean): void {
-    setFindings(STARTED);
-    setRound({ mayPrompt });
+  function startScan(canPrompt: boolean): void {
+    setFound([]);
+    setState({ status: "scanning", canPrompt });
   }
 
   useEffect(() => {
-    if (!isBlocked) return;
-    // Android's prompt itself backgrounds the app, so prompting here would loop.
+    if (obstacle === null) return;
+    // Android's permission prompt backgrounds the app, so prompting here would loop.
     const subscriptions = [
-      dumbbell.onBluetoothReady(() => startRound(false)),
-      device.onForegroundChange((active) => active && startRound(false)),
+      dumbbell.onBluetoothReady(() => startScan(false)),
+      device.onForegroundChange((active) => active && startScan(false)),
     ];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
-  }, [device, dumbbell, isBlocked]);
+  }, [device, dumbbell, obstacle]);
 
-  return { ...findings, scanAgain: () => startRound(true) };
+  return {
+    isScanning: state.status === "scanning",
+    found,
+    obstacle,
+    restartScan: () => startScan(true),
+    stopScan: () => setState({ status: "stopped", obstacle: null }),
+  };
 }
