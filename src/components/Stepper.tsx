@@ -60,6 +60,12 @@ export function Stepper({
 }: StepperProps): ReactElement {
   const { t } = useTranslation();
   const [draft, setDraft] = useState<Draft | null>(null);
+  const [previousValue, setPreviousValue] = useState(value);
+  if (value !== previousValue) {
+    setPreviousValue(value);
+    // An external change to `value`, such as a sensor rep, replaces the typed text.
+    if (value !== draft?.value) setDraft(null);
+  }
   const isLarge = size === "large";
   const shown = draft?.text ?? text;
 

@@ -8,6 +8,25 @@ import { RepsStepper } from "../CountStepper";
 import { Divider } from "../Divider";
 import { WeightStepper } from "../WeightStepper";
 
+interface LiftCardProps {
+  repsField: ReactElement;
+  weightField: ReactElement;
+}
+
+/** Lays out two large steppers side by side. */
+export function LiftCard({
+  repsField,
+  weightField,
+}: LiftCardProps): ReactElement {
+  return (
+    <Card padded={false} style={styles.card}>
+      <View style={styles.half}>{repsField}</View>
+      <Divider vertical />
+      <View style={styles.half}>{weightField}</View>
+    </Card>
+  );
+}
+
 interface LiftFieldsProps {
   lift: Lift;
   steps: DialSteps;
@@ -17,7 +36,6 @@ interface LiftFieldsProps {
   onChange: (change: Partial<Lift>) => void;
 }
 
-/** Reps and weight side by side, large enough to read from across the room. */
 export function LiftFields({
   lift,
   steps,
@@ -27,17 +45,16 @@ export function LiftFields({
 }: LiftFieldsProps): ReactElement {
   const { t } = useTranslation("sets");
   return (
-    <Card padded={false} style={styles.card}>
-      <View style={styles.half}>
+    <LiftCard
+      repsField={
         <RepsStepper
           size="large"
           value={lift.reps}
           hint={repsHint}
           onChange={(reps) => onChange({ reps })}
         />
-      </View>
-      <Divider vertical />
-      <View style={styles.half}>
+      }
+      weightField={
         <WeightStepper
           size="large"
           value={lift.weightKg}
@@ -46,8 +63,8 @@ export function LiftFields({
           hint={t("perDumbbell")}
           onChange={(weightKg) => onChange({ weightKg })}
         />
-      </View>
-    </Card>
+      }
+    />
   );
 }
 

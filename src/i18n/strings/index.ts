@@ -13,6 +13,7 @@ export { ownWorkouts } from "./ownWorkouts";
 export { player } from "./player";
 export { pairing } from "./pairing";
 export { sensorObstacles } from "./sensorObstacles";
+export { sensorStatus } from "./sensorStatus";
 export { sets } from "./sets";
 export { settings } from "./settings";
 export { shell } from "./shell";

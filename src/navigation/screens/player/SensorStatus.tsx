@@ -1,3 +1,152 @@
-export function SensorStatus(): null {
-  return null;
+import { useNavigation } from "@react-navigation/native";
+import BatteryLow from "lucide-react-native/icons/battery-low";
+import Bluetooth from "lucide-react-native/icons/bluetooth";
+import BluetoothConnected from "lucide-react-native/icons/bluetooth-connected";
+import BluetoothOff from "lucide-react-native/icons/bluetooth-off";
+import BluetoothSearching from "lucide-react-native/icons/bluetooth-searching";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import Play from "lucide-react-native/icons/play";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Badge } from "../../../components";
+import { useFormat } from "../../../hooks/useFormat";
+import { useWrite } from "../../../hooks/useWrite";
+import { useAppSelector } from "../../../store/hooks";
+import { catchUpWithSensor } from "../../../store/sensor/backlog";
+import {
+  selectPlayerSensorStatus,
+  type LiveSetStatus,
+} from "../../../store/sensor/playerStatus";
+import {
+  selectConnectionObstacle,
+  selectIsBatteryLow,
+  selectPairedDevice,
+} from "../../../store/sensor/selectors";
+import { startSetNow } from "../../../store/sensor/thunks";
+import { selectSetToDo } from "../../../store/workout/selectors";
+import { isPhoneObstacle } from "../pairing/Blocked";
+import { SensorBar, type SensorBarProps } from "./SensorBar";
+
+function PairingLink(props: SensorBarProps): ReactElement {
+  const { t } = useTranslation("pairing");
+  const navigation = useNavigation();
+  return (
+    <SensorBar
+      testID="open-pairing"
+      accessibilityHint={t("title")}
+      onPress={() => navigation.navigate("Pairing")}
+      {...props}
+    />
+  );
+}
+
+function LowBatteryBadge(): ReactNode {
+  const { t } = useTranslation("pairing");
+  const isBatteryLow = useAppSelector(selectIsBatteryLow);
+  const batteryPct = useAppSelector(
+    (state) => selectPairedDevice(state)?.batteryPct,
+  );
+  return (
+    isBatteryLow && (
+      <Badge
+        role="img"
+        aria-label={t("lowBattery")}
+        tone="danger"
+        icon={BatteryLow}
+        label={t("percent", { value: batteryPct })}
+      />
+    )
+  );
+}
+
+function LiveSetBar({ status }: { status: LiveSetStatus }): ReactElement {
+  const { t } = useTranslation(["sensorStatus", "sets"]);
+  const format = useFormat();
+  const plannedKg = useAppSelector(
+    (state) => selectSetToDo(state)?.plannedKg ?? 0,
+  );
+  const source = status === "corrected" ? "sensor_edited" : "sensor";
+  return (
+    <PairingLink
+      tone={status === "noReps" ? "danger" : "live"}
+      icon={BluetoothConnected}
+      title={t(`sets:source.${source}`)}
+      titleTestID="sensor-badge"
+      message={t(`live.${status}`, { weight: format.weight(plannedKg) })}
+      trailing={<LowBatteryBadge />}
+    />
+  );
+}
+
+function ConnectionBanner(): ReactElement {
+  const { t } = useTranslation(["sensorStatus", "sensorObstacles"]);
+  const obstacle = useAppSelector(selectConnectionObstacle);
+  const text = isPhoneObstacle(obstacle)
+    ? {
+        title: t(`sensorObstacles:${obstacle}.heading`),
+        message: t("manualEntry"),
+      }
+    : {
+        title: t("connectionLost.title"),
+        message: t("connectionLost.message"),
+      };
+  return (
+    <View testID="connection-banner" role="alert">
+      <PairingLink tone="danger" icon={BluetoothOff} {...text} />
+    </View>
+  );
+}
+
+/** The Player's sensor row. It renders nothing for a manual model. */
+export function SensorStatus(): ReactNode {
+  const { t } = useTranslation(["sensorStatus", "pairing"]);
+  const write = useWrite();
+  const status = useAppSelector(selectPlayerSensorStatus);
+  switch (status) {
+    case "hidden":
+      return null;
+    case "unpaired":
+      return (
+        <PairingLink
+          tone="ink"
+          icon={Bluetooth}
+          title={t("unpaired.title")}
+          message={t("unpaired.message")}
+        />
+      );
+    case "connecting":
+      return (
+        <PairingLink
+          tone="ink"
+          icon={BluetoothSearching}
+          title={t("pairing:status.connecting")}
+          message={t("manualEntry")}
+        />
+      );
+    case "connectionLost":
+      return <ConnectionBanner />;
+    case "writeFailed":
+      return (
+        <SensorBar
+          tone="danger"
+          icon={CircleAlert}
+          title={t("writeFailed.title")}
+          message={t("writeFailed.message")}
+          onPress={() => void write(catchUpWithSensor())}
+        />
+      );
+    case "repsDuringRest":
+      return (
+        <SensorBar
+          tone="onInk"
+          icon={Play}
+          title={t("repsDuringRest.title")}
+          message={t("repsDuringRest.message")}
+          onPress={() => void write(startSetNow())}
+        />
+      );
+    default:
+      return <LiveSetBar status={status} />;
+  }
 }

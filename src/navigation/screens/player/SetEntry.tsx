@@ -1,23 +1,64 @@
-import type { ReactNode } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { LiftFields } from "../../../components/workout/LiftFields";
+import { RepsStepper, WeightStepper } from "../../../components";
+import { LiftCard } from "../../../components/workout/LiftFields";
 import { useAppDispatch, useAppSelector } from "../../../store/hooks";
-import { selectEntry, type SetToDo } from "../../../store/workout/selectors";
-import { valueEntered } from "../../../store/workout/slice";
+import {
+  selectCountingTally,
+  selectEntry,
+  type SetToDo,
+} from "../../../store/workout/selectors";
+import { enterValues } from "../../../store/workout/setThunks";
 
-/** Only this card follows the values, so that changing one renders nothing else. */
-export function SetEntry({ set }: { set: SetToDo }): ReactNode {
+/** A sensor count starts at 0, so the hint then shows the target. */
+function useRepsHint({ exercise, item }: SetToDo): string | undefined {
+  const { t } = useTranslation(["sensorStatus", "sets"]);
+  const sensedCount = useAppSelector(
+    (state) => selectCountingTally(state)?.counted,
+  );
+  const target = item.targetReps;
+  if (sensedCount === undefined)
+    return exercise.perSide ? t("sets:perSide") : undefined;
+  return exercise.perSide
+    ? t("repsHint.perSide", { target, total: sensedCount })
+    : t("repsHint.bothSides", { target });
+}
+
+function RepsField({ set }: { set: SetToDo }): ReactElement {
+  const dispatch = useAppDispatch();
+  const reps = useAppSelector((state) => selectEntry(state)?.reps ?? 0);
+  const hint = useRepsHint(set);
+  return (
+    <RepsStepper
+      size="large"
+      value={reps}
+      hint={hint}
+      onChange={(value) => void dispatch(enterValues({ reps: value }))}
+    />
+  );
+}
+
+function WeightField({ set }: { set: SetToDo }): ReactElement {
   const { t } = useTranslation("sets");
   const dispatch = useAppDispatch();
-  const entry = useAppSelector(selectEntry);
+  const weightKg = useAppSelector((state) => selectEntry(state)?.weightKg ?? 0);
   return (
-    entry && (
-      <LiftFields
-        lift={entry}
-        steps={set.steps}
-        repsHint={set.exercise.perSide ? t("perSide") : undefined}
-        onChange={(change) => dispatch(valueEntered(change))}
-      />
-    )
+    <WeightStepper
+      size="large"
+      value={weightKg}
+      steps={set.steps}
+      hint={t("perDumbbell")}
+      onChange={(value) => void dispatch(enterValues({ weightKg: value }))}
+    />
+  );
+}
+
+/** Each field subscribes to its own value, so a rep event renders only `RepsField`. */
+export function SetEntry({ set }: { set: SetToDo }): ReactElement {
+  return (
+    <LiftCard
+      repsField={<RepsField set={set} />}
+      weightField={<WeightField set={set} />}
+    />
   );
 }

@@ -7,10 +7,13 @@ import { Card, Icon, Text } from "../../../components";
 import { ExerciseThumbnail } from "../../../components/exercise/ExerciseThumbnail";
 import { ExerciseVideo } from "../../../components/exercise/ExerciseVideo";
 import { useFormat } from "../../../hooks/useFormat";
+import { useAppSelector } from "../../../store/hooks";
+import { selectLiveDialKg } from "../../../store/sensor/selectors";
 import type { SetToDo } from "../../../store/workout/selectors";
 import { space, useTheme } from "../../../theme";
 import type { LoggedSet } from "../../../training/types";
 import { isSameWeight } from "../../../training/weights";
+import { SensorDialBadge } from "./SensorDialBadge";
 
 function DialAdvice({
   toKg,
@@ -40,6 +43,7 @@ function DialAdvice({
           ? t("noDumbbell")
           : t(mustTurn ? "turnDial" : "keepDial", { weight })}
       </Text>
+      {toKg > 0 && <SensorDialBadge />}
     </View>
   );
 }
@@ -53,6 +57,7 @@ interface UpNextProps {
 export function UpNext({ next, previous }: UpNextProps): ReactElement {
   const { t } = useTranslation(["player", "sets"]);
   const format = useFormat();
+  const liveDialKg = useAppSelector(selectLiveDialKg);
   const { exercise, item, plannedKg } = next;
   const isNewExercise = previous?.exerciseId !== exercise.id;
   return (
@@ -86,7 +91,10 @@ export function UpNext({ next, previous }: UpNextProps): ReactElement {
           {exercise.setup}
         </Text>
       )}
-      <DialAdvice toKg={plannedKg} fromKg={previous?.weightKg ?? 0} />
+      <DialAdvice
+        toKg={plannedKg}
+        fromKg={liveDialKg ?? previous?.weightKg ?? 0}
+      />
     </Card>
   );
 }

@@ -1,0 +1,169 @@
+import { defineStrings } from "../defineStrings";
+
+export const sensorStatus = defineStrings({
+  en: {
+    unpaired: {
+      title: "Pair your dumbbell",
+      message: "Weight and reps then fill in for you.",
+    },
+    connectionLost: {
+      title: "Connection lost",
+      message: "Enter by hand while it reconnects.",
+    },
+    writeFailed: {
+      title: "Your set isn’t saved yet",
+      message: "Its reps are kept. Tap to try again.",
+    },
+    repsDuringRest: {
+      title: "Start the set now?",
+      message: "Your reps so far will count.",
+    },
+    manualEntry: "Enter weight and reps by hand for now.",
+    dialReading: "Dial at {{weight}}",
+    live: {
+      ready: "Ready. Start lifting.",
+      dialMismatch: "Turn the dial to {{weight}}.",
+      counting: "Counting your reps.",
+      corrected: "Further reps still count.",
+      loggedByDial: "New weight. Previous set logged.",
+      noReps: "No reps yet. Lift, or enter them.",
+      bodyweight: "No dumbbell: enter reps by hand.",
+    },
+    repsHint: {
+      bothSides: "of {{target}}",
+      perSide: "of {{target}} per side\n{{total}} in total",
+    },
+  },
+  fr: {
+    unpaired: {
+      title: "Jumelez votre haltère",
+      message: "Poids et répétitions automatiques.",
+    },
+    connectionLost: {
+      title: "Connexion perdue",
+      message: "Saisie manuelle jusqu’à la reconnexion.",
+    },
+    writeFailed: {
+      title: "Série pas encore enregistrée",
+      message: "Rien n’est perdu. Touchez pour réessayer.",
+    },
+    repsDuringRest: {
+      title: "Commencer la série ?",
+      message: "Les répétitions déjà faites compteront.",
+    },
+    manualEntry: "Saisissez vos valeurs en attendant.",
+    dialReading: "Molette sur {{weight}}",
+    live: {
+      ready: "Prêt. À vous de jouer.",
+      dialMismatch: "Réglez la molette sur {{weight}}.",
+      counting: "Comptage des répétitions.",
+      corrected: "Les répétitions suivantes s’ajoutent.",
+      loggedByDial: "Nouveau poids. Série précédente notée.",
+      noReps: "Aucune répétition. Soulevez ou saisissez.",
+      bodyweight: "Sans haltère : saisie manuelle.",
+    },
+    repsHint: {
+      bothSides: "sur {{target}}",
+      perSide: "sur {{target}} par côté\n{{total}} au total",
+    },
+  },
+  de: {
+    unpaired: {
+      title: "Hantel koppeln",
+      message: "Gewicht und Wdh. automatisch erfassen.",
+    },
+    connectionLost: {
+      title: "Verbindung getrennt",
+      message: "Trag selbst ein, bis sie wieder steht.",
+    },
+    writeFailed: {
+      title: "Satz noch nicht gespeichert",
+      message: "Nichts geht verloren. Erneut versuchen.",
+    },
+    repsDuringRest: {
+      title: "Satz jetzt starten?",
+      message: "Deine bisherigen Wdh. zählen mit.",
+    },
+    manualEntry: "Trag die Werte solange selbst ein.",
+    dialReading: "Rad auf {{weight}}",
+    live: {
+      ready: "Bereit. Leg los.",
+      dialMismatch: "Dreh das Rad auf {{weight}}.",
+      counting: "Zählt deine Wiederholungen.",
+      corrected: "Weitere Wdh. zählen dazu.",
+      loggedByDial: "Neues Gewicht. Voriger Satz erfasst.",
+      noReps: "Noch keine Wdh. Leg los oder trag ein.",
+      bodyweight: "Ohne Hantel: Trag die Wdh. selbst ein.",
+    },
+    repsHint: {
+      bothSides: "von {{target}}",
+      perSide: "von {{target}} pro Seite\n{{total}} insgesamt",
+    },
+  },
+  es: {
+    unpaired: {
+      title: "Vincula tu mancuerna",
+      message: "Peso y repeticiones automáticos.",
+    },
+    connectionLost: {
+      title: "Conexión perdida",
+      message: "Anota a mano mientras se reconecta.",
+    },
+    writeFailed: {
+      title: "La serie aún no se ha guardado",
+      message: "No se pierde nada. Toca para reintentar.",
+    },
+    repsDuringRest: {
+      title: "¿Empezar la serie ya?",
+      message: "Las repeticiones hechas contarán.",
+    },
+    manualEntry: "Mientras tanto, anota a mano.",
+    dialReading: "Dial en {{weight}}",
+    live: {
+      ready: "Todo listo. Empieza.",
+      dialMismatch: "Gira el dial a {{weight}}.",
+      counting: "Contando tus repeticiones.",
+      corrected: "Las siguientes repeticiones se suman.",
+      loggedByDial: "Nuevo peso. Serie anterior anotada.",
+      noReps: "Sin repeticiones. Levanta o anótalas.",
+      bodyweight: "Sin mancuerna: anota a mano.",
+    },
+    repsHint: {
+      bothSides: "de {{target}}",
+      perSide: "de {{target}} por lado\n{{total}} en total",
+    },
+  },
+  it: {
+    unpaired: {
+      title: "Abbina il tuo manubrio",
+      message: "Peso e ripetizioni in automatico.",
+    },
+    connectionLost: {
+      title: "Connessione persa",
+      message: "Inserisci a mano mentre si riconnette.",
+    },
+    writeFailed: {
+      title: "Serie non ancora salvata",
+      message: "Nulla è perso. Tocca per riprovare.",
+    },
+    repsDuringRest: {
+      title: "Iniziare subito la serie?",
+      message: "Le ripetizioni già fatte conteranno.",
+    },
+    manualEntry: "Per ora inserisci i valori a mano.",
+    dialReading: "Ghiera su {{weight}}",
+    live: {
+      ready: "Tutto pronto. Inizia.",
+      dialMismatch: "Gira la ghiera su {{weight}}.",
+      counting: "Conteggio delle ripetizioni.",
+      corrected: "Le prossime ripetizioni si aggiungono.",
+      loggedByDial: "Nuovo peso. Serie precedente salvata.",
+      noReps: "Nessuna ripetizione. Solleva o inserisci.",
+      bodyweight: "Senza manubrio: inserisci a mano.",
+    },
+    repsHint: {
+      bothSides: "su {{target}}",
+      perSide: "su {{target}} per lato\n{{total}} in totale",
+    },
+  },
+});

@@ -1,0 +1,74 @@
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import {
+  Icon,
+  Text,
+  Touchable,
+  type IconShape,
+  type TouchableProps,
+} from "../../../components";
+import {
+  radius,
+  space,
+  toneFill,
+  useTheme,
+  type TintedTone,
+} from "../../../theme";
+
+export interface SensorBarProps extends Omit<TouchableProps, "children"> {
+  /** "onInk" inverts the bar, for a primary action. */
+  tone: TintedTone | "onInk";
+  icon: IconShape;
+  title: string;
+  titleTestID?: string;
+  message: string;
+  trailing?: ReactNode;
+}
+
+/** A pressable two-line status row, the height of one touch target. */
+export function SensorBar({
+  tone,
+  icon,
+  title,
+  titleTestID,
+  message,
+  trailing,
+  ...touchableProps
+}: SensorBarProps): ReactElement {
+  const { colors } = useTheme();
+  const isInverted = tone === "onInk";
+  const backgroundColor = isInverted ? colors.ink : toneFill(colors, tone);
+  return (
+    <Touchable style={[styles.bar, { backgroundColor }]} {...touchableProps}>
+      <Icon icon={icon} tone={tone} size={18} bold />
+      <View aria-live="polite" style={styles.text}>
+        <Text testID={titleTestID} variant="captionStrong" tone={tone}>
+          {title}
+        </Text>
+        <Text variant="caption" tone={isInverted ? "onInk" : "ink"}>
+          {message}
+        </Text>
+      </View>
+      {trailing}
+      <Icon
+        icon={ChevronRight}
+        tone={isInverted ? "onInk" : "muted"}
+        size={16}
+      />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.sm,
+    paddingLeft: space.md,
+    paddingRight: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.button,
+  },
+  text: { flex: 1 },
+});
