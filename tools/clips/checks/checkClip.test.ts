@@ -107,6 +107,11 @@ const BROKEN: [string, Check, Clip][] = [
     altered("biceps-curl", { rep: "cycle" }),
   ],
   [
+    "thumbnailMove on a cycle with a horizontal offset",
+    "loop seam",
+    altered("walking-lunge", { thumbnailMove: 0 }),
+  ],
+  [
     "alternating from a split stance",
     "loop seam",
     altered("split-squat", { alternate: true }),

@@ -44,6 +44,13 @@ export const HOLDS: Record<HoldName, Hold> = {
     followsForearms: true,
     stagger: 2.1,
   },
+  overhand: {
+    hand: "fist",
+    wrist: [3.9, 8, 2.7],
+    fingers: [-0.2, -0.98, 0],
+    palm: [0, 0, -1],
+    dumbbell: CROSSWISE,
+  },
   ends: {
     hand: "cup",
     wrist: [18.8, 0, -5.5],

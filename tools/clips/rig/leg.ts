@@ -39,15 +39,15 @@ const UNLOCKED_KNEE = 5;
 /** A foot further away than this share of the leg is not being stood on. */
 const STANDING_SPREAD = 0.8;
 
-/** The heel rises about the ball of the foot, which stays put. */
-function footing(
+/** `heel` rotates the foot about its ball, whose position is fixed. */
+function solveFooting(
   at: Vec3,
-  { toeOut = 0, heel = 0 }: Leg,
+  { toeOut = 0, heel = 0, inversion = 0 }: Leg,
   sign: number,
 ): Footing {
-  const toes = euler(0, toeOut * sign);
-  const foot = euler(heel, toeOut * sign);
-  const flatAnkle = vector(at, sign).add(vector([0, ANKLE_HEIGHT, 0]));
+  const toes = euler(0, toeOut * sign, -inversion * sign);
+  const foot = euler(heel, toeOut * sign, -inversion * sign);
+  const flatAnkle = vector(at, sign).add(axis(toes, [0, ANKLE_HEIGHT, 0]));
   return {
     ankle: flatAnkle
       .add(axis(toes, ANKLE_TO_BALL))
@@ -65,7 +65,7 @@ function hipJoint(pelvis: Frame, side: Side): Vector3 {
 export function excessHeight(pelvis: Frame, leg: Leg, side: Side): number {
   if (!leg.at) return 0;
   const offset = hipJoint(pelvis, side).sub(
-    footing(leg.at, leg, SIGN[side]).ankle,
+    solveFooting(leg.at, leg, SIGN[side]).ankle,
   );
   const span = limbSpan(LEG, Math.max(leg.bend ?? 0, UNLOCKED_KNEE));
   const spread = length(offset.x, offset.z);
@@ -93,7 +93,7 @@ function fromAngles(
 export function solveLeg(pelvis: Frame, leg: Leg, side: Side): SolvedLeg {
   const sign = SIGN[side];
   const hip = hipJoint(pelvis, side);
-  const planted = leg.at && footing(leg.at, leg, sign);
+  const planted = leg.at && solveFooting(leg.at, leg, sign);
   const ankle = planted?.ankle ?? (leg.ankle && vector(leg.ankle, sign));
   const pole = leg.knee
     ? vector(leg.knee, sign)

@@ -55,6 +55,8 @@ export interface Leg {
   at?: Vec3;
   toeOut?: number;
   heel?: number;
+  /** Rotates the foot about `at` so that the sole faces the midline. */
+  inversion?: number;
   /** The ankle's place, for a foot that follows its shin. */
   ankle?: Vec3;
   /** Where the kneecap faces. */
@@ -68,7 +70,7 @@ export interface Leg {
   point?: number;
 }
 
-export type HoldName = "goblet" | "waiter" | "handle" | "ends";
+export type HoldName = "goblet" | "waiter" | "handle" | "overhand" | "ends";
 
 /** A dumbbell that is in both hands, or in neither. */
 export interface Weight {

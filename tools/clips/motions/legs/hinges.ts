@@ -1,33 +1,84 @@
 import type { Motions } from "../../motion/types";
-import { STAND } from "../stances";
+import type { Arm } from "../../rig/pose";
+import { IDLE } from "../arms";
+import { FEET_UNDER_HIPS } from "../stances";
 import { view } from "../views";
+import { NEUTRAL_SPINE, SOFT_KNEES } from "./poses";
+
+const IN_FRONT_OF_THIGH: Arm = {
+  reach: [2, -52, 20],
+  bend: 8,
+  elbow: [0.7, 0, -1],
+  thumb: [-1, 0, 0],
+};
 
 export const HINGES: Motions = {
   "romanian-deadlift": {
     rep: "lowerFirst",
-    views: [view(115, 8), view(60, 8)],
-    start: {
-      ...STAND,
-      arms: {
-        reach: [3, -52, 20],
-        bend: 8,
-        elbow: [0.7, 0, -1],
-        thumb: [-1, 0, 0],
+    views: [view(122, 8), view(75, 8)],
+    thumbnailMove: 0,
+    start: { ...SOFT_KNEES, arms: IN_FRONT_OF_THIGH },
+    moves: [
+      {
+        via: [{ arms: { reach: [2, -55, 2] } }],
+        to: {
+          hips: [0, 87, -22],
+          lean: 76,
+          spine: -5,
+          nod: -8,
+          arms: { reach: [2, -54, -7] },
+        },
+        form: { trunk: [60, 80], knee: [25, 40], shinTilt: [0, 8] },
       },
+    ],
+    form: { always: { ...NEUTRAL_SPINE, knee: [10, 40], elbow: [0, 15] } },
+  },
+  "single-leg-romanian-deadlift": {
+    rep: "lowerFirst",
+    side: "L",
+    views: [view(108, 8), view(-55, 10)],
+    thumbnailMove: 0,
+    start: {
+      hips: [7, 93.5, 2],
+      legL: { at: [8, 0, 0], toeOut: 3, bend: 14 },
+      legR: { raise: -2, bend: 45, point: 5 },
+      armL: { ...IDLE, raise: 25, plane: 100 },
+      armR: IN_FRONT_OF_THIGH,
     },
     moves: [
       {
-        via: [{ arms: { reach: [3, -55.3, 0] } }],
         to: {
-          hips: [0, 88, -20],
-          lean: 78,
+          hips: [7, 91, -10],
+          lean: 80,
           spine: -4,
-          nod: -10,
-          arms: { reach: [3, -54, -9] },
+          nod: -8,
+          legR: { raise: 0, bend: 6, point: 0 },
+          armL: { raise: 70, plane: 90 },
+          armR: { reach: [-8, -54, -10] },
         },
-        form: { trunk: [60, 90] },
+        form: { trunk: [70, 90], kneeR: [0, 10] },
       },
     ],
-    form: { always: { knee: [0, 35], spine: [-10, 5], elbow: [0, 25] } },
+    form: { always: { ...NEUTRAL_SPINE, kneeL: [10, 30], hipR: [0, 10] } },
+  },
+  "stiff-leg-deadlift": {
+    rep: "lowerFirst",
+    views: [view(-104, 6), view(-58, 8)],
+    thumbnailMove: 0,
+    start: { ...FEET_UNDER_HIPS, arms: IN_FRONT_OF_THIGH },
+    moves: [
+      {
+        via: [{ hips: [0, 93, -12], arms: { reach: [2, -55, 2] } }],
+        to: {
+          hips: [0, 91.8, -20],
+          lean: 90,
+          spine: -5,
+          nod: -6,
+          arms: { reach: [2, -55, 0] },
+        },
+        form: { trunk: [80, 90], upperArmTilt: [0, 8] },
+      },
+    ],
+    form: { always: { ...NEUTRAL_SPINE, knee: [5, 16], elbow: [0, 15] } },
   },
 };

@@ -6,37 +6,40 @@ import { view } from "../views";
 export const SPLIT_STANCES: Motions = {
   "split-squat": {
     rep: "lowerFirst",
-    views: [view(75, 8), view(30, 8)],
+    side: "L",
+    views: [view(80, 8), view(-8, 10)],
     start: {
-      hips: [0, 83, -4],
+      hips: [0, 84, -6],
       lean: 4,
-      legL: { at: [11, 0, 36], toeOut: 3 },
+      legL: { at: [11, 0, 32], toeOut: 3 },
       legR: { at: [11, 0, -61], heel: 50 },
       arms: HANGING,
     },
     moves: [
       {
         to: { hips: [0, 53, -6], lean: 8, legR: { heel: 70 } },
-        form: { kneeL: [80, 105] },
+        form: { knee: [80, 105], shinTiltL: [0, 20], thighTiltR: [0, 20] },
       },
     ],
+    form: { always: { trunk: [0, 12] } },
   },
   "bulgarian-split-squat": {
     rep: "lowerFirst",
     side: "L",
-    on: { kind: "flat", z: -72, turn: 90 },
+    on: { kind: "flat", z: -69, turn: 90 },
     views: [view(70, 10), view(110, 12)],
+    thumbnailMove: 0,
     start: {
       hips: [0, 88, 2],
       lean: 10,
       legL: { at: [10, 0, 28], toeOut: 3 },
-      legR: { ankle: [10, 49.5, -54], point: 49, knee: [0, -1, 0.5] },
+      legR: { ankle: [10, 48.5, -54], point: 54, knee: [0, -1, 0.5] },
       arms: HANGING,
     },
     moves: [
       {
-        to: { hips: [0, 55, -7], lean: 20, legR: { point: 5 } },
-        form: { thighTiltL: [78, 95] },
+        to: { hips: [0, 53, -5], lean: 20, legR: { point: 8 } },
+        form: { thighTiltL: [84, 95], shinTiltL: [0, 25], trunk: [10, 25] },
       },
     ],
     rests: ["toesR"],
