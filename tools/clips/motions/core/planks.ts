@@ -66,7 +66,7 @@ export const PLANKS: Motions = {
   "plank-pull-through": {
     rep: "cycle",
     thumbnailMove: 0,
-    views: [view(56, 12), view(8, 10)],
+    views: [view(56, 12), view(-14, 10)],
     start: {
       ...HIGH_PLANK,
       arms: SUPPORTING_HAND,
@@ -88,7 +88,7 @@ export const PLANKS: Motions = {
       roll: -90,
       sideBend: 20,
       legL: { ankle: [0, 15.5, 82.5] },
-      legR: { ankle: [0, 5.5, 79] },
+      legR: { ankle: [0, 5.5, 78.5] },
       armL: {
         grip: [0, 46.5, 5.7],
         elbow: [0.4, 1, 0],
