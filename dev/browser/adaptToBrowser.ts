@@ -20,6 +20,7 @@ export function adaptToBrowser(services: Services): Services {
       // The library's web calendar numbers weekdays unlike its phone ones.
       ...readLocalePreferences({ getLocales, getCalendars: () => [] }),
       openSettings: async () => panelOpen.set(true),
+      announce: standIns.lastAnnouncement.set,
       clearCache: async () => standIns.shareSheet.shown.set(null),
     },
     health: {

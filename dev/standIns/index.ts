@@ -12,6 +12,7 @@ export const standIns = {
   music: createStandInMusic(),
   restAlerts: createMemoryRestAlerts(),
   shareSheet: createStandInShareSheet(),
+  lastAnnouncement: observable<string | null>(null),
   airplaneMode: observable(false),
 };
 

@@ -7,7 +7,13 @@ import * as Localization from "expo-localization";
 import * as Sharing from "expo-sharing";
 import * as Speech from "expo-speech";
 import * as SQLite from "expo-sqlite";
-import { AppState, Linking, Platform, Share } from "react-native";
+import {
+  AccessibilityInfo,
+  AppState,
+  Linking,
+  Platform,
+  Share,
+} from "react-native";
 import * as ViewShot from "react-native-view-shot";
 import { createAudioSession, type AudioLibrary } from "./audio/audioSession";
 import { SOUNDS } from "./audio/sounds";
@@ -48,6 +54,7 @@ export function createPortableServices(audio: AudioLibrary): PortableServices {
       localization: Localization,
       appState: AppState,
       linking: Linking,
+      accessibility: AccessibilityInfo,
       listCache: () => Paths.cache.list(),
     }),
     files: createPhoneFiles(DocumentPicker, { File, Paths }, Sharing),

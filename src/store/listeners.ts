@@ -1,6 +1,7 @@
 import { buzzOnSet } from "./cues/haptics";
 import { scheduleRestAlert } from "./cues/restAlert";
 import { beepAfterRest } from "./cues/restBeep";
+import { announceWorkoutEvents } from "./cues/screenReader";
 import { coachByVoice } from "./cues/voiceCoach";
 import { syncHealth } from "./health/worker";
 import { followDumbbell, storeTally } from "./sensor/listeners";
@@ -15,6 +16,7 @@ export const LISTENERS: readonly ((listen: Listen) => void)[] = [
   beepAfterRest,
   scheduleRestAlert,
   coachByVoice,
+  announceWorkoutEvents,
   syncHealth,
   followDumbbell,
   storeTally,

@@ -1,4 +1,4 @@
-import type { AppState, Linking } from "react-native";
+import type { AccessibilityInfo, AppState, Linking } from "react-native";
 import { readLocalePreferences } from "./localePreferences";
 import type { Device } from "./types";
 
@@ -6,6 +6,7 @@ interface DeviceLibraries {
   localization: Parameters<typeof readLocalePreferences>[0];
   appState: Pick<AppState, "currentState" | "addEventListener">;
   linking: Pick<Linking, "openSettings">;
+  accessibility: Pick<AccessibilityInfo, "announceForAccessibilityWithOptions">;
   listCache(): { delete(): void }[];
 }
 
@@ -13,6 +14,7 @@ export function createDevice({
   localization,
   appState,
   linking,
+  accessibility,
   listCache,
 }: DeviceLibraries): Device {
   // An "inactive" iOS app, as under a system prompt, still runs and plays sound.
@@ -34,12 +36,17 @@ export function createDevice({
       return () => subscription.remove();
     },
     openSettings: () => linking.openSettings(),
+    // With `queue`, VoiceOver finishes its current utterance first.
+    announce: (message) =>
+      accessibility.announceForAccessibilityWithOptions(message, {
+        queue: true,
+      }),
     async clearCache() {
       for (const entry of listCache()) {
         try {
           entry.delete();
         } catch {
-          // The system keeps protected entries of its own in the same folder.
+          // The system keeps protected entries of its own in the cache directory.
         }
       }
     },

@@ -11,6 +11,8 @@ export interface Device {
   onForegroundChange(listener: (active: boolean) => void): () => void;
   /** Opens the app's page in the system's settings. */
   openSettings(): Promise<void>;
+  /** Speaks `message` through VoiceOver or TalkBack, if one is running. */
+  announce(message: string): void;
   /** Removes share images, exports and copies of picked files. */
   clearCache(): Promise<void>;
 }

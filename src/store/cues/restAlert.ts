@@ -2,27 +2,18 @@ import { createSelector } from "@reduxjs/toolkit";
 import { translator } from "../../i18n";
 import type { RestAlert } from "../../services/restAlerts/types";
 import { appOpened } from "../lifecycle";
+import { selectLanguage } from "../setup/selectors";
 import type { Listen } from "../types";
-import { selectRestDeadline, selectSetToDo } from "../workout/selectors";
+import { selectRestDeadline } from "../workout/selectors";
 import { restEnded } from "../workout/slice";
-import { selectFormat, selectNextWeightKg } from "./selectors";
+import { selectNextSetText } from "./selectors";
 
 const selectRestAlert = createSelector(
-  [selectRestDeadline, selectSetToDo, selectNextWeightKg, selectFormat],
-  (at, set, weightKg, format): RestAlert | null => {
-    if (at === null || !set) return null;
-    const t = translator(format.language, "cues");
-    return {
-      at,
-      title: t("restOver"),
-      body: t("nextSet", {
-        exercise: set.exercise.name,
-        number: set.number,
-        total: set.count,
-        lift: format.set({ reps: set.item.targetReps, weightKg }),
-      }),
-      channelName: t("channel"),
-    };
+  [selectRestDeadline, selectNextSetText, selectLanguage],
+  (at, body, language): RestAlert | null => {
+    if (at === null || body === null) return null;
+    const t = translator(language, "cues");
+    return { at, title: t("restOver"), body, channelName: t("channel") };
   },
 );
 

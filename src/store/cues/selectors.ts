@@ -1,8 +1,9 @@
 import { createSelector } from "@reduxjs/toolkit";
+import { translator } from "../../i18n";
 import { createFormat, type Format } from "../../i18n/format";
 import { selectLanguage, selectUnits } from "../setup/selectors";
 import type { RootState } from "../types";
-import { selectEntry } from "../workout/selectors";
+import { selectEntry, selectSetToDo } from "../workout/selectors";
 
 export const selectFormat: (state: RootState) => Format = createSelector(
   [selectLanguage, selectUnits],
@@ -12,3 +13,19 @@ export const selectFormat: (state: RootState) => Format = createSelector(
 export function selectNextWeightKg(state: RootState): number {
   return selectEntry(state)?.weightKg ?? 0;
 }
+
+/** For example "Bench Press, set 2 of 3: 10 × 20 lb". Null when no set remains. */
+export const selectNextSetText: (state: RootState) => string | null =
+  createSelector(
+    [selectSetToDo, selectNextWeightKg, selectFormat],
+    (set, weightKg, format) => {
+      if (!set) return null;
+      const t = translator(format.language, "cues");
+      return t("nextSet", {
+        exercise: set.exercise.name,
+        number: set.number,
+        total: set.count,
+        lift: format.set({ reps: set.item.targetReps, weightKg }),
+      });
+    },
+  );
