@@ -19,6 +19,26 @@ function androidPermissions(...names: string[]): string[] {
   return names.map((name) => `android.permission.${name}`);
 }
 
+/** Declared by ShortcutBadger, a dependency of expo-notifications. The app sets no badge. */
+const LAUNCHER_BADGE_PERMISSIONS = [
+  "android.permission.READ_APP_BADGE",
+  "com.anddoes.launcher.permission.UPDATE_COUNT",
+  "com.htc.launcher.permission.READ_SETTINGS",
+  "com.htc.launcher.permission.UPDATE_SHORTCUT",
+  "com.huawei.android.launcher.permission.CHANGE_BADGE",
+  "com.huawei.android.launcher.permission.READ_SETTINGS",
+  "com.huawei.android.launcher.permission.WRITE_SETTINGS",
+  "com.majeur.launcher.permission.UPDATE_BADGE",
+  "com.oppo.launcher.permission.READ_SETTINGS",
+  "com.oppo.launcher.permission.WRITE_SETTINGS",
+  "com.sec.android.provider.badge.permission.READ",
+  "com.sec.android.provider.badge.permission.WRITE",
+  "com.sonyericsson.home.permission.BROADCAST_BADGE",
+  "com.sonymobile.home.permission.PROVIDER_INSERT_BADGE",
+  "me.everything.badger.permission.BADGE_COUNT_READ",
+  "me.everything.badger.permission.BADGE_COUNT_WRITE",
+];
+
 const config: ExpoConfig = {
   name: isDevelopment ? "Detent Dev" : "Detent",
   slug: "detent",
@@ -58,7 +78,7 @@ const config: ExpoConfig = {
       "health.WRITE_EXERCISE",
       "health.WRITE_ACTIVE_CALORIES_BURNED",
     ),
-    // The template and the libraries' own manifests would bring these along.
+    // Unused permissions that the template and library manifests declare.
     blockedPermissions: [
       ...androidPermissions(
         "READ_EXTERNAL_STORAGE",
@@ -68,6 +88,8 @@ const config: ExpoConfig = {
         "RECEIVE_BOOT_COMPLETED",
       ),
       "com.google.android.c2dm.permission.RECEIVE",
+      "com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE",
+      ...LAUNCHER_BADGE_PERMISSIONS,
     ],
   },
   plugins: [
