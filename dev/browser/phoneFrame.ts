@@ -6,6 +6,8 @@ const WIDE_WINDOW = "(min-width: 800px)";
 
 // The body itself is the phone, so that modals, which attach to it, stay inside.
 const FRAME_CSS = `
+  /* Enables subpixel glyph positioning, which phones use and Chromium on Linux does not. */
+  * { text-rendering: geometricPrecision; }
   aside#stand-ins { display: none; }
   @media ${WIDE_WINDOW} {
     html {
