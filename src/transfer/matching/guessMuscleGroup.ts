@@ -26,7 +26,7 @@ const HINTS: readonly (readonly [MuscleGroup, RegExp])[] = [
   ],
   [
     "chest",
-    /chest|bench|push ?up|\bfl[yi]|\bpec|\bdips?\b|cline.*press|brust|bankdruck|liegestutz|couche|pompes|banca|apertura|panca|croci|supino/,
+    /chest|bench|push ?up|\bfl[yi]|\bpec|crossover|\bdips?\b|cline.*press|brust|bankdruck|liegestutz|couche|pompes|banca|apertura|panca|croci|supino/,
   ],
 ];
 

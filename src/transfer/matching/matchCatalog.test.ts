@@ -18,6 +18,14 @@ test.each([
   );
 });
 
+test("every English catalog name matches in the plural", () => {
+  const unmatched = bundledExercises("en").filter(({ id, name }) => {
+    const plural = name + (/(s|ch)$/.test(name) ? "es" : "s");
+    return matchCatalog(plural)?.exerciseId !== id;
+  });
+  expect(unmatched.map(({ name }) => name)).toEqual([]);
+});
+
 test("every other name leads to its exercise in the catalog", () => {
   for (const [id, names] of Object.entries(otherNames)) {
     expect(bundledFacts(id)?.id).toBe(id);

@@ -35,30 +35,31 @@ const DUMBBELL_NAMES = [
   "Triceps Kickback",
 ];
 
-/** The same for a name in any word order, singular or plural. */
-function wordsOf(name: string): string {
+/** Returns the same key for a name in any word order, singular or plural. */
+function getMatchKey(name: string): string {
   return fold(name)
     .replace(DUMBBELL, " ")
     .replace(FILLER, " ")
     .replace(/\bsingle\b/, "one")
+    .replace(/\bsitting\b/, "seated")
     .replace(/\bflies\b/, "fly")
     .split(" ")
-    .map((word) => word.replace(/(e?s+)+$|e$/, ""))
+    .map((word) => word.replace(/[es]+$/, ""))
     .filter(Boolean)
     .sort()
     .join(" ");
 }
 
-let idsByWords: Map<string, string> | undefined;
+let idsByMatchKey: Map<string, string> | undefined;
 
 function indexNames(): Map<string, string> {
   const index = new Map<string, string>();
   // English comes last, so that it wins where two languages share a name.
   for (const { id, name } of LANGUAGES.toReversed().flatMap(bundledExercises)) {
-    index.set(wordsOf(name), id);
+    index.set(getMatchKey(name), id);
   }
   for (const [id, names] of Object.entries(otherNames)) {
-    for (const name of names) index.set(wordsOf(name), id);
+    for (const name of names) index.set(getMatchKey(name), id);
   }
   return index;
 }
@@ -71,13 +72,13 @@ export interface CatalogMatch {
 
 /** Every word must fit, so "cable" or "barbell" in a name rules a match out. */
 export function matchCatalog(name: string): CatalogMatch | null {
-  idsByWords ??= indexNames();
-  const words = wordsOf(name);
-  const exerciseId = idsByWords.get(words);
+  idsByMatchKey ??= indexNames();
+  const matchKey = getMatchKey(name);
+  const exerciseId = idsByMatchKey.get(matchKey);
   if (!exerciseId) return null;
   const certain =
     fold(name).search(DUMBBELL) >= 0 ||
     DUMBBELL_BY_DEFAULT.has(exerciseId) ||
-    DUMBBELL_NAMES.some((known) => wordsOf(known) === words);
+    DUMBBELL_NAMES.some((known) => getMatchKey(known) === matchKey);
   return { exerciseId, certain };
 }
