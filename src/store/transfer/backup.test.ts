@@ -4,6 +4,7 @@ import { writeSampleHistory } from "../../../dev/sampleHistory";
 import { createTestServices } from "../../../dev/testing";
 import { LANGUAGES } from "../../catalog/types";
 import { writeEnrollment } from "../../db/enrollments";
+import { readPairedDevice, writePairedDevice } from "../../db/pairedDevice";
 import { DAY } from "../../training/dates";
 import { trainerItem } from "../../training/templates";
 import { columnsOf, TABLE_NAMES } from "../../transfer/backup/tables";
@@ -196,6 +197,19 @@ test("restore says what will be lost, waits for a workout, and queues no health 
   const { health_queue, challenge_results } = await app.everything();
   expect(health_queue).toEqual([]);
   expect(challenge_results).toHaveLength(1);
+});
+
+test("restore keeps this phone's paired dumbbell", async () => {
+  const app = await usedPhone();
+  const device = {
+    id: "A1",
+    name: "Connected 60",
+    lastSeenAt: 1,
+    batteryPct: 80,
+  };
+  await writePairedDevice(app.services.sql, device);
+  await app.restore(await app.backUp());
+  expect(await readPairedDevice(app.services.sql)).toEqual(device);
 });
 
 test("a workout left open in an old backup is completed", async () => {

@@ -1,4 +1,5 @@
 import { queueHealthWork } from "../../db/healthQueue";
+import { readPairedDevice, writePairedDevice } from "../../db/pairedDevice";
 import { readLiveWorkout } from "../../db/plans";
 import { insertRows, type Sql, type SqlValue } from "../../db/sql";
 import { emptyAllTables } from "../../db/tables";
@@ -38,7 +39,7 @@ function fill(
   return insertRows(sql, table, columnsOf(table), rows);
 }
 
-/** Replaces everything, in the caller's transaction. */
+/** Replaces every table except `paired_device`, in the caller's transaction. */
 export async function restoreBackup(
   sql: Sql,
   { tables }: Backup,
@@ -50,7 +51,10 @@ export async function restoreBackup(
   const deletions = await sql.all<{ workoutId: string }>(
     "SELECT workoutId FROM health_queue WHERE action = 'delete'",
   );
+  const pairedDevice = await readPairedDevice(sql);
   await emptyAllTables(sql);
+  // A Bluetooth device id is valid on one phone only, so no backup holds it.
+  if (pairedDevice) await writePairedDevice(sql, pairedDevice);
   // A broken link must fail here, where it can be explained, and not at the commit.
   await sql.exec("PRAGMA defer_foreign_keys = OFF");
   try {
