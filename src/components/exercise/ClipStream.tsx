@@ -14,8 +14,8 @@ import { Icon } from "../Icon";
 import { Touchable } from "../Touchable";
 import { useLoopingPlayer } from "./useLoopingPlayer";
 
-/** After this a stream is called unavailable, though it still plays if it arrives. */
-const PATIENCE_MS = 8000;
+/** With no first frame by then, the stream shows as unavailable. A later frame still plays. */
+const FIRST_FRAME_TIMEOUT_MS = 8000;
 
 const ICONS = { playing: Pause, paused: Play, unavailable: VideoOff };
 
@@ -38,14 +38,17 @@ export function ClipStream({
   const { colors } = useTheme();
   const [paused, setPaused] = useState(useReducedMotion());
   const [hasFrame, setHasFrame] = useState(false);
-  const [isLate, setIsLate] = useState(false);
+  const [hasTimedOut, setHasTimedOut] = useState(false);
   const { player, status } = useLoopingPlayer(url, inView && !paused);
-  const isUnavailable = status === "error" || (isLate && !hasFrame);
+  const isUnavailable = status === "error" || (hasTimedOut && !hasFrame);
   const showsClip = hasFrame && !isUnavailable;
   const state = isUnavailable ? "unavailable" : paused ? "paused" : "playing";
 
   useEffect(() => {
-    const timer = setTimeout(() => setIsLate(true), PATIENCE_MS);
+    const timer = setTimeout(
+      () => setHasTimedOut(true),
+      FIRST_FRAME_TIMEOUT_MS,
+    );
     return () => clearTimeout(timer);
   }, []);
 
