@@ -37,7 +37,7 @@ async function check(): Promise<unknown> {
 
   const services = createTestServices();
   const db = await openDatabase(services.sql);
-  const draft = await db.read((sql) => draftImport(sql, name, log));
+  const draft = await db.read((sql) => draftImport(sql, name, log, "en"));
   await db.write((sql) => writeImport(sql, { ...draft, units }, services));
   const [counts] = await db.read((sql) =>
     sql.all(

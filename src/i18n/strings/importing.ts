@@ -57,6 +57,7 @@ export const importing = defineStrings({
       halveHint:
         "If you logged both dumbbells together: {{pair}} becomes {{single}}.",
     },
+    setType: { drop: "Drop set", failure: "To failure" },
     working: "Importing…",
     done: {
       overline: "Import complete",
@@ -134,6 +135,7 @@ export const importing = defineStrings({
       halveHint:
         "Si vous notiez les deux haltères ensemble : {{pair}} devient {{single}}.",
     },
+    setType: { drop: "Série dégressive", failure: "Jusqu’à l’échec" },
     working: "Import en cours…",
     done: {
       overline: "Import terminé",
@@ -210,6 +212,7 @@ export const importing = defineStrings({
       halveHint:
         "Wenn du beide Hanteln zusammen notiert hast: Aus {{pair}} werden {{single}}.",
     },
+    setType: { drop: "Dropsatz", failure: "Bis zum Muskelversagen" },
     working: "Wird importiert …",
     done: {
       overline: "Import abgeschlossen",
@@ -285,6 +288,7 @@ export const importing = defineStrings({
       halveHint:
         "Si anotabas las dos mancuernas juntas: {{pair}} pasa a {{single}}.",
     },
+    setType: { drop: "Serie descendente", failure: "Al fallo" },
     working: "Importando…",
     done: {
       overline: "Importación completada",
@@ -361,6 +365,7 @@ export const importing = defineStrings({
       halveHint:
         "Se segnavi i due manubri insieme: {{pair}} diventa {{single}}.",
     },
+    setType: { drop: "Serie a scalare", failure: "A cedimento" },
     working: "Importazione…",
     done: {
       overline: "Importazione completata",

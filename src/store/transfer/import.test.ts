@@ -96,6 +96,33 @@ test("assistance counts as bodyweight, and is kept as a note", async () => {
   ).toEqual([{ weightKg: 0, note: "-15 kg" }]);
 });
 
+test.each([
+  [
+    "Strong",
+    fixture("strong").replace(",1,22.5,", ",D,22.5,"),
+    "Dropsatz · RPE 8",
+  ],
+  ["Hevy", fixture("hevy"), "Bis zum Muskelversagen"],
+])(
+  "a set type from %s is kept in the note, in the user's language",
+  async (_tracker, content, expectedNote) => {
+    const app = await phone({ language: "de" });
+    await app.importFile(content);
+    expect(
+      await app.column(
+        "SELECT note FROM sets WHERE type = 'working' AND note <> ''",
+      ),
+    ).toEqual([expectedNote]);
+  },
+);
+
+test("an import reports its progress up to 1", async () => {
+  const app = await phone();
+  const onProgress = jest.fn();
+  await app.dispatch(runImport(await app.pick(fixture("hevy")), onProgress));
+  expect(onProgress).toHaveBeenLastCalledWith(1);
+});
+
 test("a double tap, or the same file again after edits, adds nothing", async () => {
   const app = await phone();
   const draft = await app.pick(fixture("hevy"));

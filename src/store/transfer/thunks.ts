@@ -103,11 +103,12 @@ export function restore(
 
 /** Resolves to null if the user cancels. */
 export function pickImport(): AppThunk<ImportDraft | null> {
-  return async (_dispatch, _getState, { db, services }) => {
+  return async (_dispatch, getState, { db, services }) => {
     const file = await pickText(services.files);
     if (!file) return null;
     const log = parseLog(file.text);
-    return db.read((sql) => draftImport(sql, file.name, log));
+    const language = selectLanguage(getState());
+    return db.read((sql) => draftImport(sql, file.name, log, language));
   };
 }
 

@@ -54,6 +54,7 @@ const TITLES = {
   weight: ["weight", "gewicht", "poids", "peso"],
   units: ["weight unit"],
   reps: ["reps", "wiederh", "repeticiones", "ripetizioni"],
+  rpe: ["rpe"],
   distance: [
     "distance",
     "distance km",

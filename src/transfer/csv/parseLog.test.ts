@@ -99,7 +99,7 @@ describe("dialects", () => {
       { name: "Push", durationSec: 2100, sets: [{ weight: 0 }, { reps: 10 }] },
       {
         note: "Short on time",
-        sets: [{ type: "warmup" }, { type: "working" }],
+        sets: [{ type: "warmup" }, { type: "failure" }],
       },
     ]);
   });
@@ -121,6 +121,12 @@ describe("dialects", () => {
   test("a note on a row that is no set moves to the workout", () => {
     const text = fixture("fitnotes").replace("0:15:00,", "0:15:00,Windy, cold");
     expect(parseLog(text).workouts[0].note).toBe("Cycling: Windy, cold");
+  });
+
+  test("a note with decomposed accents is normalized to NFC", () => {
+    const text = fixture("hevy").replaceAll("Short on time", "Pressé");
+    const { workouts } = parseLog(text.normalize("NFD"));
+    expect(workouts[1].note).toBe("Pressé");
   });
 
   test("two workouts in one minute stay apart", () => {

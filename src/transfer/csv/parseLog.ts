@@ -16,6 +16,7 @@ import { readTable, type Row, type Table } from "./table";
 import type {
   FileExercise,
   FileSet,
+  FileSetType,
   FileWorkout,
   SkipReason,
   Tracker,
@@ -24,19 +25,32 @@ import type {
 import { weightReader } from "./weights";
 
 const REST_MARK = /^(rest timer|ruhezeit)$|repos|descanso|riposo|recupero/;
-const WARM_UP_MARK = /^(w|warm ?up)$/;
 const NOTE_MARK = /^(note|notiz|nota)$/;
 
-/** What the user typed, without the escapes that the tracker added. */
-function typedText(row: Row, column: Column, tracker: Tracker): string {
-  const text = row.text(column);
-  if (text === "") return text;
-  if (tracker === "Detent") return unguardFormula(text);
-  return text.replaceAll("\\n", "\n").replaceAll("\0", "");
+/** Keys are folded values of Strong's `Set Order` and Hevy's `set_type`. */
+const SET_TYPE_BY_MARK = new Map<string, FileSetType>([
+  ["w", "warmup"],
+  ["warmup", "warmup"],
+  ["warm up", "warmup"],
+  ["d", "drop"],
+  ["dropset", "drop"],
+  ["drop set", "drop"],
+  ["f", "failure"],
+  ["failure", "failure"],
+]);
+
+/** Returns a free-text cell in NFC, without NUL characters or the tracker's escapes. */
+function readFreeText(row: Row, column: Column, tracker: Tracker): string {
+  const cell = row.text(column);
+  if (cell === "") return cell;
+  const text = cell.normalize("NFC").replaceAll("\0", "");
+  return tracker === "Detent"
+    ? unguardFormula(text)
+    : text.replaceAll("\\n", "\n");
 }
 
 function idIn(row: Row, column: Column, tracker: Tracker): string | null {
-  return (tracker === "Detent" && typedText(row, column, tracker)) || null;
+  return (tracker === "Detent" && readFreeText(row, column, tracker)) || null;
 }
 
 function sourceNamed(text: string): SetSource {
@@ -62,7 +76,7 @@ function exerciseReader(tracker: Tracker): (row: Row) => FileExercise {
     const key = id ? `${id} ${named}` : named;
     let exercise = exercises.get(key);
     if (!exercise) {
-      const name = tidyName(typedText(row, "exercise", tracker));
+      const name = tidyName(readFreeText(row, "exercise", tracker));
       exercise = { key, id, name, category: row.text("category") };
       exercises.set(key, exercise);
     }
@@ -70,19 +84,20 @@ function exerciseReader(tracker: Tracker): (row: Row) => FileExercise {
   };
 }
 
-/** Gives a row's set, or the reason why it isn't one. */
-function setReader(table: Table): (row: Row) => FileSet | SkipReason {
+/** The reader returns a row's set, or the `SkipReason` of a row that is not a set. */
+function createSetReader(table: Table): (row: Row) => FileSet | SkipReason {
   const { tracker } = table.header;
   const readExercise = exerciseReader(tracker);
   const readWeight = weightReader(table);
-  const folded = remembering(fold);
-  const repsIn = remembering(readReps);
+  const foldMark = remembering(fold);
+  const readRepCount = remembering(readReps);
+  const readRpe = remembering(readNumber);
 
   return (row) => {
     // A row of units, a totals row or a remark below the table.
     if (!row.text("exercise") && !/\d/.test(row.text("date"))) return "notASet";
-    const mark = folded(row.text("setType") || row.text("setOrder"));
-    const reps = repsIn(row.text("reps"));
+    const mark = foldMark(row.text("setType") || row.text("setOrder"));
+    const reps = readRepCount(row.text("reps"));
     if (reps === null) throw cellError("badReps", row.cell("reps"));
     // Detent itself can log a set of 0 reps.
     if (reps === 0 && !(tracker === "Detent" && row.text("reps"))) {
@@ -97,9 +112,10 @@ function setReader(table: Table): (row: Row) => FileSet | SkipReason {
       reps,
       weight,
       units,
-      type: WARM_UP_MARK.test(mark) ? "warmup" : "working",
+      type: SET_TYPE_BY_MARK.get(mark) ?? "working",
+      rpe: readRpe(row.text("rpe")),
       source: sourceNamed(row.text("source")),
-      note: typedText(row, "note", tracker),
+      note: readFreeText(row, "note", tracker),
     };
   };
 }
@@ -120,7 +136,7 @@ function workoutFinder({ header, rows }: Table): (row: Row) => FileWorkout {
       start,
       utcOffsetMin: within(readNumber(row.text("utcOffset")), UTC_OFFSET_MIN),
       durationSec: within(seconds, FILE_DURATION_SEC),
-      name: tidyName(typedText(row, "workout", tracker)),
+      name: tidyName(readFreeText(row, "workout", tracker)),
       category: row.text("workoutCategory"),
       note: "",
       sets: [],
@@ -158,7 +174,7 @@ function giveSourceKeys(workouts: FileWorkout[], tracker: Tracker): void {
 export function parseLog(text: string): TrainingLog {
   const table = readTable(text);
   const { tracker } = table.header;
-  const readSet = setReader(table);
+  const readSet = createSetReader(table);
   const workoutOf = workoutFinder(table);
   const withSets = new Set<FileWorkout>();
   const skipped: TrainingLog["skipped"] = {
@@ -183,7 +199,7 @@ export function parseLog(text: string): TrainingLog {
     }
     // Strong writes a workout's note on its first row, which may be no set.
     if (row.text("workoutNote")) {
-      workoutOf(row).note ||= typedText(row, "workoutNote", tracker);
+      workoutOf(row).note ||= readFreeText(row, "workoutNote", tracker);
     }
   }
   if (withSets.size === 0) throw new TransferError({ code: "noSets" });
@@ -191,7 +207,7 @@ export function parseLog(text: string): TrainingLog {
   // A note on a row that is not a set moves to the workout.
   for (const row of strayNotes) {
     const workout = workoutOf(row);
-    const line = `${row.text("exercise")}: ${typedText(row, "note", tracker)}`;
+    const line = `${row.text("exercise")}: ${readFreeText(row, "note", tracker)}`;
     if (!workout.note.endsWith(line)) {
       workout.note = `${workout.note}\n${line}`.trim();
     }

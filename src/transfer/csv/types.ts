@@ -17,11 +17,14 @@ export interface FileExercise {
   id: string | null;
 }
 
-export interface FileSet extends Pick<
-  NewSet,
-  "reps" | "type" | "source" | "note"
-> {
+/** `drop` and `failure` are stored as working sets, with a label in the note. */
+export type FileSetType = NewSet["type"] | "drop" | "failure";
+
+export interface FileSet extends Pick<NewSet, "reps" | "source" | "note"> {
   exercise: FileExercise;
+  type: FileSetType;
+  /** Rating of perceived exertion. */
+  rpe: number | null;
   weight: number;
   /** Null where the file doesn't say. */
   units: Units | null;

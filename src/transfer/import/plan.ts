@@ -1,4 +1,4 @@
-import type { Units } from "../../catalog/types";
+import type { Language, Units } from "../../catalog/types";
 import type { Sql } from "../../db/sql";
 import { localDayAt } from "../../training/dates";
 import type { LocalDay, LoggedSet } from "../../training/types";
@@ -17,6 +17,8 @@ export interface ImportDraft {
   choices: Choice[];
   /** The user's answer, for weights that have no unit in the file. */
   units: Units | null;
+  /** The language of the labels that the import adds to set notes. */
+  language: Language;
 }
 
 export interface PlannedSet {
@@ -52,10 +54,11 @@ export async function draftImport(
   sql: Sql,
   fileName: string,
   log: TrainingLog,
+  language: Language,
 ): Promise<ImportDraft> {
   const known = await readKnown(sql, log);
   const choices = await firstChoices(sql, log);
-  return { fileName, log, known, choices, units: null };
+  return { fileName, log, known, choices, units: null, language };
 }
 
 /** The sets past each exercise's stored ones. None if the two no longer line up. */

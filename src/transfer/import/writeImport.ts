@@ -11,7 +11,6 @@ import { MINUTE, SECOND, utcOffsetAt } from "../../training/dates";
 import type { NewSet, Workout } from "../../training/types";
 import { newWorkout, nextSequence } from "../../training/workoutLife";
 import { groupBy } from "../../utils/collections";
-import type { FileSet } from "../csv/types";
 import { muscleGroupNamed } from "../matching/guessMuscleGroup";
 import { storeSets, type OnProgress } from "../storeSets";
 import type { Choice } from "./choices";
@@ -22,6 +21,7 @@ import {
   type ImportPlan,
   type PlannedWorkout,
 } from "./plan";
+import { buildSetNote } from "./setNote";
 
 /** The group that more than half of the sets train. */
 function mainMuscleGroup({ sets }: PlannedWorkout): MuscleGroup {
@@ -54,21 +54,6 @@ function workoutFields(
     note,
     sourceKey,
   };
-}
-
-function noteOf(
-  set: FileSet,
-  previous: FileSet | undefined,
-  { log, units }: ImportDraft,
-): string {
-  // Hevy repeats an exercise's note on each of its sets.
-  const isRepeat =
-    log.tracker === "Hevy" &&
-    previous?.exercise === set.exercise &&
-    previous.note === set.note;
-  const note = isRepeat ? "" : set.note;
-  if (set.weight >= 0) return note;
-  return `${set.weight} ${set.units ?? units} ${note}`.trim();
 }
 
 /** Writes what is new, in the caller's transaction, and returns what that was. */
@@ -142,8 +127,8 @@ export async function writeImport(
         reps: read.reps,
         weightKg,
         source: read.source,
-        type: read.type,
-        note: noteOf(read, planned.sets[index - 1]?.read, draft),
+        type: read.type === "warmup" ? "warmup" : "working",
+        note: buildSetNote(read, planned.sets[index - 1]?.read, draft),
         completedAt: startedAt,
       }),
     );
