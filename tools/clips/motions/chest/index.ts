@@ -1,4 +1,12 @@
 import type { Motions } from "../../motion/types";
-import { PRESSES } from "./presses";
+import { BENCH_PRESSES } from "./benchPresses";
+import { FLIES } from "./flies";
+import { FLOOR_PRESSES } from "./floorPresses";
+import { STANDING } from "./standing";
 
-export const CHEST: Motions = { ...PRESSES };
+export const CHEST: Motions = {
+  ...BENCH_PRESSES,
+  ...FLOOR_PRESSES,
+  ...FLIES,
+  ...STANDING,
+};

@@ -1,0 +1,27 @@
+import type { Ranges } from "../../motion/types";
+import type { Arm, Pose } from "../../rig/pose";
+import { LIE_ON_MAT } from "../stances";
+
+/** `closeUp` height that excludes the mat from the camera framing. */
+export const ABOVE_MAT = 1;
+
+/** `nod` extends the neck until the head rests on the mat. */
+export const SUPINE_ON_MAT: Pose = { ...LIE_ON_MAT, nod: -12 };
+
+/** Supine, with the palms towards the feet. */
+export const PRONATED_LOCKOUT: Arm = {
+  reach: [1, 55.4, 0],
+  elbow: [1, -0.4, 0.9],
+  thumb: [-1, 0, -0.15],
+};
+/** Supine, with the palms facing each other and the elbows tucked. */
+export const NEUTRAL_LOCKOUT: Arm = {
+  reach: [2, 55.4, 0],
+  elbow: [0.25, -0.4, 1],
+  thumb: [0, 0, -1],
+};
+
+export const LOCKOUT_FORM: Ranges = {
+  elbow: [0, 22],
+  upperArmTilt: [162, 180],
+};
