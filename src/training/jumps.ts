@@ -11,7 +11,7 @@ export interface Jump {
 /** The body moves with these dumbbells, so a step is a smaller share of the load. */
 const BODY_SHARE_KG: Partial<Record<MuscleGroup, number>> = {
   legs: 20,
-  core: 5,
+  core: 3,
 };
 
 // The limits sit just above a quarter, a third and a half, which dials hit exactly.

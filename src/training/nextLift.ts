@@ -1,4 +1,5 @@
 import type { ExerciseFacts } from "../catalog/types";
+import { sumBy } from "../utils/collections";
 import { jumpBetween } from "./jumps";
 import { clamp, TARGET_REPS } from "./limits";
 import type { Verdict } from "./outings";
@@ -31,6 +32,8 @@ const MOST_REPS = 30;
 /** Weights this close are about as hard. */
 const CLOSE_ENOUGH = 1.05;
 const REPS_BEFORE_RETRY = 4;
+const LARGE_SHORTFALL_REPS = 2;
+const MAX_BUILD_UP_REPS = 3;
 
 /** The nearest step, unless that is clearly too heavy. */
 function manageableStep(weightKg: number, steps: DialSteps): number {
@@ -61,9 +64,13 @@ function successAt(
   );
 }
 
-/** Back at a weight that was mastered, the reps go on from where they were. */
-function returnTo(weightKg: number, brief: Brief, advice: Advice): Suggestion {
-  const reps = successAt(weightKg, brief.earlier)?.nextReps ?? 0;
+/** A deload must be achievable, so it repeats the reps already completed at `weightKg`. */
+function suggestDeload(
+  weightKg: number,
+  brief: Brief,
+  advice: Advice,
+): Suggestion {
+  const reps = successAt(weightKg, brief.earlier)?.fewestReps ?? 0;
   return { weightKg, reps: withinReason(reps, brief), advice };
 }
 
@@ -75,14 +82,16 @@ function repsToLeave(weightKg: number, brief: Brief): number {
   return clamp(brief.reps + repsFirst, TARGET_REPS);
 }
 
-/** A step that was missed by two reps a set takes more to earn than it did before. */
-function repsToRetry(nextKg: number, brief: Brief): number {
+/**
+ * Returns the reps required at the current weight before `nextKg` is retried, or
+ * 0 unless the latest attempt at `nextKg` was a miss far below today's target.
+ */
+function getRepsRequiredForRetry(nextKg: number, brief: Brief): number {
   const { last, earlier, reps } = brief;
   const attempt = earlier.find(({ weightKg }) =>
     isSameWeight(weightKg, nextKg),
   );
-  if (!attempt?.missed || attempt.reps > Math.min(reps, attempt.dueReps) - 2)
-    return 0;
+  if (!attempt?.missed || attempt.reps > reps - LARGE_SHORTFALL_REPS) return 0;
   const earned = successAt(
     last.weightKg,
     earlier.slice(earlier.indexOf(attempt)),
@@ -102,7 +111,7 @@ function afterSuccess(brief: Brief): Suggestion {
   const toLeave = repsToLeave(weightKg, brief);
   if (next === undefined) return moreReps(toLeave, "reps_at_top");
   if (fewestReps < toLeave) return moreReps(toLeave, "reps_before_jump");
-  const toRetry = repsToRetry(next, brief);
+  const toRetry = getRepsRequiredForRetry(next, brief);
   if (fewestReps < toRetry) return moreReps(toRetry, "reps_before_retry");
 
   const { repsLost } = jumpBetween(weightKg, next, brief.exercise);
@@ -120,23 +129,27 @@ function buildUp({ last, reps }: Brief): Suggestion {
   };
 }
 
-function afterMiss(brief: Brief): Suggestion {
+/** Returns the mean number of reps per set that were missing from `dueReps`. */
+function getMeanShortfall({ repsOfSets, dueReps }: Verdict): number {
+  const missingReps = sumBy(repsOfSets, (reps) => Math.max(0, dueReps - reps));
+  return missingReps / repsOfSets.length;
+}
+
+function suggestAfterMiss(brief: Brief): Suggestion {
   const { last, earlier, reps, steps } = brief;
   const hold = { weightKg: last.weightKg, reps: last.dueReps };
   if (stepBelow(last.weightKg, steps) === undefined) return buildUp(brief);
 
   const lighter = lighterStep(brief, equivalentWeight(last, reps));
   if (last.reps < last.dueReps / 2)
-    return returnTo(lighter, brief, "too_heavy");
+    return suggestDeload(lighter, brief, "too_heavy");
 
   const [before] = earlier;
   if (!before?.missed || !isSameWeight(before.weightKg, last.weightKg))
     return { ...hold, advice: "hold" };
-  const isClosingIn =
-    last.reps >= before.reps + 0.5 && last.reps >= last.dueReps - 3;
-  return isClosingIn
+  return getMeanShortfall(last) <= getMeanShortfall(before) / 2
     ? { ...hold, advice: "closing_in" }
-    : returnTo(lighter, brief, "step_back");
+    : suggestDeload(lighter, brief, "step_back");
 }
 
 /** One set says too little about several. */
@@ -148,10 +161,10 @@ function hasEarnedMore({ last, sets, reps }: Brief): boolean {
   );
 }
 
-function forNewRepTarget(brief: Brief): Suggestion {
+function suggestForNewRepTarget(brief: Brief): Suggestion {
   const { last, reps, steps, exercise } = brief;
   const advice = "new_rep_target";
-  // Whoever finished every set had a rep to spare.
+  // Reaching the target in every set implies at least one rep in reserve.
   const capacity = { ...last, reps: last.reps + Number(last.onTarget) };
   const oneUp = stepAbove(last.weightKg, steps) ?? last.weightKg;
   const weightKg = Math.min(
@@ -168,19 +181,19 @@ function forNewRepTarget(brief: Brief): Suggestion {
   }
   const change = weightKey(weightKg) - weightKey(last.weightKg);
   if (change > 0 || last.reps >= reps) return { weightKg, reps, advice };
-  // Across a large jump, a few reps short is nearer the mark than the step below.
-  const staysPut =
+  // If the step down is large, a few missing reps is the smaller change in load.
+  const keepsWeight =
     change === 0 ||
     (jumpBetween(weightKg, last.weightKg, exercise).repsFirst > 0 &&
-      last.reps >= reps / 2);
-  return staysPut ? buildUp(brief) : returnTo(weightKg, brief, advice);
+      reps - last.reps <= MAX_BUILD_UP_REPS);
+  return keepsWeight ? buildUp(brief) : suggestDeload(weightKg, brief, advice);
 }
 
 /** Its weight may be last time's, and so off the dial. */
 export function nextLift(brief: Brief): Suggestion {
   const { last, reps } = brief;
-  if (last.baseReps !== reps) return forNewRepTarget(brief);
-  if (last.missed) return afterMiss(brief);
+  if (last.baseReps !== reps) return suggestForNewRepTarget(brief);
+  if (last.missed) return suggestAfterMiss(brief);
   if (hasEarnedMore(brief)) return afterSuccess(brief);
   return last.onTarget && last.fewestReps < reps
     ? buildUp(brief)
