@@ -26,7 +26,7 @@ export async function markDiscarded(
 
 export async function markCompleted(
   sql: Sql,
-  { workout, sets }: LiveWorkout,
+  { workout, plan, sets }: LiveWorkout,
   { now, healthSync, keepDayOpen }: Completion,
 ): Promise<void> {
   await deletePlanPosition(sql, workout.id);
@@ -42,7 +42,9 @@ export async function markCompleted(
     "completion",
   );
   await creditChallenge(sql, completed, keepDayOpen);
-  if (workout.templateId !== null) {
+  // A repeat has the template's id but not its weights, so those still apply next time.
+  const isRepeat = plan.items.some(({ advice }) => advice === "repeat");
+  if (workout.templateId !== null && !isRepeat) {
     await releasePlannedWeights(
       sql,
       workout.templateId,

@@ -13,17 +13,18 @@ export interface Database {
   compact(): Promise<void>;
 }
 
-async function inTransaction<Result>(
+async function runInTransaction<Result>(
   sql: Sql,
   work: Work<Result>,
 ): Promise<Result> {
-  await sql.exec("BEGIN IMMEDIATE");
   try {
+    // Inside the try block, so that a transaction left open by a failed ROLLBACK is closed.
+    await sql.exec("BEGIN IMMEDIATE");
     const result = await work(sql);
     await sql.exec("COMMIT");
     return result;
   } catch (error) {
-    // After a full disk SQLite has rolled back by itself, and refuses to again.
+    // After SQLITE_FULL the transaction is already rolled back, and ROLLBACK fails.
     await sql.exec("ROLLBACK").catch(() => undefined);
     throw error;
   }
@@ -36,12 +37,12 @@ export async function openDatabase(sql: Sql): Promise<Database> {
     PRAGMA foreign_keys = ON;
     PRAGMA secure_delete = ON;
   `);
-  await inTransaction(sql, migrate);
+  await runInTransaction(sql, migrate);
 
   const enqueue = createQueue();
   return {
     read: (work) => enqueue(() => work(sql)),
-    write: (work) => enqueue(() => inTransaction(sql, work)),
+    write: (work) => enqueue(() => runInTransaction(sql, work)),
     compact: () =>
       enqueue(() => sql.exec("VACUUM; PRAGMA wal_checkpoint(TRUNCATE);")),
   };

@@ -1,4 +1,5 @@
 import { sumBy } from "../utils/collections";
+import { clamp, TARGET_SETS } from "./limits";
 import type {
   LiveWorkout,
   LoggedSet,
@@ -179,7 +180,7 @@ export function withExerciseAdded(
   };
 }
 
-/** Sets already logged stay with the old exercise; the new one takes the rest. */
+/** Logged sets stay with item `itemId`, and `exercise` takes over its remaining sets. */
 export function withSwap(
   { plan, sets }: Progress,
   itemId: number,
@@ -188,11 +189,13 @@ export function withSwap(
   const replacement = asItem(exercise, nextItemId(plan));
   const items = plan.items.flatMap((item) => {
     if (item.id !== itemId) return [item];
-    const done = setsOf(item, sets).length;
-    if (done === 0) return [replacement];
+    const loggedSetCount = setsOf(item, sets).length;
+    if (loggedSetCount === 0)
+      return [{ ...replacement, extraSets: item.extraSets }];
+    const remainingSetCount = plannedSets(item) - loggedSetCount;
     return [
-      { ...item, skippedSets: plannedSets(item) - done },
-      { ...replacement, targetSets: Math.max(1, item.targetSets - done) },
+      { ...item, skippedSets: remainingSetCount },
+      { ...replacement, targetSets: clamp(remainingSetCount, TARGET_SETS) },
     ];
   });
   const isCurrent = (plan.currentItemId ?? itemId) === itemId;

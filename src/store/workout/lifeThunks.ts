@@ -4,14 +4,14 @@ import { readLiveWorkout, writePlan } from "../../db/plans";
 import { readTally } from "../../db/sensorTally";
 import { insertWorkouts, updateWorkout } from "../../db/workouts";
 import { newPlan } from "../../training/plan";
-import { withRestSettled } from "../../training/rest";
 import { hasExpired, newWorkout } from "../../training/workoutLife";
 import { historyChanged } from "../reads";
-import { selectProfile } from "../setup/selectors";
+import { selectEnrollment, selectProfile } from "../setup/selectors";
 import { setupChanged } from "../setup/slice";
 import { readSetup } from "../setup/thunks";
 import type { AppThunk } from "../types";
 import { readSuggestions, type Outline } from "./outline";
+import { adjustRestToClock } from "./planThunks";
 import { selectHasLiveWorkout } from "./selectors";
 import {
   planChanged,
@@ -29,7 +29,10 @@ export function loadLiveWorkout(): AppThunk {
       const tally = await db.read(readTally);
       dispatch(
         workoutLoaded(
-          live && { ...live, plan: withRestSettled(live.plan, services.now()) },
+          live && {
+            ...live,
+            plan: await adjustRestToClock(db, live, services.now()),
+          },
         ),
       );
       dispatch(tallyChanged(tally));
@@ -43,8 +46,9 @@ export function startWorkout(outline: Outline): AppThunk {
       const state = getState();
       if (selectHasLiveWorkout(state)) return;
       const { bodyWeightKg, restDefaultSec } = selectProfile(state);
-      const { name, muscleGroup, templateId, challengeDay, enrollmentId } =
-        outline;
+      const { name, muscleGroup, templateId, challengeDay } = outline;
+      // Read at the start, since the challenge can be restarted while a Preview is open.
+      const enrollment = challengeDay === null ? null : selectEnrollment(state);
       const workout = newWorkout({
         id: services.newId(),
         startedAt: services.now(),
@@ -52,7 +56,7 @@ export function startWorkout(outline: Outline): AppThunk {
         muscleGroup,
         templateId,
         challengeDay,
-        enrollmentId,
+        enrollmentId: enrollment?.id ?? null,
         bodyWeightKg,
       });
       const live = await db.write(async (sql) => {

@@ -15,7 +15,6 @@ import type {
   WorkoutSource,
 } from "../../training/types";
 import {
-  selectEnrollment,
   selectLanguage,
   selectProfile,
   selectStandingSwaps,
@@ -27,7 +26,7 @@ import { readTrainer, type Suggested } from "./trainer";
 /** A workout before it starts: what the Preview shows and lets the user change. */
 export interface Outline extends Pick<
   Workout,
-  "name" | "muscleGroup" | "templateId" | "challengeDay" | "enrollmentId"
+  "name" | "muscleGroup" | "templateId" | "challengeDay"
 > {
   items: TemplateItem[];
   /** Its weights are those of an earlier workout. */
@@ -39,7 +38,6 @@ export const EMPTY_OUTLINE: Outline = {
   muscleGroup: "full_body",
   templateId: null,
   challengeDay: null,
-  enrollmentId: null,
   items: [],
   isRepeat: false,
 };
@@ -52,7 +50,6 @@ export function challengeOutline(state: RootState, day: number): Outline {
   return {
     ...EMPTY_OUTLINE,
     challengeDay: day,
-    enrollmentId: selectEnrollment(state)?.id ?? null,
     items: withStandingSwaps(items, selectStandingSwaps(state)),
   };
 }

@@ -1,4 +1,5 @@
 import type { UnknownAction } from "@reduxjs/toolkit";
+import type { Database } from "../../db/database";
 import { writePlan } from "../../db/plans";
 import { updateWorkout } from "../../db/workouts";
 import {
@@ -16,7 +17,7 @@ import {
   withRestSettled,
 } from "../../training/rest";
 import { trainerItem } from "../../training/templates";
-import type { Plan } from "../../training/types";
+import type { Instant, LiveWorkout, Plan } from "../../training/types";
 import type { AppThunk } from "../types";
 import { selectLiveWorkout } from "./selectors";
 import { planChanged, restEnded } from "./slice";
@@ -73,10 +74,14 @@ export function addExercise(exerciseId: string): AppThunk {
   });
 }
 
+/** A no-op if `exerciseId` is already in the plan, so that a double tap swaps once. */
 export function swapExercise(itemId: number, exerciseId: string): AppThunk {
   return changePlan(async ({ sql, live, state, now }) => {
     const item = live.plan.items.find(({ id }) => id === itemId);
-    if (!item) return live.plan;
+    const isPlanned = live.plan.items.some(
+      (other) => other.exerciseId === exerciseId,
+    );
+    if (!item || isPlanned) return live.plan;
     const plan = await readTrainer(sql, state, [exerciseId], now);
     return withSwap(
       live,
@@ -94,14 +99,33 @@ export function skipRest(): AppThunk {
   return changePlan(({ live }) => withoutRest(live.plan));
 }
 
-/** Holds the rest against the clock. It writes nothing: the stored deadline says it all. */
+/**
+ * Returns the plan with its rest deadline adjusted to `now`. A deadline moved by a
+ * clock change is also stored, since each relaunch would otherwise restart the rest.
+ */
+export async function adjustRestToClock(
+  db: Database,
+  live: LiveWorkout,
+  now: Instant,
+): Promise<Plan> {
+  const plan = withRestSettled(live.plan, now);
+  if (plan !== live.plan && plan.restDeadline !== null) {
+    // A failed write must block neither the launch nor the countdown.
+    await db
+      .write((sql) => writePlan(sql, live.workout.id, plan))
+      .catch(() => undefined);
+  }
+  return plan;
+}
+
+/** Ends the rest if its deadline has passed. That needs no database write. */
 export function checkRest(): AppThunk {
-  return (dispatch, getState, { services, inTurn }) =>
-    inTurn(() => {
+  return (dispatch, getState, { db, services, inTurn }) =>
+    inTurn(async () => {
       const live = selectLiveWorkout(getState());
       if (!live || live.plan.restDeadline === null) return;
       const now = services.now();
-      const plan = withRestSettled(live.plan, now);
+      const plan = await adjustRestToClock(db, live, now);
       if (plan.restDeadline === null)
         dispatch(restEnded({ lateMs: now - live.plan.restDeadline }));
       else if (plan !== live.plan) dispatch(planChanged({ ...live, plan }));

@@ -1,0 +1,105 @@
+import { connectFaultySql } from "../../dev/testing/faultySql";
+import { createMemorySql } from "../../dev/testing/memorySql";
+import { openDatabase } from "./database";
+import { readExerciseNotes, writeExerciseNote } from "./exerciseNotes";
+import { NewerDatabaseError } from "./migrate";
+
+let memorySql, connection;
+beforeEach(() => {
+  memorySql = createMemorySql();
+  connection = connectFaultySql(memorySql);
+});
+
+function writeNote(sql) {
+  return writeExerciseNote(sql, "squat", "Heels down");
+}
+
+async function writeThenThrow(sql) {
+  await writeExerciseNote(sql, "shrug", "Uncommitted");
+  throw new Error("Work failed.");
+}
+
+describe("migration", () => {
+  test("brings an empty database to version 1", async () => {
+    await openDatabase(connection);
+    expect(await connection.all("PRAGMA user_version")).toEqual([
+      { user_version: 1 },
+    ]);
+  });
+
+  test("keeps the data of an up-to-date database", async () => {
+    await openDatabase(connection);
+    await writeNote(connection);
+    await openDatabase(connection);
+    expect(await readExerciseNotes(connection)).toEqual({
+      squat: "Heels down",
+    });
+  });
+
+  test("leaves no partial schema after a failure", async () => {
+    connection.injectFault({ kind: "error", at: "PRAGMA user_version =" });
+    await expect(openDatabase(connection)).rejects.toThrow("Injected");
+    expect(await connection.all("SELECT name FROM sqlite_schema")).toEqual([]);
+  });
+
+  test("refuses a newer database and leaves its file unchanged", async () => {
+    await openDatabase(connection);
+    await writeNote(connection);
+    await connection.exec("PRAGMA user_version = 99");
+    const expectedBytes = await memorySql.fileBytes();
+    await expect(openDatabase(connection)).rejects.toThrow(NewerDatabaseError);
+    expect(Buffer.compare(await memorySql.fileBytes(), expectedBytes)).toBe(0);
+  });
+});
+
+describe("the query queue", () => {
+  let db;
+  beforeEach(async () => {
+    db = await openDatabase(connection);
+  });
+
+  test("starts a task only after the previous one has finished", async () => {
+    const events = [];
+    await Promise.all([
+      db.write(async () => {
+        await new Promise(setImmediate);
+        events.push("first write");
+      }),
+      db.read(async () => events.push("read")),
+      db.write(async () => events.push("second write")),
+    ]);
+    expect(events).toEqual(["first write", "read", "second write"]);
+  });
+
+  test("rolls back a write that throws before a queued read runs", async () => {
+    const [, read] = await Promise.allSettled([
+      db.write(writeThenThrow),
+      db.read(readExerciseNotes),
+    ]);
+    expect(read.value).toEqual({});
+  });
+
+  test("rejects only the task that failed", async () => {
+    const results = await Promise.allSettled([
+      db.write(writeThenThrow),
+      db.write(writeNote),
+    ]);
+    expect(results.map(({ status }) => status)).toEqual([
+      "rejected",
+      "fulfilled",
+    ]);
+  });
+
+  test("reports the original error if SQLite has already rolled back", async () => {
+    connection.injectFault({ kind: "diskFull", at: "COMMIT" });
+    await expect(db.write(writeNote)).rejects.toThrow("diskFull");
+  });
+
+  test("recovers from a transaction left open by a failed ROLLBACK", async () => {
+    connection.injectFault({ kind: "error", at: "ROLLBACK" });
+    await expect(db.write(writeThenThrow)).rejects.toThrow("Work failed.");
+    await expect(db.write(writeNote)).rejects.toThrow("within a transaction");
+    await db.write(writeNote);
+    expect(await db.read(readExerciseNotes)).toEqual({ squat: "Heels down" });
+  });
+});
