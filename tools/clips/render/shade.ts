@@ -10,6 +10,18 @@ const PRIMARY = 2;
 const SECONDARY = 1;
 /** Linear red, green and blue for no tint, SECONDARY and PRIMARY. */
 const HUES = Float32Array.of(0, 0, 0, 0.84, 0.37, 0.2, 0.9, 0.115, 0.025);
+/** HUES on the shorts, where the pale SECONDARY hue would resemble bare skin. */
+const CLOTH_HUES = Float32Array.of(
+  0,
+  0,
+  0,
+  0.3,
+  0.075,
+  0.06,
+  0.765,
+  0.098,
+  0.021,
+);
 /** These work as one, whichever side lifts. */
 const MIDLINE = ["abs", "lowerBack"];
 const FIBRE_CONTRAST = 0.045;
@@ -80,12 +92,14 @@ export function shade(
 
     const role = tint[mesh.muscle[vertex]!]! | 0;
     const tinted = role ? mesh.tintable[vertex]! : 0;
-    const dyed = 1 - mesh.cloth[vertex]! * 0.15;
     for (let channel = 0; channel < 3; channel++) {
-      const light =
-        mix(mesh.grey[vertex]!, HUES[role * 3 + channel]! * dyed, tinted) *
-          diffuse +
-        sheen;
+      const hueIndex = role * 3 + channel;
+      const hue = mix(
+        HUES[hueIndex]!,
+        CLOTH_HUES[hueIndex]!,
+        mesh.cloth[vertex]!,
+      );
+      const light = mix(mesh.grey[vertex]!, hue, tinted) * diffuse + sheen;
       colours[vertex * 4 + channel] =
         TONE[(clamp(light, 0, 2) * TONE_STEPS) | 0]!;
     }
