@@ -1,0 +1,34 @@
+import { expect, openApp, test } from "./support";
+import { getButton, getHeading, getTab } from "./support/locators";
+import { setDatabaseVersion } from "./support/storage";
+
+test("a second tab explains itself in the user's language, and opens once the first is closed", async ({
+  page,
+  context,
+}) => {
+  await openApp(page, { lang: "de" });
+  const secondTab = await context.newPage();
+  await openApp(secondTab);
+  await expect(
+    getHeading(secondTab, "Dein Tagebuch lässt sich nicht öffnen"),
+  ).toBeVisible();
+  await expect(secondTab.getByText("in einem anderen Tab")).toBeVisible();
+
+  await page.close();
+  await getButton(secondTab, "Erneut versuchen").click();
+  await expect(getTab(secondTab, "Einstellungen")).toBeVisible();
+});
+
+test("a database from a newer version is refused and left whole", async ({
+  page,
+}) => {
+  await openApp(page, { model: "manual_b" });
+  const currentVersion = await setDatabaseVersion(page, 999);
+  await openApp(page);
+  await expect(getHeading(page, "Detent needs an update")).toBeVisible();
+
+  expect(await setDatabaseVersion(page, currentVersion)).toBe(999);
+  await openApp(page);
+  await getTab(page, "Settings").click();
+  await expect(getButton(page, "Dumbbell model Selector 90")).toBeVisible();
+});
