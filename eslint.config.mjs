@@ -29,7 +29,7 @@ const SCREEN_LAYERS = ["navigation", "components", "hooks"];
 
 function restrictImports(files, ...patterns) {
   const paths = [
-    ...["lucide-react-native", "victory-native", "date-fns"].map((name) => ({
+    ...["lucide-react-native", "victory-native"].map((name) => ({
       name,
       allowTypeImports: true,
       message:
