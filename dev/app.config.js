@@ -6,5 +6,10 @@ module.exports = {
   version: require("../package.json").version,
   platforms: ["ios", "android", "web"],
   userInterfaceStyle: "automatic",
-  web: { bundler: "metro", output: "single", favicon: "../assets/favicon.png" },
+  web: {
+    bundler: "metro",
+    output: "single",
+    // Expo resolves a relative favicon path against the working directory.
+    favicon: require.resolve("../assets/favicon.png"),
+  },
 };
