@@ -13,6 +13,7 @@ import {
 } from "react-native";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useAndroidBackButton } from "../hooks/useAndroidBackButton";
 import { size, space, useTheme } from "../theme";
 import { IconButton, type IconButtonProps } from "./IconButton";
 import { ScreenTitle } from "./ScreenTitle";
@@ -21,8 +22,10 @@ export interface ScreenProps {
   title?: string;
   overline?: string;
   subtitle?: string;
-  /** Outside the tabs a circle goes back. Hide it, or change its icon, label or action. */
-  back?: false | Partial<IconButtonProps>;
+  /** Hides or overrides the back button. `onPress` also handles Android's system back. */
+  back?:
+    | false
+    | (Partial<Omit<IconButtonProps, "onPress">> & { onPress?: () => void });
   /** Fills the bar between the back circle and the actions. */
   center?: ReactNode;
   actions?: ReactNode;
@@ -60,6 +63,7 @@ export function Screen({
   const isTab = use(BottomTabBarHeightContext) !== undefined;
   const hasBack = back !== false && !isTab;
   const hasBar = hasBack || Boolean(center) || Boolean(actions && !title);
+  useAndroidBackButton(back ? back.onPress : undefined);
 
   const layout = [
     styles.column,

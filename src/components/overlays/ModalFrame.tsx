@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import {
   KeyboardAvoidingView,
-  Modal,
   Pressable,
   StyleSheet,
   type StyleProp,
@@ -11,6 +10,7 @@ import {
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { space, useTheme } from "../../theme";
+import { ModalHost } from "./ModalHost";
 
 interface ModalFrameProps {
   label: string;
@@ -20,7 +20,7 @@ interface ModalFrameProps {
   children: ReactNode;
 }
 
-/** The dimmed, keyboard-aware ground of sheets and dialogs. */
+/** The dimmed, keyboard-aware container of sheets and dialogs. */
 export function ModalFrame({
   label,
   onDismiss,
@@ -31,13 +31,7 @@ export function ModalFrame({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      aria-label={label}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onDismiss}
-    >
+    <ModalHost label={label} onRequestClose={onDismiss}>
       <GestureHandlerRootView
         style={[styles.fill, { backgroundColor: colors.scrim }]}
       >
@@ -56,7 +50,7 @@ export function ModalFrame({
           {children}
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
-    </Modal>
+    </ModalHost>
   );
 }
 

@@ -44,6 +44,7 @@ export function SetEditorSheet({
     <Sheet
       title={t("editTitle", { number: set.setNo })}
       subtitle={exercise.name}
+      unsaved={lift.reps !== set.reps || lift.weightKg !== set.weightKg}
       onClose={onClose}
       footer={
         <Button

@@ -1,6 +1,4 @@
-import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useState, type ReactElement } from "react";
-import { BackHandler, Platform } from "react-native";
+import { useState, type ReactElement } from "react";
 import { useAttempt } from "../../components";
 import { useServices } from "../../hooks/useServices";
 import { useLocalePreview } from "../../shell/UserLocale";
@@ -32,17 +30,6 @@ export function Onboarding(): ReactElement {
     language: profile.language ?? device.language,
     units: profile.units,
   });
-
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== "android" || index === 0) return;
-      const listener = BackHandler.addEventListener("hardwareBackPress", () => {
-        setIndex(index - 1);
-        return true;
-      });
-      return () => listener.remove();
-    }, [index]),
-  );
 
   function next(lastAnswers?: ProfileAnswers): void {
     if (index < LAST) setIndex(index + 1);
