@@ -86,6 +86,20 @@ describe("Complete Set after a weight change", () => {
     expect(app.isResting()).toBe(true);
   });
 
+  test("logs the new set when it arrives in one burst with the change and its reps", async () => {
+    const app = await startPairedWorkout();
+    await app.performReps(6);
+    await Promise.all([
+      app.setDial(7.5),
+      app.performReps(4),
+      app.completeSet(),
+    ]);
+    expect(await app.readStoredSets()).toEqual([
+      FIRST_SET,
+      { reps: 4, weightKg: 7.5, source: "sensor" },
+    ]);
+  });
+
   test("removes the unused extra set", async () => {
     const app = await changeWeightAfterSixReps(ONE_SET_EACH);
     await app.completeSet();

@@ -47,19 +47,16 @@ async function writeCompletion(
   const set = selectSetToDo(state);
   const entry = selectEntry(state);
   const tally = selectCountingTally(state);
-  if (!set || !entry) return [];
-  if (!tally || !isUntouched(tally)) {
-    if (slot !== set.slot) return [];
-    return [setLogged(await writeSet(context, set, entry, "rest"))];
-  }
+  // The screen may not yet show the set that a weight change started.
+  const isCurrentSlot = slot === set?.slot || slot === tally?.splitFrom;
+  if (!set || !entry || !isCurrentSlot) return [];
 
-  if (tally.splitFrom === null) {
-    const isActiveSet = slot === set.slot && live.plan.restDeadline === null;
-    return isActiveSet ? [emptySetRejected()] : [];
-  }
+  if (!tally || !isUntouched(tally))
+    return [setLogged(await writeSet(context, set, entry, "rest"))];
+  if (tally.splitFrom === null)
+    return live.plan.restDeadline === null ? [emptySetRejected()] : [];
 
   // A weight change already logged the set at `splitFrom`, so only the rest starts.
-  if (![tally.splitFrom, set.slot].includes(slot)) return [];
   const plan = tally.isExtra
     ? withExtraSetDropped(live, set.item.id)
     : live.plan;
