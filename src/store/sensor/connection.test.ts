@@ -111,6 +111,15 @@ describe("a kill during a set", () => {
     expect(app.getEntry()).toEqual({ reps: 8, weightKg: 10, source: "sensor" });
   });
 
+  test("keeps the count although an earlier write of it failed", async () => {
+    const app = await startPairedWorkout();
+    app.injectFault({ kind: "error", at: "BEGIN" });
+    await app.performReps(1);
+    await app.performReps(1);
+    await app.relaunch();
+    expect(app.getEntry().reps).toBe(2);
+  });
+
   test("keeps the corrections", async () => {
     const app = await startPairedWorkout();
     await app.performReps(5);

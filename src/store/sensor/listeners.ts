@@ -1,7 +1,6 @@
 import { isAnyOf } from "@reduxjs/toolkit";
 import { writeTally } from "../../db/sensorTally";
 import { isStale } from "../../training/sensorEvents";
-import type { Tally } from "../../training/tally";
 import { appForegrounded, appLaunched } from "../lifecycle";
 import type { Listen } from "../types";
 import { workoutClosed, workoutStarted } from "../workout/slice";
@@ -63,20 +62,22 @@ function followPairing(listen: Listen): void {
  * of reps does not delay Complete Set. The next change repairs a failed write.
  */
 export function storeTally(listen: Listen): void {
-  let isWriting = false;
+  let isWriteQueued = false;
   listen({
     predicate: (_action, state, previousState) =>
       state.workout.tally !== previousState.workout.tally,
     effect: async (_action, { getState, extra: { db } }) => {
-      if (isWriting) return;
-      isWriting = true;
-      let writtenTally: Tally | null;
-      do {
-        const { tally } = getState().workout;
-        await db.write((sql) => writeTally(sql, tally)).catch(() => undefined);
-        writtenTally = tally;
-      } while (writtenTally !== getState().workout.tally);
-      isWriting = false;
+      if (isWriteQueued) return;
+      isWriteQueued = true;
+      try {
+        await db.write((sql) => {
+          isWriteQueued = false;
+          return writeTally(sql, getState().workout.tally);
+        });
+      } catch {
+        // If BEGIN fails, the callback above does not run.
+        isWriteQueued = false;
+      }
     },
   });
 }
