@@ -70,7 +70,7 @@ export const sensorStatus = defineStrings({
   de: {
     unpaired: {
       title: "Hantel koppeln",
-      message: "Gewicht und Wdh. automatisch erfassen.",
+      message: "Dann zählt sie für dich mit.",
     },
     connectionLost: {
       title: "Verbindung getrennt",
@@ -89,7 +89,7 @@ export const sensorStatus = defineStrings({
     live: {
       ready: "Bereit. Leg los.",
       dialMismatch: "Dreh das Rad auf {{weight}}.",
-      counting: "Zählt deine Wiederholungen.",
+      counting: "Zählt deine Wdh. mit.",
       corrected: "Weitere Wdh. zählen dazu.",
       loggedByDial: "Neues Gewicht. Voriger Satz erfasst.",
       noReps: "Noch keine Wdh. Leg los oder trag ein.",

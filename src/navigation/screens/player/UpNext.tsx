@@ -8,6 +8,7 @@ import { ExerciseThumbnail } from "../../../components/exercise/ExerciseThumbnai
 import { ExerciseVideo } from "../../../components/exercise/ExerciseVideo";
 import { useFormat } from "../../../hooks/useFormat";
 import { useAppSelector } from "../../../store/hooks";
+import { selectPlayerSensorStatus } from "../../../store/sensor/playerStatus";
 import { selectLiveDialKg } from "../../../store/sensor/selectors";
 import type { SetToDo } from "../../../store/workout/selectors";
 import { space, useTheme } from "../../../theme";
@@ -58,6 +59,8 @@ export function UpNext({ next, previous }: UpNextProps): ReactElement {
   const { t } = useTranslation(["player", "sets"]);
   const format = useFormat();
   const liveDialKg = useAppSelector(selectLiveDialKg);
+  // The sensor row and the setup text do not both fit on a 640-point screen.
+  const hasSensorRow = useAppSelector(selectPlayerSensorStatus) !== "hidden";
   const { exercise, item, plannedKg } = next;
   const isNewExercise = previous?.exerciseId !== exercise.id;
   return (
@@ -86,7 +89,7 @@ export function UpNext({ next, previous }: UpNextProps): ReactElement {
           </Text>
         </View>
       </View>
-      {isNewExercise && exercise.setup !== "" && (
+      {isNewExercise && !hasSensorRow && exercise.setup !== "" && (
         <Text variant="caption" tone="muted" style={styles.setup}>
           {exercise.setup}
         </Text>
