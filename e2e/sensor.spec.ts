@@ -1,0 +1,153 @@
+import { expect, openApp, restartApp, test } from "./support";
+import {
+  getPermissionRequestCount,
+  performReps,
+  setDial,
+  startDumbbell,
+  startPairedWorkout,
+  stopDumbbell,
+} from "./support/dumbbell";
+import { getButton, getTab, getTextbox } from "./support/locators";
+import {
+  completeSet,
+  endWorkout,
+  saveWorkout,
+  startWorkout,
+} from "./support/workout";
+
+test("check 5: connected auto-fill", async ({ page }) => {
+  await startPairedWorkout(page);
+  await setDial(page, 15);
+  await performReps(page, 8);
+  await completeSet(page);
+
+  await endWorkout(page);
+  await saveWorkout(page);
+  await getTab(page, "Journal").click();
+  await page.getByTestId("journal-row").click();
+  const setRow = page.getByTestId("set-row");
+  await expect(setRow).toContainText("8 × 15 kg");
+  await expect(setRow.getByText("Sensor", { exact: true })).toBeVisible();
+});
+
+test("check 6: connection loss", async ({ page }) => {
+  await startPairedWorkout(page);
+  await performReps(page, 3);
+  await stopDumbbell(page);
+
+  await expect(page.getByTestId("connection-banner")).toBeVisible();
+  await expect(page.getByTestId("sensor-badge")).toBeHidden();
+  await expect(getTextbox(page, "Reps")).toHaveValue("3");
+  await completeSet(page, { reps: 9, weight: 12.5 });
+  await expect(page.getByTestId("done-set")).toHaveText("9 × 12.5 kg");
+});
+
+test("live values resume when the connection is restored", async ({ page }) => {
+  await startPairedWorkout(page);
+  await stopDumbbell(page);
+  await expect(page.getByTestId("connection-banner")).toBeVisible();
+  await setDial(page, 20);
+  await startDumbbell(page);
+  await performReps(page, 2);
+
+  await expect(page.getByTestId("connection-banner")).toBeHidden();
+  await expect(getTextbox(page, "Reps")).toHaveValue("2");
+  await expect(getTextbox(page, "Weight")).toHaveValue("20");
+});
+
+test("a rep adds to a typed correction while the field has focus", async ({
+  page,
+}) => {
+  await startPairedWorkout(page);
+  await performReps(page, 3);
+  await expect(getTextbox(page, "Reps")).toHaveValue("3");
+  await getTextbox(page, "Reps").fill("5");
+  await performReps(page, 1);
+
+  await expect(getTextbox(page, "Reps")).toHaveValue("6");
+  await completeSet(page);
+  await expect(page.getByTestId("done-set")).toHaveAccessibleName(
+    /Sensor, edited$/,
+  );
+});
+
+test("reps during rest raise an offer that starts the set", async ({
+  page,
+}) => {
+  await startPairedWorkout(page);
+  await performReps(page, 8);
+  await completeSet(page);
+  await performReps(page, 2);
+  await getButton(page, /^Start the set now/).click();
+
+  await expect(getTextbox(page, "Reps")).toHaveValue("2");
+});
+
+test("the dial advice during rest follows the live weight", async ({
+  page,
+}) => {
+  await startPairedWorkout(page);
+  await performReps(page, 8);
+  await completeSet(page);
+  await setDial(page, 15);
+
+  await expect(page.getByTestId("sensor-badge")).toHaveText("15 kg");
+  await expect(page.getByTestId("up-next")).toContainText(
+    "Turn the dial to 10 kg",
+  );
+});
+
+test("a per-side exercise shows the total and the reps per side", async ({
+  page,
+}) => {
+  await startPairedWorkout(page);
+  await getButton(page, "Swap Floor Press").click();
+  await page.getByText("One-Arm Floor Press").click();
+  await expect(page.getByText("0 in total")).toBeVisible();
+  await performReps(page, 15);
+
+  await expect(getTextbox(page, "Reps")).toHaveValue("8");
+  await expect(page.getByText("15 in total")).toBeVisible();
+});
+
+test("a restart keeps the count and reconnects without a permission request", async ({
+  page,
+}) => {
+  await startPairedWorkout(page);
+  await performReps(page, 5);
+  // Writes are serialized, so the count is stored once the added set is shown.
+  await getButton(page, "Add a set").click();
+  await expect(page.getByTestId("player")).toContainText("Set 1 of 4");
+  const requestCount = await getPermissionRequestCount(page);
+
+  await restartApp(page);
+  await page.getByTestId("resume-workout").click();
+  await performReps(page, 3);
+
+  await expect(getTextbox(page, "Reps")).toHaveValue("8");
+  expect(await getPermissionRequestCount(page)).toBe(requestCount);
+});
+
+test("the Player of a manual model has no sensor controls", async ({
+  page,
+}) => {
+  await openApp(page, { model: "manual_a" });
+  await startWorkout(page);
+
+  await expect(page.getByTestId("open-pairing")).toHaveCount(0);
+  expect(await getPermissionRequestCount(page)).toBe(0);
+});
+
+test.describe("at 360 × 640", () => {
+  test.use({ viewport: { width: 360, height: 640 } });
+
+  test("the Player fits with the connection banner", async ({ page }) => {
+    await startPairedWorkout(page);
+    await stopDumbbell(page);
+    await expect(page.getByTestId("connection-banner")).toBeVisible();
+
+    await expect(getButton(page, "Add a set")).toBeInViewport({ ratio: 1 });
+    await completeSet(page);
+    await expect(page.getByTestId("up-next")).toBeInViewport({ ratio: 1 });
+  });
+});
