@@ -1,10 +1,8 @@
 import { memo, type ReactElement } from "react";
-import {
-  VictoryAxis,
-  VictoryBar,
-  VictoryLine,
-  VictoryScatter,
-} from "victory-native";
+import { VictoryAxis } from "victory-native/lib/components/victory-axis";
+import { VictoryBar } from "victory-native/lib/components/victory-bar";
+import { VictoryLine } from "victory-native/lib/components/victory-line";
+import { VictoryScatter } from "victory-native/lib/components/victory-scatter";
 import { useFormat } from "../../hooks/useFormat";
 import { fonts, typography, useTheme } from "../../theme";
 import type { ChartLayout } from "./layout";
