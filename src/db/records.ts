@@ -19,32 +19,42 @@ const COLUMNS = [
   "achievedAt",
 ] as const satisfies (keyof PersonalRecord)[];
 
-const ELIGIBLE = `sets AS s INDEXED BY sets_best_first
-  WHERE s.type = 'working' AND s.reps > 0 AND s.exerciseId = w.exerciseId
-    AND s.completedAt <= ?2 AND s.workoutId <> ?3`;
+const EXERCISE_SETS = `sets AS s INDEXED BY sets_best_first
+  WHERE s.type = 'working' AND s.reps > 0 AND s.exerciseId = parent.exerciseId`;
 
-function firstAtWeight(order: string): string {
-  return `SELECT sets.* FROM weights AS w CROSS JOIN sets
-    ON (sets.workoutId, sets.id) = (
-      SELECT s.workoutId, s.id FROM ${ELIGIBLE} AND s.weightKey = w.weightKey
-      ORDER BY ${order} LIMIT 1)`;
-}
+const SETS_AT_WEIGHT = `${EXERCISE_SETS} AND s.weightKey = parent.weightKey`;
 
-// Hops down the index from weight to weight, so the cost follows the number of
-// weights that an exercise was done at, not the number of its sets.
+// A loose index scan: it seeks once per distinct (weightKey, reps) pair, so the
+// cost does not depend on how many sets share a pair.
+// ?1 is the exercise ids, ?2 the latest completedAt, ?3 a workout to exclude.
 const CONTENDERS = `
-  WITH RECURSIVE weights (exerciseId, weightKey, isHeaviest) AS (
-    SELECT w.exerciseId, (SELECT max(s.weightKey) FROM ${ELIGIBLE}), 1
-    FROM (SELECT value AS exerciseId FROM json_each(?1)) AS w
+  WITH RECURSIVE weights (exerciseId, weightKey) AS (
+    SELECT exerciseId, (SELECT max(s.weightKey) FROM ${EXERCISE_SETS})
+    FROM (SELECT value AS exerciseId FROM json_each(?1)) AS parent
     UNION ALL
-    SELECT w.exerciseId, (SELECT max(s.weightKey) FROM ${ELIGIBLE} AND s.weightKey < w.weightKey), 0
-    FROM weights AS w WHERE w.weightKey IS NOT NULL
+    SELECT exerciseId,
+      (SELECT max(s.weightKey) FROM ${EXERCISE_SETS} AND s.weightKey < parent.weightKey)
+    FROM weights AS parent WHERE weightKey IS NOT NULL
+  ), pairs (exerciseId, weightKey, reps) AS (
+    SELECT exerciseId, weightKey, (SELECT max(s.reps) FROM ${SETS_AT_WEIGHT})
+    FROM weights AS parent
+    UNION ALL
+    SELECT exerciseId, weightKey,
+      (SELECT max(s.reps) FROM ${SETS_AT_WEIGHT} AND s.reps < parent.reps)
+    FROM pairs AS parent WHERE reps IS NOT NULL
+  ), earliest_per_pair AS (
+    SELECT sets.* FROM pairs AS parent CROSS JOIN sets ON (sets.workoutId, sets.id) = (
+      SELECT s.workoutId, s.id FROM ${SETS_AT_WEIGHT} AND s.reps = parent.reps
+        AND s.completedAt <= ?2 AND s.workoutId <> ?3
+      ORDER BY s.completedAt, s.sequence, s.id LIMIT 1)
   )
-  ${firstAtWeight("s.reps DESC, s.completedAt, s.sequence, s.id")}
-  UNION
-  ${firstAtWeight("s.completedAt, s.sequence, s.id")} WHERE w.isHeaviest`;
+  SELECT * FROM earliest_per_pair
+  WHERE (exerciseId, weightKey, reps) IN (
+      SELECT exerciseId, weightKey, max(reps) FROM earliest_per_pair GROUP BY exerciseId, weightKey)
+    OR (exerciseId, weightKey) IN (
+      SELECT exerciseId, max(weightKey) FROM earliest_per_pair GROUP BY exerciseId)`;
 
-/** The few sets that can hold a record: the best at each weight, and the first at the heaviest. */
+/** The sets that can hold a record: the most reps at each weight, and the earliest of each rep count at the heaviest. */
 function readContenders(
   sql: Sql,
   exerciseIds: Iterable<string>,

@@ -108,24 +108,37 @@ export function readExerciseActivity(
   );
 }
 
-export interface ExerciseOverview extends DaySpan {
+/** The days of the exercise's first and latest completed workout, or null if it has none. */
+export async function readExerciseSpan(
+  sql: Sql,
+  exerciseId: string,
+): Promise<DaySpan | null> {
+  const days = "SELECT localDay FROM exercise_totals WHERE exerciseId = ?1";
+  const [span] = await sql.all<DaySpan>(
+    `SELECT (${days} ORDER BY startedAt LIMIT 1) AS "from",
+            (${days} ORDER BY startedAt DESC LIMIT 1) AS "to"`,
+    [exerciseId],
+  );
+  return span?.from ? span : null;
+}
+
+export interface ExerciseOverview {
   workoutCount: number;
   bestWeightKg: number;
   bestOneRepMaxKg: number;
   bestReps: number;
 }
 
-/** Null for an exercise that is in no completed workout. */
+/** Null if the span holds no completed workout with the exercise. */
 export async function readExerciseOverview(
   sql: Sql,
-  exerciseId: string,
+  request: Omit<TrendRequest, "metric">,
 ): Promise<ExerciseOverview | null> {
   const [overview] = await sql.all<ExerciseOverview>(
-    `SELECT count(*) AS workoutCount, min(localDay) AS "from", max(localDay) AS "to",
-       coalesce(max(bestWeightKg), 0) AS bestWeightKg, coalesce(max(bestReps), 0) AS bestReps,
-       coalesce(max(bestOneRepMaxKg), 0) AS bestOneRepMaxKg
-     FROM exercise_totals WHERE exerciseId = ?`,
-    [exerciseId],
+    `SELECT count(*) AS workoutCount, coalesce(max(bestWeightKg), 0) AS bestWeightKg,
+       coalesce(max(bestReps), 0) AS bestReps, coalesce(max(bestOneRepMaxKg), 0) AS bestOneRepMaxKg
+     FROM exercise_totals WHERE ${WITHIN_SPAN} AND exerciseId = ?5`,
+    [...spanParams(request), request.exerciseId],
   );
   return overview?.workoutCount ? overview : null;
 }

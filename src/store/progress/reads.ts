@@ -18,6 +18,7 @@ import type { Sql } from "../../db/sql";
 import {
   readExerciseActivity,
   readExerciseOverview,
+  readExerciseSpan,
   readExerciseTrend,
   readVolumeTrend,
 } from "../../db/trends";
@@ -74,6 +75,7 @@ const progressReads = reads.injectEndpoints({
       volumeTrend: following("History", readVolumeTrend),
       exerciseTrend: following("History", readExerciseTrend),
       exerciseActivity: following("History", readExerciseActivity),
+      exerciseSpan: following("History", readExerciseSpan),
       exerciseOverview: following("History", readExerciseOverview),
       exerciseRecords: following("Records", readExerciseRecords),
       headlineRecords: following<DatedRecord[]>("Records", (sql) =>
@@ -93,6 +95,7 @@ export const {
   useVolumeTrendQuery,
   useExerciseTrendQuery,
   useExerciseActivityQuery,
+  useExerciseSpanQuery,
   useExerciseOverviewQuery,
   useExerciseRecordsQuery,
   useHeadlineRecordsQuery,

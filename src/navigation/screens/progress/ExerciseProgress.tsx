@@ -2,13 +2,12 @@ import ChartLine from "lucide-react-native/icons/chart-line";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Card, EmptyState, Group, Row, Stat } from "../../../components";
-import type { ExerciseOverview } from "../../../db/trends";
+import { Card, EmptyState, Group, Row } from "../../../components";
 import { useFormat } from "../../../hooks/useFormat";
 import { useToday } from "../../../hooks/useToday";
-import { useExerciseOverviewQuery } from "../../../store/progress/reads";
+import { useExerciseSpanQuery } from "../../../store/progress/reads";
 import { useLatestOutingsQuery } from "../../../store/workout/reads";
-import { radius, space } from "../../../theme";
+import { space } from "../../../theme";
 import {
   openingRange,
   spanOf,
@@ -16,44 +15,11 @@ import {
 } from "../../../training/trends";
 import { ExerciseRecords } from "../records/ExerciseRecords";
 import { ExerciseChart } from "./ExerciseChart";
+import { ExerciseTiles } from "./ExerciseTiles";
 import { RangeControl } from "./RangeControl";
 import { ReadFailure } from "./ReadFailure";
 import { Section } from "./Section";
 import { writeSets } from "./writeSets";
-
-function Tiles({ overview }: { overview: ExerciseOverview }): ReactElement {
-  const { t } = useTranslation("charts");
-  const format = useFormat();
-  const { bestWeightKg, bestOneRepMaxKg, bestReps, workoutCount } = overview;
-  const unit = format.units;
-  const bests =
-    bestWeightKg > 0
-      ? [
-          {
-            label: t("heaviest"),
-            value: format.weightValue(bestWeightKg),
-            unit,
-          },
-          {
-            label: t("metric.oneRepMax"),
-            value: format.volumeValue(bestOneRepMaxKg),
-            unit,
-          },
-        ]
-      : [{ label: t("metric.reps"), value: format.number(bestReps) }];
-  return (
-    <View style={styles.tiles}>
-      {[
-        ...bests,
-        { label: t("workouts"), value: format.number(workoutCount) },
-      ].map((stat) => (
-        <Card key={stat.label} style={styles.tile}>
-          <Stat align="center" {...stat} />
-        </Card>
-      ))}
-    </View>
-  );
-}
 
 /** The user's history with one exercise. */
 export function ExerciseProgress({
@@ -65,15 +31,15 @@ export function ExerciseProgress({
   const format = useFormat();
   const today = useToday();
   const [chosenRange, setRange] = useState<ChartRange>();
-  const read = useExerciseOverviewQuery(exerciseId);
+  const read = useExerciseSpanQuery(exerciseId);
   const outings = useLatestOutingsQuery([exerciseId]).data?.[exerciseId];
-  const overview = read.data;
+  const trainedSpan = read.data;
 
-  if (!overview) {
+  if (!trainedSpan) {
     return (
       <Section title={t("yourProgress")}>
         <ReadFailure of={read} />
-        {overview === null && (
+        {trainedSpan === null && (
           <EmptyState
             icon={ChartLine}
             title={t("noHistory")}
@@ -84,17 +50,15 @@ export function ExerciseProgress({
     );
   }
 
-  const range = chosenRange ?? openingRange(today, overview);
+  const range = chosenRange ?? openingRange(today, trainedSpan);
+  const span = spanOf(range, today, trainedSpan);
   return (
     <View testID="exercise-progress" style={styles.column}>
       <Section title={t("yourProgress")}>
-        <Tiles overview={overview} />
         <RangeControl value={range} onChange={setRange} />
+        <ExerciseTiles exerciseId={exerciseId} span={span} />
         <Card style={styles.chart}>
-          <ExerciseChart
-            exerciseId={exerciseId}
-            span={spanOf(range, today, overview)}
-          />
+          <ExerciseChart exerciseId={exerciseId} span={span} />
         </Card>
       </Section>
       <ExerciseRecords exerciseId={exerciseId} />
@@ -117,12 +81,5 @@ export function ExerciseProgress({
 
 const styles = StyleSheet.create({
   column: { gap: space.gutter },
-  tiles: { flexDirection: "row", gap: space.sm },
-  tile: {
-    flex: 1,
-    borderRadius: radius.tray,
-    paddingHorizontal: space.xs,
-    paddingVertical: space.md,
-  },
   chart: { paddingTop: space.sm },
 });
