@@ -1,0 +1,133 @@
+import {
+  createJournalFixture,
+  createSet,
+  DEFAULT_EXERCISE_ID,
+  type JournalFixture,
+  type TestSet,
+} from "../../../dev/testing/journalFixture";
+import { toKg } from "../../training/weights";
+import { selectOwnTemplates } from "../setup/selectors";
+import { updateProfile } from "../setup/thunks";
+import { loadOutline, loadSuggestions, type Outline } from "../workout/outline";
+import type { WorkoutSource } from "../../training/types";
+import { planNext } from "./planNext";
+
+const CHEST = { templateId: "chest-complete", muscleGroup: "chest" } as const;
+
+let journal: JournalFixture;
+
+beforeEach(async () => {
+  journal = await createJournalFixture({
+    dumbbellModel: "manual_a",
+    units: "lb",
+  });
+});
+
+function createSetInLb(weightLb: number) {
+  return createSet(10, toKg(weightLb, "lb"));
+}
+
+async function logAndPlan(sets: TestSet[], outline: Partial<Outline> = CHEST) {
+  const report = await journal.readReport(
+    await journal.logSavedWorkout(sets, outline),
+  );
+  return journal.dispatch(planNext(report, "Chest"));
+}
+
+function getOwnTemplates() {
+  return selectOwnTemplates(journal.getState());
+}
+
+async function loadSuggestedWeights(source: WorkoutSource) {
+  const outline = await journal.dispatch(loadOutline(source));
+  const suggestions = await journal.dispatch(
+    loadSuggestions(outline as Outline),
+  );
+  return suggestions.map(({ weightKg }) => weightKg);
+}
+
+test.each([
+  [20, 22.5],
+  [25, 30],
+  [50, 52.5],
+])(
+  "%d lb is raised to the next dial step, %d lb",
+  async (lastLb, expectedLb) => {
+    const { items } = await logAndPlan([createSetInLb(lastLb)]);
+    expect(items).toMatchObject([
+      {
+        lastKg: toKg(lastLb, "lb"),
+        weightKg: toKg(expectedLb, "lb"),
+        atTop: false,
+      },
+    ]);
+  },
+);
+
+test("a weight between two dial steps is raised to the upper one", async () => {
+  const workoutId = await journal.logSavedWorkout([createSetInLb(22.5)]);
+  await journal.dispatch(updateProfile({ dumbbellModel: "manual_b" }));
+  const report = await journal.readReport(workoutId);
+  const { items } = await journal.dispatch(planNext(report, "Chest"));
+  expect(items).toMatchObject([{ weightKg: toKg(25, "lb") }]);
+});
+
+test("the dial's top weight stays and is flagged", async () => {
+  const { items } = await logAndPlan([createSetInLb(52.5)]);
+  expect(items).toMatchObject([{ weightKg: toKg(52.5, "lb"), atTop: true }]);
+});
+
+test("the step is taken from the weight that most sets used", async () => {
+  const { items } = await logAndPlan([20, 20, 40].map(createSetInLb));
+  expect(items).toMatchObject([{ weightKg: toKg(22.5, "lb") }]);
+});
+
+test("the plan is stored as a template of the workout's muscle group", async () => {
+  await logAndPlan([20, 20].map(createSetInLb));
+  expect(getOwnTemplates()).toMatchObject([
+    {
+      name: "Chest",
+      muscleGroup: "chest",
+      items: [
+        { exerciseId: DEFAULT_EXERCISE_ID, targetSets: 2, targetReps: 10 },
+      ],
+    },
+  ]);
+});
+
+test("a workout started from the plan suggests the raised weight", async () => {
+  const { templateId } = await logAndPlan([createSet(4, toKg(25, "lb"))]);
+  expect(await loadSuggestedWeights({ kind: "template", templateId })).toEqual([
+    toKg(30, "lb"),
+  ]);
+});
+
+test("a repeated workout suggests the unchanged weight", async () => {
+  const workoutId = await journal.logSavedWorkout([createSetInLb(20)]);
+  expect(await loadSuggestedWeights({ kind: "repeat", workoutId })).toEqual([
+    toKg(20, "lb"),
+  ]);
+});
+
+test("a second plan from the same template replaces the first", async () => {
+  await logAndPlan([createSetInLb(20)]);
+  const { replacesEarlier } = await logAndPlan([createSetInLb(25)]);
+  expect(replacesEarlier).toBe(true);
+  expect(getOwnTemplates()).toMatchObject([
+    { items: [{ weightKg: toKg(30, "lb") }] },
+  ]);
+});
+
+test("planning from a workout that followed a plan replaces that plan", async () => {
+  const { templateId } = await logAndPlan([createSetInLb(20)]);
+  await logAndPlan([createSetInLb(22.5)], { ...CHEST, templateId });
+  expect(getOwnTemplates()).toMatchObject([
+    { id: templateId, items: [{ weightKg: toKg(25, "lb") }] },
+  ]);
+});
+
+test("plans from different templates coexist", async () => {
+  await logAndPlan([createSetInLb(20)]);
+  await logAndPlan([createSetInLb(20)], { templateId: "back-complete" });
+  expect(getOwnTemplates()).toHaveLength(2);
+});
