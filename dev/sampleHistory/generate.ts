@@ -12,6 +12,7 @@ import type {
 } from "../../src/training/types";
 import { snapToDial, stepsFor } from "../../src/training/weights";
 import { endOf, newWorkout } from "../../src/training/workoutLife";
+import { sumBy } from "../../src/utils/collections";
 
 export interface SampleOptions {
   setCount: number;
@@ -99,7 +100,12 @@ export function sampleHistory({
   const templates = templatesFor(setCount);
   const days = trainingDays(templates.length, random);
   const firstDay = addDays(localDayAt(now), -1 - (days.at(-1) ?? 0));
-  let setsLeft = setCount;
+  // The oldest workout drops the surplus, so that the latest one is complete.
+  const surplusSetCount =
+    sumBy(
+      templates.flatMap(({ items }) => items),
+      (item) => item.targetSets,
+    ) - setCount;
 
   return templates.map((template, index) => {
     const day = days[index] ?? 0;
@@ -119,7 +125,7 @@ export function sampleHistory({
           exerciseId: item.exerciseId,
         })),
       )
-      .slice(0, setsLeft)
+      .slice(index === 0 ? surplusSetCount : 0)
       .map((lift, position): NewSet => {
         completedAt += Math.round(95 + 50 * random()) * SECOND;
         return {
@@ -133,7 +139,6 @@ export function sampleHistory({
           completedAt,
         };
       });
-    setsLeft -= sets.length;
 
     const workout = newWorkout({
       id: newId(),

@@ -1,28 +1,26 @@
 import { addDays } from "../training/dates";
 import type { DaySpan } from "../training/trends";
-import type { LocalDay, Workout } from "../training/types";
-import type { Sql } from "./sql";
+import type { LocalDay, LoggedSet, Workout } from "../training/types";
+import { IN_LIST, type Sql } from "./sql";
 
 export const PAGE_SIZE = 20;
 
 export type JournalCursor = Pick<Workout, "localDay" | "startedAt" | "id">;
 
 export interface JournalEntry extends Workout {
-  /** Whether an exercise's heaviest or biggest set to date is in this workout. */
-  holdsRecord: 0 | 1;
+  /** In the order of each exercise's first set. */
+  exerciseIds: string[];
 }
 
 /** Newest first, from after the cursor. */
-export function readJournalPage(
+export async function readJournalPage(
   sql: Sql,
   { from, to }: Partial<DaySpan>,
   after: JournalCursor | null,
   size: number = PAGE_SIZE,
 ): Promise<JournalEntry[]> {
-  return sql.all(
-    `SELECT w.*, EXISTS (SELECT 1 FROM records INDEXED BY records_by_set
-                  WHERE workoutId = w.id AND kind <> 'max_reps_at_weight') AS holdsRecord
-     FROM workouts AS w
+  const workouts = await sql.all<Workout>(
+    `SELECT * FROM workouts
      WHERE state = 'completed' AND localDay BETWEEN ?1 AND ?2
        AND (localDay < ?2 OR (startedAt, id) < (?3, ?4))
      ORDER BY localDay DESC, startedAt DESC, id DESC LIMIT ?5`,
@@ -34,6 +32,17 @@ export function readJournalPage(
       size,
     ],
   );
+  const firstSets = await sql.all<Pick<LoggedSet, "workoutId" | "exerciseId">>(
+    `SELECT workoutId, exerciseId FROM sets
+     WHERE workoutId ${IN_LIST} AND setNo = 1 ORDER BY sequence`,
+    [JSON.stringify(workouts.map(({ id }) => id))],
+  );
+  return workouts.map((workout) => ({
+    ...workout,
+    exerciseIds: firstSets
+      .filter(({ workoutId }) => workoutId === workout.id)
+      .map(({ exerciseId }) => exerciseId),
+  }));
 }
 
 /** The days of the first and the latest workout. Null with an empty journal. */

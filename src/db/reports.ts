@@ -82,3 +82,14 @@ export async function readWorkoutReport(
     ),
   };
 }
+
+/** The number of records that the workout broke, or 0 if it no longer exists. */
+export async function readNewRecordCount(
+  sql: Sql,
+  workoutId: string,
+): Promise<number> {
+  const workout = await readWorkout(sql, workoutId);
+  if (!workout) return 0;
+  const sets = await readSets(sql, [workoutId]);
+  return (await readNewRecords(sql, workout, sets)).length;
+}

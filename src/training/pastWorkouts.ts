@@ -40,7 +40,6 @@ function placed(
   return { localDay, utcOffsetMin, startedAt, endedAt: startedAt + length };
 }
 
-export const START_HOUR: Range = { min: 0, max: 23 };
 export const DURATION_MIN: Range = { min: 1, max: 300 };
 
 export interface When {

@@ -1,27 +1,29 @@
-import { memo, type ReactElement } from "react";
+import { memo, useId, type ReactElement } from "react";
+import { Defs, LinearGradient, Stop } from "react-native-svg";
+import { VictoryArea } from "victory-native/lib/components/victory-area";
 import { VictoryAxis } from "victory-native/lib/components/victory-axis";
 import { VictoryBar } from "victory-native/lib/components/victory-bar";
-import { VictoryLine } from "victory-native/lib/components/victory-line";
 import { VictoryScatter } from "victory-native/lib/components/victory-scatter";
 import { useFormat } from "../../hooks/useFormat";
 import { fonts, typography, useTheme } from "../../theme";
 import type { ChartLayout } from "./layout";
 
-/** Beyond this many, full-sized dots would run together. */
-const ROOMY_POINTS = 24;
+/** With more points the dots would overlap, so only the latest is drawn. */
+const MAX_DOT_COUNT = 24;
 
 interface PlotProps {
   layout: ChartLayout;
   color: string;
 }
 
-/** The gridlines and the bars or line, for an `Svg`. A moving finger does not redraw them. */
+/** The gridlines and the bars or line, for an `Svg`. Memoized, so that a pan gesture does not re-render them. */
 export const Plot = memo(function Plot({
   layout: { frame, ticks, points, barWidth },
   color,
 }: PlotProps): ReactElement {
   const { colors } = useTheme();
   const format = useFormat();
+  const gradientId = useId();
   const layer = { ...frame, standalone: false };
   const data = points.map(({ x, value }) => ({ x, y: value }));
   return (
@@ -53,12 +55,19 @@ export const Plot = memo(function Plot({
         />
       ) : (
         <>
+          <Defs>
+            <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
+              <Stop offset={0} stopColor={color} stopOpacity={0.16} />
+              <Stop offset={1} stopColor={color} stopOpacity={0} />
+            </LinearGradient>
+          </Defs>
           {data.length > 1 && (
-            <VictoryLine
+            <VictoryArea
               {...layer}
               data={data}
               style={{
                 data: {
+                  fill: `url(#${gradientId})`,
                   stroke: color,
                   strokeWidth: 2.5,
                   strokeLinejoin: "round",
@@ -68,9 +77,11 @@ export const Plot = memo(function Plot({
           )}
           <VictoryScatter
             {...layer}
-            data={data.length > ROOMY_POINTS ? data.slice(-1) : data}
-            size={4}
-            style={{ data: { fill: color } }}
+            data={data.length > MAX_DOT_COUNT ? data.slice(-1) : data}
+            size={4.5}
+            style={{
+              data: { fill: color, stroke: colors.card, strokeWidth: 1.5 },
+            }}
           />
         </>
       )}

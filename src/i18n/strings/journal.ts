@@ -37,7 +37,7 @@ export const journal = defineStrings({
     gone: "This workout is no longer in your journal",
     past: {
       title: "Log a past workout",
-      hour: "Start (hour, 0–23)",
+      hour: "Start time",
       minutes: "Duration (min)",
       fromTemplate: "Fill in from a workout",
     },
@@ -86,7 +86,7 @@ export const journal = defineStrings({
     gone: "Cette séance n’est plus dans votre journal",
     past: {
       title: "Ajouter une séance passée",
-      hour: "Début (heure, 0–23)",
+      hour: "Heure de début",
       minutes: "Durée (min)",
       fromTemplate: "Remplir d’après une séance",
     },
@@ -135,7 +135,7 @@ export const journal = defineStrings({
     gone: "Dieses Training ist nicht mehr in deinem Tagebuch",
     past: {
       title: "Training nachtragen",
-      hour: "Beginn (Stunde, 0–23)",
+      hour: "Beginn",
       minutes: "Dauer (Min.)",
       fromTemplate: "Aus einem Training übernehmen",
     },
@@ -184,7 +184,7 @@ export const journal = defineStrings({
     gone: "Este entrenamiento ya no está en tu diario",
     past: {
       title: "Anotar un entrenamiento pasado",
-      hour: "Inicio (hora, 0–23)",
+      hour: "Hora de inicio",
       minutes: "Duración (min)",
       fromTemplate: "Rellenar con un entrenamiento",
     },
@@ -233,7 +233,7 @@ export const journal = defineStrings({
     gone: "Questo allenamento non è più nel tuo diario",
     past: {
       title: "Registra un allenamento passato",
-      hour: "Inizio (ora, 0–23)",
+      hour: "Ora di inizio",
       minutes: "Durata (min)",
       fromTemplate: "Compila da un allenamento",
     },

@@ -10,6 +10,7 @@ import {
 import {
   readExerciseRecords,
   readHeadlineRecords,
+  readNewRecordCount,
   readWorkoutReport,
   type DatedRecord,
   type WorkoutReport,
@@ -25,9 +26,9 @@ import {
 import type { DaySpan } from "../../training/trends";
 import { reading, reads } from "../reads";
 
-async function readLastWorkout(sql: Sql): Promise<WorkoutReport | null> {
+async function readLastWorkout(sql: Sql): Promise<JournalEntry | null> {
   const [latest] = await readJournalPage(sql, {}, null, 1);
-  return latest ? readWorkoutReport(sql, latest.id) : null;
+  return latest ?? null;
 }
 
 function cursorAfter(page: JournalEntry[]): JournalCursor | undefined {
@@ -70,7 +71,8 @@ const progressReads = reads.injectEndpoints({
       }),
       journalSpan: following<DaySpan | null>("History", readJournalSpan),
       workoutsPerDay: following("History", readWorkoutsPerDay),
-      lastWorkout: following<WorkoutReport | null>("History", readLastWorkout),
+      lastWorkout: following<JournalEntry | null>("History", readLastWorkout),
+      newRecordCount: following("History", readNewRecordCount),
       consistency: following("History", readConsistency),
       volumeTrend: following("History", readVolumeTrend),
       exerciseTrend: following("History", readExerciseTrend),
@@ -91,6 +93,7 @@ export const {
   useWorkoutsPerDayQuery,
   useWorkoutReportQuery,
   useLastWorkoutQuery,
+  useNewRecordCountQuery,
   useConsistencyQuery,
   useVolumeTrendQuery,
   useExerciseTrendQuery,

@@ -24,7 +24,7 @@ export function ExerciseHeading({
   const note = useAppSelector((state) => selectExerciseNote(state, exerciseId));
   const [isNoting, setIsNoting] = useState(false);
   return (
-    <View style={styles.line}>
+    <View style={[styles.line, styles.heading]}>
       <Touchable
         onPress={() => navigation.navigate("ExerciseDetail", { exerciseId })}
         style={[styles.line, styles.fill]}
@@ -58,5 +58,6 @@ export function ExerciseHeading({
 
 const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "center", gap: space.md },
+  heading: { padding: space.md, paddingRight: space.xxs },
   fill: { flex: 1 },
 });

@@ -27,12 +27,12 @@ import { addDays } from "../../../training/dates";
 import {
   BY_HAND,
   DURATION_MIN,
-  START_HOUR,
   type TypedSet,
 } from "../../../training/pastWorkouts";
 import type { Template } from "../../../training/types";
 import { DateSheet } from "./DateSheet";
 import { SetsEditor } from "./SetsEditor";
+import { StartHourRow } from "./StartHourRow";
 import { TemplateSheet } from "./TemplateSheet";
 
 /** Enters a workout after the fact. Nothing is stored until Save. */
@@ -90,14 +90,12 @@ export function LogWorkout({
           value={format.day(when.day, "full")}
           onPress={() => setSheet("date")}
         />
-      </Group>
-      <Card style={styles.time}>
-        <CountStepper
-          label={t("past.hour")}
-          range={START_HOUR}
+        <StartHourRow
           value={when.hour}
           onChange={(hour) => setWhen({ ...when, hour })}
         />
+      </Group>
+      <Card style={styles.duration}>
         <CountStepper
           label={t("past.minutes")}
           range={DURATION_MIN}
@@ -142,5 +140,5 @@ export function LogWorkout({
 }
 
 const styles = StyleSheet.create({
-  time: { gap: space.md, borderRadius: radius.tray },
+  duration: { paddingVertical: space.sm, borderRadius: radius.tray },
 });

@@ -2,10 +2,15 @@ import Plus from "lucide-react-native/icons/plus";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { AddCard, Button, useAttempt } from "../../../components";
+import {
+  AddCard,
+  Button,
+  Card,
+  Divider,
+  useAttempt,
+} from "../../../components";
 import { ExercisePickerSheet } from "../../../components/exercise";
 import { SetEditorSheet } from "../../../components/workout/SetEditorSheet";
-import { SetRow } from "../../../components/workout/SetRow";
 import { useAppDispatch } from "../../../store/hooks";
 import { draftSets } from "../../../store/progress/draftSets";
 import { space } from "../../../theme";
@@ -14,6 +19,7 @@ import { trainerItem } from "../../../training/templates";
 import type { Lift, LoggedSet } from "../../../training/types";
 import { groupBy } from "../../../utils/collections";
 import { ExerciseHeading } from "./ExerciseHeading";
+import { SetTableRow } from "./SetTableRow";
 
 type ShownSet = TypedSet & Pick<LoggedSet, "type" | "source" | "note">;
 
@@ -53,28 +59,29 @@ export function SetsEditor<Entry extends ShownSet>({
   }
 
   return (
-    <>
+    <View style={styles.exercises}>
       {[...byExercise].map(([exerciseId, ofExercise]) => (
-        <View key={exerciseId} testID="exercise-sets" style={styles.exercise}>
+        <Card key={exerciseId} testID="exercise-sets" padded={false}>
           <ExerciseHeading exerciseId={exerciseId} />
           {ofExercise
             .map((set, index) => ({ ...set, setNo: index + 1 }))
             .map((set) => (
-              <SetRow
+              <SetTableRow
                 key={set.id}
                 set={set}
                 isRecord={recordSetIds?.includes(set.id)}
                 onPress={() => setEditing(set)}
               />
             ))}
+          <Divider />
           <Button
-            variant="soft"
+            variant="plain"
             size="small"
             icon={Plus}
             label={t("addSet")}
             onPress={() => void attempt(startAdding(exerciseId))}
           />
-        </View>
+        </Card>
       ))}
       <AddCard label={t("addExercise")} onPress={() => setIsPicking(true)} />
       <ExercisePickerSheet
@@ -104,10 +111,10 @@ export function SetsEditor<Entry extends ShownSet>({
           onClose={() => setEditing(null)}
         />
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  exercise: { gap: space.sm },
+  exercises: { gap: space.md },
 });

@@ -9,7 +9,6 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import {
   Button,
-  Card,
   EmptyState,
   IconButton,
   Screen,
@@ -36,9 +35,8 @@ import type { LoggedSet } from "../../../training/types";
 import { ReadFailure } from "../progress/ReadFailure";
 import { NewRecords } from "../records/NewRecords";
 import { ShareRecordSheet } from "../records/ShareRecordSheet";
-import { MusclesWorked } from "../summary/MusclesWorked";
 import { WorkoutNote } from "../summary/WorkoutNote";
-import { WorkoutStats } from "../summary/WorkoutStats";
+import { WorkoutOverview } from "../summary/WorkoutOverview";
 import { DateSheet } from "./DateSheet";
 import { NextSteps } from "./NextSteps";
 import { SetsEditor } from "./SetsEditor";
@@ -118,10 +116,7 @@ function SavedWorkout({
         </>
       }
     >
-      <Card testID="workout-totals">
-        <WorkoutStats workout={workout} />
-      </Card>
-      <HealthSyncNote state={workout.healthSyncState} />
+      <WorkoutOverview workout={workout} sets={sets} />
       <NextSteps workout={workout} sets={sets} />
       <SetsEditor
         sets={sets}
@@ -137,7 +132,7 @@ function SavedWorkout({
         save={(note) => noteWorkout(id, note)}
       />
       <NewRecords records={newRecords} />
-      <MusclesWorked sets={sets} />
+      <HealthSyncNote state={workout.healthSyncState} />
       <Button
         variant="dangerPlain"
         size="small"

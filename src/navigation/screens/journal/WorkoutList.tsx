@@ -1,11 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
-import Star from "lucide-react-native/icons/star";
-import { memo, useMemo, useState, type ReactElement } from "react";
+import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Badge, Button, EmptyState, SectionHeading } from "../../../components";
-import type { JournalEntry } from "../../../db/journal";
+import { Button, EmptyState, SectionHeading } from "../../../components";
 import { useFormat } from "../../../hooks/useFormat";
 import { useToday } from "../../../hooks/useToday";
 import { useJournalInfiniteQuery } from "../../../store/progress/reads";
@@ -15,27 +13,6 @@ import type { LocalDay } from "../../../training/types";
 import { ReadFailure } from "../progress/ReadFailure";
 import { SavedWorkoutCard } from "../summary/SavedWorkoutCard";
 import { MonthCalendar } from "./MonthCalendar";
-
-const Entry = memo(function Entry({
-  entry,
-}: {
-  entry: JournalEntry;
-}): ReactElement {
-  const { t } = useTranslation("sets");
-  return (
-    <View style={styles.entry}>
-      <SavedWorkoutCard
-        testID="journal-row"
-        workout={entry}
-        mark={
-          entry.holdsRecord === 1 && (
-            <Badge tone="record" icon={Star} label={t("record")} />
-          )
-        }
-      />
-    </View>
-  );
-});
 
 /** The calendar, and below it the workouts of the chosen day or from the shown month back. */
 export function WorkoutList({
@@ -70,7 +47,11 @@ export function WorkoutList({
     <FlashList
       data={entries}
       keyExtractor={(entry) => entry.id}
-      renderItem={({ item }) => <Entry entry={item} />}
+      renderItem={({ item }) => (
+        <View style={styles.entry}>
+          <SavedWorkoutCard testID="journal-row" workout={item} />
+        </View>
+      )}
       onEndReached={() => {
         if (read.hasNextPage) void read.fetchNextPage();
       }}

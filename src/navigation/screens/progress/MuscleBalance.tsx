@@ -2,10 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Card, Group, ProgressBar, Row, Text } from "../../../components";
+import { Card, Group, Row, Text } from "../../../components";
 import { MuscleFigure } from "../../../components/exercise";
 import { useFormat } from "../../../hooks/useFormat";
-import { space } from "../../../theme";
+import { radius, space, useTheme } from "../../../theme";
 import { REGION_MUSCLES, type RegionLoad } from "../../../training/balance";
 import { Section } from "./Section";
 
@@ -15,12 +15,13 @@ export function MuscleBalance({
   loads: readonly RegionLoad[];
 }): ReactElement {
   const { t } = useTranslation(["charts", "common"]);
+  const { colors } = useTheme();
   const format = useFormat();
   const navigation = useNavigation();
-  const most = Math.max(1, ...loads.map(({ setCount }) => setCount));
+  const maxSetCount = Math.max(1, ...loads.map(({ setCount }) => setCount));
   const intensity = Object.fromEntries(
     loads.flatMap(({ region, setCount }) =>
-      REGION_MUSCLES[region].map((muscle) => [muscle, setCount / most]),
+      REGION_MUSCLES[region].map((muscle) => [muscle, setCount / maxSetCount]),
     ),
   );
   const neglected = loads.filter((load) => load.neglected);
@@ -42,11 +43,17 @@ export function MuscleBalance({
                   {format.number(setCount)}
                 </Text>
               </View>
-              <ProgressBar
-                aria-hidden
-                label={t(`common:muscleGroup.${region}`)}
-                value={setCount / most}
-              />
+              <View style={[styles.bar, { backgroundColor: colors.soft }]}>
+                <View
+                  style={[
+                    styles.bar,
+                    {
+                      width: `${(100 * setCount) / maxSetCount}%`,
+                      backgroundColor: colors.musclePrimary,
+                    },
+                  ]}
+                />
+              </View>
             </View>
           ))}
         </Card>
@@ -79,6 +86,7 @@ export function MuscleBalance({
 const styles = StyleSheet.create({
   card: { gap: space.md },
   figure: { alignItems: "center" },
+  bar: { height: 6, borderRadius: radius.round },
   load: { gap: space.xs },
   line: {
     flexDirection: "row",

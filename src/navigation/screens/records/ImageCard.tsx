@@ -1,4 +1,3 @@
-import Star from "lucide-react-native/icons/star";
 import type { ReactElement, Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -9,6 +8,7 @@ import { useFormat } from "../../../hooks/useFormat";
 import { useAppSelector } from "../../../store/hooks";
 import { selectExerciseOf } from "../../../store/setup/selectors";
 import { space, useTheme } from "../../../theme";
+import { RecordStar } from "./RecordStar";
 
 const WIDTH = 216;
 const DIAL_SIZE = 120;
@@ -34,7 +34,7 @@ function Dial(): ReactElement {
         ))}
       </Svg>
       <View style={[StyleSheet.absoluteFill, styles.centred]}>
-        <Star size={44} color={colors.record} fill={colors.record} />
+        <RecordStar size={44} />
       </View>
     </View>
   );

@@ -1,8 +1,7 @@
-import Star from "lucide-react-native/icons/star";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Card, Icon, Text } from "../../../components";
+import { Card, Text } from "../../../components";
 import { useFormat } from "../../../hooks/useFormat";
 import { useAppSelector } from "../../../store/hooks";
 import { selectExerciseOf } from "../../../store/setup/selectors";
@@ -10,6 +9,7 @@ import { space } from "../../../theme";
 import type { NewRecord } from "../../../training/types";
 import { groupBy } from "../../../utils/collections";
 import { Section } from "../progress/Section";
+import { RecordStar } from "./RecordStar";
 
 /** A starred card for each exercise, with its new records and what they beat. */
 export function NewRecords({
@@ -38,7 +38,7 @@ export function NewRecords({
             style={styles.card}
           >
             <View style={styles.line}>
-              <Icon icon={Star} tone="record" size={18} filled />
+              <RecordStar size={18} />
               <Text variant="label" style={styles.fill}>
                 {exerciseOf(exerciseId).name}
               </Text>

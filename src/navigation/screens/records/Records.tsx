@@ -1,5 +1,4 @@
 import { FlashList } from "@shopify/flash-list";
-import Star from "lucide-react-native/icons/star";
 import Trophy from "lucide-react-native/icons/trophy";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -9,7 +8,6 @@ import {
   Card,
   ChipRow,
   EmptyState,
-  Icon,
   Screen,
   ScreenTitle,
   Sheet,
@@ -24,6 +22,7 @@ import { selectExerciseOf } from "../../../store/setup/selectors";
 import { space } from "../../../theme";
 import { ReadFailure } from "../progress/ReadFailure";
 import { ExerciseRecords } from "./ExerciseRecords";
+import { RecordStar } from "./RecordStar";
 
 export function Records(): ReactElement {
   const { t } = useTranslation(["records", "common"]);
@@ -46,9 +45,11 @@ export function Records(): ReactElement {
         ListHeaderComponent={
           <View style={styles.header}>
             <ScreenTitle title={t("title")} />
-            <ChipRow>
-              <MuscleGroupChips value={group} onChange={setGroup} />
-            </ChipRow>
+            {read.data?.length !== 0 && (
+              <ChipRow>
+                <MuscleGroupChips value={group} onChange={setGroup} />
+              </ChipRow>
+            )}
             <ReadFailure of={read} />
           </View>
         }
@@ -71,7 +72,7 @@ export function Records(): ReactElement {
             <View style={styles.words}>
               <Text variant="labelSmall">{exercise.name}</Text>
               <View style={styles.line}>
-                <Icon icon={Star} tone="record" size={15} filled />
+                <RecordStar size={15} />
                 <Text variant="heading" style={styles.value}>
                   {record.kind === "max_weight"
                     ? format.weight(record.value)

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Badge, Card, Divider, Text } from "../../../components";
+import { ExerciseThumbnail } from "../../../components/exercise";
 import type { WorkoutReport } from "../../../db/reports";
 import { useFormat } from "../../../hooks/useFormat";
 import { useAppSelector } from "../../../store/hooks";
@@ -51,24 +52,27 @@ export function AgainstLastTime({
             const last = earlier[exerciseId]?.[0]?.sets;
             return (
               <View key={exerciseId}>
-                {index > 0 && <Divider inset={space.lg} />}
+                {index > 0 && <Divider inset={space.md} />}
                 <View
                   accessible
                   testID="exercise-comparison"
                   style={styles.row}
                 >
-                  <View style={styles.line}>
-                    <Text variant="label" style={styles.name}>
-                      {exerciseOf(exerciseId).name}
-                    </Text>
-                    <Verdict last={last} now={now} />
+                  <ExerciseThumbnail exercise={{ id: exerciseId }} size={48} />
+                  <View style={styles.details}>
+                    <View style={styles.line}>
+                      <Text variant="label" style={styles.name}>
+                        {exerciseOf(exerciseId).name}
+                      </Text>
+                      <Verdict last={last} now={now} />
+                    </View>
+                    <Text variant="bodySmall">{writeSets(now, format)}</Text>
+                    {last && (
+                      <Text variant="caption" tone="muted">
+                        {t("lastTime", { sets: writeSets(last, format) })}
+                      </Text>
+                    )}
                   </View>
-                  <Text variant="bodySmall">{writeSets(now, format)}</Text>
-                  {last && (
-                    <Text variant="caption" tone="muted">
-                      {t("lastTime", { sets: writeSets(last, format) })}
-                    </Text>
-                  )}
                 </View>
               </View>
             );
@@ -81,10 +85,12 @@ export function AgainstLastTime({
 
 const styles = StyleSheet.create({
   row: {
-    gap: space.xxs,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    padding: space.md,
   },
+  details: { flex: 1, gap: space.xxs },
   line: { flexDirection: "row", alignItems: "center", gap: space.sm },
   name: { flex: 1 },
 });

@@ -1,29 +1,38 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement, ReactNode } from "react";
+import Star from "lucide-react-native/icons/star";
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Card, Text } from "../../../components";
+import { Badge, Card, Text } from "../../../components";
+import { ExerciseThumbnail } from "../../../components/exercise";
+import type { JournalEntry } from "../../../db/journal";
 import { useFormat } from "../../../hooks/useFormat";
 import { useWorkoutName } from "../../../hooks/useWorkoutName";
+import { useAppSelector } from "../../../store/hooks";
+import { useNewRecordCountQuery } from "../../../store/progress/reads";
+import { selectExerciseOf } from "../../../store/setup/selectors";
 import { radius, space } from "../../../theme";
-import type { Workout } from "../../../training/types";
 import { WorkoutStats } from "./WorkoutStats";
 
 interface SavedWorkoutCardProps {
-  workout: Workout;
-  /** Stands opposite the date. */
-  mark: ReactNode;
+  workout: JournalEntry;
   testID: string;
 }
 
-/** A saved workout in short. It opens the workout's detail. */
-export function SavedWorkoutCard({
+/** The short summary of a saved workout. Pressing it opens the workout's detail. */
+export const SavedWorkoutCard = memo(function SavedWorkoutCard({
   workout,
-  mark,
   testID,
 }: SavedWorkoutCardProps): ReactElement {
+  const { t } = useTranslation("records");
   const format = useFormat();
   const navigation = useNavigation();
-  const nameOf = useWorkoutName();
+  const getWorkoutName = useWorkoutName();
+  const getExercise = useAppSelector(selectExerciseOf);
+  const exercises = workout.exerciseIds.map((id) => getExercise(id));
+  // In a recycled list cell, `data` would still hold the previous workout's count.
+  const recordCount = useNewRecordCountQuery(workout.id).currentData ?? 0;
+
   return (
     <Card
       testID={testID}
@@ -32,16 +41,30 @@ export function SavedWorkoutCard({
       }
       style={styles.card}
     >
-      <View>
-        <View style={styles.top}>
-          <Text variant="overline" tone="muted" style={styles.date}>
-            {format.day(workout.localDay, "full")}
-          </Text>
-          {mark}
-        </View>
-        <Text variant="heading" numberOfLines={2}>
-          {nameOf(workout)}
+      <View style={styles.dateRow}>
+        <Text variant="overline" tone="muted" style={styles.fill}>
+          {format.day(workout.localDay, "full")}
         </Text>
+        {recordCount > 0 && (
+          <Badge
+            tone="record"
+            icon={Star}
+            label={t("count", { count: recordCount })}
+          />
+        )}
+      </View>
+      <View style={styles.titleRow}>
+        {exercises[0] && (
+          <ExerciseThumbnail exercise={exercises[0]} size={48} />
+        )}
+        <View style={styles.fill}>
+          <Text variant="heading" numberOfLines={2}>
+            {getWorkoutName(workout)}
+          </Text>
+          <Text variant="bodySmall" tone="muted" numberOfLines={1}>
+            {exercises.map(({ name }) => name).join(", ")}
+          </Text>
+        </View>
       </View>
       <WorkoutStats short workout={workout} />
       {workout.note.trim() !== "" && (
@@ -51,15 +74,21 @@ export function SavedWorkoutCard({
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  card: { gap: space.md, borderRadius: radius.listCard, paddingTop: space.md },
-  top: {
+  card: { gap: space.sm, borderRadius: radius.listCard, paddingTop: space.md },
+  dateRow: {
     flexDirection: "row",
     alignItems: "center",
     gap: space.sm,
     minHeight: 26,
   },
-  date: { flex: 1 },
+  titleRow: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    marginBottom: space.xs,
+  },
+  fill: { flex: 1 },
 });

@@ -5,7 +5,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import {
   Button,
-  Card,
   FooterTray,
   Group,
   Screen,
@@ -33,10 +32,9 @@ import { NewRecords } from "../records/NewRecords";
 import { ShareRecordSheet } from "../records/ShareRecordSheet";
 import { useShare } from "../records/useShare";
 import { AgainstLastTime } from "./AgainstLastTime";
-import { MusclesWorked } from "./MusclesWorked";
 import { useLastPresent } from "./useLastPresent";
 import { WorkoutNote } from "./WorkoutNote";
-import { WorkoutStats } from "./WorkoutStats";
+import { WorkoutOverview } from "./WorkoutOverview";
 
 export function Summary(): ReactNode {
   const live = useLastPresent(useAppSelector(selectLiveWorkout));
@@ -111,9 +109,10 @@ function LiveSummary({ workout, plan, sets }: LiveWorkout): ReactElement {
         </Text>
         <Text tone="muted">{nameOf(workout)}</Text>
       </View>
-      <Card>
-        <WorkoutStats workout={{ ...workout, endedAt: endOf(workout, sets) }} />
-      </Card>
+      <WorkoutOverview
+        workout={{ ...workout, endedAt: endOf(workout, sets) }}
+        sets={sets}
+      />
       {canKeepDayOpen && (
         <Group>
           <SwitchRow
@@ -129,7 +128,6 @@ function LiveSummary({ workout, plan, sets }: LiveWorkout): ReactElement {
         <>
           <NewRecords records={report.newRecords} />
           <AgainstLastTime sets={sets} earlier={report.earlier} />
-          <MusclesWorked sets={sets} />
         </>
       )}
       <WorkoutNote stored={workout.note} save={noteLiveWorkout} />

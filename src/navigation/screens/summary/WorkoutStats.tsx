@@ -8,9 +8,9 @@ import { knownDurationSec } from "../../../training/pastWorkouts";
 import type { Workout } from "../../../training/types";
 
 interface WorkoutStatsProps {
-  /** With its end filled in. */
+  /** `endedAt` must be set. */
   workout: Workout;
-  /** One line, without calories. */
+  /** A row without calories, instead of a column. */
   short?: boolean;
 }
 
@@ -21,33 +21,22 @@ export function WorkoutStats({
   const { t } = useTranslation();
   const format = useFormat();
   const seconds = knownDurationSec(workout);
-  const cell = !short && styles.half;
   return (
-    <View style={[styles.stats, short && styles.line]}>
+    <View style={short ? styles.row : styles.column}>
       {seconds !== null && (
-        <Stat
-          label={t("duration")}
-          value={format.duration(seconds)}
-          style={cell}
-        />
+        <Stat label={t("duration")} value={format.duration(seconds)} />
       )}
       <Stat
         label={t("volume")}
         value={format.volumeValue(workout.volumeKg)}
         unit={format.units}
-        style={cell}
       />
-      <Stat
-        label={t("sets")}
-        value={format.number(workout.setCount)}
-        style={cell}
-      />
+      <Stat label={t("sets")} value={format.number(workout.setCount)} />
       {!short && (
         <Stat
           label={t("calories")}
           value={format.number(workout.caloriesEst)}
           unit="kcal"
-          style={cell}
         />
       )}
     </View>
@@ -55,7 +44,11 @@ export function WorkoutStats({
 }
 
 const styles = StyleSheet.create({
-  stats: { flexDirection: "row", flexWrap: "wrap", rowGap: space.md },
-  line: { columnGap: space.xl },
-  half: { width: "50%" },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    rowGap: space.md,
+    columnGap: space.xl,
+  },
+  column: { gap: space.sm },
 });
