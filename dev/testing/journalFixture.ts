@@ -1,20 +1,13 @@
+import assert from "node:assert/strict";
 import { readWorkoutReport, type WorkoutReport } from "../../src/db/reports";
-import { launchStore, type AppStore } from "../../src/store/launch";
-import {
-  completeOnboarding,
-  type ProfileAnswers,
-} from "../../src/store/setup/thunks";
+import type { ProfileAnswers } from "../../src/store/setup/thunks";
 import { saveWorkout, startWorkout } from "../../src/store/workout/lifeThunks";
 import { EMPTY_OUTLINE, type Outline } from "../../src/store/workout/outline";
-import {
-  selectLiveWorkout,
-  selectSetToDo,
-} from "../../src/store/workout/selectors";
-import { completeSet, enterValues } from "../../src/store/workout/setThunks";
 import { DAY, MINUTE } from "../../src/training/dates";
 import { trainerItem } from "../../src/training/templates";
 import type { Lift } from "../../src/training/types";
-import { createTestServices, type TestServices } from "./testServices";
+import { launchTestApp, type TestApp } from "./testApp";
+import type { TestServices } from "./testServices";
 
 export const DEFAULT_EXERCISE_ID = "floor-press";
 
@@ -30,11 +23,9 @@ export function createSet(
   return { reps, weightKg, exerciseId };
 }
 
+/** A `TestApp` that builds its history from explicit lists of sets. */
 export interface JournalFixture
-  extends
-    Pick<AppStore, "dispatch" | "getState">,
-    Pick<TestServices, "sql" | "clock"> {
-  services: TestServices;
+  extends TestApp, Pick<TestServices, "sql" | "clock"> {
   /** Starts a workout, logs `sets` one minute apart (snapped to the dial), and returns its id. */
   logLiveWorkout(sets: TestSet[], outline?: Partial<Outline>): Promise<string>;
   /** Also saves the workout, and advances the clock by one day. */
@@ -42,53 +33,40 @@ export interface JournalFixture
   readReport(workoutId: string): Promise<WorkoutReport>;
 }
 
-function requireValue<Value>(value: Value | null, name: string): Value {
-  if (value === null) throw new Error(`Expected ${name}, received null.`);
-  return value;
-}
-
-/** An onboarded store on an empty in-memory database. Units default to kg. */
 export async function createJournalFixture(
-  profile: ProfileAnswers = {},
+  profile?: ProfileAnswers,
 ): Promise<JournalFixture> {
-  const services = createTestServices();
-  const { sql, clock } = services;
-  const { dispatch, getState } = await launchStore(services);
-  await dispatch(completeOnboarding({ units: "kg", ...profile }));
+  const app = await launchTestApp(profile);
+  const { sql, clock } = app.services;
 
   async function logLiveWorkout(
     sets: TestSet[],
     outline?: Partial<Outline>,
   ): Promise<string> {
     const items = sets.map(({ exerciseId }) => trainerItem(exerciseId, 1));
-    await dispatch(startWorkout({ ...EMPTY_OUTLINE, items, ...outline }));
+    await app.dispatch(startWorkout({ ...EMPTY_OUTLINE, items, ...outline }));
     for (const { reps, weightKg } of sets) {
       clock.advance(MINUTE);
-      const { slot } = requireValue(selectSetToDo(getState()), "a current set");
-      await dispatch(enterValues({ reps, weightKg }));
-      await dispatch(completeSet(slot));
+      await app.logSet({ reps, weightKg });
     }
-    return requireValue(selectLiveWorkout(getState()), "a live workout").workout
-      .id;
+    return app.getLiveWorkout().workout.id;
   }
 
   return {
-    services,
+    ...app,
     sql,
     clock,
-    dispatch,
-    getState,
     logLiveWorkout,
     async logSavedWorkout(sets, outline) {
       const workoutId = await logLiveWorkout(sets, outline);
-      await dispatch(saveWorkout());
+      await app.dispatch(saveWorkout());
       clock.advance(DAY);
       return workoutId;
     },
-    readReport: async (workoutId) =>
-      requireValue(
-        await readWorkoutReport(sql, workoutId),
-        `a report of workout ${workoutId}`,
-      ),
+    async readReport(workoutId) {
+      const report = await readWorkoutReport(sql, workoutId);
+      assert(report, `No workout has id ${workoutId}.`);
+      return report;
+    },
   };
 }

@@ -8,7 +8,7 @@ import {
 import { toKg } from "../../training/weights";
 import { selectOwnTemplates } from "../setup/selectors";
 import { updateProfile } from "../setup/thunks";
-import { loadOutline, loadSuggestions, type Outline } from "../workout/outline";
+import { loadSuggestions, type Outline } from "../workout/outline";
 import type { WorkoutSource } from "../../training/types";
 import { planNext } from "./planNext";
 
@@ -35,14 +35,12 @@ async function logAndPlan(sets: TestSet[], outline: Partial<Outline> = CHEST) {
 }
 
 function getOwnTemplates() {
-  return selectOwnTemplates(journal.getState());
+  return journal.select(selectOwnTemplates);
 }
 
 async function loadSuggestedWeights(source: WorkoutSource) {
-  const outline = await journal.dispatch(loadOutline(source));
-  const suggestions = await journal.dispatch(
-    loadSuggestions(outline as Outline),
-  );
+  const outline = await journal.loadOutline(source);
+  const suggestions = await journal.dispatch(loadSuggestions(outline));
   return suggestions.map(({ weightKg }) => weightKg);
 }
 

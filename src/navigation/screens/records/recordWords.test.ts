@@ -26,7 +26,7 @@ test.each<[string, TestSet, string]>([
 
     const text = textCard(
       toShare,
-      selectExerciseOf(journal.getState()),
+      journal.select(selectExerciseOf),
       createFormat("en", "kg"),
     );
 

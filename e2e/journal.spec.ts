@@ -1,0 +1,155 @@
+import { expect, openApp, restartApp, test } from "./support";
+import { getButton, getRadio, getTab, getTextbox } from "./support/locators";
+import {
+  CLOCK_START,
+  openLatestWorkout,
+  saveFloorPress,
+} from "./support/progress";
+
+test.beforeEach(async ({ page }) => {
+  await page.clock.install({ time: CLOCK_START });
+  await openApp(page, { units: "kg" });
+});
+
+test("check 1: empty journal", async ({ page }) => {
+  await getTab(page, "Journal").click();
+
+  await expect(
+    page.getByTestId("journal").getByText("No workouts yet"),
+  ).toBeVisible();
+  await expect(page.getByTestId("chart")).toHaveCount(0);
+  await expect(getRadio(page, "Progress")).toHaveCount(0);
+});
+
+test("a past workout is logged from a template at a chosen time", async ({
+  page,
+}) => {
+  await getTab(page, "Journal").click();
+  await getButton(page, "Log a past workout").click();
+  await getButton(page, /^Start time/).click();
+  await getRadio(page, /^7:00\sAM/).click();
+  await getButton(page, "Fill in from a workout").click();
+  await getButton(page, /^Chest Express/).click();
+  await getButton(page, "Save").click();
+
+  await page.getByTestId("journal-row").click();
+  await expect(page.getByTestId("workout-detail")).toContainText(
+    /Oct 5, 2026 · 7:00\sAM.*Chest Express.*45\smin/,
+  );
+  await expect(page.getByTestId("set-row")).toHaveCount(8);
+});
+
+test.describe("a saved workout of 10 × 15 kg and 10 × 20 kg", () => {
+  test.beforeEach(async ({ page }) => {
+    await saveFloorPress(page, [15, 20]);
+    await openLatestWorkout(page);
+  });
+
+  test("editing a set updates totals, records and charts", async ({ page }) => {
+    await page.getByTestId("set-row").last().click();
+    await getTextbox(page, "Weight").fill("25");
+    await getButton(page, "Save").click();
+
+    await expect(page.getByTestId("workout-totals")).toContainText("400 kg");
+    await expect(page.getByTestId("new-record")).toContainText("25 kg");
+    await getButton(page, "Back").click();
+    await expect(page.getByTestId("journal-row")).toContainText("400 kg");
+    await getRadio(page, "Progress").click();
+    await expect(page.getByTestId("chart-reading")).toContainText([
+      "400 kg",
+      "25 kg",
+    ]);
+  });
+
+  test("adding a set copies the exercise's last one", async ({ page }) => {
+    await getButton(page, "Add set").click();
+    await getButton(page, "Save").click();
+
+    await expect(page.getByTestId("set-row")).toContainText([
+      "15 kg",
+      "20 kg",
+      "20 kg",
+    ]);
+  });
+
+  test("deleting a set can be undone", async ({ page }) => {
+    const setRows = page.getByTestId("set-row");
+    await setRows.first().click();
+    await getButton(page, "Delete set").click();
+    await expect(setRows).toHaveCount(1);
+
+    await getButton(page, "Undo").click();
+
+    await expect(setRows).toContainText(["15 kg", "20 kg"]);
+  });
+
+  test("deleting the workout empties the Journal after confirmation", async ({
+    page,
+  }) => {
+    await getButton(page, "Delete workout").click();
+    await page.getByTestId("confirm").click();
+
+    await expect(
+      page.getByTestId("journal").getByText("No workouts yet"),
+    ).toBeVisible();
+  });
+
+  test("a corrected date moves it in the calendar", async ({ page }) => {
+    await getButton(page, "Change date").click();
+    await getRadio(page.getByTestId("date-sheet"), "October 2, 2026").click();
+    await getButton(page, "Back").click();
+
+    await getRadio(page, "October 6, 2026").click();
+    await expect(page.getByText("Nothing logged on this day")).toBeVisible();
+    await getRadio(page, "October 2, 2026, 1 workout").click();
+    await expect(page.getByTestId("journal-row")).toContainText("Oct 2, 2026");
+  });
+
+  test("a workout note survives a restart", async ({ page }) => {
+    await getTextbox(page, "Workout note").fill("Felt strong");
+    await getButton(page, "Back").click();
+    await expect(page.getByTestId("journal-row")).toContainText("Felt strong");
+
+    await restartApp(page);
+
+    await expect(page.getByTestId("last-workout")).toContainText("Felt strong");
+  });
+
+  test("an exercise note is shown in the Player", async ({ page }) => {
+    await getButton(page, "Note on Floor Press").click();
+    await getTextbox(page, "Note").fill("Bench notch 3");
+    await getButton(page, "Done").click();
+
+    await getButton(page, "Repeat").click();
+    await getButton(page, "Start").click();
+
+    await expect(page.getByTestId("player")).toContainText("Bench notch 3");
+  });
+
+  test("Plan next puts a workout one dial step heavier on Home", async ({
+    page,
+  }) => {
+    await getButton(page, "Plan next").click();
+    await expect(page.getByTestId("planned-exercise")).toContainText(
+      "20 kg → 22.5 kg",
+    );
+    await getButton(page, "Done").click();
+    await getButton(page, "Back").click();
+
+    await getTab(page, "Home").click();
+    await page.getByTestId("home-workout").click();
+    await getButton(page, "Start").click();
+
+    await expect(getTextbox(page, "Weight")).toHaveValue("22.5");
+  });
+
+  test("Delete plan removes the plan from Home", async ({ page }) => {
+    await getButton(page, "Plan next").click();
+    await getButton(page, "Delete plan").click();
+    await getButton(page, "Back").click();
+    await getTab(page, "Home").click();
+
+    await expect(page.getByTestId("last-workout")).toBeVisible();
+    await expect(page.getByTestId("home-workout")).toHaveCount(0);
+  });
+});

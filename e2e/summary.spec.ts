@@ -1,0 +1,90 @@
+import { expect, openApp, test } from "./support";
+import { getButton } from "./support/locators";
+import { CLOCK_START, logFloorPress, saveFloorPress } from "./support/progress";
+
+test.beforeEach(async ({ page }) => {
+  await page.clock.install({ time: CLOCK_START });
+  await openApp(page, { units: "kg" });
+});
+
+test("check 7: new record", async ({ page }) => {
+  await saveFloorPress(page, [20]);
+  await logFloorPress(page, [22.5]);
+
+  await expect(page.getByTestId("new-record")).toContainText(
+    /Floor Press.*Heaviest weight.*was 20\skg.*22\.5\skg/,
+  );
+  await getButton(page, "Share").click();
+  await expect(page.getByTestId("shared-text")).toHaveText(
+    "Floor Press ★ 22.5 kg ★ 10 × 22.5 kg = 225 kg October 6, 2026",
+  );
+});
+
+test("the Summary shows totals and muscles worked", async ({ page }) => {
+  await logFloorPress(page, [20]);
+
+  const totals = page.getByTestId("workout-totals");
+  await expect(totals).toContainText(/Volume200\skgSets1Calories9\skcal/);
+  await expect(totals.getByRole("img", { name: /Chest/ })).toBeVisible();
+});
+
+test("the Summary compares an exercise with its last workout", async ({
+  page,
+}) => {
+  await saveFloorPress(page, [20]);
+  await logFloorPress(page, [15]);
+
+  await expect(page.getByTestId("exercise-comparison")).toContainText(
+    /−5\skg.*Last time: 10 × 20\skg/,
+  );
+});
+
+test("the image card holds only exercise, value and date, and is shared as a PNG", async ({
+  page,
+}) => {
+  await logFloorPress(page, [20]);
+  await getButton(page, "Image card").click();
+  await expect(page.getByTestId("image-card")).toHaveText(
+    /^Floor Press20\skgOct 6, 2026$/,
+  );
+
+  await getButton(page, "Share image").click();
+
+  await expect(page.getByTestId("shared-image").locator("img")).toHaveAttribute(
+    "src",
+    /^data:image\/png/,
+  );
+});
+
+test("a discarded workout leaves no record", async ({ page }) => {
+  await logFloorPress(page, [20]);
+  await getButton(page, "Discard").click();
+  await page.getByTestId("confirm").click();
+
+  await getButton(page, "Records").click();
+  await expect(page.getByText("No records yet")).toBeVisible();
+});
+
+test("Home shows the saved workout and the streak", async ({ page }) => {
+  await saveFloorPress(page, [20, 22.5]);
+
+  await expect(page.getByTestId("last-workout")).toContainText(
+    /Oct 6, 2026.*2 records.*Chest Express.*425\skg/,
+  );
+  await expect(page.getByTestId("week-and-streak")).toHaveText(
+    "1week in a row1 workout this week",
+  );
+});
+
+test("a record is shared from the Records screen", async ({ page }) => {
+  await saveFloorPress(page, [20]);
+  await getButton(page, "Records").click();
+  await page.getByTestId("record-row").click();
+  await page.getByTestId("record").filter({ hasText: "Best set" }).click();
+
+  await getButton(page, "Share text").click();
+
+  await expect(page.getByTestId("shared-text")).toHaveText(
+    "Floor Press ★ 10 × 20 kg = 200 kg October 6, 2026",
+  );
+});

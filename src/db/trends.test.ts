@@ -1,0 +1,66 @@
+import { writeSampleHistory } from "../../dev/sampleHistory";
+import { createTestServices } from "../../dev/testing";
+import { daysBetween } from "../training/dates";
+import { MAX_POINTS, weekBarsOf, type DaySpan } from "../training/trends";
+import type { LoggedSet } from "../training/types";
+import { sumBy } from "../utils/collections";
+import { openDatabase } from "./database";
+import { readJournalSpan } from "./journal";
+import { readExerciseTrend, readVolumeTrend } from "./trends";
+
+const SET_COUNT = 5000;
+const services = createTestServices();
+const { sql } = services;
+let span: DaySpan;
+let sets: LoggedSet[];
+
+beforeAll(async () => {
+  await openDatabase(sql);
+  await writeSampleHistory(sql, services, { setCount: SET_COUNT });
+  span = (await readJournalSpan(sql)) as DaySpan;
+  sets = await sql.all("SELECT * FROM sets");
+});
+
+test("the sample history has exactly the requested number of sets", () => {
+  expect(sets).toHaveLength(SET_COUNT);
+});
+
+describe("a volume chart of more weeks than MAX_POINTS", () => {
+  test("merges weeks into at most MAX_POINTS bars", async () => {
+    const { bars, weeks } = await readVolumeTrend(sql, weekBarsOf(span, 1));
+    expect(weeks).toBeGreaterThan(MAX_POINTS);
+    expect(bars.length).toBeLessThanOrEqual(MAX_POINTS);
+  });
+
+  test("has weekly averages that add up to the volume of all sets", async () => {
+    const { bars, to, weeksPerBar } = await readVolumeTrend(
+      sql,
+      weekBarsOf(span, 1),
+    );
+    const totalKg = sumBy(
+      bars,
+      ({ day, value }) =>
+        value * Math.min(weeksPerBar, (daysBetween(day, to) + 1) / 7),
+    );
+    expect(totalKg).toBeCloseTo(sumBy(sets, (set) => set.reps * set.weightKg));
+  });
+});
+
+test("an exercise chart keeps its maximum when reduced to MAX_POINTS", async () => {
+  const exerciseId = "bench-press";
+  const exerciseSets = sets.filter((set) => set.exerciseId === exerciseId);
+  expect(
+    new Set(exerciseSets.map((set) => set.workoutId)).size,
+  ).toBeGreaterThan(MAX_POINTS);
+
+  const { points } = await readExerciseTrend(sql, {
+    ...span,
+    exerciseId,
+    metric: "weight",
+  });
+
+  expect(points.length).toBeLessThanOrEqual(MAX_POINTS);
+  expect(Math.max(...points.map(({ value }) => value))).toBe(
+    Math.max(...exerciseSets.map((set) => set.weightKg)),
+  );
+});
