@@ -77,6 +77,12 @@ export const Plot = memo(function Plot({
           )}
           <VictoryScatter
             {...layer}
+            data={data.slice(-1)}
+            size={8}
+            style={{ data: { fill: color, fillOpacity: 0.2 } }}
+          />
+          <VictoryScatter
+            {...layer}
             data={data.length > MAX_DOT_COUNT ? data.slice(-1) : data}
             size={4.5}
             style={{

@@ -26,6 +26,7 @@ export const charts = defineStrings({
     strength: "Strength by exercise",
     chooseExercise: "Choose an exercise",
     nothingInRange: "Nothing logged in this period. Try a longer one.",
+    singlePoint: "A second day with this exercise draws the line.",
     spoken:
       "{{title}}. First: {{first}}. Latest: {{last}}. Highest: {{highest}}.",
     setsPerGroup: "Sets per muscle group",
@@ -65,6 +66,7 @@ export const charts = defineStrings({
     strength: "Force par exercice",
     chooseExercise: "Choisir un exercice",
     nothingInRange: "Rien sur cette période. Essayez-en une plus longue.",
+    singlePoint: "Un deuxième jour avec cet exercice tracera la courbe.",
     spoken:
       "{{title}}. Début : {{first}}. Fin : {{last}}. Maximum : {{highest}}.",
     setsPerGroup: "Séries par groupe musculaire",
@@ -104,6 +106,7 @@ export const charts = defineStrings({
     strength: "Kraft je Übung",
     chooseExercise: "Übung wählen",
     nothingInRange: "Keine Einträge in diesem Zeitraum. Wähle einen längeren.",
+    singlePoint: "Ab dem zweiten Tag mit dieser Übung entsteht die Kurve.",
     spoken:
       "{{title}}. Anfang: {{first}}. Zuletzt: {{last}}. Höchstwert: {{highest}}.",
     setsPerGroup: "Sätze je Muskelgruppe",
@@ -143,6 +146,7 @@ export const charts = defineStrings({
     strength: "Fuerza por ejercicio",
     chooseExercise: "Elige un ejercicio",
     nothingInRange: "No hay nada en este periodo. Prueba con uno más largo.",
+    singlePoint: "Un segundo día con este ejercicio trazará la línea.",
     spoken:
       "{{title}}. Inicio: {{first}}. Último: {{last}}. Máximo: {{highest}}.",
     setsPerGroup: "Series por grupo muscular",
@@ -182,6 +186,7 @@ export const charts = defineStrings({
     strength: "Forza per esercizio",
     chooseExercise: "Scegli un esercizio",
     nothingInRange: "Niente in questo periodo. Provane uno più lungo.",
+    singlePoint: "Un secondo giorno con questo esercizio traccerà la linea.",
     spoken:
       "{{title}}. Inizio: {{first}}. Ultimo: {{last}}. Massimo: {{highest}}.",
     setsPerGroup: "Serie per gruppo muscolare",

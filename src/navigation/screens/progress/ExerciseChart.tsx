@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Chip, ChipRow } from "../../../components";
+import { Chip, ChipRow, Text } from "../../../components";
 import { TrendChart } from "../../../components/charts/TrendChart";
 import type { DatedRecord } from "../../../db/reports";
 import { useFormat } from "../../../hooks/useFormat";
@@ -70,7 +70,7 @@ export function ExerciseChart({
     (series?.points.at(-1)?.value ?? 0) - (series?.points[0]?.value ?? 0);
   return (
     <View style={styles.column}>
-      <ChipRow wrap>
+      <ChipRow>
         {metrics.map((each) => (
           <Chip
             key={each}
@@ -96,6 +96,11 @@ export function ExerciseChart({
             )
           }
         />
+      )}
+      {series?.points.length === 1 && (
+        <Text variant="caption" tone="muted" align="center">
+          {t("singlePoint")}
+        </Text>
       )}
     </View>
   );

@@ -81,5 +81,5 @@ export function ExerciseProgress({
 
 const styles = StyleSheet.create({
   column: { gap: space.gutter },
-  chart: { paddingTop: space.sm },
+  chart: { paddingTop: space.sm, paddingHorizontal: space.gutter },
 });

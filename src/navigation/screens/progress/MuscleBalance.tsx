@@ -84,7 +84,7 @@ export function MuscleBalance({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.md },
+  card: { gap: space.md, paddingHorizontal: space.gutter },
   figure: { alignItems: "center" },
   bar: { height: 6, borderRadius: radius.round },
   load: { gap: space.xs },

@@ -83,7 +83,11 @@ export function StrengthChart({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.sm, paddingTop: space.md },
+  card: {
+    gap: space.sm,
+    paddingTop: space.md,
+    paddingHorizontal: space.gutter,
+  },
   chooser: {
     flexDirection: "row",
     alignItems: "center",

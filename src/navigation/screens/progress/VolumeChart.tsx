@@ -6,7 +6,7 @@ import { TrendChart } from "../../../components/charts/TrendChart";
 import { useFormat } from "../../../hooks/useFormat";
 import { useServices } from "../../../hooks/useServices";
 import { useVolumeTrendQuery } from "../../../store/progress/reads";
-import { useTheme } from "../../../theme";
+import { space, useTheme } from "../../../theme";
 import { weekBarsOf, weeksSince, type DaySpan } from "../../../training/trends";
 import type { LocalDay } from "../../../training/types";
 import { fromKg, toKg } from "../../../training/weights";
@@ -50,7 +50,7 @@ export function VolumeChart({
     <Section title={t("volumePerWeek")}>
       <ReadFailure of={read} />
       {trend && series && (
-        <Card>
+        <Card style={styles.card}>
           <TrendChart
             title={t("volumePerWeek")}
             series={series}
@@ -84,4 +84,7 @@ export function VolumeChart({
   );
 }
 
-const styles = StyleSheet.create({ count: { alignSelf: "center" } });
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: space.gutter },
+  count: { alignSelf: "center" },
+});

@@ -60,13 +60,13 @@ export function AgainstLastTime({
                 >
                   <ExerciseThumbnail exercise={{ id: exerciseId }} size={48} />
                   <View style={styles.details}>
+                    <Text variant="label">{exerciseOf(exerciseId).name}</Text>
                     <View style={styles.line}>
-                      <Text variant="label" style={styles.name}>
-                        {exerciseOf(exerciseId).name}
+                      <Text variant="bodySmall" style={styles.sets}>
+                        {writeSets(now, format)}
                       </Text>
                       <Verdict last={last} now={now} />
                     </View>
-                    <Text variant="bodySmall">{writeSets(now, format)}</Text>
                     {last && (
                       <Text variant="caption" tone="muted">
                         {t("lastTime", { sets: writeSets(last, format) })}
@@ -92,5 +92,5 @@ const styles = StyleSheet.create({
   },
   details: { flex: 1, gap: space.xxs },
   line: { flexDirection: "row", alignItems: "center", gap: space.sm },
-  name: { flex: 1 },
+  sets: { flex: 1 },
 });

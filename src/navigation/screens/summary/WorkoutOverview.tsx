@@ -57,10 +57,7 @@ export function WorkoutOverview({
 const styles = StyleSheet.create({
   card: {
     flexDirection: "row",
-    flexWrap: "wrap",
     alignItems: "center",
-    justifyContent: "space-between",
-    rowGap: space.md,
   },
   muscles: { width: FIGURE_WIDTH },
 });

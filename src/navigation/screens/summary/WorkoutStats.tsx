@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
     rowGap: space.md,
     columnGap: space.xl,
   },
-  column: { gap: space.sm },
+  column: { flex: 1, gap: space.sm },
 });
