@@ -9,13 +9,13 @@ export const LUNGES: Motions = {
   "lunge-to-curl": {
     rep: "even",
     alternate: true,
-    views: [view(42, 8), view(85, 8)],
+    views: [view(24, 8), view(85, 8)],
     thumbnailMove: 1,
     start: { ...FEET_UNDER_HIPS, arms: AT_SIDES },
     moves: [
-      { ...createReverseLunge(5), pause: 0.2 },
+      { ...createReverseLunge(5), seconds: 1.25, pause: 0.2 },
       {
-        seconds: 1,
+        seconds: 0.9,
         via: [{ when: 0.25, arms: { turn: 5 } }],
         to: { arms: { plane: 45, roll: 10, bend: 132, turn: 85 } },
         form: { elbow: [125, 145] },

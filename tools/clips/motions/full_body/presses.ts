@@ -36,8 +36,8 @@ export const PRESSES: Motions = {
   },
   "push-press": {
     rep: "cycle",
-    views: [view(-20, 8), view(-85, 6)],
-    thumbnailMove: 0,
+    views: [view(-80, 6), view(-20, 8)],
+    thumbnailMove: 1,
     start: { ...FEET_UNDER_HIPS, arms: FRONT_RACK },
     moves: [
       {
