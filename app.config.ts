@@ -56,6 +56,7 @@ const config: ExpoConfig = {
           NSBluetoothAlwaysUsageDescription: texts.bluetooth,
           NSHealthShareUsageDescription: texts.healthRead,
           NSHealthUpdateUsageDescription: texts.healthWrite,
+          NSPhotoLibraryAddUsageDescription: texts.photosAdd,
         },
         android: { privacy_statement: texts.privacy },
       },
@@ -65,6 +66,10 @@ const config: ExpoConfig = {
     bundleIdentifier: appId,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // Required by the share sheet's "Save Image" action.
+      NSPhotoLibraryAddUsageDescription: systemTexts.en.photosAdd,
+    },
   },
   android: {
     package: appId,

@@ -19,7 +19,7 @@ describe("the production configuration, after every plugin", () => {
     expect(ios.infoPlist.UIBackgroundModes ?? []).toEqual([]);
   });
 
-  test("iOS explains Bluetooth and Health in five languages, and asks for nothing else", () => {
+  test("iOS declares only the required usage descriptions, each in five languages", () => {
     // The dev launcher's own build phase strips its key from release builds.
     const keys = Object.keys(ios.infoPlist).filter(
       (key) =>
@@ -30,6 +30,7 @@ describe("the production configuration, after every plugin", () => {
       "NSBluetoothAlwaysUsageDescription",
       "NSHealthShareUsageDescription",
       "NSHealthUpdateUsageDescription",
+      "NSPhotoLibraryAddUsageDescription",
     ]);
     expect(ios.infoPlist.CFBundleLocalizations).toEqual(LANGUAGES);
     for (const key of keys) {
@@ -59,6 +60,17 @@ describe("the production configuration, after every plugin", () => {
       "health.WRITE_ACTIVE_CALORIES_BURNED",
       "health.WRITE_EXERCISE",
     ]);
+  });
+
+  test.each([
+    "android.permission.RECORD_AUDIO",
+    "android.permission.READ_EXTERNAL_STORAGE",
+    "android.permission.READ_APP_BADGE",
+    "com.google.android.c2dm.permission.RECEIVE",
+  ])("the manifest merger removes %s", (permission) => {
+    expect(manifest["uses-permission"]).toContainEqual({
+      $: { "android:name": permission, "tools:node": "remove" },
+    });
   });
 
   test("a Bluetooth scan needs no location from Android 12 on", () => {
