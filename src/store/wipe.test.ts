@@ -1,3 +1,4 @@
+import { OUR_DUMBBELL } from "../../dev/standIns/dumbbellWorld";
 import { createTestServices } from "../../dev/testing";
 import {
   flushListeners,
@@ -5,8 +6,13 @@ import {
   logSet,
   startShortWorkout,
 } from "../../dev/testing/storeHelpers";
+import { pairDumbbell } from "./sensor/thunks";
 import { selectIsOnboarded } from "./setup/selectors";
-import { completeOnboarding, saveExerciseNote } from "./setup/thunks";
+import {
+  completeOnboarding,
+  saveExerciseNote,
+  updateProfile,
+} from "./setup/thunks";
 import { deleteAllData } from "./wipe";
 import { saveWorkout } from "./workout/lifeThunks";
 
@@ -75,6 +81,18 @@ test("the AsyncStorage flags are cleared", async () => {
 test("the cache directory is cleared", async () => {
   await wipeData();
   expect(services.effects).toContain("clear cache");
+});
+
+test("the dumbbell is disconnected", async () => {
+  const connections = [];
+  services.dumbbell.onConnectionChange((connection) =>
+    connections.push(connection),
+  );
+  await store.dispatch(updateProfile({ dumbbellModel: "connected" }));
+  await store.dispatch(pairDumbbell(OUR_DUMBBELL));
+  expect(connections.at(-1).status).toBe("connected");
+  await wipeData();
+  expect(connections.at(-1).status).toBe("disconnected");
 });
 
 test("health records are kept", async () => {

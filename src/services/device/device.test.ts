@@ -1,10 +1,11 @@
 import { createDevice } from "./device";
 
-function setUp({
+function createTestDevice({
   tags = ["en-US"],
   measurementSystem = null,
   firstWeekday = null,
   cache = [],
+  accessibility = {},
 } = {}) {
   const listeners = new Set();
   const appState = {
@@ -17,6 +18,7 @@ function setUp({
   const device = createDevice({
     appState,
     linking: { openSettings: async () => undefined },
+    accessibility,
     listCache: () => cache,
     localization: {
       getLocales: () =>
@@ -28,13 +30,13 @@ function setUp({
       getCalendars: () => [{ firstWeekday }],
     },
   });
-  function become(...states) {
+  function emitAppStates(...states) {
     for (const state of states) {
       appState.currentState = state;
       for (const listener of listeners) listener(state);
     }
   }
-  return { device, become };
+  return { device, emitAppStates };
 }
 
 test.each([
@@ -52,18 +54,18 @@ test.each([
     { language: "es", units: "kg", weekStart: 1 },
   ],
 ])("a phone set to %j prefers %j", (settings, preferences) => {
-  expect(setUp(settings).device).toMatchObject(preferences);
+  expect(createTestDevice(settings).device).toMatchObject(preferences);
 });
 
 test("a system prompt over the app is no trip to the background", () => {
-  const { device, become } = setUp();
+  const { device, emitAppStates } = createTestDevice();
   const changes = [];
   const stop = device.onForegroundChange((active) => changes.push(active));
-  become("inactive", "active", "inactive", "background");
+  emitAppStates("inactive", "active", "inactive", "background");
   expect(device.isInForeground()).toBe(false);
-  become("active");
+  emitAppStates("active");
   stop();
-  become("background");
+  emitAppStates("background");
   expect(changes).toEqual([false, true]);
 });
 
@@ -74,6 +76,14 @@ test("a protected entry does not keep the rest of the cache from being cleared",
       throw new Error("Operation not permitted");
     },
   };
-  await setUp({ cache: [guarded, exported] }).device.clearCache();
+  await createTestDevice({ cache: [guarded, exported] }).device.clearCache();
   expect(exported.delete).toHaveBeenCalled();
+});
+
+test("an announcement is queued behind the screen reader's current utterance", () => {
+  const accessibility = { announceForAccessibilityWithOptions: jest.fn() };
+  createTestDevice({ accessibility }).device.announce("Rest is over");
+  expect(
+    accessibility.announceForAccessibilityWithOptions,
+  ).toHaveBeenCalledWith("Rest is over", { queue: true });
 });
