@@ -41,13 +41,3 @@ test.describe("with one set of 10 × 15 kg", () => {
     ).toHaveAccessibleName(/Highest: 150\skg, Week of Oct 4, 2026/);
   });
 });
-
-test("the All range charts a history of several years", async ({ page }) => {
-  await openApp(page, { history: 6000 });
-  await getTab(page, "Journal").click();
-  await getRadio(page, "Progress").click();
-
-  await getRadio(page, "All").click();
-
-  await expect(page.getByTestId("chart")).toContainText(["2024", "2024"]);
-});

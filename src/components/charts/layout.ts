@@ -55,7 +55,8 @@ export function layOut(
   width: number,
 ): ChartLayout {
   const values = points.map(({ value }) => value);
-  const startsAtZero = barDays > 0 || points.length === 1;
+  const isConstant = Math.min(...values) === Math.max(...values);
+  const startsAtZero = barDays > 0 || isConstant;
   const ticks = startsAtZero
     ? roundTicks(0, Math.max(...values))
     : roundTicks(Math.min(...values) * 0.95, Math.max(...values) * 1.05);
