@@ -40,6 +40,7 @@ export const SUPINE: Motions = {
   },
   "leg-raise": {
     rep: "liftFirst",
+    thumbnailMove: 0,
     on: MAT,
     views: [view(72, 24), view(100, 10)],
     start: { ...SUPINE_LOCKOUT, legs: { ...STRAIGHT_LEG, raise: 13 } },
