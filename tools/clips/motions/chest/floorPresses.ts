@@ -54,7 +54,7 @@ export const FLOOR_PRESSES: Motions = {
   "bridge-press": {
     rep: "liftFirst",
     on: MAT,
-    views: [view(122, 24), closeUp(82, 12, ABOVE_MAT)],
+    views: [view(111, 15), closeUp(145, 30, ABOVE_MAT)],
     start: { ...GLUTE_BRIDGE, arms: ELBOW_ON_FLOOR },
     moves: [
       {
@@ -63,6 +63,7 @@ export const FLOOR_PRESSES: Motions = {
         form: LOCKOUT_FORM,
       },
     ],
+    thumbnailMove: 0,
     form: {
       always: { forearmTilt: [0, 20], hip: [0, 12] },
       start: { upperArmTilt: [70, 85] },
