@@ -62,7 +62,8 @@ test("the rest default runs from 15 to 300 seconds", async ({ page }) => {
   await getButton(page, "15 seconds less").click({ clickCount: 3 });
   await expect(page.getByRole("dialog")).toContainText("0:15");
   await expect(getButton(page, "15 seconds less")).toBeDisabled();
-  await dragElement(page, page.getByRole("slider"), 160, 0);
+  // The drag ends above the disabled button, which would swallow the mouseup event.
+  await dragElement(page, page.getByRole("slider"), 160, -40);
   await expect(getButton(page, "15 seconds more")).toBeDisabled();
   await getButton(page, "Done").click();
   await expect(getButton(page, "Rest default 5:00")).toBeVisible();
