@@ -65,6 +65,17 @@ test("a denied permission is explained, with a link to settings", async ({
   await expect(page.getByTestId("device-row")).toBeAttached();
 });
 
+test("a pending connection is shown in the device's row", async ({ page }) => {
+  await openApp(page, { model: "connected" });
+  await page.evaluate(() => {
+    window.standIns.dumbbell.connect = () => new Promise(() => undefined);
+  });
+  await openPairing(page);
+  await page.getByTestId("device-row").click();
+
+  await expect(page.getByTestId("device-row")).toContainText("Connecting…");
+});
+
 test("a device without the profile is not supported", async ({ page }) => {
   await openApp(page, { model: "connected" });
   await page.evaluate(() => window.standIns.dumbbell.setOtherNearby(true));

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { space } from "../../theme";
 import type { DialSteps, Lift } from "../../training/types";
 import { Card } from "../Card";
 import { RepsStepper } from "../CountStepper";
