@@ -26,7 +26,7 @@ export const charts = defineStrings({
     strength: "Strength by exercise",
     chooseExercise: "Choose an exercise",
     nothingInRange: "Nothing logged in this period. Try a longer one.",
-    singlePoint: "A second day with this exercise draws the line.",
+    singlePoint: "The line starts with a second day.",
     spoken:
       "{{title}}. First: {{first}}. Latest: {{last}}. Highest: {{highest}}.",
     setsPerGroup: "Sets per muscle group",

@@ -6,7 +6,6 @@ import { Card, Text } from "../../../components";
 import { MuscleFigure } from "../../../components/exercise";
 import { useAppSelector } from "../../../store/hooks";
 import { selectExerciseOf } from "../../../store/setup/selectors";
-import { space } from "../../../theme";
 import type { WorkoutWithSets } from "../../../db/storedTotals";
 import { WorkoutStats } from "./WorkoutStats";
 
