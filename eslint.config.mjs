@@ -88,6 +88,17 @@ const COLOR_LITERAL = {
   message: "Colours live in src/theme.",
 };
 
+const DEV_FLAG = {
+  name: "__DEV__",
+  message: "Inject development behaviour from dev/index.tsx.",
+};
+const NETWORK_GLOBALS = ["fetch", "XMLHttpRequest", "WebSocket"].map(
+  (name) => ({
+    name,
+    message: "Video streaming is the app's only network access.",
+  }),
+);
+
 export default defineConfig(
   globalIgnores([
     "**/dist",
@@ -105,10 +116,7 @@ export default defineConfig(
     languageOptions: { globals: globals.node },
     rules: {
       eqeqeq: "error",
-      "no-restricted-globals": [
-        "error",
-        { name: "__DEV__", message: "The dev entry hands in what differs." },
-      ],
+      "no-restricted-globals": ["error", DEV_FLAG],
       "no-restricted-properties": [
         "error",
         ...["mock", "doMock"].map((property) => ({
@@ -153,6 +161,7 @@ export default defineConfig(
     ignores: TESTS,
     rules: {
       "no-console": "error",
+      "no-restricted-globals": ["error", DEV_FLAG, ...NETWORK_GLOBALS],
       "no-restricted-properties": ["error", ...MISSING_IN_HERMES],
       "no-restricted-syntax": ["error", ITERATOR_HELPER, COLOR_LITERAL],
       "@typescript-eslint/no-non-null-assertion": "error",
