@@ -1,0 +1,67 @@
+import { openApp, restartApp } from "../support";
+import { test } from "./fixture";
+
+const START_TIME = new Date("2027-01-04T18:00:00+01:00").getTime();
+const DAY_MS = 86_400_000;
+
+test.beforeEach(async ({ page, language, clickButton }) => {
+  await page.clock.install({ time: START_TIME });
+  await openApp(page, { lang: language });
+  await clickButton("challenge:title");
+});
+
+test("starting the challenge", async ({ page, clickButton, inspectScreen }) => {
+  await inspectScreen("challenge-intro", "challenge:headline");
+  await clickButton("challenge:start");
+  await page.getByTestId("challenge-day-3").click();
+  await inspectScreen("challenge-locked-day", page.getByTestId("preview-row"));
+  await page.clock.setSystemTime(START_TIME + 20 * DAY_MS);
+  await restartApp(page);
+  await inspectScreen("challenge-lapse", "challenge:lapse.title");
+});
+
+test("finishing the challenge", async ({
+  page,
+  translate,
+  clickButton,
+  inspectScreen,
+}) => {
+  test.slow();
+  const skipRestButton = page.getByTestId("skip-rest");
+
+  async function logEverySet() {
+    for (;;) {
+      await clickButton("player:completeSet");
+      await skipRestButton.or(page.getByTestId("summary")).waitFor();
+      if (!(await skipRestButton.isVisible())) return;
+      await skipRestButton.click();
+    }
+  }
+
+  async function logOneSet() {
+    await clickButton("player:completeSet");
+    await skipRestButton.click();
+    await clickButton("player:end");
+    await page.getByTestId("confirm").click();
+  }
+
+  await clickButton("challenge:start");
+  await page.getByText(translate("challenge:leave")).waitFor();
+  await restartApp(page);
+  for (let day = 1; day <= 18; day++) {
+    await page.clock.setSystemTime(START_TIME + 2 * day * DAY_MS);
+    if (day === 5) {
+      await restartApp(page);
+      await inspectScreen("home-challenge", page.getByTestId("last-workout"));
+      await clickButton("challenge:title");
+      await inspectScreen("challenge", page.getByTestId("challenge-day-1"));
+    }
+    await clickButton("challenge:openDay", { day });
+    await page.getByTestId("preview-row").first().waitFor();
+    await clickButton("start");
+    await ([1, 4, 18].includes(day) ? logEverySet() : logOneSet());
+    await clickButton("save");
+    await page.getByTestId("summary").waitFor({ state: "hidden" });
+  }
+  await inspectScreen("challenge-finish", page.getByTestId("before-and-after"));
+});

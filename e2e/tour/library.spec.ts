@@ -1,0 +1,52 @@
+import { openApp } from "../support";
+import { test } from "./fixture";
+
+test.beforeEach(({ page, language }) =>
+  openApp(page, { lang: language, history: 1500 }),
+);
+
+test("the Exercise Library", async ({
+  page,
+  clickButton,
+  openTab,
+  inspectScreen,
+}) => {
+  await openTab("Exercises");
+  await inspectScreen("library", page.getByTestId("exercise-row"));
+  await page.getByRole("textbox").fill("zzz");
+  await inspectScreen("library-no-match", "exercise:noMatch.title");
+  await page.getByRole("textbox").fill("bench press");
+  await page.getByTestId("exercise-row").first().click();
+  await inspectScreen("exercise", "library:technique");
+  await clickButton("library:toProgress");
+  await inspectScreen("exercise-progress", page.getByTestId("chart"));
+});
+
+test("an own exercise", async ({
+  page,
+  clickButton,
+  openTab,
+  inspectScreen,
+}) => {
+  await openTab("Exercises");
+  await clickButton("library:createOwn");
+  await inspectScreen("exercise-editor", "library:editor.cuesHint");
+  await clickButton("save");
+  await inspectScreen("exercise-editor-error", "library:nameError.missing");
+});
+
+test("an own workout", async ({ page, clickButton, inspectScreen }) => {
+  await clickButton("home:myWorkouts");
+  await inspectScreen("own-workouts-empty", "ownWorkouts:empty.title");
+  await clickButton("ownWorkouts:empty.action");
+  await page.getByRole("textbox").fill("Push A");
+  await clickButton("ownWorkouts:addExercise");
+  await inspectScreen("exercise-picker", page.getByTestId("exercise-row"));
+  await page.getByTestId("exercise-row").first().click();
+  await inspectScreen("workout-editor", page.getByTestId("template-item"));
+  await page.getByTestId("template-item").click();
+  await inspectScreen("workout-editor-item", "ownWorkouts:letTrainer");
+  await clickButton("close");
+  await clickButton("save");
+  await inspectScreen("own-workouts", page.getByTestId("own-workout"));
+});
