@@ -24,7 +24,7 @@ export type Problem =
   | {
       code: "notBackup" | "newerBackup" | "unreadableBackup" | "workoutRunning";
     }
-  | { code: "damagedBackup"; place: string };
+  | { code: "damagedBackup"; location: string };
 
 export class TransferError extends Error {
   readonly problem: Problem;

@@ -48,7 +48,7 @@ export const fileProblems = defineStrings({
     unreadableBackup:
       "This backup was cut short or edited, and is no longer valid JSON. Choose another copy.",
     damagedBackup:
-      "This backup has a missing or impossible value ({{place}}). Choose another copy.",
+      "This backup has a missing or impossible value ({{location}}). Choose another copy.",
     workoutRunning:
       "A workout is in progress. Save or discard it before you restore a backup.",
   },
@@ -103,7 +103,7 @@ export const fileProblems = defineStrings({
     unreadableBackup:
       "Cette sauvegarde a été tronquée ou modifiée et n’est plus un JSON valide. Choisissez une autre copie.",
     damagedBackup:
-      "Cette sauvegarde contient une valeur manquante ou impossible ({{place}}). Choisissez une autre copie.",
+      "Cette sauvegarde contient une valeur manquante ou impossible ({{location}}). Choisissez une autre copie.",
     workoutRunning:
       "Une séance est en cours. Enregistrez-la ou abandonnez-la avant de restaurer une sauvegarde.",
   },
@@ -158,7 +158,7 @@ export const fileProblems = defineStrings({
     unreadableBackup:
       "Dieses Backup wurde abgeschnitten oder bearbeitet und ist kein gültiges JSON mehr. Wähle eine andere Kopie.",
     damagedBackup:
-      "In diesem Backup fehlt ein Wert oder ist ungültig ({{place}}). Wähle eine andere Kopie.",
+      "In diesem Backup fehlt ein Wert oder ist ungültig ({{location}}). Wähle eine andere Kopie.",
     workoutRunning:
       "Ein Training läuft gerade. Speichere oder verwirf es, bevor du ein Backup wiederherstellst.",
   },
@@ -212,7 +212,7 @@ export const fileProblems = defineStrings({
     unreadableBackup:
       "Esta copia está incompleta o se ha editado y ya no es un JSON válido. Elige otra.",
     damagedBackup:
-      "En esta copia falta un valor o no es válido ({{place}}). Elige otra.",
+      "En esta copia falta un valor o no es válido ({{location}}). Elige otra.",
     workoutRunning:
       "Hay un entrenamiento en curso. Guárdalo o descártalo antes de restaurar una copia.",
   },
@@ -266,7 +266,7 @@ export const fileProblems = defineStrings({
     unreadableBackup:
       "Questo backup è stato troncato o modificato e non è più un JSON valido. Scegli un’altra copia.",
     damagedBackup:
-      "In questo backup un valore manca o non è valido ({{place}}). Scegli un’altra copia.",
+      "In questo backup un valore manca o non è valido ({{location}}). Scegli un’altra copia.",
     workoutRunning:
       "C’è un allenamento in corso. Salvalo o scartalo prima di ripristinare un backup.",
   },

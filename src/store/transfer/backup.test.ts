@@ -249,7 +249,7 @@ test.each([
   ["profile", (text) => edited(text, ({ profile }) => profile.rows.pop())],
   ["templates", (text) => edited(text, (tables) => delete tables.templates)],
   [/damagedBackup.*CHECK/, withCell("workouts", "endedAt", 0)],
-  [/damagedBackup.*FOREIGN KEY/, withCell("challenge_lifts", "day", 9)],
+  [/damagedBackup.*challenge_lifts/, withCell("challenge_lifts", "day", 9)],
 ])("a file refused with %s changes nothing", async (cause, damage) => {
   const app = await usedPhone();
   const backup = await app.backUp();

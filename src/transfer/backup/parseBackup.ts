@@ -26,12 +26,12 @@ const CONTENTS = z.object({
   tables: z.record(z.string(), STORED_TABLE),
 });
 
-/** Names the place as `sets 12 reps`, with rows counted from 1. */
-function damagedAt(...path: PropertyKey[]): TransferError {
-  const place = path
+/** Formats `path` as `sets 12 reps`, with rows counted from 1. */
+function createDamageError(...path: PropertyKey[]): TransferError {
+  const location = path
     .map((step) => (typeof step === "number" ? step + 1 : String(step)))
     .join(" ");
-  return new TransferError({ code: "damagedBackup", place });
+  return new TransferError({ code: "damagedBackup", location });
 }
 
 function checked<Value>(
@@ -41,7 +41,7 @@ function checked<Value>(
 ): Value {
   const result = schema.safeParse(value);
   if (result.success) return result.data;
-  throw damagedAt(...path, ...(result.error.issues[0]?.path ?? []));
+  throw createDamageError(...path, ...(result.error.issues[0]?.path ?? []));
 }
 
 function readJson(text: string): unknown {
@@ -57,11 +57,11 @@ function readRows(
   table: TableName,
   stored: z.infer<typeof STORED_TABLE> | undefined,
 ): unknown[] {
-  if (!stored) throw damagedAt(table);
+  if (!stored) throw createDamageError(table);
   const { columns, rows } = stored;
   return rows.map((values, index) => {
     if (!Array.isArray(values) || values.length !== columns.length) {
-      throw damagedAt(table, index);
+      throw createDamageError(table, index);
     }
     const row: Record<string, unknown> = {};
     columns.forEach((column, at) => (row[column] = values[at]));
@@ -76,13 +76,13 @@ function checkEach<Row>(
   isSound: (row: Row, index: number) => unknown,
 ): void {
   const index = rows.findIndex((row, at) => !isSound(row, at));
-  if (index >= 0) throw damagedAt(table, index, column);
+  if (index >= 0) throw createDamageError(table, index, column);
 }
 
 /** What the app relies on, and the database's own constraints would let through. */
 function checkLinks(tables: Tables): void {
   const { profile, workouts, sets, enrollments, plan_positions } = tables;
-  if (profile.length !== 1) throw damagedAt("profile");
+  if (profile.length !== 1) throw createDamageError("profile");
 
   const own = tables.own_exercises;
   const ownIds = new Set(own.map(({ id }) => id));

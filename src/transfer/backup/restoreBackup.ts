@@ -55,13 +55,23 @@ export async function restoreBackup(
   await emptyAllTables(sql);
   // A Bluetooth device id is valid on one phone only, so no backup holds it.
   if (pairedDevice) await writePairedDevice(sql, pairedDevice);
-  // A broken link must fail here, where it can be explained, and not at the commit.
-  await sql.exec("PRAGMA defer_foreign_keys = OFF");
   try {
     for (const table of TABLE_NAMES) await fill(sql, table, tables, onProgress);
   } catch (error) {
-    const place = BROKEN_CONSTRAINT.exec(String(error))?.[0];
-    throw place ? new TransferError({ code: "damagedBackup", place }) : error;
+    const location = BROKEN_CONSTRAINT.exec(String(error))?.[0];
+    throw location
+      ? new TransferError({ code: "damagedBackup", location })
+      : error;
+  }
+  // Foreign keys are deferred, and a failed COMMIT would not name the table.
+  const [violation] = await sql.all<{ table: string }>(
+    "PRAGMA foreign_key_check",
+  );
+  if (violation) {
+    throw new TransferError({
+      code: "damagedBackup",
+      location: violation.table,
+    });
   }
   // A health record's deletion stays queued, unless the backup brings its workout back.
   const restored = new Set(tables.workouts.map(({ id }) => id));
