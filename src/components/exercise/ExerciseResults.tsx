@@ -1,19 +1,7 @@
-import {
-  FlashList,
-  type FlashListRef,
-  type ListRenderItem,
-} from "@shopify/flash-list";
 import SearchX from "lucide-react-native/icons/search-x";
-import {
-  memo,
-  useCallback,
-  useEffect,
-  useMemo,
-  useRef,
-  type ReactElement,
-} from "react";
+import { memo, useEffect, useMemo, useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { SectionList, StyleSheet } from "react-native";
 import { NO_FILTER, type ExerciseFilter } from "../../catalog/search";
 import {
   MUSCLE_GROUPS,
@@ -27,21 +15,23 @@ import { EmptyState } from "../EmptyState";
 import { SectionHeading } from "../SectionHeading";
 import { ExerciseRow, type ExerciseRowProps } from "./ExerciseRow";
 
-/** A heading with no group stands over search results. */
-type Line = Exercise | { group: MuscleGroup | null; count: number };
-
-function section(group: MuscleGroup | null, exercises: Exercise[]): Line[] {
-  return exercises.length > 0
-    ? [{ group, count: exercises.length }, ...exercises]
-    : [];
+interface ExerciseSection {
+  key: MuscleGroup | "results";
+  data: Exercise[];
 }
 
-function keyOf(line: Line): string {
-  return "id" in line ? line.id : `heading ${line.group}`;
-}
-
-function typeOf(line: Line): string {
-  return "id" in line ? "exercise" : "heading";
+/** Search results keep their ranking in one section. Otherwise each muscle group has one. */
+function buildSections(
+  exercises: Exercise[],
+  isSearch: boolean,
+): ExerciseSection[] {
+  const sections: ExerciseSection[] = isSearch
+    ? [{ key: "results", data: exercises }]
+    : MUSCLE_GROUPS.map((key) => ({
+        key,
+        data: exercises.filter(({ muscleGroup }) => muscleGroup === key),
+      }));
+  return sections.filter(({ data }) => data.length > 0);
 }
 
 export interface ExerciseResultsProps extends Omit<
@@ -66,51 +56,35 @@ export const ExerciseResults = memo(function ExerciseResults({
   const { t } = useTranslation(["exercise", "common"]);
   const backgroundColor = useTheme().colors[ground];
   const search = useAppSelector(selectExerciseSearch);
-  const list = useRef<FlashListRef<Line>>(null);
-
-  const lines = useMemo(() => {
-    const found = search(filter);
-    if (filter.query.trim()) return section(null, found);
-    return MUSCLE_GROUPS.flatMap((group) =>
-      section(
-        group,
-        found.filter(({ muscleGroup }) => muscleGroup === group),
-      ),
-    );
-  }, [filter, search]);
-
-  useEffect(
-    () => list.current?.scrollToOffset({ offset: 0, animated: false }),
-    [filter],
+  const list = useRef<SectionList<Exercise, ExerciseSection>>(null);
+  const sections = useMemo(
+    () => buildSections(search(filter), filter.query.trim() !== ""),
+    [filter, search],
   );
 
-  const renderLine = useCallback<ListRenderItem<Line>>(
-    ({ item }) =>
-      "id" in item ? (
+  useEffect(() => {
+    list.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
+  }, [filter]);
+
+  // FlashList mutates its layouts while rendering, and throws when a deferred render shortens it.
+  return (
+    <SectionList
+      ref={list}
+      sections={sections}
+      renderItem={({ item }) => (
         <ExerciseRow exercise={item} icon={icon} onPress={onPress} />
-      ) : (
+      )}
+      renderSectionHeader={({ section: { key, data } }) => (
         <SectionHeading
           title={
-            item.group ? t(`common:muscleGroup.${item.group}`) : t("results")
+            key === "results" ? t("results") : t(`common:muscleGroup.${key}`)
           }
-          count={item.count}
+          count={data.length}
           style={[styles.heading, { backgroundColor }]}
         />
-      ),
-    [backgroundColor, icon, onPress, t],
-  );
-
-  return (
-    <FlashList
-      ref={list}
-      data={lines}
-      renderItem={renderLine}
-      keyExtractor={keyOf}
-      getItemType={typeOf}
-      stickyHeaderIndices={lines.flatMap((line, index) =>
-        "id" in line ? [] : index,
       )}
-      maintainVisibleContentPosition={{ disabled: true }}
+      stickySectionHeadersEnabled
+      windowSize={7}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       ListFooterComponent={footer}
