@@ -6,9 +6,8 @@ import { useAnimatedRef } from "react-native-reanimated";
 import {
   AddCard,
   Button,
+  Field,
   Screen,
-  SectionHeading,
-  Text,
   TextField,
   useAttempt,
   useToast,
@@ -41,7 +40,7 @@ export function TemplateEditor({
   const [showsErrors, setShowsErrors] = useState(false);
   const isEmpty = slots.length === 0;
 
-  async function save(): Promise<void> {
+  async function submitForm(): Promise<void> {
     setShowsErrors(true);
     if (!template.name || isEmpty) return scroller.current?.scrollTo({ y: 0 });
     await dispatch(saveTemplate(template));
@@ -52,9 +51,13 @@ export function TemplateEditor({
   return (
     <Screen
       title={t(route.params?.templateId ? "edit" : "new")}
+      subtitle={isEmpty ? undefined : summary}
       scrollRef={scroller}
       footer={
-        <Button label={t("common:save")} onPress={() => void attempt(save())} />
+        <Button
+          label={t("common:save")}
+          onPress={() => void attempt(submitForm())}
+        />
       }
     >
       <TextField
@@ -67,22 +70,24 @@ export function TemplateEditor({
         }
         onChangeText={(typed) => change({ name: typed })}
       />
-      <View style={styles.items}>
-        <SectionHeading title={isEmpty ? t("exercises") : summary} />
-        {!isEmpty && (
-          <TemplateItems
-            slots={slots}
-            scroller={scroller}
-            onChange={(changed) => change({ slots: changed })}
+      <Field
+        label={t("exercises")}
+        error={showsErrors && isEmpty ? t("noExercises") : null}
+      >
+        <View style={styles.items}>
+          {!isEmpty && (
+            <TemplateItems
+              slots={slots}
+              scroller={scroller}
+              onChange={(changed) => change({ slots: changed })}
+            />
+          )}
+          <AddCard
+            label={t("addExercise")}
+            onPress={() => setIsPicking(true)}
           />
-        )}
-        <AddCard label={t("addExercise")} onPress={() => setIsPicking(true)} />
-        {showsErrors && isEmpty && (
-          <Text role="alert" variant="caption" tone="danger">
-            {t("noExercises")}
-          </Text>
-        )}
-      </View>
+        </View>
+      </Field>
       <MuscleGroupField
         value={template.muscleGroup}
         onChange={(chosenGroup) => change({ chosenGroup })}

@@ -26,6 +26,7 @@ import {
   STEP_WEIGHT,
   type StepProblem,
 } from "../../../training/ownDial";
+import { DialRuler } from "./DialRuler";
 
 interface DialEditorProps {
   model: DumbbellModel;
@@ -50,19 +51,19 @@ export function DialEditor({
   const [typed, setTyped] = useState("");
   const [problem, setProblem] = useState<StepProblem | "tooFew" | null>(null);
 
-  function edit(nextSteps: number[], nextTyped = typed): void {
+  function updateForm(nextSteps: number[], nextTyped = typed): void {
     setSteps(nextSteps);
     setTyped(nextTyped);
     setProblem(null);
   }
 
-  function add(): void {
+  function addSteps(): void {
     const result = addTypedSteps(steps, typed, units);
     if (typeof result === "string") setProblem(result);
-    else edit(result, "");
+    else updateForm(result, "");
   }
 
-  async function save(): Promise<void> {
+  async function saveSteps(): Promise<void> {
     // A weight that is still in the field is meant to be on the dial too.
     const result = addTypedSteps(steps, typed, units);
     if (typeof result === "string") return setProblem(result);
@@ -87,12 +88,13 @@ export function DialEditor({
           secondary={{
             label: t("dial.reset"),
             disabled: areSameSteps(steps, standard),
-            onPress: () => edit(standard, ""),
+            onPress: () => updateForm(standard, ""),
           }}
-          primary={{ label: t("common:save"), onPress: () => void save() }}
+          primary={{ label: t("common:save"), onPress: () => void saveSteps() }}
         />
       }
     >
+      <DialRuler steps={steps} tone="ink" />
       <Text variant="bodySmall" tone="muted">
         {t("dial.explanation")}
       </Text>
@@ -103,15 +105,15 @@ export function DialEditor({
         maxLength={500}
         blurOnSubmit={false}
         value={typed}
-        onChangeText={(text) => edit(steps, text)}
-        onSubmitEditing={add}
+        onChangeText={(text) => updateForm(steps, text)}
+        onSubmitEditing={addSteps}
         trailing={
           <Button
             label={t("common:add")}
             variant="outlined"
             size="medium"
             disabled={typed === ""}
-            onPress={add}
+            onPress={addSteps}
           />
         }
       />
@@ -122,7 +124,7 @@ export function DialEditor({
             variant="plain"
             size="small"
             disabled={steps.length === 0}
-            onPress={() => edit([])}
+            onPress={() => updateForm([])}
           />
         </SectionHeading>
         <ChipRow wrap>
@@ -135,7 +137,9 @@ export function DialEditor({
               aria-label={t("dial.remove", {
                 weight: `${format.number(step, 2)} ${units}`,
               })}
-              onPress={() => edit(steps.filter((other) => other !== step))}
+              onPress={() =>
+                updateForm(steps.filter((other) => other !== step))
+              }
             />
           ))}
         </ChipRow>

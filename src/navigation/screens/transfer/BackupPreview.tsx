@@ -30,18 +30,19 @@ export function BackupPreview({
   const format = useFormat();
   const { backup, held, lost } = picked;
 
-  function labelOf(holding: Holding): string {
+  function getLabel(holding: Holding): string {
     return holding === "workouts" ? t("workouts") : t(`restore.${holding}`);
   }
 
   const losses = HOLDINGS.filter((holding) => lost[holding] > 0)
-    .map((holding) => `${labelOf(holding)} · ${format.number(lost[holding])}`)
+    .map((holding) => `${getLabel(holding)} · ${format.number(lost[holding])}`)
     .join("\n");
 
   return (
     <Screen
       title={t("restore.backupFrom", {
-        day: format.day(localDayAt(backup.createdAt)),
+        // No-break spaces keep the date on one line.
+        day: format.day(localDayAt(backup.createdAt)).replaceAll(" ", "\u00A0"),
       })}
       subtitle={replaces ? t("restore.replaces") : undefined}
       back={{ onPress: onBack }}
@@ -72,7 +73,7 @@ export function BackupPreview({
         {HOLDINGS.filter((holding) => holding !== "workouts").map((holding) => (
           <Row
             key={holding}
-            label={labelOf(holding)}
+            label={getLabel(holding)}
             value={format.number(held[holding])}
           />
         ))}

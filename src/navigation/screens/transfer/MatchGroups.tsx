@@ -1,7 +1,9 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Group, Icon, Row } from "../../../components";
+import { ExerciseThumbnail } from "../../../components/exercise";
 import { useFormat } from "../../../hooks/useFormat";
 import { useAppSelector } from "../../../store/hooks";
 import { selectExerciseOf } from "../../../store/setup/selectors";
@@ -35,7 +37,11 @@ function MatchGroup({
   const [showsAll, setShowsAll] = useState(false);
   const shown = showsAll ? exercises : exercises.slice(0, SHOWN_AT_FIRST);
 
-  function hintOf({ choice, setCount, heaviestKg }: ExercisePreview): string {
+  function formatHint({
+    choice,
+    setCount,
+    heaviestKg,
+  }: ExercisePreview): string {
     const facts = [
       !choice.exerciseId && t(`common:muscleGroup.${choice.muscleGroup}`),
       t("common:setCount", { count: setCount }),
@@ -53,14 +59,22 @@ function MatchGroup({
   return (
     <Group title={t(`preview.${kind}`)} footnote={t(`preview.${kind}Hint`)}>
       {shown.map((preview) => {
-        const { key, name } = preview.choice.exercise;
+        const { exercise, exerciseId } = preview.choice;
         return (
           <Row
-            key={key}
+            key={exercise.key}
             testID={`import-${kind}`}
-            label={name}
-            hint={hintOf(preview)}
-            onPress={() => onOpen(key)}
+            label={exercise.name}
+            hint={formatHint(preview)}
+            trailing={
+              exerciseId && (
+                <>
+                  <ExerciseThumbnail exercise={{ id: exerciseId }} size={52} />
+                  <Icon icon={ChevronRight} tone="faint" size={18} />
+                </>
+              )
+            }
+            onPress={() => onOpen(exercise.key)}
           />
         );
       })}
