@@ -3,22 +3,27 @@ import de from "../src/catalog/data/text/de.json";
 import { expect, openApp, restartApp, test } from "./support";
 import { openExercise, pickExercise } from "./support/library";
 import {
-  button,
+  getButton,
+  getHeading,
+  getRadio,
+  getTab,
+  getTextbox,
+} from "./support/locators";
+import {
   endWorkout,
   logSet,
+  openPreview,
   saveWorkout,
   startWorkout,
 } from "./support/workout";
 
 test("check 11: language", async ({ page }) => {
   await openApp(page, { lang: "de" });
-  await page.getByRole("tab", { name: "Übungen" }).click();
+  await getTab(page, "Übungen").click();
   await pickExercise(page, "Bankdrücken");
 
   const { cues, setup, breathing, mistake } = de["bench-press"];
-  await expect(
-    page.getByRole("heading", { name: "Bankdrücken" }),
-  ).toBeVisible();
+  await expect(getHeading(page, "Bankdrücken")).toBeVisible();
   await expect(page.getByRole("listitem")).toContainText(cues);
   for (const text of [setup, breathing, mistake])
     await expect(page.getByText(text)).toBeVisible();
@@ -31,8 +36,8 @@ test("search ignores accents and word order, and knows English names", async ({
   page,
 }) => {
   await openApp(page, { lang: "fr" });
-  await page.getByRole("tab", { name: "Exercices" }).click();
-  const search = page.getByRole("textbox", { name: "Rechercher un exercice" });
+  await getTab(page, "Exercices").click();
+  const search = getTextbox(page, "Rechercher un exercice");
   for (const query of ["couche developpe", "bench press"]) {
     await search.fill("zzz");
     await expect(page.getByText("Aucun exercice trouvé")).toBeVisible();
@@ -47,8 +52,8 @@ test("filters narrow the list, and an empty one leads back to all", async ({
   page,
 }) => {
   await openApp(page, { lang: "en" });
-  await page.getByRole("tab", { name: "Exercises" }).click();
-  await page.getByRole("radio", { name: "Chest" }).click();
+  await getTab(page, "Exercises").click();
+  await getRadio(page, "Chest").click();
   await page.getByRole("checkbox", { name: "No bench" }).click();
   await expect(page.getByTestId("exercise-row")).toHaveCount(
     facts.filter((entry) => entry.muscleGroup === "chest" && !entry.needsBench)
@@ -57,7 +62,7 @@ test("filters narrow the list, and an empty one leads back to all", async ({
   await expect(page.getByText("Bench Press")).toBeHidden();
 
   await page.getByRole("checkbox", { name: "Mine" }).click();
-  await button(page, "Show all exercises").click();
+  await getButton(page, "Show all exercises").click();
   await expect(page.getByText("Bench Press")).toBeInViewport();
 });
 
@@ -65,12 +70,26 @@ test("a search made far down the list shows its best match", async ({
   page,
 }) => {
   await openApp(page, { lang: "en" });
-  await page.getByRole("tab", { name: "Exercises" }).click();
+  await getTab(page, "Exercises").click();
   await page.getByText("Bench Press").hover();
   await page.mouse.wheel(0, 5000);
-  await expect(page.getByText("Bench Press")).toBeHidden();
-  await page.getByRole("textbox", { name: "Search exercises" }).fill("squat");
+  await expect(page.getByText("Bench Press")).not.toBeInViewport();
+  await getTextbox(page, "Search exercises").fill("squat");
   await expect(page.getByText("Squat", { exact: true })).toBeInViewport();
+});
+
+test("the swap sheet lists the closest alternative first, with its thumbnail", async ({
+  page,
+}) => {
+  await openApp(page, { lang: "en" });
+  await openPreview(page);
+  await getButton(page, "Swap Floor Fly").click();
+  const firstRow = page
+    .getByTestId("swap-sheet")
+    .getByTestId("exercise-row")
+    .first();
+  await expect(firstRow).toContainText("Chest Fly");
+  await expect(firstRow.locator("img")).toHaveAttribute("src", /chest-fly/);
 });
 
 test("an exercise shows the user's history and keeps their note", async ({
@@ -83,15 +102,15 @@ test("an exercise shows the user's history and keeps their note", async ({
   await saveWorkout(page);
 
   await openExercise(page, "Floor Press");
-  await button(page, "Go to your progress").click();
+  await getButton(page, "Go to your progress").click();
   await expect(page.getByTestId("exercise-progress")).toBeInViewport();
   await expect(page.getByTestId("exercise-progress")).toContainText("35 lb");
-  await button(page, "Add a note").click();
+  await getButton(page, "Add a note").click();
   await page.getByRole("dialog").getByRole("textbox").fill("Use the thick mat");
-  await button(page, "Done").click();
-  await expect(button(page, "Use the thick mat")).toBeVisible();
+  await getButton(page, "Done").click();
+  await expect(getButton(page, "Use the thick mat")).toBeVisible();
 
   await restartApp(page);
   await openExercise(page, "Floor Press");
-  await expect(button(page, "Use the thick mat")).toBeVisible();
+  await expect(getButton(page, "Use the thick mat")).toBeVisible();
 });

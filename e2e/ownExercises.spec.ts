@@ -2,27 +2,31 @@ import type { Page } from "@playwright/test";
 import { expect, openApp, restartApp, test } from "./support";
 import {
   draftWorkout,
-  nameField,
   openExercise,
   openMyWorkouts,
   pickExercise,
 } from "./support/library";
-import { button, endWorkout, logSet, saveWorkout } from "./support/workout";
+import {
+  getButton,
+  getHeading,
+  getRadio,
+  getTab,
+  getTextbox,
+} from "./support/locators";
+import { endWorkout, logSet, saveWorkout } from "./support/workout";
 
 async function saveHalo(page: Page) {
-  await nameField(page).fill(" Halo ");
-  await page.getByRole("radio", { name: "Shoulders" }).click();
-  await page
-    .getByRole("textbox", { name: "Cues" })
-    .fill("- Ribs down\n\n- Circle close");
-  await button(page, "Save").click();
-  await expect(nameField(page)).toBeHidden();
+  await getTextbox(page, "Name").fill(" Halo ");
+  await getRadio(page, "Shoulders").click();
+  await getTextbox(page, /^Cues/).fill("- Ribs down\n\n- Circle close");
+  await getButton(page, "Save").click();
+  await expect(getTextbox(page, "Name")).toBeHidden();
 }
 
 test.beforeEach(async ({ page }) => {
   await openApp(page, { model: "manual_b", units: "lb", lang: "en" });
-  await page.getByRole("tab", { name: "Exercises" }).click();
-  await button(page, "New exercise").click();
+  await getTab(page, "Exercises").click();
+  await getButton(page, "New exercise").click();
 });
 
 test("an own exercise shows its muscles in place of a video, and can be edited", async ({
@@ -38,16 +42,14 @@ test("an own exercise shows its muscles in place of a video, and can be edited",
   const figure = page.getByTestId("exercise-video").getByRole("img");
   await expect(figure).toHaveAccessibleName(/Side delts/);
 
-  await button(page, "Edit exercise").click();
-  await nameField(page).fill("Kneeling Halo");
-  await page.getByRole("radio", { name: "Core" }).click();
-  await button(page, "Save").click();
-  await expect(
-    page.getByRole("heading", { name: "Kneeling Halo" }),
-  ).toBeVisible();
+  await getButton(page, "Edit exercise").click();
+  await getTextbox(page, "Name").fill("Kneeling Halo");
+  await getRadio(page, "Core").click();
+  await getButton(page, "Save").click();
+  await expect(getHeading(page, "Kneeling Halo")).toBeVisible();
   await expect(figure).toHaveAccessibleName("Muscles worked: Abs, Obliques");
 
-  await button(page, "Back").click();
+  await getButton(page, "Back").click();
   await expect(page.getByTestId("exercise-row")).toContainText([
     "Kneeling Halo",
   ]);
@@ -58,20 +60,20 @@ test("an own exercise shows its muscles in place of a video, and can be edited",
 test("the form names what is wrong, and asks before losing what was typed", async ({
   page,
 }) => {
-  await button(page, "Save").click();
+  await getButton(page, "Save").click();
   await expect(page.getByRole("alert")).toHaveText([
     "Enter a name.",
     "Choose a muscle group.",
   ]);
-  await nameField(page).fill("bench  PRESS");
+  await getTextbox(page, "Name").fill("bench  PRESS");
   await expect(
     page.getByText("Another exercise already has this name."),
   ).toBeVisible();
 
-  await button(page, "Back").click();
-  await button(page, "Keep editing").click();
-  await expect(nameField(page)).toHaveValue("bench  PRESS");
-  await button(page, "Back").click();
+  await getButton(page, "Back").click();
+  await getButton(page, "Keep editing").click();
+  await expect(getTextbox(page, "Name")).toHaveValue("bench  PRESS");
+  await getButton(page, "Back").click();
   await page.getByTestId("confirm").click();
   await page.getByRole("checkbox", { name: "Mine" }).click();
   await expect(page.getByText("No exercises found")).toBeVisible();
@@ -82,18 +84,18 @@ test.describe("an own exercise in an own workout", () => {
     await saveHalo(page);
     await openMyWorkouts(page);
     await draftWorkout(page, "Circles", ["Halo", "Shrug"]);
-    await button(page, "Save").click();
+    await getButton(page, "Save").click();
     await expect(page.getByTestId("own-workout")).toContainText("2 exercises");
   });
 
   test("is deleted from it too, if it was never done", async ({ page }) => {
-    await button(page, "Back").click();
+    await getButton(page, "Back").click();
     await openExercise(page, "Halo");
-    await button(page, "Remove exercise").click();
+    await getButton(page, "Remove exercise").click();
     await expect(
       page.getByText("It will be taken out of: Circles."),
     ).toBeVisible();
-    await button(page, "Delete").click();
+    await getButton(page, "Delete").click();
     await expect(page.getByText("No exercises found")).toBeVisible();
     await expect(page.getByText("Archived exercises")).toBeHidden();
     await openMyWorkouts(page);
@@ -104,21 +106,21 @@ test.describe("an own exercise in an own workout", () => {
     page,
   }) => {
     await page.getByTestId("own-workout").click();
-    await button(page, "Start").click();
+    await getButton(page, "Start").click();
     await logSet(page, { reps: 12, weight: 15 });
     await endWorkout(page);
     await saveWorkout(page);
 
     await openExercise(page, "Halo");
-    await button(page, "Remove exercise").click();
-    await button(page, "Archive").click();
+    await getButton(page, "Remove exercise").click();
+    await getButton(page, "Archive").click();
     await expect(page.getByText("No exercises found")).toBeVisible();
 
     await page.getByRole("button", { name: "Archived exercises" }).click();
     await pickExercise(page, "Halo");
     await expect(page.getByTestId("exercise-progress")).toContainText("15 lb");
-    await button(page, "Bring back").click();
-    await button(page, "Back").click();
+    await getButton(page, "Bring back").click();
+    await getButton(page, "Back").click();
     await expect(page.getByTestId("exercise-row")).toContainText(["Halo"]);
   });
 });

@@ -2,20 +2,21 @@ import type { Page, Route } from "@playwright/test";
 import en from "../src/catalog/data/text/en.json";
 import { expect, openApp, setForeground, test } from "./support";
 import { openExercise, pickExercise } from "./support/library";
-import { button, logSet, startWorkout } from "./support/workout";
+import { getButton } from "./support/locators";
+import { logSet, startWorkout } from "./support/workout";
 
-const CLIPS = "**/clips/**";
-const UNAVAILABLE = "Video unavailable. Try again";
+const CLIP_URL_PATTERN = "**/clips/**";
+const RETRY_LABEL = "Video unavailable. Try again";
 
-function clipTime(page: Page) {
+function getPlaybackTime(page: Page) {
   return page
     .locator("video")
     .evaluate((video: HTMLVideoElement) => video.currentTime);
 }
 
 async function expectPlaying(page: Page) {
-  const before = await clipTime(page);
-  await expect.poll(() => clipTime(page)).not.toBe(before);
+  const before = await getPlaybackTime(page);
+  await expect.poll(() => getPlaybackTime(page)).not.toBe(before);
   await expect(page.getByTestId("exercise-still")).toBeHidden();
 }
 
@@ -36,8 +37,8 @@ test("a clip plays without sound, and loops", async ({ page }) => {
   await expect(page.locator("video")).toHaveJSProperty("muted", true);
 
   const polling = { intervals: [200], timeout: 40_000 };
-  await expect.poll(() => clipTime(page), polling).toBeGreaterThan(3);
-  await expect.poll(() => clipTime(page), polling).toBeLessThan(3);
+  await expect.poll(() => getPlaybackTime(page), polling).toBeGreaterThan(3);
+  await expect.poll(() => getPlaybackTime(page), polling).toBeLessThan(3);
   await expectPlaying(page);
 });
 
@@ -56,9 +57,9 @@ test("a tap or the background pauses a clip, and it starts again", async ({
   await openExercise(page, "Bench Press");
   await expectPlaying(page);
 
-  await button(page, "Pause video").click();
+  await getButton(page, "Pause video").click();
   await expect(page.locator("video")).toHaveJSProperty("paused", true);
-  await button(page, "Play video").click();
+  await getButton(page, "Play video").click();
   await expectPlaying(page);
 
   await setForeground(page, false);
@@ -75,7 +76,7 @@ test.describe("with reduced motion", () => {
     await expect(page.locator("video")).toHaveJSProperty("readyState", 4);
     await expect(page.getByTestId("exercise-still")).toBeHidden();
     await expect(page.locator("video")).toHaveJSProperty("paused", true);
-    await button(page, "Play video").click();
+    await getButton(page, "Play video").click();
     await expectPlaying(page);
   });
 });
@@ -86,31 +87,31 @@ const FAULTS: Record<string, (route: Route) => unknown> = {
   stalled: () => undefined,
 };
 
-for (const [fault, answer] of Object.entries(FAULTS)) {
+for (const [fault, handleRoute] of Object.entries(FAULTS)) {
   test(`a ${fault} stream leaves the thumbnail, and reopening retries`, async ({
     page,
     allowConsoleError,
   }) => {
     allowConsoleError(/Failed to load resource.*\/clips\//);
-    await page.route(CLIPS, answer);
+    await page.route(CLIP_URL_PATTERN, handleRoute);
     await openExercise(page, "Bench Press");
     await expectThumbnail(page, "bench-press");
     const box = page.getByTestId("exercise-video");
-    const place = await box.boundingBox();
+    const initialBounds = await box.boundingBox();
 
-    await expect(button(page, UNAVAILABLE)).toBeVisible();
+    await expect(getButton(page, RETRY_LABEL)).toBeVisible();
     await expectThumbnail(page, "bench-press");
     await expect(page.getByRole("listitem")).toContainText(
       en["bench-press"].cues,
     );
     await expect(page.locator("[aria-modal]")).toHaveCount(0);
-    expect(await box.boundingBox()).toEqual(place);
+    expect(await box.boundingBox()).toEqual(initialBounds);
 
-    await button(page, "Back").click();
-    await page.unroute(CLIPS);
+    await getButton(page, "Back").click();
+    await page.unroute(CLIP_URL_PATTERN);
     await pickExercise(page, "Bench Press");
     await expectPlaying(page);
-    expect(await box.boundingBox()).toEqual(place);
+    expect(await box.boundingBox()).toEqual(initialBounds);
   });
 }
 
@@ -119,17 +120,17 @@ test("a failed stream is retried on a tap, and on returning to the app", async (
   allowConsoleError,
 }) => {
   allowConsoleError(/Failed to load resource.*\/clips\//);
-  await page.route(CLIPS, FAULTS.refused);
+  await page.route(CLIP_URL_PATTERN, FAULTS.refused);
   await openExercise(page, "Bench Press");
-  await button(page, UNAVAILABLE).waitFor();
+  await getButton(page, RETRY_LABEL).waitFor();
   await Promise.all([
-    page.waitForRequest(CLIPS),
-    button(page, UNAVAILABLE).click(),
+    page.waitForRequest(CLIP_URL_PATTERN),
+    getButton(page, RETRY_LABEL).click(),
   ]);
-  await button(page, UNAVAILABLE).waitFor();
+  await getButton(page, RETRY_LABEL).waitFor();
 
   await setForeground(page, false);
-  await page.unroute(CLIPS);
+  await page.unroute(CLIP_URL_PATTERN);
   await setForeground(page, true);
   await expectPlaying(page);
 });
@@ -144,7 +145,7 @@ test("check 12: offline video", async ({
   await context.setOffline(true);
   await startWorkout(page);
 
-  await expect(button(page, UNAVAILABLE)).toBeVisible();
+  await expect(getButton(page, RETRY_LABEL)).toBeVisible();
   await expectThumbnail(page, "floor-press");
   await expect(page.getByText(en["floor-press"].cues[0])).toBeVisible();
   await logSet(page, { reps: 8, weight: 20 });

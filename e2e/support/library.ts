@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test";
-import { button } from "./workout";
+import { getButton, getTab, getTextbox } from "./locators";
 
 /** Taps an exercise in the list that is showing. */
 export function pickExercise(page: Page, name: string) {
@@ -10,23 +10,19 @@ export function pickExercise(page: Page, name: string) {
     .click();
 }
 
-async function findExercise(page: Page, name: string) {
-  await page.getByRole("textbox", { name: "Search exercises" }).fill(name);
+export async function findExercise(page: Page, name: string) {
+  await getTextbox(page, "Search exercises").fill(name);
   await pickExercise(page, name);
 }
 
 export async function openExercise(page: Page, name: string) {
-  await page.getByRole("tab", { name: "Exercises" }).click();
+  await getTab(page, "Exercises").click();
   await findExercise(page, name);
 }
 
-export function nameField(page: Page) {
-  return page.getByRole("textbox", { name: "Name" });
-}
-
 export async function openMyWorkouts(page: Page) {
-  await page.getByRole("tab", { name: "Settings" }).click();
-  await button(page, "My workouts").click();
+  await getTab(page, "Settings").click();
+  await getButton(page, "My workouts").click();
 }
 
 /** From My workouts to an editor that is filled in but not saved. */
@@ -35,10 +31,10 @@ export async function draftWorkout(
   name: string,
   exercises: string[],
 ) {
-  await button(page, "New workout").click();
-  await nameField(page).fill(name);
+  await getButton(page, "New workout").click();
+  await getTextbox(page, "Name").fill(name);
   for (const exercise of exercises) {
-    await button(page, "Add exercise").click();
+    await getButton(page, "Add exercise").click();
     await findExercise(page, exercise);
   }
 }
