@@ -183,6 +183,25 @@ describe("dates", () => {
     expect(startsOf(strong({ date }))).toEqual([start]);
   });
 
+  test.each(["en", "fr", "de", "es", "it", "pt-BR"])(
+    "all twelve abbreviated month names of %s are read",
+    (locale) => {
+      const { format } = new Intl.DateTimeFormat(locale, {
+        day: "numeric",
+        month: "short",
+        year: "numeric",
+        hour: "numeric",
+        minute: "2-digit",
+        timeZone: "UTC",
+      });
+      const starts = Array.from({ length: 12 }, (_, monthIndex) =>
+        Date.UTC(2025, monthIndex, 3, 19, 34),
+      );
+      const text = strong(...starts.map((start) => ({ date: format(start) })));
+      expect(parseLog(text).workouts.map(({ start }) => start)).toEqual(starts);
+    },
+  );
+
   test("one clear date settles the order of the others", () => {
     expect(
       startsOf(strong({ date: "01/02/2024" }, { date: "13/02/2024" })),
