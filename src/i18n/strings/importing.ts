@@ -216,7 +216,7 @@ export const importing = defineStrings({
     working: "Wird importiert …",
     done: {
       overline: "Import abgeschlossen",
-      title: "Dein Verlauf ist eingezogen.",
+      title: "Dein Verlauf ist angekommen.",
       message:
         "Er zählt jetzt für Tagebuch, Rekorde und Gewichtsvorschläge. Unter „Trainings importieren“ kannst du das rückgängig machen.",
       openJournal: "Tagebuch öffnen",

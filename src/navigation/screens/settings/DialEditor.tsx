@@ -94,7 +94,6 @@ export function DialEditor({
         />
       }
     >
-      <DialRuler steps={steps} tone="ink" />
       <Text variant="bodySmall" tone="muted">
         {t("dial.explanation")}
       </Text>
@@ -144,6 +143,7 @@ export function DialEditor({
           ))}
         </ChipRow>
       </View>
+      <DialRuler steps={steps} tone="muted" />
     </Sheet>
   );
 }

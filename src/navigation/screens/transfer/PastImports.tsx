@@ -1,6 +1,13 @@
+import Undo2 from "lucide-react-native/icons/undo-2";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Group, Row, useConfirm, useToast } from "../../../components";
+import {
+  Group,
+  IconButton,
+  Row,
+  useConfirm,
+  useToast,
+} from "../../../components";
 import type { ImportContents } from "../../../db/imports";
 import { useFormat } from "../../../hooks/useFormat";
 import { useAppDispatch } from "../../../store/hooks";
@@ -9,7 +16,7 @@ import { inspectImport, undoImport } from "../../../store/transfer/thunks";
 import { localDayAt } from "../../../training/dates";
 import type { TransferTask } from "./useTransferTask";
 
-const MOST_NAMED = 8;
+const MAX_LISTED_WORKOUTS = 8;
 
 export function PastImports({
   task,
@@ -23,25 +30,29 @@ export function PastImports({
   const toast = useToast();
   const { data: imports = [] } = usePastImportsQuery();
 
-  function warning({ workoutCount, setCount, edited }: ImportContents): string {
+  function formatUndoWarning({
+    workoutCount,
+    setCount,
+    edited,
+  }: ImportContents): string {
     const workouts = t("common:workoutCount", { count: workoutCount });
     const sets = t("common:setCount", { count: setCount });
     const lines = [
       t("past.confirmMessage", { counts: `${workouts}, ${sets}` }),
     ];
     if (edited.length > 0) lines.push("", t("past.edited"));
-    for (const { name, localDay } of edited.slice(0, MOST_NAMED)) {
+    for (const { name, localDay } of edited.slice(0, MAX_LISTED_WORKOUTS)) {
       lines.push(`${name ?? t("common:workout")} · ${format.day(localDay)}`);
     }
-    const more = edited.length - MOST_NAMED;
+    const more = edited.length - MAX_LISTED_WORKOUTS;
     if (more > 0) lines.push(t("past.more", { more }));
     return lines.join("\n");
   }
 
-  async function askAndUndo(batchId: string): Promise<void> {
+  async function confirmAndUndoImport(batchId: string): Promise<void> {
     const agreed = await confirm({
       title: t("past.confirmTitle"),
-      message: warning(await dispatch(inspectImport(batchId))),
+      message: formatUndoWarning(await dispatch(inspectImport(batchId))),
       confirmLabel: t("common:remove"),
       cancelLabel: t("past.keep"),
       destructive: true,
@@ -61,13 +72,12 @@ export function PastImports({
           label={`${tracker} · ${t("common:workoutCount", { count: workoutCount })}`}
           hint={`${format.day(localDayAt(importedAt))}\n${fileName}`}
           trailing={
-            <Button
+            <IconButton
+              icon={Undo2}
               variant="soft"
-              size="small"
-              label={t("common:undo")}
-              aria-label={t("past.undoLabel", { fileName })}
+              label={t("past.undoLabel", { fileName })}
               disabled={task.busy}
-              onPress={() => task.run(() => askAndUndo(id))}
+              onPress={() => task.run(() => confirmAndUndoImport(id))}
             />
           }
         />

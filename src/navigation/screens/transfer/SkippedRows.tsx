@@ -1,14 +1,14 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Group, Row } from "../../../components";
+import { Group, Row, Text } from "../../../components";
 import { useFormat } from "../../../hooks/useFormat";
 import { SKIP_REASONS, type TrainingLog } from "../../../transfer/csv/types";
 
-const MOST_LISTED = 5;
+const MAX_LISTED_ROWS = 5;
 
-function listOf(rows: readonly number[]): string {
-  const listed = rows.slice(0, MOST_LISTED).join(", ");
-  return rows.length > MOST_LISTED ? `${listed}…` : listed;
+function formatRowNumbers(rows: readonly number[]): string {
+  const listed = rows.slice(0, MAX_LISTED_ROWS).join(", ");
+  return rows.length > MAX_LISTED_ROWS ? `${listed}…` : listed;
 }
 
 export function SkippedRows({
@@ -27,8 +27,11 @@ export function SkippedRows({
             key={reason}
             testID="skipped-rows"
             label={t(`skipped.${reason}`)}
-            hint={t("skipped.rows", { count, rows: listOf(skipped[reason]) })}
-            value={format.number(count)}
+            hint={t("skipped.rows", {
+              count,
+              rows: formatRowNumbers(skipped[reason]),
+            })}
+            trailing={<Text tone="muted">{format.number(count)}</Text>}
           />
         );
       })}
