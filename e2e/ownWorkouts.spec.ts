@@ -5,12 +5,7 @@ import { getButton, getRadio, getTab, getTextbox } from "./support/locators";
 import { openPreview } from "./support/workout";
 
 /** A draggable list places its items by offset, so their order is read from the screen. */
-function expectOrder(
-  page: Page,
-  testId: string,
-  texts: string[],
-  timeout?: number,
-) {
+function expectOrder(page: Page, testId: string, texts: string[]) {
   const readTextsFromTop = () =>
     page
       .getByTestId(testId)
@@ -22,7 +17,7 @@ function expectOrder(
           .map((card) => card.textContent),
       );
   return expect
-    .poll(readTextsFromTop, { timeout })
+    .poll(readTextsFromTop)
     .toEqual(texts.map((text) => expect.stringContaining(text)));
 }
 
@@ -32,17 +27,24 @@ async function dragFirstBelowSecond(
   texts: string[],
 ) {
   const handles = page.getByTestId("drag-handle").filter({ visible: true });
-  await handles.first().hover();
-  const { x, y } = await handles
-    .nth(1)
-    .evaluate((handle) => handle.getBoundingClientRect().toJSON());
-  await page.mouse.down();
-  // The drag activates asynchronously, so the pointer keeps moving until the order changes.
+  const getHandleBounds = (index: number) =>
+    handles
+      .nth(index)
+      .evaluate((handle) => handle.getBoundingClientRect().toJSON());
+
+  // The list ignores a press until it has measured its items. An active item is scaled up.
   await expect(async () => {
-    await page.mouse.move(x + 20, y + 20, { steps: 10 });
-    await page.mouse.move(x + 20, y + 30, { steps: 10 });
-    await expectOrder(page, testId, texts, 1000);
+    await handles.first().hover();
+    await page.mouse.up();
+    await page.mouse.down();
+    const { width } = await getHandleBounds(1);
+    await expect
+      .poll(async () => (await getHandleBounds(0)).width, { timeout: 5000 })
+      .toBeGreaterThan(width);
   }).toPass();
+  const { x, y } = await getHandleBounds(1);
+  await page.mouse.move(x + 20, y + 30, { steps: 20 });
+  await expectOrder(page, testId, texts);
   await page.mouse.up();
 }
 

@@ -44,6 +44,8 @@ export function DraggableList<Item extends { id: string }>({
       scrollableRef={scroller}
       customHandle
       dragActivationDelay={0}
+      // Activation takes a frame, and by default a 5-point move within it cancels the drag.
+      dragActivationFailOffset={size.target}
       overDrag="vertical"
       activeItemScale={1.02}
       inactiveItemOpacity={1}
