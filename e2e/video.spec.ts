@@ -135,6 +135,16 @@ test("a failed stream is retried on a tap, and on returning to the app", async (
   await expectPlaying(page);
 });
 
+test("the dev panel's airplane mode fails the stream", async ({
+  page,
+  allowConsoleError,
+}) => {
+  allowConsoleError(/Failed to load resource/);
+  await page.evaluate(() => window.standIns.airplaneMode.set(true));
+  await openExercise(page, "Bench Press");
+  await expect(getButton(page, RETRY_LABEL)).toBeVisible();
+});
+
 test("check 12: offline video", async ({
   page,
   context,
