@@ -1,5 +1,5 @@
 import { alternativesTo } from "./alternatives";
-import { bundledFacts, EXERCISE_FACTS } from "./exercises";
+import { bundledFacts, EXERCISE_FACTS, fromOwnExercise } from "./exercises";
 import { muscleIntensity } from "./muscles";
 import type { ExerciseFacts } from "./types";
 
@@ -43,6 +43,21 @@ test("what the workout already holds is not offered", () => {
   expect(idsFor("bench-press", true, ["floor-press"])).toEqual(
     idsFor("bench-press").slice(1),
   );
+});
+
+test("an own exercise ranks after the catalog's", () => {
+  const own = fromOwnExercise({
+    id: "own",
+    name: "Machine Press",
+    muscleGroup: "shoulders",
+    cues: [],
+  });
+  const alternatives = alternativesTo(
+    facts("lateral-raise"),
+    [own, ...EXERCISE_FACTS],
+    { hasBench: true },
+  );
+  expect(alternatives.at(-1)).toBe(own);
 });
 
 test("a muscle is primary if any exercise makes it so, in either order", () => {

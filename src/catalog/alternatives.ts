@@ -1,4 +1,5 @@
 import { sumBy } from "../utils/collections";
+import { bundledFacts } from "./exercises";
 import { muscleIntensity } from "./muscles";
 import { LEVELS, MUSCLES, type ExerciseFacts } from "./types";
 
@@ -17,7 +18,12 @@ function sharedWords(a: ExerciseFacts, b: ExerciseFacts): number {
   return shared + (inA.at(-1) === inB.at(-1) ? 5 : 0);
 }
 
-function closeness(original: ExerciseFacts, other: ExerciseFacts): number {
+function scoreSimilarity(
+  original: ExerciseFacts,
+  other: ExerciseFacts,
+): number {
+  // An own exercise has only default muscles and pattern, so it ranks last.
+  if (!bundledFacts(other.id)) return Number.MIN_SAFE_INTEGER;
   const levelsHarder =
     LEVELS.indexOf(other.level) - LEVELS.indexOf(original.level);
   return (
@@ -46,5 +52,7 @@ export function alternativesTo<Entry extends ExerciseFacts>(
         id !== original.id &&
         !excludeIds.includes(id),
     )
-    .sort((a, b) => closeness(original, b) - closeness(original, a));
+    .sort(
+      (a, b) => scoreSimilarity(original, b) - scoreSimilarity(original, a),
+    );
 }

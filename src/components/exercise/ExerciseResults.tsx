@@ -29,7 +29,10 @@ function buildSections(
     ? [{ key: "results", data: exercises }]
     : MUSCLE_GROUPS.map((key) => ({
         key,
-        data: exercises.filter(({ muscleGroup }) => muscleGroup === key),
+        data: exercises
+          .filter(({ muscleGroup }) => muscleGroup === key)
+          // An import can add hundreds of own exercises, so the catalog's come first.
+          .sort((a, b) => Number(b.bundled) - Number(a.bundled)),
       }));
   return sections.filter(({ data }) => data.length > 0);
 }
