@@ -1,23 +1,20 @@
 import { createSelector } from "@reduxjs/toolkit";
 import { translator } from "../../i18n";
 import { createFormat, type Format } from "../../i18n/format";
+import { selectTargetWeightKg } from "../sensor/playerStatus";
 import { selectLanguage, selectUnits } from "../setup/selectors";
 import type { RootState } from "../types";
-import { selectEntry, selectSetToDo } from "../workout/selectors";
+import { selectSetToDo } from "../workout/selectors";
 
 export const selectFormat: (state: RootState) => Format = createSelector(
   [selectLanguage, selectUnits],
   (language, units) => createFormat(language, units),
 );
 
-export function selectNextWeightKg(state: RootState): number {
-  return selectEntry(state)?.weightKg ?? 0;
-}
-
 /** For example "Bench Press, set 2 of 3: 10 × 20 lb". Null when no set remains. */
 export const selectNextSetText: (state: RootState) => string | null =
   createSelector(
-    [selectSetToDo, selectNextWeightKg, selectFormat],
+    [selectSetToDo, selectTargetWeightKg, selectFormat],
     (set, weightKg, format) => {
       if (!set) return null;
       const t = translator(format.language, "cues");

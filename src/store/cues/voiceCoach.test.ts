@@ -1,4 +1,5 @@
 import { createTestServices } from "../../../dev/testing";
+import { createItem, launchPairedApp } from "../../../dev/testing/sensorApp";
 import {
   flushListeners,
   launchOnboardedStore,
@@ -58,4 +59,16 @@ test("a workout loaded at launch is not announced again", async () => {
   await launchStore(services);
   await flushListeners();
   expect(getUtterances()).toHaveLength(1);
+});
+
+test("a new exercise is announced with its planned weight, not the dial's", async () => {
+  const app = await launchPairedApp();
+  services = app.services;
+  await app.dispatch(updateProfile({ voiceCoach: true }));
+  await app.setDial(25);
+  await app.startWorkout([createItem("lateral-raise", 3, 5)]);
+  await flushListeners();
+  expect(getUtterances()).toEqual([
+    expect.stringContaining("Lateral Raise, 5 kilos."),
+  ]);
 });

@@ -1,20 +1,21 @@
 import { translator } from "../../i18n";
 import { fromKg, isSameWeight } from "../../training/weights";
 import { appBackgrounded } from "../lifecycle";
+import { selectTargetWeightKg } from "../sensor/playerStatus";
 import { selectLanguage, selectProfile } from "../setup/selectors";
 import type { Listen, RootState } from "../types";
 import { selectSetToDo, type SetToDo } from "../workout/selectors";
 import { workoutLoaded } from "../workout/slice";
-import { selectFormat, selectNextWeightKg } from "./selectors";
+import { selectFormat } from "./selectors";
 
 function selectCoachedSet(state: RootState): SetToDo | null {
   return selectProfile(state).voiceCoach ? selectSetToDo(state) : null;
 }
 
-function announcement(state: RootState, { exercise }: SetToDo): string {
+function buildAnnouncement(state: RootState, { exercise }: SetToDo): string {
   const { language, units, weightValue } = selectFormat(state);
   const t = translator(language, "cues");
-  const weightKg = selectNextWeightKg(state);
+  const weightKg = selectTargetWeightKg(state);
   // Voices spell out "lb" and "kg", so the units are written as words.
   const weight = isSameWeight(weightKg, 0)
     ? t("spoken.bodyweight")
@@ -38,7 +39,7 @@ export function coachByVoice(listen: Listen): void {
       // A workout found at launch is not under way yet.
       if (!set || workoutLoaded.match(action)) return;
       await services.audio.speak(
-        announcement(state, set),
+        buildAnnouncement(state, set),
         selectLanguage(state),
       );
     },

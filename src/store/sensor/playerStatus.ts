@@ -4,6 +4,7 @@ import type { RootState } from "../types";
 import {
   selectCountingTally,
   selectEntry,
+  selectLiveWorkout,
   selectRestDeadline,
   selectRestReps,
   selectSetToDo,
@@ -35,6 +36,19 @@ export type PlayerSensorStatus =
   | "writeFailed"
   | "repsDuringRest";
 
+/**
+ * The weight to advise for the current set. Between two sets of one exercise a
+ * weight change is the user's choice, so the live weight replaces `plannedKg`.
+ */
+export function selectTargetWeightKg(state: RootState): number {
+  const set = selectSetToDo(state);
+  if (!set) return 0;
+  const tally = selectCountingTally(state);
+  const previousSet = selectLiveWorkout(state)?.sets.at(-1);
+  const isSameExercise = previousSet?.planItemId === set.item.id;
+  return tally && isSameExercise ? tally.dialKg : set.plannedKg;
+}
+
 function selectLiveSetStatus(state: RootState): LiveSetStatus {
   const set = selectSetToDo(state);
   const tally = selectCountingTally(state);
@@ -45,10 +59,11 @@ function selectLiveSetStatus(state: RootState): LiveSetStatus {
   if (tally.splitFrom !== null) return "loggedByDial";
   if (state.workout.isEmptySetRejected) return "noReps";
   if (isCorrected) return "corrected";
-  const isDialAsPlanned =
-    set.plannedKg === 0 ||
-    isSameWeight(snapToDial(tally.dialKg, set.steps), set.plannedKg);
-  return isDialAsPlanned ? "ready" : "dialMismatch";
+  const targetKg = snapToDial(selectTargetWeightKg(state), set.steps);
+  const isDialAtTarget =
+    targetKg === 0 ||
+    isSameWeight(snapToDial(tally.dialKg, set.steps), targetKg);
+  return isDialAtTarget ? "ready" : "dialMismatch";
 }
 
 /** Returns a string, so that a rep that leaves the status unchanged causes no render. */

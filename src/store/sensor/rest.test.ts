@@ -1,4 +1,4 @@
-import { startPairedWorkout } from "../../../dev/testing/sensorApp";
+import { createItem, startPairedWorkout } from "../../../dev/testing/sensorApp";
 import { SECOND } from "../../training/dates";
 import { checkRest, skipRest } from "../workout/planThunks";
 import { startSetNow } from "./thunks";
@@ -84,4 +84,29 @@ test("a duplicate of the previous set's last rep raises no offer", async () => {
   const app = await startRest();
   await app.emitRepEvents([8]);
   expect(app.getSensorStatus()).toBe("hidden");
+});
+
+test("a weight chosen between two sets of an exercise is not a mismatch", async () => {
+  const app = await startRest();
+  await app.setDial(15);
+  await app.dispatch(skipRest());
+  expect(app.getSensorStatus()).toBe("ready");
+});
+
+test("the notification names a weight chosen between two sets of an exercise", async () => {
+  const app = await startRest();
+  await app.setDial(15);
+  expect(app.services.scheduledAlert().body).toBe(
+    "Floor Press, set 2 of 3: 10 × 15 kg",
+  );
+});
+
+test("the notification names a new exercise's planned weight, not the dial's", async () => {
+  const app = await startPairedWorkout([
+    createItem("floor-press", 1, 10),
+    createItem("floor-fly", 3, 5),
+  ]);
+  await app.performReps(8);
+  await app.completeSet();
+  expect(app.services.scheduledAlert().body).toMatch(/^Floor Fly.* × 5 kg$/);
 });
