@@ -4,12 +4,19 @@ import {
 } from "../../../dev/standIns/dumbbellWorld";
 import { createBleDouble } from "../../../dev/testing/doubles/ble";
 import { createBleDumbbellSensor } from "./bleDumbbellSensor";
-import { androidPermission, IOS_PERMISSION } from "./permission";
+import { androidPermission, createIosPermission } from "./permission";
 import { DIAL, REP } from "./profile";
 
 const { id } = OUR_DUMBBELL;
 
-function setUp(permission = IOS_PERMISSION) {
+function createMarkerFile({ exists }) {
+  const file = { exists, create: () => void (file.exists = true) };
+  return file;
+}
+
+function setUp(
+  permission = createIosPermission(createMarkerFile({ exists: true })),
+) {
   const { world, controls } = createDumbbellWorld();
   const manager = createBleDouble(world);
   const createManager = jest.fn(() => manager);
@@ -34,6 +41,36 @@ test("leaves the manager, and so iOS's prompt, until pairing", async () => {
   await sensor.requestPermission();
   await sensor.connect(id);
   expect(createManager).toHaveBeenCalledTimes(1);
+});
+
+describe("an iPhone restored from a device backup with a pairing", () => {
+  test("shows no prompt when reconnecting", async () => {
+    const markerFile = createMarkerFile({ exists: false });
+    const { sensor, createManager } = setUp(createIosPermission(markerFile));
+    sensor.reconnect(id);
+    await jest.advanceTimersByTimeAsync(60_000);
+    expect(createManager).not.toHaveBeenCalled();
+  });
+
+  test("reconnects at the launch after a permission request", async () => {
+    const markerFile = createMarkerFile({ exists: false });
+    await createIosPermission(markerFile).request();
+    const { sensor, events } = setUp(createIosPermission(markerFile));
+    sensor.reconnect(id);
+    await jest.advanceTimersByTimeAsync(0);
+    expect(events).toMatchObject([{ type: "weight" }]);
+  });
+
+  test("connects although the marker file cannot be written", async () => {
+    const markerFile = createMarkerFile({ exists: false });
+    markerFile.create = () => {
+      throw new Error("ENOSPC");
+    };
+    const { sensor, events } = setUp(createIosPermission(markerFile));
+    await sensor.requestPermission();
+    await sensor.connect(id);
+    expect(events).toMatchObject([{ type: "weight" }]);
+  });
 });
 
 test("scans only once iOS's prompt is answered", async () => {

@@ -1,3 +1,4 @@
+import type { File } from "expo-file-system";
 import type { Permission, PermissionsAndroid } from "react-native";
 
 export interface BluetoothPermission {
@@ -8,11 +9,25 @@ export interface BluetoothPermission {
 
 const ANDROID_12 = 31;
 
-/** iOS prompts when the manager is created, and reports a refusal as the radio's state. */
-export const IOS_PERMISSION: BluetoothPermission = {
-  isGranted: async () => true,
-  request: async () => undefined,
-};
+/**
+ * iOS prompts when the manager is created, and the library cannot read the
+ * permission without one. `markerFile` records that the prompt was shown on this
+ * phone, so it must be excluded from device backups, which include the pairing.
+ * A refusal is reported as the radio's state.
+ */
+export function createIosPermission(
+  markerFile: Pick<File, "exists" | "create">,
+): BluetoothPermission {
+  // Keeps Bluetooth usable for this launch if `markerFile` cannot be written.
+  let wasRequested = false;
+  return {
+    isGranted: async () => wasRequested || markerFile.exists,
+    async request() {
+      wasRequested = true;
+      markerFile.create({ overwrite: true });
+    },
+  };
+}
 
 /** Android's radio state ignores permissions, so they are checked apart. */
 export function androidPermission(

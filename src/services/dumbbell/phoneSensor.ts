@@ -1,7 +1,8 @@
+import { File, Paths } from "expo-file-system";
 import { PermissionsAndroid, Platform } from "react-native";
 import { BleManager } from "react-native-ble-plx";
 import { createBleDumbbellSensor } from "./bleDumbbellSensor";
-import { androidPermission, IOS_PERMISSION } from "./permission";
+import { androidPermission, createIosPermission } from "./permission";
 import type { DumbbellSensor } from "./types";
 
 export function createPhoneDumbbellSensor(): DumbbellSensor {
@@ -10,7 +11,7 @@ export function createPhoneDumbbellSensor(): DumbbellSensor {
     permission:
       Platform.OS === "android"
         ? androidPermission(PermissionsAndroid, Platform.Version)
-        : IOS_PERMISSION,
+        : createIosPermission(new File(Paths.cache, "bluetooth-requested")),
     now: Date.now,
   });
 }

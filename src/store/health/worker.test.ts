@@ -6,7 +6,7 @@ import {
   startShortWorkout,
 } from "../../../dev/testing/storeHelpers";
 import { readWorkout } from "../../db/workouts";
-import { MINUTE } from "../../training/dates";
+import { HOUR, MINUTE } from "../../training/dates";
 import { launchStore } from "../launch";
 import { deleteJournalSet, deleteWorkout } from "../progress/journalThunks";
 import { saveWorkout } from "../workout/lifeThunks";
@@ -164,6 +164,24 @@ describe("permission", () => {
     services.setForeground(true);
     await flushListeners();
     expect(selectHealthSwitch(store.getState())).toBe("on");
+  });
+});
+
+describe("a workout that expires before permission was requested", () => {
+  beforeEach(async () => {
+    await startShortWorkout(store);
+    await logSet(store);
+    services.clock.advance(13 * HOUR);
+    await restartApp();
+  });
+
+  test("raises no prompt at launch", () => {
+    expect(health.state.get().asked).toBe(false);
+  });
+
+  test("is written after the next Save requests permission", async () => {
+    await completeWorkout();
+    expect(health.workouts()).toHaveLength(2);
   });
 });
 

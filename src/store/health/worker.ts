@@ -1,4 +1,4 @@
-import type { UnknownAction } from "@reduxjs/toolkit";
+import { isAnyOf, type UnknownAction } from "@reduxjs/toolkit";
 import {
   readHealthJobAfter,
   settleHealthJob,
@@ -6,8 +6,9 @@ import {
   type HealthOutcome,
 } from "../../db/healthQueue";
 import { readWorkout, updateWorkout } from "../../db/workouts";
+import type { HealthAccess } from "../../services/health/types";
 import { createQueue } from "../../utils/queue";
-import { appOpened } from "../lifecycle";
+import { appBackgrounded, appOpened } from "../lifecycle";
 import { reads } from "../reads";
 import { selectProfile } from "../setup/selectors";
 import type { AppThunk, Listen } from "../types";
@@ -16,29 +17,36 @@ import { readHealthAccess } from "./thunks";
 const OFF: HealthOutcome = { healthSyncState: "off" };
 const FAILED: HealthOutcome = { healthSyncState: "failed" };
 
-function mayWrite(): AppThunk<boolean> {
-  return async (dispatch, getState) => {
-    if (!selectProfile(getState()).healthSync) return false;
-    let access = await dispatch(readHealthAccess("checkPermission"));
-    // A profile restored on a new phone wants sync, and was never asked there.
-    if (access === "undetermined")
-      access = await dispatch(readHealthAccess("requestPermission"));
-    return access === "granted";
+interface DrainOptions {
+  /** False while the app is opening, when no permission prompt may appear. */
+  canPrompt: boolean;
+}
+
+/** Access is "undetermined" for a profile that was restored on a new phone. */
+function resolveAccess({ canPrompt }: DrainOptions): AppThunk<HealthAccess> {
+  return async (dispatch) => {
+    const access = await dispatch(readHealthAccess("checkPermission"));
+    return access === "undetermined" && canPrompt
+      ? dispatch(readHealthAccess("requestPermission"))
+      : access;
   };
 }
 
 /** A "delete" job runs even with sync disabled, and rejects until access is granted. */
-function runHealthJob({
-  action,
-  workoutId,
-}: HealthJob): AppThunk<HealthOutcome> {
-  return async (dispatch, _getState, { db, services }) => {
+function runHealthJob(
+  { action, workoutId }: HealthJob,
+  options: DrainOptions,
+): AppThunk<HealthOutcome> {
+  return async (dispatch, getState, { db, services }) => {
     if (action === "delete") {
       await services.health.delete(workoutId);
       return OFF;
     }
     const workout = await db.read((sql) => readWorkout(sql, workoutId));
-    if (!workout?.endedAt || !(await dispatch(mayWrite()))) return OFF;
+    if (!workout?.endedAt || !selectProfile(getState()).healthSync) return OFF;
+    const access = await dispatch(resolveAccess(options));
+    if (access === "undetermined") return FAILED;
+    if (access !== "granted") return OFF;
     // Store healthRecordId first: after a kill during saveWorkout, deleting the
     // workout must still queue the deletion of its record.
     await db.write((sql) =>
@@ -55,14 +63,16 @@ function runHealthJob({
 }
 
 /** Tries each queued job once. */
-function drain(afterTicket = 0): AppThunk {
+function drainQueue(options: DrainOptions, afterTicket = 0): AppThunk {
   return async (dispatch, _getState, { db }) => {
     const job = await db.read((sql) => readHealthJobAfter(sql, afterTicket));
     if (!job) return;
-    const outcome = await dispatch(runHealthJob(job)).catch(() => FAILED);
+    const outcome = await dispatch(runHealthJob(job, options)).catch(
+      () => FAILED,
+    );
     await db.write((sql) => settleHealthJob(sql, job, outcome));
     dispatch(reads.util.invalidateTags(["Health"]));
-    await dispatch(drain(job.ticket));
+    await dispatch(drainQueue(options, job.ticket));
   };
 }
 
@@ -74,12 +84,24 @@ function changesHistory(action: UnknownAction): boolean {
 }
 
 export function syncHealth(listen: Listen): void {
-  const oneAtATime = createQueue();
+  const enqueue = createQueue();
+  // Loading and the 12-hour rule change the history before `appOpened`.
+  let isAppOpen = false;
+  listen({
+    matcher: isAnyOf(appOpened, appBackgrounded),
+    effect: (action) => {
+      isAppOpen = appOpened(action);
+    },
+  });
   listen({
     predicate: (action) => appOpened(action) || changesHistory(action),
-    // If the database itself fails, the job is still queued for the next round.
-    effect: (_action, { dispatch }) =>
-      oneAtATime(() => dispatch(drain())).catch(() => undefined),
+    effect: async (action, { dispatch }) => {
+      const canPrompt = isAppOpen && changesHistory(action);
+      // After a database error the job stays queued for the next run.
+      await enqueue(() => dispatch(drainQueue({ canPrompt }))).catch(
+        () => undefined,
+      );
+    },
   });
   listen({
     predicate: (action, state, before) =>
