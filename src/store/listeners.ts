@@ -1,3 +1,4 @@
+import { announceConnectionLoss } from "./cues/connectionLoss";
 import { buzzOnSet } from "./cues/haptics";
 import { scheduleRestAlert } from "./cues/restAlert";
 import { beepAfterRest } from "./cues/restBeep";
@@ -17,6 +18,7 @@ export const LISTENERS: readonly ((listen: Listen) => void)[] = [
   scheduleRestAlert,
   coachByVoice,
   announceWorkoutEvents,
+  announceConnectionLoss,
   syncHealth,
   followDumbbell,
   storeTally,

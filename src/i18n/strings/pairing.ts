@@ -105,7 +105,7 @@ export const pairing = defineStrings({
       message:
         "Soulevez votre haltère pour l’activer. Il se connecte seul dès qu’il est à portée.",
     },
-    onDial: "Sur le sélecteur",
+    onDial: "Sur la molette",
     lastSeen: "Dernier contact",
     battery: "Batterie",
     percent: "{{value}} %",
@@ -123,7 +123,7 @@ export const pairing = defineStrings({
     status: {
       unpaired: "Nicht gekoppelt",
       disconnected: "Nicht verbunden",
-      connecting: "Verbindet…",
+      connecting: "Wird verbunden…",
       connected: "Verbunden",
       reconnecting: "Getrennt",
     },
@@ -141,12 +141,12 @@ export const pairing = defineStrings({
     choose: {
       heading: "Wähle deine Hantel",
       message:
-        "Tippe sie zum Verbinden an. Die nächste hat das stärkste Signal.",
+        "Tippe sie zum Verbinden an. Je näher, desto stärker das Signal.",
     },
     noneFound: {
       heading: "Keine Hantel gefunden",
       message:
-        "Prüfe, ob deine geladen, wach und mit keinem anderen Handy verbunden ist.",
+        "Prüfe, ob sie geladen, wach und mit keinem anderen Handy verbunden ist.",
     },
     nearby: "In der Nähe",
     signal: {
@@ -223,7 +223,7 @@ export const pairing = defineStrings({
       message:
         "Levanta la mancuerna para activarla. Se conectará sola cuando esté cerca.",
     },
-    onDial: "En el selector",
+    onDial: "En el dial",
     lastSeen: "Última conexión",
     battery: "Batería",
     percent: "{{value}} %",
@@ -282,7 +282,7 @@ export const pairing = defineStrings({
       message:
         "Solleva il manubrio per attivarlo. Si connette da solo appena è vicino.",
     },
-    onDial: "Sul selettore",
+    onDial: "Sulla ghiera",
     lastSeen: "Ultimo contatto",
     battery: "Batteria",
     percent: "{{value}}%",

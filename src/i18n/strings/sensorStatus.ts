@@ -6,6 +6,7 @@ export const sensorStatus = defineStrings({
       title: "Pair your dumbbell",
       message: "Weight and reps then fill in for you.",
     },
+    notConnected: "Lift your dumbbell to wake it",
     connectionLost: {
       title: "Connection lost",
       message: "Enter by hand while it reconnects.",
@@ -39,6 +40,7 @@ export const sensorStatus = defineStrings({
       title: "Jumelez votre haltère",
       message: "Poids et répétitions automatiques.",
     },
+    notConnected: "Soulevez l’haltère pour l’activer",
     connectionLost: {
       title: "Connexion perdue",
       message: "Saisie manuelle jusqu’à la reconnexion.",
@@ -72,13 +74,14 @@ export const sensorStatus = defineStrings({
       title: "Hantel koppeln",
       message: "Dann zählt sie für dich mit.",
     },
+    notConnected: "Hantel zum Wecken anheben",
     connectionLost: {
       title: "Verbindung getrennt",
-      message: "Trag selbst ein, bis sie wieder steht.",
+      message: "Trag die Werte solange selbst ein.",
     },
     writeFailed: {
       title: "Satz noch nicht gespeichert",
-      message: "Nichts geht verloren. Erneut versuchen.",
+      message: "Tippe, um es erneut zu versuchen.",
     },
     repsDuringRest: {
       title: "Satz jetzt starten?",
@@ -105,6 +108,7 @@ export const sensorStatus = defineStrings({
       title: "Vincula tu mancuerna",
       message: "Peso y repeticiones automáticos.",
     },
+    notConnected: "Levanta la mancuerna y se activa",
     connectionLost: {
       title: "Conexión perdida",
       message: "Anota a mano mientras se reconecta.",
@@ -138,6 +142,7 @@ export const sensorStatus = defineStrings({
       title: "Abbina il tuo manubrio",
       message: "Peso e ripetizioni in automatico.",
     },
+    notConnected: "Solleva il manubrio per attivarlo",
     connectionLost: {
       title: "Connessione persa",
       message: "Inserisci a mano mentre si riconnette.",

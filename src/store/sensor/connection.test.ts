@@ -49,6 +49,27 @@ describe("a lost connection", () => {
   });
 });
 
+describe("a dumbbell that is unreachable at the start of a workout", () => {
+  async function startDisconnectedWorkout() {
+    const app = await launchPairedApp();
+    await app.dropConnection();
+    await app.startWorkout([createItem("floor-press")]);
+    return app;
+  }
+
+  test("is not reported as a lost connection", async () => {
+    const app = await startDisconnectedWorkout();
+    expect(app.getSensorStatus()).toBe("notConnected");
+  });
+
+  test("is reported as lost once it has connected and dropped", async () => {
+    const app = await startDisconnectedWorkout();
+    await app.restoreConnection();
+    await app.dropConnection();
+    expect(app.getSensorStatus()).toBe("connectionLost");
+  });
+});
+
 describe("a restored connection", () => {
   test("rebases the counter, so that manually entered reps count once", async () => {
     const app = await startPairedWorkout();

@@ -32,6 +32,7 @@ export type PlayerSensorStatus =
   | "hidden"
   | "unpaired"
   | "connecting"
+  | "notConnected"
   | "connectionLost"
   | "writeFailed"
   | "repsDuringRest";
@@ -71,7 +72,10 @@ export function selectPlayerSensorStatus(state: RootState): PlayerSensorStatus {
   if (!selectHasSensor(state)) return "hidden";
   if (selectIsSensorStuck(state)) return "writeFailed";
   if (selectRestReps(state) > 0) return "repsDuringRest";
-  if (selectConnectionStatus(state) === "reconnecting") return "connectionLost";
+  if (selectConnectionStatus(state) === "reconnecting")
+    return state.sensor.isAwaitingConnection
+      ? "notConnected"
+      : "connectionLost";
   if (selectRestDeadline(state) !== null) return "hidden";
   if (!selectPairedDevice(state)) return "unpaired";
   if (selectLiveDialKg(state) === null) return "connecting";

@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { Connection } from "../../services/dumbbell/types";
 import type { RepCounter, SensorEvent } from "../../training/sensorEvents";
 import type { Instant } from "../../training/types";
+import { workoutStarted } from "../workout/slice";
 
 /** A gap in the connection queues with the events, since their order matters. */
 export type Arrival = SensorEvent | { type: "gap" };
@@ -21,6 +22,8 @@ export interface Readings {
 
 interface SensorState {
   connection: Connection;
+  /** The workout started without a connection, and none has been made since. */
+  isAwaitingConnection: boolean;
   readings: Readings;
   /** Each stays here until it is applied, so that a failed write loses none. */
   backlog: Arrival[];
@@ -29,6 +32,7 @@ interface SensorState {
 
 const initialState: SensorState = {
   connection: { status: "disconnected" },
+  isAwaitingConnection: false,
   readings: {
     dialKg: null,
     dialReadAt: 0,
@@ -46,6 +50,7 @@ export const sensorSlice = createSlice({
   reducers: {
     connectionChanged(state, { payload }: PayloadAction<Connection>) {
       state.connection = payload;
+      if (payload.status === "connected") state.isAwaitingConnection = false;
     },
     arrived(state, { payload }: PayloadAction<Arrival>) {
       state.backlog.push(payload);
@@ -59,6 +64,10 @@ export const sensorSlice = createSlice({
       state.isStuck = true;
     },
   },
+  extraReducers: (builder) =>
+    builder.addCase(workoutStarted, (state) => {
+      state.isAwaitingConnection = state.connection.status !== "connected";
+    }),
 });
 
 export const { connectionChanged, arrived, arrivalApplied, backlogStuck } =

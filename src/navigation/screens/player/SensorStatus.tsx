@@ -79,21 +79,38 @@ function LiveSetBar({ status }: { status: LiveSetStatus }): ReactElement {
   );
 }
 
-function ConnectionBanner(): ReactElement {
+function ConnectionBanner({ isLost }: { isLost: boolean }): ReactElement {
   const { t } = useTranslation(["sensorStatus", "sensorObstacles"]);
   const obstacle = useAppSelector(selectConnectionObstacle);
-  const text = isPhoneObstacle(obstacle)
-    ? {
+
+  function getBarProps(): SensorBarProps {
+    if (isPhoneObstacle(obstacle)) {
+      return {
+        tone: "danger",
+        icon: BluetoothOff,
         title: t(`sensorObstacles:${obstacle}.heading`),
         message: t("manualEntry"),
-      }
-    : {
+      };
+    }
+    if (isLost) {
+      return {
+        tone: "danger",
+        icon: BluetoothOff,
         title: t("connectionLost.title"),
         message: t("connectionLost.message"),
       };
+    }
+    return {
+      tone: "ink",
+      icon: BluetoothSearching,
+      title: t("notConnected"),
+      message: t("manualEntry"),
+    };
+  }
+
   return (
     <View testID="connection-banner" role="alert">
-      <PairingLink tone="danger" icon={BluetoothOff} {...text} />
+      <PairingLink {...getBarProps()} />
     </View>
   );
 }
@@ -124,8 +141,9 @@ export function SensorStatus(): ReactNode {
           message={t("manualEntry")}
         />
       );
+    case "notConnected":
     case "connectionLost":
-      return <ConnectionBanner />;
+      return <ConnectionBanner isLost={status === "connectionLost"} />;
     case "writeFailed":
       return (
         <SensorBar
