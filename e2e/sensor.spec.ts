@@ -133,6 +133,17 @@ test("the Player of a manual model has no sensor controls", async ({
   expect(await getPermissionRequestCount(page)).toBe(0);
 });
 
+test("only the focused screen has the open-pairing test id", async ({
+  page,
+}) => {
+  await openApp(page, { model: "connected" });
+  await getTab(page, "Settings").click();
+  await getTab(page, "Home").click();
+  await startWorkout(page);
+
+  await expect(page.getByTestId("open-pairing")).toHaveCount(1);
+});
+
 test.describe("at 360 × 640", () => {
   test.use({ viewport: { width: 360, height: 640 } });
 

@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import Bluetooth from "lucide-react-native/icons/bluetooth";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -12,11 +12,13 @@ import {
 export function PairingRow(): ReactElement {
   const { t } = useTranslation("pairing");
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const device = useAppSelector(selectPairedDevice);
   const status = useAppSelector(selectConnectionStatus);
   return (
     <Row
-      testID="open-pairing"
+      // Settings stays mounted under the Player, whose link has the same testID.
+      testID={isFocused ? "open-pairing" : undefined}
       icon={Bluetooth}
       label={t("title")}
       hint={device?.name}
