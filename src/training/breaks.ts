@@ -1,9 +1,9 @@
 import { DAY } from "./dates";
 import type { Instant } from "./types";
 
-/** This long without any training is a break. */
-const TRAINING_BREAK = 21 * DAY;
-/** So is this long without the exercise, whatever else was trained. */
+/** A longer gap between workouts is a break. It equals the challenge's lapse threshold. */
+const TRAINING_BREAK = 14 * DAY;
+/** A longer gap for one exercise is a break, whatever else was trained. */
 export const EXERCISE_BREAK = 84 * DAY;
 const YEAR = 365 * DAY;
 

@@ -302,8 +302,8 @@ describe("after a break", () => {
   );
 
   test.each([
-    [21, [52.5, 10, "step_up"]],
-    [22, [45, 10, "after_break"]],
+    [14, [52.5, 10, "step_up"]],
+    [15, [45, 10, "after_break"]],
     [85, [40, 10, "after_break"]],
     [366, [30, 10, "after_break"]],
   ])("%d days without training gives %j", (daysSinceLatest, expected) => {

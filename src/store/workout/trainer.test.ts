@@ -85,9 +85,9 @@ describe("the trainer's history", () => {
 
   test("counts workouts of other exercises when detecting a break", async () => {
     await app.completeWorkout(ITEMS, { weightKg: 15 });
-    app.services.clock.advance(15 * DAY);
+    app.services.clock.advance(10 * DAY);
     await app.completeWorkout([trainerItem("goblet-squat")]);
-    app.services.clock.advance(15 * DAY);
+    app.services.clock.advance(10 * DAY);
     expect((await loadNextSuggestion()).advice).toBe("step_up");
   });
 });
