@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { radius, space, useTheme } from "../theme";
+import { LIMITED_FONT_SCALE, radius, space, useTheme } from "../theme";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -44,6 +44,7 @@ export function SegmentedControl<Value extends string | number>({
               <Text
                 variant="captionStrong"
                 align="center"
+                maxFontSizeMultiplier={LIMITED_FONT_SCALE}
                 tone={selected ? "onInk" : "ink"}
               >
                 {option.label}

@@ -4,7 +4,7 @@ import {
   type TextProps as NativeTextProps,
 } from "react-native";
 import {
-  MAX_FONT_SCALE,
+  getMaxFontScale,
   tabularFigures,
   toneColor,
   typography,
@@ -32,7 +32,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[
         typography[variant],
         tabular && tabularFigures,

@@ -2,6 +2,9 @@ import type { TextStyle } from "react-native";
 import type { FONT_FILES } from "./fonts";
 
 export const MAX_FONT_SCALE = 1.5;
+/** For display sizes and narrow columns, where a long word would otherwise break. */
+export const LIMITED_FONT_SCALE = 1.25;
+const MIN_DISPLAY_FONT_SIZE = 20;
 
 /** Each weight is its own family, so `fontWeight` is never set. */
 export const fonts = {
@@ -17,12 +20,14 @@ function face(
   fontSize: number,
   lineHeight: number,
   letterSpacing = 0,
-): TextStyle {
+): TextStyle & { fontSize: number } {
   return { fontFamily: fonts[family], fontSize, lineHeight, letterSpacing };
 }
 
 /** Not for prose: Inter's tabular set also widens hyphens and colons. */
-export const tabularFigures: TextStyle = { fontVariant: ["tabular-nums"] };
+export const tabularFigures: Pick<TextStyle, "fontVariant"> = {
+  fontVariant: ["tabular-nums"],
+};
 
 export const typography = {
   clock: { ...face("bold", 72, 80, -3), ...tabularFigures },
@@ -37,6 +42,8 @@ export const typography = {
   label: face("semibold", 17, 22, -0.3),
   labelSmall: face("semibold", 15, 20, -0.2),
   row: face("medium", 16, 21, -0.2),
+  cueLarge: face("medium", 18, 22, -0.4),
+  cueSmall: face("medium", 14, 17, -0.2),
   body: face("regular", 16, 22, -0.15),
   bodySmall: face("regular", 14, 20, -0.1),
   caption: face("medium", 13, 18),
@@ -46,3 +53,9 @@ export const typography = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+export function getMaxFontScale(variant: TextVariant): number {
+  return typography[variant].fontSize >= MIN_DISPLAY_FONT_SIZE
+    ? LIMITED_FONT_SCALE
+    : MAX_FONT_SCALE;
+}

@@ -18,6 +18,8 @@ import {
 } from "../../../training/challenge";
 import { ChallengeDial } from "../challenge/ChallengeDial";
 
+/** Above this, "Muskelgruppe" is wider than a tile. */
+const TITLE_MAX_FONT_SCALE = 1.1;
 const PICTURE_SIZE = 68;
 const PICTURED_EXERCISE = "biceps-curl";
 
@@ -37,7 +39,11 @@ function Tile({ title, detail, onPress, children }: TileProps): ReactElement {
       onPress={onPress}
     >
       {children}
-      <Text variant="label" style={styles.title}>
+      <Text
+        variant="label"
+        maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}
+        style={styles.title}
+      >
         {title}
       </Text>
       <Text variant="caption" tone="muted">
@@ -89,6 +95,11 @@ export function Tiles(): ReactElement {
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: "row", gap: space.md },
-  tile: { flex: 1, gap: space.xs, borderRadius: radius.listCard },
+  tile: {
+    flex: 1,
+    gap: space.xs,
+    paddingRight: space.sm,
+    borderRadius: radius.listCard,
+  },
   title: { flexGrow: 1, marginTop: space.sm },
 });
