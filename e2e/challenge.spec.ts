@@ -116,6 +116,28 @@ for (const [choice, expectedDay] of [
   });
 }
 
+test("a lapse at day 1 offers to leave instead of restarting", async ({
+  page,
+}) => {
+  await page.clock.setSystemTime(START_TIME + 15 * DAY_MS);
+  await restartApp(page);
+  await expect(getButton(page, "Resume at day 1")).toBeVisible();
+  await expect(getButton(page, "Restart from day 1")).toBeHidden();
+  await getButton(page, "Leave challenge").click();
+  await expect(page.getByTestId("challenge-today")).toBeHidden();
+});
+
+test("the Preview of day 1 can start the challenge", async ({ page }) => {
+  await getButton(page, "6-Week Challenge").click();
+  await getButton(page, "Leave challenge").click();
+  await page.getByTestId("confirm").click();
+  await expectDayState(page, 1, "locked");
+  await page.getByTestId("challenge-day-1").click();
+  await page.getByTestId("preview-row").first().waitFor();
+  await getButton(page, "Start challenge").click();
+  await expect(getButton(page, "Start")).toBeVisible();
+});
+
 test("playing every set of all 18 days completes the challenge", async ({
   page,
 }) => {

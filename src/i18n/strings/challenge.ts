@@ -18,6 +18,7 @@ export const challenge = defineStrings({
     dayOf: "Day {{day}} of {{total}}",
     daysDone: "{{done}} of {{total}} days done",
     lifted: "{{volume}} lifted so far",
+    liftedInTotal: "{{volume}} lifted in all",
     phase: {
       foundation: "Foundation",
       strength: "Strength",
@@ -44,6 +45,8 @@ export const challenge = defineStrings({
       title: "Welcome back",
       message:
         "Pick up where you stopped, or begin again. Your journal keeps every workout either way.",
+      firstDayMessage:
+        "Day 1 is still ahead of you. The six weeks begin when you do.",
       resume: "Resume at day {{day}}",
       restart: "Restart from day 1",
     },
@@ -54,6 +57,7 @@ export const challenge = defineStrings({
       earlier: "Completed challenges",
       totalVolume: "Total volume",
       records: "Records",
+      bests: "Your new bests",
       comparison: "Day 1 and day 18",
       dayVolume: "The day’s volume",
       notDone: "Not done",
@@ -80,6 +84,7 @@ export const challenge = defineStrings({
     dayOf: "Jour {{day}} sur {{total}}",
     daysDone: "Jours faits : {{done}} sur {{total}}",
     lifted: "Déjà soulevé : {{volume}}",
+    liftedInTotal: "{{volume}} soulevés au total",
     phase: {
       foundation: "Les bases",
       strength: "Force",
@@ -106,6 +111,8 @@ export const challenge = defineStrings({
       title: "Bon retour",
       message:
         "Reprenez où vous en étiez, ou repartez du début. Votre journal garde toutes vos séances.",
+      firstDayMessage:
+        "Le jour 1 vous attend toujours. Les six semaines commencent quand vous voulez.",
       resume: "Reprendre au jour {{day}}",
       restart: "Recommencer au jour 1",
     },
@@ -116,6 +123,7 @@ export const challenge = defineStrings({
       earlier: "Défis terminés",
       totalVolume: "Volume total",
       records: "Records",
+      bests: "Vos nouvelles meilleures séries",
       comparison: "Jour 1 et jour 18",
       dayVolume: "Volume du jour",
       notDone: "Non fait",
@@ -142,6 +150,7 @@ export const challenge = defineStrings({
     dayOf: "Tag {{day}} von {{total}}",
     daysDone: "{{done}} von {{total}} Tagen geschafft",
     lifted: "Bisher {{volume}} bewegt",
+    liftedInTotal: "Insgesamt {{volume}} bewegt",
     phase: {
       foundation: "Fundament",
       strength: "Kraft",
@@ -168,6 +177,8 @@ export const challenge = defineStrings({
       title: "Willkommen zurück",
       message:
         "Mach weiter, wo du aufgehört hast, oder fang neu an. Dein Tagebuch behält jedes Training.",
+      firstDayMessage:
+        "Tag 1 liegt noch vor dir. Die sechs Wochen beginnen, wenn du so weit bist.",
       resume: "Bei Tag {{day}} fortsetzen",
       restart: "Bei Tag 1 neu starten",
     },
@@ -178,6 +189,7 @@ export const challenge = defineStrings({
       earlier: "Abgeschlossene Challenges",
       totalVolume: "Gesamtvolumen",
       records: "Rekorde",
+      bests: "Deine neuen Bestleistungen",
       comparison: "Tag 1 und Tag 18",
       dayVolume: "Tagesvolumen",
       notDone: "Nicht gemacht",
@@ -204,6 +216,7 @@ export const challenge = defineStrings({
     dayOf: "Día {{day}} de {{total}}",
     daysDone: "{{done}} de {{total}} días hechos",
     lifted: "Levantado hasta ahora: {{volume}}",
+    liftedInTotal: "{{volume}} levantados en total",
     phase: {
       foundation: "Base",
       strength: "Fuerza",
@@ -230,6 +243,8 @@ export const challenge = defineStrings({
       title: "Qué bien verte de nuevo",
       message:
         "Sigue donde lo dejaste o empieza de nuevo. Tu diario conserva todos los entrenamientos.",
+      firstDayMessage:
+        "El día 1 sigue esperándote. Las seis semanas empiezan cuando tú quieras.",
       resume: "Seguir en el día {{day}}",
       restart: "Reiniciar desde el día 1",
     },
@@ -240,6 +255,7 @@ export const challenge = defineStrings({
       earlier: "Retos completados",
       totalVolume: "Volumen total",
       records: "Récords",
+      bests: "Tus nuevas mejores marcas",
       comparison: "Día 1 y día 18",
       dayVolume: "Volumen del día",
       notDone: "Sin hacer",
@@ -266,6 +282,7 @@ export const challenge = defineStrings({
     dayOf: "Giorno {{day}} di {{total}}",
     daysDone: "Giorni fatti: {{done}} su {{total}}",
     lifted: "Sollevato finora: {{volume}}",
+    liftedInTotal: "{{volume}} sollevati in tutto",
     phase: {
       foundation: "Fondamenta",
       strength: "Forza",
@@ -292,6 +309,8 @@ export const challenge = defineStrings({
       title: "Che bello rivederti",
       message:
         "Riprendi da dove eri o ricomincia da capo. Il diario conserva comunque ogni allenamento.",
+      firstDayMessage:
+        "Il giorno 1 ti aspetta ancora. Le sei settimane iniziano quando vuoi tu.",
       resume: "Riprendi dal giorno {{day}}",
       restart: "Ricomincia dal giorno 1",
     },
@@ -302,6 +321,7 @@ export const challenge = defineStrings({
       earlier: "Sfide completate",
       totalVolume: "Volume totale",
       records: "Record",
+      bests: "I tuoi nuovi primati",
       comparison: "Giorno 1 e giorno 18",
       dayVolume: "Volume del giorno",
       notDone: "Non fatto",

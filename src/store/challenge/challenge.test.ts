@@ -9,6 +9,8 @@ import {
   saveWorkout,
   startWorkout,
 } from "../workout/lifeThunks";
+import { swapExercise } from "../workout/planThunks";
+import { readChallengeRecordCount } from "./reads";
 import { selectLapsedDays } from "./selectors";
 import {
   leaveChallenge,
@@ -185,6 +187,20 @@ describe("enrollments", () => {
   });
 });
 
+test("the challenge's record count is the sum over its workouts", async () => {
+  // Each day has one squat set, so days 2 and 3 each set a weight and a volume record.
+  for (const day of [1, 2, 3]) {
+    app.services.clock.advance(DAY);
+    await app.startWorkout({ kind: "challenge", day });
+    const [item] = app.getLiveWorkout().plan.items;
+    await app.dispatch(swapExercise(item.id, "sumo-squat"));
+    await app.logSet({ reps: 10, weightKg: 5 * day });
+    await app.dispatch(saveWorkout());
+  }
+  const { id } = app.select(selectEnrollment);
+  expect(await readChallengeRecordCount(app.services.sql, id)).toBe(4);
+});
+
 describe("the resume-or-restart prompt", () => {
   test("does not appear after exactly 14 days", async () => {
     await app.relaunch(14 * DAY);
@@ -198,6 +214,11 @@ describe("the resume-or-restart prompt", () => {
       expect(app.select(selectLapsedDays)).toBe(14);
     },
   );
+
+  test("counts calendar days, whatever the time of day", async () => {
+    await app.relaunch(20 * DAY - 1);
+    expect(app.select(selectLapsedDays)).toBe(20);
+  });
 
   test("counts from the last challenge workout", async () => {
     app.services.clock.advance(10 * DAY);

@@ -5,10 +5,25 @@ import {
   type ChallengeReport,
   type FinishedChallenge,
 } from "../../db/challengeResults";
+import { readNewRecordCount } from "../../db/reports";
+import type { Sql } from "../../db/sql";
 import type { ChallengeResult } from "../../training/types";
 import { reading, reads } from "../reads";
 
+/** The sum of the record counts that the challenge's workouts show in the Journal. */
+export async function readChallengeRecordCount(
+  sql: Sql,
+  enrollmentId: string,
+): Promise<number> {
+  let recordCount = 0;
+  for (const { workoutId } of await readChallengeResults(sql, enrollmentId)) {
+    if (workoutId) recordCount += await readNewRecordCount(sql, workoutId);
+  }
+  return recordCount;
+}
+
 export const {
+  useChallengeRecordCountQuery,
   useChallengeResultsQuery,
   useChallengeReportQuery,
   useFinishedChallengesQuery,
@@ -20,6 +35,10 @@ export const {
     }),
     challengeReport: build.query<ChallengeReport, string>({
       queryFn: reading(readChallengeReport),
+      providesTags: ["History"],
+    }),
+    challengeRecordCount: build.query<number, string>({
+      queryFn: reading(readChallengeRecordCount),
       providesTags: ["History"],
     }),
     finishedChallenges: build.query<FinishedChallenge[], void>({

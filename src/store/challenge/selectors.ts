@@ -1,11 +1,11 @@
 import { hasLapsed } from "../../training/challenge";
-import { DAY } from "../../training/dates";
+import { daysBetween, localDayAt } from "../../training/dates";
 import { selectEnrollment, selectMinutesOf } from "../setup/selectors";
 import type { RootState } from "../types";
 import { challengeOutline } from "../workout/outline";
 import { selectHasLiveWorkout } from "../workout/selectors";
 
-/** How many days the challenge has lain idle, if that calls for "resume or restart". */
+/** Calendar days since the last challenge activity, or null if no resume-or-restart prompt is due. */
 export function selectLapsedDays(state: RootState): number | null {
   const enrollment = selectEnrollment(state);
   const { openedAt } = state.lifecycle;
@@ -15,7 +15,7 @@ export function selectLapsedDays(state: RootState): number | null {
     !hasLapsed(enrollment, openedAt)
   )
     return null;
-  return Math.floor((openedAt - enrollment.lastActiveAt) / DAY);
+  return daysBetween(localDayAt(enrollment.lastActiveAt), localDayAt(openedAt));
 }
 
 export function selectDayMinutes(state: RootState, day: number): number {

@@ -20,7 +20,10 @@ import {
   Text,
 } from "../../../components";
 import { useFormat } from "../../../hooks/useFormat";
-import { useChallengeReportQuery } from "../../../store/challenge/reads";
+import {
+  useChallengeRecordCountQuery,
+  useChallengeReportQuery,
+} from "../../../store/challenge/reads";
 import { useAppSelector } from "../../../store/hooks";
 import { selectExerciseOf } from "../../../store/setup/selectors";
 import { space } from "../../../theme";
@@ -79,8 +82,10 @@ export function ChallengeFinish({
   const navigation = useNavigation();
   const format = useFormat();
   const exerciseOf = useAppSelector(selectExerciseOf);
+  const { enrollmentId } = route.params;
+  const { data: recordCount } = useChallengeRecordCountQuery(enrollmentId);
   const { results = [], records = [] } =
-    useChallengeReportQuery(route.params.enrollmentId).data ?? {};
+    useChallengeReportQuery(enrollmentId).data ?? {};
   const [first, last] = [results[0], results.at(-1)];
   // An exercise's records come heaviest first.
   const bests = [
@@ -124,14 +129,16 @@ export function ChallengeFinish({
             <Stat
               align="center"
               label={t("finish.records")}
-              value={String(bests.length)}
+              value={
+                recordCount === undefined ? "–" : format.number(recordCount)
+              }
             />
           </Card>
           <Comparison first={first} last={last} />
         </>
       )}
       {bests.length > 0 && (
-        <Group title={t("finish.records")}>
+        <Group title={t("finish.bests")}>
           {bests.map((record) => (
             <Row
               key={record.exerciseId}

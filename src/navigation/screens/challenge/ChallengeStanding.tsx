@@ -42,7 +42,7 @@ export function ChallengeStanding({
         </Text>
         {results.length > 0 && (
           <Text variant="bodySmall" tone="muted">
-            {t("lifted", {
+            {t(isActive ? "lifted" : "liftedInTotal", {
               volume: format.volume(
                 sumBy(results, (result) => result.volumeKg),
               ),

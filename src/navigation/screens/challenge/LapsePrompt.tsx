@@ -5,6 +5,7 @@ import { Dialog, Text } from "../../../components";
 import { useWrite } from "../../../hooks/useWrite";
 import { selectLapsedDays } from "../../../store/challenge/selectors";
 import {
+  leaveChallenge,
   restartChallenge,
   resumeChallenge,
 } from "../../../store/challenge/thunks";
@@ -18,10 +19,18 @@ export function LapsePrompt({ currentDay }: { currentDay: number }): ReactNode {
 
   // Dismissing it loses nothing, so it counts as resuming.
   const resume = (): void => void write(resumeChallenge());
+  // At day 1 a restart equals a resume, so the alternative is to leave.
+  const isFirstDay = currentDay === 1;
+  const alternative = isFirstDay
+    ? { label: t("leave"), onPress: () => void write(leaveChallenge()) }
+    : {
+        label: t("lapse.restart"),
+        onPress: () => void write(restartChallenge()),
+      };
   return (
     <Dialog
       title={t("lapse.title")}
-      message={t("lapse.message")}
+      message={t(isFirstDay ? "lapse.firstDayMessage" : "lapse.message")}
       header={
         <View>
           <Text variant="numeral" align="center">
@@ -34,10 +43,7 @@ export function LapsePrompt({ currentDay }: { currentDay: number }): ReactNode {
       }
       actions={[
         { label: t("lapse.resume", { day: currentDay }), onPress: resume },
-        {
-          label: t("lapse.restart"),
-          onPress: () => void write(restartChallenge()),
-        },
+        alternative,
       ]}
       onClose={resume}
     />

@@ -15,6 +15,7 @@ import { SwapSheet } from "../../../components/exercise/SwapSheet";
 import { useFormat } from "../../../hooks/useFormat";
 import { useWorkoutName } from "../../../hooks/useWorkoutName";
 import { useWrite } from "../../../hooks/useWrite";
+import { startChallenge } from "../../../store/challenge/thunks";
 import { useAppSelector } from "../../../store/hooks";
 import {
   selectEnrollment,
@@ -37,7 +38,7 @@ import { WarmUp } from "./WarmUp";
 export function Preview({
   route,
 }: StaticScreenProps<{ source: WorkoutSource }>): ReactElement {
-  const { t } = useTranslation(["common", "workouts"]);
+  const { t } = useTranslation(["common", "workouts", "challenge"]);
   const write = useWrite();
   const nameOf = useWorkoutName();
   const overlineOf = useDayOverline();
@@ -86,7 +87,15 @@ export function Preview({
       }
       footer={
         isLocked ? (
-          <DayNotice day={day} />
+          <>
+            <DayNotice day={day} />
+            {day === 1 && (
+              <Button
+                label={t("challenge:start")}
+                onPress={() => void write(startChallenge())}
+              />
+            )}
+          </>
         ) : (
           <Button label={t("start")} onPress={() => begin(outline)} />
         )
