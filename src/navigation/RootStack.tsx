@@ -1,5 +1,9 @@
 import type { StaticParamList } from "@react-navigation/native";
-import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from "@react-navigation/native-stack";
+import { useReducedMotion } from "react-native-reanimated";
 import { useAppSelector } from "../store/hooks";
 import { selectIsOnboarded } from "../store/setup/selectors";
 import { Onboarding } from "./onboarding/Onboarding";
@@ -31,6 +35,14 @@ function useIsNewUser(): boolean {
   return !useIsOnboarded();
 }
 
+function getAnimation(
+  routeName: string,
+  isMotionReduced: boolean,
+): NativeStackNavigationOptions["animation"] {
+  if (isMotionReduced) return "fade";
+  return routeName === "Workout" ? "slide_from_bottom" : "default";
+}
+
 // A screen that is in both groups closes when one group gives way to the other.
 export const RootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
@@ -53,7 +65,7 @@ export const RootStack = createNativeStackNavigator({
         Preview,
         Workout: {
           screen: WorkoutStack,
-          options: { animation: "slide_from_bottom", gestureEnabled: false },
+          options: { gestureEnabled: false },
         },
         Challenge,
         ChallengeFinish,
@@ -70,6 +82,15 @@ export const RootStack = createNativeStackNavigator({
       },
     },
   },
+}).with(function MotionAwareStack({ Navigator }) {
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Navigator
+      screenOptions={({ route }) => ({
+        animation: getAnimation(route.name, isMotionReduced),
+      })}
+    />
+  );
 });
 
 export type RootStackParamList = StaticParamList<typeof RootStack>;
