@@ -71,10 +71,14 @@ export function useBeginWorkout(): BeginWorkout {
         onClose={() => setWaiting(null)}
         actions={[
           { label: t("conflict.resume"), onPress: openPlayer },
-          {
-            label: t("conflict.finish"),
-            onPress: () => void start(waiting, saveWorkout()),
-          },
+          ...(live.sets.length > 0
+            ? [
+                {
+                  label: t("conflict.finish"),
+                  onPress: () => void start(waiting, saveWorkout()),
+                },
+              ]
+            : []),
           {
             label: t("conflict.discard"),
             variant: "dangerPlain",
