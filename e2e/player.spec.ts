@@ -98,7 +98,7 @@ test.describe("in the Player", () => {
     page,
   }) => {
     await logSet(page);
-    await getButton(page, "Minimise").click();
+    await getButton(page, "Minimize").click();
     await getTab(page, "Settings").click();
     await page.getByTestId("mini-player").click();
     await expectPosition(page, "Set 2 of 3");

@@ -1,5 +1,6 @@
 import { expect, openApp, restartApp, setForeground, test } from "./support";
 import { getButton, getTab } from "./support/locators";
+import { injectRenderError, RENDER_ERROR_PATTERN } from "./support/renderError";
 import {
   completeSet,
   logSet,
@@ -77,24 +78,13 @@ test("a render error shows the recovery screen, and the workout survives it", as
   page,
   allowConsoleError,
 }) => {
-  allowConsoleError(/Injected render error/);
+  allowConsoleError(RENDER_ERROR_PATTERN);
   await logSet(page);
-  const formatDescriptor = await page.evaluateHandle(() => {
-    const { prototype } = Intl.NumberFormat;
-    const original = Object.getOwnPropertyDescriptor(prototype, "format");
-    Object.defineProperty(prototype, "format", {
-      get() {
-        throw new Error("Injected render error");
-      },
-    });
-    return original;
-  });
+  const removeRenderError = await injectRenderError(page);
   await getButton(page, "Overview").click();
   await expect(page.getByText("Something went wrong")).toBeVisible();
 
-  await formatDescriptor.evaluate((original) => {
-    Object.defineProperty(Intl.NumberFormat.prototype, "format", original);
-  });
+  await removeRenderError();
   await getButton(page, "Back to Home").click();
   await page.getByTestId("resume-workout").click();
   await expect(page.getByTestId("done-set")).toHaveCount(1);

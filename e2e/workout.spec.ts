@@ -115,7 +115,7 @@ test("a discarded workout is not in the Journal", async ({ page }) => {
 test("starting a second workout can finish the first", async ({ page }) => {
   await startWorkout(page);
   await logSet(page, { reps: 10, weight: 20 });
-  await getButton(page, "Minimise").click();
+  await getButton(page, "Minimize").click();
   await openPreview(page);
   await getButton(page, "Start").click();
   await getButton(page, "Finish it and start this one").click();
@@ -123,7 +123,7 @@ test("starting a second workout can finish the first", async ({ page }) => {
     page.getByTestId("player").getByText("Set 1 of 3"),
   ).toBeVisible();
 
-  await getButton(page, "Minimise").click();
+  await getButton(page, "Minimize").click();
   await getTab(page, "Journal").click();
   await expect(page.getByTestId("journal-row")).toContainText("200 lb");
 });

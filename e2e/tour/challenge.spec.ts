@@ -64,4 +64,7 @@ test("finishing the challenge", async ({
     await page.getByTestId("summary").waitFor({ state: "hidden" });
   }
   await inspectScreen("challenge-finish", page.getByTestId("before-and-after"));
+  await clickButton("done");
+  await clickButton("challenge:title");
+  await inspectScreen("challenge-completed", "challenge:finish.results");
 });

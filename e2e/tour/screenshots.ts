@@ -3,6 +3,9 @@ import { join } from "node:path";
 
 const PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 360, height: 640 };
+/** The height between the safe-area insets of a 390×844 iPhone. */
+const SAFE_AREA = { width: 390, height: 763 };
+const TALL_PHONE = { width: 430, height: 930 };
 const TABLET = { width: 768, height: 1024 };
 
 const VARIANTS = [
@@ -19,6 +22,18 @@ const VARIANTS = [
     fontScale: 1,
   },
   { name: "phone-dark", viewport: PHONE, colorScheme: "dark", fontScale: 1 },
+  {
+    name: "safe-area",
+    viewport: SAFE_AREA,
+    colorScheme: "light",
+    fontScale: 1,
+  },
+  {
+    name: "tall-dark",
+    viewport: TALL_PHONE,
+    colorScheme: "dark",
+    fontScale: 1,
+  },
   { name: "tablet", viewport: TABLET, colorScheme: "light", fontScale: 1 },
   { name: "large-text", viewport: PHONE, colorScheme: "light", fontScale: 1.5 },
   { name: "phone-light", viewport: PHONE, colorScheme: "light", fontScale: 1 },
@@ -50,6 +65,7 @@ function applyFontScale(fontScale: number) {
       fontScale,
       fiber?.memoizedProps.maxFontSizeMultiplier ?? fontScale,
     );
+    if (scale === 1) continue;
     const { fontSize, lineHeight } = getComputedStyle(element);
     // An animation overrides the styles without changing those that React manages.
     element.animate(

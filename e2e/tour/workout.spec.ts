@@ -1,10 +1,16 @@
-import { openApp } from "../support";
+import { openApp, restartApp } from "../support";
+import {
+  injectRenderError,
+  RENDER_ERROR_PATTERN,
+} from "../support/renderError";
+import { failNextWrite } from "../support/storage";
 import { test } from "./fixture";
 
 test("choosing a workout", async ({
   page,
   language,
   clickButton,
+  openTab,
   inspectScreen,
 }) => {
   await openApp(page, { lang: language });
@@ -20,6 +26,13 @@ test("choosing a workout", async ({
     .last()
     .click();
   await inspectScreen("preview-swap", page.getByTestId("swap-sheet"));
+  await page.getByRole("switch").click();
+  await page.getByTestId("exercise-row").first().click();
+  await page.getByTestId("swap-sheet").waitFor({ state: "hidden" });
+  await restartApp(page);
+  await openTab("Settings");
+  await clickButton("workouts:swaps.title");
+  await inspectScreen("settings-swaps", "undo");
 });
 
 test("an empty workout", async ({
@@ -32,10 +45,19 @@ test("an empty workout", async ({
   await clickButton("workouts:title");
   await clickButton("workouts:startEmpty");
   await inspectScreen("player-empty", "player:emptyTitle");
-  await clickButton("player:minimise");
+  await clickButton("player:minimize");
   await clickButton("workouts:title");
   await clickButton("workouts:startEmpty");
   await inspectScreen("preview-conflict", "workouts:conflict.title");
+  await clickButton("workouts:conflict.resume");
+  await clickButton("player:addExercise");
+  await page.getByTestId("exercise-row").first().click();
+  for (let index = 0; index < 2; index++) {
+    await clickButton("player:completeSet");
+    await clickButton("player:skipRest");
+  }
+  await clickButton("player:completeSet");
+  await inspectScreen("player-all-done", "player:allDoneTitle");
 });
 
 test.describe("during a workout", () => {
@@ -60,8 +82,24 @@ test.describe("during a workout", () => {
     await clickButton("player:overview");
     await inspectScreen("player-overview", page.getByTestId("overview"));
     await clickButton("close");
-    await clickButton("player:minimise");
+    await clickButton("player:minimize");
     await inspectScreen("home-in-progress", page.getByTestId("mini-player"));
+  });
+
+  test("errors", async ({
+    page,
+    clickButton,
+    inspectScreen,
+    allowConsoleError,
+  }) => {
+    allowConsoleError(RENDER_ERROR_PATTERN);
+    await page.getByTestId("last-time").waitFor();
+    await failNextWrite(page);
+    await clickButton("player:completeSet");
+    await inspectScreen("player-failed-write", page.getByTestId("toast"));
+    await injectRenderError(page);
+    await clickButton("player:completeSet");
+    await inspectScreen("recovery", "shell:crashed.title");
   });
 
   test("the Summary", async ({ page, clickButton, inspectScreen }) => {

@@ -182,10 +182,10 @@ const styles = StyleSheet.create({
     backgroundColor: "transparent",
   },
   figure: { width: 76 },
-  numeral: { width: "100%", height: 62 },
+  numeral: { width: "100%", height: 62, marginTop: -space.xs },
   longNumeral: { fontSize: 42 },
-  note: { flexGrow: 1, minHeight: 18, marginTop: -space.xs },
-  buttons: { flexDirection: "row", gap: space.sm, marginTop: space.sm },
+  note: { flexGrow: 1, minHeight: 18, marginTop: space.xxs },
+  buttons: { flexDirection: "row", gap: space.sm, marginTop: 6 },
   button: { borderRadius: radius.row },
   wideButton: { flex: 1, borderRadius: radius.row },
 });

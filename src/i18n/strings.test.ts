@@ -37,6 +37,14 @@ describe.each(Object.entries(areas))("%s", (_area, strings) => {
     expect(flatten(strings).filter(([, text]) => !text.trim())).toEqual([]);
   });
 
+  test("English uses American spelling", () => {
+    const britishPattern =
+      /\b(\w+[mn]is(e|es|ed|ing)|colour|favour|centre|metre|licence|programme|catalogue|cancelled|grey|towards)s?\b/i;
+    expect(
+      flatten(strings.en).filter(([, text]) => britishPattern.test(text)),
+    ).toEqual([]);
+  });
+
   test("every singular has its plural", () => {
     const keys = flatten(strings).map(([key]) => key);
     const stems = (suffix) =>

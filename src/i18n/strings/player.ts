@@ -2,7 +2,7 @@ import { defineStrings } from "../defineStrings";
 
 export const player = defineStrings({
   en: {
-    minimise: "Minimise",
+    minimize: "Minimize",
     voiceCoach: "Voice coach",
     overview: "Overview",
     setOf: "Set {{number}} of {{total}}",
@@ -47,7 +47,7 @@ export const player = defineStrings({
     finish: "Finish",
   },
   fr: {
-    minimise: "Réduire",
+    minimize: "Réduire",
     voiceCoach: "Coach vocal",
     overview: "Vue d’ensemble",
     setOf: "Série {{number}} sur {{total}}",
@@ -94,7 +94,7 @@ export const player = defineStrings({
     finish: "Conclure",
   },
   de: {
-    minimise: "Minimieren",
+    minimize: "Minimieren",
     voiceCoach: "Sprachcoach",
     overview: "Übersicht",
     setOf: "Satz {{number}} von {{total}}",
@@ -124,7 +124,7 @@ export const player = defineStrings({
     howTo: "So geht’s",
     addNote: "Notiz hinzufügen",
     rest: "Pause",
-    skipRest: "Pause beenden",
+    skipRest: "Pause überspringen",
     restOver: "Die Pause ist vorbei.",
     upNext: "Als Nächstes",
     turnDial: "Dreh das Rad auf {{weight}}",
@@ -140,7 +140,7 @@ export const player = defineStrings({
     finish: "Abschließen",
   },
   es: {
-    minimise: "Minimizar",
+    minimize: "Minimizar",
     voiceCoach: "Entrenador de voz",
     overview: "Vista general",
     setOf: "Serie {{number}} de {{total}}",
@@ -186,7 +186,7 @@ export const player = defineStrings({
     finish: "Finalizar",
   },
   it: {
-    minimise: "Riduci",
+    minimize: "Riduci",
     voiceCoach: "Coach vocale",
     overview: "Panoramica",
     setOf: "Serie {{number}} di {{total}}",

@@ -19,7 +19,7 @@ export const shell = defineStrings({
     newer: {
       title: "Detent needs an update",
       message:
-        "A newer version wrote your journal, and this one can’t read it. Your data is untouched. Update the app to carry on.",
+        "A newer version wrote your journal, and this one can’t read it. Your data is untouched. Update the app to continue.",
       action: "Check again",
     },
     crashed: {

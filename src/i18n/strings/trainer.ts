@@ -33,8 +33,8 @@ export const trainer = defineStrings({
     warmUp: {
       title: "Warm up · 3 min",
       upper: "Circle your arms and roll your shoulders.",
-      lower: "March on the spot, swing each leg and circle your hips.",
-      whole: "March on the spot, circle your arms and do a few slow squats.",
+      lower: "March in place, swing each leg and circle your hips.",
+      whole: "March in place, circle your arms and do a few slow squats.",
       lightSet: "Then 8 easy reps of the first exercise at {{weight}}.",
       emptyHanded: "Then 8 easy reps of the first exercise with empty hands.",
     },

@@ -2,17 +2,23 @@ import Bluetooth from "lucide-react-native/icons/bluetooth";
 import Check from "lucide-react-native/icons/check";
 import Pencil from "lucide-react-native/icons/pencil";
 import Plus from "lucide-react-native/icons/plus";
-import Star from "lucide-react-native/icons/star";
-import { useRef, type ReactElement, type ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Icon, IconButton, Text, Touchable } from "../../../components";
 import { useFormat } from "../../../hooks/useFormat";
 import { useWrite } from "../../../hooks/useWrite";
 import { useAppSelector } from "../../../store/hooks";
 import { addSet } from "../../../store/workout/planThunks";
 import { selectFreshRecord } from "../../../store/workout/selectors";
-import { radius, space, stroke, toneFill, useTheme } from "../../../theme";
+import {
+  LIMITED_FONT_SCALE,
+  radius,
+  space,
+  stroke,
+  toneFill,
+  useTheme,
+} from "../../../theme";
 import { setsOf } from "../../../training/plan";
 import type { LiveWorkout, LoggedSet, PlanItem } from "../../../training/types";
 
@@ -24,14 +30,18 @@ const SOURCE_ICONS = {
 
 function DoneSet({
   set,
+  isCompact,
   onPress,
 }: {
   set: LoggedSet;
+  /** Stacks the reps above the weight, in about half the width. */
+  isCompact: boolean;
   onPress: () => void;
 }): ReactElement {
   const { t } = useTranslation(["player", "sets"]);
   const { colors } = useTheme();
-  const lift = useFormat().set(set);
+  const format = useFormat();
+  const lift = format.set(set);
   const isRecord = useAppSelector(
     (state) => selectFreshRecord(state)?.setId === set.id,
   );
@@ -41,13 +51,27 @@ function DoneSet({
       aria-label={`${t("editSet", { number: set.setNo, lift })}, ${t(`sets:source.${set.source}`)}`}
       style={[
         styles.set,
+        isCompact ? styles.compactSet : styles.wideSet,
         { backgroundColor: toneFill(colors, isRecord ? "record" : "ink") },
       ]}
       onPress={onPress}
     >
-      <Icon icon={SOURCE_ICONS[set.source]} tone="live" size={14} bold />
-      <Text variant="captionStrong">{lift}</Text>
-      {isRecord && <Icon icon={Star} tone="record" size={13} filled />}
+      <View style={styles.setLine}>
+        <Icon
+          icon={SOURCE_ICONS[set.source]}
+          tone={isRecord ? "record" : "live"}
+          size={13}
+          bold
+        />
+        <Text variant="labelSmall" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+          {isCompact ? set.reps : lift}
+        </Text>
+      </View>
+      {isCompact && set.weightKg > 0 && (
+        <Text variant="tiny" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+          {format.weight(set.weightKg)}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -69,23 +93,20 @@ export function DoneSets({
   const { t } = useTranslation("player");
   const { colors } = useTheme();
   const write = useWrite();
-  const scroller = useRef<ScrollView>(null);
+  const sets = setsOf(item, live.sets);
   return (
     <View style={styles.line}>
       {leading}
-      <ScrollView
-        ref={scroller}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.sets}
-        onContentSizeChange={() =>
-          scroller.current?.scrollToEnd({ animated: false })
-        }
-      >
-        {setsOf(item, live.sets).map((set) => (
-          <DoneSet key={set.id} set={set} onPress={() => onEdit(set)} />
+      <View style={styles.sets}>
+        {sets.map((set) => (
+          <DoneSet
+            key={set.id}
+            set={set}
+            isCompact={sets.length > 1 || set.weightKg === 0}
+            onPress={() => onEdit(set)}
+          />
         ))}
-      </ScrollView>
+      </View>
       <IconButton
         icon={Plus}
         variant="plain"
@@ -98,15 +119,16 @@ export function DoneSets({
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: "row", alignItems: "center", gap: space.md },
-  sets: { gap: 6 },
+  line: { flexDirection: "row", alignItems: "center", gap: space.sm },
+  sets: { flex: 1, flexDirection: "row", flexWrap: "wrap", gap: space.xs },
   set: {
-    flexDirection: "row",
     alignItems: "center",
-    gap: space.xs,
-    paddingHorizontal: space.sm,
+    justifyContent: "center",
     borderRadius: radius.row,
   },
+  wideSet: { paddingHorizontal: space.md },
+  compactSet: { flexGrow: 1, maxWidth: 76, paddingHorizontal: space.xs },
+  setLine: { flexDirection: "row", alignItems: "center", gap: 3 },
   add: {
     borderRadius: radius.row,
     borderStyle: "dashed",

@@ -2,8 +2,7 @@ import Info from "lucide-react-native/icons/info";
 import StickyNote from "lucide-react-native/icons/sticky-note";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { StyleSheet, View } from "react-native";
 import type { Exercise } from "../../../catalog/types";
 import { Card, Icon, Text, Touchable } from "../../../components";
 import { ExerciseVideo } from "../../../components/exercise/ExerciseVideo";
@@ -11,17 +10,15 @@ import { useAppSelector } from "../../../store/hooks";
 import { selectExerciseNote } from "../../../store/setup/selectors";
 import { radius, space, useTheme } from "../../../theme";
 import { HowToSheet } from "./HowToSheet";
+import { usePlayerLayout } from "./usePlayerLayout";
 
-/** From this height of screen on, the picture has a row to itself. */
-const TALL_SCREEN = 800;
+const MAX_CUES_BELOW_CLIP = 3;
 
-/** The clip and as many cues as fit. It takes whatever height the Player has to spare. */
+/** The clip and as many cues as fit. It fills the Player's remaining height. */
 export function Guidance({ exercise }: { exercise: Exercise }): ReactElement {
   const { t } = useTranslation("player");
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
-  const isTall =
-    useWindowDimensions().height - insets.top - insets.bottom >= TALL_SCREEN;
+  const { isTall, cueVariant } = usePlayerLayout();
   const note = useAppSelector((state) =>
     selectExerciseNote(state, exercise.id),
   );
@@ -58,19 +55,21 @@ export function Guidance({ exercise }: { exercise: Exercise }): ReactElement {
               </Text>
             </View>
           )}
-          {exercise.cues.slice(0, isTall ? 3 : undefined).map((cue, index) => (
-            <View key={index} style={styles.cue}>
-              <View
-                style={[
-                  styles.bullet,
-                  { backgroundColor: colors.musclePrimary },
-                ]}
-              />
-              <Text variant={isTall ? "row" : "caption"} style={styles.fill}>
-                {cue}
-              </Text>
-            </View>
-          ))}
+          {exercise.cues
+            .slice(0, isTall ? MAX_CUES_BELOW_CLIP : undefined)
+            .map((cue, index) => (
+              <View key={index} style={styles.cue}>
+                <View
+                  style={[
+                    styles.bullet,
+                    { backgroundColor: colors.musclePrimary },
+                  ]}
+                />
+                <Text variant={cueVariant} style={styles.fill}>
+                  {cue}
+                </Text>
+              </View>
+            ))}
           {note === "" && exercise.cues.length === 0 && (
             <View style={styles.cue}>
               <Icon icon={Info} tone="muted" size={16} />
@@ -96,10 +95,10 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   card: { flexGrow: 1 },
   sideBySide: { flexDirection: "row" },
-  pictureAbove: { flexGrow: 1, minHeight: 120 },
+  pictureAbove: { flexGrow: 1, minHeight: 96 },
   pictureBeside: { width: "44%", minHeight: 72 },
   cues: { rowGap: space.xs },
-  cuesBelow: { paddingHorizontal: space.lg, paddingBottom: space.md },
+  cuesBelow: { paddingLeft: space.md, paddingBottom: space.md },
   // A cue that does not fit wraps into a second column, out of sight, rather than being cut in half.
   cuesBeside: {
     position: "absolute",

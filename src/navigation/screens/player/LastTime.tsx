@@ -15,12 +15,16 @@ export function LastTime({
   live: LiveWorkout;
   set: SetToDo;
 }): ReactNode {
-  const { t } = useTranslation("player");
+  const { t } = useTranslation(["player", "common"]);
   const format = useFormat();
   const { currentData: outings } = useLatestOutingsQuery(
     live.plan.items.map((item) => item.exerciseId),
   );
   const matching = outings?.[set.exercise.id]?.[0]?.sets[set.number - 1];
+  const lift = matching ?? {
+    reps: set.item.targetReps,
+    weightKg: set.plannedKg,
+  };
   return (
     outings && (
       <View testID="last-time">
@@ -28,9 +32,9 @@ export function LastTime({
           {t(matching ? "lastTime" : "target")}
         </Text>
         <Text variant="labelSmall">
-          {format.set(
-            matching ?? { reps: set.item.targetReps, weightKg: set.plannedKg },
-          )}
+          {lift.weightKg === 0
+            ? t("common:repCount", { count: lift.reps })
+            : format.set(lift)}
         </Text>
       </View>
     )

@@ -53,7 +53,7 @@ export function Player(): ReactElement {
   return (
     <Screen
       testID="player"
-      back={{ icon: ChevronDown, label: t("minimise") }}
+      back={{ icon: ChevronDown, label: t("minimize") }}
       center={<WorkoutProgress live={live} />}
       actions={
         <>

@@ -60,7 +60,7 @@ export function PlayerFooter({
     return hasSets ? (
       <Button label={t("finish")} onPress={openSummary} />
     ) : (
-      <View style={styles.row}>{endButton}</View>
+      endButton
     );
   }
   if (isResting) {

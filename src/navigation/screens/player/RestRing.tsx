@@ -4,58 +4,68 @@ import { StyleSheet, View } from "react-native";
 import { CircularProgress } from "react-native-circular-progress";
 import { Text } from "../../../components";
 import { useFormat } from "../../../hooks/useFormat";
-import { useTheme } from "../../../theme";
+import { space, useTheme } from "../../../theme";
 import type { Plan } from "../../../training/types";
 import { useRestSecondsLeft } from "./clocks";
 
-const LARGEST = 290;
+const MAX_DIAMETER = 290;
+/** Below this diameter the countdown stands beside the ring, where it can stay large. */
+const MIN_ENCLOSING_DIAMETER = 170;
+const SMALL_DIAMETER = 72;
 
-/** It grows into whatever height the screen has to spare. */
+/** Fills the Player's remaining height. */
 export function RestRing({ plan }: { plan: Plan }): ReactElement {
   const { t } = useTranslation("player");
   const { colors } = useTheme();
   const format = useFormat();
   const seconds = useRestSecondsLeft(plan);
-  const [diameter, setDiameter] = useState(0);
+  const [height, setHeight] = useState(0);
+  const fittedDiameter = Math.min(MAX_DIAMETER, Math.floor(height) - space.sm);
+  const isEnclosing = fittedDiameter >= MIN_ENCLOSING_DIAMETER;
+  const diameter = isEnclosing ? fittedDiameter : SMALL_DIAMETER;
+
+  const countdown = (
+    <View style={isEnclosing && styles.enclosed}>
+      <Text variant="overline" tone="muted" maxFontSizeMultiplier={1}>
+        {t("rest")}
+      </Text>
+      <Text
+        role="timer"
+        testID="rest-left"
+        variant="numeral"
+        maxFontSizeMultiplier={1}
+        style={
+          isEnclosing && {
+            fontSize: diameter * 0.3,
+            lineHeight: diameter * 0.34,
+            letterSpacing: -diameter / 100,
+          }
+        }
+      >
+        {format.clock(seconds)}
+      </Text>
+    </View>
+  );
+
   return (
     <View
-      style={styles.room}
-      onLayout={({ nativeEvent }) =>
-        setDiameter(Math.min(LARGEST, Math.floor(nativeEvent.layout.height)))
-      }
+      style={styles.container}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
-      {diameter > 0 && (
-        <View style={[StyleSheet.absoluteFill, styles.centred]}>
+      {height > 0 && (
+        <View style={[StyleSheet.absoluteFill, styles.row]}>
           <CircularProgress
             size={diameter}
-            width={Math.round(diameter / 24)}
+            width={Math.max(8, Math.round(diameter / 24))}
             fill={(100 * seconds) / plan.restSec}
             rotation={0}
             lineCap="round"
             tintColor={colors.ink}
             backgroundColor={colors.divider}
           >
-            {() => (
-              <>
-                <Text variant="overline" tone="muted" maxFontSizeMultiplier={1}>
-                  {t("rest")}
-                </Text>
-                <Text
-                  role="timer"
-                  testID="rest-left"
-                  variant="clock"
-                  maxFontSizeMultiplier={1}
-                  style={{
-                    fontSize: diameter * 0.3,
-                    lineHeight: diameter * 0.34,
-                    letterSpacing: -diameter / 100,
-                  }}
-                >
-                  {format.clock(seconds)}
-                </Text>
-              </>
-            )}
+            {() => isEnclosing && countdown}
           </CircularProgress>
+          {!isEnclosing && countdown}
         </View>
       )}
     </View>
@@ -63,6 +73,12 @@ export function RestRing({ plan }: { plan: Plan }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  room: { flexGrow: 1, minHeight: 120 },
-  centred: { alignItems: "center", justifyContent: "center" },
+  container: { flexGrow: 1, minHeight: 80 },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space.lg,
+  },
+  enclosed: { alignItems: "center" },
 });

@@ -37,7 +37,7 @@ export function SetView({
             {exercise.name}
           </Text>
           <View style={[styles.line, styles.position]}>
-            <Text variant="label" tone="muted">
+            <Text variant="heading" tone="muted">
               {t("setOf", { number, total: count })}
             </Text>
             {number === count && (

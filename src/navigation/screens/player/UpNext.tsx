@@ -11,10 +11,11 @@ import { useAppSelector } from "../../../store/hooks";
 import { selectPlayerSensorStatus } from "../../../store/sensor/playerStatus";
 import { selectLiveDialKg } from "../../../store/sensor/selectors";
 import type { SetToDo } from "../../../store/workout/selectors";
-import { space, useTheme } from "../../../theme";
+import { LIMITED_FONT_SCALE, space, useTheme } from "../../../theme";
 import type { LoggedSet } from "../../../training/types";
 import { isSameWeight } from "../../../training/weights";
 import { SensorDialBadge } from "./SensorDialBadge";
+import { usePlayerLayout } from "./usePlayerLayout";
 
 function DialAdvice({
   toKg,
@@ -26,6 +27,7 @@ function DialAdvice({
   const { t } = useTranslation("player");
   const { colors } = useTheme();
   const weight = useFormat().weight(toKg);
+  const turnVariant = usePlayerLayout().isTall ? "heading" : "label";
   const mustTurn = toKg > 0 && !isSameWeight(toKg, fromKg);
   return (
     <View style={[styles.dial, { backgroundColor: colors.soft }]}>
@@ -36,7 +38,7 @@ function DialAdvice({
         bold
       />
       <Text
-        variant={mustTurn ? "label" : "bodySmall"}
+        variant={mustTurn ? turnVariant : "row"}
         tone={mustTurn ? "ink" : "muted"}
         style={styles.words}
       >
@@ -61,6 +63,7 @@ export function UpNext({ next, previous }: UpNextProps): ReactElement {
   const liveDialKg = useAppSelector(selectLiveDialKg);
   // The sensor row and the setup text do not both fit on a 640-point screen.
   const hasSensorRow = useAppSelector(selectPlayerSensorStatus) !== "hidden";
+  const { isTall } = usePlayerLayout();
   const { exercise, item, plannedKg } = next;
   const isNewExercise = previous?.exerciseId !== exercise.id;
   return (
@@ -80,17 +83,25 @@ export function UpNext({ next, previous }: UpNextProps): ReactElement {
             {t("upNext")} ·{" "}
             {t("setOf", { number: next.number, total: next.count })}
           </Text>
-          <Text role="heading" variant="label">
+          <Text
+            role="heading"
+            variant={isTall ? "heading" : "label"}
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          >
             {exercise.name}
           </Text>
-          <Text variant="bodySmall">
+          <Text variant={isTall ? "row" : "bodySmall"}>
             {format.set({ reps: item.targetReps, weightKg: plannedKg })}
             {exercise.perSide && ` · ${t("sets:perSide")}`}
           </Text>
         </View>
       </View>
-      {isNewExercise && !hasSensorRow && exercise.setup !== "" && (
-        <Text variant="caption" tone="muted" style={styles.setup}>
+      {isNewExercise && (isTall || !hasSensorRow) && exercise.setup !== "" && (
+        <Text
+          variant={isTall ? "body" : "caption"}
+          tone="muted"
+          style={styles.setup}
+        >
           {exercise.setup}
         </Text>
       )}

@@ -1,0 +1,35 @@
+import { useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useAppSelector } from "../../../store/hooks";
+import { selectPlayerSensorStatus } from "../../../store/sensor/playerStatus";
+import { size, space, type TextVariant } from "../../../theme";
+
+interface PlayerLayout {
+  /** Gives the clip a row of its own, and enlarges the text of the rest view. */
+  isTall: boolean;
+  cueVariant: TextVariant;
+}
+
+const LAYOUTS: (PlayerLayout & { minHeight: number })[] = [
+  { minHeight: 820, isTall: true, cueVariant: "cueLarge" },
+  { minHeight: 740, isTall: true, cueVariant: "row" },
+  { minHeight: 700, isTall: false, cueVariant: "row" },
+];
+const SHORTEST_LAYOUT: PlayerLayout = { isTall: false, cueVariant: "cueSmall" };
+const SENSOR_ROW_HEIGHT = size.target + space.sm;
+
+/** Chooses a layout for the height left after the safe-area insets, the sensor row and the font scale. */
+export function usePlayerLayout(): PlayerLayout {
+  const { height, fontScale } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const hasSensorRow = useAppSelector(
+    (state) => selectPlayerSensorStatus(state) !== "hidden",
+  );
+  const reservedHeight =
+    insets.top + insets.bottom + (hasSensorRow ? SENSOR_ROW_HEIGHT : 0);
+  const availableHeight = (height - reservedHeight) / Math.max(1, fontScale);
+  return (
+    LAYOUTS.find(({ minHeight }) => availableHeight >= minHeight) ??
+    SHORTEST_LAYOUT
+  );
+}
