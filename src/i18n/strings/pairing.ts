@@ -165,7 +165,7 @@ export const pairing = defineStrings({
         "Heb sie an, um sie zu wecken. In Reichweite verbindet sie sich von selbst.",
     },
     onDial: "Eingestellt",
-    lastSeen: "Zuletzt gesehen",
+    lastSeen: "Zuletzt aktiv",
     battery: "Akku",
     percent: "{{value}} %",
     lowBattery: "Akku schwach. Lade ihn vor dem nächsten Training.",

@@ -5,6 +5,7 @@ import {
   launchOnboardedStore,
   startShortWorkout,
 } from "../../../dev/testing/storeHelpers";
+import { launchStore } from "../launch";
 import { pairDumbbell } from "../sensor/thunks";
 import { updateProfile } from "../setup/thunks";
 
@@ -34,6 +35,14 @@ test("a flapping connection is announced to the screen reader once", async () =>
 
 test("a loss outside a workout is not announced", async () => {
   await dropConnection();
+  expect(announcements).toEqual([]);
+});
+
+test("an unreachable dumbbell is not announced at launch", async () => {
+  await dropConnection();
+  await startShortWorkout(store);
+  await launchStore(services);
+  await flushListeners();
   expect(announcements).toEqual([]);
 });
 

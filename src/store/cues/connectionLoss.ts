@@ -1,23 +1,20 @@
 import { translator } from "../../i18n";
 import { MINUTE } from "../../training/dates";
-import { selectPlayerSensorStatus } from "../sensor/playerStatus";
+import { selectConnectionStatus } from "../sensor/selectors";
 import { selectLanguage, selectProfile } from "../setup/selectors";
-import type { Listen, RootState } from "../types";
+import type { Listen } from "../types";
 import { selectSetToDo } from "../workout/selectors";
 
 /** Throttles the announcements of a flapping connection. */
 const MIN_INTERVAL_MS = MINUTE;
-
-function isConnectionLost(state: RootState): boolean {
-  return selectPlayerSensorStatus(state) === "connectionLost";
-}
 
 /** A user who is lifting does not see the banner, and would assume that reps still count. */
 export function announceConnectionLoss(listen: Listen): void {
   let announcedAt = -Infinity;
   listen({
     predicate: (_action, state, previousState) =>
-      isConnectionLost(state) && !isConnectionLost(previousState),
+      selectConnectionStatus(previousState) === "connected" &&
+      selectConnectionStatus(state) === "reconnecting",
     effect: async (_action, { getState, extra: { services } }) => {
       const state = getState();
       if (!selectSetToDo(state) || !services.device.isInForeground()) return;

@@ -14,8 +14,8 @@ import { clamp } from "../../../training/limits";
 import { DumbbellArt } from "./DumbbellArt";
 
 const DIAMETER = { min: 150, max: 260 };
-/** What the words, a card and the footer need beneath it. */
-const ROOM_BELOW = 500;
+/** The height of the text, a card and the footer at a font scale of 1. */
+const CONTENT_HEIGHT = 500;
 const RING_SCALES = [1, 0.84];
 const CORE_SCALE = 0.68;
 const RIPPLE = { duration: 1800, easing: Easing.out(Easing.quad) };
@@ -28,7 +28,8 @@ export interface BeaconProps {
 /** The dumbbell in rings, which ripple during a search and turn green once it is live. */
 export function Beacon({ state, icon }: BeaconProps): ReactElement {
   const { colors } = useTheme();
-  const diameter = clamp(useWindowDimensions().height - ROOM_BELOW, DIAMETER);
+  const { height, fontScale } = useWindowDimensions();
+  const diameter = clamp(height - CONTENT_HEIGHT * fontScale, DIAMETER);
   const tone = state === "live" ? "live" : "ink";
   return (
     <View

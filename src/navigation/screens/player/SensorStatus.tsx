@@ -5,6 +5,7 @@ import BluetoothConnected from "lucide-react-native/icons/bluetooth-connected";
 import BluetoothOff from "lucide-react-native/icons/bluetooth-off";
 import BluetoothSearching from "lucide-react-native/icons/bluetooth-searching";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
+import PersonStanding from "lucide-react-native/icons/person-standing";
 import Play from "lucide-react-native/icons/play";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -36,6 +37,7 @@ function PairingLink(props: SensorBarProps): ReactElement {
       testID="open-pairing"
       accessibilityHint={t("title")}
       onPress={() => navigation.navigate("Pairing")}
+      trailing={<LowBatteryBadge />}
       {...props}
     />
   );
@@ -74,7 +76,6 @@ function LiveSetBar({ status }: { status: LiveSetStatus }): ReactElement {
       title={t(`sets:source.${source}`)}
       titleTestID="sensor-badge"
       message={t(`live.${status}`, { weight: format.weight(plannedKg) })}
-      trailing={<LowBatteryBadge />}
     />
   );
 }
@@ -117,7 +118,7 @@ function ConnectionBanner({ isLost }: { isLost: boolean }): ReactElement {
 
 /** The Player's sensor row. It renders nothing for a manual model. */
 export function SensorStatus(): ReactNode {
-  const { t } = useTranslation(["sensorStatus", "pairing"]);
+  const { t } = useTranslation(["sensorStatus", "pairing", "common"]);
   const write = useWrite();
   const status = useAppSelector(selectPlayerSensorStatus);
   switch (status) {
@@ -139,6 +140,15 @@ export function SensorStatus(): ReactNode {
           icon={BluetoothSearching}
           title={t("pairing:status.connecting")}
           message={t("manualEntry")}
+        />
+      );
+    case "bodyweight":
+      return (
+        <PairingLink
+          tone="ink"
+          icon={PersonStanding}
+          title={t("common:bodyweight")}
+          message={t("live.bodyweight")}
         />
       );
     case "notConnected":
