@@ -2,7 +2,7 @@ import type { Clip } from "../catalog";
 import { START, samples } from "../motion/timeline";
 import { stageFor } from "../render/camera";
 import { createRenderer, type Picture } from "../render/renderer";
-import { tintFor } from "../render/shade";
+import { createTint } from "../render/shade";
 import { figureAt, sceneAt } from "../scene/scene";
 import { checkAngles } from "./angles";
 import { checkBalance } from "./balance";
@@ -41,7 +41,7 @@ function checkMusclesShow(
 ): void {
   const render = createRenderer(
     stageFor(motion),
-    tintFor({ ...exercise, secondaryMuscles: [] }, motion.side),
+    createTint({ ...exercise, secondaryMuscles: [] }, motion),
     PREVIEW_SIZE,
   );
   const shown = samples(motion, 1)

@@ -47,6 +47,8 @@ export interface Motion {
   alternate?: boolean;
   /** Tints this side only. */
   side?: Side;
+  /** Overrides `side` for the deltoids and arm muscles. */
+  armSide?: Side;
   on?: Placement;
   views: readonly [View, View];
   start: Pose;

@@ -8,7 +8,7 @@ import {
   type Picture,
   type Renderer,
 } from "../render/renderer";
-import { tintFor } from "../render/shade";
+import { createTint } from "../render/shade";
 import { sceneAt } from "../scene/scene";
 import { encode } from "./ffmpeg";
 import {
@@ -83,7 +83,7 @@ function themed(pictures: Picture[], theme: Theme): Uint8Array[] {
 
 export async function writeClip({ exercise, motion }: Clip): Promise<void> {
   const stage = stageFor(motion);
-  const tint = tintFor(exercise, motion.side);
+  const tint = createTint(exercise, motion);
   const pictures = film(motion, createRenderer(stage, tint, VIDEO_SIZE));
   for (const theme of THEMES)
     await encode(

@@ -3,7 +3,7 @@ import { START, type Moment } from "../motion/timeline";
 import type { Motion } from "../motion/types";
 import { stageFor } from "../render/camera";
 import { createRenderer } from "../render/renderer";
-import { tintFor } from "../render/shade";
+import { createTint } from "../render/shade";
 import { sceneAt } from "../scene/scene";
 import { encode } from "./ffmpeg";
 import { THEMES, onBackground } from "./pictures";
@@ -40,7 +40,7 @@ export async function writeSheet(clips: Clip[], file: string): Promise<void> {
   const frames = clips.flatMap(({ exercise, motion }) => {
     const render = createRenderer(
       stageFor(motion),
-      tintFor(exercise, motion.side),
+      createTint(exercise, motion),
       size,
     );
     const shots = momentsShown(motion, poses).map((moment) =>

@@ -1,7 +1,7 @@
 import type { ExerciseFacts } from "../../../src/catalog/types";
 import { muscleTable } from "../figure/muscleIds";
-import type { Side } from "../figure/skeleton";
 import { clamp, mix, ramp } from "../math/scalar";
+import type { Motion } from "../motion/types";
 import type { Placed } from "../scene/scene";
 import { smoothMax } from "../shapes/sdf";
 import { axesFrom, type Axes, type Camera } from "./camera";
@@ -24,6 +24,14 @@ const CLOTH_HUES = Float32Array.of(
 );
 /** These work as one, whichever side lifts. */
 const MIDLINE = ["abs", "lowerBack"];
+const ARM_MUSCLES = [
+  "frontDelt",
+  "sideDelt",
+  "rearDelt",
+  "biceps",
+  "triceps",
+  "forearms",
+];
 const FIBRE_CONTRAST = 0.045;
 const TONE_STEPS = 2048;
 
@@ -35,15 +43,19 @@ const TONE = Float32Array.from({ length: 2 * TONE_STEPS + 1 }, (_, index) => {
   return 255 * limited ** (1 / 2.2);
 });
 
-export function tintFor(
+export function createTint(
   {
     primaryMuscles,
     secondaryMuscles,
   }: Pick<ExerciseFacts, "primaryMuscles" | "secondaryMuscles">,
-  onlySide?: Side,
+  motion: Pick<Motion, "side" | "armSide">,
 ): Float32Array {
   return muscleTable((muscle, side) => {
-    if (onlySide && side !== onlySide && !MIDLINE.includes(muscle)) return 0;
+    const workingSide = ARM_MUSCLES.includes(muscle)
+      ? (motion.armSide ?? motion.side)
+      : motion.side;
+    if (workingSide && side !== workingSide && !MIDLINE.includes(muscle))
+      return 0;
     if (primaryMuscles.includes(muscle)) return PRIMARY;
     return secondaryMuscles.includes(muscle) ? SECONDARY : 0;
   });

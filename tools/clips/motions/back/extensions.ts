@@ -8,7 +8,7 @@ export const EXTENSIONS: Motions = {
   "good-morning": {
     rep: "lowerFirst",
     thumbnailMove: 0,
-    views: [view(108, 6), view(62, 4)],
+    views: [view(62, 4), view(108, 6)],
     start: amend(FEET_UNDER_HIPS, ACROSS_CHEST, {
       hips: [0, 93.4, 1],
       weight: { at: [0, 18, 21] },

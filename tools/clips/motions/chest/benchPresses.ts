@@ -84,12 +84,12 @@ export const BENCH_PRESSES: Motions = {
     },
     moves: [
       {
-        via: [{ arms: { reach: [-8, 37, 15] } }],
-        to: { arms: { reach: [-8, 19, 18], fingers: [0, 1, -0.15] } },
+        via: [{ arms: { reach: [-5.8, 37, 16], fingers: [-0.24, 1, -0.16] } }],
+        to: { arms: { reach: [-5.1, 20.5, 20], fingers: [-0.33, 1, -0.2] } },
         form: { elbow: [110, 140], shoulder: [0, 45] },
       },
     ],
-    form: { always: { wrist: [0, 45] }, start: LOCKOUT_FORM },
+    form: { always: { wrist: [0, 25] }, start: LOCKOUT_FORM },
     rests: ["pelvis", "chest", "head"],
   },
 };

@@ -32,12 +32,12 @@ export const STANDING: Motions = {
     views: [closeUp(42, 16), closeUp(85, 8)],
     start: {
       ...STAND,
-      weight: { hold: "handle", at: [0, 8, 25], pitch: 40 },
-      arms: { elbow: [1, -1, -0.2] },
+      weight: { hold: "handle", at: [0, 5, 28], pitch: 16 },
+      arms: { elbow: [0.55, -1, -0.2] },
     },
     moves: [
       {
-        via: [{ weight: { pitch: 18 } }],
+        via: [{ weight: { pitch: 10 } }],
         to: {
           weight: { at: [0, 12, 60], pitch: -5 },
         },
@@ -46,7 +46,7 @@ export const STANDING: Motions = {
     ],
     thumbnailMove: 0,
     form: {
-      always: { trunk: [0, 5], wrist: [0, 55] },
+      always: { trunk: [0, 5], wrist: [0, 35] },
       start: { elbow: [105, 145] },
     },
   },

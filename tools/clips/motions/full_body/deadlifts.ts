@@ -34,7 +34,7 @@ export const DEADLIFTS: Motions = {
     thumbnailMove: 1,
     start: {
       ...SOFT_KNEES,
-      arms: { ...HANGING, reach: [9, -52, 19], elbow: [0.1, 0, -1] },
+      arms: { ...HANGING, reach: [13, -54, 2], elbow: [0.1, 0, -1] },
     },
     moves: [
       {
@@ -43,7 +43,7 @@ export const DEADLIFTS: Motions = {
           lean: 74,
           spine: -5,
           nod: -8,
-          arms: { reach: [8, -55, -2] },
+          arms: { reach: [12, -54, -8] },
         },
         pause: 0.2,
         form: { trunk: [60, 80], elbow: [0, 10] },

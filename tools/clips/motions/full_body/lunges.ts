@@ -25,6 +25,7 @@ export const LUNGES: Motions = {
   },
   "overhead-lunge": {
     rep: "even",
+    armSide: "R",
     views: [view(-35, 8), view(-92, 6)],
     thumbnailMove: 0,
     start: {

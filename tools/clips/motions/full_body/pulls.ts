@@ -50,6 +50,7 @@ const SUMO_EXTENSION: PoseChange = {
 export const PULLS: Motions = {
   snatch: {
     rep: "cycle",
+    armSide: "L",
     views: [view(35, 8), view(115, 6)],
     thumbnailMove: 0,
     start: amend(
@@ -143,20 +144,20 @@ export const PULLS: Motions = {
           { when: 0.5, ...SUMO_EXTENSION },
           {
             when: 0.8,
-            arms: { reach: [-13, -33, 20], bend: 85, elbow: [1, 0.75, 0.25] },
+            arms: { reach: [-13, -37, 20], bend: 74, elbow: [1, 0.75, 0.25] },
           },
         ],
         to: {
           ...SUMO_EXTENSION,
           arms: {
-            reach: [-13, -13, 22],
-            bend: 120,
-            elbow: [1, 0.75, 0.15],
+            reach: [-13, -22, 20],
+            bend: 108,
+            elbow: [1, 0.85, 0.3],
             shrug: 8,
           },
           weight: { pitch: -25 },
         },
-        form: { upperArmTilt: [75, 100], knee: [0, 18] },
+        form: { upperArmTilt: [55, 80], knee: [0, 18] },
       },
     ],
     form: {

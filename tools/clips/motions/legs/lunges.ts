@@ -81,7 +81,7 @@ export const LUNGES: Motions = {
   },
   "walking-lunge": {
     rep: "cycle",
-    views: [view(-9, 6), view(78, 8)],
+    views: [view(140, 8), view(48, 8)],
     start: amend({ ...FEET_UNDER_HIPS, arms: HANGING }, createLungePose(0)),
     moves: [
       mirrorMove(createWalkingStep(STRIDE)),
