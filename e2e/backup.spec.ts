@@ -65,7 +65,7 @@ test("onboarding restores another phone's backup, in that phone's language", asy
   await getButton(page, "Restore a backup").click();
   await chooseFile(page, backup.text, backup.name);
   await expect(page.getByTestId("file-summary")).toContainText("Sets60");
-  await confirmRestore(page);
+  await getButton(page, "Restore").click();
   await expect(
     page.getByText("Dein Backup ist wiederhergestellt."),
   ).toBeVisible();

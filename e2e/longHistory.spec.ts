@@ -42,3 +42,19 @@ test("the Records screen filters by muscle group", async ({ page }) => {
   await expect(recordRows.filter({ hasNotText: "Curl" })).toHaveCount(0);
   await expect(recordRows.first()).toBeVisible();
 });
+
+test("scrolling the Journal loads workouts beyond the first page", async ({
+  page,
+}) => {
+  await page.getByTestId("calendar").hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 1200);
+    expect(
+      await page
+        .getByTestId("journal-row")
+        .filter({ hasText: /Jun \d+, 2026/ })
+        .count(),
+    ).toBeGreaterThan(0);
+  }).toPass({ intervals: [200], timeout: 60_000 });
+});

@@ -1,5 +1,10 @@
 import { openApp } from "../support";
+import { pickExercise } from "../support/library";
+import { getTextbox } from "../support/locators";
 import { test } from "./fixture";
+
+const LONG_EXERCISE_NAME =
+  "Half-Kneeling Bottoms-Up Press (Slow Tempo, Each Side)";
 
 test.beforeEach(({ page, language }) =>
   openApp(page, { lang: language, history: 1500 }),
@@ -24,6 +29,7 @@ test("the Exercise Library", async ({
 
 test("an own exercise", async ({
   page,
+  translate,
   clickButton,
   openTab,
   inspectScreen,
@@ -33,6 +39,12 @@ test("an own exercise", async ({
   await inspectScreen("exercise-editor", "library:editor.cuesHint");
   await clickButton("save");
   await inspectScreen("exercise-editor-error", "library:nameError.missing");
+  await getTextbox(page, translate("library:name")).fill(LONG_EXERCISE_NAME);
+  await page.getByRole("radio").last().click();
+  await clickButton("save");
+  await getTextbox(page, translate("exercise:search")).fill(LONG_EXERCISE_NAME);
+  await pickExercise(page, LONG_EXERCISE_NAME);
+  await inspectScreen("exercise-own", "charts:noHistory");
 });
 
 test("an own workout", async ({ page, clickButton, inspectScreen }) => {
@@ -49,4 +61,6 @@ test("an own workout", async ({ page, clickButton, inspectScreen }) => {
   await clickButton("close");
   await clickButton("save");
   await inspectScreen("own-workouts", page.getByTestId("own-workout"));
+  await clickButton("ownWorkouts:options", { name: "Push A" });
+  await inspectScreen("own-workout-menu", "ownWorkouts:duplicate");
 });

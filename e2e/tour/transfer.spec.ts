@@ -30,6 +30,10 @@ test("import", async ({ page, clickButton, chooseFile, inspectScreen }) => {
   await clickButton("done");
   await clickButton("importing:preview.action", { count: 8 });
   await inspectScreen("import-done", "importing:done.title");
+  await clickButton("back");
+  await clickButton("yourData:importWorkouts");
+  await clickButton("importing:past.undoLabel", { fileName: "strong.csv" });
+  await inspectScreen("import-undo", "importing:past.confirmTitle");
 });
 
 test("restore", async ({ page, clickButton, chooseFile, inspectScreen }) => {

@@ -1,5 +1,10 @@
 import { bundledExercises, fromOwnExercise } from "./exercises";
-import { createExerciseSearch, NO_FILTER, type ExerciseFilter } from "./search";
+import {
+  createExerciseSearch,
+  matchesName,
+  NO_FILTER,
+  type ExerciseFilter,
+} from "./search";
 import { LANGUAGES, type Language } from "./types";
 
 const own = fromOwnExercise({
@@ -84,4 +89,16 @@ test("filters combine with each other and with the search", () => {
   expect(find("en", { hasVideo: true })).toEqual(
     find("en", "").filter((id) => id !== "own"),
   );
+});
+
+test("an empty query lists own exercises after the bundled ones", () => {
+  expect(find("en", { muscleGroup: "chest" }).at(-1)).toBe("own");
+});
+
+test.each([
+  ["", true],
+  ["couche DEVELOPPE", true],
+  ["developpe incline", false],
+])("matchesName for Développé couché and %j is %s", (query, expected) => {
+  expect(matchesName("Développé couché", query)).toBe(expected);
 });

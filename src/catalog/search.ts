@@ -35,6 +35,12 @@ function wordStarts(text: string): string {
     .join("");
 }
 
+/** Whether `name` contains every word of `query`, ignoring case, accents and word order. */
+export function matchesName(name: string, query: string): boolean {
+  const foldedName = wordsOf(name).join("");
+  return wordsOf(query).every((word) => foldedName.includes(word));
+}
+
 /** The ways in which a typed word can fit an exercise, the best first. */
 type Fits = ((word: string) => boolean)[];
 
@@ -93,8 +99,8 @@ function passes(exercise: Exercise, filter: ExerciseFilter): boolean {
 }
 
 /**
- * Indexes the exercises once. With nothing typed they come by name. Otherwise the
- * best fit comes first, and the shortest of equals: "Squat" before "Front Squat".
+ * Indexes `exercises` once. An empty query sorts by name, bundled exercises first.
+ * Otherwise the best match comes first, then the shortest name: "Squat" before "Front Squat".
  */
 export function createExerciseSearch(
   exercises: readonly Exercise[],
@@ -106,7 +112,10 @@ export function createExerciseSearch(
   const { compare } = new Intl.Collator(language);
   const startsOf = remembering(wordStarts);
   const index = [...exercises]
-    .sort((a, b) => compare(a.name, b.name))
+    .sort(
+      (a, b) =>
+        Number(b.bundled) - Number(a.bundled) || compare(a.name, b.name),
+    )
     .map((exercise) => ({
       exercise,
       fits: fitsOf(

@@ -6,7 +6,7 @@ import type { LoggedSet } from "../training/types";
 import { sumBy } from "../utils/collections";
 import { openDatabase } from "./database";
 import { readJournalSpan } from "./journal";
-import { readExerciseTrend, readVolumeTrend } from "./trends";
+import { readExerciseSpan, readExerciseTrend, readVolumeTrend } from "./trends";
 
 const SET_COUNT = 5000;
 const services = createTestServices();
@@ -62,5 +62,20 @@ test("an exercise chart keeps its maximum when reduced to MAX_POINTS", async () 
   expect(points.length).toBeLessThanOrEqual(MAX_POINTS);
   expect(Math.max(...points.map(({ value }) => value))).toBe(
     Math.max(...exerciseSets.map((set) => set.weightKg)),
+  );
+});
+
+test("an exercise chart keeps its first and latest day when reduced to MAX_POINTS", async () => {
+  const exerciseId = "bench-press";
+
+  const { points } = await readExerciseTrend(sql, {
+    from: "2000-01-01",
+    to: span.to,
+    exerciseId,
+    metric: "volume",
+  });
+
+  expect({ from: points[0].day, to: points.at(-1).day }).toEqual(
+    await readExerciseSpan(sql, exerciseId),
   );
 });

@@ -1,7 +1,7 @@
 import type { ExerciseActivity } from "../training/balance";
 import { DAY } from "../training/dates";
 import {
-  daysPerPoint,
+  getDaysPerPoint,
   MAX_POINTS,
   weeklyVolumes,
   type DaySpan,
@@ -64,25 +64,37 @@ export interface ExerciseTrend extends TrendRequest {
   points: DayValue[];
 }
 
-/** A point for each training day, or where those are too many, the best of each stretch of days. */
+/**
+ * One point per training day. Beyond MAX_POINTS, the maximum of each interval
+ * of days, plus the first and the latest day.
+ */
 export async function readExerciseTrend(
   sql: Sql,
   request: TrendRequest,
 ): Promise<ExerciseTrend> {
   const column = METRIC_COLUMNS[request.metric];
+  const condition = `${WITHIN_SPAN} AND exerciseId = ?5 AND ${column} IS NOT NULL`;
+  const params = [...spanParams(request), request.exerciseId];
   // Beside max(), SQLite takes a bare column from the row that holds the maximum.
-  const bestOfEvery = (days: number): Promise<DayValue[]> =>
+  const readMaxima = (days: number): Promise<DayValue[]> =>
     sql.all(
       `SELECT localDay AS day, max(${column}) AS value FROM exercise_totals
-       WHERE ${WITHIN_SPAN} AND exerciseId = ?5 AND ${column} IS NOT NULL
+       WHERE ${condition}
        GROUP BY ${DAYS_INTO_SPAN} / CAST(?6 AS INTEGER) ORDER BY day LIMIT ${MAX_POINTS + 1}`,
-      [...spanParams(request), request.exerciseId, days],
+      [...params, days],
     );
-  const daily = await bestOfEvery(1);
-  const points =
-    daily.length > MAX_POINTS
-      ? await bestOfEvery(daysPerPoint(request))
-      : daily;
+  const daily = await readMaxima(1);
+  if (daily.length <= MAX_POINTS) return { ...request, points: daily };
+
+  const maxima = await readMaxima(getDaysPerPoint(request));
+  const latest = await sql.all<DayValue>(
+    `SELECT localDay AS day, ${column} AS value FROM exercise_totals
+     WHERE ${condition} ORDER BY startedAt DESC LIMIT 1`,
+    params,
+  );
+  const points = [...daily.slice(0, 1), ...maxima, ...latest].filter(
+    ({ day }, index, all) => day !== all[index - 1]?.day,
+  );
   return { ...request, points };
 }
 

@@ -19,6 +19,7 @@ import { TemplateEditor } from "./screens/ownWorkouts/TemplateEditor";
 import { Pairing } from "./screens/pairing/Pairing";
 import { LogWorkout } from "./screens/journal/LogWorkout";
 import { WorkoutDetail } from "./screens/journal/WorkoutDetail";
+import { ExerciseHistory } from "./screens/records/ExerciseHistory";
 import { Records } from "./screens/records/Records";
 import { Preview } from "./screens/preview/Preview";
 import { StandingSwaps } from "./screens/settings/StandingSwaps";
@@ -77,6 +78,7 @@ export const RootStack = createNativeStackNavigator({
         WorkoutDetail,
         LogWorkout,
         Records,
+        ExerciseHistory,
         Import,
         Restore,
       },

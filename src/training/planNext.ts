@@ -1,21 +1,21 @@
 import type { DialSteps, Template, TemplateItem, Workout } from "./types";
-import { stepAbove } from "./weights";
+import { snapToDial, stepAbove } from "./weights";
 
 export interface RaisedItem extends TemplateItem {
   weightKg: number;
   lastKg: number;
-  /** The dial has nothing heavier, so the weight stays. */
+  /** No step is heavier than `lastKg`, so `weightKg` is the top step. */
   atTop: boolean;
 }
 
-export function oneStepHeavier(
+export function raiseOneStep(
   item: TemplateItem & { weightKg: number },
   dial: DialSteps,
 ): RaisedItem {
   const above = stepAbove(item.weightKg, dial);
   return {
     ...item,
-    weightKg: above ?? item.weightKg,
+    weightKg: above ?? snapToDial(item.weightKg, dial),
     weightOnce: true,
     lastKg: item.weightKg,
     atTop: above === undefined,

@@ -23,14 +23,28 @@ export interface DayValue {
   value: number;
 }
 
-/** "All time" starts with the first workout, but is never shorter than a month. */
-export function spanOf(
+/** `today`, or tomorrow if a flight west has put `latestDay` there. */
+export function getCalendarEnd(today: LocalDay, latestDay: LocalDay): LocalDay {
+  return daysBetween(today, latestDay) === 1 ? latestDay : today;
+}
+
+function isInactive(today: LocalDay, latestDay: LocalDay): boolean {
+  return daysBetween(latestDay, today) > RANGE_DAYS["1m"];
+}
+
+/**
+ * The range "all" starts at `trained.from` and covers at least a month. After a
+ * month of inactivity it ends at `trained.to`, so that old history fills the chart.
+ */
+export function getChartSpan(
   range: ChartRange,
   today: LocalDay,
   trained: DaySpan,
 ): DaySpan {
-  // After a flight west, the latest workout can lie in tomorrow.
-  const to = daysBetween(today, trained.to) === 1 ? trained.to : today;
+  const to =
+    range === "all" && isInactive(today, trained.to)
+      ? trained.to
+      : getCalendarEnd(today, trained.to);
   const days =
     range === "all"
       ? Math.max(RANGE_DAYS["1m"], daysBetween(trained.from, to))
@@ -44,8 +58,9 @@ export function openingRange(today: LocalDay, trained: DaySpan): ChartRange {
   return daysBetween(trained.to, today) <= RANGE_DAYS["3m"] ? "3m" : "all";
 }
 
-export function daysPerPoint({ from, to }: DaySpan): number {
-  return Math.ceil((daysBetween(from, to) + 1) / MAX_POINTS);
+/** Reserves two of MAX_POINTS for the first and the latest day. */
+export function getDaysPerPoint({ from, to }: DaySpan): number {
+  return Math.ceil((daysBetween(from, to) + 1) / (MAX_POINTS - 2));
 }
 
 /** A span widened to whole weeks and cut into bars. The last bar may be short. */
@@ -90,4 +105,11 @@ export function weeksSince(
 export function monthOf(day: LocalDay): DaySpan {
   const from = `${day.slice(0, 7)}-01`;
   return { from, to: addDays(`${addDays(from, 31).slice(0, 7)}-01`, -1) };
+}
+
+/** The current month or, after a month of inactivity, the month of `latestDay`. */
+export function getInitialMonth(today: LocalDay, latestDay: LocalDay): DaySpan {
+  return monthOf(
+    isInactive(today, latestDay) ? latestDay : getCalendarEnd(today, latestDay),
+  );
 }

@@ -14,7 +14,7 @@ import type { ExerciseFilter } from "../../catalog/search";
 import { space } from "../../theme";
 import { Chip, ChipRow } from "../Chip";
 import { SearchField } from "../SearchField";
-import { MuscleGroupChips } from "./MuscleGroupChips";
+import { MuscleGroupFilter } from "./MuscleGroupChips";
 
 const SWITCHES = [
   ["hasVideo", Video],
@@ -50,22 +50,15 @@ const FilterChips = memo(function FilterChips({
   ...chosen
 }: Omit<ExerciseFilter, "query"> &
   Pick<ExerciseFiltersProps, "onChange">): ReactElement {
-  const { t } = useTranslation(["exercise", "common"]);
+  const { t } = useTranslation("exercise");
   const choose = (patch: Partial<ExerciseFilter>): void =>
     onChange((filter) => ({ ...filter, ...patch }));
   return (
     <View>
-      <ChipRow>
-        <Chip
-          label={t("common:all")}
-          selected={chosen.muscleGroup === null}
-          onPress={() => choose({ muscleGroup: null })}
-        />
-        <MuscleGroupChips
-          value={chosen.muscleGroup}
-          onChange={(muscleGroup) => choose({ muscleGroup })}
-        />
-      </ChipRow>
+      <MuscleGroupFilter
+        value={chosen.muscleGroup}
+        onChange={(muscleGroup) => choose({ muscleGroup })}
+      />
       <ChipRow>
         {SWITCHES.map(([name, icon]) => (
           <Chip

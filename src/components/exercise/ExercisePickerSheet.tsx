@@ -1,5 +1,5 @@
 import Plus from "lucide-react-native/icons/plus";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import type { Exercise } from "../../catalog/types";
 import { useAppSelector } from "../../store/hooks";
 import { selectProfile } from "../../store/setup/selectors";
@@ -12,10 +12,13 @@ interface ExercisePickerSheetProps {
   /** The sheet stays until its owner hides it. */
   onPick: (exercise: Exercise) => void;
   onClose: () => void;
+  /** A sheet to present over this one. */
+  children?: ReactNode;
 }
 
 export function ExercisePickerSheet({
   onPick,
+  children,
   ...sheet
 }: ExercisePickerSheetProps): ReactElement {
   const { hasBench } = useAppSelector(selectProfile);
@@ -27,6 +30,7 @@ export function ExercisePickerSheet({
         icon={Plus}
         onPress={onPick}
       />
+      {children}
     </Sheet>
   );
 }

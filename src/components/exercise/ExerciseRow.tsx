@@ -36,7 +36,9 @@ export const ExerciseRow = memo(function ExerciseRow({
     >
       <ExerciseThumbnail exercise={exercise} size={68} />
       <View style={styles.words}>
-        <Text variant="label">{exercise.name}</Text>
+        <Text variant="label" maxFontSizeMultiplier={1.25}>
+          {exercise.name}
+        </Text>
         <Text variant="caption" tone="muted" numberOfLines={1}>
           {muscles.join(", ")}
         </Text>

@@ -1,18 +1,41 @@
 import { Image } from "expo-image";
-import Dumbbell from "lucide-react-native/icons/dumbbell";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { thumbnailOf } from "../../catalog/thumbnails";
 import type { Exercise } from "../../catalog/types";
+import { useAppSelector } from "../../store/hooks";
+import { selectExerciseOf } from "../../store/setup/selectors";
 import { radius, useTheme } from "../../theme";
-import { Icon } from "../Icon";
+import { fold } from "../../utils/text";
+import { Text } from "../Text";
+
+const MAX_INITIALS = 3;
 
 interface ExerciseThumbnailProps {
   exercise: Pick<Exercise, "id">;
   size: number;
 }
 
-/** It stands beside the exercise's name, so screen readers pass over it. */
+/** Distinguishes own exercises, which have no image. */
+function Initials({ exercise, size }: ExerciseThumbnailProps): ReactElement {
+  const { name } = useAppSelector(selectExerciseOf)(exercise.id);
+  const initials = fold(name)
+    .split(" ", MAX_INITIALS)
+    .map(([initial]) => initial)
+    .join("");
+  return (
+    <Text
+      variant="label"
+      tone="muted"
+      maxFontSizeMultiplier={1}
+      style={{ fontSize: size * 0.28, lineHeight: size }}
+    >
+      {initials.toUpperCase()}
+    </Text>
+  );
+}
+
+/** Hidden from screen readers, because the exercise's name is always next to it. */
 export function ExerciseThumbnail({
   exercise,
   size,
@@ -36,7 +59,7 @@ export function ExerciseThumbnail({
           style={StyleSheet.absoluteFill}
         />
       ) : (
-        <Icon icon={Dumbbell} tone="muted" size={size * 0.42} />
+        <Initials exercise={exercise} size={size} />
       )}
     </View>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { MUSCLE_GROUPS, type MuscleGroup } from "../../catalog/types";
-import { Chip } from "../Chip";
+import { Chip, ChipRow } from "../Chip";
 
 interface MuscleGroupChipsProps {
   value: MuscleGroup | null;
@@ -22,4 +22,27 @@ export function MuscleGroupChips({
       onPress={() => onChange(group)}
     />
   ));
+}
+
+interface MuscleGroupFilterProps {
+  /** Null selects all groups. */
+  value: MuscleGroup | null;
+  onChange: (group: MuscleGroup | null) => void;
+}
+
+export function MuscleGroupFilter({
+  value,
+  onChange,
+}: MuscleGroupFilterProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ChipRow>
+      <Chip
+        label={t("all")}
+        selected={value === null}
+        onPress={() => onChange(null)}
+      />
+      <MuscleGroupChips value={value} onChange={onChange} />
+    </ChipRow>
+  );
 }

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { DialSteps, Lift } from "../../training/types";
 import { Card } from "../Card";
@@ -30,6 +29,7 @@ interface LiftFieldsProps {
   lift: Lift;
   steps: DialSteps;
   repsHint?: string;
+  weightHint?: string;
   /** Replaces snapping to the nearest step. */
   snap?: (typedKg: number) => number;
   onChange: (change: Partial<Lift>) => void;
@@ -39,10 +39,10 @@ export function LiftFields({
   lift,
   steps,
   repsHint,
+  weightHint,
   snap,
   onChange,
 }: LiftFieldsProps): ReactElement {
-  const { t } = useTranslation("sets");
   return (
     <LiftCard
       repsField={
@@ -59,7 +59,7 @@ export function LiftFields({
           value={lift.weightKg}
           steps={steps}
           snap={snap}
-          hint={t("perDumbbell")}
+          hint={weightHint}
           onChange={(weightKg) => onChange({ weightKg })}
         />
       }

@@ -1,7 +1,9 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useFormat } from "../../hooks/useFormat";
 import { useAppSelector } from "../../store/hooks";
 import { selectDial, selectExerciseOf } from "../../store/setup/selectors";
+import { exceedsDial, getPlateSteps } from "../../training/freeWeights";
 import type { Lift, LoggedSet } from "../../training/types";
 import { correctedWeight, stepsFor } from "../../training/weights";
 import { Button } from "../Button";
@@ -11,6 +13,8 @@ import { LiftFields } from "./LiftFields";
 
 interface SetEditorSheetProps {
   set: Pick<LoggedSet, "exerciseId" | "setNo" | "reps" | "weightKg">;
+  /** The sets of this exercise in the workout. If one exceeds the dial, the weight ignores the dial. */
+  exerciseSets?: readonly Lift[];
   /** The sheet closes once the write succeeds, and keeps the values if it fails. */
   onSave: (lift: Lift) => Promise<unknown>;
   removal?: { label: string; onPress: () => Promise<unknown> };
@@ -20,6 +24,7 @@ interface SetEditorSheetProps {
 /** Mount it while a set is being edited. */
 export function SetEditorSheet({
   set,
+  exerciseSets = [],
   onSave,
   removal,
   onClose,
@@ -28,6 +33,8 @@ export function SetEditorSheet({
   const attempt = useAttempt();
   const exercise = useAppSelector(selectExerciseOf)(set.exerciseId);
   const steps = stepsFor(exercise, useAppSelector(selectDial));
+  const { units } = useFormat();
+  const ignoresDial = exceedsDial(exerciseSets, steps);
   const [lift, setLift] = useState<Lift>({
     reps: set.reps,
     weightKg: set.weightKg,
@@ -56,9 +63,14 @@ export function SetEditorSheet({
     >
       <LiftFields
         lift={lift}
-        steps={steps}
+        steps={ignoresDial ? getPlateSteps(lift.weightKg, units) : steps}
+        weightHint={
+          ignoresDial && !exercise.bundled ? undefined : t("perDumbbell")
+        }
         repsHint={exercise.perSide ? t("perSide") : undefined}
-        snap={(typedKg) => correctedWeight(typedKg, set.weightKg, steps)}
+        snap={(typedKg) =>
+          ignoresDial ? typedKg : correctedWeight(typedKg, set.weightKg, steps)
+        }
         onChange={(change) => setLift((earlier) => ({ ...earlier, ...change }))}
       />
       {removal && (

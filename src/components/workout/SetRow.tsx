@@ -4,59 +4,54 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useFormat } from "../../hooks/useFormat";
-import { radius, space, stroke, useTheme } from "../../theme";
-import type { LoggedSet } from "../../training/types";
+import { space, stroke, useTheme } from "../../theme";
+import type { Lift, LoggedSet } from "../../training/types";
 import { Badge } from "../Badge";
 import { Icon } from "../Icon";
 import { Text } from "../Text";
 import { Touchable } from "../Touchable";
 
 interface SetRowProps {
-  set: Pick<
-    LoggedSet,
-    "setNo" | "reps" | "weightKg" | "type" | "source" | "note"
-  >;
+  set: Lift & Pick<LoggedSet, "setNo" | "type" | "source" | "note">;
   isRecord?: boolean;
   onPress: () => void;
 }
 
+/** One set, as a single line inside its exercise's card. */
 export function SetRow({ set, isRecord, onPress }: SetRowProps): ReactElement {
   const { t } = useTranslation("sets");
   const { colors } = useTheme();
   const format = useFormat();
-  const details = [
-    set.type === "warmup" && t("warmup"),
-    t(`source.${set.source}`),
-    set.note,
-  ];
   return (
     <Touchable
       testID="set-row"
       onPress={onPress}
-      style={[
-        styles.row,
-        { backgroundColor: colors.card, borderColor: colors.border },
-        isRecord && { borderColor: colors.record, borderWidth: stroke.outline },
-      ]}
+      style={[styles.row, { borderTopColor: colors.divider }]}
     >
-      <Text variant="captionStrong" tone="muted" tabular style={styles.number}>
+      <Text
+        variant="captionStrong"
+        tone="muted"
+        tabular
+        style={styles.setNumber}
+      >
         {set.setNo}
       </Text>
-      <View style={styles.words}>
-        <Text variant="label">{format.set(set)}</Text>
-        <Text variant="caption" tone="muted">
-          {details.filter(Boolean).join(" · ")}
-        </Text>
+      <View style={styles.content}>
+        <View style={styles.values}>
+          <Text variant="labelSmall">{format.set(set)}</Text>
+          {isRecord && <Badge label={t("record")} tone="record" icon={Star} />}
+          {set.type === "warmup" && <Badge label={t("warmup")} />}
+        </View>
+        {set.note !== "" && (
+          <Text variant="caption" tone="muted">
+            {set.note}
+          </Text>
+        )}
       </View>
-      {isRecord && (
-        <Badge
-          label={t("record")}
-          tone="record"
-          icon={Star}
-          style={styles.badge}
-        />
-      )}
-      <Icon icon={Pencil} tone="muted" size={18} />
+      <Text variant="caption" tone="muted">
+        {t(`source.${set.source}`)}
+      </Text>
+      <Icon icon={Pencil} tone="faint" size={16} />
     </Touchable>
   );
 }
@@ -68,10 +63,14 @@ const styles = StyleSheet.create({
     gap: space.md,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
-    borderRadius: radius.row,
-    borderWidth: stroke.hairline,
+    borderTopWidth: stroke.hairline,
   },
-  number: { minWidth: 14 },
-  words: { flex: 1 },
-  badge: { alignSelf: "center" },
+  setNumber: { minWidth: 14 },
+  content: { flex: 1 },
+  values: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: space.sm,
+  },
 });

@@ -75,6 +75,15 @@ test("the dial's top weight stays and is flagged", async () => {
   expect(items).toMatchObject([{ weightKg: toKg(52.5, "lb"), atTop: true }]);
 });
 
+test("a weight above the dial is planned at the top step", async () => {
+  await journal.dispatch(updateProfile({ dumbbellModel: "manual_b" }));
+  const workoutId = await journal.logSavedWorkout([createSetInLb(90)]);
+  await journal.dispatch(updateProfile({ dumbbellModel: "manual_a" }));
+  const report = await journal.readReport(workoutId);
+  const { items } = await journal.dispatch(planNext(report, "Chest"));
+  expect(items).toMatchObject([{ weightKg: toKg(52.5, "lb"), atTop: true }]);
+});
+
 test("the step is taken from the weight that most sets used", async () => {
   const { items } = await logAndPlan([20, 20, 40].map(createSetInLb));
   expect(items).toMatchObject([{ weightKg: toKg(22.5, "lb") }]);

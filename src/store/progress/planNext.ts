@@ -1,8 +1,8 @@
 import { readPlanItems } from "../../db/plans";
 import type { WorkoutWithSets } from "../../db/storedTotals";
 import {
-  oneStepHeavier,
   originOf,
+  raiseOneStep,
   type RaisedItem,
 } from "../../training/planNext";
 import { itemsAsDone } from "../../training/templates";
@@ -25,7 +25,7 @@ export function planNext(
     const planItems = await db.read((sql) => readPlanItems(sql, workout.id));
     const dial = selectDial(getState());
     const items = itemsAsDone(sets, planItems).map((item) =>
-      oneStepHeavier(item, dial),
+      raiseOneStep(item, dial),
     );
     const templates = selectOwnTemplates(getState());
     const plannedFrom = originOf(workout, templates);

@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import {
   EmptyState,
+  Group,
   IconButton,
   Screen,
   ScreenTitle,
@@ -16,6 +17,7 @@ import { useJournalSpanQuery } from "../../../store/progress/reads";
 import { space } from "../../../theme";
 import { Progress } from "../progress/Progress";
 import { ReadFailure } from "../progress/ReadFailure";
+import { ImportRow } from "../transfer/ImportRow";
 import { WorkoutList } from "./WorkoutList";
 
 const VIEWS = ["workouts", "progress"] as const;
@@ -41,15 +43,20 @@ export function Journal(): ReactElement {
       <Screen testID="journal" title={title} actions={logButton}>
         <ReadFailure of={read} />
         {trained === null && (
-          <EmptyState
-            icon={CalendarDays}
-            title={t("summary:noWorkouts")}
-            message={t("emptyHint")}
-            action={{
-              label: t("chooseWorkout"),
-              onPress: () => navigation.navigate("MuscleGroups"),
-            }}
-          />
+          <>
+            <EmptyState
+              icon={CalendarDays}
+              title={t("summary:noWorkouts")}
+              message={t("emptyHint")}
+              action={{
+                label: t("chooseWorkout"),
+                onPress: () => navigation.navigate("MuscleGroups"),
+              }}
+            />
+            <Group>
+              <ImportRow />
+            </Group>
+          </>
         )}
       </Screen>
     );
@@ -86,7 +93,7 @@ export function Journal(): ReactElement {
       contentStyle={styles.screen}
     >
       {view === "workouts" ? (
-        <WorkoutList header={header} />
+        <WorkoutList header={header} latestDay={trained.to} />
       ) : (
         <Progress header={header} trained={trained} />
       )}

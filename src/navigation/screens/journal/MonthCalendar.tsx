@@ -12,7 +12,11 @@ import {
 } from "../../../store/progress/reads";
 import { radius, space } from "../../../theme";
 import { addDays, startOfWeek } from "../../../training/dates";
-import { monthOf, spanOf, type DaySpan } from "../../../training/trends";
+import {
+  getCalendarEnd,
+  monthOf,
+  type DaySpan,
+} from "../../../training/trends";
 import type { LocalDay } from "../../../training/types";
 import {
   CalendarDay,
@@ -48,7 +52,7 @@ export function MonthCalendar({
   const { weekStart } = useServices().device;
   const workoutsPerDay = useWorkoutsPerDayQuery(month).data;
   const trained = useJournalSpanQuery().data ?? { from: today, to: today };
-  const reach = spanOf("all", today, trained);
+  const reach = { from: trained.from, to: getCalendarEnd(today, trained.to) };
   const week = Array.from({ length: 7 }, (_, index) =>
     addDays(startOfWeek(today, weekStart), index),
   );

@@ -11,8 +11,43 @@ import type { NextPlan } from "../../../store/progress/planNext";
 import { selectExerciseOf } from "../../../store/setup/selectors";
 import { deleteTemplate } from "../../../store/setup/thunks";
 import { space } from "../../../theme";
+import type { RaisedItem } from "../../../training/planNext";
 import type { Workout } from "../../../training/types";
+import { isSameWeight } from "../../../training/weights";
 import { ChangeBadge } from "../progress/ChangeBadge";
+
+function PlannedExercise({
+  item: { exerciseId, lastKg, weightKg, atTop },
+}: {
+  item: RaisedItem;
+}): ReactElement {
+  const { t } = useTranslation("journal");
+  const format = useFormat();
+  const exercise = useAppSelector(selectExerciseOf)(exerciseId);
+  const isChanged = !isSameWeight(lastKg, weightKg);
+  return (
+    <View accessible testID="planned-exercise" style={styles.row}>
+      <ExerciseThumbnail exercise={exercise} size={48} />
+      <View style={styles.details}>
+        <Text variant="labelSmall">{exercise.name}</Text>
+        <View style={styles.change}>
+          <Text variant="bodySmall" tone="muted">
+            {isChanged && `${format.weight(lastKg)} → `}
+            <Text variant="labelSmall">{format.weight(weightKg)}</Text>
+          </Text>
+          {!atTop && (
+            <ChangeBadge by={weightKg - lastKg} write={format.weight} />
+          )}
+        </View>
+        {atTop && (
+          <Text variant="caption" tone="muted">
+            {t(isChanged ? "plan.aboveTop" : "plan.atTop")}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
 
 interface PlanNextSheetProps {
   plan: NextPlan;
@@ -28,10 +63,8 @@ export function PlanNextSheet({
   onClose,
 }: PlanNextSheetProps): ReactElement {
   const { t } = useTranslation(["journal", "common"]);
-  const format = useFormat();
   const write = useWrite();
   const nameOf = useWorkoutName();
-  const exerciseOf = useAppSelector(selectExerciseOf);
 
   async function deletePlan(): Promise<void> {
     if (await write(deleteTemplate(plan.templateId))) onClose();
@@ -59,26 +92,8 @@ export function PlanNextSheet({
         })}
         {plan.replacesEarlier && ` ${t("plan.replaced")}`}
       </Text>
-      {plan.items.map(({ exerciseId, lastKg, weightKg, atTop }) => (
-        <View
-          key={exerciseId}
-          accessible
-          testID="planned-exercise"
-          style={styles.row}
-        >
-          <ExerciseThumbnail exercise={{ id: exerciseId }} size={48} />
-          <View style={styles.words}>
-            <Text variant="labelSmall">{exerciseOf(exerciseId).name}</Text>
-            <Text variant="bodySmall" tone="muted">
-              {!atTop && `${format.weight(lastKg)} → `}
-              <Text variant="labelSmall">{format.weight(weightKg)}</Text>
-              {atTop && ` · ${t("plan.atTop")}`}
-            </Text>
-          </View>
-          {!atTop && (
-            <ChangeBadge by={weightKg - lastKg} write={format.weight} />
-          )}
-        </View>
+      {plan.items.map((item) => (
+        <PlannedExercise key={item.exerciseId} item={item} />
       ))}
     </Sheet>
   );
@@ -86,5 +101,12 @@ export function PlanNextSheet({
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: space.md },
-  words: { flex: 1 },
+  details: { flex: 1 },
+  change: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: space.sm,
+  },
 });

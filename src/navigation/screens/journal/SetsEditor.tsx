@@ -11,6 +11,7 @@ import {
 } from "../../../components";
 import { ExercisePickerSheet } from "../../../components/exercise";
 import { SetEditorSheet } from "../../../components/workout/SetEditorSheet";
+import { SetRow } from "../../../components/workout/SetRow";
 import { useAppDispatch } from "../../../store/hooks";
 import { draftSets } from "../../../store/progress/draftSets";
 import { space } from "../../../theme";
@@ -19,7 +20,6 @@ import { trainerItem } from "../../../training/templates";
 import type { Lift, LoggedSet } from "../../../training/types";
 import { groupBy } from "../../../utils/collections";
 import { ExerciseHeading } from "./ExerciseHeading";
-import { SetTableRow } from "./SetTableRow";
 
 type ShownSet = TypedSet & Pick<LoggedSet, "type" | "source" | "note">;
 
@@ -51,12 +51,27 @@ export function SetsEditor<Entry extends ShownSet>({
   const byExercise = groupBy(sets, (set) => set.exerciseId);
 
   async function startAdding(exerciseId: string): Promise<void> {
-    setIsPicking(false);
-    const like =
+    const defaultSets =
       byExercise.get(exerciseId) ??
       (await dispatch(draftSets([trainerItem(exerciseId, 1)])));
-    setAdding(like.at(-1));
+    setAdding(defaultSets.at(-1));
   }
+
+  const addSheet = adding && (
+    <SetEditorSheet
+      set={{
+        ...adding,
+        setNo: (byExercise.get(adding.exerciseId)?.length ?? 0) + 1,
+      }}
+      exerciseSets={byExercise.get(adding.exerciseId)}
+      onSave={async (lift) => {
+        await onAdd(adding.exerciseId, lift);
+        setAdding(undefined);
+        setIsPicking(false);
+      }}
+      onClose={() => setAdding(undefined)}
+    />
+  );
 
   return (
     <View style={styles.exercises}>
@@ -66,7 +81,7 @@ export function SetsEditor<Entry extends ShownSet>({
           {ofExercise
             .map((set, index) => ({ ...set, setNo: index + 1 }))
             .map((set) => (
-              <SetTableRow
+              <SetRow
                 key={set.id}
                 set={set}
                 isRecord={recordSetIds?.includes(set.id)}
@@ -89,20 +104,14 @@ export function SetsEditor<Entry extends ShownSet>({
         title={t("addExercise")}
         onPick={({ id }) => void attempt(startAdding(id))}
         onClose={() => setIsPicking(false)}
-      />
-      {adding && (
-        <SetEditorSheet
-          set={{
-            ...adding,
-            setNo: (byExercise.get(adding.exerciseId)?.length ?? 0) + 1,
-          }}
-          onSave={async (lift) => await onAdd(adding.exerciseId, lift)}
-          onClose={() => setAdding(undefined)}
-        />
-      )}
+      >
+        {addSheet}
+      </ExercisePickerSheet>
+      {!isPicking && addSheet}
       {editing && (
         <SetEditorSheet
           set={editing}
+          exerciseSets={byExercise.get(editing.exerciseId)}
           onSave={async (lift) => await onEdit(editing, lift)}
           removal={{
             label: t("deleteSet"),

@@ -31,6 +31,7 @@ import {
 } from "../../../store/progress/journalThunks";
 import { noteWorkout } from "../../../store/progress/notes";
 import { useWorkoutReportQuery } from "../../../store/progress/reads";
+import { knownDurationSec } from "../../../training/pastWorkouts";
 import type { LoggedSet } from "../../../training/types";
 import { ReadFailure } from "../progress/ReadFailure";
 import { NewRecords } from "../records/NewRecords";
@@ -73,6 +74,9 @@ function SavedWorkout({
   const nameOf = useWorkoutName();
   const [sheet, setSheet] = useState<"date" | "share" | null>(null);
   const { id, localDay, challengeDay } = workout;
+  const date = format.day(localDay, "full");
+  // An import without a duration, such as one from FitNotes, has only a placeholder start time.
+  const hasStartTime = knownDurationSec(workout) !== null;
 
   async function askToDelete(message: string): Promise<void> {
     const agreed = await confirm({
@@ -95,7 +99,11 @@ function SavedWorkout({
   return (
     <Screen
       testID="workout-detail"
-      overline={`${format.day(localDay, "full")} · ${format.time(workout.startedAt, workout.utcOffsetMin)}`}
+      overline={
+        hasStartTime
+          ? `${date} · ${format.time(workout.startedAt, workout.utcOffsetMin)}`
+          : date
+      }
       title={nameOf(workout)}
       subtitle={
         challengeDay ? t("challengeDay", { day: challengeDay }) : undefined

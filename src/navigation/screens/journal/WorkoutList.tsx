@@ -1,40 +1,53 @@
 import { useNavigation } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 import { Button, EmptyState, SectionHeading } from "../../../components";
+import type { JournalEntry } from "../../../db/journal";
 import { useFormat } from "../../../hooks/useFormat";
 import { useToday } from "../../../hooks/useToday";
 import { useJournalInfiniteQuery } from "../../../store/progress/reads";
 import { size, space } from "../../../theme";
-import { monthOf, type DaySpan } from "../../../training/trends";
+import { getInitialMonth, type DaySpan } from "../../../training/trends";
 import type { LocalDay } from "../../../training/types";
 import { ReadFailure } from "../progress/ReadFailure";
 import { SavedWorkoutCard } from "../summary/SavedWorkoutCard";
 import { MonthCalendar } from "./MonthCalendar";
 
-/** The calendar, and below it the workouts of the chosen day or from the shown month back. */
+function renderEntry({ item }: { item: JournalEntry }): ReactElement {
+  return (
+    <View style={styles.entry}>
+      <SavedWorkoutCard testID="journal-row" workout={item} />
+    </View>
+  );
+}
+
+interface WorkoutListProps {
+  header: ReactElement;
+  /** The day of the journal's latest workout. */
+  latestDay: LocalDay;
+}
+
+/** The calendar, then the workouts of the selected day or of the displayed month and earlier. */
 export function WorkoutList({
   header,
-}: {
-  header: ReactElement;
-}): ReactElement {
+  latestDay,
+}: WorkoutListProps): ReactElement {
   const { t } = useTranslation("journal");
   const format = useFormat();
   const navigation = useNavigation();
   const today = useToday();
   const [chosenMonth, setMonth] = useState<DaySpan | null>(null);
   const [day, setDay] = useState<LocalDay | null>(null);
-  const month = chosenMonth ?? monthOf(today);
-  const isPast = month.to < today;
+  const month = chosenMonth ?? getInitialMonth(today, latestDay);
+  const hidesLaterWorkouts = month.to < latestDay && month.to < today;
 
-  const upToMonth = isPast ? { to: month.to } : {};
+  const upToMonth = hidesLaterWorkouts ? { to: month.to } : {};
   const read = useJournalInfiniteQuery(
     day ? { from: day, to: day } : upToMonth,
   );
   const entries = useMemo(() => read.data?.pages.flat(), [read.data]);
-  const monthTitle = isPast
+  const monthTitle = hidesLaterWorkouts
     ? t("upTo", { month: format.day(month.from, "monthYear") })
     : t("latest");
 
@@ -44,19 +57,16 @@ export function WorkoutList({
   }
 
   return (
-    <FlashList
+    <FlatList
       data={entries}
-      keyExtractor={(entry) => entry.id}
-      renderItem={({ item }) => (
-        <View style={styles.entry}>
-          <SavedWorkoutCard testID="journal-row" workout={item} />
-        </View>
-      )}
+      renderItem={renderEntry}
+      initialNumToRender={3}
+      maxToRenderPerBatch={4}
+      windowSize={5}
       onEndReached={() => {
         if (read.hasNextPage) void read.fetchNextPage();
       }}
       onEndReachedThreshold={1}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <View style={styles.header}>
@@ -72,7 +82,7 @@ export function WorkoutList({
             title={day ? format.day(day, "long") : monthTitle}
             style={styles.heading}
           >
-            {(day !== null || isPast) && (
+            {(day !== null || hidesLaterWorkouts) && (
               <Button
                 variant="plain"
                 size="small"

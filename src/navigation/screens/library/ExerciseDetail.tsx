@@ -13,7 +13,7 @@ import {
   View,
   type ScrollView,
 } from "react-native";
-import { Banner, Card, IconButton, Screen, Text } from "../../../components";
+import { Banner, Card, IconButton, Screen } from "../../../components";
 import { ExerciseVideo } from "../../../components/exercise";
 import { useWrite } from "../../../hooks/useWrite";
 import { useAppSelector } from "../../../store/hooks";
@@ -23,8 +23,10 @@ import { selectExerciseOf } from "../../../store/setup/selectors";
 import { space } from "../../../theme";
 import { ExerciseProgress } from "../progress/ExerciseProgress";
 import { Section } from "../progress/Section";
+import { ExerciseRecords } from "../records/ExerciseRecords";
 import { ExerciseFactBadges } from "./ExerciseFactBadges";
 import { ExerciseNoteRow } from "./ExerciseNoteRow";
+import { ExerciseTitle } from "./ExerciseTitle";
 import { MusclesWorked } from "./MusclesWorked";
 import { RemoveExerciseButton } from "./RemoveExerciseButton";
 import { Technique } from "./Technique";
@@ -71,14 +73,7 @@ export function ExerciseDetail({
       }
     >
       <View style={styles.top}>
-        <View style={styles.title}>
-          <Text variant="overline" tone="muted">
-            {t(`common:muscleGroup.${exercise.muscleGroup}`)}
-          </Text>
-          <Text role="heading" variant="cardTitle">
-            {exercise.name}
-          </Text>
-        </View>
+        <ExerciseTitle exercise={exercise} />
         {own?.archived && (
           <Banner
             icon={Archive}
@@ -114,7 +109,9 @@ export function ExerciseDetail({
           progressTop.current = nativeEvent.layout.y;
         }}
       >
-        <ExerciseProgress exerciseId={exerciseId} />
+        <ExerciseProgress exerciseId={exerciseId}>
+          <ExerciseRecords exerciseId={exerciseId} />
+        </ExerciseProgress>
       </View>
       {own && !own.archived && <RemoveExerciseButton exercise={own} />}
     </Screen>
@@ -123,5 +120,4 @@ export function ExerciseDetail({
 
 const styles = StyleSheet.create({
   top: { gap: space.md },
-  title: { gap: space.xs },
 });

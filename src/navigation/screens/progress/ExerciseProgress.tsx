@@ -1,5 +1,5 @@
 import ChartLine from "lucide-react-native/icons/chart-line";
-import { useState, type ReactElement } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Card, EmptyState, Group, Row } from "../../../components";
@@ -9,11 +9,10 @@ import { useExerciseSpanQuery } from "../../../store/progress/reads";
 import { useLatestOutingsQuery } from "../../../store/workout/reads";
 import { space } from "../../../theme";
 import {
+  getChartSpan,
   openingRange,
-  spanOf,
   type ChartRange,
 } from "../../../training/trends";
-import { ExerciseRecords } from "../records/ExerciseRecords";
 import { ExerciseChart } from "./ExerciseChart";
 import { ExerciseTiles } from "./ExerciseTiles";
 import { RangeControl } from "./RangeControl";
@@ -21,12 +20,16 @@ import { ReadFailure } from "./ReadFailure";
 import { Section } from "./Section";
 import { writeSets } from "./writeSets";
 
-/** The user's history with one exercise. */
+interface ExerciseProgressProps {
+  exerciseId: string;
+  /** Rendered between the chart and the latest sets, if the exercise has history. */
+  children?: ReactNode;
+}
+
 export function ExerciseProgress({
   exerciseId,
-}: {
-  exerciseId: string;
-}): ReactElement {
+  children,
+}: ExerciseProgressProps): ReactElement {
   const { t } = useTranslation("charts");
   const format = useFormat();
   const today = useToday();
@@ -51,7 +54,7 @@ export function ExerciseProgress({
   }
 
   const range = chosenRange ?? openingRange(today, trainedSpan);
-  const span = spanOf(range, today, trainedSpan);
+  const span = getChartSpan(range, today, trainedSpan);
   return (
     <View testID="exercise-progress" style={styles.column}>
       <Section title={t("yourProgress")}>
@@ -61,7 +64,7 @@ export function ExerciseProgress({
           <ExerciseChart exerciseId={exerciseId} span={span} />
         </Card>
       </Section>
-      <ExerciseRecords exerciseId={exerciseId} />
+      {children}
       {outings && (
         <Section title={t("latestSets")}>
           <Group>

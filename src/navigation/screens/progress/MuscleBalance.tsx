@@ -5,9 +5,14 @@ import { StyleSheet, View } from "react-native";
 import { Card, Group, Row, Text } from "../../../components";
 import { MuscleFigure } from "../../../components/exercise";
 import { useFormat } from "../../../hooks/useFormat";
+import { useToday } from "../../../hooks/useToday";
 import { radius, space, useTheme } from "../../../theme";
 import { REGION_MUSCLES, type RegionLoad } from "../../../training/balance";
+import { addDays } from "../../../training/dates";
 import { Section } from "./Section";
+
+/** A longer gap is shown as a date instead of a number of days. */
+const MAX_RELATIVE_DAYS = 60;
 
 export function MuscleBalance({
   loads,
@@ -18,6 +23,7 @@ export function MuscleBalance({
   const { colors } = useTheme();
   const format = useFormat();
   const navigation = useNavigation();
+  const today = useToday();
   const maxSetCount = Math.max(1, ...loads.map(({ setCount }) => setCount));
   const intensity = Object.fromEntries(
     loads.flatMap(({ region, setCount }) =>
@@ -25,6 +31,13 @@ export function MuscleBalance({
     ),
   );
   const neglected = loads.filter((load) => load.neglected);
+
+  function formatLastTrained(daysSince: number | null): string {
+    if (daysSince === null) return t("never");
+    return daysSince > MAX_RELATIVE_DAYS
+      ? t("lastTrainedOn", { day: format.day(addDays(today, -daysSince)) })
+      : t("daysAgo", { count: daysSince });
+  }
 
   return (
     <>
@@ -66,11 +79,7 @@ export function MuscleBalance({
                 key={region}
                 testID="neglected-group"
                 label={t(`common:muscleGroup.${region}`)}
-                hint={
-                  daysSince === null
-                    ? t("never")
-                    : t("daysAgo", { count: daysSince })
-                }
+                hint={formatLastTrained(daysSince)}
                 onPress={() =>
                   navigation.navigate("MuscleGroups", { group: region })
                 }

@@ -7,8 +7,8 @@ import { selectExerciseOf } from "../../../store/setup/selectors";
 import { space, useTheme } from "../../../theme";
 import { regionLoads } from "../../../training/balance";
 import {
+  getChartSpan,
   openingRange,
-  spanOf,
   type ChartRange,
   type DaySpan,
 } from "../../../training/trends";
@@ -30,7 +30,7 @@ export function Progress({ header, trained }: ProgressProps): ReactElement {
   const today = useToday();
   const exerciseOf = useAppSelector(selectExerciseOf);
   const [range, setRange] = useState<ChartRange>(openingRange(today, trained));
-  const span = spanOf(range, today, trained);
+  const span = getChartSpan(range, today, trained);
   const read = useExerciseActivityQuery(span);
 
   return (

@@ -2,23 +2,14 @@ import ChevronsUpDown from "lucide-react-native/icons/chevrons-up-down";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import {
-  Card,
-  Divider,
-  Group,
-  Icon,
-  Sheet,
-  Text,
-  TickRow,
-  Touchable,
-} from "../../../components";
+import { Card, Divider, Icon, Text, Touchable } from "../../../components";
 import { ExerciseThumbnail } from "../../../components/exercise";
-import { useFormat } from "../../../hooks/useFormat";
 import { useAppSelector } from "../../../store/hooks";
 import { selectExerciseOf } from "../../../store/setup/selectors";
 import { space } from "../../../theme";
 import type { ExerciseActivity } from "../../../training/balance";
 import type { DaySpan } from "../../../training/trends";
+import { ChartExerciseSheet } from "./ChartExerciseSheet";
 import { ExerciseChart } from "./ExerciseChart";
 import { Section } from "./Section";
 
@@ -33,7 +24,6 @@ export function StrengthChart({
   span,
 }: StrengthChartProps): ReactNode {
   const { t } = useTranslation("charts");
-  const format = useFormat();
   const exerciseOf = useAppSelector(selectExerciseOf);
   const [chosenId, setChosenId] = useState<string>();
   const [isChoosing, setIsChoosing] = useState(false);
@@ -61,22 +51,12 @@ export function StrengthChart({
         <ExerciseChart exerciseId={exercise.id} span={span} />
       </Card>
       {isChoosing && (
-        <Sheet title={t("chooseExercise")} onClose={() => setIsChoosing(false)}>
-          <Group>
-            {activity.map(({ exerciseId, lastDay }) => (
-              <TickRow
-                key={exerciseId}
-                label={exerciseOf(exerciseId).name}
-                hint={format.day(lastDay)}
-                selected={exerciseId === exercise.id}
-                onPress={() => {
-                  setChosenId(exerciseId);
-                  setIsChoosing(false);
-                }}
-              />
-            ))}
-          </Group>
-        </Sheet>
+        <ChartExerciseSheet
+          activity={activity}
+          selectedId={exercise.id}
+          onSelect={setChosenId}
+          onClose={() => setIsChoosing(false)}
+        />
       )}
     </Section>
   );

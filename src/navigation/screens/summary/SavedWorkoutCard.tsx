@@ -1,6 +1,6 @@
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import Star from "lucide-react-native/icons/star";
-import { memo, type ReactElement } from "react";
+import { memo, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Badge, Card, Text } from "../../../components";
@@ -14,6 +14,19 @@ import { selectExerciseOf } from "../../../store/setup/selectors";
 import { radius, space } from "../../../theme";
 import { WorkoutStats } from "./WorkoutStats";
 
+function RecordCountBadge({ workoutId }: { workoutId: string }): ReactNode {
+  const { t } = useTranslation("records");
+  // A covered list would otherwise refetch one count per row after every edit.
+  const { data: count = 0 } = useNewRecordCountQuery(workoutId, {
+    skip: !useIsFocused(),
+  });
+  return (
+    count > 0 && (
+      <Badge tone="record" icon={Star} label={t("count", { count })} />
+    )
+  );
+}
+
 interface SavedWorkoutCardProps {
   workout: JournalEntry;
   testID: string;
@@ -24,14 +37,11 @@ export const SavedWorkoutCard = memo(function SavedWorkoutCard({
   workout,
   testID,
 }: SavedWorkoutCardProps): ReactElement {
-  const { t } = useTranslation("records");
   const format = useFormat();
   const navigation = useNavigation();
   const getWorkoutName = useWorkoutName();
   const getExercise = useAppSelector(selectExerciseOf);
   const exercises = workout.exerciseIds.map((id) => getExercise(id));
-  // In a recycled list cell, `data` would still hold the previous workout's count.
-  const recordCount = useNewRecordCountQuery(workout.id).currentData ?? 0;
 
   return (
     <Card
@@ -45,13 +55,7 @@ export const SavedWorkoutCard = memo(function SavedWorkoutCard({
         <Text variant="overline" tone="muted" style={styles.fill}>
           {format.day(workout.localDay, "full")}
         </Text>
-        {recordCount > 0 && (
-          <Badge
-            tone="record"
-            icon={Star}
-            label={t("count", { count: recordCount })}
-          />
-        )}
+        <RecordCountBadge workoutId={workout.id} />
       </View>
       <View style={styles.titleRow}>
         {exercises[0] && (

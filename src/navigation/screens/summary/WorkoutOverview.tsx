@@ -9,7 +9,9 @@ import { selectExerciseOf } from "../../../store/setup/selectors";
 import type { WorkoutWithSets } from "../../../db/storedTotals";
 import { WorkoutStats } from "./WorkoutStats";
 
-const FIGURE_WIDTH = 176;
+const FIGURE_WIDTH = 160;
+/** With more muscles, the caption lists muscle groups instead. */
+const MAX_MUSCLE_LABELS = 4;
 
 // Memoized because the Summary re-renders on every keystroke in its note.
 const MusclesWorked = memo(function MusclesWorked({
@@ -21,6 +23,13 @@ const MusclesWorked = memo(function MusclesWorked({
   const primaryMuscles = new Set(
     exercises.flatMap((exercise) => exercise.primaryMuscles),
   );
+  const muscleGroups = new Set(
+    exercises.map((exercise) => exercise.muscleGroup),
+  );
+  const labels =
+    primaryMuscles.size > MAX_MUSCLE_LABELS
+      ? [...muscleGroups].map((group) => t(`muscleGroup.${group}`))
+      : [...primaryMuscles].map((muscle) => t(`muscle.${muscle}`));
   return (
     <View style={styles.muscles}>
       <MuscleFigure
@@ -32,9 +41,9 @@ const MusclesWorked = memo(function MusclesWorked({
         variant="caption"
         tone="muted"
         align="center"
-        numberOfLines={2}
+        maxFontSizeMultiplier={1.25}
       >
-        {[...primaryMuscles].map((muscle) => t(`muscle.${muscle}`)).join(", ")}
+        {labels.join(", ")}
       </Text>
     </View>
   );

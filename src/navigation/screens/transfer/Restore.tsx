@@ -37,17 +37,18 @@ export function Restore(): ReactElement {
   const replaces = useAppSelector(selectIsOnboarded);
   const [picked, setPicked] = useState<PickedBackup | null>(null);
 
-  function askAndRestore({ backup }: PickedBackup): void {
+  function confirmReplacement(): Promise<boolean> {
+    return confirm({
+      title: t("restore.confirmTitle"),
+      message: `${t("restore.replaces")} ${t("restore.final")}`,
+      confirmLabel: t("restore.action"),
+      destructive: true,
+    });
+  }
+
+  function runRestore({ backup }: PickedBackup): void {
     task.run(async (onProgress) => {
-      const agreed = await confirm({
-        title: t("restore.confirmTitle"),
-        message: replaces
-          ? `${t("restore.replaces")} ${t("restore.final")}`
-          : undefined,
-        confirmLabel: t("restore.action"),
-        destructive: replaces,
-      });
-      if (!agreed) return;
+      if (replaces && !(await confirmReplacement())) return;
       onProgress(0);
       const language = await dispatch(restore(backup, onProgress));
       toast(translator(language, "yourData")("restore.done"));
@@ -66,7 +67,7 @@ export function Restore(): ReactElement {
         replaces={replaces}
         task={task}
         onBack={() => setPicked(null)}
-        onRestore={() => askAndRestore(picked)}
+        onRestore={() => runRestore(picked)}
       />
     );
   }

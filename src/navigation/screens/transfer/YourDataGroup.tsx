@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import Archive from "lucide-react-native/icons/archive";
 import ArchiveRestore from "lucide-react-native/icons/archive-restore";
-import FileInput from "lucide-react-native/icons/file-input";
 import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
 import Share from "lucide-react-native/icons/share";
 import { useState, type ReactElement } from "react";
@@ -12,6 +11,7 @@ import { useFormat } from "../../../hooks/useFormat";
 import { useAppDispatch } from "../../../store/hooks";
 import { shareBackup, shareCsv } from "../../../store/transfer/thunks";
 import { useTheme } from "../../../theme";
+import { ImportRow } from "./ImportRow";
 
 type Export = "backup" | "csv";
 
@@ -67,12 +67,7 @@ export function YourDataGroup(): ReactElement {
         disabled={busyWith !== null}
         onPress={() => void share("csv")}
       />
-      <Row
-        icon={FileInput}
-        label={t("importWorkouts")}
-        hint={t("importHint")}
-        onPress={() => navigation.navigate("Import")}
-      />
+      <ImportRow />
     </Group>
   );
 }

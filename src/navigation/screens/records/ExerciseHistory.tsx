@@ -1,0 +1,22 @@
+import type { StaticScreenProps } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { Screen } from "../../../components";
+import { useAppSelector } from "../../../store/hooks";
+import { selectExerciseOf } from "../../../store/setup/selectors";
+import { ExerciseTitle } from "../library/ExerciseTitle";
+import { ExerciseProgress } from "../progress/ExerciseProgress";
+import { ExerciseRecords } from "./ExerciseRecords";
+
+/** A screen, not a sheet: on iOS the system share sheet would open underneath a nested sheet. */
+export function ExerciseHistory({
+  route,
+}: StaticScreenProps<{ exerciseId: string }>): ReactElement {
+  const exercise = useAppSelector(selectExerciseOf)(route.params.exerciseId);
+  return (
+    <Screen testID="exercise-history">
+      <ExerciseTitle exercise={exercise} />
+      <ExerciseRecords exerciseId={exercise.id} />
+      <ExerciseProgress exerciseId={exercise.id} />
+    </Screen>
+  );
+}
