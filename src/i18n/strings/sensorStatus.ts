@@ -19,7 +19,7 @@ export const sensorStatus = defineStrings({
       title: "Start the set now?",
       message: "Your reps so far will count.",
     },
-    manualEntry: "Enter weight and reps by hand for now.",
+    manualEntry: "Enter by hand for now.",
     dialReading: "Dial at {{weight}}",
     live: {
       ready: "Ready. Start lifting.",
@@ -40,7 +40,7 @@ export const sensorStatus = defineStrings({
       title: "Jumelez votre haltère",
       message: "Poids et répétitions automatiques.",
     },
-    notConnected: "Soulevez l’haltère pour l’activer",
+    notConnected: "Soulevez votre haltère",
     connectionLost: {
       title: "Connexion perdue",
       message: "Saisie manuelle jusqu’à la reconnexion.",
@@ -53,7 +53,7 @@ export const sensorStatus = defineStrings({
       title: "Commencer la série ?",
       message: "Les répétitions déjà faites compteront.",
     },
-    manualEntry: "Saisissez vos valeurs en attendant.",
+    manualEntry: "Saisie manuelle en attendant.",
     dialReading: "Molette sur {{weight}}",
     live: {
       ready: "Prêt. À vous de jouer.",
