@@ -23,7 +23,8 @@ test.each([
 });
 
 test("a fly gives way to other flies before any press", () => {
-  expect(idsFor("chest-fly").slice(0, 2).sort()).toEqual([
+  expect(idsFor("chest-fly").slice(0, 3).sort()).toEqual([
+    "decline-fly",
     "floor-fly",
     "incline-fly",
   ]);

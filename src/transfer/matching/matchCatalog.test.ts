@@ -46,6 +46,8 @@ test.each([
   ["DEVELOPPE COUCHE INCLINE (HALTERE)", "incline-press"],
   ["Sentadilla Búlgara", "bulgarian-split-squat"],
   ["Concentration Curl", "concentration-curl"],
+  ["Reverse Grip Concentration Curl (Dumbbell)", "reverse-concentration-curl"],
+  ["Decline Chest Fly (Dumbbell)", "decline-fly"],
   ["Step-up", "step-up"],
 ])("%s is %s", (name, exerciseId) => {
   expect(matchCatalog(name)).toEqual({ exerciseId, certain: true });

@@ -1,5 +1,4 @@
 import type { Motions } from "../../motion/types";
-import type { Pose } from "../../rig/pose";
 import {
   FLAT_BENCH,
   INCLINE_BENCH,
@@ -7,15 +6,12 @@ import {
   LIE_ON_INCLINE,
 } from "../stances";
 import { view } from "../views";
-import { LOCKOUT_FORM, NEUTRAL_LOCKOUT, PRONATED_LOCKOUT } from "./supinePoses";
-
-const LIE_ON_DECLINE: Pose = {
-  hips: [0, 71, 13],
-  lean: -103,
-  spine: -4,
-  nod: -4,
-  legs: { ankle: [11, 50, 82], knee: [0, 1, 0.5] },
-};
+import {
+  LIE_ON_DECLINE,
+  LOCKOUT_FORM,
+  NEUTRAL_LOCKOUT,
+  PRONATED_LOCKOUT,
+} from "./supinePoses";
 
 export const BENCH_PRESSES: Motions = {
   "bench-press": {

@@ -8,7 +8,7 @@ import {
   MAT,
 } from "../stances";
 import { view } from "../views";
-import { SUPINE_ON_MAT } from "./supinePoses";
+import { LIE_ON_DECLINE, SUPINE_ON_MAT } from "./supinePoses";
 
 const ABOVE_CHEST: Arm = {
   reach: [-0.08, 1, 0.06],
@@ -42,6 +42,16 @@ export const FLIES: Motions = {
     on: INCLINE_BENCH,
     views: [view(32, 20), view(-62, 20)],
     start: { ...LIE_ON_INCLINE, arms: ABOVE_CHEST },
+    moves: [OPEN_ARMS],
+    thumbnailMove: 0,
+    form: FLY_FORM,
+    rests: ["pelvis", "chest", "head"],
+  },
+  "decline-fly": {
+    rep: "lowerFirst",
+    on: { kind: "decline" },
+    views: [view(128, 26), view(168, 20)],
+    start: { ...LIE_ON_DECLINE, arms: ABOVE_CHEST },
     moves: [OPEN_ARMS],
     thumbnailMove: 0,
     form: FLY_FORM,

@@ -8,6 +8,14 @@ export const ABOVE_MAT = 1;
 /** `nod` extends the neck until the head rests on the mat. */
 export const SUPINE_ON_MAT: Pose = { ...LIE_ON_MAT, nod: -12 };
 
+export const LIE_ON_DECLINE: Pose = {
+  hips: [0, 71, 13],
+  lean: -103,
+  spine: -4,
+  nod: -4,
+  legs: { ankle: [11, 50, 82], knee: [0, 1, 0.5] },
+};
+
 /** Supine, with the palms towards the feet. */
 export const PRONATED_LOCKOUT: Arm = {
   reach: [1, 55.4, 0],
