@@ -1,16 +1,48 @@
 import type * as SQLite from "expo-sqlite";
-import type { Sql } from "../../db/sql";
+import type { Sql, SqlValue } from "../../db/sql";
+
+/** A statement with more parameters is a bulk insert: large, and rarely repeated. */
+export const MAX_CACHED_PARAM_COUNT = 200;
 
 export async function connectExpoSql(
   sqlite: Pick<typeof SQLite, "openDatabaseAsync">,
 ): Promise<Sql> {
   const database = await sqlite.openDatabaseAsync("detent.db");
+  // Reuse saves two asynchronous native calls per query: prepare and finalize.
+  const idleStatements = new Map<string, SQLite.SQLiteStatement>();
+
+  async function executeStatement<Row, Output>(
+    source: string,
+    params: readonly SqlValue[],
+    readResult: (
+      result: SQLite.SQLiteExecuteAsyncResult<Row>,
+    ) => Promise<Output>,
+  ): Promise<Output> {
+    const statement =
+      idleStatements.get(source) ?? (await database.prepareAsync(source));
+    // A statement has one cursor, so it leaves the cache while it runs.
+    idleStatements.delete(source);
+    let isReusable = false;
+    try {
+      const output = await readResult(
+        await statement.executeAsync<Row>([...params]),
+      );
+      isReusable = params.length <= MAX_CACHED_PARAM_COUNT;
+      return output;
+    } finally {
+      // After a failure, finalizeAsync rejects with SQLite's own error message.
+      if (isReusable) idleStatements.set(source, statement);
+      else await statement.finalizeAsync();
+    }
+  }
+
   return {
     exec: (script) => database.execAsync(script),
-    async run(statement, params = []) {
-      await database.runAsync(statement, [...params]);
-    },
-    all: (statement, params = []) =>
-      database.getAllAsync(statement, [...params]),
+    run: (source, params = []) =>
+      executeStatement(source, params, async () => undefined),
+    all: <Row>(source: string, params: readonly SqlValue[] = []) =>
+      executeStatement<Row, Row[]>(source, params, (result) =>
+        result.getAllAsync(),
+      ),
   };
 }
