@@ -24,8 +24,14 @@ const EXERCISE_SETS = `sets AS s INDEXED BY sets_best_first
 
 const SETS_AT_WEIGHT = `${EXERCISE_SETS} AND s.weightKey = parent.weightKey`;
 
-// A loose index scan: it seeks once per distinct (weightKey, reps) pair, so the
-// cost does not depend on how many sets share a pair.
+const ELIGIBLE_SETS_AT_PAIR = `${SETS_AT_WEIGHT} AND s.reps = parent.reps
+  AND s.completedAt <= ?2 AND s.workoutId <> ?3`;
+
+const NEXT_LOWER_REPS = `(SELECT max(s.reps) FROM ${SETS_AT_WEIGHT} AND s.reps < parent.reps)`;
+
+// A loose index scan over (weightKey, reps) pairs, so the cost does not depend
+// on how many sets share a pair. At each weight it stops at the first pair with
+// an eligible set, and only at the heaviest does it visit every pair.
 // ?1 is the exercise ids, ?2 the latest completedAt, ?3 a workout to exclude.
 const CONTENDERS = `
   WITH RECURSIVE weights (exerciseId, weightKey) AS (
@@ -35,24 +41,25 @@ const CONTENDERS = `
     SELECT exerciseId,
       (SELECT max(s.weightKey) FROM ${EXERCISE_SETS} AND s.weightKey < parent.weightKey)
     FROM weights AS parent WHERE weightKey IS NOT NULL
-  ), pairs (exerciseId, weightKey, reps) AS (
+  ), visited_pairs (exerciseId, weightKey, reps) AS (
     SELECT exerciseId, weightKey, (SELECT max(s.reps) FROM ${SETS_AT_WEIGHT})
-    FROM weights AS parent
+    FROM weights AS parent WHERE weightKey IS NOT NULL
     UNION ALL
-    SELECT exerciseId, weightKey,
-      (SELECT max(s.reps) FROM ${SETS_AT_WEIGHT} AND s.reps < parent.reps)
-    FROM pairs AS parent WHERE reps IS NOT NULL
-  ), earliest_per_pair AS (
-    SELECT sets.* FROM pairs AS parent CROSS JOIN sets ON (sets.workoutId, sets.id) = (
-      SELECT s.workoutId, s.id FROM ${SETS_AT_WEIGHT} AND s.reps = parent.reps
-        AND s.completedAt <= ?2 AND s.workoutId <> ?3
-      ORDER BY s.completedAt, s.sequence, s.id LIMIT 1)
+    SELECT exerciseId, weightKey, ${NEXT_LOWER_REPS} FROM visited_pairs AS parent
+    WHERE reps IS NOT NULL AND NOT EXISTS (SELECT 1 FROM ${ELIGIBLE_SETS_AT_PAIR})
+  ), best_pairs AS (
+    SELECT * FROM visited_pairs AS parent
+    WHERE EXISTS (SELECT 1 FROM ${ELIGIBLE_SETS_AT_PAIR})
+  ), heaviest_pairs (exerciseId, weightKey, reps) AS (
+    SELECT exerciseId, max(weightKey), reps FROM best_pairs GROUP BY exerciseId
+    UNION ALL
+    SELECT exerciseId, weightKey, ${NEXT_LOWER_REPS} FROM heaviest_pairs AS parent
+    WHERE reps IS NOT NULL
   )
-  SELECT * FROM earliest_per_pair
-  WHERE (exerciseId, weightKey, reps) IN (
-      SELECT exerciseId, weightKey, max(reps) FROM earliest_per_pair GROUP BY exerciseId, weightKey)
-    OR (exerciseId, weightKey) IN (
-      SELECT exerciseId, max(weightKey) FROM earliest_per_pair GROUP BY exerciseId)`;
+  SELECT sets.* FROM (SELECT * FROM best_pairs UNION SELECT * FROM heaviest_pairs) AS parent
+  CROSS JOIN sets ON (sets.workoutId, sets.id) = (
+    SELECT s.workoutId, s.id FROM ${ELIGIBLE_SETS_AT_PAIR}
+    ORDER BY s.completedAt, s.sequence, s.id LIMIT 1)`;
 
 /** The sets that can hold a record: the most reps at each weight, and the earliest of each rep count at the heaviest. */
 function readContenders(
@@ -80,17 +87,6 @@ export async function refreshRecords(
     JSON.stringify([...exerciseIds]),
   ]);
   await insertRows(sql, "records", COLUMNS, records);
-}
-
-export function readRecords(
-  sql: Sql,
-  exerciseIds: readonly string[],
-): Promise<PersonalRecord[]> {
-  return sql.all(
-    `SELECT * FROM records WHERE exerciseId ${IN_LIST}
-     ORDER BY exerciseId, kind DESC, weightKey DESC`,
-    [JSON.stringify(exerciseIds)],
-  );
 }
 
 /** The records that these sets of a workout broke when they were lifted. */
