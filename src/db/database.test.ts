@@ -2,7 +2,8 @@ import { connectFaultySql } from "../../dev/testing/faultySql";
 import { createMemorySql } from "../../dev/testing/memorySql";
 import { openDatabase } from "./database";
 import { readExerciseNotes, writeExerciseNote } from "./exerciseNotes";
-import { NewerDatabaseError } from "./migrate";
+import { MIGRATIONS, NewerDatabaseError } from "./migrate";
+import { emptyAllTables } from "./tables";
 
 let memorySql, connection;
 beforeEach(() => {
@@ -50,6 +51,61 @@ describe("migration", () => {
     await expect(openDatabase(connection)).rejects.toThrow(NewerDatabaseError);
     expect(Buffer.compare(await memorySql.fileBytes(), expectedBytes)).toBe(0);
   });
+});
+
+describe("a second migration", () => {
+  // SQLite cannot alter a constraint, so a migration rebuilds the table.
+  const REBUILD_TEMPLATES = `
+    CREATE TABLE new_templates (id TEXT PRIMARY KEY);
+    INSERT INTO new_templates SELECT id FROM templates;
+    DROP TABLE templates;
+    ALTER TABLE new_templates RENAME TO templates;`;
+
+  function readTemplateItems() {
+    return connection.all("SELECT * FROM template_items");
+  }
+
+  beforeEach(async () => {
+    await openDatabase(connection);
+    await connection.exec(`
+      INSERT INTO templates VALUES ('own', 'Own', 'legs', NULL, 1);
+      INSERT INTO template_items VALUES ('own', 0, 'squat', 3, 10, NULL, 0);`);
+  });
+
+  test("keeps the child rows of a table that it rebuilds", async () => {
+    await openDatabase(connection, [...MIGRATIONS, REBUILD_TEMPLATES]);
+    expect(await readTemplateItems()).toHaveLength(1);
+  });
+
+  test("leaves foreign keys enforced", async () => {
+    await openDatabase(connection, [...MIGRATIONS, REBUILD_TEMPLATES]);
+    await connection.run("DELETE FROM templates");
+    expect(await readTemplateItems()).toEqual([]);
+  });
+
+  test("leaves a schema that emptyAllTables can empty", async () => {
+    const db = await openDatabase(connection, [
+      ...MIGRATIONS,
+      REBUILD_TEMPLATES,
+    ]);
+    await db.write(emptyAllTables);
+    expect(await readTemplateItems()).toEqual([]);
+  });
+
+  test("is rolled back if it orphans a row", async () => {
+    await expect(
+      openDatabase(connection, [...MIGRATIONS, "DELETE FROM templates"]),
+    ).rejects.toThrow("foreign key of table template_items");
+    expect(await connection.all("SELECT * FROM templates")).toHaveLength(1);
+  });
+});
+
+test("emptyAllTables keeps every table and index definition", async () => {
+  const db = await openDatabase(connection);
+  const statement = "SELECT name, sql FROM sqlite_schema ORDER BY name";
+  const expectedSchema = await connection.all(statement);
+  await db.write(emptyAllTables);
+  expect(await connection.all(statement)).toEqual(expectedSchema);
 });
 
 describe("the query queue", () => {

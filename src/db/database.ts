@@ -1,6 +1,12 @@
 import { createQueue } from "../utils/queue";
-import { migrate } from "./migrate";
+import { migrate, MIGRATIONS } from "./migrate";
 import type { Sql } from "./sql";
+
+/**
+ * An upper bound, filled on demand. With SQLite's default of 2 MB, a large
+ * import or restore evicts and rewrites the same index pages many times.
+ */
+const PAGE_CACHE_KIB = 32_000;
 
 type Work<Result> = (sql: Sql) => Promise<Result>;
 
@@ -31,13 +37,20 @@ async function runInTransaction<Result>(
 }
 
 /** Migrates the connection and puts it behind one queue, so that transactions never overlap. */
-export async function openDatabase(sql: Sql): Promise<Database> {
+export async function openDatabase(
+  sql: Sql,
+  migrations: readonly string[] = MIGRATIONS,
+): Promise<Database> {
+  // Foreign keys are off during migration. Otherwise the DROP TABLE of a table
+  // rebuild would cascade, and delete every row that refers to that table.
   await sql.exec(`
     PRAGMA journal_mode = WAL;
-    PRAGMA foreign_keys = ON;
     PRAGMA secure_delete = ON;
+    PRAGMA cache_size = -${PAGE_CACHE_KIB};
+    PRAGMA foreign_keys = OFF;
   `);
-  await runInTransaction(sql, migrate);
+  await runInTransaction(sql, () => migrate(sql, migrations));
+  await sql.exec("PRAGMA foreign_keys = ON");
 
   const enqueue = createQueue();
   return {

@@ -1,8 +1,8 @@
 import { FIRST_SCHEMA } from "./migrations/001-first-schema";
-import type { Sql } from "./sql";
+import { findForeignKeyViolation, type Sql } from "./sql";
 
 /** Version n is reached by the nth script. A released script never changes. */
-const MIGRATIONS: readonly string[] = [FIRST_SCHEMA];
+export const MIGRATIONS: readonly string[] = [FIRST_SCHEMA];
 
 export class NewerDatabaseError extends Error {
   constructor(version: number) {
@@ -11,12 +11,22 @@ export class NewerDatabaseError extends Error {
   }
 }
 
-export async function migrate(sql: Sql): Promise<void> {
+/** Runs the pending `migrations` in the caller's transaction, with foreign keys off. */
+export async function migrate(
+  sql: Sql,
+  migrations: readonly string[],
+): Promise<void> {
   const [row] = await sql.all<{ user_version: number }>("PRAGMA user_version");
   const version = row?.user_version ?? 0;
-  if (version > MIGRATIONS.length) throw new NewerDatabaseError(version);
-  if (version === MIGRATIONS.length) return;
+  if (version > migrations.length) throw new NewerDatabaseError(version);
+  if (version === migrations.length) return;
 
-  for (const script of MIGRATIONS.slice(version)) await sql.exec(script);
-  await sql.exec(`PRAGMA user_version = ${MIGRATIONS.length}`);
+  for (const script of migrations.slice(version)) await sql.exec(script);
+  const violation = await findForeignKeyViolation(sql);
+  if (violation) {
+    throw new Error(
+      `The migration from version ${version} violates a foreign key of table ${violation.table}.`,
+    );
+  }
+  await sql.exec(`PRAGMA user_version = ${migrations.length}`);
 }

@@ -1,6 +1,15 @@
 import { launchTestApp } from "../../dev/testing";
+import {
+  DUMBBELL_MODELS,
+  LANGUAGES,
+  LEVELS,
+  MUSCLE_GROUPS,
+  UNITS,
+} from "../catalog/types";
+import { CHALLENGE_DAYS } from "../catalog/workouts";
 import { restartChallenge, startChallenge } from "../store/challenge/thunks";
 import { keepSwap, saveTemplate } from "../store/setup/thunks";
+import { REST_SEC, TARGET_REPS, TARGET_SETS } from "../training/limits";
 import { trainerItem } from "../training/templates";
 import { readProfile, writeProfile } from "./profile";
 
@@ -89,6 +98,30 @@ test.each([
     "FOREIGN KEY constraint",
   );
 });
+
+test.each([
+  ["profile", "units", UNITS],
+  ["profile", "language", LANGUAGES],
+  ["profile", "dumbbellModel", DUMBBELL_MODELS],
+  ["profile", "experience", LEVELS],
+  ["profile", "restDefaultSec", REST_SEC],
+  ["templates", "muscleGroup", MUSCLE_GROUPS],
+  ["template_items", "targetSets", TARGET_SETS],
+  ["template_items", "targetReps", TARGET_REPS],
+  ["plan_items", "targetSets", TARGET_SETS],
+  ["plan_items", "targetReps", TARGET_REPS],
+  ["plan_positions", "restSec", REST_SEC],
+  ["enrollments", "currentDay", [CHALLENGE_DAYS.length]],
+])(
+  "%s.%s accepts the app's own values and limits",
+  async (table, column, values) => {
+    for (const value of Object.values(values)) {
+      await expect(
+        sql.run(`UPDATE ${table} SET ${column} = ?`, [value]),
+      ).resolves.toBeUndefined();
+    }
+  },
+);
 
 test("an INTEGER column rejects a fraction", async () => {
   await expect(sql.run("UPDATE sets SET reps = 1.5")).rejects.toThrow(

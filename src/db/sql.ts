@@ -4,6 +4,7 @@ export type SqlValue = string | number | null;
 export interface Sql {
   /** Runs a script of statements that take no parameters. */
   exec(script: string): Promise<void>;
+  /** Runs a statement that returns no rows. */
   run(statement: string, params?: readonly SqlValue[]): Promise<void>;
   all<Row>(statement: string, params?: readonly SqlValue[]): Promise<Row[]>;
 }
@@ -94,4 +95,13 @@ export function updateRows<Column extends string>(
       UPDATE ${table} SET ${updates.join()}
       FROM changed WHERE ${table}.id = changed.id`,
   );
+}
+
+export async function findForeignKeyViolation(
+  sql: Sql,
+): Promise<{ table: string } | undefined> {
+  const [violation] = await sql.all<{ table: string }>(
+    "PRAGMA foreign_key_check",
+  );
+  return violation;
 }

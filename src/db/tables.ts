@@ -1,11 +1,27 @@
 import type { Sql } from "./sql";
 
-/** Asks SQLite for the tables, so that a new one cannot be forgotten. */
+interface SchemaEntry {
+  type: string;
+  name: string;
+  definition: string;
+}
+
+/**
+ * Drops and recreates every table in `sqlite_schema`, and defers foreign keys
+ * to the end of the caller's transaction. DROP TABLE frees whole pages, whereas
+ * DELETE visits each row of a table that has a foreign key.
+ */
 export async function emptyAllTables(sql: Sql): Promise<void> {
-  // Newest first puts children before parents, which spares the cascades.
-  const tables = await sql.all<{ name: string }>(
-    "SELECT name FROM sqlite_schema WHERE type = 'table' ORDER BY rowid DESC",
+  const entries = await sql.all<SchemaEntry>(
+    `SELECT type, name, sql AS definition FROM sqlite_schema
+     WHERE type <> 'view' AND name NOT GLOB 'sqlite_*' ORDER BY rowid`,
   );
+  // Reverse creation order drops child tables first, so no cascade runs.
+  const dropStatements = entries
+    .filter(({ type }) => type === "table")
+    .map(({ name }) => `DROP TABLE "${name}"`)
+    .reverse();
+  const createStatements = entries.map(({ definition }) => definition);
   await sql.exec("PRAGMA defer_foreign_keys = ON");
-  for (const { name } of tables) await sql.run(`DELETE FROM "${name}"`);
+  await sql.exec([...dropStatements, ...createStatements].join(";"));
 }

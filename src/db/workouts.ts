@@ -83,3 +83,10 @@ export async function readLastTrainingDay(sql: Sql): Promise<LocalDay | null> {
   );
   return row?.day ?? null;
 }
+
+export async function readTotalSetCount(sql: Sql): Promise<number> {
+  const [row] = await sql.all<{ setCount: number | null }>(
+    "SELECT sum(setCount) AS setCount FROM workouts",
+  );
+  return row?.setCount ?? 0;
+}

@@ -1,7 +1,12 @@
 import { queueHealthWork } from "../../db/healthQueue";
 import { readPairedDevice, writePairedDevice } from "../../db/pairedDevice";
 import { readLiveWorkout } from "../../db/plans";
-import { insertRows, type Sql, type SqlValue } from "../../db/sql";
+import {
+  findForeignKeyViolation,
+  insertRows,
+  type Sql,
+  type SqlValue,
+} from "../../db/sql";
 import { emptyAllTables } from "../../db/tables";
 import { insertWorkouts } from "../../db/workouts";
 import { newWorkout } from "../../training/workoutLife";
@@ -64,9 +69,7 @@ export async function restoreBackup(
       : error;
   }
   // Foreign keys are deferred, and a failed COMMIT would not name the table.
-  const [violation] = await sql.all<{ table: string }>(
-    "PRAGMA foreign_key_check",
-  );
+  const violation = await findForeignKeyViolation(sql);
   if (violation) {
     throw new TransferError({
       code: "damagedBackup",
