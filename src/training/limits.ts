@@ -5,6 +5,8 @@ export interface Range {
 
 /** Binds what the user enters, not what is imported. */
 export const REPS: Range = { min: 0, max: 100 };
+/** Bounds every logged weight, whether typed or imported. */
+export const WEIGHT_KG: Range = { min: 0, max: 5000 };
 export const TARGET_SETS: Range = { min: 1, max: 10 };
 export const TARGET_REPS: Range = { min: 1, max: 50 };
 export const REST_SEC: Range = { min: 15, max: 300 };

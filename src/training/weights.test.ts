@@ -54,6 +54,12 @@ describe("snapToDial", () => {
 });
 
 describe("correctedWeight", () => {
+  test("clamps a retyped off-dial weight to 5000 kg", () => {
+    expect(correctedWeight(999_999, lbToKg(22.5), getDial("manual_b"))).toBe(
+      5000,
+    );
+  });
+
   test("snaps the new weight of a set that was on the dial", () => {
     expect(correctedWeight(lbToKg(23), lbToKg(20), getDial("manual_b"))).toBe(
       lbToKg(25),

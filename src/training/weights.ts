@@ -1,4 +1,5 @@
 import type { ExerciseFacts, Units } from "../catalog/types";
+import { clamp, WEIGHT_KG } from "./limits";
 import type { DialSteps } from "./types";
 
 const KG_PER_LB = 0.45359237;
@@ -60,11 +61,13 @@ export function stepBelow(
   return steps.findLast((step) => weightKey(step) < weightKey(weightKg));
 }
 
-/** A logged set's retyped weight snaps, unless it was off the dial already. */
+/** Snaps `typedKg` to `steps` if `loggedKg` is one of them, and otherwise clamps it to `WEIGHT_KG`. */
 export function correctedWeight(
   typedKg: number,
   loggedKg: number,
   steps: DialSteps,
 ): number {
-  return isOnDial(loggedKg, steps) ? snapToDial(typedKg, steps) : typedKg;
+  return isOnDial(loggedKg, steps)
+    ? snapToDial(typedKg, steps)
+    : clamp(typedKg, WEIGHT_KG);
 }

@@ -1,9 +1,17 @@
-import type { Range } from "../training/limits";
+import { WEIGHT_KG, type Range } from "../training/limits";
+
+export const MAX_FILE_MB = 50;
+export const MAX_FILE_BYTES = MAX_FILE_MB * 1_000_000;
+/** Limits the history after an import, so that its backup stays under `MAX_FILE_BYTES`. */
+export const MAX_SET_COUNT = 200_000;
 
 // Far past anything that a person logs. A value outside them is a damaged one.
 export const FILE_REPS: Range = { min: 0, max: 100_000 };
-/** In the file's own unit. Assisted exercises are logged below zero. */
-export const FILE_WEIGHT: Range = { min: -5000, max: 5000 };
+/** Assisted exercises are logged with a negative weight. */
+export const FILE_WEIGHT_KG: Range = {
+  min: -WEIGHT_KG.max,
+  max: WEIGHT_KG.max,
+};
 export const FILE_DURATION_SEC: Range = { min: 1, max: 10 * 366 * 86_400 };
 export const FILE_INSTANT: Range = { min: 0, max: Date.UTC(2200, 0) };
 export const UTC_OFFSET_MIN: Range = { min: -18 * 60, max: 18 * 60 };

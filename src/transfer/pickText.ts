@@ -1,8 +1,6 @@
 import type { Files } from "../services/files/types";
+import { MAX_FILE_BYTES, MAX_FILE_MB } from "./limits";
 import { TransferError } from "./problems";
-
-const LIMIT_MB = 50;
-export const MAX_FILE_BYTES = LIMIT_MB * 1_000_000;
 
 function decode(bytes: Uint8Array): string {
   try {
@@ -23,7 +21,7 @@ export async function pickText(
   const file = await files.pick().catch(refuseUnreadable);
   if (!file) return null;
   if (file.size > MAX_FILE_BYTES) {
-    throw new TransferError({ code: "tooLarge", limitMb: LIMIT_MB });
+    throw new TransferError({ code: "tooLarge", limitMb: MAX_FILE_MB });
   }
   const text = decode(await file.bytes().catch(refuseUnreadable));
   if (!/\S/.test(text)) throw new TransferError({ code: "emptyFile" });

@@ -4,6 +4,8 @@ export const fileProblems = defineStrings({
   en: {
     tooLarge:
       "This file is larger than {{limitMb}} MB, the most that Detent reads.",
+    historyFull:
+      "This file would take your journal past {{maxSetCount, number}} sets, too many to back up. Remove its oldest rows and try again.",
     emptyFile: "This file is empty. Export it again.",
     unreadableFile:
       "This file couldn’t be opened. If it is in a cloud drive, download it first.",
@@ -55,6 +57,8 @@ export const fileProblems = defineStrings({
   fr: {
     tooLarge:
       "Ce fichier dépasse {{limitMb}} Mo, la taille maximale que Detent peut lire.",
+    historyFull:
+      "Avec ce fichier, le journal dépasserait {{maxSetCount, number}} séries, trop pour une sauvegarde. Supprimez ses lignes les plus anciennes et réessayez.",
     emptyFile: "Ce fichier est vide. Exportez-le à nouveau.",
     unreadableFile:
       "Impossible d’ouvrir ce fichier. S’il est dans le cloud, téléchargez-le d’abord.",
@@ -110,6 +114,8 @@ export const fileProblems = defineStrings({
   de: {
     tooLarge:
       "Diese Datei ist größer als {{limitMb}} MB. Mehr kann Detent nicht lesen.",
+    historyFull:
+      "Mit dieser Datei hättest du mehr als {{maxSetCount, number}} Sätze, zu viele für ein Backup. Entferne die ältesten Zeilen und versuche es noch einmal.",
     emptyFile: "Diese Datei ist leer. Exportiere sie noch einmal.",
     unreadableFile:
       "Diese Datei ließ sich nicht öffnen. Liegt sie in einer Cloud, lade sie zuerst herunter.",
@@ -165,6 +171,8 @@ export const fileProblems = defineStrings({
   es: {
     tooLarge:
       "Este archivo supera los {{limitMb}} MB, el máximo que lee Detent.",
+    historyFull:
+      "Con este archivo tendrías más de {{maxSetCount, number}} series, demasiadas para una copia de seguridad. Quita sus filas más antiguas y vuelve a intentarlo.",
     emptyFile: "Este archivo está vacío. Vuelve a exportarlo.",
     unreadableFile:
       "No se pudo abrir este archivo. Si está en la nube, descárgalo primero.",
@@ -219,6 +227,8 @@ export const fileProblems = defineStrings({
   it: {
     tooLarge:
       "Questo file supera i {{limitMb}} MB, il massimo che Detent può leggere.",
+    historyFull:
+      "Con questo file avresti più di {{maxSetCount, number}} serie, troppe per un backup. Rimuovi le righe più vecchie e riprova.",
     emptyFile: "Questo file è vuoto. Esportalo di nuovo.",
     unreadableFile:
       "Impossibile aprire questo file. Se è nel cloud, scaricalo prima.",

@@ -3,7 +3,8 @@ import fc from "fast-check";
 import Papa from "papaparse";
 import { createTestServices } from "../../../dev/testing";
 import { LANGUAGES } from "../../catalog/types";
-import { MAX_FILE_BYTES } from "../../transfer/pickText";
+import { WEIGHT_KG } from "../../training/limits";
+import { MAX_FILE_BYTES, MAX_SET_COUNT } from "../../transfer/limits";
 import { problemMessage } from "../../transfer/problemMessage";
 import { launchStore } from "../launch";
 import {
@@ -251,6 +252,18 @@ test("a file past the limit is refused unread", async () => {
   expect(bytes).not.toHaveBeenCalled();
 });
 
+test("an import that would exceed MAX_SET_COUNT is refused", async () => {
+  const app = await phone();
+  await app.importFile(fixture("strong"));
+  await app.all(
+    `UPDATE workouts SET setCount = ${MAX_SET_COUNT} WHERE rowid = 1`,
+  );
+  const { problem } = await app
+    .importFile(fixture("hevy"))
+    .catch((error) => error);
+  expect(problemMessage(problem, "en")).toContain("past 200,000 sets");
+});
+
 describe("the CSV export", () => {
   const awkward = fc
     .array(
@@ -314,6 +327,18 @@ describe("the CSV export", () => {
       ),
       { seed: 8, numRuns: 20, examples: [["=1+1", "'=A1", false, "lb"]] },
     ));
+
+  test.each([
+    ["the maximum weight, written in pounds", `weightKg = ${WEIGHT_KG.max}`],
+    ["an unknown exercise id", "exerciseId = 'future-press'"],
+  ])("can be imported when its sets have %s", async (_name, assignment) => {
+    const source = await phone({ units: "lb" });
+    const { setCount } = await source.importFile(fixture("strong"));
+    await source.all(`UPDATE sets SET ${assignment}`);
+    const target = await phone();
+    const plan = await target.importFile(await source.exportFile(false));
+    expect(plan.setCount).toBe(setCount);
+  });
 
   test("is not offered as an empty file", async () => {
     const app = await phone();

@@ -73,25 +73,25 @@ function checkEach<Row>(
   table: TableName,
   column: string,
   rows: readonly Row[],
-  isSound: (row: Row, index: number) => unknown,
+  isValid: (row: Row, index: number) => unknown,
 ): void {
-  const index = rows.findIndex((row, at) => !isSound(row, at));
+  const index = rows.findIndex((row, rowIndex) => !isValid(row, rowIndex));
   if (index >= 0) throw createDamageError(table, index, column);
 }
 
-/** What the app relies on, and the database's own constraints would let through. */
-function checkLinks(tables: Tables): void {
+/**
+ * Checks the invariants that the schema's constraints do not enforce. An unknown
+ * `exerciseId` is valid: it may come from the catalog of a later release.
+ */
+function checkInvariants(tables: Tables): void {
   const { profile, workouts, sets, enrollments, plan_positions } = tables;
   if (profile.length !== 1) throw createDamageError("profile");
 
-  const own = tables.own_exercises;
-  const ownIds = new Set(own.map(({ id }) => id));
-  checkEach("own_exercises", "id", own, ({ id }) => !bundledFacts(id));
   checkEach(
-    "sets",
-    "exerciseId",
-    sets,
-    ({ exerciseId }) => ownIds.has(exerciseId) || bundledFacts(exerciseId),
+    "own_exercises",
+    "id",
+    tables.own_exercises,
+    ({ id }) => !bundledFacts(id),
   );
 
   const setIds = new Map<string, Set<string>>();
@@ -140,6 +140,6 @@ export function parseBackup(text: string): Backup {
       readRows(table, contents.tables[table]),
     ]),
   ) as Tables;
-  checkLinks(tables);
+  checkInvariants(tables);
   return { createdAt: contents.createdAt, tables };
 }

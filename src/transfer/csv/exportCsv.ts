@@ -55,7 +55,7 @@ function writeWeight(weightKg: number, style: CsvStyle): string {
   return style.decimalComma ? clear.replace(".", ",") : clear;
 }
 
-function rowsOf(
+function buildRows(
   workout: Workout,
   sets: readonly LoggedSet[],
   style: CsvStyle,
@@ -66,7 +66,8 @@ function rowsOf(
     [
       date,
       name,
-      style.exerciseOf(set.exerciseId).name,
+      // An unknown exercise may have no name, and import rejects an unnamed set.
+      style.exerciseOf(set.exerciseId).name || set.exerciseId,
       style.exerciseOf(set.exerciseId).muscleGroup,
       set.setNo,
       set.type,
@@ -105,7 +106,7 @@ export async function exportCsv(
     const ids = chunk.map(({ id }) => id);
     const sets = groupBy(await readSets(sql, ids), (set) => set.workoutId);
     const rows = chunk.flatMap((workout) =>
-      rowsOf(workout, sets.get(workout.id) ?? [], style),
+      buildRows(workout, sets.get(workout.id) ?? [], style),
     );
     parts.push(Papa.unparse(rows, layout));
   }

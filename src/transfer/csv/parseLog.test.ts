@@ -242,6 +242,12 @@ test.each([
     { code: "surplusCells", row: 2 },
     fixture("fitnotes").replace("25.0", "25,0"),
   ],
+  [
+    { code: "surplusCells", row: 5 },
+    fixture("fitnotes")
+      .replace("Comment", "Comment,Remarks")
+      .replace('"Easy', 'checked,"Easy'),
+  ],
   [{ code: "brokenQuotes", row: 2 }, strong({}, {}).replace("Curl", '"Curl')],
   [{ code: "missingColumn", column: "reps" }, strong({}).replace("Reps", "X")],
   [{ code: "repeatedColumn" }, `${HEADER};Reps\n2024-01-31;A;Curl;1;5;5;6`],

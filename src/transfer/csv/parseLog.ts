@@ -22,7 +22,7 @@ import type {
   Tracker,
   TrainingLog,
 } from "./types";
-import { weightReader } from "./weights";
+import { createWeightReader } from "./weights";
 
 const REST_MARK = /^(rest timer|ruhezeit)$|repos|descanso|riposo|recupero/;
 const NOTE_MARK = /^(note|notiz|nota)$/;
@@ -88,7 +88,7 @@ function exerciseReader(tracker: Tracker): (row: Row) => FileExercise {
 function createSetReader(table: Table): (row: Row) => FileSet | SkipReason {
   const { tracker } = table.header;
   const readExercise = exerciseReader(tracker);
-  const readWeight = weightReader(table);
+  const readWeight = createWeightReader(table);
   const foldMark = remembering(fold);
   const readRepCount = remembering(readReps);
   const readRpe = remembering(readNumber);

@@ -64,9 +64,11 @@ function isWord(cell = ""): boolean {
  */
 function rejoinFitNotes(cells: string[], header: Header): string[] {
   const { exercise = 0, weight = 0, note } = header.at;
-  const spare = cells.length - header.titledWidth;
+  // If a column was added after the comment, either cell of a shifted row could be the comment.
+  if (note !== undefined && note < header.titledWidth - 1) return cells;
+  const surplusCount = cells.length - header.titledWidth;
   const shift = cells.slice(weight).findIndex((cell) => !isWord(cell));
-  if (shift > 0 && shift <= spare) {
+  if (shift > 0 && shift <= surplusCount) {
     const parts = cells.slice(exercise, exercise + shift + 1);
     cells.splice(exercise, parts.length, parts.join());
   }

@@ -1,5 +1,6 @@
 import type { Units } from "../../catalog/types";
-import { FILE_WEIGHT, within } from "../limits";
+import { toKg } from "../../training/weights";
+import { FILE_WEIGHT_KG, within } from "../limits";
 import { cellError } from "../problems";
 import { fold, remembering } from "../../utils/text";
 import { readAsThousands, readNumber } from "./numbers";
@@ -21,7 +22,7 @@ function withoutUnit(text: string): string {
 
 /** `1,250` could be a leg press, but `22.046` is no weight unless it is a decimal. */
 function plausibleThousands(figure: string): number | null {
-  return within(readAsThousands(figure), FILE_WEIGHT);
+  return within(readAsThousands(figure), FILE_WEIGHT_KG);
 }
 
 /** The decimal mark, if the weights that leave no doubt agree on one. */
@@ -39,7 +40,7 @@ function decimalMarkOf({ rows, delimiter }: Table): string | null {
   return marks.size === 1 ? [...marks].join() : null;
 }
 
-export function weightReader(table: Table): (row: Row) => Weight {
+export function createWeightReader(table: Table): (row: Row) => Weight {
   let decimalMark: string | null | undefined;
   const unitsIn = remembering((text) => unitsNamed(fold(text)));
 
@@ -53,7 +54,7 @@ export function weightReader(table: Table): (row: Row) => Weight {
       if (!decimalMark) return "ambiguousWeight";
       if (!figure.includes(decimalMark)) return { weight: thousands, units };
     }
-    const weight = within(readNumber(figure), FILE_WEIGHT);
+    const weight = readNumber(figure);
     return weight === null ? "badWeight" : { weight, units };
   });
 
@@ -63,6 +64,10 @@ export function weightReader(table: Table): (row: Row) => Weight {
     const stated = row.text("units");
     const rowUnits = stated ? unitsIn(stated) : table.header.units;
     if (stated && !rowUnits) throw cellError("badUnit", row.cell("units"));
-    return { weight: read.weight, units: read.units ?? rowUnits };
+    const units = read.units ?? rowUnits;
+    if (within(toKg(read.weight, units ?? "kg"), FILE_WEIGHT_KG) === null) {
+      throw cellError("badWeight", row.cell("weight"));
+    }
+    return { weight: read.weight, units };
   };
 }

@@ -5,13 +5,15 @@ import { importedSetId, insertImportBatch } from "../../db/imports";
 import { writeOwnExercises } from "../../db/ownExercises";
 import { readProfile } from "../../db/profile";
 import type { Sql } from "../../db/sql";
-import { insertWorkouts } from "../../db/workouts";
+import { insertWorkouts, readTotalSetCount } from "../../db/workouts";
 import type { Services } from "../../services/types";
 import { MINUTE, SECOND, utcOffsetAt } from "../../training/dates";
 import type { NewSet, Workout } from "../../training/types";
 import { newWorkout, nextSequence } from "../../training/workoutLife";
 import { groupBy } from "../../utils/collections";
+import { MAX_SET_COUNT } from "../limits";
 import { muscleGroupNamed } from "../matching/guessMuscleGroup";
+import { TransferError } from "../problems";
 import { storeSets, type OnProgress } from "../storeSets";
 import type { Choice } from "./choices";
 import { readKnown } from "./known";
@@ -66,6 +68,12 @@ export async function writeImport(
   // Read again, so that a second tap finds the first one's workouts.
   const plan = planImport({ ...draft, known: await readKnown(sql, draft.log) });
   if (plan.setCount === 0) return plan;
+  if ((await readTotalSetCount(sql)) + plan.setCount > MAX_SET_COUNT) {
+    throw new TransferError({
+      code: "historyFull",
+      maxSetCount: MAX_SET_COUNT,
+    });
+  }
 
   const batchId = services.newId();
   const choices = plan.exercises.map(({ choice }) => choice);
