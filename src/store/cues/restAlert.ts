@@ -1,4 +1,4 @@
-import { createSelector, lruMemoize } from "@reduxjs/toolkit";
+import { createSelector } from "@reduxjs/toolkit";
 import { translator } from "../../i18n";
 import type { RestAlert } from "../../services/restAlerts/types";
 import { appOpened } from "../lifecycle";
