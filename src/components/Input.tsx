@@ -1,4 +1,5 @@
 import type { ReactElement, Ref } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 import {
   MAX_FONT_SCALE,
@@ -21,6 +22,7 @@ export function Input({
   style,
   ...rest
 }: InputProps): ReactElement {
+  const { t } = useTranslation();
   const { colors, scheme } = useTheme();
   return (
     <TextInput
@@ -28,6 +30,10 @@ export function Input({
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.muted}
       cursorColor={colors.ink}
+      // The default label above the iOS number pad is English in every language.
+      inputAccessoryViewButtonLabel={t("done")}
+      // On iOS, a multiline input scrolls its parent into view only if it cannot scroll itself.
+      scrollEnabled={rest.multiline ? false : undefined}
       style={[
         // A line height pushes an input's text off centre on iOS.
         { ...typography[variant], lineHeight: undefined },

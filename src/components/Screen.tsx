@@ -120,6 +120,7 @@ export function Screen({
             // Lets a keyboard scroll a screen that holds only text.
             tabIndex={Platform.select({ web: 0 })}
             keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="interactive"
             contentContainerStyle={[layout, styles.scrolled, contentStyle]}
           >
             {content}

@@ -13,7 +13,8 @@ interface ModalHostProps {
 /**
  * A transparent modal that is safe to nest. On iOS, unmounting a `Modal` that
  * presents another dismisses only the child view controller, and the empty
- * parent blocks all touches. `FullWindowOverlay` has no view controller.
+ * parent blocks all touches. `FullWindowOverlay` has no view controller. It
+ * also covers system UI, so a nested modal must not open a share sheet or picker.
  */
 export function ModalHost({
   label,

@@ -105,6 +105,7 @@ function OpenSheet({
         ) : (
           <ScrollView
             keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="interactive"
             alwaysBounceVertical={false}
             contentContainerStyle={[layout, styles.scrolled]}
           >
