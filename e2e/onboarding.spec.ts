@@ -97,6 +97,19 @@ test("a refused health permission leaves the switch off, with no dialog", async 
   await expect(page.getByRole("dialog")).toHaveCount(0);
 });
 
+test("a health permission denied in onboarding disables the switch in Settings", async ({
+  page,
+}) => {
+  await openStep(page, "health");
+  await page.evaluate(() => window.standIns.health.setAnswer("deny"));
+  await getSwitch(page, "Health sync").click();
+  await page.getByText("Access wasn’t granted").waitFor();
+  await getButton(page, "Continue").click();
+  await getButton(page, "Skip").click();
+  await getTab(page, "Settings").click();
+  await expect(getSwitch(page, "Health sync")).toBeDisabled();
+});
+
 test("an impossible body weight is refused, and the step can still be skipped", async ({
   page,
 }) => {

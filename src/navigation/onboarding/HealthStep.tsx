@@ -7,7 +7,7 @@ import { Banner, Card, Group, Icon, Logo, SwitchRow } from "../../components";
 import { useServices } from "../../hooks/useServices";
 import type { HealthAccess } from "../../services/health/types";
 import { readHealthAccess } from "../../store/health/thunks";
-import { useAppDispatch } from "../../store/hooks";
+import { useAppDispatch, useAppSelector } from "../../store/hooks";
 import { radius, space } from "../../theme";
 import { Step, type StepProps } from "./Step";
 
@@ -15,14 +15,16 @@ export function HealthStep({ flow, profile, change }: StepProps): ReactElement {
   const { t } = useTranslation(["onboarding", "health"]);
   const { health } = useServices();
   const dispatch = useAppDispatch();
+  const isDenied = useAppSelector((state) => state.health.access === "denied");
   const [access, setAccess] = useState<HealthAccess | null>(null);
 
-  async function turnOn(): Promise<void> {
+  async function enableSync(): Promise<void> {
     const answer = await dispatch(readHealthAccess("requestPermission")).catch(
       (): HealthAccess => "unavailable",
     );
     setAccess(answer);
-    change({ healthSync: answer === "granted" });
+    // The profile keeps the choice after a denial, so that Settings shows how to grant access.
+    change({ healthSync: answer !== "unavailable" });
   }
 
   return (
@@ -52,9 +54,9 @@ export function HealthStep({ flow, profile, change }: StepProps): ReactElement {
       <Group footnote={t("health.privacy")}>
         <SwitchRow
           label={t("health:sync")}
-          value={profile.healthSync}
+          value={profile.healthSync && !isDenied}
           onChange={(on) =>
-            on ? void turnOn() : change({ healthSync: false })
+            on ? void enableSync() : change({ healthSync: false })
           }
         />
       </Group>
