@@ -10,6 +10,7 @@ import { selectOwnTemplates } from "../../../store/setup/selectors";
 import { space } from "../../../theme";
 import type { Template } from "../../../training/types";
 import { WorkoutCard } from "../muscleGroups/WorkoutCard";
+import { PairingPrompt } from "../pairing/PairingPrompt";
 import { LastWorkoutCard } from "../summary/LastWorkoutCard";
 import { WeekAndStreak } from "../summary/WeekAndStreak";
 import { Hero } from "./Hero";
@@ -62,6 +63,7 @@ export function Home(): ReactElement {
         />
       </View>
       <Hero />
+      <PairingPrompt />
       <Tiles />
       <Shelf
         title={t("planned")}

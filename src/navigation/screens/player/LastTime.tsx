@@ -3,6 +3,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Text } from "../../../components";
 import { useFormat } from "../../../hooks/useFormat";
+import { useAppSelector } from "../../../store/hooks";
+import { selectTargetWeightKg } from "../../../store/sensor/playerStatus";
 import { useLatestOutingsQuery } from "../../../store/workout/reads";
 import type { SetToDo } from "../../../store/workout/selectors";
 import type { LiveWorkout } from "../../../training/types";
@@ -17,13 +19,14 @@ export function LastTime({
 }): ReactNode {
   const { t } = useTranslation(["player", "common"]);
   const format = useFormat();
+  const targetKg = useAppSelector(selectTargetWeightKg);
   const { currentData: outings } = useLatestOutingsQuery(
     live.plan.items.map((item) => item.exerciseId),
   );
   const matching = outings?.[set.exercise.id]?.[0]?.sets[set.number - 1];
   const lift = matching ?? {
     reps: set.item.targetReps,
-    weightKg: set.plannedKg,
+    weightKg: targetKg,
   };
   return (
     outings && (

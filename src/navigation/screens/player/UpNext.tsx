@@ -8,7 +8,10 @@ import { ExerciseThumbnail } from "../../../components/exercise/ExerciseThumbnai
 import { ExerciseVideo } from "../../../components/exercise/ExerciseVideo";
 import { useFormat } from "../../../hooks/useFormat";
 import { useAppSelector } from "../../../store/hooks";
-import { selectPlayerSensorStatus } from "../../../store/sensor/playerStatus";
+import {
+  selectPlayerSensorStatus,
+  selectTargetWeightKg,
+} from "../../../store/sensor/playerStatus";
 import { selectLiveDialKg } from "../../../store/sensor/selectors";
 import type { SetToDo } from "../../../store/workout/selectors";
 import { LIMITED_FONT_SCALE, space, useTheme } from "../../../theme";
@@ -64,7 +67,8 @@ export function UpNext({ next, previous }: UpNextProps): ReactElement {
   // The sensor row and the setup text do not both fit on a 640-point screen.
   const hasSensorRow = useAppSelector(selectPlayerSensorStatus) !== "hidden";
   const { isTall } = usePlayerLayout();
-  const { exercise, item, plannedKg } = next;
+  const targetKg = useAppSelector(selectTargetWeightKg);
+  const { exercise, item } = next;
   const isNewExercise = previous?.exerciseId !== exercise.id;
   return (
     <Card testID="up-next" padded={false}>
@@ -85,13 +89,13 @@ export function UpNext({ next, previous }: UpNextProps): ReactElement {
           </Text>
           <Text
             role="heading"
-            variant={isTall ? "heading" : "label"}
+            variant="label"
             maxFontSizeMultiplier={LIMITED_FONT_SCALE}
           >
             {exercise.name}
           </Text>
           <Text variant={isTall ? "row" : "bodySmall"}>
-            {format.set({ reps: item.targetReps, weightKg: plannedKg })}
+            {format.set({ reps: item.targetReps, weightKg: targetKg })}
             {exercise.perSide && ` · ${t("sets:perSide")}`}
           </Text>
         </View>
@@ -106,7 +110,7 @@ export function UpNext({ next, previous }: UpNextProps): ReactElement {
         </Text>
       )}
       <DialAdvice
-        toKg={plannedKg}
+        toKg={targetKg}
         fromKg={liveDialKg ?? previous?.weightKg ?? 0}
       />
     </Card>
