@@ -51,7 +51,7 @@ export const onboarding = defineStrings({
     units: {
       title: "Livres ou kilogrammes ?",
       subtitle:
-        "Choisissez l’unité inscrite sur votre sélecteur. Vous pourrez en changer à tout moment.",
+        "Choisissez l’unité inscrite sur votre molette. Vous pourrez en changer à tout moment.",
     },
     model: {
       title: "Quels haltères avez-vous ?",

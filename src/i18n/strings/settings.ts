@@ -94,11 +94,11 @@ export const settings = defineStrings({
       run: "{{from}}–{{to}} par crans de {{by}}",
     },
     dial: {
-      label: "Crans du sélecteur",
+      label: "Crans de la molette",
       standard: "Standard",
       own: "Personnalisés",
       explanation:
-        "Reproduisez les chiffres de votre sélecteur. Touchez un cran pour le retirer.",
+        "Reproduisez les chiffres de votre molette. Touchez un cran pour le retirer.",
       add: "Nouveau cran ({{units}})",
       count_one: "{{count}} cran",
       count_other: "{{count}} crans",
@@ -107,7 +107,7 @@ export const settings = defineStrings({
       reset: "Réinitialiser",
       problem: {
         unreadable: "Saisissez un poids, par exemple 7 ou 12,5.",
-        tooMany: "Un sélecteur a au plus {{max}} crans.",
+        tooMany: "Une molette a au plus {{max}} crans.",
         tooFew: "Il faut au moins {{min}} crans.",
       },
     },

@@ -3,7 +3,15 @@ import { skipToken } from "@reduxjs/toolkit/query/react";
 import Trophy from "lucide-react-native/icons/trophy";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Group, Row, Screen, useConfirm } from "../../../components";
+import { StyleSheet, View } from "react-native";
+import {
+  Button,
+  Group,
+  Row,
+  Screen,
+  SectionHeading,
+  useConfirm,
+} from "../../../components";
 import { useFormat } from "../../../hooks/useFormat";
 import { useWrite } from "../../../hooks/useWrite";
 import {
@@ -16,6 +24,7 @@ import {
 } from "../../../store/challenge/thunks";
 import { useAppSelector } from "../../../store/hooks";
 import { selectEnrollment } from "../../../store/setup/selectors";
+import { space } from "../../../theme";
 import { ChallengeIntro } from "./ChallengeIntro";
 import { ChallengeStanding } from "./ChallengeStanding";
 import { ChallengeWeeks } from "./ChallengeWeeks";
@@ -70,19 +79,22 @@ export function Challenge(): ReactElement {
         <ChallengeIntro />
       )}
       {finished.length > 0 && (
-        <Group title={t("finish.earlier")}>
-          {finished.map(({ enrollmentId, localDay }) => (
-            <Row
-              key={enrollmentId}
-              icon={Trophy}
-              label={t("finish.results")}
-              hint={format.day(localDay, "long")}
-              onPress={() =>
-                navigation.navigate("ChallengeFinish", { enrollmentId })
-              }
-            />
-          ))}
-        </Group>
+        <View style={styles.section}>
+          <SectionHeading title={t("finish.earlier")} />
+          <Group>
+            {finished.map(({ enrollmentId, localDay }) => (
+              <Row
+                key={enrollmentId}
+                icon={Trophy}
+                label={t("finish.results")}
+                hint={format.day(localDay, "long")}
+                onPress={() =>
+                  navigation.navigate("ChallengeFinish", { enrollmentId })
+                }
+              />
+            ))}
+          </Group>
+        </View>
       )}
       <ChallengeWeeks enrollment={enrollment} results={results} />
       {day !== null && (
@@ -96,3 +108,5 @@ export function Challenge(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ section: { gap: space.sm } });
