@@ -108,7 +108,7 @@ test("a discarded workout is not in the Journal", async ({ page }) => {
   await page.getByTestId("confirm").click();
   await getTab(page, "Journal").click();
   await expect(
-    page.getByRole("heading", { name: "No workouts yet" }),
+    page.getByTestId("journal").getByText("No workouts yet"),
   ).toBeVisible();
 });
 
