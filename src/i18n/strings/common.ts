@@ -26,6 +26,7 @@ export const common = defineStrings({
     saveFailed:
       "That couldn’t be saved. Check your free storage and try again.",
     workout: "Workout",
+    unknownExercise: "Unknown exercise",
     bodyweight: "Bodyweight",
     reps: "Reps",
     sets: "Sets",
@@ -85,6 +86,7 @@ export const common = defineStrings({
     saveFailed:
       "Enregistrement impossible. Vérifiez l’espace libre et réessayez.",
     workout: "Séance",
+    unknownExercise: "Exercice inconnu",
     bodyweight: "Poids du corps",
     reps: "Répétitions",
     sets: "Séries",
@@ -144,6 +146,7 @@ export const common = defineStrings({
     saveFailed:
       "Speichern fehlgeschlagen. Prüfe den freien Speicher und versuche es erneut.",
     workout: "Training",
+    unknownExercise: "Unbekannte Übung",
     bodyweight: "Körpergewicht",
     reps: "Wdh.",
     sets: "Sätze",
@@ -203,6 +206,7 @@ export const common = defineStrings({
     saveFailed:
       "No se ha podido guardar. Revisa el espacio libre y vuelve a intentarlo.",
     workout: "Entrenamiento",
+    unknownExercise: "Ejercicio desconocido",
     bodyweight: "Peso corporal",
     reps: "Repeticiones",
     sets: "Series",
@@ -262,6 +266,7 @@ export const common = defineStrings({
     saveFailed:
       "Salvataggio non riuscito. Controlla lo spazio libero e riprova.",
     workout: "Allenamento",
+    unknownExercise: "Esercizio sconosciuto",
     bodyweight: "Corpo libero",
     reps: "Ripetizioni",
     sets: "Serie",

@@ -50,7 +50,7 @@ export const settings = defineStrings({
     },
     voice: {
       label: "Voice coach",
-      hint: "Calls out each set as it comes up",
+      hint: "Announces each exercise and its weight",
     },
     bodyWeight: {
       label: "Body weight",
@@ -119,7 +119,7 @@ export const settings = defineStrings({
     },
     voice: {
       label: "Coach vocal",
-      hint: "Annonce chaque série à voix haute",
+      hint: "Annonce chaque exercice et sa charge",
     },
     bodyWeight: {
       label: "Poids corporel",
@@ -188,7 +188,7 @@ export const settings = defineStrings({
     },
     voice: {
       label: "Sprachcoach",
-      hint: "Sagt jeden Satz an",
+      hint: "Sagt jede Übung mit Gewicht an",
     },
     bodyWeight: {
       label: "Körpergewicht",
@@ -257,7 +257,7 @@ export const settings = defineStrings({
     },
     voice: {
       label: "Entrenador por voz",
-      hint: "Anuncia cada serie en voz alta",
+      hint: "Anuncia cada ejercicio y su peso",
     },
     bodyWeight: {
       label: "Peso corporal",
@@ -326,7 +326,7 @@ export const settings = defineStrings({
     },
     voice: {
       label: "Coach vocale",
-      hint: "Annuncia ogni serie a voce",
+      hint: "Annuncia ogni esercizio e il suo peso",
     },
     bodyWeight: {
       label: "Peso corporeo",

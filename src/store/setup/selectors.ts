@@ -8,6 +8,7 @@ import type {
   Units,
 } from "../../catalog/types";
 import { BUILT_IN_WORKOUTS } from "../../catalog/workouts";
+import { translator } from "../../i18n";
 import { estimateMinutes } from "../../training/duration";
 import { DEFAULT_REST_SEC } from "../../training/limits";
 import { fromCatalogItems, type StandingSwaps } from "../../training/templates";
@@ -100,18 +101,19 @@ export type ExerciseOf = (id: string) => Exercise;
 /** Finds any exercise, archived ones too. */
 export const selectExerciseOf: (state: RootState) => ExerciseOf =
   createSelector(
-    [selectBundledExercises, selectOwnExercises],
-    (bundled, own): ExerciseOf => {
+    [selectBundledExercises, selectOwnExercises, selectLanguage],
+    (bundled, own, language): ExerciseOf => {
       const byId = new Map(
         [...bundled, ...own.map(fromOwnExercise)].map((entry) => [
           entry.id,
           entry,
         ]),
       );
-      // A screen can still name an exercise for a moment after its deletion.
+      // An id can be unknown just after a deletion, or in a backup from a later catalog.
+      const name = translator(language, "common")("unknownExercise");
       return (id) =>
         byId.get(id) ??
-        fromOwnExercise({ id, name: "", muscleGroup: "full_body", cues: [] });
+        fromOwnExercise({ id, name, muscleGroup: "full_body", cues: [] });
     },
   );
 
