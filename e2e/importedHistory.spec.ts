@@ -102,6 +102,20 @@ test.describe("the Records screen", () => {
     await expect(page.getByTestId("record-row")).toHaveText([/Cable Row/]);
   });
 
+  test("shares a best set as reps and weight, then volume", async ({
+    page,
+  }) => {
+    await page
+      .getByTestId("record-row")
+      .filter({ hasText: "Cable Row" })
+      .click();
+    await page.getByTestId("record").filter({ hasText: "Best set" }).click();
+
+    await expect(page.getByTestId("image-card")).toHaveText(
+      "Cable Row10 × 30 kg= 300 kgAug 3, 2020",
+    );
+  });
+
   test("clears its muscle group filter", async ({ page }) => {
     await getRadio(page, "Back").click();
     await expect(page.getByTestId("record-row")).toHaveCount(1);

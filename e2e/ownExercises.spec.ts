@@ -124,3 +124,13 @@ test.describe("an own exercise in an own workout", () => {
     await expect(page.getByTestId("exercise-row")).toContainText(["Halo"]);
   });
 });
+
+test("an exercise created from a search takes the query as its name", async ({
+  page,
+}) => {
+  await getButton(page, "Back").click();
+  await getTextbox(page, "Search exercises").fill("Jefferson Curl");
+  await getButton(page, "Create your own exercise").click();
+
+  await expect(getTextbox(page, "Name")).toHaveValue("Jefferson Curl");
+});

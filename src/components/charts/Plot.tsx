@@ -6,10 +6,13 @@ import { VictoryBar } from "victory-native/lib/components/victory-bar";
 import { VictoryScatter } from "victory-native/lib/components/victory-scatter";
 import { useFormat } from "../../hooks/useFormat";
 import { fonts, typography, useTheme } from "../../theme";
-import type { ChartLayout } from "./layout";
+import type { ChartLayout, PlacedPoint } from "./layout";
 
-/** With more points the dots would overlap, so only the latest is drawn. */
-const MAX_DOT_COUNT = 24;
+const DOT_RADIUS = 4.5;
+
+function toDatum({ x, value }: PlacedPoint): { x: number; y: number } {
+  return { x, y: value };
+}
 
 interface PlotProps {
   layout: ChartLayout;
@@ -25,7 +28,14 @@ export const Plot = memo(function Plot({
   const format = useFormat();
   const gradientId = useId();
   const layer = { ...frame, standalone: false };
-  const data = points.map(({ x, value }) => ({ x, y: value }));
+  const data = points.map(toDatum);
+  // A dot that would overlap the next one is omitted.
+  const dots = points
+    .filter(
+      ({ left }, index) =>
+        (points[index + 1]?.left ?? Infinity) - left > 2.5 * DOT_RADIUS,
+    )
+    .map(toDatum);
   return (
     <>
       <VictoryAxis
@@ -83,8 +93,8 @@ export const Plot = memo(function Plot({
           />
           <VictoryScatter
             {...layer}
-            data={data.length > MAX_DOT_COUNT ? data.slice(-1) : data}
-            size={4.5}
+            data={dots}
+            size={DOT_RADIUS}
             style={{
               data: { fill: color, stroke: colors.card, strokeWidth: 1.5 },
             }}

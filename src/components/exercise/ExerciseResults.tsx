@@ -45,14 +45,14 @@ export interface ExerciseResultsProps extends Omit<
   onFilter: (filter: ExerciseFilter) => void;
   /** What the list lies on, which its sticky headings must match. */
   ground: "page" | "card";
-  footer?: ReactElement;
+  renderFooter?: (query: string) => ReactElement;
 }
 
 export const ExerciseResults = memo(function ExerciseResults({
   filter,
   onFilter,
   ground,
-  footer,
+  renderFooter,
   icon,
   onPress,
 }: ExerciseResultsProps): ReactElement {
@@ -69,7 +69,6 @@ export const ExerciseResults = memo(function ExerciseResults({
     list.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
   }, [filter]);
 
-  // FlashList mutates its layouts while rendering, and throws when a deferred render shortens it.
   return (
     <SectionList
       ref={list}
@@ -90,7 +89,7 @@ export const ExerciseResults = memo(function ExerciseResults({
       windowSize={7}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
-      ListFooterComponent={footer}
+      ListFooterComponent={renderFooter?.(filter.query)}
       ListEmptyComponent={
         <EmptyState
           icon={SearchX}

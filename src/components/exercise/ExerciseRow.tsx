@@ -3,7 +3,7 @@ import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { Exercise } from "../../catalog/types";
-import { space } from "../../theme";
+import { LIMITED_FONT_SCALE, space } from "../../theme";
 import { Icon, type IconShape } from "../Icon";
 import { Text } from "../Text";
 import { Touchable } from "../Touchable";
@@ -36,7 +36,7 @@ export const ExerciseRow = memo(function ExerciseRow({
     >
       <ExerciseThumbnail exercise={exercise} size={68} />
       <View style={styles.words}>
-        <Text variant="label" maxFontSizeMultiplier={1.25}>
+        <Text variant="label" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
           {exercise.name}
         </Text>
         <Text variant="caption" tone="muted" numberOfLines={1}>

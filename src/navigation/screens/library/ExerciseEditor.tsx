@@ -32,7 +32,9 @@ import { tidyName } from "../../../utils/text";
 
 export function ExerciseEditor({
   route,
-}: StaticScreenProps<{ exerciseId?: string } | undefined>): ReactElement {
+}: StaticScreenProps<
+  { exerciseId?: string; name?: string } | undefined
+>): ReactElement {
   const { t } = useTranslation(["library", "common"]);
   const dispatch = useAppDispatch();
   const services = useServices();
@@ -47,7 +49,7 @@ export function ExerciseEditor({
 
   const [id] = useState(() => saved?.id ?? services.newId());
   const [initial] = useState({
-    name: saved?.name ?? "",
+    name: saved?.name ?? route.params?.name ?? "",
     muscleGroup: saved?.muscleGroup ?? null,
     cueText: saved?.cues.join("\n") ?? "",
   });

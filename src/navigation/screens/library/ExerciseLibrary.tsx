@@ -30,8 +30,8 @@ export function ExerciseLibrary(): ReactElement {
   );
   const [showsArchive, setShowsArchive] = useState(false);
 
-  function create(): void {
-    navigation.navigate("ExerciseEditor", {});
+  function createExercise(name?: string): void {
+    navigation.navigate("ExerciseEditor", { name });
   }
 
   function open({ id }: { id: string }): void {
@@ -43,7 +43,11 @@ export function ExerciseLibrary(): ReactElement {
     <Screen
       title={t("title")}
       actions={
-        <IconButton icon={Plus} label={t("editor.new")} onPress={create} />
+        <IconButton
+          icon={Plus}
+          label={t("editor.new")}
+          onPress={() => createExercise()}
+        />
       }
       scroll={false}
       padded={false}
@@ -52,9 +56,12 @@ export function ExerciseLibrary(): ReactElement {
       <ExerciseBrowser
         ground="page"
         onPress={open}
-        footer={
+        renderFooter={(query) => (
           <View style={styles.footer}>
-            <AddCard label={t("createOwn")} onPress={create} />
+            <AddCard
+              label={t("createOwn")}
+              onPress={() => createExercise(query)}
+            />
             {archived.length > 0 && (
               <Group>
                 <Row
@@ -66,7 +73,7 @@ export function ExerciseLibrary(): ReactElement {
               </Group>
             )}
           </View>
-        }
+        )}
       />
       <Sheet
         visible={showsArchive}

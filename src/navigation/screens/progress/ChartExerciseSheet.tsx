@@ -2,13 +2,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList } from "react-native";
 import { matchesName } from "../../../catalog/search";
-import {
-  Divider,
-  EmptyState,
-  SearchField,
-  Sheet,
-  TickRow,
-} from "../../../components";
+import { EmptyState, SearchField, Sheet, TickRow } from "../../../components";
 import { useFormat } from "../../../hooks/useFormat";
 import { useAppSelector } from "../../../store/hooks";
 import { selectExerciseOf } from "../../../store/setup/selectors";
@@ -57,7 +51,6 @@ export function ChartExerciseSheet({
         )}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
-        ItemSeparatorComponent={Divider}
         ListEmptyComponent={
           <EmptyState
             title={t("exercise:noMatch.title")}

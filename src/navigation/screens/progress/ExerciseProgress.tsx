@@ -18,7 +18,7 @@ import { ExerciseTiles } from "./ExerciseTiles";
 import { RangeControl } from "./RangeControl";
 import { ReadFailure } from "./ReadFailure";
 import { Section } from "./Section";
-import { writeSets } from "./writeSets";
+import { formatSets } from "./formatSets";
 
 interface ExerciseProgressProps {
   exerciseId: string;
@@ -71,7 +71,7 @@ export function ExerciseProgress({
             {outings.map(({ localDay, sets }, index) => (
               <Row
                 key={index}
-                label={writeSets(sets, format)}
+                label={formatSets(sets, format)}
                 hint={format.day(localDay, "full")}
               />
             ))}

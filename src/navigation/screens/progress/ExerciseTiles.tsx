@@ -47,7 +47,7 @@ export function ExerciseTiles({
         { label: t("workouts"), value: format.number(workoutCount) },
       ].map((stat) => (
         <Card key={stat.label} style={styles.tile}>
-          <Stat align="center" {...stat} />
+          <Stat align="center" style={styles.stat} {...stat} />
         </Card>
       ))}
     </View>
@@ -56,6 +56,7 @@ export function ExerciseTiles({
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: "row", gap: space.sm },
+  stat: { flexGrow: 1, justifyContent: "space-between" },
   tile: {
     flex: 1,
     borderRadius: radius.tray,

@@ -53,9 +53,10 @@ export function ImageCard({ record, ref }: ImageCardProps): ReactElement {
   const { name } = useAppSelector(selectExerciseOf)(record.exerciseId);
   const { value, detail } = {
     max_weight: { value: format.weight(record.value), detail: null },
+    // On its own, a large volume would read as the weight lifted.
     max_volume: {
-      value: format.volume(record.value),
-      detail: format.set(record),
+      value: format.set(record),
+      detail: `= ${format.volume(record.value)}`,
     },
     max_reps_at_weight: {
       value: t("repCount", { count: record.reps }),
@@ -63,7 +64,7 @@ export function ImageCard({ record, ref }: ImageCardProps): ReactElement {
     },
   }[record.kind];
   const fontSize = Math.min(48, (1.55 * WIDTH) / value.length);
-  const fixed = { align: "center", allowFontScaling: false } as const;
+  const fixed = { align: "center", maxFontSizeMultiplier: 1 } as const;
 
   return (
     <View

@@ -44,7 +44,7 @@ export function NewRecords({
               </Text>
             </View>
             {ofExercise.map(
-              ({ kind, weightKey, weightKg, value, previousValue }) => (
+              ({ kind, weightKey, weightKg, reps, value, previousValue }) => (
                 <View
                   key={`${kind} ${weightKey}`}
                   accessible
@@ -53,6 +53,8 @@ export function NewRecords({
                   <View style={styles.fill}>
                     <Text variant="bodySmall">
                       {t(`kind.${kind}`, { weight: format.weight(weightKg) })}
+                      {kind === "max_volume" &&
+                        ` · ${format.set({ reps, weightKg })}`}
                     </Text>
                     <Text variant="caption" tone="muted">
                       {t("beat", { value: write[kind](previousValue) })}

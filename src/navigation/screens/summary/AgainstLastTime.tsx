@@ -13,7 +13,7 @@ import type { Lift } from "../../../training/types";
 import { groupBy } from "../../../utils/collections";
 import { ChangeBadge } from "../progress/ChangeBadge";
 import { Section } from "../progress/Section";
-import { writeSets } from "../progress/writeSets";
+import { formatSets } from "../progress/formatSets";
 
 interface VerdictProps {
   last: readonly Lift[] | undefined;
@@ -63,13 +63,13 @@ export function AgainstLastTime({
                     <Text variant="label">{exerciseOf(exerciseId).name}</Text>
                     <View style={styles.line}>
                       <Text variant="bodySmall" style={styles.sets}>
-                        {writeSets(now, format)}
+                        {formatSets(now, format)}
                       </Text>
                       <Verdict last={last} now={now} />
                     </View>
                     {last && (
                       <Text variant="caption" tone="muted">
-                        {t("lastTime", { sets: writeSets(last, format) })}
+                        {t("lastTime", { sets: formatSets(last, format) })}
                       </Text>
                     )}
                   </View>

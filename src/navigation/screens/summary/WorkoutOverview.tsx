@@ -7,6 +7,7 @@ import { MuscleFigure } from "../../../components/exercise";
 import { useAppSelector } from "../../../store/hooks";
 import { selectExerciseOf } from "../../../store/setup/selectors";
 import type { WorkoutWithSets } from "../../../db/storedTotals";
+import { LIMITED_FONT_SCALE } from "../../../theme";
 import { WorkoutStats } from "./WorkoutStats";
 
 const FIGURE_WIDTH = 160;
@@ -41,7 +42,7 @@ const MusclesWorked = memo(function MusclesWorked({
         variant="caption"
         tone="muted"
         align="center"
-        maxFontSizeMultiplier={1.25}
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
       >
         {labels.join(", ")}
       </Text>

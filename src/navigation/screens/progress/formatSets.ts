@@ -3,12 +3,15 @@ import type { Lift } from "../../../training/types";
 import { weightKey } from "../../../training/weights";
 import { groupBy } from "../../../utils/collections";
 
-/** 10/10/8 × 20 lb · 6 × 25 lb */
-export function writeSets(sets: readonly Lift[], format: Format): string {
+const NO_BREAK_SPACE = "\u00A0";
+
+/** Formats `sets` as "10/10/8 × 20 lb · 6 × 25 lb", which wraps only between weights. */
+export function formatSets(sets: readonly Lift[], format: Format): string {
   return [...groupBy(sets, (set) => weightKey(set.weightKg)).values()]
     .map((atWeight) => {
       const reps = atWeight.map((set) => set.reps).join("/");
-      return `${reps} × ${format.weight(atWeight[0].weightKg)}`;
+      const weight = format.weight(atWeight[0].weightKg);
+      return `${reps} × ${weight}`.replaceAll(" ", NO_BREAK_SPACE);
     })
     .join(" · ");
 }
