@@ -130,6 +130,7 @@ test("an exercise created from a search takes the query as its name", async ({
 }) => {
   await getButton(page, "Back").click();
   await getTextbox(page, "Search exercises").fill("Jefferson Curl");
+  await expect(page.getByText("No exercises found")).toBeVisible();
   await getButton(page, "Create your own exercise").click();
 
   await expect(getTextbox(page, "Name")).toHaveValue("Jefferson Curl");

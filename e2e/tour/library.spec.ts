@@ -35,7 +35,7 @@ test("an own exercise", async ({
   inspectScreen,
 }) => {
   await openTab("Exercises");
-  await clickButton("library:createOwn");
+  await clickButton("library:editor.new");
   await inspectScreen("exercise-editor", "library:editor.cuesHint");
   await clickButton("save");
   await inspectScreen("exercise-editor-error", "library:nameError.missing");

@@ -4,7 +4,7 @@ export const summary = defineStrings({
   en: {
     complete: "Workout complete",
     endedEarly: "Ended early",
-    headline: "Well lifted.",
+    headline: "Nice work.",
     backToWorkout: "Back to the workout",
     againstLast: "Against last time",
     lastTime: "Last time: {{sets}}",

@@ -25,7 +25,7 @@ export const yourData = defineStrings({
       chooseHint: "Its name starts with “detent-backup”.",
       review: "See what it holds",
       reviewHint: "Nothing changes until you confirm.",
-      carryOn: "Carry on training",
+      carryOn: "Keep training",
       carryOnHint:
         "Journal, records, challenge and settings return as they were.",
       backupFrom: "Backup from {{day}}",
