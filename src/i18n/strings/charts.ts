@@ -60,7 +60,7 @@ export const charts = defineStrings({
     },
     heaviest: "Charge max.",
     volumePerWeek: "Volume par semaine",
-    weeklyAverage: "Moyenne hebdomadaire",
+    weeklyAverage: "Moyenne hebdo",
     weekOf: "Semaine du {{day}}",
     weeksFrom: "Moyenne de {{weeks}} semaines dès le {{day}}",
     workouts: "Séances",
