@@ -35,7 +35,7 @@ test("the Summary compares an exercise with its last workout", async ({
   await logFloorPress(page, [15]);
 
   await expect(page.getByTestId("exercise-comparison")).toContainText(
-    /−5\skg.*Last time: 10 × 20\skg/,
+    /−5\skg.*Last time: 10\s×\s20\skg/,
   );
 });
 
