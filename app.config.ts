@@ -47,6 +47,7 @@ const config: ExpoConfig = {
   platforms: ["ios", "android"],
   orientation: "portrait",
   userInterfaceStyle: "automatic",
+  experiments: { reactCompiler: true },
   icon: isDevelopment ? "./assets/icon-dev.png" : "./assets/icon.png",
   locales: Object.fromEntries(
     Object.entries(systemTexts).map(([language, texts]) => [

@@ -6,6 +6,7 @@ module.exports = {
   version: require("../package.json").version,
   platforms: ["ios", "android", "web"],
   userInterfaceStyle: "automatic",
+  experiments: { reactCompiler: true },
   web: {
     bundler: "metro",
     output: "single",
