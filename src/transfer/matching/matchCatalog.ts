@@ -19,8 +19,8 @@ const DUMBBELL_BY_DEFAULT = new Set(
   dead-bug deadlift-to-row floor-fly floor-pullover forward-lunge frog-pump
   front-raise goblet-squat hammer-curl incline-curl incline-y-raise
   lateral-lunge lateral-raise leg-raise lunge-to-curl one-arm-floor-press
-  plank-pull-through renegade-row reverse-lunge russian-twist
-  seated-lateral-raise side-bend side-lying-external-rotation
+  plank-pull-through renegade-row reverse-concentration-curl reverse-lunge
+  russian-twist seated-lateral-raise side-bend side-lying-external-rotation
   side-plank-hip-lift single-leg-calf-raise single-leg-hip-thrust
   single-leg-romanian-deadlift split-stance-row squeeze-press step-up
   superman-pull svend-press tate-press toe-reach v-up waiter-curl walking-lunge
