@@ -16,12 +16,13 @@ export function IconButton({
   icon,
   label,
   variant = "card",
-  tone = variant === "primary" ? "onInk" : "ink",
+  tone,
   style,
   ...rest
 }: IconButtonProps): ReactElement {
   const { colors } = useTheme();
-  const look = {
+  const defaultTone = variant === "primary" ? "onInk" : "ink";
+  const variantStyle = {
     card: {
       backgroundColor: colors.card,
       borderColor: colors.border,
@@ -34,10 +35,10 @@ export function IconButton({
   return (
     <Touchable
       aria-label={label}
-      style={[styles.circle, look, style]}
+      style={[styles.circle, variantStyle, style]}
       {...rest}
     >
-      <Icon icon={icon} tone={tone} size={21} />
+      <Icon icon={icon} tone={tone ?? defaultTone} size={21} />
     </Touchable>
   );
 }

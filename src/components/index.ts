@@ -5,6 +5,7 @@ export * from "./Button";
 export * from "./Card";
 export * from "./Chip";
 export * from "./CountStepper";
+export * from "./Deferred";
 export * from "./Divider";
 export * from "./EmptyState";
 export * from "./Field";

@@ -17,7 +17,6 @@ export async function readJournalPage(
   sql: Sql,
   { from, to }: Partial<DaySpan>,
   after: JournalCursor | null,
-  size: number = PAGE_SIZE,
 ): Promise<JournalEntry[]> {
   const workouts = await sql.all<Workout>(
     `SELECT * FROM workouts
@@ -29,7 +28,7 @@ export async function readJournalPage(
       after?.localDay ?? to ?? "9999-12-31",
       after?.startedAt ?? Number.MAX_SAFE_INTEGER,
       after?.id ?? "",
-      size,
+      PAGE_SIZE,
     ],
   );
   const firstSets = await sql.all<Pick<LoggedSet, "workoutId" | "exerciseId">>(

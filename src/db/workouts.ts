@@ -77,13 +77,6 @@ export async function readStartTimesSince(
   return rows.map((row) => row.startedAt);
 }
 
-export async function readLastTrainingDay(sql: Sql): Promise<LocalDay | null> {
-  const [row] = await sql.all<{ day: LocalDay | null }>(
-    "SELECT max(localDay) AS day FROM workouts WHERE state = 'completed'",
-  );
-  return row?.day ?? null;
-}
-
 export async function readTotalSetCount(sql: Sql): Promise<number> {
   const [row] = await sql.all<{ setCount: number | null }>(
     "SELECT sum(setCount) AS setCount FROM workouts",

@@ -4,10 +4,11 @@ import type { Database } from "../db/database";
 import type { Sql } from "../db/sql";
 
 /**
- * "History" is whatever follows from completed workouts. "Records" also follows
- * the sets of the workout in progress.
+ * "History" tags data derived from completed workouts. "Records" also covers the
+ * workout in progress. Queries refetch in this order, so an edited workout's
+ * report does not wait behind the covered lists.
  */
-const TAGS = ["History", "Records", "Health"] as const;
+const TAGS = ["Records", "History", "Health"] as const;
 
 /** Cached database reads. Each area adds its own with `injectEndpoints`. */
 export const reads = createApi({

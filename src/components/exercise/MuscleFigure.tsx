@@ -6,6 +6,7 @@ import { interpolateColor } from "react-native-reanimated";
 import { SECONDARY, type MuscleIntensity } from "../../catalog/muscles";
 import { MUSCLES, type Muscle } from "../../catalog/types";
 import { useTheme } from "../../theme";
+import { Deferred } from "../Deferred";
 
 /** The library draws each side this wide, and twice as high. */
 const SIDE_WIDTH = 200;
@@ -85,19 +86,21 @@ export function MuscleFigure({
           : t("idleFigure")
       }
     >
-      <View aria-hidden style={styles.sides}>
-        {(["front", "back"] as const).map((side) => (
-          <Body
-            key={side}
-            side={side}
-            scale={width / 2 / SIDE_WIDTH}
-            border="none"
-            data={Object.entries(PARTS[side]).map(([slug, muscles]) => ({
-              slug: slug as Slug,
-              color: colorOf(muscles),
-            }))}
-          />
-        ))}
+      <View aria-hidden style={[styles.sides, { width, height: width }]}>
+        <Deferred>
+          {(["front", "back"] as const).map((side) => (
+            <Body
+              key={side}
+              side={side}
+              scale={width / 2 / SIDE_WIDTH}
+              border="none"
+              data={Object.entries(PARTS[side]).map(([slug, muscles]) => ({
+                slug: slug as Slug,
+                color: colorOf(muscles),
+              }))}
+            />
+          ))}
+        </Deferred>
       </View>
     </View>
   );

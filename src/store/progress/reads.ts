@@ -26,11 +26,6 @@ import {
 import type { DaySpan } from "../../training/trends";
 import { reading, reads } from "../reads";
 
-async function readLastWorkout(sql: Sql): Promise<JournalEntry | null> {
-  const [latest] = await readJournalPage(sql, {}, null, 1);
-  return latest ?? null;
-}
-
 function cursorAfter(page: JournalEntry[]): JournalCursor | undefined {
   const last = page[PAGE_SIZE - 1];
   return (
@@ -71,7 +66,6 @@ const progressReads = reads.injectEndpoints({
       }),
       journalSpan: following<DaySpan | null>("History", readJournalSpan),
       workoutsPerDay: following("History", readWorkoutsPerDay),
-      lastWorkout: following<JournalEntry | null>("History", readLastWorkout),
       newRecordCount: following("History", readNewRecordCount),
       consistency: following("History", readConsistency),
       volumeTrend: following("History", readVolumeTrend),
@@ -92,7 +86,6 @@ export const {
   useJournalSpanQuery,
   useWorkoutsPerDayQuery,
   useWorkoutReportQuery,
-  useLastWorkoutQuery,
   useNewRecordCountQuery,
   useConsistencyQuery,
   useVolumeTrendQuery,

@@ -7,14 +7,14 @@ import { Banner } from "../../../components";
 import { useToday } from "../../../hooks/useToday";
 import { useAppSelector } from "../../../store/hooks";
 import { selectEnrollment } from "../../../store/setup/selectors";
-import { useLastTrainingDayQuery } from "../../../store/workout/reads";
+import { useJournalSpanQuery } from "../../../store/progress/reads";
 import { dayState, isBackToBack } from "../../../training/challenge";
 
 /** What there is to know before starting a day: what unlocks it, that it is done, or that rest is due. */
 export function DayNotice({ day }: { day: number }): ReactNode {
   const { t } = useTranslation("challenge");
   const enrollment = useAppSelector(selectEnrollment);
-  const { data: lastDay } = useLastTrainingDayQuery();
+  const { data: journalSpan } = useJournalSpanQuery();
   const today = useToday();
 
   switch (dayState(enrollment, day)) {
@@ -34,7 +34,7 @@ export function DayNotice({ day }: { day: number }): ReactNode {
         <Banner icon={CircleCheck} tone="live" message={t("repeatNote")} />
       );
     case "available":
-      return lastDay && isBackToBack(lastDay, today) ? (
+      return journalSpan && isBackToBack(journalSpan.to, today) ? (
         <Banner icon={Moon} message={t("backToBack")} />
       ) : null;
   }

@@ -10,7 +10,7 @@ import { useToday } from "../../../hooks/useToday";
 import { useWorkoutName } from "../../../hooks/useWorkoutName";
 import { useAppSelector } from "../../../store/hooks";
 import { selectEnrollment } from "../../../store/setup/selectors";
-import { useLastTrainingDayQuery } from "../../../store/workout/reads";
+import { useJournalSpanQuery } from "../../../store/progress/reads";
 import {
   selectHasLiveWorkout,
   selectLiveWorkout,
@@ -104,17 +104,17 @@ function Greeting(): ReactElement {
   const { t } = useTranslation("home");
   const format = useFormat();
   const today = useToday();
-  const { data: lastDay } = useLastTrainingDayQuery();
-  const returning = lastDay === today ? "today" : "ready";
+  const { data: journalSpan } = useJournalSpanQuery();
+  const returning = journalSpan?.to === today ? "today" : "ready";
   return (
     <Stage overline={format.day(today, "weekdayLong")}>
       <Text
         role="heading"
         variant="headlineSmall"
         align="center"
-        style={lastDay === undefined && styles.unseen}
+        style={journalSpan === undefined && styles.unseen}
       >
-        {t(`headline.${lastDay === null ? "first" : returning}`)}
+        {t(`headline.${journalSpan === null ? "first" : returning}`)}
       </Text>
     </Stage>
   );

@@ -6,6 +6,7 @@ import {
   AddCard,
   Button,
   Card,
+  Deferred,
   Divider,
   useAttempt,
 } from "../../../components";
@@ -20,6 +21,8 @@ import { trainerItem } from "../../../training/templates";
 import type { Lift, LoggedSet } from "../../../training/types";
 import { groupBy } from "../../../utils/collections";
 import { ExerciseHeading } from "./ExerciseHeading";
+
+const CARDS_ABOVE_FOLD = 2;
 
 type ShownSet = TypedSet & Pick<LoggedSet, "type" | "source" | "note">;
 
@@ -75,28 +78,30 @@ export function SetsEditor<Entry extends ShownSet>({
 
   return (
     <View style={styles.exercises}>
-      {[...byExercise].map(([exerciseId, ofExercise]) => (
-        <Card key={exerciseId} testID="exercise-sets" padded={false}>
-          <ExerciseHeading exerciseId={exerciseId} />
-          {ofExercise
-            .map((set, index) => ({ ...set, setNo: index + 1 }))
-            .map((set) => (
-              <SetRow
-                key={set.id}
-                set={set}
-                isRecord={recordSetIds?.includes(set.id)}
-                onPress={() => setEditing(set)}
-              />
-            ))}
-          <Divider />
-          <Button
-            variant="plain"
-            size="small"
-            icon={Plus}
-            label={t("addSet")}
-            onPress={() => void attempt(startAdding(exerciseId))}
-          />
-        </Card>
+      {[...byExercise].map(([exerciseId, ofExercise], cardIndex) => (
+        <Deferred key={exerciseId} enabled={cardIndex >= CARDS_ABOVE_FOLD}>
+          <Card testID="exercise-sets" padded={false}>
+            <ExerciseHeading exerciseId={exerciseId} />
+            {ofExercise
+              .map((set, index) => ({ ...set, setNo: index + 1 }))
+              .map((set) => (
+                <SetRow
+                  key={set.id}
+                  set={set}
+                  isRecord={recordSetIds?.includes(set.id)}
+                  onPress={() => setEditing(set)}
+                />
+              ))}
+            <Divider />
+            <Button
+              variant="plain"
+              size="small"
+              icon={Plus}
+              label={t("addSet")}
+              onPress={() => void attempt(startAdding(exerciseId))}
+            />
+          </Card>
+        </Deferred>
       ))}
       <AddCard label={t("addExercise")} onPress={() => setIsPicking(true)} />
       <ExercisePickerSheet
