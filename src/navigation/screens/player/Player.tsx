@@ -74,21 +74,21 @@ export function Player(): ReactElement {
         />
       }
     >
+      {/* The shared key moves DoneSets between a set and a rest instead of remounting it. */}
       {worked && (isResting || !set) && (
-        <DoneSets live={live} item={worked} onEdit={setEdited} />
+        <DoneSets key="doneSets" live={live} item={worked} onEdit={setEdited} />
       )}
       {!set && <NothingLeft hasSets={live.sets.length > 0} />}
       {set && isResting && <RestView live={live} next={set} />}
+      {set && !isResting && <SetView live={live} set={set} />}
       {set && !isResting && (
-        <>
-          <SetView live={live} set={set} />
-          <DoneSets
-            live={live}
-            item={set.item}
-            leading={<LastTime live={live} set={set} />}
-            onEdit={setEdited}
-          />
-        </>
+        <DoneSets
+          key="doneSets"
+          live={live}
+          item={set.item}
+          leading={<LastTime live={live} set={set} />}
+          onEdit={setEdited}
+        />
       )}
       {edited && <LiveSetEditor set={edited} onClose={() => setEdited(null)} />}
       {showsOverview && (
