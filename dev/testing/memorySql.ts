@@ -8,10 +8,10 @@ export interface MemorySql extends Sql {
   close(): Promise<void>;
 }
 
-/** Real SQLite, compiled to WebAssembly, with its file in memory. */
-export function createMemorySql(): MemorySql {
+/** SQLite compiled to WebAssembly, on an in-memory copy of `databaseFile` or an empty database. */
+export function createMemorySql(databaseFile?: Uint8Array): MemorySql {
   const opening: Promise<Database> = initSqlJs().then(
-    (engine) => new engine.Database(),
+    (engine) => new engine.Database(databaseFile),
   );
   return {
     async exec(script) {

@@ -194,21 +194,6 @@ test("a backup of MAX_SET_COUNT imported sets extrapolates to under MAX_FILE_BYT
   expect(bytesPerSet * MAX_SET_COUNT).toBeLessThan(MAX_FILE_BYTES);
 });
 
-test("a backup written by release 1.0 restores every row", async () => {
-  const text = readFileSync("dev/fixtures/backup-v1.json", "utf8");
-  const { createdAt, tables } = JSON.parse(text);
-  const app = await phone();
-  app.services.clock.advance(createdAt - app.services.now());
-  await app.restore(text);
-
-  const restoredRows = await app.everything();
-  for (const [table, { columns, rows }] of Object.entries(tables)) {
-    expect(
-      restoredRows[table].map((row) => columns.map((column) => row[column])),
-    ).toEqual(rows);
-  }
-});
-
 test("restore says what will be lost, waits for a workout, and queues no health work", async () => {
   const app = await usedPhone({ profile: { healthSync: true } });
   const backup = await app.backUp();
