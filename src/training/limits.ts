@@ -11,6 +11,8 @@ export const TARGET_SETS: Range = { min: 1, max: 10 };
 export const TARGET_REPS: Range = { min: 1, max: 50 };
 export const REST_SEC: Range = { min: 15, max: 300 };
 export const DEFAULT_REST_SEC = 60;
+export const MAX_WORKOUT_NOTE_LENGTH = 2000;
+export const MAX_EXERCISE_NOTE_LENGTH = 200;
 
 export function clamp(value: number, { min, max }: Range): number {
   return Math.min(max, Math.max(min, value));

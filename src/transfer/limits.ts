@@ -1,9 +1,15 @@
 import { WEIGHT_KG, type Range } from "../training/limits";
 
+const BYTES_PER_MB = 1_000_000;
+
 export const MAX_FILE_MB = 50;
-export const MAX_FILE_BYTES = MAX_FILE_MB * 1_000_000;
-/** Limits the history after an import, so that its backup stays under `MAX_FILE_BYTES`. */
+export const MAX_FILE_BYTES = MAX_FILE_MB * BYTES_PER_MB;
+
+// Limits of the history after an import. Its backup must stay under
+// `MAX_FILE_BYTES`, with headroom for the workouts that are logged later.
 export const MAX_SET_COUNT = 200_000;
+export const MAX_HISTORY_MB = 45;
+export const MAX_HISTORY_BYTES = MAX_HISTORY_MB * BYTES_PER_MB;
 
 // Far past anything that a person logs. A value outside them is a damaged one.
 export const FILE_REPS: Range = { min: 0, max: 100_000 };

@@ -15,7 +15,7 @@ export type CellProblemCode =
 /** Why a file was refused. Each code has a message in every language. */
 export type Problem =
   | { code: "tooLarge"; limitMb: number }
-  | { code: "historyFull"; maxSetCount: number }
+  | { code: "historyFull"; maxSetCount: number; limitMb: number }
   | { code: "emptyFile" | "unreadableFile" | "notUtf8" }
   | { code: "foreignFile" | "backupNotCsv" | "noSets" | "unitNeeded" }
   | { code: "missingColumn"; column: "date" | "exercise" | "weight" | "reps" }

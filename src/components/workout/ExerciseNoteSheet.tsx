@@ -4,6 +4,7 @@ import type { Exercise } from "../../catalog/types";
 import { useAppDispatch, useAppSelector } from "../../store/hooks";
 import { selectExerciseNote } from "../../store/setup/selectors";
 import { saveExerciseNote } from "../../store/setup/thunks";
+import { MAX_EXERCISE_NOTE_LENGTH } from "../../training/limits";
 import { Button } from "../Button";
 import { useAttempt } from "../overlays/context";
 import { Sheet } from "../overlays/Sheet";
@@ -47,7 +48,7 @@ export function ExerciseNoteSheet({
         label={t("noteLabel")}
         hint={t("noteHint")}
         placeholder={t("noteExample")}
-        maxLength={200}
+        maxLength={MAX_EXERCISE_NOTE_LENGTH}
         value={note}
         onChangeText={setNote}
         onSubmitEditing={() => void close()}

@@ -5,7 +5,7 @@ export const fileProblems = defineStrings({
     tooLarge:
       "This file is larger than {{limitMb}} MB, the most that Detent reads.",
     historyFull:
-      "This file would take your journal past {{maxSetCount, number}} sets, too many to back up. Remove its oldest rows and try again.",
+      "This file would take your journal past {{maxSetCount, number}} sets or {{limitMb}} MB, too much to back up. Remove its oldest rows or longest notes and try again.",
     emptyFile: "This file is empty. Export it again.",
     unreadableFile:
       "This file couldn’t be opened. If it is in a cloud drive, download it first.",
@@ -58,7 +58,7 @@ export const fileProblems = defineStrings({
     tooLarge:
       "Ce fichier dépasse {{limitMb}} Mo, la taille maximale que Detent peut lire.",
     historyFull:
-      "Avec ce fichier, le journal dépasserait {{maxSetCount, number}} séries, trop pour une sauvegarde. Supprimez ses lignes les plus anciennes et réessayez.",
+      "Avec ce fichier, le journal dépasserait {{maxSetCount, number}} séries ou {{limitMb}} Mo, trop pour une sauvegarde. Supprimez ses lignes les plus anciennes ou ses notes les plus longues et réessayez.",
     emptyFile: "Ce fichier est vide. Exportez-le à nouveau.",
     unreadableFile:
       "Impossible d’ouvrir ce fichier. S’il est dans le cloud, téléchargez-le d’abord.",
@@ -115,7 +115,7 @@ export const fileProblems = defineStrings({
     tooLarge:
       "Diese Datei ist größer als {{limitMb}} MB. Mehr kann Detent nicht lesen.",
     historyFull:
-      "Mit dieser Datei hättest du mehr als {{maxSetCount, number}} Sätze, zu viele für ein Backup. Entferne die ältesten Zeilen und versuche es noch einmal.",
+      "Mit dieser Datei hättest du mehr als {{maxSetCount, number}} Sätze oder {{limitMb}} MB, zu viel für ein Backup. Entferne die ältesten Zeilen oder die längsten Notizen und versuche es noch einmal.",
     emptyFile: "Diese Datei ist leer. Exportiere sie noch einmal.",
     unreadableFile:
       "Diese Datei ließ sich nicht öffnen. Liegt sie in einer Cloud, lade sie zuerst herunter.",
@@ -172,7 +172,7 @@ export const fileProblems = defineStrings({
     tooLarge:
       "Este archivo supera los {{limitMb}} MB, el máximo que lee Detent.",
     historyFull:
-      "Con este archivo tendrías más de {{maxSetCount, number}} series, demasiadas para una copia de seguridad. Quita sus filas más antiguas y vuelve a intentarlo.",
+      "Con este archivo tendrías más de {{maxSetCount, number}} series o {{limitMb}} MB, demasiado para una copia de seguridad. Quita sus filas más antiguas o sus notas más largas y vuelve a intentarlo.",
     emptyFile: "Este archivo está vacío. Vuelve a exportarlo.",
     unreadableFile:
       "No se pudo abrir este archivo. Si está en la nube, descárgalo primero.",
@@ -228,7 +228,7 @@ export const fileProblems = defineStrings({
     tooLarge:
       "Questo file supera i {{limitMb}} MB, il massimo che Detent può leggere.",
     historyFull:
-      "Con questo file avresti più di {{maxSetCount, number}} serie, troppe per un backup. Rimuovi le righe più vecchie e riprova.",
+      "Con questo file avresti più di {{maxSetCount, number}} serie o {{limitMb}} MB, troppo per un backup. Rimuovi le righe più vecchie o le note più lunghe e riprova.",
     emptyFile: "Questo file è vuoto. Esportalo di nuovo.",
     unreadableFile:
       "Impossibile aprire questo file. Se è nel cloud, scaricalo prima.",

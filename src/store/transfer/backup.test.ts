@@ -8,7 +8,8 @@ import { readPairedDevice, writePairedDevice } from "../../db/pairedDevice";
 import { DAY, localDayAt } from "../../training/dates";
 import { trainerItem } from "../../training/templates";
 import { columnsOf, TABLE_NAMES } from "../../transfer/backup/tables";
-import { MAX_FILE_BYTES, MAX_SET_COUNT } from "../../transfer/limits";
+import { estimateBackupBytes } from "../../transfer/backup/estimateBackupBytes";
+import { MAX_HISTORY_BYTES, MAX_SET_COUNT } from "../../transfer/limits";
 import { launchStore } from "../launch";
 import { saveOwnExercise } from "../library/thunks";
 import {
@@ -174,7 +175,7 @@ test("backup, wipe and restore give the same data", () =>
     { seed: 8, numRuns: 15 },
   ));
 
-test("a backup of MAX_SET_COUNT imported sets extrapolates to under MAX_FILE_BYTES", async () => {
+test("a backup of MAX_SET_COUNT imported sets extrapolates to under MAX_HISTORY_BYTES", async () => {
   // Imported sets of an own exercise have the longest ids.
   const setCount = 1200;
   const setsPerWorkout = 12;
@@ -191,7 +192,17 @@ test("a backup of MAX_SET_COUNT imported sets extrapolates to under MAX_FILE_BYT
   await app.dispatch(runImport(await app.dispatch(pickImport())));
 
   const bytesPerSet = (await app.backUp()).length / setCount;
-  expect(bytesPerSet * MAX_SET_COUNT).toBeLessThan(MAX_FILE_BYTES);
+  expect(bytesPerSet * MAX_SET_COUNT).toBeLessThan(MAX_HISTORY_BYTES);
+});
+
+test("estimateBackupBytes counts multi-byte and escaped characters as a backup does", async () => {
+  const app = await phone();
+  await app.dispatch(completeOnboarding({}));
+  await app.dispatch(saveExerciseNote("squat", 'é💪"\\'.repeat(100_000)));
+
+  const expectedBytes = Buffer.byteLength(await app.backUp());
+  const estimatedBytes = await estimateBackupBytes(app.services.sql);
+  expect(estimatedBytes / expectedBytes).toBeCloseTo(1, 2);
 });
 
 test("restore says what will be lost, waits for a workout, and queues no health work", async () => {

@@ -4,7 +4,11 @@ import Papa from "papaparse";
 import { createTestServices } from "../../../dev/testing";
 import { LANGUAGES } from "../../catalog/types";
 import { WEIGHT_KG } from "../../training/limits";
-import { MAX_FILE_BYTES, MAX_SET_COUNT } from "../../transfer/limits";
+import {
+  MAX_FILE_BYTES,
+  MAX_HISTORY_BYTES,
+  MAX_SET_COUNT,
+} from "../../transfer/limits";
 import { problemMessage } from "../../transfer/problemMessage";
 import { launchStore } from "../launch";
 import {
@@ -263,6 +267,28 @@ test("an import that would exceed MAX_SET_COUNT is refused", async () => {
     .catch((error) => error);
   expect(problemMessage(problem, "en")).toContain("past 200,000 sets");
 });
+
+test.each(["Notes", "Workout Notes"])(
+  "an import whose %s column takes the history past MAX_HISTORY_BYTES is rolled back",
+  async (noteColumn) => {
+    // JSON escapes U+0001 as six bytes, so each note takes 60% of the limit.
+    const note = "\u0001".repeat(MAX_HISTORY_BYTES / 10);
+    const createCsv = (day) =>
+      `Date,Workout Name,Exercise Name,Set Order,Weight,Reps,${noteColumn}\n` +
+      `${day} 18:00:00,Push,Bench Press (Dumbbell),1,20,10,${note}`;
+    const app = await phone();
+    await app.importFile(createCsv("2024-01-08"));
+
+    const { problem } = await app
+      .importFile(createCsv("2024-01-10"))
+      .catch((error) => error);
+
+    expect(problemMessage(problem, "en")).toMatch(/or 45\sMB/);
+    expect(await app.column("SELECT localDay FROM workouts")).toEqual([
+      "2024-01-08",
+    ]);
+  },
+);
 
 describe("the CSV export", () => {
   const awkward = fc

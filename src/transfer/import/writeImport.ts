@@ -11,9 +11,10 @@ import { MINUTE, SECOND, utcOffsetAt } from "../../training/dates";
 import type { NewSet, Workout } from "../../training/types";
 import { newWorkout, nextSequence } from "../../training/workoutLife";
 import { groupBy } from "../../utils/collections";
-import { MAX_SET_COUNT } from "../limits";
+import { estimateBackupBytes } from "../backup/estimateBackupBytes";
+import { MAX_HISTORY_BYTES, MAX_HISTORY_MB, MAX_SET_COUNT } from "../limits";
 import { muscleGroupNamed } from "../matching/guessMuscleGroup";
-import { TransferError } from "../problems";
+import { TransferError, type Problem } from "../problems";
 import { storeSets, type OnProgress } from "../storeSets";
 import type { Choice } from "./choices";
 import { readKnown } from "./known";
@@ -24,6 +25,12 @@ import {
   type PlannedWorkout,
 } from "./plan";
 import { buildSetNote } from "./setNote";
+
+const HISTORY_FULL: Problem = {
+  code: "historyFull",
+  maxSetCount: MAX_SET_COUNT,
+  limitMb: MAX_HISTORY_MB,
+};
 
 /** The group that more than half of the sets train. */
 function mainMuscleGroup({ sets }: PlannedWorkout): MuscleGroup {
@@ -58,7 +65,10 @@ function workoutFields(
   };
 }
 
-/** Writes what is new, in the caller's transaction, and returns what that was. */
+/**
+ * Writes the new sets of `draft` and returns their plan. The caller's
+ * transaction must roll back if this throws.
+ */
 export async function writeImport(
   sql: Sql,
   draft: ImportDraft,
@@ -69,10 +79,7 @@ export async function writeImport(
   const plan = planImport({ ...draft, known: await readKnown(sql, draft.log) });
   if (plan.setCount === 0) return plan;
   if ((await readTotalSetCount(sql)) + plan.setCount > MAX_SET_COUNT) {
-    throw new TransferError({
-      code: "historyFull",
-      maxSetCount: MAX_SET_COUNT,
-    });
+    throw new TransferError(HISTORY_FULL);
   }
 
   const batchId = services.newId();
@@ -145,5 +152,9 @@ export async function writeImport(
 
   await insertWorkouts(sql, workouts);
   await storeSets(sql, changes, onProgress);
+  // Imported notes and names have no length limit, so the set count does not bound the size.
+  if ((await estimateBackupBytes(sql)) > MAX_HISTORY_BYTES) {
+    throw new TransferError(HISTORY_FULL);
+  }
   return plan;
 }

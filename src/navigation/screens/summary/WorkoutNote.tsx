@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { TextField } from "../../../components";
 import { useWrite } from "../../../hooks/useWrite";
 import type { AppThunk } from "../../../store/types";
+import { MAX_WORKOUT_NOTE_LENGTH } from "../../../training/limits";
 
 interface WorkoutNoteProps {
   stored: string;
@@ -19,6 +20,8 @@ export function WorkoutNote({ stored, save }: WorkoutNoteProps): ReactElement {
       multiline
       label={t("note")}
       placeholder={t("notePlaceholder")}
+      // An imported note can exceed the limit, and must not be truncated.
+      maxLength={Math.max(MAX_WORKOUT_NOTE_LENGTH, note.length)}
       value={note}
       onChangeText={(text) => {
         setNote(text);
