@@ -9,6 +9,7 @@ import { StyleSheet, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { thumbnailOf } from "../../catalog/thumbnails";
 import type { Exercise } from "../../catalog/types";
+import { useServices } from "../../hooks/useServices";
 import { radius, space, useTheme } from "../../theme";
 import { Icon } from "../Icon";
 import { Touchable } from "../Touchable";
@@ -21,7 +22,7 @@ const ICONS = { playing: Pause, paused: Play, unavailable: VideoOff };
 
 interface ClipStreamProps {
   exercise: Exercise;
-  url: string;
+  path: string;
   inView: boolean;
   /** Asks to be mounted afresh. */
   onRetry: () => void;
@@ -30,16 +31,20 @@ interface ClipStreamProps {
 /** One attempt to stream a clip, under its thumbnail until there is a frame to show. */
 export function ClipStream({
   exercise,
-  url,
+  path,
   inView,
   onRetry,
 }: ClipStreamProps): ReactElement {
   const { t } = useTranslation("exercise");
   const { colors } = useTheme();
+  const { clips } = useServices();
   const [paused, setPaused] = useState(useReducedMotion());
   const [hasFrame, setHasFrame] = useState(false);
   const [hasTimedOut, setHasTimedOut] = useState(false);
-  const { player, status } = useLoopingPlayer(url, inView && !paused);
+  const { player, status } = useLoopingPlayer(
+    clips.urlOf(path),
+    inView && !paused,
+  );
   const isUnavailable = status === "error" || (hasTimedOut && !hasFrame);
   const showsClip = hasFrame && !isUnavailable;
   const state = isUnavailable ? "unavailable" : paused ? "paused" : "playing";

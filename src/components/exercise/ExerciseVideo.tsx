@@ -25,27 +25,25 @@ export function ExerciseVideo({
   style,
 }: ExerciseVideoProps): ReactElement {
   const { colors, scheme } = useTheme();
-  const { clips, device } = useServices();
+  const { device } = useServices();
   const isFocused = useIsFocused();
   const inForeground = useSyncExternalStore(
     device.onForegroundChange,
     device.isInForeground,
   );
   const [attempt, retry] = useReducer((count: number) => count + 1, 0);
-  const url =
-    exercise.videoPath &&
-    clips.urlOf(exercise.videoPath.replace("{theme}", scheme));
+  const path = exercise.videoPath?.replace("{theme}", scheme);
 
   return (
     <View
       testID="exercise-video"
       style={[styles.box, { backgroundColor: colors.card }, style]}
     >
-      {url ? (
+      {path ? (
         <ClipStream
-          key={`${exercise.id} ${url} ${attempt}`}
+          key={`${exercise.id} ${path} ${attempt}`}
           exercise={exercise}
-          url={url}
+          path={path}
           inView={isFocused && inForeground}
           onRetry={retry}
         />
