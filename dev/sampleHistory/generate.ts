@@ -2,6 +2,7 @@ import { bundledFacts } from "../../src/catalog/exercises";
 import type { CatalogItem, ExerciseFacts } from "../../src/catalog/types";
 import { BUILT_IN_WORKOUTS } from "../../src/catalog/workouts";
 import { addDays, localDayAt, MINUTE, SECOND } from "../../src/training/dates";
+import { clamp } from "../../src/training/limits";
 import { timingOf } from "../../src/training/pastWorkouts";
 import type {
   DialSteps,
@@ -59,7 +60,7 @@ function liftsOf(
   const capacityKg = facts.startWeightKg * strength * (0.97 + 0.06 * random());
   const weightKg = snapToDial(capacityKg, stepsFor(facts, dial));
   const ease = weightKg > 0 ? capacityKg / weightKg : strength;
-  const freshReps = item.targetReps * Math.min(1.6, Math.max(0.7, ease));
+  const freshReps = item.targetReps * clamp(ease, { min: 0.7, max: 1.6 });
   return Array.from({ length: item.targetSets }, (_, index) => ({
     weightKg,
     reps: Math.max(1, Math.round(freshReps - index * random())),

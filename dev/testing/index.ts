@@ -4,5 +4,5 @@ export {
   TEST_START,
   type TestServices,
 } from "./testServices";
-export { flushListeners } from "./storeHelpers";
+export { createItem, flushListeners } from "./storeHelpers";
 export { launchTestApp, type TestApp } from "./testApp";

@@ -8,10 +8,9 @@ import {
   selectRestDeadline,
 } from "../../src/store/workout/selectors";
 import { completeSet } from "../../src/store/workout/setThunks";
-import { trainerItem } from "../../src/training/templates";
-import type { SetValues, TemplateItem } from "../../src/training/types";
+import type { SetValues } from "../../src/training/types";
 import { OUR_DUMBBELL } from "../standIns/dumbbellWorld";
-import { flushListeners } from "./storeHelpers";
+import { createItem, flushListeners } from "./storeHelpers";
 import { launchTestApp, type TestApp } from "./testApp";
 
 /** Each sensor input resolves after the store has applied it. */
@@ -32,14 +31,6 @@ export interface SensorApp extends TestApp {
   getSensorStatus(): PlayerSensorStatus;
   isResting(): boolean;
   readStoredSets(): Promise<SetValues[]>;
-}
-
-export function createItem(
-  exerciseId: string,
-  targetSets = 3,
-  weightKg = 10,
-): TemplateItem {
-  return { ...trainerItem(exerciseId, targetSets), weightKg };
 }
 
 /** Launches the app on the connected model, paired with the dial at 10 kg. */

@@ -9,7 +9,8 @@ import { EMPTY_OUTLINE } from "../../src/store/workout/outline";
 import { selectSetToDo } from "../../src/store/workout/selectors";
 import { completeSet } from "../../src/store/workout/setThunks";
 import { valueEntered } from "../../src/store/workout/slice";
-import type { Lift } from "../../src/training/types";
+import { trainerItem } from "../../src/training/templates";
+import type { Lift, TemplateItem } from "../../src/training/types";
 
 /** Waits one event loop iteration. With test services, store listeners await only microtasks. */
 export function flushListeners(): Promise<void> {
@@ -26,15 +27,17 @@ export async function launchOnboardedStore(
   return store;
 }
 
+export function createItem(
+  exerciseId: string,
+  targetSets = 3,
+  weightKg = 10,
+): TemplateItem {
+  return { ...trainerItem(exerciseId, targetSets), weightKg };
+}
+
 /** Starts a workout of two sets each of bench press and floor press, at 10 × 10 kg. */
 export async function startShortWorkout(store: AppStore): Promise<void> {
-  const items = ["bench-press", "floor-press"].map((exerciseId) => ({
-    exerciseId,
-    targetSets: 2,
-    targetReps: 10,
-    weightKg: 10,
-    weightOnce: false,
-  }));
+  const items = [createItem("bench-press", 2), createItem("floor-press", 2)];
   await store.dispatch(startWorkout({ ...EMPTY_OUTLINE, items }));
   await flushListeners();
 }

@@ -1,5 +1,6 @@
 import { translator } from "../i18n";
-import { fold, remembering } from "../utils/text";
+import { memoize } from "../utils/memoize";
+import { fold } from "../utils/text";
 import { sumBy } from "../utils/collections";
 import { bundledExercises } from "./exercises";
 import type { Exercise, Language, MuscleGroup } from "./types";
@@ -110,7 +111,7 @@ export function createExerciseSearch(
     bundledExercises("en").map(({ id, name }) => [id, name]),
   );
   const { compare } = new Intl.Collator(language);
-  const startsOf = remembering(wordStarts);
+  const startsOf = memoize(wordStarts);
   const index = [...exercises]
     .sort(
       (a, b) =>

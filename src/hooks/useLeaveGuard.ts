@@ -5,7 +5,7 @@ import { useConfirm } from "../components";
 
 /** Asks before a screen is left with unsaved changes. Returns a way back that does not ask. */
 export function useLeaveGuard(hasChanges: boolean): () => void {
-  const { t } = useTranslation(["library", "common"]);
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const isLeaving = useRef(false);
@@ -15,8 +15,8 @@ export function useLeaveGuard(hasChanges: boolean): () => void {
     void confirm({
       title: t("unsaved.title"),
       message: t("unsaved.message"),
-      confirmLabel: t("common:discard"),
-      cancelLabel: t("unsaved.stay"),
+      confirmLabel: t("discard"),
+      cancelLabel: t("unsaved.keepEditing"),
       destructive: true,
     }).then((agreed) => agreed && navigation.dispatch(data.action));
   });

@@ -2,6 +2,7 @@ import type { Language, Units } from "../catalog/types";
 import { MINUTE, utcOffsetAt } from "../training/dates";
 import type { Instant, Lift, LocalDay } from "../training/types";
 import { fromKg, isSameWeight } from "../training/weights";
+import { memoize } from "../utils/memoize";
 import { translator } from "./index";
 
 const DATE_STYLES = {
@@ -55,16 +56,6 @@ export interface Format {
   time: (instant: Instant, utcOffsetMin?: number) => string;
 }
 
-/** An Intl formatter is slow to make and quick to use. */
-function cached<Key, Value>(make: (key: Key) => Value): (key: Key) => Value {
-  const made = new Map<Key, Value>();
-  return (key) => {
-    const value = made.get(key) ?? make(key);
-    made.set(key, value);
-    return value;
-  };
-}
-
 function clock(seconds: number): string {
   const whole = Math.max(0, Math.floor(seconds));
   const hours = Math.floor(whole / 3600);
@@ -81,15 +72,16 @@ export function createFormat(
   locale: string = language,
 ): Format {
   const t = translator(language, "common");
-  const numbers = cached(
+  // Intl formatters are expensive to construct.
+  const numbers = memoize(
     (maximumFractionDigits: number) =>
       new Intl.NumberFormat(locale, { maximumFractionDigits }),
   );
-  const percents = cached(
+  const percents = memoize(
     (style: "percent") => new Intl.NumberFormat(locale, { style }),
   );
   // Dates are written in UTC, so that the device's time zone cannot shift them.
-  const dates = cached(
+  const dates = memoize(
     (style: DateStyle) =>
       new Intl.DateTimeFormat(locale, {
         ...DATE_STYLES[style],

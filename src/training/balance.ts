@@ -3,7 +3,7 @@ import { sumBy } from "../utils/collections";
 import { daysBetween } from "./dates";
 import type { LocalDay } from "./types";
 
-export const NEGLECTED_AFTER_DAYS = 14;
+const NEGLECTED_AFTER_DAYS = 14;
 
 export type BodyRegion = Exclude<MuscleGroup, "full_body">;
 

@@ -14,6 +14,11 @@ export function utcOffsetAt(instant: Instant): number {
   return 0 - Math.round(new Date(instant).getTimezoneOffset());
 }
 
+/** Like `utcOffsetAt`, for `localTime`: a wall-clock time encoded as a UTC timestamp. */
+export function getUtcOffsetAtLocalTime(localTime: number): number {
+  return utcOffsetAt(localTime - utcOffsetAt(localTime) * MINUTE);
+}
+
 export function localDayAt(
   instant: Instant,
   utcOffsetMin: number = utcOffsetAt(instant),

@@ -1,5 +1,12 @@
 import type { MuscleGroup } from "../catalog/types";
-import { DAY, daysBetween, HOUR, MINUTE, utcOffsetAt } from "./dates";
+import {
+  DAY,
+  daysBetween,
+  getUtcOffsetAtLocalTime,
+  HOUR,
+  MINUTE,
+  utcOffsetAt,
+} from "./dates";
 import type { Range } from "./limits";
 import type { Instant, Lift, LocalDay, NewSet, Workout } from "./types";
 import { durationSec, endOf, nextSequence } from "./workoutLife";
@@ -15,11 +22,6 @@ export interface Timing extends Pick<
 export function knownDurationSec(workout: Workout): number | null {
   const seconds = durationSec(workout);
   return workout.sourceKey !== null && seconds <= 1 ? null : seconds;
-}
-
-/** The device's offset when its clock showed this time, given as if in UTC. */
-function offsetAtClock(clock: number): number {
-  return utcOffsetAt(clock - utcOffsetAt(clock) * MINUTE);
 }
 
 /** Starts earlier where it would end in the future, but never leaves its day. */
@@ -50,7 +52,7 @@ export interface When {
 
 export function timingOf({ day, hour, minutes }: When, now: Instant): Timing {
   const clock = Date.parse(day) + hour * HOUR;
-  const utcOffsetMin = offsetAtClock(clock);
+  const utcOffsetMin = getUtcOffsetAtLocalTime(clock);
   return placed(day, { clock, utcOffsetMin, length: minutes * MINUTE }, now);
 }
 
@@ -64,7 +66,9 @@ export function movedTo(workout: Workout, day: LocalDay, now: Instant): Timing {
     day,
     {
       clock,
-      utcOffsetMin: wasElsewhere ? utcOffsetMin : offsetAtClock(clock),
+      utcOffsetMin: wasElsewhere
+        ? utcOffsetMin
+        : getUtcOffsetAtLocalTime(clock),
       length: endOf(workout, []) - startedAt,
     },
     now,

@@ -25,18 +25,3 @@ export function nameKey(name: string): string {
     .replace(/[‘’]/g, "'")
     .replace(/[–—]/g, "-");
 }
-
-/** A file repeats few values many times, so each is worked out once. */
-export function remembering<Result>(
-  read: (text: string) => Result,
-): (text: string) => Result {
-  const results = new Map<string, Result>();
-  return (text) => {
-    let result = results.get(text);
-    if (result === undefined) {
-      result = read(text);
-      results.set(text, result);
-    }
-    return result;
-  };
-}

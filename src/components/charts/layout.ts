@@ -14,7 +14,7 @@ export interface Series extends DaySpan {
 }
 
 /** Round whole numbers that enclose the values, five at most. */
-export function roundTicks(low: number, high: number): number[] {
+function roundTicks(low: number, high: number): number[] {
   for (let magnitude = 1; ; magnitude *= 10) {
     for (const step of [magnitude, 2 * magnitude, 5 * magnitude]) {
       const first = Math.floor(low / step);

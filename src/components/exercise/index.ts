@@ -1,4 +1,3 @@
-export { muscleIntensity } from "../../catalog/muscles";
 export * from "./ExercisePickerSheet";
 export * from "./ExerciseThumbnail";
 export * from "./ExerciseVideo";

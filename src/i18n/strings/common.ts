@@ -46,6 +46,7 @@ export const common = defineStrings({
     workoutCount_other: "{{count, number}} workouts",
     unsaved: {
       title: "Discard your changes?",
+      message: "They haven’t been saved.",
       keepEditing: "Keep editing",
     },
     restLength: {
@@ -106,6 +107,7 @@ export const common = defineStrings({
     workoutCount_other: "{{count, number}} séances",
     unsaved: {
       title: "Abandonner vos modifications ?",
+      message: "Elles n’ont pas été enregistrées.",
       keepEditing: "Continuer à modifier",
     },
     restLength: {
@@ -166,6 +168,7 @@ export const common = defineStrings({
     workoutCount_other: "{{count, number}} Trainings",
     unsaved: {
       title: "Änderungen verwerfen?",
+      message: "Sie sind noch nicht gespeichert.",
       keepEditing: "Weiter bearbeiten",
     },
     restLength: {
@@ -226,6 +229,7 @@ export const common = defineStrings({
     workoutCount_other: "{{count, number}} entrenamientos",
     unsaved: {
       title: "¿Descartar los cambios?",
+      message: "Aún no se han guardado.",
       keepEditing: "Seguir editando",
     },
     restLength: {
@@ -286,6 +290,7 @@ export const common = defineStrings({
     workoutCount_other: "{{count, number}} allenamenti",
     unsaved: {
       title: "Scartare le modifiche?",
+      message: "Non sono ancora state salvate.",
       keepEditing: "Continua a modificare",
     },
     restLength: {

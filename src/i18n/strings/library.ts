@@ -56,11 +56,6 @@ export const library = defineStrings({
       notice: "This exercise is archived.",
       restore: "Bring back",
     },
-    unsaved: {
-      title: "Discard your changes?",
-      message: "They haven’t been saved.",
-      stay: "Keep editing",
-    },
   },
   fr: {
     title: "Exercices",
@@ -116,11 +111,6 @@ export const library = defineStrings({
       title: "Exercices archivés",
       notice: "Cet exercice est archivé.",
       restore: "Rétablir",
-    },
-    unsaved: {
-      title: "Abandonner vos modifications ?",
-      message: "Elles n’ont pas été enregistrées.",
-      stay: "Continuer à modifier",
     },
   },
   de: {
@@ -178,11 +168,6 @@ export const library = defineStrings({
       notice: "Diese Übung ist archiviert.",
       restore: "Zurückholen",
     },
-    unsaved: {
-      title: "Änderungen verwerfen?",
-      message: "Sie sind noch nicht gespeichert.",
-      stay: "Weiter bearbeiten",
-    },
   },
   es: {
     title: "Ejercicios",
@@ -239,11 +224,6 @@ export const library = defineStrings({
       notice: "Este ejercicio está archivado.",
       restore: "Recuperar",
     },
-    unsaved: {
-      title: "¿Descartar los cambios?",
-      message: "Aún no se han guardado.",
-      stay: "Seguir editando",
-    },
   },
   it: {
     title: "Esercizi",
@@ -299,11 +279,6 @@ export const library = defineStrings({
       title: "Esercizi archiviati",
       notice: "Questo esercizio è archiviato.",
       restore: "Ripristina",
-    },
-    unsaved: {
-      title: "Scartare le modifiche?",
-      message: "Non sono ancora state salvate.",
-      stay: "Continua a modificare",
     },
   },
 });

@@ -12,8 +12,6 @@ export const workouts = defineStrings({
     saveAsOwn: "Save as my workout",
     edit: "Edit workout",
     delete: "Delete workout",
-    deleteTitle: "Delete “{{name}}”?",
-    deleteMessage: "Your journal keeps what you have already done.",
     gone: "This workout no longer exists",
     conflict: {
       title: "A workout is in progress",
@@ -42,8 +40,6 @@ export const workouts = defineStrings({
     saveAsOwn: "Enregistrer dans mes séances",
     edit: "Modifier la séance",
     delete: "Supprimer la séance",
-    deleteTitle: "Supprimer « {{name}} » ?",
-    deleteMessage: "Votre journal garde ce que vous avez déjà fait.",
     gone: "Cette séance n’existe plus",
     conflict: {
       title: "Une séance est en cours",
@@ -72,8 +68,6 @@ export const workouts = defineStrings({
     saveAsOwn: "Als eigenes Training speichern",
     edit: "Training bearbeiten",
     delete: "Training löschen",
-    deleteTitle: "„{{name}}“ löschen?",
-    deleteMessage: "Dein Tagebuch behält, was du schon gemacht hast.",
     gone: "Dieses Training gibt es nicht mehr",
     conflict: {
       title: "Ein Training läuft schon",
@@ -102,8 +96,6 @@ export const workouts = defineStrings({
     saveAsOwn: "Guardar como rutina propia",
     edit: "Editar rutina",
     delete: "Eliminar rutina",
-    deleteTitle: "¿Eliminar «{{name}}»?",
-    deleteMessage: "Tu diario conserva lo que ya has hecho.",
     gone: "Esta rutina ya no existe",
     conflict: {
       title: "Hay un entrenamiento en curso",
@@ -132,8 +124,6 @@ export const workouts = defineStrings({
     saveAsOwn: "Salva tra i miei allenamenti",
     edit: "Modifica l’allenamento",
     delete: "Elimina l’allenamento",
-    deleteTitle: "Eliminare «{{name}}»?",
-    deleteMessage: "Il diario conserva ciò che hai già fatto.",
     gone: "Questo allenamento non esiste più",
     conflict: {
       title: "C’è un allenamento in corso",

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Banner, Card, Group, Icon, Logo, SwitchRow } from "../../components";
-import { useServices } from "../../hooks/useServices";
+import { useDashboardName } from "../../hooks/useDashboardName";
 import type { HealthAccess } from "../../services/health/types";
 import { readHealthAccess } from "../../store/health/thunks";
 import { useAppDispatch, useAppSelector } from "../../store/hooks";
@@ -13,7 +13,7 @@ import { Step, type StepProps } from "./Step";
 
 export function HealthStep({ flow, profile, change }: StepProps): ReactElement {
   const { t } = useTranslation(["onboarding", "health"]);
-  const { health } = useServices();
+  const dashboard = useDashboardName();
   const dispatch = useAppDispatch();
   const isDenied = useAppSelector((state) => state.health.access === "denied");
   const [access, setAccess] = useState<HealthAccess | null>(null);
@@ -31,9 +31,7 @@ export function HealthStep({ flow, profile, change }: StepProps): ReactElement {
     <Step
       flow={flow}
       title={t("health.title")}
-      subtitle={t("health.subtitle", {
-        dashboard: t(`health:dashboard.${health.dashboard}`),
-      })}
+      subtitle={t("health.subtitle", { dashboard })}
     >
       <View aria-hidden style={styles.picture}>
         <Card style={styles.tile}>

@@ -1,5 +1,5 @@
-import { createTestServices } from "../../../dev/testing";
-import { createItem, launchPairedApp } from "../../../dev/testing/sensorApp";
+import { createItem, createTestServices } from "../../../dev/testing";
+import { launchPairedApp } from "../../../dev/testing/sensorApp";
 import {
   flushListeners,
   launchOnboardedStore,

@@ -1,6 +1,9 @@
-import { flushListeners, launchTestApp } from "../../../dev/testing";
 import {
   createItem,
+  flushListeners,
+  launchTestApp,
+} from "../../../dev/testing";
+import {
   launchPairedApp,
   startPairedWorkout,
 } from "../../../dev/testing/sensorApp";

@@ -1,5 +1,5 @@
+import { createItem } from "../../../dev/testing";
 import {
-  createItem,
   launchPairedApp,
   startPairedWorkout,
 } from "../../../dev/testing/sensorApp";

@@ -1,4 +1,5 @@
-import { createItem, startPairedWorkout } from "../../../dev/testing/sensorApp";
+import { createItem } from "../../../dev/testing";
+import { startPairedWorkout } from "../../../dev/testing/sensorApp";
 import { SECOND } from "../../training/dates";
 import { checkRest, skipRest } from "../workout/planThunks";
 import { startSetNow } from "./thunks";

@@ -1,4 +1,5 @@
-import { createItem, startPairedWorkout } from "../../../dev/testing/sensorApp";
+import { createItem } from "../../../dev/testing";
+import { startPairedWorkout } from "../../../dev/testing/sensorApp";
 import { enterValues } from "../workout/setThunks";
 import { catchUpWithSensor } from "./backlog";
 

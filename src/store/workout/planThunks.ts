@@ -37,9 +37,7 @@ export async function storePlan(
   });
 }
 
-export function changePlan(
-  change: (step: Step) => Plan | Promise<Plan>,
-): AppThunk {
+function changePlan(change: (step: Step) => Plan | Promise<Plan>): AppThunk {
   return step(async (context) => {
     const plan = await change(context);
     return plan === context.live.plan ? [] : [await storePlan(context, plan)];

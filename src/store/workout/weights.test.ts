@@ -1,4 +1,4 @@
-import { launchTestApp } from "../../../dev/testing";
+import { createItem, launchTestApp } from "../../../dev/testing";
 import { trainerItem } from "../../training/templates";
 import { toKg } from "../../training/weights";
 import { editJournalSet } from "../progress/journalThunks";
@@ -6,10 +6,6 @@ import { updateProfile } from "../setup/thunks";
 import { selectEntry } from "./selectors";
 
 const lbToKg = (weightLb) => toKg(weightLb, "lb");
-
-function createItem(exerciseId, targetSets, weightKg) {
-  return { ...trainerItem(exerciseId, targetSets), weightKg };
-}
 
 let app;
 beforeEach(async () => {

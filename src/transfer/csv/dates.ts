@@ -1,7 +1,8 @@
 import { DAY, HOUR, MINUTE, SECOND } from "../../training/dates";
 import { FILE_INSTANT, within } from "../limits";
 import { cellError, type Cell } from "../problems";
-import { fold, remembering } from "../../utils/text";
+import { memoize } from "../../utils/memoize";
+import { fold } from "../../utils/text";
 import type { Row } from "./table";
 import type { WallTime } from "./types";
 
@@ -37,7 +38,7 @@ type Order = "dayFirst" | "monthFirst";
 type Figure = string | number | undefined;
 
 /** From 1, or 0 where the word starts no month's name or those of several. */
-const monthNamed = remembering((word) => {
+const monthNamed = memoize((word: string) => {
   const months = MONTH_NAMES.flatMap((names, index) =>
     names.some((name) => name.startsWith(word)) ? [index + 1] : [],
   );

@@ -7,7 +7,8 @@ import {
   within,
 } from "../limits";
 import { cellError, TransferError } from "../problems";
-import { fold, nameKey, remembering, tidyName } from "../../utils/text";
+import { memoize } from "../../utils/memoize";
+import { fold, nameKey, tidyName } from "../../utils/text";
 import { dateReader, writeWallTime } from "./dates";
 import { unguardFormula } from "./formulas";
 import type { Column } from "./header";
@@ -67,7 +68,7 @@ function readReps(text: string): number | null {
 
 function exerciseReader(tracker: Tracker): (row: Row) => FileExercise {
   const exercises = new Map<string, FileExercise>();
-  const keyOf = remembering(nameKey);
+  const keyOf = memoize(nameKey);
   return (row) => {
     const named = keyOf(row.text("exercise"));
     if (!named)
@@ -89,9 +90,9 @@ function createSetReader(table: Table): (row: Row) => FileSet | SkipReason {
   const { tracker } = table.header;
   const readExercise = exerciseReader(tracker);
   const readWeight = createWeightReader(table);
-  const foldMark = remembering(fold);
-  const readRepCount = remembering(readReps);
-  const readRpe = remembering(readNumber);
+  const foldMark = memoize(fold);
+  const readRepCount = memoize(readReps);
+  const readRpe = memoize(readNumber);
 
   return (row) => {
     // A row of units, a totals row or a remark below the table.

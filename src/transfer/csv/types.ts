@@ -1,8 +1,7 @@
 import type { Units } from "../../catalog/types";
 import type { NewSet } from "../../training/types";
 
-export const TRACKERS = ["Strong", "Hevy", "FitNotes", "Detent"] as const;
-export type Tracker = (typeof TRACKERS)[number];
+export type Tracker = "Strong" | "Hevy" | "FitNotes" | "Detent";
 
 /** What a clock on the wall showed, in milliseconds, counted as if it were UTC. */
 export type WallTime = number;

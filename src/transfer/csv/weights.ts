@@ -2,7 +2,8 @@ import type { Units } from "../../catalog/types";
 import { toKg } from "../../training/weights";
 import { FILE_WEIGHT_KG, within } from "../limits";
 import { cellError } from "../problems";
-import { fold, remembering } from "../../utils/text";
+import { memoize } from "../../utils/memoize";
+import { fold } from "../../utils/text";
 import { readAsThousands, readNumber } from "./numbers";
 import type { Row, Table } from "./table";
 import type { FileSet } from "./types";
@@ -42,9 +43,9 @@ function decimalMarkOf({ rows, delimiter }: Table): string | null {
 
 export function createWeightReader(table: Table): (row: Row) => Weight {
   let decimalMark: string | null | undefined;
-  const unitsIn = remembering((text) => unitsNamed(fold(text)));
+  const unitsIn = memoize((text: string) => unitsNamed(fold(text)));
 
-  const readCell = remembering((text) => {
+  const readCell = memoize((text: string) => {
     const figure = withoutUnit(text);
     const units = unitsIn(text.slice(figure.length));
     if (figure === "") return { weight: 0, units };

@@ -7,7 +7,7 @@ import { readProfile } from "../../db/profile";
 import type { Sql } from "../../db/sql";
 import { insertWorkouts, readTotalSetCount } from "../../db/workouts";
 import type { Services } from "../../services/types";
-import { MINUTE, SECOND, utcOffsetAt } from "../../training/dates";
+import { getUtcOffsetAtLocalTime, MINUTE, SECOND } from "../../training/dates";
 import type { NewSet, Workout } from "../../training/types";
 import { newWorkout, nextSequence } from "../../training/workoutLife";
 import { groupBy } from "../../utils/collections";
@@ -49,8 +49,7 @@ function workoutFields(
   const { start, durationSec, name, note, category, sourceKey } = planned.read;
   // Other trackers write no time zone, so the phone's stands in.
   const utcOffsetMin = Math.round(
-    planned.read.utcOffsetMin ??
-      utcOffsetAt(start - utcOffsetAt(start) * MINUTE),
+    planned.read.utcOffsetMin ?? getUtcOffsetAtLocalTime(start),
   );
   const startedAt = start - utcOffsetMin * MINUTE;
   return {

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { muscleIntensity } from "../../../catalog/muscles";
 import type { ExerciseFacts, Muscle } from "../../../catalog/types";
 import { Card, Text } from "../../../components";
-import { MuscleFigure, muscleIntensity } from "../../../components/exercise";
+import { MuscleFigure } from "../../../components/exercise";
 import { radius, space, useTheme } from "../../../theme";
 
 export function MusclesWorked({

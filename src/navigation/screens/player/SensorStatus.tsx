@@ -1,5 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
-import BatteryLow from "lucide-react-native/icons/battery-low";
 import Bluetooth from "lucide-react-native/icons/bluetooth";
 import BluetoothConnected from "lucide-react-native/icons/bluetooth-connected";
 import BluetoothOff from "lucide-react-native/icons/bluetooth-off";
@@ -10,7 +8,6 @@ import Play from "lucide-react-native/icons/play";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Badge } from "../../../components";
 import { useFormat } from "../../../hooks/useFormat";
 import { useWrite } from "../../../hooks/useWrite";
 import { useAppSelector } from "../../../store/hooks";
@@ -19,48 +16,12 @@ import {
   selectPlayerSensorStatus,
   type LiveSetStatus,
 } from "../../../store/sensor/playerStatus";
-import {
-  selectConnectionObstacle,
-  selectIsBatteryLow,
-  selectPairedDevice,
-} from "../../../store/sensor/selectors";
+import { selectConnectionObstacle } from "../../../store/sensor/selectors";
 import { startSetNow } from "../../../store/sensor/thunks";
 import { selectSetToDo } from "../../../store/workout/selectors";
 import { isPhoneObstacle } from "../pairing/Blocked";
+import { PairingLink } from "./PairingLink";
 import { SensorBar, type SensorBarProps } from "./SensorBar";
-
-function PairingLink(props: SensorBarProps): ReactElement {
-  const { t } = useTranslation("pairing");
-  const navigation = useNavigation();
-  return (
-    <SensorBar
-      testID="open-pairing"
-      accessibilityHint={t("title")}
-      onPress={() => navigation.navigate("Pairing")}
-      trailing={<LowBatteryBadge />}
-      {...props}
-    />
-  );
-}
-
-function LowBatteryBadge(): ReactNode {
-  const { t } = useTranslation("pairing");
-  const isBatteryLow = useAppSelector(selectIsBatteryLow);
-  const batteryPct = useAppSelector(
-    (state) => selectPairedDevice(state)?.batteryPct,
-  );
-  return (
-    isBatteryLow && (
-      <Badge
-        role="img"
-        aria-label={t("lowBattery")}
-        tone="danger"
-        icon={BatteryLow}
-        label={t("percent", { value: batteryPct })}
-      />
-    )
-  );
-}
 
 function LiveSetBar({ status }: { status: LiveSetStatus }): ReactElement {
   const { t } = useTranslation(["sensorStatus", "sets"]);

@@ -4,10 +4,9 @@ import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { IconButton, useConfirm } from "../../../components";
-import { useWrite } from "../../../hooks/useWrite";
-import { deleteTemplate } from "../../../store/setup/thunks";
+import { IconButton } from "../../../components";
 import type { Template } from "../../../training/types";
+import { useDeleteTemplate } from "../ownWorkouts/useDeleteTemplate";
 
 interface PreviewActionsProps {
   /** The workout as the Preview now shows it, swaps included. */
@@ -19,19 +18,12 @@ export function PreviewActions({
   draft,
   ownTemplate,
 }: PreviewActionsProps): ReactElement {
-  const { t } = useTranslation(["workouts", "common"]);
+  const { t } = useTranslation("workouts");
   const navigation = useNavigation();
-  const confirm = useConfirm();
-  const write = useWrite();
+  const deleteTemplate = useDeleteTemplate();
 
-  async function remove({ id, name }: Template): Promise<void> {
-    const agreed = await confirm({
-      title: t("deleteTitle", { name }),
-      message: t("deleteMessage"),
-      confirmLabel: t("common:delete"),
-      destructive: true,
-    });
-    if (agreed && (await write(deleteTemplate(id)))) navigation.goBack();
+  async function deleteAndGoBack(template: Template): Promise<void> {
+    if (await deleteTemplate(template)) navigation.goBack();
   }
 
   return (
@@ -41,7 +33,7 @@ export function PreviewActions({
           <IconButton
             icon={Trash}
             label={t("delete")}
-            onPress={() => void remove(ownTemplate)}
+            onPress={() => void deleteAndGoBack(ownTemplate)}
           />
           <IconButton
             icon={Pencil}
