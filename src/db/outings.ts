@@ -1,4 +1,4 @@
-import { OUTINGS_JUDGED } from "../training/outings";
+import { OUTING_HISTORY_LIMIT } from "../training/outings";
 import type { Lift, Outing } from "../training/types";
 import { groupBy } from "../utils/collections";
 import type { Sql } from "./sql";
@@ -27,7 +27,7 @@ function asOuting(rows: [Row, ...Row[]]): Outing {
   };
 }
 
-/** Each exercise's latest outings in completed workouts, newest first. One without a single rep is none. */
+/** Each exercise's latest outings in completed workouts, newest first. Outings with 0 reps are omitted. */
 export async function readLatestOutings(
   sql: Sql,
   exerciseIds: readonly string[],
@@ -36,11 +36,11 @@ export async function readLatestOutings(
   const rows = await sql.all<Row>(
     `SELECT t.exerciseId, t.workoutId, t.startedAt, t.localDay,
             s.reps, s.weightKg, p.targetSets, p.baseReps, p.targetReps
-     FROM json_each(?) AS wanted
-     CROSS JOIN exercise_totals AS t ON t.exerciseId = wanted.value AND t.startedAt IN (
+     FROM json_each(?) AS requested
+     CROSS JOIN exercise_totals AS t ON t.exerciseId = requested.value AND t.startedAt IN (
        SELECT startedAt FROM exercise_totals
-       WHERE exerciseId = wanted.value AND startedAt < ? AND bestReps IS NOT NULL
-       ORDER BY startedAt DESC LIMIT ${OUTINGS_JUDGED})
+       WHERE exerciseId = requested.value AND startedAt < ? AND bestReps IS NOT NULL
+       ORDER BY startedAt DESC LIMIT ${OUTING_HISTORY_LIMIT})
      CROSS JOIN sets AS s
        ON s.workoutId = t.workoutId AND s.exerciseId = t.exerciseId AND s.type = 'working'
      LEFT JOIN plan_items AS p ON p.workoutId = s.workoutId AND p.id = s.planItemId

@@ -1,4 +1,4 @@
-import { judge } from "../training/outings";
+import { evaluateOuting } from "../training/outings";
 import type { Outing, PlannedExercise } from "../training/types";
 import { isSameWeight } from "../training/weights";
 import type { Format } from "./format";
@@ -11,13 +11,15 @@ export function reasonFor(
   format: Format,
 ): string {
   const t = translator(format.language, "trainer");
-  const { weightKg = 0, repsOfSets = [] } = lastTime ? judge(lastTime) : {};
+  const { weightKg = 0, repCounts = [] } = lastTime
+    ? evaluateOuting(lastTime)
+    : {};
   const weight = format.weight(weightKg);
   const last = t(isSameWeight(weightKg, 0) ? "setsUnloaded" : "setsAt", {
     sets:
-      new Set(repsOfSets).size === 1
-        ? `${repsOfSets.length} × ${repsOfSets[0]}`
-        : repsOfSets.join(" / "),
+      new Set(repCounts).size === 1
+        ? `${repCounts.length} × ${repCounts[0]}`
+        : repCounts.join(" / "),
     weight,
   });
   return t(`advice.${advice}`, { last, weight, reps: baseReps });

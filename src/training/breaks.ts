@@ -7,15 +7,15 @@ const TRAINING_BREAK = 14 * DAY;
 export const EXERCISE_BREAK = 84 * DAY;
 const YEAR = 365 * DAY;
 
-export interface Attendance {
-  /** When each workout of the last `EXERCISE_BREAK` began, oldest first. */
+export interface WorkoutTimeline {
+  /** The start times of the workouts within `EXERCISE_BREAK` of `now`, oldest first. */
   recentWorkouts: readonly Instant[];
   now: Instant;
 }
 
 export function hadBreakSince(
   since: Instant,
-  { recentWorkouts, now }: Attendance,
+  { recentWorkouts, now }: WorkoutTimeline,
 ): boolean {
   const times = [...recentWorkouts.filter((time) => time > since), now];
   return (
@@ -26,8 +26,8 @@ export function hadBreakSince(
   );
 }
 
-/** The most of its old weight that an exercise may be taken up again with. */
-export function shareKept(since: Instant, now: Instant): number {
+/** Returns the maximum fraction of the last weight to suggest after a break from `since` to `now`. */
+export function getRetentionRatio(since: Instant, now: Instant): number {
   if (now - since > YEAR) return 0.65;
   return now - since > EXERCISE_BREAK ? 0.8 : 1;
 }

@@ -1,29 +1,29 @@
 import type { ExerciseFacts, MuscleGroup } from "../catalog/types";
 
-/** What a rise in weight means in reps. */
-export interface Jump {
-  /** The reps beyond the target to reach before taking it. */
-  repsFirst: number;
-  /** The reps to give up on taking it. */
-  repsLost: number;
+/** The rep adjustments for one weight increase. */
+export interface JumpAdjustment {
+  /** Reps above the target that are required before the increase. */
+  requiredExtraReps: number;
+  /** Reps subtracted from the last result after the increase. */
+  repReduction: number;
 }
 
-/** The body moves with these dumbbells, so a step is a smaller share of the load. */
-const BODY_SHARE_KG: Partial<Record<MuscleGroup, number>> = {
+/** Body mass that moves with the dumbbells, and so counts towards the load. */
+const BODY_LOAD_KG: Partial<Record<MuscleGroup, number>> = {
   legs: 20,
   core: 3,
 };
 
-// The limits sit just above a quarter, a third and a half, which dials hit exactly.
-export function jumpBetween(
+// The thresholds are just above 5/4, 4/3 and 3/2, which are exact ratios of dial steps.
+export function getJumpAdjustment(
   fromKg: number,
   toKg: number,
   { muscleGroup }: Pick<ExerciseFacts, "muscleGroup">,
-): Jump {
-  const bodyKg = BODY_SHARE_KG[muscleGroup] ?? 0;
-  const rise = (toKg + bodyKg) / (fromKg + bodyKg);
-  if (rise > 1.51) return { repsFirst: 6, repsLost: 10 };
-  if (rise > 1.34) return { repsFirst: 4, repsLost: 6 };
-  if (rise > 1.26) return { repsFirst: 2, repsLost: 4 };
-  return { repsFirst: 0, repsLost: 0 };
+): JumpAdjustment {
+  const bodyKg = BODY_LOAD_KG[muscleGroup] ?? 0;
+  const loadRatio = (toKg + bodyKg) / (fromKg + bodyKg);
+  if (loadRatio > 1.51) return { requiredExtraReps: 6, repReduction: 10 };
+  if (loadRatio > 1.34) return { requiredExtraReps: 4, repReduction: 6 };
+  if (loadRatio > 1.26) return { requiredExtraReps: 2, repReduction: 4 };
+  return { requiredExtraReps: 0, repReduction: 0 };
 }

@@ -1,9 +1,9 @@
 import type { ExerciseFacts } from "../catalog/types";
 import { sumBy } from "../utils/collections";
-import { jumpBetween } from "./jumps";
+import { getJumpAdjustment } from "./jumps";
 import { clamp, TARGET_REPS } from "./limits";
-import type { Verdict } from "./outings";
-import { equivalentReps, equivalentWeight } from "./totals";
+import type { OutingResult } from "./outings";
+import { getEquivalentReps, equivalentWeight } from "./totals";
 import type { Advice, DialSteps, Lift } from "./types";
 import {
   isSameWeight,
@@ -15,196 +15,230 @@ import {
 
 export type Suggestion = Lift & { advice: Advice };
 
-/** What today's workout asks of an exercise, and how that exercise has gone. */
-export interface Brief {
+/** An exercise's targets in today's template, and its recent results. */
+export interface ProgressionContext {
   exercise: Pick<ExerciseFacts, "muscleGroup">;
   steps: DialSteps;
   sets: number;
   reps: number;
-  last: Verdict;
+  last: OutingResult;
   /** The outings before `last`, newest first, back to the latest break. */
-  earlier: readonly Verdict[];
+  earlier: readonly OutingResult[];
 }
 
-/** Of its own accord, the trainer asks for no fewer and no more reps than these. */
-export const FEWEST_REPS = 5;
-const MOST_REPS = 30;
-/** Weights this close are about as hard. */
-const CLOSE_ENOUGH = 1.05;
+/** Bounds on the trainer's adjustments. A template's own target may lie outside them. */
+export const MIN_SUGGESTED_REPS = 5;
+const MAX_SUGGESTED_REPS = 30;
+/** Weights within this ratio are treated as the same load. */
+const WEIGHT_TOLERANCE_RATIO = 1.05;
 const REPS_BEFORE_RETRY = 4;
 const LARGE_SHORTFALL_REPS = 2;
 const MAX_BUILD_UP_REPS = 3;
 
-/** The nearest step, unless that is clearly too heavy. */
-function manageableStep(weightKg: number, steps: DialSteps): number {
+/** Returns the step nearest to `weightKg`, or the one below if it is above the tolerance. */
+function snapWithinTolerance(weightKg: number, steps: DialSteps): number {
   const nearest = snapToDial(weightKg, steps);
-  return nearest > weightKg * CLOSE_ENOUGH
+  return nearest > weightKg * WEIGHT_TOLERANCE_RATIO
     ? (stepBelow(nearest, steps) ?? nearest)
     : nearest;
 }
 
-/** At least one step lighter than last time, where the dial allows. */
-function lighterStep({ last, steps }: Brief, atMostKg: number): number {
+/** Returns the step for `maxKg`, at least one step below `last` where the dial allows. */
+function findLighterStep(
+  { last, steps }: ProgressionContext,
+  maxKg: number,
+): number {
   return Math.min(
     stepBelow(last.weightKg, steps) ?? last.weightKg,
-    manageableStep(atMostKg, steps),
+    snapWithinTolerance(maxKg, steps),
   );
 }
 
-function withinReason(wanted: number, { reps }: Brief): number {
-  return Math.max(reps, Math.min(wanted, MOST_REPS));
+function clampReps(
+  requestedReps: number,
+  { reps }: ProgressionContext,
+): number {
+  return Math.max(reps, Math.min(requestedReps, MAX_SUGGESTED_REPS));
 }
 
-function successAt(
+function findSuccessAtWeight(
   weightKg: number,
-  verdicts: readonly Verdict[],
-): Verdict | undefined {
-  return verdicts.find(
-    (verdict) => verdict.onTarget && isSameWeight(verdict.weightKg, weightKg),
+  results: readonly OutingResult[],
+): OutingResult | undefined {
+  return results.find(
+    (result) => result.onTarget && isSameWeight(result.weightKg, weightKg),
   );
 }
 
 /** A deload must be achievable, so it repeats the reps already completed at `weightKg`. */
 function suggestDeload(
   weightKg: number,
-  brief: Brief,
+  context: ProgressionContext,
   advice: Advice,
 ): Suggestion {
-  const reps = successAt(weightKg, brief.earlier)?.fewestReps ?? 0;
-  return { weightKg, reps: withinReason(reps, brief), advice };
+  const reps = findSuccessAtWeight(weightKg, context.earlier)?.minReps ?? 0;
+  return { weightKg, reps: clampReps(reps, context), advice };
 }
 
-/** The reps at this weight that earn the step above, or the most to ask at the top. */
-function repsToLeave(weightKg: number, brief: Brief): number {
-  const next = stepAbove(weightKg, brief.steps);
-  if (next === undefined) return withinReason(MOST_REPS, brief);
-  const { repsFirst } = jumpBetween(weightKg, next, brief.exercise);
-  return clamp(brief.reps + repsFirst, TARGET_REPS);
+/** Returns the reps required at `weightKg` before the next step, or the rep limit at the top step. */
+function getRepsRequiredForStepUp(
+  weightKg: number,
+  context: ProgressionContext,
+): number {
+  const next = stepAbove(weightKg, context.steps);
+  if (next === undefined) return clampReps(MAX_SUGGESTED_REPS, context);
+  const { requiredExtraReps } = getJumpAdjustment(
+    weightKg,
+    next,
+    context.exercise,
+  );
+  return clamp(context.reps + requiredExtraReps, TARGET_REPS);
 }
 
 /**
  * Returns the reps required at the current weight before `nextKg` is retried, or
  * 0 unless the latest attempt at `nextKg` was a miss far below today's target.
  */
-function getRepsRequiredForRetry(nextKg: number, brief: Brief): number {
-  const { last, earlier, reps } = brief;
+function getRepsRequiredForRetry(
+  nextKg: number,
+  context: ProgressionContext,
+): number {
+  const { last, earlier, reps } = context;
   const attempt = earlier.find(({ weightKg }) =>
     isSameWeight(weightKg, nextKg),
   );
   if (!attempt?.missed || attempt.reps > reps - LARGE_SHORTFALL_REPS) return 0;
-  const earned = successAt(
+  const priorSuccess = findSuccessAtWeight(
     last.weightKg,
     earlier.slice(earlier.indexOf(attempt)),
   );
-  return withinReason((earned?.fewestReps ?? reps) + REPS_BEFORE_RETRY, brief);
+  return clampReps(
+    (priorSuccess?.minReps ?? reps) + REPS_BEFORE_RETRY,
+    context,
+  );
 }
 
-function afterSuccess(brief: Brief): Suggestion {
-  const { weightKg, fewestReps, nextReps } = brief.last;
-  const moreReps = (upTo: number, advice: Advice): Suggestion => ({
+function suggestAfterSuccess(context: ProgressionContext): Suggestion {
+  const { weightKg, minReps, nextTargetReps } = context.last;
+  const suggestMoreReps = (maxReps: number, advice: Advice): Suggestion => ({
     weightKg,
-    reps: clamp(nextReps, { min: brief.reps, max: upTo }),
+    reps: clamp(nextTargetReps, { min: context.reps, max: maxReps }),
     advice,
   });
 
-  const next = stepAbove(weightKg, brief.steps);
-  const toLeave = repsToLeave(weightKg, brief);
-  if (next === undefined) return moreReps(toLeave, "reps_at_top");
-  if (fewestReps < toLeave) return moreReps(toLeave, "reps_before_jump");
-  const toRetry = getRepsRequiredForRetry(next, brief);
-  if (fewestReps < toRetry) return moreReps(toRetry, "reps_before_retry");
+  const next = stepAbove(weightKg, context.steps);
+  const stepUpReps = getRepsRequiredForStepUp(weightKg, context);
+  if (next === undefined) return suggestMoreReps(stepUpReps, "reps_at_top");
+  if (minReps < stepUpReps)
+    return suggestMoreReps(stepUpReps, "reps_before_jump");
+  const retryReps = getRepsRequiredForRetry(next, context);
+  if (minReps < retryReps)
+    return suggestMoreReps(retryReps, "reps_before_retry");
 
-  const { repsLost } = jumpBetween(weightKg, next, brief.exercise);
-  const reps = Math.max(FEWEST_REPS, fewestReps - repsLost);
-  return reps < brief.reps
+  const { repReduction } = getJumpAdjustment(weightKg, next, context.exercise);
+  const reps = Math.max(MIN_SUGGESTED_REPS, minReps - repReduction);
+  return reps < context.reps
     ? { weightKg: next, reps, advice: "big_step_up" }
-    : { weightKg: next, reps: brief.reps, advice: "step_up" };
+    : { weightKg: next, reps: context.reps, advice: "step_up" };
 }
 
-function buildUp({ last, reps }: Brief): Suggestion {
+function suggestBuildUp({ last, reps }: ProgressionContext): Suggestion {
   return {
     weightKg: last.weightKg,
-    reps: Math.min(reps, last.nextReps),
+    reps: Math.min(reps, last.nextTargetReps),
     advice: "build_up",
   };
 }
 
-/** Returns the mean number of reps per set that were missing from `dueReps`. */
-function getMeanShortfall({ repsOfSets, dueReps }: Verdict): number {
-  const missingReps = sumBy(repsOfSets, (reps) => Math.max(0, dueReps - reps));
-  return missingReps / repsOfSets.length;
+/** Returns the mean number of reps per set that were missing from `requiredReps`. */
+function getMeanShortfall({ repCounts, requiredReps }: OutingResult): number {
+  const missingReps = sumBy(repCounts, (reps) =>
+    Math.max(0, requiredReps - reps),
+  );
+  return missingReps / repCounts.length;
 }
 
-function suggestAfterMiss(brief: Brief): Suggestion {
-  const { last, earlier, reps, steps } = brief;
-  const hold = { weightKg: last.weightKg, reps: last.dueReps };
-  if (stepBelow(last.weightKg, steps) === undefined) return buildUp(brief);
+function suggestAfterMiss(context: ProgressionContext): Suggestion {
+  const { last, earlier, reps, steps } = context;
+  const hold = { weightKg: last.weightKg, reps: last.requiredReps };
+  if (stepBelow(last.weightKg, steps) === undefined)
+    return suggestBuildUp(context);
 
-  const lighter = lighterStep(brief, equivalentWeight(last, reps));
-  if (last.reps < last.dueReps / 2)
-    return suggestDeload(lighter, brief, "too_heavy");
+  const lighter = findLighterStep(context, equivalentWeight(last, reps));
+  if (last.reps < last.requiredReps / 2)
+    return suggestDeload(lighter, context, "too_heavy");
 
-  const [before] = earlier;
-  if (!before?.missed || !isSameWeight(before.weightKg, last.weightKg))
+  const [previous] = earlier;
+  if (!previous?.missed || !isSameWeight(previous.weightKg, last.weightKg))
     return { ...hold, advice: "hold" };
-  return getMeanShortfall(last) <= getMeanShortfall(before) / 2
+  return getMeanShortfall(last) <= getMeanShortfall(previous) / 2
     ? { ...hold, advice: "closing_in" }
-    : suggestDeload(lighter, brief, "step_back");
+    : suggestDeload(lighter, context, "step_back");
 }
 
-/** One set says too little about several. */
-function hasEarnedMore({ last, sets, reps }: Brief): boolean {
+/** A single logged set is insufficient if `sets` is greater than 1. */
+function qualifiesForProgression({
+  last,
+  sets,
+  reps,
+}: ProgressionContext): boolean {
   return (
     last.onTarget &&
-    last.fewestReps >= reps &&
-    last.repsOfSets.length >= Math.min(sets, 2)
+    last.minReps >= reps &&
+    last.repCounts.length >= Math.min(sets, 2)
   );
 }
 
-function suggestForNewRepTarget(brief: Brief): Suggestion {
-  const { last, reps, steps, exercise } = brief;
+function suggestForNewRepTarget(context: ProgressionContext): Suggestion {
+  const { last, reps, steps, exercise } = context;
   const advice = "new_rep_target";
   // Reaching the target in every set implies at least one rep in reserve.
   const capacity = { ...last, reps: last.reps + Number(last.onTarget) };
-  const oneUp = stepAbove(last.weightKg, steps) ?? last.weightKg;
+  const nextStepKg = stepAbove(last.weightKg, steps) ?? last.weightKg;
   const weightKg = Math.min(
-    manageableStep(equivalentWeight(capacity, reps), steps),
-    stepAbove(oneUp, steps) ?? oneUp,
+    snapWithinTolerance(equivalentWeight(capacity, reps), steps),
+    stepAbove(nextStepKg, steps) ?? nextStepKg,
   );
 
-  if (hasEarnedMore(brief)) {
-    // A lower target must not take away the progress that was earned.
-    const earned = afterSuccess(brief);
-    return weightKey(weightKg) > weightKey(earned.weightKg)
+  if (qualifiesForProgression(context)) {
+    // A lower rep target must not cancel a progression that `last` qualified for.
+    const progression = suggestAfterSuccess(context);
+    return weightKey(weightKg) > weightKey(progression.weightKg)
       ? { weightKg, reps, advice }
-      : earned;
+      : progression;
   }
-  const change = weightKey(weightKg) - weightKey(last.weightKg);
-  if (change > 0 || last.reps >= reps) return { weightKg, reps, advice };
+  const weightDelta = weightKey(weightKg) - weightKey(last.weightKg);
+  if (weightDelta > 0 || last.reps >= reps) return { weightKg, reps, advice };
   // If the step down is large, a few missing reps is the smaller change in load.
   const keepsWeight =
-    change === 0 ||
-    (jumpBetween(weightKg, last.weightKg, exercise).repsFirst > 0 &&
+    weightDelta === 0 ||
+    (getJumpAdjustment(weightKg, last.weightKg, exercise).requiredExtraReps >
+      0 &&
       reps - last.reps <= MAX_BUILD_UP_REPS);
-  return keepsWeight ? buildUp(brief) : suggestDeload(weightKg, brief, advice);
+  return keepsWeight
+    ? suggestBuildUp(context)
+    : suggestDeload(weightKg, context, advice);
 }
 
-/** Its weight may be last time's, and so off the dial. */
-export function nextLift(brief: Brief): Suggestion {
-  const { last, reps } = brief;
-  if (last.baseReps !== reps) return suggestForNewRepTarget(brief);
-  if (last.missed) return suggestAfterMiss(brief);
-  if (hasEarnedMore(brief)) return afterSuccess(brief);
-  return last.onTarget && last.fewestReps < reps
-    ? buildUp(brief)
-    : { weightKg: last.weightKg, reps: last.dueReps, advice: "hold" };
+/** The returned weight can be `last.weightKg`, which may not be one of `steps`. */
+export function suggestNextLift(context: ProgressionContext): Suggestion {
+  const { last, reps } = context;
+  if (last.baseReps !== reps) return suggestForNewRepTarget(context);
+  if (last.missed) return suggestAfterMiss(context);
+  if (qualifiesForProgression(context)) return suggestAfterSuccess(context);
+  return last.onTarget && last.minReps < reps
+    ? suggestBuildUp(context)
+    : { weightKg: last.weightKg, reps: last.requiredReps, advice: "hold" };
 }
 
-export function afterBreak(brief: Brief, share: number): Suggestion {
-  const { last, reps } = brief;
-  const weightKg = lighterStep(
-    brief,
-    share * Math.min(last.weightKg, equivalentWeight(last, reps)),
+export function suggestAfterBreak(
+  context: ProgressionContext,
+  retentionRatio: number,
+): Suggestion {
+  const { last, reps } = context;
+  const weightKg = findLighterStep(
+    context,
+    retentionRatio * Math.min(last.weightKg, equivalentWeight(last, reps)),
   );
   return {
     weightKg,
@@ -216,17 +250,20 @@ export function afterBreak(brief: Brief, share: number): Suggestion {
   };
 }
 
-/** For a weight that this dial lacks. Reps make up for a clear difference. */
-export function onNearestStep(lift: Lift, brief: Brief): Suggestion {
-  const weightKg = manageableStep(lift.weightKg, brief.steps);
-  const matching = Math.round(equivalentReps(brief.last, weightKg));
+/** Snaps `lift` to the dial, and adjusts its reps if the weight changes by more than the tolerance. */
+export function suggestNearestStep(
+  lift: Lift,
+  context: ProgressionContext,
+): Suggestion {
+  const weightKg = snapWithinTolerance(lift.weightKg, context.steps);
+  const matchingReps = Math.round(getEquivalentReps(context.last, weightKg));
   let { reps } = lift;
-  if (weightKg > lift.weightKg * CLOSE_ENOUGH)
-    reps = Math.min(reps, Math.max(FEWEST_REPS, matching));
-  else if (weightKg * CLOSE_ENOUGH < lift.weightKg)
-    reps = clamp(matching, {
-      min: brief.reps,
-      max: repsToLeave(weightKg, brief),
+  if (weightKg > lift.weightKg * WEIGHT_TOLERANCE_RATIO)
+    reps = Math.min(reps, Math.max(MIN_SUGGESTED_REPS, matchingReps));
+  else if (weightKg * WEIGHT_TOLERANCE_RATIO < lift.weightKg)
+    reps = clamp(matchingReps, {
+      min: context.reps,
+      max: getRepsRequiredForStepUp(weightKg, context),
     });
   return { weightKg, reps, advice: "nearest_step" };
 }

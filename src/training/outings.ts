@@ -2,66 +2,71 @@ import { groupBy, sumBy } from "../utils/collections";
 import type { Lift, Outing } from "./types";
 import { weightKey } from "./weights";
 
-/** Far enough back to see a step earned, missed twice, and earned again. */
-export const OUTINGS_JUDGED = 8;
+/** Enough outings to cover a step up, two misses, a deload and the retry. */
+export const OUTING_HISTORY_LIMIT = 8;
 
-/** How an outing went at its working weight. `reps` is the sets' mean. */
-export interface Verdict extends Lift {
-  repsOfSets: number[];
-  fewestReps: number;
+/** An outing's result at its working weight. `reps` is the sets' mean. */
+export interface OutingResult extends Lift {
+  repCounts: number[];
+  minReps: number;
   /** The template's reps. */
   baseReps: number;
-  /** What each set had to reach. Reps that the trainer added are no duty. */
-  dueReps: number;
-  /** A fair aim for next time, at the same weight. */
-  nextReps: number;
+  /** The minimum for each set. It excludes reps that the trainer added to `baseReps`. */
+  requiredReps: number;
+  /** The rep target for the next outing at the same weight. */
+  nextTargetReps: number;
   onTarget: boolean;
-  /** A set fell short. Leaving sets out is no miss. */
+  /** A logged set is below `requiredReps`. Skipped sets do not count. */
   missed: boolean;
 }
 
 /**
- * The sets at the weight that was used most. Of weights that tie, it takes the
- * heaviest that reached `dueReps`, or else the lightest.
+ * Returns the sets at the most frequent weight. A tie goes to the
+ * heaviest weight that reached `requiredReps`, or else the lightest.
  */
-function workingSets(sets: readonly Lift[], dueReps = 0): [Lift, ...Lift[]] {
+function getWorkingSets(
+  sets: readonly Lift[],
+  requiredReps = 0,
+): [Lift, ...Lift[]] {
   return [...groupBy(sets, (set) => weightKey(set.weightKg)).values()]
     .sort((a, b) => a[0].weightKg - b[0].weightKg)
-    .reduce((most, group) => {
-      if (group.length !== most.length)
-        return group.length > most.length ? group : most;
-      return group.every((set) => set.reps >= dueReps) ? group : most;
+    .reduce((best, group) => {
+      if (group.length !== best.length)
+        return group.length > best.length ? group : best;
+      return group.every((set) => set.reps >= requiredReps) ? group : best;
     });
 }
 
-/** The weight that most of the sets used, with the fewest reps done at it. */
-export function workingLift(sets: readonly Lift[]): Lift {
-  const working = workingSets(sets);
+/** Returns the most frequent weight of `sets`, with the minimum reps at that weight. */
+export function getWorkingLift(sets: readonly Lift[]): Lift {
+  const working = getWorkingSets(sets);
   return {
     weightKg: working[0].weightKg,
     reps: Math.min(...working.map((set) => set.reps)),
   };
 }
 
-/** Sets beyond the plan are a bonus, and not judged. */
-export function judge({ targets, sets }: Outing): Verdict {
-  const dueReps = targets ? Math.min(targets.baseReps, targets.targetReps) : 0;
-  const working = workingSets(
-    // In another tracker's file, a set of no reps is one that was never done.
+/** Sets beyond `targets.targetSets` cannot cause a miss. */
+export function evaluateOuting({ targets, sets }: Outing): OutingResult {
+  const requiredReps = targets
+    ? Math.min(targets.baseReps, targets.targetReps)
+    : 0;
+  const working = getWorkingSets(
+    // An imported set with 0 reps was not performed.
     targets ? sets : sets.filter((set) => set.reps > 0),
-    dueReps,
+    requiredReps,
   );
   const { weightKg } = working[0];
-  const repsOfSets = working
+  const repCounts = working
     .slice(0, targets?.targetSets)
     .map((set) => set.reps);
-  const reps = sumBy(repsOfSets, (count) => count) / repsOfSets.length;
-  const fewestReps = Math.min(...repsOfSets);
-  const missed = fewestReps < dueReps;
+  const reps = sumBy(repCounts, (count) => count) / repCounts.length;
+  const minReps = Math.min(...repCounts);
+  const missed = minReps < requiredReps;
 
-  // With no plan to hold it against, what was done is taken as what was meant.
+  // Without `targets`, the logged values are the targets.
   const {
-    targetSets = repsOfSets.length,
+    targetSets = repCounts.length,
     baseReps = Math.floor(reps),
     targetReps = baseReps,
   } = targets ?? {};
@@ -73,13 +78,13 @@ export function judge({ targets, sets }: Outing): Verdict {
   return {
     weightKg,
     reps,
-    repsOfSets,
-    fewestReps,
+    repCounts,
+    minReps,
     baseReps,
-    dueReps: Math.min(baseReps, targetReps),
-    nextReps:
-      fewestReps >= targetReps
-        ? fewestReps + 2
+    requiredReps: Math.min(baseReps, targetReps),
+    nextTargetReps:
+      minReps >= targetReps
+        ? minReps + 2
         : Math.min(Math.floor(reps) + 1, targetReps),
     onTarget: !missed && setsOnTarget.length >= targetSets,
     missed,

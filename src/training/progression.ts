@@ -1,25 +1,29 @@
 import type { ExerciseFacts, Level } from "../catalog/types";
-import { hadBreakSince, shareKept, type Attendance } from "./breaks";
-import { jumpBetween } from "./jumps";
 import {
-  afterBreak,
-  FEWEST_REPS,
-  nextLift,
-  onNearestStep,
-  type Brief,
+  hadBreakSince,
+  getRetentionRatio,
+  type WorkoutTimeline,
+} from "./breaks";
+import { getJumpAdjustment } from "./jumps";
+import {
+  suggestAfterBreak,
+  MIN_SUGGESTED_REPS,
+  suggestNextLift,
+  suggestNearestStep,
+  type ProgressionContext,
   type Suggestion,
 } from "./nextLift";
-import { judge } from "./outings";
+import { evaluateOuting } from "./outings";
 import { equivalentWeight } from "./totals";
 import type { DialSteps, Outing, PlannedExercise, TemplateItem } from "./types";
 import { isOnDial, snapToDial, stepsFor } from "./weights";
 
-export interface Lifter extends Attendance {
+export interface Lifter extends WorkoutTimeline {
   dial: DialSteps;
   experience: Level;
 }
 
-type Facts = Pick<
+type ProgressionFacts = Pick<
   ExerciseFacts,
   "startWeightKg" | "allowsBodyweight" | "muscleGroup"
 >;
@@ -31,8 +35,8 @@ const STRENGTH: Record<Level, number> = {
   advanced: 2,
 };
 
-function firstTime(
-  exercise: Facts,
+function suggestFirstLift(
+  exercise: ProgressionFacts,
   reps: number,
   steps: DialSteps,
   experience: Level,
@@ -44,8 +48,12 @@ function firstTime(
     },
     reps,
   );
-  const { repsFirst } = jumpBetween(weightKg, Math.min(...steps), exercise);
-  const fewerReps = Math.max(FEWEST_REPS, reps - repsFirst);
+  const { requiredExtraReps } = getJumpAdjustment(
+    weightKg,
+    Math.min(...steps),
+    exercise,
+  );
+  const fewerReps = Math.max(MIN_SUGGESTED_REPS, reps - requiredExtraReps);
   return fewerReps < reps
     ? { weightKg, reps: fewerReps, advice: "heavy_start" }
     : { weightKg, reps, advice: "first_time" };
@@ -54,39 +62,45 @@ function firstTime(
 /** Double progression. `outings` are the exercise's latest, newest first. */
 export function suggest(
   item: TemplateItem,
-  exercise: Facts,
+  exercise: ProgressionFacts,
   [latest, ...earlier]: readonly Outing[],
   lifter: Lifter,
 ): PlannedExercise {
   const steps = stepsFor(exercise, lifter.dial);
   const reps = item.targetReps;
 
-  function choose(): Suggestion {
+  function chooseSuggestion(): Suggestion {
     const { weightKg, weightOnce } = item;
     if (weightKg !== null) {
       if (!isOnDial(weightKg, steps))
         return { weightKg, reps, advice: "nearest_to_own" };
       return { weightKg, reps, advice: weightOnce ? "planned" : "own_weight" };
     }
-    if (!latest) return firstTime(exercise, reps, steps, lifter.experience);
+    if (!latest)
+      return suggestFirstLift(exercise, reps, steps, lifter.experience);
 
-    const brief: Brief = {
+    const context: ProgressionContext = {
       exercise,
       steps,
       sets: item.targetSets,
       reps,
-      last: judge(latest),
+      last: evaluateOuting(latest),
       earlier: earlier
         .filter(({ startedAt }) => !hadBreakSince(startedAt, lifter))
-        .map(judge),
+        .map(evaluateOuting),
     };
     const next = hadBreakSince(latest.startedAt, lifter)
-      ? afterBreak(brief, shareKept(latest.startedAt, lifter.now))
-      : nextLift(brief);
-    return isOnDial(next.weightKg, steps) ? next : onNearestStep(next, brief);
+      ? suggestAfterBreak(
+          context,
+          getRetentionRatio(latest.startedAt, lifter.now),
+        )
+      : suggestNextLift(context);
+    return isOnDial(next.weightKg, steps)
+      ? next
+      : suggestNearestStep(next, context);
   }
 
-  const suggestion = choose();
+  const suggestion = chooseSuggestion();
   return {
     exerciseId: item.exerciseId,
     targetSets: item.targetSets,

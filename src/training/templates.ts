@@ -1,7 +1,7 @@
 import type { CatalogItem } from "../catalog/types";
 import { groupBy } from "../utils/collections";
 import { clamp, TARGET_REPS, TARGET_SETS } from "./limits";
-import { workingLift } from "./outings";
+import { getWorkingLift } from "./outings";
 import type { LoggedSet, PlanItem, TemplateItem } from "./types";
 
 /** The exercise to use in place of another, by the other's id. */
@@ -60,7 +60,7 @@ export function itemsAsDone(
     ([exerciseId, all]) => {
       const working = all.filter((set) => set.type === "working");
       const done = working.length > 0 ? working : all;
-      const { reps, weightKg } = workingLift(done);
+      const { reps, weightKg } = getWorkingLift(done);
       const planned = planItems.find((item) => item.exerciseId === exerciseId);
       return {
         exerciseId,

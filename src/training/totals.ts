@@ -29,8 +29,8 @@ export function equivalentWeight(lift: Lift, reps: number): number {
   return (lift.weightKg * (EPLEY_REPS + lift.reps)) / (EPLEY_REPS + reps);
 }
 
-/** The reps that are as hard at another weight as this lift was. */
-export function equivalentReps(lift: Lift, weightKg: number): number {
+/** Returns the reps at `weightKg` with the same Epley one-rep maximum as `lift`. */
+export function getEquivalentReps(lift: Lift, weightKg: number): number {
   return (lift.weightKg * (EPLEY_REPS + lift.reps)) / weightKg - EPLEY_REPS;
 }
 

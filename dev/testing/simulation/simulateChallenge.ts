@@ -4,7 +4,7 @@ import { bundledFacts } from "../../../src/catalog/exercises";
 import { CHALLENGE_DAYS } from "../../../src/catalog/workouts";
 import { DAYS_PER_WEEK } from "../../../src/training/challenge";
 import { DAY, localDayAt } from "../../../src/training/dates";
-import { OUTINGS_JUDGED } from "../../../src/training/outings";
+import { OUTING_HISTORY_LIMIT } from "../../../src/training/outings";
 import { suggest } from "../../../src/training/progression";
 import { fromCatalogItems } from "../../../src/training/templates";
 import type {
@@ -64,7 +64,7 @@ export function simulateChallenge(
       const latest = { startedAt: now, localDay, targets: suggestion, sets };
       historyByExercise.set(
         exercise.id,
-        [latest, ...history].slice(0, OUTINGS_JUDGED),
+        [latest, ...history].slice(0, OUTING_HISTORY_LIMIT),
       );
       entries.push({
         day,

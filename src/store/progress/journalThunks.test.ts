@@ -150,7 +150,7 @@ test("editing the reps of a 25 lb set in kg keeps its stored weight", async () =
 });
 
 describe("a past workout", () => {
-  function logPast(overrides: Partial<PastWorkout> = {}) {
+  function logPastWithDefaults(overrides: Partial<PastWorkout> = {}) {
     const sets = [{ id: "set", ...createSet(10, 20) }];
     return journal.dispatch(
       logPastWorkout({
@@ -165,7 +165,7 @@ describe("a past workout", () => {
   }
 
   test("is stored as completed at the given time", async () => {
-    await logPast();
+    await logPastWithDefaults();
     expect((await journal.readReport("past")).workout).toMatchObject({
       state: "completed",
       muscleGroup: "chest",
@@ -176,7 +176,7 @@ describe("a past workout", () => {
   });
 
   test("starts earlier if it would end in the future", async () => {
-    await logPast({ day: "2026-01-05" });
+    await logPastWithDefaults({ day: "2026-01-05" });
     const now = journal.services.now();
     expect((await journal.readReport("past")).workout).toMatchObject({
       startedAt: now - 45 * MINUTE,
@@ -186,7 +186,7 @@ describe("a past workout", () => {
 
   test("leaves a workout in progress open", async () => {
     const liveId = await journal.logLiveWorkout([createSet(10, 10)]);
-    await logPast();
+    await logPastWithDefaults();
     expect((await journal.readReport(liveId)).workout).toMatchObject({
       state: "in_progress",
       setCount: 1,
@@ -198,7 +198,7 @@ describe("a past workout", () => {
       { length: PAGE_SIZE + 5 },
       (_, index) => `past-${index}`,
     );
-    for (const id of workoutIds) await logPast({ id });
+    for (const id of workoutIds) await logPastWithDefaults({ id });
     const firstPage = await readJournalPage(journal.sql, {}, null);
     const secondPage = await readJournalPage(
       journal.sql,
