@@ -1,23 +1,16 @@
 import { expect, type Page } from "@playwright/test";
-
-export function button(page: Page, name: string) {
-  return page.getByRole("button", { name, exact: true });
-}
-
-export function field(page: Page, name: "Reps" | "Weight") {
-  return page.getByRole("textbox", { name, exact: true });
-}
+import { getButton, getTextbox } from "./locators";
 
 /** From Home to the Preview of the first chest workout, which opens with Floor Press 3 × 10. */
 export async function openPreview(page: Page) {
-  await button(page, "Muscle Group Workouts").click();
+  await getButton(page, "Muscle Group Workouts").click();
   await page.getByTestId("workout-card").first().click();
 }
 
 export async function startWorkout(page: Page) {
   await openPreview(page);
-  await button(page, "Start").click();
-  await expect(button(page, "Complete Set")).toBeVisible();
+  await getButton(page, "Start").click();
+  await expect(getButton(page, "Complete Set")).toBeVisible();
 }
 
 /** Logs a set that is not the workout's last, and stays in the rest after it. */
@@ -25,15 +18,16 @@ export async function completeSet(
   page: Page,
   { reps, weight }: { reps?: number; weight?: number } = {},
 ) {
-  if (reps !== undefined) await field(page, "Reps").fill(String(reps));
-  if (weight !== undefined) await field(page, "Weight").fill(String(weight));
-  await button(page, "Complete Set").click();
+  if (reps !== undefined) await getTextbox(page, "Reps").fill(String(reps));
+  if (weight !== undefined)
+    await getTextbox(page, "Weight").fill(String(weight));
+  await getButton(page, "Complete Set").click();
   await expect(page.getByTestId("skip-rest")).toBeVisible();
 }
 
 export async function skipRest(page: Page) {
   await page.getByTestId("skip-rest").click();
-  await expect(button(page, "Complete Set")).toBeVisible();
+  await expect(getButton(page, "Complete Set")).toBeVisible();
 }
 
 export async function logSet(
@@ -46,16 +40,16 @@ export async function logSet(
 
 /** Ends the workout early, which leads to its Summary. */
 export async function endWorkout(page: Page) {
-  await button(page, "End").click();
+  await getButton(page, "End").click();
   await page.getByTestId("confirm").click();
-  await expect(button(page, "Save")).toBeVisible();
+  await expect(getButton(page, "Save")).toBeVisible();
 }
 
 /** Does every remaining set as suggested, up to the Summary. */
 export async function playToSummary(page: Page) {
-  const [rest, save] = [page.getByTestId("skip-rest"), button(page, "Save")];
+  const [rest, save] = [page.getByTestId("skip-rest"), getButton(page, "Save")];
   for (;;) {
-    await button(page, "Complete Set").click();
+    await getButton(page, "Complete Set").click();
     await rest.or(save).waitFor();
     if (await save.isVisible()) return;
     await rest.click();
@@ -63,6 +57,6 @@ export async function playToSummary(page: Page) {
 }
 
 export async function saveWorkout(page: Page) {
-  await button(page, "Save").click();
-  await expect(button(page, "Save")).toBeHidden();
+  await getButton(page, "Save").click();
+  await expect(getButton(page, "Save")).toBeHidden();
 }
