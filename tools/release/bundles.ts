@@ -11,6 +11,10 @@ export interface Bundle {
 
 const OUTPUT = "dist";
 
+/** The hermes-compiler package has a Linux binary for x64 only. */
+const HAS_HERMES_COMPILER =
+  process.platform !== "linux" || process.arch === "x64";
+
 function readJson<Shape>(file: string): Shape {
   return JSON.parse(readFileSync(join(OUTPUT, file), "utf8")) as Shape;
 }
@@ -24,6 +28,7 @@ export function exportBundles(): Bundle[] {
       "ios",
       "-p",
       "android",
+      ...(HAS_HERMES_COMPILER ? [] : ["--no-bytecode"]),
       "--source-maps",
       "--output-dir",
       OUTPUT,
