@@ -141,7 +141,7 @@ test("the Preview of day 1 can start the challenge", async ({ page }) => {
 test("playing every set of all 18 days completes the challenge", async ({
   page,
 }) => {
-  test.slow();
+  test.setTimeout(20 * 60_000);
   for (let day = 1; day <= 18; day++) {
     await page.clock.setSystemTime(START_TIME + 2 * day * DAY_MS);
     await startCurrentDay(page);

@@ -145,6 +145,19 @@ test("the dev panel's airplane mode fails the stream", async ({
   await expect(getButton(page, RETRY_LABEL)).toBeVisible();
 });
 
+test("a retry plays once airplane mode is off", async ({
+  page,
+  allowConsoleError,
+}) => {
+  allowConsoleError(/Failed to load resource/);
+  await page.evaluate(() => window.standIns.airplaneMode.set(true));
+  await openExercise(page, "Bench Press");
+  await getButton(page, RETRY_LABEL).waitFor();
+  await page.evaluate(() => window.standIns.airplaneMode.set(false));
+  await getButton(page, RETRY_LABEL).click();
+  await expectPlaying(page);
+});
+
 test("check 12: offline video", async ({
   page,
   context,
