@@ -25,3 +25,8 @@ export function nameKey(name: string): string {
     .replace(/[‘’]/g, "'")
     .replace(/[–—]/g, "-");
 }
+
+/** Replaces the spaces in `text` with no-break spaces, so that a weight or date wraps as one word. */
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(" ", "\u00a0");
+}
