@@ -22,6 +22,7 @@ const TITLES = {
     "workout name",
     "title",
     "nom de l entrainement",
+    "nombre de entrenamiento",
     "nombre del entrenamiento",
     "nome dell allenamento",
   ],
@@ -53,7 +54,7 @@ const TITLES = {
   setType: ["set type"],
   weight: ["weight", "gewicht", "poids", "peso"],
   units: ["weight unit"],
-  reps: ["reps", "wiederh", "repeticiones", "ripetizioni"],
+  reps: ["reps", "rep", "wiederh", "repeticiones", "ripetizioni"],
   rpe: ["rpe"],
   distance: [
     "distance",
@@ -92,6 +93,24 @@ const COLUMN_BY_TITLE = new Map(
   ),
 );
 
+/** Column orders of Strong's comma layouts, which are the same in every language seen. */
+const STRONG_SET_COLUMNS: Column[] = [
+  "date",
+  "workout",
+  "duration",
+  "exercise",
+  "setOrder",
+  "weight",
+  "reps",
+  "distance",
+  "seconds",
+];
+const STRONG_LAYOUTS: Column[][] = [
+  [...STRONG_SET_COLUMNS, "note", "workoutNote", "rpe"],
+  [...STRONG_SET_COLUMNS, "rpe"],
+];
+const ITALIAN_DATE_TITLE = "data";
+
 const REQUIRED = ["date", "exercise", "weight", "reps"] as const;
 const FEWEST_KNOWN_TITLES = 4;
 
@@ -113,6 +132,22 @@ function unitsInTitle(title: string): Units | null {
   return unitsNamed(words.join(" "));
 }
 
+/**
+ * The Italian entries of `TITLES` are unconfirmed. Returns the layout that
+ * matches most of an Italian header's `titles` and contradicts none, so that
+ * an unknown title can be identified by its index.
+ */
+function findItalianLayout(titles: readonly string[]): Column[] | undefined {
+  if (titles[0] !== ITALIAN_DATE_TITLE) return undefined;
+  const columns = titles.map((title) => COLUMN_BY_TITLE.get(title));
+  const knownCount = columns.filter(Boolean).length;
+  return STRONG_LAYOUTS.find(
+    (layout) =>
+      knownCount * 2 > layout.length &&
+      columns.every((column, index) => !column || column === layout[index]),
+  );
+}
+
 function trackerOf(titles: string[], at: Header["at"]): Tracker | null {
   if (!("exercise" in at || "reps" in at)) return null;
   if ("workoutId" in at && "sourceKey" in at) return "Detent";
@@ -123,16 +158,19 @@ function trackerOf(titles: string[], at: Header["at"]): Tracker | null {
   return "category" in at ? "FitNotes" : null;
 }
 
-/** Gives null for a row that is no tracker's header. */
+/** Returns null if `cells` is not the header row of a supported tracker. */
 export function readHeader(cells: readonly string[]): Header | null {
   const titles = cells.map(fold);
+  const italianLayout = findItalianLayout(titles);
   const at: Header["at"] = {};
   let units: Units | null = null;
   let repeated: string | undefined;
 
   for (const [index, title] of titles.entries()) {
     const titleUnits = unitsInTitle(title);
-    const column = titleUnits ? "weight" : COLUMN_BY_TITLE.get(title);
+    const column = titleUnits
+      ? "weight"
+      : (COLUMN_BY_TITLE.get(title) ?? italianLayout?.[index]);
     if (!column) continue;
     if (!(column in at)) {
       at[column] = index;

@@ -138,6 +138,45 @@ describe("dialects", () => {
   });
 });
 
+describe("localized Strong exports", () => {
+  const SPANISH_HEADER =
+    "Fecha,Nombre de entrenamiento,Duración,Nombre del ejercicio,Orden de la serie,Peso,Rep.,Distancia,Segundos,Notas,Notas del entrenamiento,RPE";
+  // Synthetic: five of these titles are deliberately not in `TITLES`.
+  const ITALIAN_HEADER =
+    "Data,Nome allenamento,Durata,Nome esercizio,Imposta ordine,Peso,Rip.,Distanza,Secondi,Note,Note allenamento,RPE";
+  const replaceHeader = (header) => fixture("strong").replace(/.*/, header);
+
+  test.each([
+    ["Spanish titles", SPANISH_HEADER],
+    ["unknown Italian titles in Strong's column order", ITALIAN_HEADER],
+  ])("%s give the same log as English titles", (_name, header) => {
+    expect(parseLog(replaceHeader(header))).toEqual(
+      parseLog(fixture("strong")),
+    );
+  });
+
+  test("unknown Italian titles in another column order are refused", () => {
+    const header = ITALIAN_HEADER.replace("Peso,Rip.", "Rip.,Peso");
+    expect(() => parseLog(replaceHeader(header))).toThrow("foreignFile");
+  });
+
+  test.each([
+    ["P", "warmup"],
+    ["É", "failure"],
+  ])("the set order %s marks a %s set", (setOrder, expectedType) => {
+    const [set] = setsOf(strong({}).replace(";1;", `;${setOrder};`));
+    expect(set.type).toBe(expectedType);
+  });
+
+  test.each(["Minuteur de repos", "Temporizador de descanso"])(
+    "the set order %s marks a rest row",
+    (setOrder) => {
+      const text = fixture("strong").replace("Rest Timer", setOrder);
+      expect(parseLog(text).skipped.rest).toEqual([4]);
+    },
+  );
+});
+
 describe.each(["strong", "hevy", "fitnotes"])("%s, saved again", (name) => {
   const text = fixture(name);
   const rows = Papa.parse(text.trim()).data;

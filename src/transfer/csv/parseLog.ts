@@ -31,12 +31,14 @@ const NOTE_MARK = /^(note|notiz|nota)$/;
 /** Keys are folded values of Strong's `Set Order` and Hevy's `set_type`. */
 const SET_TYPE_BY_MARK = new Map<string, FileSetType>([
   ["w", "warmup"],
+  ["p", "warmup"], // Spanish
   ["warmup", "warmup"],
   ["warm up", "warmup"],
   ["d", "drop"],
   ["dropset", "drop"],
   ["drop set", "drop"],
   ["f", "failure"],
+  ["e", "failure"], // French "É", for "échec"
   ["failure", "failure"],
 ]);
 
