@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import fc from "fast-check";
 import Papa from "papaparse";
-import { createTestServices } from "../../../dev/testing";
+import { launchTestApp } from "../../../dev/testing";
 import { LANGUAGES } from "../../catalog/types";
 import { WEIGHT_KG } from "../../training/limits";
 import {
@@ -10,7 +10,6 @@ import {
   MAX_SET_COUNT,
 } from "../../transfer/limits";
 import { problemMessage } from "../../transfer/problemMessage";
-import { launchStore } from "../launch";
 import {
   deleteJournalSet,
   editJournalSet,
@@ -28,50 +27,44 @@ import {
 
 const fixture = (name) => readFileSync(`dev/fixtures/${name}.csv`, "utf8");
 
-async function phone(profile = {}) {
-  const services = createTestServices();
-  const { dispatch } = await launchStore(services);
-  await dispatch(completeOnboarding({ healthSync: true, ...profile }));
-  const all = (statement) => services.sql.all(statement);
-  function pick(content) {
-    services.files.offer("log.csv", content);
-    return dispatch(pickImport());
-  }
-  return {
-    services,
-    dispatch,
-    all,
-    pick,
-    column: async (statement) => (await all(statement)).flatMap(Object.values),
-    async importFile(content, changes = {}) {
-      const draft = await pick(content);
-      const choices = draft.choices.map((choice) => ({
-        ...choice,
-        ...changes[choice.exercise.name],
-      }));
-      return dispatch(runImport({ ...draft, choices, units: "kg" }));
-    },
-    async exportFile(decimalComma) {
-      await dispatch(shareCsv(decimalComma));
-      return services.files.shared.at(-1).text;
-    },
-  };
+async function queryValues(app, query) {
+  return (await app.queryRows(query)).flatMap(Object.values);
+}
+
+function pickCsv(app, content) {
+  app.services.files.offer("log.csv", content);
+  return app.dispatch(pickImport());
+}
+
+async function importCsv(app, content, choicesByName = {}) {
+  const draft = await pickCsv(app, content);
+  const choices = draft.choices.map((choice) => ({
+    ...choice,
+    ...choicesByName[choice.exercise.name],
+  }));
+  return app.dispatch(runImport({ ...draft, choices, units: "kg" }));
+}
+
+async function exportCsv(app, decimalComma) {
+  await app.dispatch(shareCsv(decimalComma));
+  return app.services.files.shared.at(-1).text;
 }
 
 test("an import keeps other equipment apart, builds records and queues no health work", async () => {
-  const app = await phone();
-  await app.importFile(fixture("strong").replace("W,10.0", "W,40.0"));
+  const app = await launchTestApp({ healthSync: true });
+  await importCsv(app, fixture("strong").replace("W,10.0", "W,40.0"));
 
-  expect(await app.column("SELECT name FROM own_exercises ORDER BY 1")).toEqual(
-    ["Garage special", "Hammer Curl (Cable)", "Squat"],
-  );
   expect(
-    await app.column(
+    await queryValues(app, "SELECT name FROM own_exercises ORDER BY 1"),
+  ).toEqual(["Garage special", "Hammer Curl (Cable)", "Squat"]);
+  expect(
+    await queryValues(
+      app,
       `SELECT value FROM records WHERE kind = 'max_weight'
        AND exerciseId IN ('bench-press', 'hammer-curl') ORDER BY exerciseId`,
     ),
   ).toEqual([22.5, 25]);
-  expect(await app.all("SELECT * FROM workouts")).toMatchObject([
+  expect(await app.queryRows("SELECT * FROM workouts")).toMatchObject([
     {
       startedAt: new Date(2024, 0, 8, 18, 5, 30).getTime(),
       localDay: "2024-01-08",
@@ -84,20 +77,20 @@ test("an import keeps other equipment apart, builds records and queues no health
 });
 
 test("a file with no unit needs one", async () => {
-  const app = await phone();
-  const draft = await app.pick(fixture("strong"));
+  const app = await launchTestApp();
+  const draft = await pickCsv(app, fixture("strong"));
   await expect(app.dispatch(runImport(draft))).rejects.toThrow("unitNeeded");
   await app.dispatch(runImport({ ...draft, units: "lb" }));
-  expect(await app.column("SELECT max(weightKg) FROM sets")).toEqual([
+  expect(await queryValues(app, "SELECT max(weightKg) FROM sets")).toEqual([
     30 * 0.45359237,
   ]);
 });
 
 test("assistance counts as bodyweight, and is kept as a note", async () => {
-  const app = await phone();
-  await app.importFile(fixture("fitnotes").replace("Abs,0.0", "Abs,-15"));
+  const app = await launchTestApp();
+  await importCsv(app, fixture("fitnotes").replace("Abs,0.0", "Abs,-15"));
   expect(
-    await app.all("SELECT weightKg, note FROM sets WHERE reps = 120"),
+    await app.queryRows("SELECT weightKg, note FROM sets WHERE reps = 120"),
   ).toEqual([{ weightKg: 0, note: "-15 kg" }]);
 });
 
@@ -111,10 +104,11 @@ test.each([
 ])(
   "a set type from %s is kept in the note, in the user's language",
   async (_tracker, content, expectedNote) => {
-    const app = await phone({ language: "de" });
-    await app.importFile(content);
+    const app = await launchTestApp({ language: "de" });
+    await importCsv(app, content);
     expect(
-      await app.column(
+      await queryValues(
+        app,
         "SELECT note FROM sets WHERE type = 'working' AND note <> ''",
       ),
     ).toEqual([expectedNote]);
@@ -122,62 +116,68 @@ test.each([
 );
 
 test("an import reports its progress up to 1", async () => {
-  const app = await phone();
+  const app = await launchTestApp();
   const onProgress = jest.fn();
-  await app.dispatch(runImport(await app.pick(fixture("hevy")), onProgress));
+  await app.dispatch(
+    runImport(await pickCsv(app, fixture("hevy")), onProgress),
+  );
   expect(onProgress).toHaveBeenLastCalledWith(1);
 });
 
 test("a double tap, or the same file again after edits, adds nothing", async () => {
-  const app = await phone();
-  const draft = await app.pick(fixture("hevy"));
+  const app = await launchTestApp();
+  const draft = await pickCsv(app, fixture("hevy"));
   await Promise.all([1, 2].map(() => app.dispatch(runImport(draft))));
-  const [set] = await app.all("SELECT * FROM sets");
+  const [set] = await app.queryRows("SELECT * FROM sets");
   await app.dispatch(deleteJournalSet(set.workoutId, set.id));
   await app.dispatch(moveWorkout(set.workoutId, "2024-02-05"));
 
-  expect(await app.importFile(fixture("hevy"))).toMatchObject({
+  expect(await importCsv(app, fixture("hevy"))).toMatchObject({
     setCount: 0,
     knownCount: 2,
   });
-  expect(await app.all("SELECT * FROM sets")).toHaveLength(3);
-  expect(await app.all("SELECT * FROM import_batches")).toHaveLength(1);
+  expect(await app.queryRows("SELECT * FROM sets")).toHaveLength(3);
+  expect(await app.queryRows("SELECT * FROM import_batches")).toHaveLength(1);
 });
 
 test("a copy that lost its seconds in a spreadsheet adds nothing", async () => {
-  const app = await phone();
-  await app.importFile(fixture("strong"));
+  const app = await launchTestApp();
+  await importCsv(app, fixture("strong"));
   const saved = fixture("strong").replace(
     /2024-01-(..) (..:..):../g,
     "$1.01.24 $2",
   );
-  expect((await app.importFile(saved)).setCount).toBe(0);
+  expect((await importCsv(app, saved)).setCount).toBe(0);
 });
 
 test("a later export adds only what is new, as matched before, and can be undone alone", async () => {
-  const app = await phone();
-  await app.importFile(fixture("fitnotes"), {
+  const app = await launchTestApp({ healthSync: true });
+  await importCsv(app, fixture("fitnotes"), {
     "Dumbbell Curl": { exerciseId: "hammer-curl", halved: true },
   });
   const state = () =>
     Promise.all(
       ["workouts", "sets", "records", "exercise_totals", "own_exercises"].map(
-        (table) => app.all(`SELECT * FROM ${table}`),
+        (table) => app.queryRows(`SELECT * FROM ${table}`),
       ),
     );
   const before = await state();
 
-  await app.importFile(
+  await importCsv(
+    app,
     `${fixture("fitnotes")}2024-03-20,Crunches,Abs,0,kgs,33,,,,\n2024-03-25,Dumbbell Curl,Biceps,30,kgs,34,,,,`,
   );
   expect(
-    await app.all("SELECT * FROM sets WHERE reps IN (33, 34) ORDER BY reps"),
+    await app.queryRows(
+      "SELECT * FROM sets WHERE reps IN (33, 34) ORDER BY reps",
+    ),
   ).toMatchObject([
     { setNo: 2, sequence: 3 },
     { exerciseId: "hammer-curl", weightKg: 15 },
   ]);
 
-  const [, later] = await app.column(
+  const [, later] = await queryValues(
+    app,
     "SELECT id FROM import_batches ORDER BY rowid",
   );
   expect(await app.dispatch(inspectImport(later))).toEqual({
@@ -190,10 +190,13 @@ test("a later export adds only what is new, as matched before, and can be undone
 });
 
 test("undo names edited workouts, and keeps an exercise that the user has used since", async () => {
-  const app = await phone();
-  await app.importFile(fixture("strong"));
-  const [legs] = await app.all("SELECT * FROM workouts WHERE name = 'Legs'");
-  const [squat] = await app.column(
+  const app = await launchTestApp();
+  await importCsv(app, fixture("strong"));
+  const [legs] = await app.queryRows(
+    "SELECT * FROM workouts WHERE name = 'Legs'",
+  );
+  const [squat] = await queryValues(
+    app,
     "SELECT id FROM own_exercises WHERE name = 'Squat'",
   );
   await app.dispatch(noteWorkout(legs.id, "Knee hurt"));
@@ -205,20 +208,24 @@ test("undo names edited workouts, and keeps an exercise that the user has used s
     edited: [{ name: "Legs" }],
   });
   await app.dispatch(undoImport(legs.importBatchId));
-  expect(await app.column("SELECT name FROM own_exercises")).toEqual(["Squat"]);
+  expect(await queryValues(app, "SELECT name FROM own_exercises")).toEqual([
+    "Squat",
+  ]);
   expect(
-    await app.all("SELECT id FROM workouts UNION SELECT setId FROM records"),
+    await app.queryRows(
+      "SELECT id FROM workouts UNION SELECT setId FROM records",
+    ),
   ).toEqual([]);
 });
 
 test("an import that fails at its last step leaves nothing behind", async () => {
-  const app = await phone();
+  const app = await launchTestApp();
   await app.services.sql.exec(
     "CREATE TRIGGER full BEFORE INSERT ON records BEGIN SELECT raise(FAIL, 'disk full'); END",
   );
-  await expect(app.importFile(fixture("strong"))).rejects.toThrow("disk full");
+  await expect(importCsv(app, fixture("strong"))).rejects.toThrow("disk full");
   expect(
-    await app.all(
+    await app.queryRows(
       "SELECT id FROM workouts UNION SELECT id FROM own_exercises UNION SELECT id FROM import_batches",
     ),
   ).toEqual([]);
@@ -231,11 +238,8 @@ test.each([
   ["missingColumn", fixture("hevy").replace("weight_kg", "load")],
   ["ambiguousDate", fixture("fitnotes").replace(/2024-03-../g, "01/02/2024")],
 ])("%s has its own message in each language", async (code, content) => {
-  const { problem } = await (
-    await phone()
-  )
-    .pick(content)
-    .catch((error) => error);
+  const app = await launchTestApp();
+  const { problem } = await pickCsv(app, content).catch((error) => error);
   const messages = LANGUAGES.map((language) =>
     problemMessage(problem, language),
   );
@@ -245,7 +249,7 @@ test.each([
 });
 
 test("a file past the limit is refused unread", async () => {
-  const app = await phone();
+  const app = await launchTestApp();
   const bytes = jest.fn();
   app.services.files.pick = async () => ({
     name: "a.csv",
@@ -257,14 +261,14 @@ test("a file past the limit is refused unread", async () => {
 });
 
 test("an import that would exceed MAX_SET_COUNT is refused", async () => {
-  const app = await phone();
-  await app.importFile(fixture("strong"));
-  await app.all(
+  const app = await launchTestApp();
+  await importCsv(app, fixture("strong"));
+  await app.queryRows(
     `UPDATE workouts SET setCount = ${MAX_SET_COUNT} WHERE rowid = 1`,
   );
-  const { problem } = await app
-    .importFile(fixture("hevy"))
-    .catch((error) => error);
+  const { problem } = await importCsv(app, fixture("hevy")).catch(
+    (error) => error,
+  );
   expect(problemMessage(problem, "en")).toContain("past 200,000 sets");
 });
 
@@ -276,15 +280,15 @@ test.each(["Notes", "Workout Notes"])(
     const createCsv = (day) =>
       `Date,Workout Name,Exercise Name,Set Order,Weight,Reps,${noteColumn}\n` +
       `${day} 18:00:00,Push,Bench Press (Dumbbell),1,20,10,${note}`;
-    const app = await phone();
-    await app.importFile(createCsv("2024-01-08"));
+    const app = await launchTestApp();
+    await importCsv(app, createCsv("2024-01-08"));
 
-    const { problem } = await app
-      .importFile(createCsv("2024-01-10"))
-      .catch((error) => error);
+    const { problem } = await importCsv(app, createCsv("2024-01-10")).catch(
+      (error) => error,
+    );
 
     expect(problemMessage(problem, "en")).toMatch(/or 45\sMB/);
-    expect(await app.column("SELECT localDay FROM workouts")).toEqual([
+    expect(await queryValues(app, "SELECT localDay FROM workouts")).toEqual([
       "2024-01-08",
     ]);
   },
@@ -320,19 +324,20 @@ describe("the CSV export", () => {
         fc.boolean(),
         fc.constantFrom("kg", "lb"),
         async (name, note, decimalComma, units) => {
-          const home = await phone({ units });
-          await home.importFile(
+          const home = await launchTestApp({ units });
+          await importCsv(
+            home,
             fixture("strong").replace(
               '"Garage special"',
               Papa.unparse([[name]]),
             ),
           );
-          const [set] = await home.all("SELECT * FROM sets");
+          const [set] = await home.queryRows("SELECT * FROM sets");
           await home.dispatch(noteWorkout(set.workoutId, note));
           await home.dispatch(
             editJournalSet(set.workoutId, set.id, { ...set, reps: 0 }),
           );
-          const csv = await home.exportFile(decimalComma);
+          const csv = await exportCsv(home, decimalComma);
 
           const cells = Papa.parse(csv, {
             delimiter: decimalComma ? ";" : ",",
@@ -340,15 +345,17 @@ describe("the CSV export", () => {
           expect(
             cells.filter((cell) => /^\s*[=+@]|^-(?!\d+$)/.test(cell)),
           ).toEqual([]);
-          expect((await home.importFile(csv)).setCount).toBe(0);
+          expect((await importCsv(home, csv)).setCount).toBe(0);
 
-          const other = await phone({ units });
-          await other.importFile(csv);
+          const other = await launchTestApp({ units });
+          await importCsv(other, csv);
           const history = `SELECT startedAt, endedAt, workouts.note AS remark, reps, weightKey, type, sets.note, own_exercises.name
           FROM workouts JOIN sets ON workoutId = workouts.id
           LEFT JOIN own_exercises ON own_exercises.id = exerciseId ORDER BY startedAt, sequence`;
-          expect(await other.all(history)).toEqual(await home.all(history));
-          expect(await other.exportFile(decimalComma)).toBe(csv);
+          expect(await other.queryRows(history)).toEqual(
+            await home.queryRows(history),
+          );
+          expect(await exportCsv(other, decimalComma)).toBe(csv);
         },
       ),
       { seed: 8, numRuns: 20, examples: [["=1+1", "'=A1", false, "lb"]] },
@@ -358,16 +365,16 @@ describe("the CSV export", () => {
     ["the maximum weight, written in pounds", `weightKg = ${WEIGHT_KG.max}`],
     ["an unknown exercise id", "exerciseId = 'future-press'"],
   ])("can be imported when its sets have %s", async (_name, assignment) => {
-    const source = await phone({ units: "lb" });
-    const { setCount } = await source.importFile(fixture("strong"));
-    await source.all(`UPDATE sets SET ${assignment}`);
-    const target = await phone();
-    const plan = await target.importFile(await source.exportFile(false));
+    const source = await launchTestApp({ units: "lb" });
+    const { setCount } = await importCsv(source, fixture("strong"));
+    await source.queryRows(`UPDATE sets SET ${assignment}`);
+    const target = await launchTestApp();
+    const plan = await importCsv(target, await exportCsv(source, false));
     expect(plan.setCount).toBe(setCount);
   });
 
   test("is not offered as an empty file", async () => {
-    const app = await phone();
+    const app = await launchTestApp();
     expect(await app.dispatch(shareCsv(false))).toBe(false);
     expect(app.services.files.shared).toEqual([]);
   });
