@@ -159,8 +159,12 @@ export async function changeSets(
   const touchedExercises = new Set<string>();
   for (const chunk of inChunks(changes, WORKOUTS_AT_ONCE)) {
     const ids = chunk.map((change) => change.workoutId);
-    const workouts = groupBy(await readWorkouts(sql, ids), ({ id }) => id);
-    const sets = groupBy(await readSets(sql, ids), (set) => set.workoutId);
+    const [workoutRows, setRows] = await Promise.all([
+      readWorkouts(sql, ids),
+      readSets(sql, ids),
+    ]);
+    const workouts = groupBy(workoutRows, ({ id }) => id);
+    const sets = groupBy(setRows, (set) => set.workoutId);
     const outcomes = chunk.map((change) => {
       const workout = workouts.get(change.workoutId)?.[0];
       if (!workout) throw new Error(`There is no workout ${change.workoutId}.`);

@@ -31,7 +31,6 @@ function asOuting(rows: [Row, ...Row[]]): Outing {
 export async function readLatestOutings(
   sql: Sql,
   exerciseIds: readonly string[],
-  before: number = Number.MAX_SAFE_INTEGER,
 ): Promise<Record<string, Outing[]>> {
   const rows = await sql.all<Row>(
     `SELECT t.exerciseId, t.workoutId, t.startedAt, t.localDay,
@@ -39,14 +38,14 @@ export async function readLatestOutings(
      FROM json_each(?) AS requested
      CROSS JOIN exercise_totals AS t ON t.exerciseId = requested.value AND t.startedAt IN (
        SELECT startedAt FROM exercise_totals
-       WHERE exerciseId = requested.value AND startedAt < ? AND bestReps IS NOT NULL
+       WHERE exerciseId = requested.value AND bestReps IS NOT NULL
        ORDER BY startedAt DESC LIMIT ${OUTING_HISTORY_LIMIT})
      CROSS JOIN sets AS s
        ON s.workoutId = t.workoutId AND s.exerciseId = t.exerciseId AND s.type = 'working'
      LEFT JOIN plan_items AS p ON p.workoutId = s.workoutId AND p.id = s.planItemId
      WHERE t.bestReps IS NOT NULL
      ORDER BY t.startedAt DESC, t.workoutId, s.sequence`,
-    [JSON.stringify([...new Set(exerciseIds)]), before],
+    [JSON.stringify([...new Set(exerciseIds)])],
   );
   return Object.fromEntries(
     [...groupBy(rows, (row) => row.exerciseId)].map(

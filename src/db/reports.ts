@@ -1,10 +1,4 @@
-import type {
-  LocalDay,
-  NewRecord,
-  Outing,
-  PersonalRecord,
-} from "../training/types";
-import { readLatestOutings } from "./outings";
+import type { LocalDay, NewRecord, PersonalRecord } from "../training/types";
 import { readNewRecords } from "./records";
 import { readSets } from "./sets";
 import { IN_LIST, type Sql } from "./sql";
@@ -45,21 +39,30 @@ export function readHeadlineRecords(
   );
 }
 
+export async function readWorkoutWithSets(
+  sql: Sql,
+  workoutId: string,
+): Promise<WorkoutWithSets | null> {
+  const [workout, sets] = await Promise.all([
+    readWorkout(sql, workoutId),
+    readSets(sql, [workoutId]),
+  ]);
+  return workout && { workout, sets };
+}
+
 export interface WorkoutReport extends WorkoutWithSets {
   newRecords: (NewRecord & DatedRecord)[];
   /** What Share offers: the new records, or with none the exercises' standing ones. */
   toShare: DatedRecord[];
-  /** Each exercise's outings before this workout, the latest first. */
-  earlier: Record<string, Outing[]>;
 }
 
 export async function readWorkoutReport(
   sql: Sql,
   workoutId: string,
 ): Promise<WorkoutReport | null> {
-  const workout = await readWorkout(sql, workoutId);
-  if (!workout || workout.state === "discarded") return null;
-  const sets = await readSets(sql, [workoutId]);
+  const stored = await readWorkoutWithSets(sql, workoutId);
+  if (!stored || stored.workout.state === "discarded") return null;
+  const { workout, sets } = stored;
   const exerciseIds = [...new Set(sets.map((set) => set.exerciseId))];
   const newRecords = (await readNewRecords(sql, workout, sets)).map(
     (record) => ({
@@ -75,11 +78,6 @@ export async function readWorkoutReport(
       newRecords.length > 0
         ? newRecords
         : await readHeadlineRecords(sql, exerciseIds),
-    earlier: await readLatestOutings(
-      sql,
-      exerciseIds,
-      workout.state === "completed" ? workout.startedAt : undefined,
-    ),
   };
 }
 
@@ -88,8 +86,7 @@ export async function readNewRecordCount(
   sql: Sql,
   workoutId: string,
 ): Promise<number> {
-  const workout = await readWorkout(sql, workoutId);
-  if (!workout) return 0;
-  const sets = await readSets(sql, [workoutId]);
-  return (await readNewRecords(sql, workout, sets)).length;
+  const stored = await readWorkoutWithSets(sql, workoutId);
+  if (!stored) return 0;
+  return (await readNewRecords(sql, stored.workout, stored.sets)).length;
 }

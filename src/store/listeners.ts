@@ -6,7 +6,7 @@ import { announceWorkoutEvents } from "./cues/screenReader";
 import { coachByVoice } from "./cues/voiceCoach";
 import { syncHealth } from "./health/worker";
 import { followDumbbell, storeTally } from "./sensor/listeners";
-import { refreshAfterNoting } from "./progress/notes";
+import { refreshAfterEdit } from "./progress/refreshAfterEdit";
 import { mirrorFlags } from "./setup/mirrorFlags";
 import type { Listen } from "./types";
 import { refreshRecordReads } from "./workout/refreshRecordReads";
@@ -24,5 +24,5 @@ export const LISTENERS: readonly ((listen: Listen) => void)[] = [
   storeTally,
   mirrorFlags,
   refreshRecordReads,
-  refreshAfterNoting,
+  refreshAfterEdit,
 ];

@@ -5,10 +5,10 @@ import type { Sql } from "../db/sql";
 
 /**
  * "History" tags data derived from completed workouts. "Records" also covers the
- * workout in progress. Queries refetch in this order, so an edited workout's
- * report does not wait behind the covered lists.
+ * workout in progress. Queries refetch in this order, so after Save the
+ * queries of Home run before those of the closing Summary.
  */
-const TAGS = ["Records", "History", "Health"] as const;
+const TAGS = ["History", "Records", "Health"] as const;
 
 /** Cached database reads. Each area adds its own with `injectEndpoints`. */
 export const reads = createApi({

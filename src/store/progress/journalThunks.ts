@@ -1,9 +1,9 @@
 import { changeWorkoutSets, type SetChange } from "../../db/changeSets";
 import { deleteWorkouts } from "../../db/deleteWorkouts";
-import { readSets } from "../../db/sets";
+import { readWorkoutWithSets } from "../../db/reports";
 import type { Sql } from "../../db/sql";
 import type { WorkoutWithSets } from "../../db/storedTotals";
-import { insertWorkouts, readWorkout, updateWorkout } from "../../db/workouts";
+import { insertWorkouts, updateWorkout } from "../../db/workouts";
 import type { Services } from "../../services/types";
 import { withCorrection } from "../../training/corrections";
 import { clamp } from "../../training/limits";
@@ -26,6 +26,8 @@ import { endOf, newWorkout } from "../../training/workoutLife";
 import { historyChanged } from "../reads";
 import { selectExerciseOf, selectProfile } from "../setup/selectors";
 import type { AppThunk, RootState } from "../types";
+import { refetchWorkoutReport } from "./reads";
+import { workoutEdited } from "./refreshAfterEdit";
 
 function changeHistory(
   write: (sql: Sql, services: Services, state: RootState) => Promise<unknown>,
@@ -43,16 +45,19 @@ function editWorkout(
   workoutId: string,
   edit: (stored: WorkoutWithSets, services: Services) => Edit,
 ): AppThunk {
-  return changeHistory(async (sql, services) => {
-    const workout = await readWorkout(sql, workoutId);
-    if (workout?.state !== "completed") return;
-    const sets = await readSets(sql, [workoutId]);
-    const { patch, ...change } = edit({ workout, sets }, services);
-    if (patch) await updateWorkout(sql, workoutId, patch);
-    if (change.put?.length || change.remove?.length) {
-      await changeWorkoutSets(sql, { workoutId, ...change }, services.now());
-    }
-  });
+  return async (dispatch, _getState, { db, services }) => {
+    await db.write(async (sql) => {
+      const stored = await readWorkoutWithSets(sql, workoutId);
+      if (stored?.workout.state !== "completed") return;
+      const { patch, ...change } = edit(stored, services);
+      if (patch) await updateWorkout(sql, workoutId, patch);
+      if (change.put?.length || change.remove?.length) {
+        await changeWorkoutSets(sql, { workoutId, ...change }, services.now());
+      }
+    });
+    dispatch(workoutEdited());
+    await dispatch(refetchWorkoutReport(workoutId));
+  };
 }
 
 export function editJournalSet(

@@ -25,6 +25,7 @@ import {
 } from "../../db/trends";
 import type { DaySpan } from "../../training/trends";
 import { reading, reads } from "../reads";
+import type { AppThunk } from "../types";
 
 function cursorAfter(page: JournalEntry[]): JournalCursor | undefined {
   const last = page[PAGE_SIZE - 1];
@@ -80,6 +81,18 @@ const progressReads = reads.injectEndpoints({
     };
   },
 });
+
+/** Never rejects: a failed read becomes the query's error state. */
+export function refetchWorkoutReport(workoutId: string): AppThunk {
+  return async (dispatch) => {
+    await dispatch(
+      progressReads.endpoints.workoutReport.initiate(workoutId, {
+        subscribe: false,
+        forceRefetch: true,
+      }),
+    );
+  };
+}
 
 export const {
   useJournalInfiniteQuery,

@@ -43,10 +43,10 @@ export async function readSetup(
   sql: Sql,
   parts: readonly (keyof Setup)[],
 ): Promise<Partial<Setup>> {
-  const setup: Partial<Setup> = {};
-  for (const part of parts)
-    Object.assign(setup, { [part]: await READERS[part](sql) });
-  return setup;
+  const entries = await Promise.all(
+    parts.map(async (part) => [part, await READERS[part](sql)] as const),
+  );
+  return Object.fromEntries(entries);
 }
 
 export function loadSetup(): AppThunk {

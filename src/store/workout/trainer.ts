@@ -29,15 +29,15 @@ export async function readTrainer(
   exerciseIds: readonly string[],
   now: Instant,
 ): Promise<(item: TemplateItem) => Suggested> {
-  const outings = await readLatestOutings(sql, exerciseIds);
+  const [outings, recentWorkouts] = await Promise.all([
+    readLatestOutings(sql, exerciseIds),
+    readStartTimesSince(sql, localDayAt(now - EXERCISE_BREAK)),
+  ]);
   const exerciseOf = selectExerciseOf(state);
   const lifter: Lifter = {
     dial: selectDial(state),
     experience: selectProfile(state).experience,
-    recentWorkouts: await readStartTimesSince(
-      sql,
-      localDayAt(now - EXERCISE_BREAK),
-    ),
+    recentWorkouts,
     now,
   };
   return (item) => {

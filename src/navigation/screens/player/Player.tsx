@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useIsFocused } from "@react-navigation/native";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ListOrdered from "lucide-react-native/icons/list-ordered";
 import { useEffect, useRef, useState, type ReactElement } from "react";
@@ -21,21 +21,22 @@ import { OverviewSheet } from "./OverviewSheet";
 import { PlayerFooter } from "./PlayerFooter";
 import { RestView } from "./RestView";
 import { SetView } from "./SetView";
+import { useOpenSummary } from "./useOpenSummary";
 import { VoiceCoachButton } from "./VoiceCoachButton";
 import { WorkoutProgress } from "./WorkoutProgress";
 
 /** Leads to the Summary once, so that the user can come back to add a set. */
 function useSummaryWhen(isOver: boolean): void {
-  const navigation = useNavigation();
+  const openSummary = useOpenSummary();
   const isFocused = useIsFocused();
   const hasLed = useRef(false);
   useEffect(() => {
     if (!isOver) hasLed.current = false;
     else if (isFocused && !hasLed.current) {
       hasLed.current = true;
-      navigation.navigate("Workout", { screen: "Summary" });
+      openSummary();
     }
-  }, [isOver, isFocused, navigation]);
+  }, [isOver, isFocused, openSummary]);
 }
 
 export function Player(): ReactElement {
@@ -68,6 +69,7 @@ export function Player(): ReactElement {
       contentStyle={styles.content}
       footer={
         <PlayerFooter
+          workoutId={live.workout.id}
           slot={set?.slot}
           isResting={isResting}
           hasSets={live.sets.length > 0}

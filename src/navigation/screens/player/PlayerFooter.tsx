@@ -1,16 +1,19 @@
-import { useNavigation } from "@react-navigation/native";
 import Check from "lucide-react-native/icons/check";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button, useConfirm } from "../../../components";
 import { useWrite } from "../../../hooks/useWrite";
+import { useAppDispatch } from "../../../store/hooks";
+import { refetchWorkoutReport } from "../../../store/progress/reads";
 import { discardWorkout } from "../../../store/workout/lifeThunks";
 import { skipRest, skipSet } from "../../../store/workout/planThunks";
 import { completeSet } from "../../../store/workout/setThunks";
 import { space } from "../../../theme";
+import { useOpenSummary } from "./useOpenSummary";
 
 interface PlayerFooterProps {
+  workoutId: string;
   /** Undefined once no set is left. */
   slot: string | undefined;
   isResting: boolean;
@@ -20,20 +23,20 @@ interface PlayerFooterProps {
 // Complete Set stands a row higher than any button that follows it, here or in
 // the Summary, so that the second half of a double tap lands on none of them.
 export function PlayerFooter({
+  workoutId,
   slot,
   isResting,
   hasSets,
 }: PlayerFooterProps): ReactElement {
   const { t } = useTranslation(["player", "common"]);
-  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const openSummary = useOpenSummary();
   const confirm = useConfirm();
   const write = useWrite();
 
-  function openSummary(): void {
-    navigation.navigate("Workout", { screen: "Summary" });
-  }
-
-  async function end(): Promise<void> {
+  async function endWorkout(): Promise<void> {
+    // The Summary's data loads while the user reads the question.
+    void dispatch(refetchWorkoutReport(workoutId));
     const agreed = await confirm({
       title: t("endTitle"),
       message: t(hasSets ? "endMessage" : "endEmptyMessage"),
@@ -52,7 +55,7 @@ export function PlayerFooter({
       size="small"
       label={t("end")}
       style={styles.third}
-      onPress={() => void end()}
+      onPress={() => void endWorkout()}
     />
   );
 

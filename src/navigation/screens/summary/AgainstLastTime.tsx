@@ -3,13 +3,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Badge, Card, Divider, Text } from "../../../components";
 import { ExerciseThumbnail } from "../../../components/exercise";
-import type { WorkoutReport } from "../../../db/reports";
 import { useFormat } from "../../../hooks/useFormat";
 import { useAppSelector } from "../../../store/hooks";
 import { selectExerciseOf } from "../../../store/setup/selectors";
 import { space } from "../../../theme";
 import { changeSince } from "../../../training/comparison";
-import type { Lift } from "../../../training/types";
+import type { Lift, LoggedSet, Outing } from "../../../training/types";
 import { groupBy } from "../../../utils/collections";
 import { ChangeBadge } from "../progress/ChangeBadge";
 import { Section } from "../progress/Section";
@@ -37,10 +36,16 @@ function Verdict({ last, now }: VerdictProps): ReactElement {
   );
 }
 
+interface AgainstLastTimeProps {
+  sets: readonly LoggedSet[];
+  /** Each exercise's outings before this workout, the latest first. */
+  earlier: Record<string, Outing[]>;
+}
+
 export function AgainstLastTime({
   sets,
   earlier,
-}: Pick<WorkoutReport, "sets" | "earlier">): ReactElement {
+}: AgainstLastTimeProps): ReactElement {
   const { t } = useTranslation("summary");
   const format = useFormat();
   const exerciseOf = useAppSelector(selectExerciseOf);

@@ -11,7 +11,7 @@ import { useWorkoutName } from "../../../hooks/useWorkoutName";
 import { useAppSelector } from "../../../store/hooks";
 import { useNewRecordCountQuery } from "../../../store/progress/reads";
 import { selectExerciseOf } from "../../../store/setup/selectors";
-import { radius, space } from "../../../theme";
+import { LIMITED_FONT_SCALE, radius, space } from "../../../theme";
 import { WorkoutStats } from "./WorkoutStats";
 
 function RecordCountBadge({ workoutId }: { workoutId: string }): ReactNode {
@@ -52,7 +52,12 @@ export const SavedWorkoutCard = memo(function SavedWorkoutCard({
       style={styles.card}
     >
       <View style={styles.dateRow}>
-        <Text variant="overline" tone="muted" style={styles.fill}>
+        <Text
+          variant="overline"
+          tone="muted"
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          style={styles.fill}
+        >
           {format.day(workout.localDay, "full")}
         </Text>
         <RecordCountBadge workoutId={workout.id} />

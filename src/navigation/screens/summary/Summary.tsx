@@ -22,7 +22,11 @@ import {
   noteLiveWorkout,
   saveWorkout,
 } from "../../../store/workout/lifeThunks";
-import { selectLiveWorkout } from "../../../store/workout/selectors";
+import { useLatestOutingsQuery } from "../../../store/workout/reads";
+import {
+  selectHasLiveWorkout,
+  selectLiveWorkout,
+} from "../../../store/workout/selectors";
 import { space } from "../../../theme";
 import { dayState } from "../../../training/challenge";
 import type { LiveWorkout } from "../../../training/types";
@@ -50,6 +54,12 @@ function LiveSummary({ workout, plan, sets }: LiveWorkout): ReactElement {
   const enrollment = useAppSelector(selectEnrollment);
   const read = useWorkoutReportQuery(workout.id);
   const report = useLastPresent(read.data);
+  // After Save the latest outings would be this workout's own.
+  const isClosed = !useAppSelector(selectHasLiveWorkout);
+  const outingsRead = useLatestOutingsQuery(
+    plan.items.map((item) => item.exerciseId),
+    { skip: isClosed },
+  );
   const [keepDayOpen, setKeepDayOpen] = useState(false);
   const [showsCard, setShowsCard] = useState(false);
 
@@ -109,34 +119,36 @@ function LiveSummary({ workout, plan, sets }: LiveWorkout): ReactElement {
         </Text>
         <Text tone="muted">{nameOf(workout)}</Text>
       </View>
-      <WorkoutOverview
-        workout={{ ...workout, endedAt: endOf(workout, sets) }}
-        sets={sets}
-      />
-      {canKeepDayOpen && (
-        <Group>
-          <SwitchRow
-            label={t("keepDayOpen")}
-            hint={t("keepDayOpenHint", { day: workout.challengeDay })}
-            value={keepDayOpen}
-            onChange={setKeepDayOpen}
-          />
-        </Group>
-      )}
-      <ReadFailure of={read} />
-      {report && sets.length > 0 && (
+      {!read.isLoading && (
         <>
-          <NewRecords records={report.newRecords} />
-          <AgainstLastTime sets={sets} earlier={report.earlier} />
+          <WorkoutOverview
+            workout={{ ...workout, endedAt: endOf(workout, sets) }}
+            sets={sets}
+          />
+          {canKeepDayOpen && (
+            <Group>
+              <SwitchRow
+                label={t("keepDayOpen")}
+                hint={t("keepDayOpenHint", { day: workout.challengeDay })}
+                value={keepDayOpen}
+                onChange={setKeepDayOpen}
+              />
+            </Group>
+          )}
+          <ReadFailure of={read.isError ? read : outingsRead} />
+          {report && <NewRecords records={report.newRecords} />}
+          {outingsRead.data && sets.length > 0 && (
+            <AgainstLastTime sets={sets} earlier={outingsRead.data} />
+          )}
+          <WorkoutNote stored={workout.note} save={noteLiveWorkout} />
+          <Button
+            variant="dangerPlain"
+            size="small"
+            label={t("common:discard")}
+            onPress={() => void discard()}
+          />
         </>
       )}
-      <WorkoutNote stored={workout.note} save={noteLiveWorkout} />
-      <Button
-        variant="dangerPlain"
-        size="small"
-        label={t("common:discard")}
-        onPress={() => void discard()}
-      />
       {showsCard && (
         <ShareRecordSheet
           records={toShare}
