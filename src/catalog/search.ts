@@ -3,7 +3,7 @@ import { memoize } from "../utils/memoize";
 import { fold } from "../utils/text";
 import { sumBy } from "../utils/collections";
 import { bundledExercises } from "./exercises";
-import type { Exercise, Language, MuscleGroup } from "./types";
+import type { Exercise, Language, Muscle, MuscleGroup } from "./types";
 
 export interface ExerciseFilter {
   query: string;
@@ -45,33 +45,33 @@ export function matchesName(name: string, query: string): boolean {
 /** The ways in which a typed word can fit an exercise, the best first. */
 type Fits = ((word: string) => boolean)[];
 
-function fitsOf(
+/** Returns the word starts of a muscle's or a group's name, in the app's language and in English. */
+type GetTermStarts = (
+  key: `muscle.${Muscle}` | `muscleGroup.${MuscleGroup}`,
+) => string;
+
+function createMatchers(
   exercise: Exercise,
   englishName: string,
-  language: Language,
-  startsOf: typeof wordStarts,
+  getTermStarts: GetTermStarts,
 ): Fits {
-  const translators = [
-    translator(language, "common"),
-    translator("en", "common"),
-  ];
-  const muscles = (list: Exercise["primaryMuscles"]): string[] =>
-    translators.flatMap((t) => list.map((muscle) => t(`muscle.${muscle}`)));
-  const startsWordOf = (...texts: string[]): Fits[number] => {
-    const starts = texts.map(startsOf).join("");
-    return (word) => starts.includes(` ${word}`);
+  const getMuscleStarts = (muscles: readonly Muscle[]): string[] =>
+    muscles.map((muscle) => getTermStarts(`muscle.${muscle}`));
+  const createPrefixMatcher = (...starts: string[]): Fits[number] => {
+    const joinedStarts = starts.join("");
+    return (word) => joinedStarts.includes(` ${word}`);
   };
   const name = wordsOf(exercise.name).join(" ");
   return [
-    startsWordOf(exercise.name),
+    createPrefixMatcher(wordStarts(exercise.name)),
     // German joins its words: "Bankdrücken".
     (word) => name.includes(word),
-    startsWordOf(englishName),
-    startsWordOf(
-      ...muscles(exercise.primaryMuscles),
-      ...translators.map((t) => t(`muscleGroup.${exercise.muscleGroup}`)),
+    createPrefixMatcher(wordStarts(englishName)),
+    createPrefixMatcher(
+      ...getMuscleStarts(exercise.primaryMuscles),
+      getTermStarts(`muscleGroup.${exercise.muscleGroup}`),
     ),
-    startsWordOf(...muscles(exercise.secondaryMuscles)),
+    createPrefixMatcher(...getMuscleStarts(exercise.secondaryMuscles)),
   ];
 }
 
@@ -111,7 +111,13 @@ export function createExerciseSearch(
     bundledExercises("en").map(({ id, name }) => [id, name]),
   );
   const { compare } = new Intl.Collator(language);
-  const startsOf = memoize(wordStarts);
+  const translators = [
+    translator(language, "common"),
+    translator("en", "common"),
+  ];
+  const getTermStarts: GetTermStarts = memoize((key) =>
+    translators.map((t) => wordStarts(t(key))).join(""),
+  );
   const index = [...exercises]
     .sort(
       (a, b) =>
@@ -119,11 +125,10 @@ export function createExerciseSearch(
     )
     .map((exercise) => ({
       exercise,
-      fits: fitsOf(
+      fits: createMatchers(
         exercise,
         english.get(exercise.id) ?? "",
-        language,
-        startsOf,
+        getTermStarts,
       ),
     }));
 

@@ -1,5 +1,5 @@
 import type { ComponentType, ReactElement } from "react";
-import { View } from "react-native";
+import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 import { toneColor, useTheme, type Tone } from "../theme";
 
 export interface ShapeProps {
@@ -7,6 +7,7 @@ export interface ShapeProps {
   color: string;
   fill: string;
   strokeWidth: number;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** Import each from `lucide-react-native/icons/<name>`: the index bundles them all. */
@@ -29,13 +30,15 @@ export function Icon({
 }: IconProps): ReactElement {
   const color = toneColor(useTheme().colors, tone);
   return (
-    <View aria-hidden>
-      <Shape
-        size={size}
-        color={color}
-        fill={filled ? color : "none"}
-        strokeWidth={bold ? 2.4 : 1.8}
-      />
-    </View>
+    <Shape
+      aria-hidden
+      size={size}
+      color={color}
+      fill={filled ? color : "none"}
+      strokeWidth={bold ? 2.4 : 1.8}
+      style={styles.icon}
+    />
   );
 }
+
+const styles = StyleSheet.create({ icon: { flexShrink: 0 } });

@@ -35,14 +35,12 @@ export function RestLengthControl({
   const seconds = unsaved ?? value;
   const length = format.clock(seconds);
 
-  async function commit(wanted: number): Promise<void> {
-    const next = clamp(wanted, REST_SEC);
+  async function saveLength(requestedSec: number): Promise<void> {
+    const next = clamp(requestedSec, REST_SEC);
     setUnsaved(next);
-    try {
-      await onChange(next);
-    } finally {
-      setUnsaved((latest) => (latest === next ? null : latest));
-    }
+    await Promise.resolve(onChange(next)).finally(() =>
+      setUnsaved((latest) => (latest === next ? null : latest)),
+    );
   }
 
   return (
@@ -61,7 +59,7 @@ export function RestLengthControl({
           variant="soft"
           label={t("restLength.shorter", { seconds: BUTTON_STEP_SEC })}
           disabled={seconds <= REST_SEC.min}
-          onPress={() => void commit(seconds - BUTTON_STEP_SEC)}
+          onPress={() => void saveLength(seconds - BUTTON_STEP_SEC)}
         />
         <View style={styles.slider}>
           <Deferred>
@@ -78,7 +76,7 @@ export function RestLengthControl({
               onValueChange={(dragged) =>
                 setUnsaved(dragged === value ? null : dragged)
               }
-              onSlidingComplete={(dragged) => void commit(dragged)}
+              onSlidingComplete={(dragged) => void saveLength(dragged)}
               minimumTrackTintColor={colors.ink}
               maximumTrackTintColor={colors.outline}
               thumbTintColor={colors.ink}
@@ -91,7 +89,7 @@ export function RestLengthControl({
           variant="soft"
           label={t("restLength.longer", { seconds: BUTTON_STEP_SEC })}
           disabled={seconds >= REST_SEC.max}
-          onPress={() => void commit(seconds + BUTTON_STEP_SEC)}
+          onPress={() => void saveLength(seconds + BUTTON_STEP_SEC)}
         />
       </View>
     </View>

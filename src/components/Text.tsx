@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import {
+  StyleSheet,
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from "react-native";
@@ -34,7 +35,7 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[
-        typography[variant],
+        variantStyles[variant],
         tabular && tabularFigures,
         { color: toneColor(colors, tone), textAlign: align },
         style,
@@ -43,3 +44,5 @@ export function Text({
     />
   );
 }
+
+const variantStyles = StyleSheet.create(typography);

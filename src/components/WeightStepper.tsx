@@ -17,12 +17,18 @@ interface WeightStepperProps extends Partial<StepperProps> {
 export function WeightStepper({
   value,
   steps,
-  snap = (typedKg) => snapToDial(typedKg, steps),
+  snap,
   hint,
   ...rest
 }: WeightStepperProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+
+  function snapTypedWeight(typed: number): number {
+    const typedKg = toKg(typed, format.units);
+    return snap ? snap(typedKg) : snapToDial(typedKg, steps);
+  }
+
   return (
     <Stepper
       label={t("weight")}
@@ -34,7 +40,7 @@ export function WeightStepper({
       text={format.weightValue(value)}
       below={stepBelow(value, steps)}
       above={stepAbove(value, steps)}
-      fromTyped={(typed) => snap(toKg(typed, format.units))}
+      fromTyped={snapTypedWeight}
       {...rest}
     />
   );

@@ -3,7 +3,7 @@ import CalendarDays from "lucide-react-native/icons/calendar-days";
 import Dumbbell from "lucide-react-native/icons/dumbbell";
 import House from "lucide-react-native/icons/house";
 import Settings from "lucide-react-native/icons/settings";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Icon, Text, Touchable } from "../components";
@@ -16,12 +16,62 @@ const ICONS = {
   Settings,
 };
 
+interface TabProps extends Pick<BottomTabBarProps, "navigation"> {
+  name: keyof typeof ICONS;
+  routeKey: string;
+  selected: boolean;
+}
+
+const Tab = memo(function Tab({
+  name,
+  routeKey,
+  selected,
+  navigation,
+}: TabProps): ReactElement {
+  const { t } = useTranslation("shell");
+  const { colors } = useTheme();
+
+  function selectTab(): void {
+    navigation.emit({
+      type: "tabPress",
+      target: routeKey,
+      canPreventDefault: true,
+    });
+    if (!selected) navigation.navigate(name);
+  }
+
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={selected}
+      style={styles.tab}
+      onPress={selectTab}
+    >
+      <View
+        style={[
+          styles.pill,
+          { backgroundColor: selected ? colors.ink : colors.card },
+        ]}
+      >
+        <Icon icon={ICONS[name]} tone={selected ? "onInk" : "muted"} />
+      </View>
+      <Text
+        variant="tiny"
+        tone={selected ? "ink" : "muted"}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+      >
+        {t(`tabs.${name}`)}
+      </Text>
+    </Touchable>
+  );
+});
+
 export function TabBar({
   state,
   navigation,
   insets,
 }: BottomTabBarProps): ReactElement {
-  const { t } = useTranslation("shell");
   const { colors } = useTheme();
   return (
     <View
@@ -35,43 +85,15 @@ export function TabBar({
       ]}
     >
       <View role="tablist" style={styles.tabs}>
-        {state.routes.map((route, index) => {
-          const name = route.name as keyof typeof ICONS;
-          const selected = index === state.index;
-          return (
-            <Touchable
-              key={route.key}
-              role="tab"
-              aria-selected={selected}
-              style={styles.tab}
-              onPress={() => {
-                navigation.emit({
-                  type: "tabPress",
-                  target: route.key,
-                  canPreventDefault: true,
-                });
-                if (!selected) navigation.navigate(name);
-              }}
-            >
-              <View
-                style={[
-                  styles.pill,
-                  { backgroundColor: selected ? colors.ink : colors.card },
-                ]}
-              >
-                <Icon icon={ICONS[name]} tone={selected ? "onInk" : "muted"} />
-              </View>
-              <Text
-                variant="tiny"
-                tone={selected ? "ink" : "muted"}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.2}
-              >
-                {t(`tabs.${name}`)}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {state.routes.map((route, index) => (
+          <Tab
+            key={route.key}
+            name={route.name as TabProps["name"]}
+            routeKey={route.key}
+            selected={index === state.index}
+            navigation={navigation}
+          />
+        ))}
       </View>
     </View>
   );

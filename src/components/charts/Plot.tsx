@@ -6,7 +6,11 @@ import { VictoryBar } from "victory-native/lib/components/victory-bar";
 import { VictoryScatter } from "victory-native/lib/components/victory-scatter";
 import { useFormat } from "../../hooks/useFormat";
 import { fonts, typography, useTheme } from "../../theme";
-import type { ChartLayout, PlacedPoint } from "./layout";
+import {
+  omitCrowdedPoints,
+  type ChartLayout,
+  type PlacedPoint,
+} from "./layout";
 
 const DOT_RADIUS = 4.5;
 
@@ -29,13 +33,7 @@ export const Plot = memo(function Plot({
   const gradientId = useId();
   const layer = { ...frame, standalone: false };
   const data = points.map(toDatum);
-  // A dot that would overlap the next one is omitted.
-  const dots = points
-    .filter(
-      ({ left }, index) =>
-        (points[index + 1]?.left ?? Infinity) - left > 2.5 * DOT_RADIUS,
-    )
-    .map(toDatum);
+  const dots = omitCrowdedPoints(points, 2.5 * DOT_RADIUS).map(toDatum);
   return (
     <>
       <VictoryAxis

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Svg, { Rect } from "react-native-svg";
 import { useFormat } from "../../hooks/useFormat";
+import { useViewLength } from "../../hooks/useViewLength";
 import { space, useTheme } from "../../theme";
 import { daysBetween } from "../../training/dates";
 import type { DayValue } from "../../training/trends";
@@ -44,7 +45,7 @@ export function TrendChart({
   const { t } = useTranslation("charts");
   const { colors } = useTheme();
   const format = useFormat();
-  const [width, setWidth] = useState(0);
+  const [width, plotProps] = useViewLength("width");
   const [touchedDay, setTouchedDay] = useState<LocalDay | null>(null);
   const layout = useMemo(
     () => (series.points.length > 0 ? layOut(series, width) : null),
@@ -120,12 +121,8 @@ export function TrendChart({
             last: spoken(last),
             highest: spoken(highest),
           })}
-          // A covered screen has no width on the web, and need not redraw for that.
-          onLayout={({ nativeEvent }) =>
-            setWidth(nativeEvent.layout.width || width)
-          }
         >
-          <View aria-hidden style={styles.plot}>
+          <View aria-hidden style={styles.plot} {...plotProps}>
             {width > 0 && (
               <Svg width={width} height={CHART_HEIGHT}>
                 {touched && (

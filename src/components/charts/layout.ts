@@ -34,6 +34,8 @@ export interface PlacedPoint extends DayValue {
   x: number;
   /** From the chart's left edge, in points. */
   left: number;
+  /** From the chart's bottom gridline, in points. */
+  bottom: number;
 }
 
 export interface ChartLayout {
@@ -69,18 +71,26 @@ export function layOut(
   };
   const days = barDays ? points.length * barDays : daysBetween(from, to);
   const dayWidth = (width - padding.left - padding.right) / days;
+  const minTick = Math.min(...ticks);
+  const unitHeight =
+    (CHART_HEIGHT - padding.top - padding.bottom) / (top - minTick);
   return {
     frame: {
       width,
       height: CHART_HEIGHT,
       padding,
-      domain: { x: [0, days], y: [Math.min(...ticks), top] },
+      domain: { x: [0, days], y: [minTick, top] },
     },
     ticks,
     dates: [from, addDays(from, Math.floor(days / 2)), to],
     points: points.map((point) => {
       const x = daysBetween(from, point.day) + barDays / 2;
-      return { ...point, x, left: padding.left + x * dayWidth };
+      return {
+        ...point,
+        x,
+        left: padding.left + x * dayWidth,
+        bottom: (point.value - minTick) * unitHeight,
+      };
     }),
     barWidth: barDays ? barDays * dayWidth * 0.66 : undefined,
   };
@@ -95,4 +105,19 @@ export function nearestPoint(
       ? point
       : nearest,
   );
+}
+
+/** Omits each point within `minDistance` of the first or the next one. The first and the last always stay. */
+export function omitCrowdedPoints(
+  points: readonly PlacedPoint[],
+  minDistance: number,
+): PlacedPoint[] {
+  return points.filter((point, index) => {
+    const [first, next] = [points[0], points[index + 1]];
+    if (!first || !next || point === first) return true;
+    return [first, next].every(
+      ({ left, bottom }) =>
+        Math.hypot(left - point.left, bottom - point.bottom) > minDistance,
+    );
+  });
 }

@@ -1,5 +1,4 @@
 import { Image } from "expo-image";
-import { VideoView } from "expo-video";
 import Pause from "lucide-react-native/icons/pause";
 import Play from "lucide-react-native/icons/play";
 import VideoOff from "lucide-react-native/icons/video-off";
@@ -10,10 +9,11 @@ import { useReducedMotion } from "react-native-reanimated";
 import { thumbnailOf } from "../../catalog/thumbnails";
 import type { Exercise } from "../../catalog/types";
 import { useServices } from "../../hooks/useServices";
-import { radius, space, useTheme } from "../../theme";
+import { radius, space, stroke, useTheme } from "../../theme";
+import { Deferred } from "../Deferred";
 import { Icon } from "../Icon";
 import { Touchable } from "../Touchable";
-import { useLoopingPlayer } from "./useLoopingPlayer";
+import { LoopingVideo } from "./LoopingVideo";
 
 /** With no first frame by then, the stream shows as unavailable. A later frame still plays. */
 const FIRST_FRAME_TIMEOUT_MS = 8000;
@@ -41,11 +41,8 @@ export function ClipStream({
   const [paused, setPaused] = useState(useReducedMotion());
   const [hasFrame, setHasFrame] = useState(false);
   const [hasTimedOut, setHasTimedOut] = useState(false);
-  const { player, status } = useLoopingPlayer(
-    clips.urlOf(path),
-    inView && !paused,
-  );
-  const isUnavailable = status === "error" || (hasTimedOut && !hasFrame);
+  const [hasError, setHasError] = useState(false);
+  const isUnavailable = hasError || (hasTimedOut && !hasFrame);
   const showsClip = hasFrame && !isUnavailable;
   const state = isUnavailable ? "unavailable" : paused ? "paused" : "playing";
 
@@ -69,17 +66,15 @@ export function ClipStream({
       style={StyleSheet.absoluteFill}
     >
       <View aria-hidden style={styles.layers}>
-        <VideoView
-          player={player}
-          contentFit="contain"
-          nativeControls={false}
-          playsInline
-          allowsVideoFrameAnalysis={false}
-          // Android's default surface ignores rounded corners and screen transitions.
-          surfaceType="textureView"
-          onFirstFrameRender={() => setHasFrame(true)}
-          style={styles.clip}
-        />
+        <Deferred>
+          <LoopingVideo
+            url={clips.urlOf(path)}
+            shouldPlay={inView && !paused}
+            onFirstFrame={() => setHasFrame(true)}
+            onErrorChange={setHasError}
+            style={styles.clip}
+          />
+        </Deferred>
         {!showsClip && (
           <View
             testID="exercise-still"
@@ -94,7 +89,12 @@ export function ClipStream({
           </View>
         )}
         {(showsClip || state !== "playing") && (
-          <View style={[styles.sign, { backgroundColor: colors.soft }]}>
+          <View
+            style={[
+              styles.sign,
+              { backgroundColor: colors.card, borderColor: colors.outline },
+            ]}
+          >
             <Icon
               icon={ICONS[state]}
               tone="muted"
@@ -113,9 +113,10 @@ const styles = StyleSheet.create({
   clip: { position: "absolute", width: "100%", height: "100%" },
   sign: {
     position: "absolute",
-    right: space.md,
-    bottom: space.md,
-    padding: space.sm,
+    right: space.sm,
+    bottom: space.sm,
+    padding: 5,
+    borderWidth: stroke.hairline,
     borderRadius: radius.round,
   },
 });

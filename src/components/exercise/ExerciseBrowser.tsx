@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { NO_FILTER, type ExerciseFilter } from "../../catalog/search";
 import { ExerciseFilters } from "./ExerciseFilters";
@@ -17,12 +17,10 @@ export function ExerciseBrowser({
   ...rest
 }: ExerciseBrowserProps): ReactElement {
   const [filter, setFilter] = useState({ ...NO_FILTER, ...startWith });
-  // Typing never waits for the rows.
-  const listed = useDeferredValue(filter);
   return (
     <View style={styles.fill}>
       <ExerciseFilters filter={filter} onChange={setFilter} />
-      <ExerciseResults filter={listed} onFilter={setFilter} {...rest} />
+      <ExerciseResults filter={filter} onFilter={setFilter} {...rest} />
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import SearchX from "lucide-react-native/icons/search-x";
-import { memo, useEffect, useMemo, useRef, type ReactElement } from "react";
+import { useDeferredValue, useEffect, useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { SectionList, StyleSheet } from "react-native";
 import { NO_FILTER, type ExerciseFilter } from "../../catalog/search";
@@ -15,8 +15,10 @@ import { EmptyState } from "../EmptyState";
 import { SectionHeading } from "../SectionHeading";
 import { ExerciseRow, type ExerciseRowProps } from "./ExerciseRow";
 
+const ROWS_ABOVE_FOLD = 7;
+
 interface ExerciseSection {
-  key: MuscleGroup | "results";
+  group: MuscleGroup | "results";
   data: Exercise[];
 }
 
@@ -26,15 +28,22 @@ function buildSections(
   isSearch: boolean,
 ): ExerciseSection[] {
   const sections: ExerciseSection[] = isSearch
-    ? [{ key: "results", data: exercises }]
-    : MUSCLE_GROUPS.map((key) => ({
-        key,
-        data: exercises
-          .filter(({ muscleGroup }) => muscleGroup === key)
-          // An import can add hundreds of own exercises, so the catalog's come first.
-          .sort((a, b) => Number(b.bundled) - Number(a.bundled)),
+    ? [{ group: "results", data: exercises }]
+    : MUSCLE_GROUPS.map((group) => ({
+        group,
+        data: exercises.filter(({ muscleGroup }) => muscleGroup === group),
       }));
   return sections.filter(({ data }) => data.length > 0);
+}
+
+/** Index keys let new results update the mounted rows, which is faster than mounting new ones. */
+function getRowKey(_exercise: Exercise, index: number): string {
+  return String(index);
+}
+
+/** A row below the fold. It shows a new `exercise` in a background render. */
+function DeferredRow({ exercise, ...rest }: ExerciseRowProps): ReactElement {
+  return <ExerciseRow exercise={useDeferredValue(exercise)} {...rest} />;
 }
 
 export interface ExerciseResultsProps extends Omit<
@@ -48,7 +57,7 @@ export interface ExerciseResultsProps extends Omit<
   renderFooter?: (query: string) => ReactElement;
 }
 
-export const ExerciseResults = memo(function ExerciseResults({
+export function ExerciseResults({
   filter,
   onFilter,
   ground,
@@ -60,12 +69,12 @@ export const ExerciseResults = memo(function ExerciseResults({
   const backgroundColor = useTheme().colors[ground];
   const search = useAppSelector(selectExerciseSearch);
   const list = useRef<SectionList<Exercise, ExerciseSection>>(null);
-  const sections = useMemo(
-    () => buildSections(search(filter), filter.query.trim() !== ""),
-    [filter, search],
-  );
+  const previousFilter = useRef(filter);
+  const sections = buildSections(search(filter), filter.query.trim() !== "");
 
   useEffect(() => {
+    if (filter === previousFilter.current) return;
+    previousFilter.current = filter;
     list.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
   }, [filter]);
 
@@ -73,20 +82,26 @@ export const ExerciseResults = memo(function ExerciseResults({
     <SectionList
       ref={list}
       sections={sections}
-      renderItem={({ item }) => (
-        <ExerciseRow exercise={item} icon={icon} onPress={onPress} />
-      )}
-      renderSectionHeader={({ section: { key, data } }) => (
+      keyExtractor={getRowKey}
+      renderItem={({ item, index }) => {
+        const Row = index < ROWS_ABOVE_FOLD ? ExerciseRow : DeferredRow;
+        return <Row exercise={item} icon={icon} onPress={onPress} />;
+      }}
+      renderSectionHeader={({ section: { group, data } }) => (
         <SectionHeading
           title={
-            key === "results" ? t("results") : t(`common:muscleGroup.${key}`)
+            group === "results"
+              ? t("results")
+              : t(`common:muscleGroup.${group}`)
           }
           count={data.length}
           style={[styles.heading, { backgroundColor }]}
         />
       )}
       stickySectionHeadersEnabled
-      windowSize={7}
+      initialNumToRender={1 + ROWS_ABOVE_FOLD}
+      maxToRenderPerBatch={5}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       ListFooterComponent={renderFooter?.(filter.query)}
@@ -104,7 +119,7 @@ export const ExerciseResults = memo(function ExerciseResults({
       }
     />
   );
-});
+}
 
 const styles = StyleSheet.create({
   content: { paddingBottom: space.lg },

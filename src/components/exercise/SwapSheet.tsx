@@ -7,11 +7,14 @@ import type { Exercise } from "../../catalog/types";
 import { useAppSelector } from "../../store/hooks";
 import { selectExercises, selectProfile } from "../../store/setup/selectors";
 import { space } from "../../theme";
+import { Deferred } from "../Deferred";
 import { EmptyState } from "../EmptyState";
 import { Group } from "../Group";
 import { Sheet } from "../overlays/Sheet";
 import { SwitchRow } from "../Row";
 import { ExerciseRow } from "./ExerciseRow";
+
+const ROWS_ABOVE_FOLD = 8;
 
 interface SwapSheetProps {
   /** The exercise to replace. Null hides the sheet. */
@@ -65,13 +68,14 @@ function OpenSwapSheet({
       }
     >
       <View>
-        {alternatives.map((alternative) => (
-          <ExerciseRow
-            key={alternative.id}
-            exercise={alternative}
-            icon={ArrowLeftRight}
-            onPress={() => onPick(alternative, keep)}
-          />
+        {alternatives.map((alternative, index) => (
+          <Deferred key={alternative.id} enabled={index >= ROWS_ABOVE_FOLD}>
+            <ExerciseRow
+              exercise={alternative}
+              icon={ArrowLeftRight}
+              onPress={() => onPick(alternative, keep)}
+            />
+          </Deferred>
         ))}
         {alternatives.length === 0 && (
           <EmptyState

@@ -2,7 +2,7 @@ import { Fragment, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { CHALLENGE_DAYS } from "../../../catalog/workouts";
-import { Card, Divider, SectionHeading } from "../../../components";
+import { Card, Deferred, Divider, SectionHeading } from "../../../components";
 import { space } from "../../../theme";
 import { dayState, phaseOf, weekOf } from "../../../training/challenge";
 import type { ChallengeResult, Enrollment } from "../../../training/types";
@@ -10,6 +10,7 @@ import { groupBy } from "../../../utils/collections";
 import { ChallengeDayRow } from "./ChallengeDayRow";
 
 const WEEKS = [...groupBy(CHALLENGE_DAYS, ({ day }) => weekOf(day))];
+const WEEKS_ABOVE_FOLD = 2;
 
 interface ChallengeWeeksProps {
   enrollment: Enrollment | null;
@@ -22,23 +23,25 @@ export function ChallengeWeeks({
 }: ChallengeWeeksProps): ReactNode {
   const { t } = useTranslation("challenge");
   return WEEKS.map(([week, days]) => (
-    <View key={week} style={styles.week}>
-      <SectionHeading
-        title={`${t("week", { week })} · ${t(`phase.${phaseOf(week)}`)}`}
-      />
-      <Card padded={false}>
-        {days.map((entry, index) => (
-          <Fragment key={entry.day}>
-            {index > 0 && <Divider inset={60} />}
-            <ChallengeDayRow
-              entry={entry}
-              state={dayState(enrollment, entry.day)}
-              result={results.find(({ day }) => day === entry.day)}
-            />
-          </Fragment>
-        ))}
-      </Card>
-    </View>
+    <Deferred key={week} enabled={week > WEEKS_ABOVE_FOLD}>
+      <View style={styles.week}>
+        <SectionHeading
+          title={`${t("week", { week })} · ${t(`phase.${phaseOf(week)}`)}`}
+        />
+        <Card padded={false}>
+          {days.map((entry, index) => (
+            <Fragment key={entry.day}>
+              {index > 0 && <Divider inset={60} />}
+              <ChallengeDayRow
+                entry={entry}
+                state={dayState(enrollment, entry.day)}
+                result={results.find(({ day }) => day === entry.day)}
+              />
+            </Fragment>
+          ))}
+        </Card>
+      </View>
+    </Deferred>
   ));
 }
 

@@ -43,29 +43,28 @@ function WorkoutUnderWay(): ReactNode {
   const navigation = useNavigation();
   const nameOf = useWorkoutName();
   const workout = useAppSelector(selectLiveWorkout)?.workout;
+  if (!workout) return null;
   return (
-    workout && (
-      <>
-        <Stage overline={t("inProgress")}>
-          <Stopwatch
-            since={workout.startedAt}
-            variant="clock"
-            align="center"
-            maxFontSizeMultiplier={1}
-          />
-          <Text tone="muted" align="center">
-            {nameOf(workout)} ·{" "}
-            {t("common:setCount", { count: workout.setCount })}
-          </Text>
-        </Stage>
-        <Button
-          testID="resume-workout"
-          label={t("resume")}
-          trailingIcon={ArrowRight}
-          onPress={() => navigation.navigate("Workout", { screen: "Player" })}
+    <>
+      <Stage overline={t("inProgress")}>
+        <Stopwatch
+          since={workout.startedAt}
+          variant="clock"
+          align="center"
+          maxFontSizeMultiplier={1}
         />
-      </>
-    )
+        <Text tone="muted" align="center">
+          {nameOf(workout)} ·{" "}
+          {t("common:setCount", { count: workout.setCount })}
+        </Text>
+      </Stage>
+      <Button
+        testID="resume-workout"
+        label={t("resume")}
+        trailingIcon={ArrowRight}
+        onPress={() => navigation.navigate("Workout", { screen: "Player" })}
+      />
+    </>
   );
 }
 

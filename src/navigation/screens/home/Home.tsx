@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import ClipboardList from "lucide-react-native/icons/clipboard-list";
 import Trophy from "lucide-react-native/icons/trophy";
-import type { ReactElement, ReactNode } from "react";
+import { useDeferredValue, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { IconButton, Screen, SectionHeading } from "../../../components";
@@ -44,7 +44,8 @@ function Shelf({
 export function Home(): ReactElement {
   const { t } = useTranslation("home");
   const navigation = useNavigation();
-  const own = useAppSelector(selectOwnTemplates);
+  // Templates change on the screens that cover Home, so those render first.
+  const own = useDeferredValue(useAppSelector(selectOwnTemplates));
   return (
     <Screen testID="home" contentStyle={styles.content}>
       <View style={styles.top}>

@@ -1,10 +1,10 @@
-import { createContext, use, type ReactNode } from "react";
+import { createContext, use, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { DateData } from "react-native-calendars";
 import { Text, Touchable } from "../../../components";
 import { useFormat } from "../../../hooks/useFormat";
-import { radius, stroke, useTheme } from "../../../theme";
+import { LIMITED_FONT_SCALE, radius, stroke, useTheme } from "../../../theme";
 import type { LocalDay } from "../../../training/types";
 
 export interface CalendarDays {
@@ -14,49 +14,74 @@ export interface CalendarDays {
   onSelect: (day: LocalDay) => void;
 }
 
-/** The calendar library hands a day nothing of ours but its date. */
+/** The calendar library passes its day component only the date. */
 export const CalendarDaysContext = createContext<CalendarDays | null>(null);
 
 export function CalendarDay({ date }: { date?: DateData }): ReactNode {
+  const days = use(CalendarDaysContext);
+  if (!date || !days) return null;
+  const day = date.dateString;
+  return (
+    <DayButton
+      day={day}
+      today={days.today}
+      workoutCount={days.workoutsPerDay?.[day] ?? 0}
+      isSelected={day === days.selected}
+      onSelect={days.onSelect}
+    />
+  );
+}
+
+interface DayButtonProps extends Pick<CalendarDays, "today" | "onSelect"> {
+  day: LocalDay;
+  workoutCount: number;
+  isSelected: boolean;
+}
+
+/** Takes primitive props, so that a context change re-renders only the days that it affects. */
+function DayButton({
+  day,
+  today,
+  workoutCount,
+  isSelected,
+  onSelect,
+}: DayButtonProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const format = useFormat();
-  const days = use(CalendarDaysContext);
-  if (!date || !days) return null;
-
-  const day = date.dateString;
-  const count = days.workoutsPerDay?.[day] ?? 0;
-  const isSelected = day === days.selected;
   const name = format.day(day, "long");
+  const hasWorkout = workoutCount > 0;
+  const isToday = day === today;
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      aria-label={count > 0 ? `${name}, ${t("workoutCount", { count })}` : name}
-      disabled={day > days.today && count === 0}
-      onPress={() => days.onSelect(day)}
+      aria-label={
+        hasWorkout
+          ? `${name}, ${t("workoutCount", { count: workoutCount })}`
+          : name
+      }
+      disabled={day > today && !hasWorkout}
+      onPress={() => onSelect(day)}
       style={styles.centred}
     >
-      <View
-        style={[
-          styles.centred,
-          styles.circle,
-          count > 0 && { backgroundColor: colors.track },
-          day === days.today && {
-            borderWidth: stroke.outline,
-            borderColor: colors.ink,
-          },
-          isSelected && { backgroundColor: colors.ink },
-        ]}
+      {(hasWorkout || isToday || isSelected) && (
+        <View
+          style={[
+            styles.circle,
+            hasWorkout && { backgroundColor: colors.track },
+            isToday && { borderWidth: stroke.outline, borderColor: colors.ink },
+            isSelected && { backgroundColor: colors.ink },
+          ]}
+        />
+      )}
+      <Text
+        variant={hasWorkout || isSelected ? "labelSmall" : "bodySmall"}
+        tone={isSelected ? "onInk" : "ink"}
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
       >
-        <Text
-          variant={count > 0 || isSelected ? "labelSmall" : "bodySmall"}
-          tone={isSelected ? "onInk" : "ink"}
-          maxFontSizeMultiplier={1.25}
-        >
-          {date.day}
-        </Text>
-      </View>
+        {Number(day.slice(-2))}
+      </Text>
     </Touchable>
   );
 }
@@ -64,6 +89,7 @@ export function CalendarDay({ date }: { date?: DateData }): ReactNode {
 const styles = StyleSheet.create({
   centred: { alignItems: "center", justifyContent: "center" },
   circle: {
+    position: "absolute",
     width: 34,
     height: 34,
     borderRadius: radius.round,

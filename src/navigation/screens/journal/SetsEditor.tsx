@@ -26,6 +26,30 @@ const CARDS_ABOVE_FOLD = 2;
 
 type ShownSet = TypedSet & Pick<LoggedSet, "type" | "source" | "note">;
 
+interface NumberedSetRowProps<Entry> {
+  set: Entry;
+  setNo: number;
+  isRecord: boolean | undefined;
+  onEdit: (set: Entry & { setNo: number }) => void;
+}
+
+/** Its props are stable, so an edit re-renders only the edited row. */
+function NumberedSetRow<Entry extends ShownSet>({
+  set,
+  setNo,
+  isRecord,
+  onEdit,
+}: NumberedSetRowProps<Entry>): ReactElement {
+  const numberedSet = { ...set, setNo };
+  return (
+    <SetRow
+      set={numberedSet}
+      isRecord={isRecord}
+      onPress={() => onEdit(numberedSet)}
+    />
+  );
+}
+
 interface SetsEditorProps<Entry> {
   sets: readonly Entry[];
   recordSetIds?: readonly string[];
@@ -82,16 +106,15 @@ export function SetsEditor<Entry extends ShownSet>({
         <Deferred key={exerciseId} enabled={cardIndex >= CARDS_ABOVE_FOLD}>
           <Card testID="exercise-sets" padded={false}>
             <ExerciseHeading exerciseId={exerciseId} />
-            {ofExercise
-              .map((set, index) => ({ ...set, setNo: index + 1 }))
-              .map((set) => (
-                <SetRow
-                  key={set.id}
-                  set={set}
-                  isRecord={recordSetIds?.includes(set.id)}
-                  onPress={() => setEditing(set)}
-                />
-              ))}
+            {ofExercise.map((set, index) => (
+              <NumberedSetRow
+                key={set.id}
+                set={set}
+                setNo={index + 1}
+                isRecord={recordSetIds?.includes(set.id)}
+                onEdit={setEditing}
+              />
+            ))}
             <Divider />
             <Button
               variant="plain"
@@ -103,7 +126,9 @@ export function SetsEditor<Entry extends ShownSet>({
           </Card>
         </Deferred>
       ))}
-      <AddCard label={t("addExercise")} onPress={() => setIsPicking(true)} />
+      <Deferred enabled={byExercise.size > CARDS_ABOVE_FOLD}>
+        <AddCard label={t("addExercise")} onPress={() => setIsPicking(true)} />
+      </Deferred>
       <ExercisePickerSheet
         visible={isPicking}
         title={t("addExercise")}

@@ -9,6 +9,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import {
   Button,
+  Deferred,
   EmptyState,
   IconButton,
   Screen,
@@ -135,18 +136,21 @@ function SavedWorkout({
         onEdit={(set, lift) => dispatch(editJournalSet(id, set.id, lift))}
         onDelete={deleteSet}
       />
-      <WorkoutNote
-        stored={workout.note}
-        save={(note) => noteWorkout(id, note)}
-      />
-      <NewRecords records={newRecords} />
-      <HealthSyncNote state={workout.healthSyncState} />
-      <Button
-        variant="dangerPlain"
-        size="small"
-        label={t("deleteWorkout")}
-        onPress={() => void askToDelete(t("deleteMessage"))}
-      />
+      <Deferred>
+        {" "}
+        <WorkoutNote
+          stored={workout.note}
+          save={(note) => noteWorkout(id, note)}
+        />
+        <NewRecords records={newRecords} />
+        <HealthSyncNote state={workout.healthSyncState} />
+        <Button
+          variant="dangerPlain"
+          size="small"
+          label={t("deleteWorkout")}
+          onPress={() => void askToDelete(t("deleteMessage"))}
+        />
+      </Deferred>
       {sheet === "date" && (
         <DateSheet
           day={localDay}

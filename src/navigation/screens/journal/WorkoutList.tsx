@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useMemo, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 import { Button, EmptyState, SectionHeading } from "../../../components";
@@ -43,10 +43,9 @@ export function WorkoutList({
   const hidesLaterWorkouts = month.to < latestDay && month.to < today;
 
   const upToMonth = hidesLaterWorkouts ? { to: month.to } : {};
-  const read = useJournalInfiniteQuery(
-    day ? { from: day, to: day } : upToMonth,
-  );
-  const entries = useMemo(() => read.data?.pages.flat(), [read.data]);
+  const { data, isError, refetch, hasNextPage, fetchNextPage } =
+    useJournalInfiniteQuery(day ? { from: day, to: day } : upToMonth);
+  const entries = data?.pages.flat();
   const monthTitle = hidesLaterWorkouts
     ? t("upTo", { month: format.day(month.from, "monthYear") })
     : t("latest");
@@ -60,11 +59,11 @@ export function WorkoutList({
     <FlatList
       data={entries}
       renderItem={renderEntry}
-      initialNumToRender={3}
-      maxToRenderPerBatch={4}
+      initialNumToRender={2}
+      maxToRenderPerBatch={3}
       windowSize={5}
       onEndReached={() => {
-        if (read.hasNextPage) void read.fetchNextPage();
+        if (hasNextPage) void fetchNextPage();
       }}
       onEndReachedThreshold={1}
       contentContainerStyle={styles.content}
@@ -77,7 +76,7 @@ export function WorkoutList({
             selected={day}
             onSelect={(tapped) => setDay(tapped === day ? null : tapped)}
           />
-          <ReadFailure of={read} />
+          <ReadFailure of={{ isError, refetch }} />
           <SectionHeading
             title={day ? format.day(day, "long") : monthTitle}
             style={styles.heading}

@@ -1,9 +1,10 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { CircularProgress } from "react-native-circular-progress";
 import { Text } from "../../../components";
 import { useFormat } from "../../../hooks/useFormat";
+import { useViewLength } from "../../../hooks/useViewLength";
 import { space, useTheme } from "../../../theme";
 import type { Plan } from "../../../training/types";
 import { useRestSecondsLeft } from "./clocks";
@@ -19,7 +20,7 @@ export function RestRing({ plan }: { plan: Plan }): ReactElement {
   const { colors } = useTheme();
   const format = useFormat();
   const seconds = useRestSecondsLeft(plan);
-  const [height, setHeight] = useState(0);
+  const [height, containerProps] = useViewLength("height");
   const fittedDiameter = Math.min(MAX_DIAMETER, Math.floor(height) - space.sm);
   const isEnclosing = fittedDiameter >= MIN_ENCLOSING_DIAMETER;
   const diameter = isEnclosing ? fittedDiameter : SMALL_DIAMETER;
@@ -48,10 +49,7 @@ export function RestRing({ plan }: { plan: Plan }): ReactElement {
   );
 
   return (
-    <View
-      style={styles.container}
-      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-    >
+    <View style={styles.container} {...containerProps}>
       {height > 0 && (
         <View style={[StyleSheet.absoluteFill, styles.row]}>
           <CircularProgress

@@ -1,11 +1,12 @@
 import { CommonActions, useNavigation } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useStore } from "react-redux";
 import { Dialog, useConfirm } from "../../../components";
 import { useWorkoutName } from "../../../hooks/useWorkoutName";
 import { useWrite } from "../../../hooks/useWrite";
 import { useAppSelector } from "../../../store/hooks";
-import type { AppThunk } from "../../../store/types";
+import type { AppThunk, RootState } from "../../../store/types";
 import {
   discardWorkout,
   saveWorkout,
@@ -26,8 +27,10 @@ export function useBeginWorkout(): BeginWorkout {
   const confirm = useConfirm();
   const write = useWrite();
   const nameOf = useWorkoutName();
-  const live = useAppSelector(selectLiveWorkout);
+  const store = useStore<RootState>();
   const [waiting, setWaiting] = useState<Outline | null>(null);
+  // Selected only for the dialog, so that Start does not re-render the screens that it closes.
+  const live = useAppSelector((state) => waiting && selectLiveWorkout(state));
 
   /** The Player lies straight on the tabs, so that minimising it reveals them. */
   function openPlayer(): void {
@@ -63,7 +66,10 @@ export function useBeginWorkout(): BeginWorkout {
   }
 
   return {
-    begin: (outline) => (live ? setWaiting(outline) : void start(outline)),
+    begin: (outline) =>
+      selectLiveWorkout(store.getState())
+        ? setWaiting(outline)
+        : void start(outline),
     conflictDialog: live && waiting && (
       <Dialog
         title={t("conflict.title")}
@@ -83,6 +89,11 @@ export function useBeginWorkout(): BeginWorkout {
             label: t("conflict.discard"),
             variant: "dangerPlain",
             onPress: () => void discardAndStart(waiting),
+          },
+          {
+            label: t("common:cancel"),
+            variant: "plain",
+            onPress: () => setWaiting(null),
           },
         ]}
       />

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { Deferred } from "../../../components";
 import { useToday } from "../../../hooks/useToday";
 import { useAppSelector } from "../../../store/hooks";
 import { useExerciseActivityQuery } from "../../../store/progress/reads";
@@ -46,7 +47,7 @@ export function Progress({ header, trained }: ProgressProps): ReactElement {
         <VolumeChart span={span} firstDay={trained.from} />
         <ReadFailure of={read} />
         {read.data && (
-          <>
+          <Deferred>
             <StrengthChart activity={read.data} span={span} />
             <MuscleBalance
               loads={regionLoads(read.data, exerciseOf, {
@@ -54,7 +55,7 @@ export function Progress({ header, trained }: ProgressProps): ReactElement {
                 today,
               })}
             />
-          </>
+          </Deferred>
         )}
       </View>
     </ScrollView>

@@ -1,7 +1,8 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { Screen } from "../../../components";
+import { Deferred, Screen } from "../../../components";
 import { useAppSelector } from "../../../store/hooks";
+import { useExerciseRecordsQuery } from "../../../store/progress/reads";
 import { selectExerciseOf } from "../../../store/setup/selectors";
 import { ExerciseTitle } from "../library/ExerciseTitle";
 import { ExerciseProgress } from "../progress/ExerciseProgress";
@@ -12,11 +13,16 @@ export function ExerciseHistory({
   route,
 }: StaticScreenProps<{ exerciseId: string }>): ReactElement {
   const exercise = useAppSelector(selectExerciseOf)(route.params.exerciseId);
+  const hasLoadedRecords = !useExerciseRecordsQuery(exercise.id).isLoading;
   return (
     <Screen testID="exercise-history">
       <ExerciseTitle exercise={exercise} />
       <ExerciseRecords exerciseId={exercise.id} />
-      <ExerciseProgress exerciseId={exercise.id} />
+      {hasLoadedRecords && (
+        <Deferred>
+          <ExerciseProgress exerciseId={exercise.id} />
+        </Deferred>
+      )}
     </Screen>
   );
 }

@@ -20,7 +20,7 @@ import { ReadFailure } from "../progress/ReadFailure";
 import { RecordCard } from "./RecordCard";
 
 export function Records(): ReactElement {
-  const { t } = useTranslation(["records", "exercise"]);
+  const { t } = useTranslation(["records", "exercise", "journal"]);
   const navigation = useNavigation();
   const getExercise = useAppSelector(selectExerciseOf);
   const read = useHeadlineRecordsQuery();
@@ -35,6 +35,30 @@ export function Records(): ReactElement {
     ({ id }: Exercise) =>
       navigation.navigate("ExerciseHistory", { exerciseId: id }),
     [navigation],
+  );
+
+  function clearFilters(): void {
+    setQuery("");
+    setGroup(null);
+  }
+
+  const hasNoRecords = read.data?.length === 0;
+  const noRecordsState = (
+    <EmptyState
+      icon={Trophy}
+      title={t("empty")}
+      message={t("emptyHint")}
+      action={{
+        label: t("journal:chooseWorkout"),
+        onPress: () => navigation.navigate("MuscleGroups"),
+      }}
+    />
+  );
+  const noMatchState = (
+    <EmptyState
+      title={t("exercise:noMatch.title")}
+      action={{ label: t("exercise:noMatch.action"), onPress: clearFilters }}
+    />
   );
 
   return (
@@ -52,7 +76,7 @@ export function Records(): ReactElement {
         ListHeaderComponent={
           <View style={styles.header}>
             <ScreenTitle title={t("title")} />
-            {read.data?.length !== 0 && (
+            {!hasNoRecords && (
               <>
                 <SearchField
                   label={t("exercise:search")}
@@ -66,13 +90,7 @@ export function Records(): ReactElement {
           </View>
         }
         ListEmptyComponent={
-          rows && (
-            <EmptyState
-              icon={Trophy}
-              title={t("empty")}
-              message={t("emptyHint")}
-            />
-          )
+          rows && (hasNoRecords ? noRecordsState : noMatchState)
         }
       />
     </Screen>

@@ -18,9 +18,15 @@ export function BenchRow({ profile, change }: ProfileEditor): ReactElement {
 }
 
 /** Drawn to match the icon set, which has no bench. */
-function Bench({ size, color, strokeWidth }: ShapeProps): ReactElement {
+function Bench({ size, color, strokeWidth, style }: ShapeProps): ReactElement {
   return (
-    <Svg width={size} height={size} viewBox="0 0 24 24">
+    <Svg
+      aria-hidden
+      style={style}
+      width={size}
+      height={size}
+      viewBox="0 0 24 24"
+    >
       <Path
         d="M3 5l9 8h9M7.5 9l-2 10M18 13v6M3 19h6M15 19h6"
         fill="none"

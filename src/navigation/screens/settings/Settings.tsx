@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Screen } from "../../../components";
+import { Deferred, Screen } from "../../../components";
 import { YourDataGroup } from "../transfer/YourDataGroup";
 import { AboutAppGroup } from "./AboutAppGroup";
 import { AboutYouGroup } from "./AboutYouGroup";
@@ -17,11 +17,13 @@ export function Settings(): ReactElement {
       <GeneralGroup />
       <DumbbellsGroup />
       <TrainingGroup />
-      <AboutYouGroup />
-      <HealthSyncGroup />
-      <YourDataGroup />
-      <AboutAppGroup />
-      <DeleteDataGroup />
+      <Deferred>
+        <AboutYouGroup />
+        <HealthSyncGroup />
+        <YourDataGroup />
+        <AboutAppGroup />
+        <DeleteDataGroup />
+      </Deferred>
     </Screen>
   );
 }
