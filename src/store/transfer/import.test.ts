@@ -16,7 +16,7 @@ import {
   moveWorkout,
 } from "../progress/journalThunks";
 import { noteWorkout } from "../progress/notes";
-import { completeOnboarding, saveExerciseNote } from "../setup/thunks";
+import { saveExerciseNote } from "../setup/thunks";
 import {
   inspectImport,
   pickImport,
