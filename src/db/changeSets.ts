@@ -61,14 +61,17 @@ const DERIVED_COLUMNS = [
 
 const WORKOUTS_AT_ONCE = 250;
 
-function marksOf(workout: Workout, why: Cause): Partial<Workout> {
+/** Returns the timestamps and health sync state that a change gives `workout`. */
+function getChangeMetadata(workout: Workout, why: Cause): Partial<Workout> {
   if (why.cause === "transfer") return {};
   if (why.cause === "completion" || workout.state !== "completed")
     return { updatedAt: why.now };
+  const isNeverSynced =
+    workout.healthSyncState === "off" && workout.healthRecordId === null;
   return {
     updatedAt: why.now,
     editedAt: why.now,
-    healthSyncState: workout.healthSyncState === "off" ? "off" : "pending",
+    healthSyncState: isNeverSynced ? "off" : "pending",
   };
 }
 
@@ -103,7 +106,7 @@ function apply(
     workout: {
       ...workout,
       ...workoutTotals(sets, caloriesPerRep, workout.bodyWeightKg),
-      ...marksOf(workout, why),
+      ...getChangeMetadata(workout, why),
     },
     sets,
     written: sets.filter((set) => kept.get(set.id)?.setNo !== set.setNo),

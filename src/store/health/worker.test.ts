@@ -5,7 +5,7 @@ import {
   logSet,
   startShortWorkout,
 } from "../../../dev/testing/storeHelpers";
-import { readWorkout } from "../../db/workouts";
+import { readWorkout, updateWorkout } from "../../db/workouts";
 import { HOUR, MINUTE } from "../../training/dates";
 import { launchStore } from "../launch";
 import { deleteJournalSet, deleteWorkout } from "../progress/journalThunks";
@@ -124,6 +124,48 @@ describe("writing", () => {
     const [{ calories }] = health.workouts();
     await dispatchAndFlush(deleteJournalSet(id, sets[0].id));
     await unblockWrite();
+    expect(health.workouts()).toMatchObject([{ calories: calories / 2 }]);
+  });
+});
+
+describe("an edit of a synced workout", () => {
+  let id, sets, calories;
+  beforeEach(async () => {
+    ({ id, sets } = await completeWorkout());
+    [{ calories }] = health.workouts();
+  });
+
+  /** Halves the calories. The restart runs the worker without the edit's debounce. */
+  async function editAndRestart() {
+    await dispatchAndFlush(deleteJournalSet(id, sets[0].id));
+    await restartApp();
+  }
+
+  test("leaves the record unchanged while sync is disabled", async () => {
+    await dispatchAndFlush(setHealthSync(false));
+    await editAndRestart();
+    expect(await readSyncState(id)).toBe("off");
+    expect(health.workouts()).toMatchObject([{ calories }]);
+  });
+
+  test("replaces the record when sync is enabled again", async () => {
+    await dispatchAndFlush(setHealthSync(false));
+    await editAndRestart();
+    await dispatchAndFlush(setHealthSync(true));
+    expect(health.workouts()).toMatchObject([{ calories: calories / 2 }]);
+  });
+
+  test("replaces the record when access is granted again", async () => {
+    health.setAnswer("deny");
+    await editAndRestart();
+    health.setAnswer("grant");
+    await restartApp();
+    expect(health.workouts()).toMatchObject([{ calories: calories / 2 }]);
+  });
+
+  test("replaces the record although the state is off", async () => {
+    await updateWorkout(services.sql, id, { healthSyncState: "off" });
+    await editAndRestart();
     expect(health.workouts()).toMatchObject([{ calories: calories / 2 }]);
   });
 });

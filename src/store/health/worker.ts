@@ -7,11 +7,12 @@ import {
 } from "../../db/healthQueue";
 import { readWorkout, updateWorkout } from "../../db/workouts";
 import type { HealthAccess } from "../../services/health/types";
+import type { Workout } from "../../training/types";
 import { createQueue } from "../../utils/queue";
 import { appBackgrounded, appOpened } from "../lifecycle";
 import { reads } from "../reads";
 import { selectProfile } from "../setup/selectors";
-import type { AppThunk, Listen } from "../types";
+import type { AppThunk, Listen, RootState } from "../types";
 import { readHealthAccess } from "./thunks";
 
 const OFF: HealthOutcome = { healthSyncState: "off" };
@@ -32,21 +33,38 @@ function resolveAccess({ canPrompt }: DrainOptions): AppThunk<HealthAccess> {
   };
 }
 
+/**
+ * Skips a write that sync or access does not allow. If `workout` has a record,
+ * returns null, so that the job stays queued and replaces that record later.
+ */
+function skipWrite(workout: Workout): AppThunk<HealthOutcome | null> {
+  return async (dispatch, _getState, { db }) => {
+    if (workout.healthRecordId === null) return OFF;
+    if (workout.healthSyncState !== "off") {
+      await db.write((sql) => updateWorkout(sql, workout.id, OFF));
+      dispatch(reads.util.invalidateTags(["Health"]));
+    }
+    return null;
+  };
+}
+
 /** A "delete" job runs even with sync disabled, and rejects until access is granted. */
 function runHealthJob(
   { action, workoutId }: HealthJob,
   options: DrainOptions,
-): AppThunk<HealthOutcome> {
+): AppThunk<HealthOutcome | null> {
   return async (dispatch, getState, { db, services }) => {
     if (action === "delete") {
       await services.health.delete(workoutId);
       return OFF;
     }
     const workout = await db.read((sql) => readWorkout(sql, workoutId));
-    if (!workout?.endedAt || !selectProfile(getState()).healthSync) return OFF;
+    if (!workout?.endedAt) return OFF;
+    if (!selectProfile(getState()).healthSync)
+      return dispatch(skipWrite(workout));
     const access = await dispatch(resolveAccess(options));
     if (access === "undetermined") return FAILED;
-    if (access !== "granted") return OFF;
+    if (access !== "granted") return dispatch(skipWrite(workout));
     // Store healthRecordId first: after a kill during saveWorkout, deleting the
     // workout must still queue the deletion of its record.
     await db.write((sql) =>
@@ -70,8 +88,10 @@ function drainQueue(options: DrainOptions, afterTicket = 0): AppThunk {
     const outcome = await dispatch(runHealthJob(job, options)).catch(
       () => FAILED,
     );
-    await db.write((sql) => settleHealthJob(sql, job, outcome));
-    dispatch(reads.util.invalidateTags(["Health"]));
+    if (outcome) {
+      await db.write((sql) => settleHealthJob(sql, job, outcome));
+      dispatch(reads.util.invalidateTags(["Health"]));
+    }
     await dispatch(drainQueue(options, job.ticket));
   };
 }
@@ -80,6 +100,15 @@ function changesHistory(action: UnknownAction): boolean {
   return (
     reads.util.invalidateTags.match(action) &&
     action.payload.includes("History")
+  );
+}
+
+function hasSyncSettingChanged(
+  state: RootState,
+  previousState: RootState,
+): boolean {
+  return (
+    selectProfile(state).healthSync !== selectProfile(previousState).healthSync
   );
 }
 
@@ -94,7 +123,10 @@ export function syncHealth(listen: Listen): void {
     },
   });
   listen({
-    predicate: (action) => appOpened(action) || changesHistory(action),
+    predicate: (action, state, previousState) =>
+      appOpened(action) ||
+      changesHistory(action) ||
+      hasSyncSettingChanged(state, previousState),
     effect: async (action, { dispatch }) => {
       const canPrompt = isAppOpen && changesHistory(action);
       // After a database error the job stays queued for the next run.
@@ -104,9 +136,8 @@ export function syncHealth(listen: Listen): void {
     },
   });
   listen({
-    predicate: (action, state, before) =>
-      appOpened(action) ||
-      selectProfile(state).healthSync !== selectProfile(before).healthSync,
+    predicate: (action, state, previousState) =>
+      appOpened(action) || hasSyncSettingChanged(state, previousState),
     effect: async (_action, { dispatch }) => {
       await dispatch(readHealthAccess("checkPermission")).catch(
         () => undefined,
