@@ -157,3 +157,28 @@ test.describe("at 360 × 640", () => {
     await expect(page.getByTestId("up-next")).toBeInViewport({ ratio: 1 });
   });
 });
+
+test.describe("after End", () => {
+  test.beforeEach(async ({ page }) => {
+    await startPairedWorkout(page);
+    await setDial(page, 15);
+    await performReps(page, 8);
+    await completeSet(page);
+    await endWorkout(page);
+    await performReps(page, 1);
+  });
+
+  test("a rep and a weight change log no set", async ({ page }) => {
+    await setDial(page, 2.5);
+    await saveWorkout(page);
+    await getTab(page, "Journal").click();
+    await expect(page.getByTestId("journal-row")).toContainText("120 kg");
+  });
+
+  test("counting resumes on return to the Player", async ({ page }) => {
+    await getButton(page, "Back to the workout").click();
+    await expect(page.getByTestId("summary")).toHaveCount(0);
+    await performReps(page, 3);
+    await expect(getTextbox(page, "Reps")).toHaveValue("3");
+  });
+});

@@ -42,7 +42,7 @@ function getRepActions(state: RootState, event: RepEvent): UnknownAction[] {
   if (addedReps === 0) return [arrivalApplied({})];
 
   const applied = arrivalApplied({ repCounter: counter, isAfterGap: false });
-  if (!tally) return [applied];
+  if (!tally || state.sensor.isCountingPaused) return [applied];
   return [
     isResting
       ? liftedDuringRest({ tally, reps: addedReps })
@@ -56,16 +56,17 @@ function getWeightActions(
   { weightKg, ts }: WeightEvent,
 ): UnknownAction[] {
   const { dialKg, turnedAt } = state.sensor.readings;
+  const set = selectSetToDo(state);
   const tally = selectTally(state);
   const hasChanged = dialKg !== null && !isSameWeight(dialKg, weightKg);
-  return [
-    tallyChanged(tally && withDial(tally, weightKg)),
-    arrivalApplied({
-      dialKg: weightKg,
-      dialReadAt: ts,
-      turnedAt: hasChanged ? ts : turnedAt,
-    }),
-  ];
+  const applied = arrivalApplied({
+    dialKg: weightKg,
+    dialReadAt: ts,
+    turnedAt: hasChanged ? ts : turnedAt,
+  });
+  // During a pause the set is not split, and its reps keep their weight.
+  if (set && tally && endsSet(tally, weightKg, set.exercise)) return [applied];
+  return [tallyChanged(tally && withDial(tally, weightKg)), applied];
 }
 
 /** Stores the derived tally, so that the weight field keeps the last `dialKg`. */
@@ -76,9 +77,10 @@ function getGapActions(state: RootState): UnknownAction[] {
   ];
 }
 
-/** If this weight ends the running set, logs it and starts the next with no rest. */
+/** If `dialKg` ends the active set, logs it and starts the next with no rest. */
 function splitSetAt(dialKg: number): AppThunk {
   return async (dispatch, getState) => {
+    if (getState().sensor.isCountingPaused) return;
     const set = selectSetToDo(getState());
     const tally = selectTally(getState());
     if (!set || !tally || !endsSet(tally, dialKg, set.exercise)) return;
@@ -104,7 +106,7 @@ function splitSetAt(dialKg: number): AppThunk {
 
 function applyArrival(arrival: Arrival): AppThunk {
   return async (dispatch, getState, { services }) => {
-    const { dialReadAt, turnedAt } = getState().sensor.readings;
+    const { dialKg, dialReadAt, turnedAt } = getState().sensor.readings;
     // A rep is obsolete after a weight change, and a weight after any later weight.
     const appliedAt = arrival.type === "rep" ? turnedAt : dialReadAt;
     let actions: UnknownAction[];
@@ -113,6 +115,8 @@ function applyArrival(arrival: Arrival): AppThunk {
     } else if (isOutOfOrder(arrival, appliedAt, services.now())) {
       actions = [arrivalApplied({})];
     } else if (arrival.type === "rep") {
+      // A weight change during a pause ends the set at the first rep after it.
+      if (dialKg !== null) await dispatch(splitSetAt(dialKg));
       actions = getRepActions(getState(), arrival);
     } else {
       await dispatch(splitSetAt(arrival.weightKg));

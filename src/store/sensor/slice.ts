@@ -28,6 +28,8 @@ interface SensorState {
   /** Each stays here until it is applied, so that a failed write loses none. */
   backlog: Arrival[];
   isStuck: boolean;
+  /** While true, arrivals update `readings` but add no reps and log no set. */
+  isCountingPaused: boolean;
 }
 
 const initialState: SensorState = {
@@ -42,6 +44,7 @@ const initialState: SensorState = {
   },
   backlog: [],
   isStuck: false,
+  isCountingPaused: false,
 };
 
 export const sensorSlice = createSlice({
@@ -63,6 +66,12 @@ export const sensorSlice = createSlice({
     backlogStuck(state) {
       state.isStuck = true;
     },
+    countingPaused(state) {
+      state.isCountingPaused = true;
+    },
+    countingResumed(state) {
+      state.isCountingPaused = false;
+    },
   },
   extraReducers: (builder) =>
     builder.addCase(workoutStarted, (state) => {
@@ -70,5 +79,11 @@ export const sensorSlice = createSlice({
     }),
 });
 
-export const { connectionChanged, arrived, arrivalApplied, backlogStuck } =
-  sensorSlice.actions;
+export const {
+  connectionChanged,
+  arrived,
+  arrivalApplied,
+  backlogStuck,
+  countingPaused,
+  countingResumed,
+} = sensorSlice.actions;
