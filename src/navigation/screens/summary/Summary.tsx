@@ -37,6 +37,7 @@ import { ShareRecordSheet } from "../records/ShareRecordSheet";
 import { useShare } from "../records/useShare";
 import { AgainstLastTime } from "./AgainstLastTime";
 import { useLastPresent } from "./useLastPresent";
+import { usePauseRepCounting } from "./usePauseRepCounting";
 import { WorkoutNote } from "./WorkoutNote";
 import { WorkoutOverview } from "./WorkoutOverview";
 
@@ -62,6 +63,7 @@ function LiveSummary({ workout, plan, sets }: LiveWorkout): ReactElement {
   );
   const [keepDayOpen, setKeepDayOpen] = useState(false);
   const [showsCard, setShowsCard] = useState(false);
+  usePauseRepCounting();
 
   const toShare = report?.toShare ?? [];
   const endedEarly = plan.currentItemId !== null;
