@@ -17,6 +17,7 @@ test.each([
   ["pullover", "floor-pullover"],
   ["lateral-raise", "seated-lateral-raise"],
   ["skull-crusher", "floor-skull-crusher"],
+  ["deadlift", "romanian-deadlift"],
   ["calf-raise", "single-leg-calf-raise"],
 ])("the closest to %s is %s", (id, closest) => {
   expect(idsFor(id)[0]).toBe(closest);
@@ -38,6 +39,29 @@ test("every exercise has alternatives of its own group that need no bench", () =
     for (const other of found)
       expect(facts(other)).toMatchObject({ muscleGroup, needsBench: false });
   }
+});
+
+describe("a beginner exercise", () => {
+  const beginnerIds = EXERCISE_FACTS.filter(
+    ({ level }) => level === "beginner",
+  ).map(({ id }) => id);
+
+  function getAlternativeLevels(id: string) {
+    return idsFor(id).map((otherId) => facts(otherId).level);
+  }
+
+  test("has a beginner alternative", () => {
+    for (const id of beginnerIds)
+      expect(getAlternativeLevels(id)).toContain("beginner");
+  });
+
+  test("has its advanced alternatives last", () => {
+    for (const id of beginnerIds) {
+      const levels = getAlternativeLevels(id);
+      const easierLevels = levels.filter((level) => level !== "advanced");
+      expect(levels.slice(0, easierLevels.length)).toEqual(easierLevels);
+    }
+  });
 });
 
 test("what the workout already holds is not offered", () => {

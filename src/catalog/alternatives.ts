@@ -3,6 +3,9 @@ import { bundledFacts } from "./exercises";
 import { muscleIntensity } from "./muscles";
 import { LEVELS, MUSCLES, type ExerciseFacts } from "./types";
 
+/** By the number of levels that an alternative is harder. The last exceeds any similarity score. */
+const DIFFICULTY_PENALTIES = [0, 1, 100];
+
 /** From 0, for no muscle in common, to 1. */
 function sharedWork(a: ExerciseFacts, b: ExerciseFacts): number {
   const [inA, inB] = [muscleIntensity([a]), muscleIntensity([b])];
@@ -31,7 +34,7 @@ function scoreSimilarity(
     3 * Number(other.pattern === original.pattern) +
     0.5 * sharedWords(original, other) +
     Number(other.perSide === original.perSide) -
-    Math.max(0, levelsHarder)
+    DIFFICULTY_PENALTIES[Math.max(0, levelsHarder)]
   );
 }
 

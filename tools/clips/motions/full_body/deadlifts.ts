@@ -1,33 +1,9 @@
 import type { Motions } from "../../motion/types";
 import { HANGING } from "../arms";
 import { NEUTRAL_SPINE, SOFT_KNEES } from "../legs/poses";
-import { STAND } from "../stances";
 import { view } from "../views";
 
 export const DEADLIFTS: Motions = {
-  deadlift: {
-    rep: "lowerFirst",
-    views: [view(100, 8), view(42, 8)],
-    thumbnailMove: 0,
-    start: { ...STAND, arms: HANGING },
-    moves: [
-      {
-        via: [{ hips: [0, 83, -17], lean: 37 }],
-        to: {
-          hips: [0, 66, -29],
-          lean: 62,
-          spine: -5,
-          nod: -10,
-          arms: { reach: [0.22, -1, -0.06] },
-        },
-        form: { trunk: [50, 65], knee: [70, 95], shinTilt: [0, 22] },
-      },
-    ],
-    form: {
-      always: { ...NEUTRAL_SPINE, elbow: [0, 10] },
-      start: { knee: [0, 15] },
-    },
-  },
   "deadlift-to-row": {
     rep: "even",
     views: [view(125, 16), view(70, 8)],

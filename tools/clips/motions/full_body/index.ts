@@ -2,6 +2,7 @@ import type { Motions } from "../../motion/types";
 import { CLEANS } from "./cleans";
 import { DEADLIFTS } from "./deadlifts";
 import { LUNGES } from "./lunges";
+import { PLANKS } from "./planks";
 import { PRESSES } from "./presses";
 import { PULLS } from "./pulls";
 
@@ -11,4 +12,5 @@ export const FULL_BODY: Motions = {
   ...CLEANS,
   ...PULLS,
   ...LUNGES,
+  ...PLANKS,
 };

@@ -1,7 +1,7 @@
 import type { Motions } from "../../motion/types";
 import type { Arm } from "../../rig/pose";
-import { IDLE } from "../arms";
-import { FEET_UNDER_HIPS } from "../stances";
+import { HANGING, IDLE } from "../arms";
+import { FEET_UNDER_HIPS, STAND } from "../stances";
 import { view } from "../views";
 import { NEUTRAL_SPINE, SOFT_KNEES } from "./poses";
 
@@ -13,6 +13,29 @@ const IN_FRONT_OF_THIGH: Arm = {
 };
 
 export const HINGES: Motions = {
+  deadlift: {
+    rep: "lowerFirst",
+    views: [view(100, 8), view(42, 8)],
+    thumbnailMove: 0,
+    start: { ...STAND, arms: HANGING },
+    moves: [
+      {
+        via: [{ hips: [0, 83, -17], lean: 37 }],
+        to: {
+          hips: [0, 66, -29],
+          lean: 62,
+          spine: -5,
+          nod: -10,
+          arms: { reach: [0.22, -1, -0.06] },
+        },
+        form: { trunk: [50, 65], knee: [70, 95], shinTilt: [0, 22] },
+      },
+    ],
+    form: {
+      always: { ...NEUTRAL_SPINE, elbow: [0, 10] },
+      start: { knee: [0, 15] },
+    },
+  },
   "romanian-deadlift": {
     rep: "lowerFirst",
     views: [view(122, 8), view(75, 8)],
