@@ -1,6 +1,6 @@
 import { groupBy, sumBy } from "../utils/collections";
 import type { Lift, Outing } from "./types";
-import { weightKey } from "./weights";
+import { isSameWeight, weightKey } from "./weights";
 
 /** Enough outings to cover a step up, two misses, a deload and the retry. */
 export const OUTING_HISTORY_LIMIT = 8;
@@ -20,42 +20,60 @@ export interface OutingResult extends Lift {
   missed: boolean;
 }
 
-/**
- * Returns the sets at the most frequent weight. A tie goes to the
- * heaviest weight that reached `requiredReps`, or else the lightest.
- */
-function getWorkingSets(
+type OutingSets = Pick<Outing, "targets" | "sets">;
+
+/** The minimum for each set, without reps that the trainer added. It is 0 without `targets`. */
+export function getRequiredReps(targets: Outing["targets"]): number {
+  return targets ? Math.min(targets.baseReps, targets.targetReps) : 0;
+}
+
+/** Back-off sets follow the first `targets.targetSets` and are lighter than the heaviest of those. */
+export function excludeBackOffSets({ targets, sets }: OutingSets): Lift[] {
+  if (!targets) return sets;
+  const plannedSets = sets.slice(0, targets.targetSets);
+  const heaviestKey = Math.max(
+    ...plannedSets.map((set) => weightKey(set.weightKg)),
+  );
+  return sets.filter(
+    (set, index) =>
+      index < targets.targetSets || weightKey(set.weightKg) >= heaviestKey,
+  );
+}
+
+/** A tie goes to the heaviest weight that reached `requiredReps`, or else the lightest. */
+function findMostFrequentWeight(
   sets: readonly Lift[],
-  requiredReps = 0,
-): [Lift, ...Lift[]] {
-  return [...groupBy(sets, (set) => weightKey(set.weightKg)).values()]
+  requiredReps: number,
+): number {
+  const [{ weightKg }] = [
+    ...groupBy(sets, (set) => weightKey(set.weightKg)).values(),
+  ]
     .sort((a, b) => a[0].weightKg - b[0].weightKg)
     .reduce((best, group) => {
       if (group.length !== best.length)
         return group.length > best.length ? group : best;
       return group.every((set) => set.reps >= requiredReps) ? group : best;
     });
+  return weightKg;
 }
 
-/** Returns the most frequent weight of `sets`, with the minimum reps at that weight. */
-export function getWorkingLift(sets: readonly Lift[]): Lift {
-  const working = getWorkingSets(sets);
-  return {
-    weightKg: working[0].weightKg,
-    reps: Math.min(...working.map((set) => set.reps)),
-  };
-}
-
-/** Sets beyond `targets.targetSets` cannot cause a miss. */
-export function evaluateOuting({ targets, sets }: Outing): OutingResult {
-  const requiredReps = targets
-    ? Math.min(targets.baseReps, targets.targetReps)
-    : 0;
-  const working = getWorkingSets(
-    // An imported set with 0 reps was not performed.
-    targets ? sets : sets.filter((set) => set.reps > 0),
-    requiredReps,
+/** Returns the sets at the working weight: the most frequent one, not counting back-off sets. */
+export function getWorkingSets(outing: OutingSets): Lift[] {
+  const workingKg = findMostFrequentWeight(
+    excludeBackOffSets(outing),
+    getRequiredReps(outing.targets),
   );
+  return outing.sets.filter((set) => isSameWeight(set.weightKg, workingKg));
+}
+
+/** Only the first `targets.targetSets` sets at the working weight can cause a miss. */
+export function evaluateOuting({ targets, sets }: Outing): OutingResult {
+  const requiredReps = getRequiredReps(targets);
+  const working = getWorkingSets({
+    targets,
+    // An imported set with 0 reps was not performed.
+    sets: targets ? sets : sets.filter((set) => set.reps > 0),
+  });
   const { weightKg } = working[0];
   const repCounts = working
     .slice(0, targets?.targetSets)

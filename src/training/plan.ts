@@ -6,6 +6,7 @@ import type {
   Plan,
   PlanItem,
   PlannedExercise,
+  Workout,
 } from "./types";
 
 type Progress = Pick<LiveWorkout, "plan" | "sets">;
@@ -206,11 +207,19 @@ export function withSwap(
   };
 }
 
-/** No set is left. A workout begun empty has no course: it lasts until the user ends it. */
+export function wasStartedEmpty({
+  name,
+  templateId,
+  challengeDay,
+}: Workout): boolean {
+  return !name && !templateId && !challengeDay;
+}
+
+/** Whether no set remains. A workout that was started empty lasts until the user ends it. */
 export function hasRunItsCourse({ workout, plan, sets }: LiveWorkout): boolean {
-  const beganEmpty =
-    !workout.name && !workout.templateId && !workout.challengeDay;
-  return plan.currentItemId === null && sets.length > 0 && !beganEmpty;
+  return (
+    plan.currentItemId === null && sets.length > 0 && !wasStartedEmpty(workout)
+  );
 }
 
 /** The share of the planned sets that are logged or skipped. */

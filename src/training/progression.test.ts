@@ -97,6 +97,24 @@ describe("after every set reached the target", () => {
     expect(getSuggestion(history)).toEqual([22.5, 10, "step_up"]);
   });
 
+  test("lighter sets beyond the plan do not change the working weight", () => {
+    const outing = createOuting(20, ON_TARGET);
+    outing.sets.push(...createOuting(10, [10, 10, 10, 10]).sets);
+    expect(getSuggestion([outing])).toEqual([22.5, 10, "step_up"]);
+  });
+
+  test("heavier sets beyond the plan can be the working sets", () => {
+    const outing = createOuting(10, ON_TARGET);
+    outing.sets.push(...createOuting(20, ON_TARGET).sets);
+    expect(getSuggestion([outing])).toEqual([22.5, 10, "step_up"]);
+  });
+
+  test("an extra set replaces a failed heavier attempt", () => {
+    const outing = createOuting(30, [3], { targetSets: 2 });
+    outing.sets.push(...createOuting(20, [10, 10]).sets);
+    expect(getSuggestion([outing])).toEqual([22.5, 10, "step_up"]);
+  });
+
   test("the weight holds if a set was skipped", () => {
     expect(getSuggestion([createOuting(20, [10, 10])])).toEqual([
       20,

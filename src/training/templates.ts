@@ -1,8 +1,5 @@
 import type { CatalogItem } from "../catalog/types";
-import { groupBy } from "../utils/collections";
-import { clamp, TARGET_REPS, TARGET_SETS } from "./limits";
-import { getWorkingLift } from "./outings";
-import type { LoggedSet, PlanItem, TemplateItem } from "./types";
+import type { TemplateItem } from "./types";
 
 /** The exercise to use in place of another, by the other's id. */
 export type StandingSwaps = Readonly<Record<string, string>>;
@@ -49,26 +46,4 @@ export function withStandingSwaps(
     const replacementId = swaps[item.exerciseId];
     return replacementId ? swapped(item, replacementId) : item;
   });
-}
-
-/** A workout as it was really done, as items to repeat it or to plan from. */
-export function itemsAsDone(
-  sets: readonly LoggedSet[],
-  planItems: readonly PlanItem[],
-): (TemplateItem & { weightKg: number })[] {
-  return [...groupBy(sets, (set) => set.exerciseId)].map(
-    ([exerciseId, all]) => {
-      const working = all.filter((set) => set.type === "working");
-      const done = working.length > 0 ? working : all;
-      const { reps, weightKg } = getWorkingLift(done);
-      const planned = planItems.find((item) => item.exerciseId === exerciseId);
-      return {
-        exerciseId,
-        targetSets: clamp(done.length, TARGET_SETS),
-        targetReps: planned?.baseReps ?? clamp(reps, TARGET_REPS),
-        weightKg,
-        weightOnce: false,
-      };
-    },
-  );
 }

@@ -5,10 +5,13 @@ import {
   type JournalFixture,
   type TestSet,
 } from "../../../dev/testing/journalFixture";
-import { toKg } from "../../training/weights";
+import { trainerItem } from "../../training/templates";
+import { fromKg, toKg } from "../../training/weights";
 import { selectOwnTemplates } from "../setup/selectors";
 import { updateProfile } from "../setup/thunks";
+import { saveWorkout } from "../workout/lifeThunks";
 import { loadSuggestions, type Outline } from "../workout/outline";
+import { addSet } from "../workout/planThunks";
 import type { WorkoutSource } from "../../training/types";
 import { planNext } from "./planNext";
 
@@ -137,4 +140,63 @@ test("plans from different templates coexist", async () => {
   await logAndPlan([createSetInLb(20)]);
   await logAndPlan([createSetInLb(20)], { templateId: "back-complete" });
   expect(getOwnTemplates()).toHaveLength(2);
+});
+
+describe("a workout planned as 3 × 10", () => {
+  /** `sets` are `[reps, weightLb]`. Those after the third are added to the plan. */
+  async function logWorkout(
+    sets: number[][],
+    outline: Partial<Outline> = CHEST,
+  ) {
+    const items = [trainerItem(DEFAULT_EXERCISE_ID, 3, 10)];
+    const workoutId = await journal.logLiveWorkout([], { ...outline, items });
+    const itemId = journal.getSetToDo().item.id;
+    for (const [index, [reps, weightLb]] of sets.entries()) {
+      if (index >= 3) await journal.dispatch(addSet(itemId));
+      await journal.logSet({ reps, weightKg: toKg(weightLb, "lb") });
+    }
+    await journal.dispatch(saveWorkout());
+    return workoutId;
+  }
+
+  /** Returns `[targetSets, targetReps, weightLb]`. */
+  async function loadRepeatTargets(workoutId: string) {
+    const { items } = await journal.loadOutline({ kind: "repeat", workoutId });
+    const [{ targetSets, targetReps, weightKg }] = items;
+    return [targetSets, targetReps, Math.round(fromKg(weightKg ?? 0, "lb"))];
+  }
+
+  const PYRAMID = [
+    [12, 10],
+    [10, 15],
+    [5, 20],
+  ];
+
+  // prettier-ignore
+  test.each([
+    ["a pyramid at its heaviest weight on target", PYRAMID, [3, 10, 15]],
+    ["no weight that was lifted 0 times", [[0, 25], [0, 25], [10, 15]], [3, 10, 15]],
+    ["a near miss with its target", [[9, 20], [9, 20], [7, 20]], [3, 10, 20]],
+    ["a large shortfall with the reps done", [[5, 20], [5, 20], [5, 20]], [3, 5, 20]],
+    ["no back-off sets", [[10, 15], [10, 20], [10, 20], [10, 15], [10, 15]], [3, 10, 20]],
+    ["an extra set at the working weight", [[10, 20], [10, 20], [10, 20], [8, 20]], [4, 10, 20]],
+  ])("repeats %s", async (_, sets, expected) => {
+    expect(await loadRepeatTargets(await logWorkout(sets))).toEqual(expected);
+  });
+
+  test.each([5, 15])(
+    "repeats %d logged reps if it was started empty",
+    async (reps) => {
+      const workoutId = await logWorkout([[reps, 20]], {});
+      expect(await loadRepeatTargets(workoutId)).toEqual([1, reps, 20]);
+    },
+  );
+
+  test("plans a pyramid one step above its heaviest weight on target", async () => {
+    const report = await journal.readReport(await logWorkout(PYRAMID));
+    const { items } = await journal.dispatch(planNext(report, "Chest"));
+    expect(items).toMatchObject([
+      { targetReps: 10, weightKg: toKg(17.5, "lb") },
+    ]);
+  });
 });

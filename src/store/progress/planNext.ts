@@ -5,7 +5,7 @@ import {
   raiseOneStep,
   type RaisedItem,
 } from "../../training/planNext";
-import { itemsAsDone } from "../../training/templates";
+import { getRepeatItems } from "../../training/repeatItems";
 import { selectDial, selectOwnTemplates } from "../setup/selectors";
 import { saveTemplate } from "../setup/thunks";
 import type { AppThunk } from "../types";
@@ -24,7 +24,7 @@ export function planNext(
   return async (dispatch, getState, { db, services }) => {
     const planItems = await db.read((sql) => readPlanItems(sql, workout.id));
     const dial = selectDial(getState());
-    const items = itemsAsDone(sets, planItems).map((item) =>
+    const items = getRepeatItems(workout, sets, planItems).map((item) =>
       raiseOneStep(item, dial),
     );
     const templates = selectOwnTemplates(getState());

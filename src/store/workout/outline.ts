@@ -3,11 +3,8 @@ import { readPlanItems } from "../../db/plans";
 import { readSets } from "../../db/sets";
 import type { Sql } from "../../db/sql";
 import { readWorkout } from "../../db/workouts";
-import {
-  fromCatalogItems,
-  itemsAsDone,
-  withStandingSwaps,
-} from "../../training/templates";
+import { getRepeatItems } from "../../training/repeatItems";
+import { fromCatalogItems, withStandingSwaps } from "../../training/templates";
 import type {
   Instant,
   TemplateItem,
@@ -81,7 +78,8 @@ async function readRepeatOutline(
       : workout.name,
     muscleGroup: workout.muscleGroup,
     templateId: workout.templateId,
-    items: itemsAsDone(
+    items: getRepeatItems(
+      workout,
       await readSets(sql, [workoutId]),
       await readPlanItems(sql, workoutId),
     ),
