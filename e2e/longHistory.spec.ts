@@ -32,6 +32,14 @@ test("choosing a year lists the workouts from that month back", async ({
   ).toHaveCount(0);
 });
 
+test("changing the month announces it to screen readers", async ({ page }) => {
+  await getButton(page, "Previous month").click();
+
+  expect(
+    await page.evaluate(() => window.standIns.lastAnnouncement.get()),
+  ).toBe("September 2026");
+});
+
 test("the Records screen filters by muscle group", async ({ page }) => {
   const recordRows = page.getByTestId("record-row");
   await getButton(page.getByTestId("journal"), "Records").click();

@@ -107,6 +107,20 @@ export function monthOf(day: LocalDay): DaySpan {
   return { from, to: addDays(`${addDays(from, 31).slice(0, 7)}-01`, -1) };
 }
 
+/** The rows of a month's calendar. A cell outside `month` is null. */
+export function getCalendarWeeks(
+  month: DaySpan,
+  weekStart: WeekStart,
+): (LocalDay | null)[][] {
+  const { from, weeks } = weekBarsOf(month, weekStart);
+  return Array.from({ length: weeks }, (_row, rowIndex) =>
+    Array.from({ length: 7 }, (_cell, columnIndex) => {
+      const day = addDays(from, 7 * rowIndex + columnIndex);
+      return day >= month.from && day <= month.to ? day : null;
+    }),
+  );
+}
+
 /** The current month or, after a month of inactivity, the month of `latestDay`. */
 export function getInitialMonth(today: LocalDay, latestDay: LocalDay): DaySpan {
   return monthOf(

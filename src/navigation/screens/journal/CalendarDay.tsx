@@ -1,69 +1,37 @@
-import { createContext, use, type ReactElement, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import type { DateData } from "react-native-calendars";
 import { Text, Touchable } from "../../../components";
-import { useFormat } from "../../../hooks/useFormat";
 import { LIMITED_FONT_SCALE, radius, stroke, useTheme } from "../../../theme";
 import type { LocalDay } from "../../../training/types";
 
-export interface CalendarDays {
+interface CalendarDayProps {
+  day: LocalDay;
+  /** The accessible name. */
+  label: string;
+  hasWorkout: boolean;
+  isSelected: boolean;
   today: LocalDay;
-  selected: LocalDay | null;
-  workoutsPerDay: Readonly<Record<LocalDay, number>> | undefined;
   onSelect: (day: LocalDay) => void;
 }
 
-/** The calendar library passes its day component only the date. */
-export const CalendarDaysContext = createContext<CalendarDays | null>(null);
-
-export function CalendarDay({ date }: { date?: DateData }): ReactNode {
-  const days = use(CalendarDaysContext);
-  if (!date || !days) return null;
-  const day = date.dateString;
-  return (
-    <DayButton
-      day={day}
-      today={days.today}
-      workoutCount={days.workoutsPerDay?.[day] ?? 0}
-      isSelected={day === days.selected}
-      onSelect={days.onSelect}
-    />
-  );
-}
-
-interface DayButtonProps extends Pick<CalendarDays, "today" | "onSelect"> {
-  day: LocalDay;
-  workoutCount: number;
-  isSelected: boolean;
-}
-
-/** Takes primitive props, so that a context change re-renders only the days that it affects. */
-function DayButton({
+export const CalendarDay = memo(function CalendarDay({
   day,
-  today,
-  workoutCount,
+  label,
+  hasWorkout,
   isSelected,
+  today,
   onSelect,
-}: DayButtonProps): ReactElement {
-  const { t } = useTranslation();
+}: CalendarDayProps): ReactElement {
   const { colors } = useTheme();
-  const format = useFormat();
-  const name = format.day(day, "long");
-  const hasWorkout = workoutCount > 0;
   const isToday = day === today;
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      aria-label={
-        hasWorkout
-          ? `${name}, ${t("workoutCount", { count: workoutCount })}`
-          : name
-      }
+      aria-label={label}
       disabled={day > today && !hasWorkout}
       onPress={() => onSelect(day)}
-      style={styles.centred}
+      style={styles.cell}
     >
       {(hasWorkout || isToday || isSelected) && (
         <View
@@ -84,10 +52,10 @@ function DayButton({
       </Text>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  centred: { alignItems: "center", justifyContent: "center" },
+  cell: { flex: 1, alignItems: "center", justifyContent: "center" },
   circle: {
     position: "absolute",
     width: 34,

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Calendar } from "react-native-calendars";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { Card, Text } from "../../../components";
 import { useFormat } from "../../../hooks/useFormat";
@@ -14,31 +14,21 @@ import { radius, space } from "../../../theme";
 import { addDays, startOfWeek } from "../../../training/dates";
 import {
   getCalendarEnd,
+  getCalendarWeeks,
   monthOf,
   type DaySpan,
 } from "../../../training/trends";
 import type { LocalDay } from "../../../training/types";
-import {
-  CalendarDay,
-  CalendarDaysContext,
-  type CalendarDays,
-} from "./CalendarDay";
+import { CalendarDay } from "./CalendarDay";
 import { MonthHeader } from "./MonthHeader";
 
-const THEME = { calendarBackground: "transparent", weekVerticalMargin: 0 };
 const SWIPE = 30;
 
-/** The library's own header names months from a global table, not in the app's locale. */
-function NoHeader(): null {
-  return null;
-}
-
-interface MonthCalendarProps extends Pick<
-  CalendarDays,
-  "selected" | "onSelect"
-> {
+interface MonthCalendarProps {
   month: DaySpan;
   onMonth: (month: DaySpan) => void;
+  selected: LocalDay | null;
+  onSelect: (day: LocalDay) => void;
 }
 
 export function MonthCalendar({
@@ -47,9 +37,10 @@ export function MonthCalendar({
   selected,
   onSelect,
 }: MonthCalendarProps): ReactElement {
+  const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const { weekStart } = useServices().device;
+  const { weekStart, announce } = useServices().device;
   const workoutsPerDay = useWorkoutsPerDayQuery(month).data;
   const trained = useJournalSpanQuery().data ?? { from: today, to: today };
   const reach = { from: trained.from, to: getCalendarEnd(today, trained.to) };
@@ -57,8 +48,27 @@ export function MonthCalendar({
     addDays(startOfWeek(today, weekStart), index),
   );
 
-  function show(day: LocalDay): void {
-    onMonth(monthOf(day > reach.to ? reach.to : day));
+  function showMonthOf(day: LocalDay): void {
+    const nextMonth = monthOf(day > reach.to ? reach.to : day);
+    onMonth(nextMonth);
+    announce(format.day(nextMonth.from, "monthYear"));
+  }
+
+  function renderCell(day: LocalDay | null, columnIndex: number): ReactElement {
+    if (day === null) return <View key={columnIndex} style={styles.cell} />;
+    const count = workoutsPerDay?.[day] ?? 0;
+    const date = format.day(day, "long");
+    return (
+      <CalendarDay
+        key={columnIndex}
+        day={day}
+        label={count > 0 ? `${date}, ${t("workoutCount", { count })}` : date}
+        hasWorkout={count > 0}
+        isSelected={day === selected}
+        today={today}
+        onSelect={onSelect}
+      />
+    );
   }
 
   const swipe = Gesture.Pan()
@@ -66,12 +76,14 @@ export function MonthCalendar({
     .activeOffsetX([-SWIPE, SWIPE])
     .failOffsetY([-SWIPE / 2, SWIPE / 2])
     .onEnd(({ translationX }) =>
-      show(translationX > 0 ? addDays(month.from, -1) : addDays(month.to, 1)),
+      showMonthOf(
+        translationX > 0 ? addDays(month.from, -1) : addDays(month.to, 1),
+      ),
     );
 
   return (
     <Card testID="calendar" style={styles.card}>
-      <MonthHeader month={month} reach={reach} onShow={show} />
+      <MonthHeader month={month} reach={reach} onShow={showMonthOf} />
       <View aria-hidden style={styles.week}>
         {week.map((day) => (
           <Text
@@ -79,7 +91,7 @@ export function MonthCalendar({
             variant="caption"
             tone="muted"
             align="center"
-            style={styles.weekday}
+            style={styles.cell}
           >
             {format.day(day, "weekdayInitial")}
           </Text>
@@ -87,19 +99,11 @@ export function MonthCalendar({
       </View>
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <View collapsable={false}>
-          <CalendarDaysContext
-            value={{ today, selected, workoutsPerDay, onSelect }}
-          >
-            <Calendar
-              hideExtraDays
-              initialDate={month.from}
-              firstDay={weekStart}
-              customHeader={NoHeader}
-              dayComponent={CalendarDay}
-              theme={THEME}
-              style={styles.grid}
-            />
-          </CalendarDaysContext>
+          {getCalendarWeeks(month, weekStart).map((days, rowIndex) => (
+            <View key={rowIndex} style={styles.row}>
+              {days.map(renderCell)}
+            </View>
+          ))}
         </View>
       </GestureDetector>
     </Card>
@@ -113,6 +117,6 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
   },
   week: { flexDirection: "row", paddingVertical: space.xxs },
-  weekday: { flex: 1 },
-  grid: { paddingLeft: 0, paddingRight: 0 },
+  row: { flexDirection: "row" },
+  cell: { flex: 1 },
 });

@@ -74,7 +74,9 @@ export function WorkoutList({
             month={month}
             onMonth={showMonth}
             selected={day}
-            onSelect={(tapped) => setDay(tapped === day ? null : tapped)}
+            onSelect={(tapped) =>
+              setDay((selected) => (tapped === selected ? null : tapped))
+            }
           />
           <ReadFailure of={{ isError, refetch }} />
           <SectionHeading
