@@ -1,7 +1,7 @@
 import SearchX from "lucide-react-native/icons/search-x";
 import { useDeferredValue, useEffect, useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { SectionList, StyleSheet } from "react-native";
+import { FlatList, StyleSheet, type ListRenderItemInfo } from "react-native";
 import { NO_FILTER, type ExerciseFilter } from "../../catalog/search";
 import {
   MUSCLE_GROUPS,
@@ -15,29 +15,40 @@ import { EmptyState } from "../EmptyState";
 import { SectionHeading } from "../SectionHeading";
 import { ExerciseRow, type ExerciseRowProps } from "./ExerciseRow";
 
-const ROWS_ABOVE_FOLD = 7;
+const ITEMS_ABOVE_FOLD = 8;
 
-interface ExerciseSection {
+interface ListHeading {
   group: MuscleGroup | "results";
-  data: Exercise[];
+  exerciseCount: number;
+}
+
+type ListItem = ListHeading | Exercise;
+
+function isHeading(item: ListItem): item is ListHeading {
+  return "group" in item;
+}
+
+function buildSection(
+  group: ListHeading["group"],
+  exercises: Exercise[],
+): ListItem[] {
+  if (exercises.length === 0) return [];
+  return [{ group, exerciseCount: exercises.length }, ...exercises];
 }
 
 /** Search results keep their ranking in one section. Otherwise each muscle group has one. */
-function buildSections(
-  exercises: Exercise[],
-  isSearch: boolean,
-): ExerciseSection[] {
-  const sections: ExerciseSection[] = isSearch
-    ? [{ group: "results", data: exercises }]
-    : MUSCLE_GROUPS.map((group) => ({
-        group,
-        data: exercises.filter(({ muscleGroup }) => muscleGroup === group),
-      }));
-  return sections.filter(({ data }) => data.length > 0);
+function buildListItems(exercises: Exercise[], isSearch: boolean): ListItem[] {
+  if (isSearch) return buildSection("results", exercises);
+  return MUSCLE_GROUPS.flatMap((group) =>
+    buildSection(
+      group,
+      exercises.filter(({ muscleGroup }) => muscleGroup === group),
+    ),
+  );
 }
 
 /** Index keys let new results update the mounted rows, which is faster than mounting new ones. */
-function getRowKey(_exercise: Exercise, index: number): string {
+function getItemKey(_item: ListItem, index: number): string {
   return String(index);
 }
 
@@ -68,38 +79,48 @@ export function ExerciseResults({
   const { t } = useTranslation(["exercise", "common"]);
   const backgroundColor = useTheme().colors[ground];
   const search = useAppSelector(selectExerciseSearch);
-  const list = useRef<SectionList<Exercise, ExerciseSection>>(null);
+  const list = useRef<FlatList<ListItem>>(null);
   const previousFilter = useRef(filter);
-  const sections = buildSections(search(filter), filter.query.trim() !== "");
+  const items = buildListItems(search(filter), filter.query.trim() !== "");
 
   useEffect(() => {
     if (filter === previousFilter.current) return;
     previousFilter.current = filter;
-    list.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
+    list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [filter]);
 
-  return (
-    <SectionList
-      ref={list}
-      sections={sections}
-      keyExtractor={getRowKey}
-      renderItem={({ item, index }) => {
-        const Row = index < ROWS_ABOVE_FOLD ? ExerciseRow : DeferredRow;
-        return <Row exercise={item} icon={icon} onPress={onPress} />;
-      }}
-      renderSectionHeader={({ section: { group, data } }) => (
+  function renderItem({
+    item,
+    index,
+  }: ListRenderItemInfo<ListItem>): ReactElement {
+    if (isHeading(item)) {
+      const { group, exerciseCount } = item;
+      return (
         <SectionHeading
           title={
             group === "results"
               ? t("results")
               : t(`common:muscleGroup.${group}`)
           }
-          count={data.length}
+          count={exerciseCount}
           style={[styles.heading, { backgroundColor }]}
         />
+      );
+    }
+    const Row = index < ITEMS_ABOVE_FOLD ? ExerciseRow : DeferredRow;
+    return <Row exercise={item} icon={icon} onPress={onPress} />;
+  }
+
+  return (
+    <FlatList
+      ref={list}
+      data={items}
+      keyExtractor={getItemKey}
+      renderItem={renderItem}
+      stickyHeaderIndices={items.flatMap((item, index) =>
+        isHeading(item) ? [index] : [],
       )}
-      stickySectionHeadersEnabled
-      initialNumToRender={1 + ROWS_ABOVE_FOLD}
+      initialNumToRender={ITEMS_ABOVE_FOLD}
       maxToRenderPerBatch={5}
       windowSize={5}
       keyboardShouldPersistTaps="handled"

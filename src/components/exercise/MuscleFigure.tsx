@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useDeferredValue, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Body, { type Slug } from "react-native-body-highlighter";
@@ -6,7 +6,6 @@ import { interpolateColor } from "react-native-reanimated";
 import { SECONDARY, type MuscleIntensity } from "../../catalog/muscles";
 import { MUSCLES, type Muscle } from "../../catalog/types";
 import { useTheme } from "../../theme";
-import { Deferred } from "../Deferred";
 
 /** The library draws each side this wide, and twice as high. */
 const SIDE_WIDTH = 200;
@@ -55,19 +54,14 @@ interface MuscleFigureProps {
   width: number;
 }
 
-export function MuscleFigure({
-  intensity,
-  width,
-}: MuscleFigureProps): ReactElement {
-  const { t } = useTranslation(["exercise", "common"]);
+function BodySides({ intensity, width }: MuscleFigureProps): ReactElement[] {
   const { colors } = useTheme();
-  const workOf = (muscle: Muscle): number => intensity[muscle] ?? 0;
-  const worked = MUSCLES.filter(workOf)
-    .sort((a, b) => workOf(b) - workOf(a))
-    .map((muscle) => t(`common:muscle.${muscle}`));
 
-  function colorOf(muscles: Muscle[]): string {
-    const work = Math.max(0, ...muscles.map(workOf));
+  function getPartColor(muscles: Muscle[]): string {
+    const work = Math.max(
+      0,
+      ...muscles.map((muscle) => intensity[muscle] ?? 0),
+    );
     if (work === 0) return colors.muscleIdle;
     return interpolateColor(
       Math.max(FAINTEST, work),
@@ -75,6 +69,35 @@ export function MuscleFigure({
       [colors.muscleIdle, colors.muscleSecondary, colors.musclePrimary],
     );
   }
+
+  return (["front", "back"] as const).map((side) => (
+    <Body
+      key={side}
+      side={side}
+      scale={width / 2 / SIDE_WIDTH}
+      border="none"
+      data={Object.entries(PARTS[side]).map(([slug, muscles]) => ({
+        slug: slug as Slug,
+        color: getPartColor(muscles),
+      }))}
+    />
+  ));
+}
+
+export function MuscleFigure({
+  intensity,
+  width,
+}: MuscleFigureProps): ReactElement {
+  const { t } = useTranslation(["exercise", "common"]);
+  // The drawing has about 160 paths, so it mounts and updates in a background render.
+  const drawnIntensity = useDeferredValue<MuscleIntensity | null>(
+    intensity,
+    null,
+  );
+  const getWork = (muscle: Muscle): number => intensity[muscle] ?? 0;
+  const worked = MUSCLES.filter(getWork)
+    .sort((a, b) => getWork(b) - getWork(a))
+    .map((muscle) => t(`common:muscle.${muscle}`));
 
   return (
     <View
@@ -87,20 +110,9 @@ export function MuscleFigure({
       }
     >
       <View aria-hidden style={[styles.sides, { width, height: width }]}>
-        <Deferred>
-          {(["front", "back"] as const).map((side) => (
-            <Body
-              key={side}
-              side={side}
-              scale={width / 2 / SIDE_WIDTH}
-              border="none"
-              data={Object.entries(PARTS[side]).map(([slug, muscles]) => ({
-                slug: slug as Slug,
-                color: colorOf(muscles),
-              }))}
-            />
-          ))}
-        </Deferred>
+        {drawnIntensity && (
+          <BodySides intensity={drawnIntensity} width={width} />
+        )}
       </View>
     </View>
   );
