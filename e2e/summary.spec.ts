@@ -1,6 +1,7 @@
 import { expect, openApp, test } from "./support";
-import { getButton } from "./support/locators";
+import { getButton, getTextbox } from "./support/locators";
 import { CLOCK_START, logFloorPress, saveFloorPress } from "./support/progress";
+import { saveWorkout } from "./support/workout";
 
 test.beforeEach(async ({ page }) => {
   await page.clock.install({ time: CLOCK_START });
@@ -74,6 +75,35 @@ test("Home shows the saved workout and the streak", async ({ page }) => {
   await expect(page.getByTestId("week-and-streak")).toHaveText(
     "1week in a row1 workout this week",
   );
+});
+
+test("after Save, Home's first render has the saved workout", async ({
+  page,
+}) => {
+  await logFloorPress(page, [20]);
+  await page.getByTestId("home").evaluate((home) => {
+    new MutationObserver(() => {
+      if (home.checkVisibility()) window.firstHomeText ??= home.textContent;
+    }).observe(document.body, { subtree: true, attributes: true });
+  });
+
+  await saveWorkout(page);
+
+  expect(await page.evaluate(() => window.firstHomeText)).toMatch(
+    /Chest Express.*200\skg/,
+  );
+});
+
+test("a Records search without a match leads back to all records", async ({
+  page,
+}) => {
+  await saveFloorPress(page, [20]);
+  await getButton(page, "Records").click();
+  await getTextbox(page, "Search exercises").fill("squat");
+
+  await getButton(page, "Show all exercises").click();
+
+  await expect(page.getByTestId("record-row")).toContainText("Floor Press");
 });
 
 test("a record is shared from the Records screen", async ({ page }) => {

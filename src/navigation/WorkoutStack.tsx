@@ -2,7 +2,8 @@ import { StackActions, useNavigation } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useKeepAwake } from "expo-keep-awake";
 import { useEffect, useState, type ReactNode } from "react";
-import { useAppSelector } from "../store/hooks";
+import { useAppDispatch, useAppSelector } from "../store/hooks";
+import { waitForLatestWorkouts } from "../store/progress/reads";
 import { selectEnrollment } from "../store/setup/selectors";
 import { selectHasLiveWorkout } from "../store/workout/selectors";
 import { Player } from "./screens/player/Player";
@@ -11,6 +12,7 @@ import { Summary } from "./screens/summary/Summary";
 /** Keeps the screen awake, and closes with the workout. */
 function WhileWorkingOut({ children }: { children: ReactNode }): ReactNode {
   const navigation = useNavigation();
+  const dispatch = useAppDispatch();
   const isLive = useAppSelector(selectHasLiveWorkout);
   const enrollment = useAppSelector(selectEnrollment);
   const [wasInChallenge] = useState(enrollment?.status === "active");
@@ -21,10 +23,18 @@ function WhileWorkingOut({ children }: { children: ReactNode }): ReactNode {
 
   useEffect(() => {
     if (isLive) return;
-    navigation.dispatch(StackActions.popTo("Tabs"));
-    if (finishedId)
-      navigation.navigate("ChallengeFinish", { enrollmentId: finishedId });
-  }, [isLive, finishedId, navigation]);
+    let isCancelled = false;
+    // Home would otherwise appear with the previous workout as the latest.
+    void dispatch(waitForLatestWorkouts()).then(() => {
+      if (isCancelled) return;
+      navigation.dispatch(StackActions.popTo("Tabs"));
+      if (finishedId)
+        navigation.navigate("ChallengeFinish", { enrollmentId: finishedId });
+    });
+    return () => {
+      isCancelled = true;
+    };
+  }, [isLive, finishedId, dispatch, navigation]);
 
   return children;
 }

@@ -26,7 +26,7 @@ import { endOf, newWorkout } from "../../training/workoutLife";
 import { historyChanged } from "../reads";
 import { selectExerciseOf, selectProfile } from "../setup/selectors";
 import type { AppThunk, RootState } from "../types";
-import { refetchWorkoutReport } from "./reads";
+import { loadWorkoutReport } from "./reads";
 import { workoutEdited } from "./refreshAfterEdit";
 
 function changeHistory(
@@ -56,7 +56,7 @@ function editWorkout(
       }
     });
     dispatch(workoutEdited());
-    await dispatch(refetchWorkoutReport(workoutId));
+    await dispatch(loadWorkoutReport(workoutId, { forceRefetch: true }));
   };
 }
 

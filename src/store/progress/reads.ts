@@ -82,15 +82,25 @@ const progressReads = reads.injectEndpoints({
   },
 });
 
-/** Never rejects: a failed read becomes the query's error state. */
-export function refetchWorkoutReport(workoutId: string): AppThunk {
+/** Fills the cache of `useWorkoutReportQuery`. A failed read becomes that query's error state. */
+export function loadWorkoutReport(
+  workoutId: string,
+  { forceRefetch = false }: { forceRefetch?: boolean } = {},
+): AppThunk {
   return async (dispatch) => {
     await dispatch(
       progressReads.endpoints.workoutReport.initiate(workoutId, {
         subscribe: false,
-        forceRefetch: true,
+        forceRefetch,
       }),
     );
+  };
+}
+
+/** Resolves once the query for the latest workouts is not fetching. */
+export function waitForLatestWorkouts(): AppThunk {
+  return async (dispatch) => {
+    await dispatch(progressReads.util.getRunningQueryThunk("journal", {}));
   };
 }
 

@@ -22,7 +22,7 @@ import type { Lift, LoggedSet } from "../../../training/types";
 import { groupBy } from "../../../utils/collections";
 import { ExerciseHeading } from "./ExerciseHeading";
 
-const CARDS_ABOVE_FOLD = 2;
+const CARDS_ABOVE_FOLD = 1;
 
 type ShownSet = TypedSet & Pick<LoggedSet, "type" | "source" | "note">;
 

@@ -12,7 +12,7 @@ import {
 } from "../../../store/workout/selectors";
 import { space } from "../../../theme";
 import { hasRunItsCourse, lastWorkedItem } from "../../../training/plan";
-import type { LoggedSet } from "../../../training/types";
+import type { LiveWorkout, LoggedSet } from "../../../training/types";
 import { DoneSets } from "./DoneSets";
 import { LastTime } from "./LastTime";
 import { LiveSetEditor } from "./LiveSetEditor";
@@ -25,18 +25,20 @@ import { useOpenSummary } from "./useOpenSummary";
 import { VoiceCoachButton } from "./VoiceCoachButton";
 import { WorkoutProgress } from "./WorkoutProgress";
 
-/** Leads to the Summary once, so that the user can come back to add a set. */
-function useSummaryWhen(isOver: boolean): void {
+/** Opens the Summary once after the final set, so that the user can come back to add a set. */
+function useSummaryAfterFinalSet(live: LiveWorkout | null): void {
   const openSummary = useOpenSummary();
   const isFocused = useIsFocused();
-  const hasLed = useRef(false);
+  const hasOpened = useRef(false);
+  const finishedWorkoutId =
+    live && hasRunItsCourse(live) ? live.workout.id : null;
   useEffect(() => {
-    if (!isOver) hasLed.current = false;
-    else if (isFocused && !hasLed.current) {
-      hasLed.current = true;
-      openSummary();
+    if (finishedWorkoutId === null) hasOpened.current = false;
+    else if (isFocused && !hasOpened.current) {
+      hasOpened.current = true;
+      void openSummary(finishedWorkoutId);
     }
-  }, [isOver, isFocused, openSummary]);
+  }, [finishedWorkoutId, isFocused, openSummary]);
 }
 
 export function Player(): ReactElement {
@@ -46,7 +48,7 @@ export function Player(): ReactElement {
   const [showsOverview, setShowsOverview] = useState(false);
   // Held here, so that a rest running out does not close the editor.
   const [edited, setEdited] = useState<LoggedSet | null>(null);
-  useSummaryWhen(live !== null && hasRunItsCourse(live));
+  useSummaryAfterFinalSet(live);
   if (!live) return <Screen back={false} />;
 
   const isResting = live.plan.restDeadline !== null;

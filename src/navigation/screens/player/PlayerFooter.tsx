@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Button, useConfirm } from "../../../components";
 import { useWrite } from "../../../hooks/useWrite";
 import { useAppDispatch } from "../../../store/hooks";
-import { refetchWorkoutReport } from "../../../store/progress/reads";
+import { loadWorkoutReport } from "../../../store/progress/reads";
 import { discardWorkout } from "../../../store/workout/lifeThunks";
 import { skipRest, skipSet } from "../../../store/workout/planThunks";
 import { completeSet } from "../../../store/workout/setThunks";
@@ -36,7 +36,7 @@ export function PlayerFooter({
 
   async function endWorkout(): Promise<void> {
     // The Summary's data loads while the user reads the question.
-    void dispatch(refetchWorkoutReport(workoutId));
+    void dispatch(loadWorkoutReport(workoutId));
     const agreed = await confirm({
       title: t("endTitle"),
       message: t(hasSets ? "endMessage" : "endEmptyMessage"),
@@ -46,7 +46,8 @@ export function PlayerFooter({
     });
     if (!agreed) return;
     if (!hasSets) await write(discardWorkout());
-    else if (!isResting || (await write(skipRest()))) openSummary();
+    else if (!isResting || (await write(skipRest())))
+      await openSummary(workoutId);
   }
 
   const endButton = (
@@ -61,7 +62,7 @@ export function PlayerFooter({
 
   if (slot === undefined) {
     return hasSets ? (
-      <Button label={t("finish")} onPress={openSummary} />
+      <Button label={t("finish")} onPress={() => void openSummary(workoutId)} />
     ) : (
       endButton
     );

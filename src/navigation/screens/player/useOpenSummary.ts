@@ -1,7 +1,13 @@
 import { useNavigation, type NavigationProp } from "@react-navigation/native";
+import { useAppDispatch } from "../../../store/hooks";
+import { loadWorkoutReport } from "../../../store/progress/reads";
 
-/** Navigates inside the workout stack. Going through the root would render both navigators twice. */
-export function useOpenSummary(): () => void {
+/** The report loads first, so that the Summary renders once, with its records. */
+export function useOpenSummary(): (workoutId: string) => Promise<void> {
+  const dispatch = useAppDispatch();
   const navigation = useNavigation<NavigationProp<{ Summary: undefined }>>();
-  return () => navigation.navigate("Summary");
+  return async (workoutId) => {
+    await dispatch(loadWorkoutReport(workoutId));
+    if (navigation.isFocused()) navigation.navigate("Summary");
+  };
 }

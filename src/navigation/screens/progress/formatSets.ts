@@ -2,8 +2,7 @@ import type { Format } from "../../../i18n/format";
 import type { Lift } from "../../../training/types";
 import { weightKey } from "../../../training/weights";
 import { groupBy } from "../../../utils/collections";
-
-const NO_BREAK_SPACE = "\u00A0";
+import { preventLineBreaks } from "../../../utils/text";
 
 /** Formats `sets` as "10/10/8 × 20 lb · 6 × 25 lb", which wraps only between weights. */
 export function formatSets(sets: readonly Lift[], format: Format): string {
@@ -11,7 +10,7 @@ export function formatSets(sets: readonly Lift[], format: Format): string {
     .map((atWeight) => {
       const reps = atWeight.map((set) => set.reps).join("/");
       const weight = format.weight(atWeight[0].weightKg);
-      return `${reps} × ${weight}`.replaceAll(" ", NO_BREAK_SPACE);
+      return preventLineBreaks(`${reps} × ${weight}`);
     })
     .join(" · ");
 }

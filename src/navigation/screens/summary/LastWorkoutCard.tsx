@@ -18,7 +18,11 @@ export function LastWorkoutCard(): ReactElement {
         <EmptyState title={t("noWorkouts")} message={t("noWorkoutsHint")} />
       )}
       {lastWorkout && (
-        <SavedWorkoutCard testID="last-workout" workout={lastWorkout} />
+        <SavedWorkoutCard
+          key={lastWorkout.id}
+          testID="last-workout"
+          workout={lastWorkout}
+        />
       )}
     </Section>
   );

@@ -121,36 +121,34 @@ function LiveSummary({ workout, plan, sets }: LiveWorkout): ReactElement {
         </Text>
         <Text tone="muted">{nameOf(workout)}</Text>
       </View>
-      {!read.isLoading && (
-        <>
-          <WorkoutOverview
-            workout={{ ...workout, endedAt: endOf(workout, sets) }}
-            sets={sets}
+
+      <WorkoutOverview
+        workout={{ ...workout, endedAt: endOf(workout, sets) }}
+        sets={sets}
+      />
+      {canKeepDayOpen && (
+        <Group>
+          <SwitchRow
+            label={t("keepDayOpen")}
+            hint={t("keepDayOpenHint", { day: workout.challengeDay })}
+            value={keepDayOpen}
+            onChange={setKeepDayOpen}
           />
-          {canKeepDayOpen && (
-            <Group>
-              <SwitchRow
-                label={t("keepDayOpen")}
-                hint={t("keepDayOpenHint", { day: workout.challengeDay })}
-                value={keepDayOpen}
-                onChange={setKeepDayOpen}
-              />
-            </Group>
-          )}
-          <ReadFailure of={read.isError ? read : outingsRead} />
-          {report && <NewRecords records={report.newRecords} />}
-          {outingsRead.data && sets.length > 0 && (
-            <AgainstLastTime sets={sets} earlier={outingsRead.data} />
-          )}
-          <WorkoutNote stored={workout.note} save={noteLiveWorkout} />
-          <Button
-            variant="dangerPlain"
-            size="small"
-            label={t("common:discard")}
-            onPress={() => void discard()}
-          />
-        </>
+        </Group>
       )}
+      <ReadFailure of={read.isError ? read : outingsRead} />
+      {report && <NewRecords records={report.newRecords} />}
+      {outingsRead.data && sets.length > 0 && (
+        <AgainstLastTime sets={sets} earlier={outingsRead.data} />
+      )}
+      <WorkoutNote stored={workout.note} save={noteLiveWorkout} />
+      <Button
+        variant="dangerPlain"
+        size="small"
+        label={t("common:discard")}
+        onPress={() => void discard()}
+      />
+
       {showsCard && (
         <ShareRecordSheet
           records={toShare}
