@@ -50,6 +50,18 @@ test("a backup with a broken foreign key is refused", async ({ page }) => {
   );
 });
 
+test("Back up explains why it made no file", async ({ page }) => {
+  await openApp(page, { lang: "en" });
+  await getTab(page, "Settings").click();
+  // A backup's `createdAt` must be before the year 10000.
+  await page.clock.setFixedTime(Date.UTC(10_001, 0));
+
+  await getButton(page, /^Back up/).click();
+  await expect(page.getByRole("alert")).toContainText(
+    "impossible value (createdAt)",
+  );
+});
+
 test("onboarding restores another phone's backup, in that phone's language", async ({
   page,
   browser,

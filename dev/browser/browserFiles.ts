@@ -14,8 +14,8 @@ export const browserFiles: Files = {
       bytes: async () => new Uint8Array(await file.arrayBuffer()),
     };
   },
-  async share({ name, type, text }) {
-    const blob = new Blob([text], { type: FILE_TYPES[type].mimeType });
+  async share({ name, type, content }) {
+    const blob = new Blob([content], { type: FILE_TYPES[type].mimeType });
     download(URL.createObjectURL(blob), name);
   },
 };

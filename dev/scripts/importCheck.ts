@@ -7,7 +7,7 @@ import { openDatabase } from "../../src/db/database";
 import { parseLog } from "../../src/transfer/csv/parseLog";
 import { draftImport } from "../../src/transfer/import/plan";
 import { writeImport } from "../../src/transfer/import/writeImport";
-import { pickText } from "../../src/transfer/pickText";
+import { decodeText, pickFile } from "../../src/transfer/pickFile";
 import { problemMessage } from "../../src/transfer/problemMessage";
 import { TransferError } from "../../src/transfer/problems";
 import { createTestServices } from "../testing/testServices";
@@ -26,14 +26,14 @@ async function check(): Promise<unknown> {
   // npm runs scripts from the project's root, not from where it was called.
   const path = resolve(process.env.INIT_CWD ?? "", ...positionals);
   const name = basename(path);
-  const file = await pickText({
+  const file = await pickFile({
     pick: async () => ({
       name,
       size: (await stat(path)).size,
       bytes: () => readFile(path),
     }),
   });
-  const log = parseLog(file?.text ?? "");
+  const log = parseLog(file ? decodeText(file.bytes) : "");
 
   const services = createTestServices();
   const db = await openDatabase(services.sql);

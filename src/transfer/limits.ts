@@ -5,8 +5,12 @@ const BYTES_PER_MB = 1_000_000;
 export const MAX_FILE_MB = 50;
 export const MAX_FILE_BYTES = MAX_FILE_MB * BYTES_PER_MB;
 
-// Limits of the history after an import. Its backup must stay under
-// `MAX_FILE_BYTES`, with headroom for the workouts that are logged later.
+// Limit of the JSON in a zipped backup, which Restore holds in memory.
+export const MAX_UNZIPPED_MB = 200;
+export const MAX_UNZIPPED_BYTES = MAX_UNZIPPED_MB * BYTES_PER_MB;
+
+// Limits of the history after an import. They leave a zipped backup enough
+// capacity for a lifetime of workouts that are logged later.
 export const MAX_SET_COUNT = 200_000;
 export const MAX_HISTORY_MB = 45;
 export const MAX_HISTORY_BYTES = MAX_HISTORY_MB * BYTES_PER_MB;

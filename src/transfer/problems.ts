@@ -12,7 +12,7 @@ export type CellProblemCode =
   | "badReps"
   | "badUnit";
 
-/** Why a file was refused. Each code has a message in every language. */
+/** Why a file was refused or not created. Each code has a message in every language. */
 export type Problem =
   | { code: "tooLarge"; limitMb: number }
   | { code: "historyFull"; maxSetCount: number; limitMb: number }
@@ -25,7 +25,8 @@ export type Problem =
   | {
       code: "notBackup" | "newerBackup" | "unreadableBackup" | "workoutRunning";
     }
-  | { code: "damagedBackup"; location: string };
+  | { code: "tooMuchData" }
+  | { code: "damagedBackup" | "damagedData"; location: string };
 
 export class TransferError extends Error {
   readonly problem: Problem;

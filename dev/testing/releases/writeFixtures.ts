@@ -85,7 +85,7 @@ async function writeFixtures(outputDirectory: string): Promise<void> {
     join(outputDirectory, "database.sqlite"),
     await sql.fileBytes(),
   );
-  writeFileSync(join(outputDirectory, "backup.json"), backup.text);
+  writeFileSync(join(outputDirectory, "backup.json"), backup.content);
   writeFileSync(
     join(outputDirectory, "expected.json"),
     JSON.stringify(userData),

@@ -51,6 +51,10 @@ export const fileProblems = defineStrings({
       "This backup was cut short or edited, and is no longer valid JSON. Choose another copy.",
     damagedBackup:
       "This backup has a missing or impossible value ({{location}}). Choose another copy.",
+    tooMuchData:
+      "Your data is too large for a backup that Detent could restore. Export a CSV to keep your sets, then undo an import or delete old workouts.",
+    damagedData:
+      "Your data has an impossible value ({{location}}), so Detent couldn’t restore its backup. Export a CSV to keep your sets.",
     workoutRunning:
       "A workout is in progress. Save or discard it before you restore a backup.",
   },
@@ -108,6 +112,10 @@ export const fileProblems = defineStrings({
       "Cette sauvegarde a été tronquée ou modifiée et n’est plus un JSON valide. Choisissez une autre copie.",
     damagedBackup:
       "Cette sauvegarde contient une valeur manquante ou impossible ({{location}}). Choisissez une autre copie.",
+    tooMuchData:
+      "Vos données sont trop volumineuses pour une sauvegarde que Detent puisse restaurer. Exportez un CSV pour conserver vos séries, puis annulez un import ou supprimez d’anciennes séances.",
+    damagedData:
+      "Vos données contiennent une valeur impossible ({{location}}), et Detent ne pourrait pas restaurer leur sauvegarde. Exportez un CSV pour conserver vos séries.",
     workoutRunning:
       "Une séance est en cours. Enregistrez-la ou abandonnez-la avant de restaurer une sauvegarde.",
   },
@@ -165,6 +173,10 @@ export const fileProblems = defineStrings({
       "Dieses Backup wurde abgeschnitten oder bearbeitet und ist kein gültiges JSON mehr. Wähle eine andere Kopie.",
     damagedBackup:
       "In diesem Backup fehlt ein Wert oder ist ungültig ({{location}}). Wähle eine andere Kopie.",
+    tooMuchData:
+      "Deine Daten sind zu groß für ein Backup, das Detent wiederherstellen könnte. Sichere deine Sätze als CSV und mache dann einen Import rückgängig oder lösche alte Trainings.",
+    damagedData:
+      "Deine Daten enthalten einen unmöglichen Wert ({{location}}), daher könnte Detent ihr Backup nicht wiederherstellen. Sichere deine Sätze als CSV.",
     workoutRunning:
       "Ein Training läuft gerade. Speichere oder verwirf es, bevor du ein Backup wiederherstellst.",
   },
@@ -221,6 +233,10 @@ export const fileProblems = defineStrings({
       "Esta copia está incompleta o se ha editado y ya no es un JSON válido. Elige otra.",
     damagedBackup:
       "En esta copia falta un valor o no es válido ({{location}}). Elige otra.",
+    tooMuchData:
+      "Tus datos son demasiado grandes para una copia que Detent pueda restaurar. Exporta un CSV para conservar tus series y luego deshaz una importación o elimina entrenamientos antiguos.",
+    damagedData:
+      "Tus datos tienen un valor imposible ({{location}}), así que Detent no podría restaurar su copia. Exporta un CSV para conservar tus series.",
     workoutRunning:
       "Hay un entrenamiento en curso. Guárdalo o descártalo antes de restaurar una copia.",
   },
@@ -277,6 +293,10 @@ export const fileProblems = defineStrings({
       "Questo backup è stato troncato o modificato e non è più un JSON valido. Scegli un’altra copia.",
     damagedBackup:
       "In questo backup un valore manca o non è valido ({{location}}). Scegli un’altra copia.",
+    tooMuchData:
+      "I tuoi dati sono troppo grandi per un backup che Detent possa ripristinare. Esporta un CSV per conservare le serie, poi annulla un’importazione o elimina i vecchi allenamenti.",
+    damagedData:
+      "I tuoi dati contengono un valore impossibile ({{location}}), quindi Detent non potrebbe ripristinarne il backup. Esporta un CSV per conservare le serie.",
     workoutRunning:
       "C’è un allenamento in corso. Salvalo o scartalo prima di ripristinare un backup.",
   },

@@ -7,6 +7,7 @@ export const yourData = defineStrings({
       "Detent has no account, so your history lives only on this phone. Keep a backup somewhere else.",
     backUp: "Back up",
     backUpHint: "Everything, in one file",
+    backupFailed: "No backup was made",
     exportCsv: "Export CSV",
     exportHint: "A row per set, for spreadsheets",
     nothingToExport: "There is nothing to export yet. Save a workout first.",
@@ -48,6 +49,7 @@ export const yourData = defineStrings({
       "Detent fonctionne sans compte : votre historique n’existe que sur ce téléphone. Gardez une sauvegarde ailleurs.",
     backUp: "Sauvegarder",
     backUpHint: "Tout, dans un seul fichier",
+    backupFailed: "Aucune sauvegarde créée",
     exportCsv: "Exporter en CSV",
     exportHint: "Une ligne par série, pour les tableurs",
     nothingToExport:
@@ -89,6 +91,7 @@ export const yourData = defineStrings({
       "Detent hat kein Konto, dein Verlauf liegt nur auf diesem Handy. Bewahre ein Backup woanders auf.",
     backUp: "Backup erstellen",
     backUpHint: "Alles in einer Datei",
+    backupFailed: "Kein Backup erstellt",
     exportCsv: "CSV exportieren",
     exportHint: "Eine Zeile pro Satz, für Tabellen",
     nothingToExport:
@@ -132,6 +135,7 @@ export const yourData = defineStrings({
       "Detent no usa cuentas, así que tu historial solo está en este teléfono. Guarda una copia en otro lugar.",
     backUp: "Crear una copia",
     backUpHint: "Todo, en un solo archivo",
+    backupFailed: "No se ha creado la copia",
     exportCsv: "Exportar CSV",
     exportHint: "Una fila por serie, para hojas de cálculo",
     nothingToExport:
@@ -174,6 +178,7 @@ export const yourData = defineStrings({
       "Detent non usa account, quindi il tuo storico è solo su questo telefono. Conserva un backup altrove.",
     backUp: "Crea un backup",
     backUpHint: "Tutto, in un solo file",
+    backupFailed: "Nessun backup creato",
     exportCsv: "Esporta CSV",
     exportHint: "Una riga per serie, per i fogli di calcolo",
     nothingToExport:

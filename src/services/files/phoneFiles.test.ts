@@ -43,8 +43,8 @@ test("cancelling picks nothing", async () => {
 
 test("a second export on one day replaces the first, in the cache", async () => {
   const { files, shared } = phone(null);
-  await files.share({ name: "a.csv", type: "csv", text: "first" });
-  await files.share({ name: "a.csv", type: "csv", text: "second" });
+  await files.share({ name: "a.csv", type: "csv", content: "first" });
+  await files.share({ name: "a.csv", type: "csv", content: "second" });
   expect(shared[1]).toMatchObject({
     uri: "cache/a.csv",
     text: "second",

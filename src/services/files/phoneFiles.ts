@@ -19,10 +19,10 @@ export function createPhoneFiles(
       const copy = new File(asset.uri);
       return { name: asset.name, size: copy.size, bytes: () => copy.bytes() };
     },
-    async share({ name, type, text }) {
+    async share({ name, type, content }) {
       const file = new File(Paths.cache, name);
       file.create({ overwrite: true });
-      file.write(text);
+      file.write(content);
       // It isn't deleted here: on Android the receiver may read it later.
       await sharing.shareAsync(file.uri, FILE_TYPES[type]);
     },

@@ -8,12 +8,14 @@ export interface PickedFile {
 export const FILE_TYPES = {
   csv: { mimeType: "text/csv", UTI: "public.comma-separated-values-text" },
   json: { mimeType: "application/json", UTI: "public.json" },
+  zip: { mimeType: "application/zip", UTI: "public.zip-archive" },
 } as const;
 
 export interface OutgoingFile {
   name: string;
   type: keyof typeof FILE_TYPES;
-  text: string;
+  /** A string is written as UTF-8. */
+  content: string | Uint8Array<ArrayBuffer>;
 }
 
 export interface Files {

@@ -9,7 +9,11 @@ import { DAY, localDayAt } from "../../training/dates";
 import { trainerItem } from "../../training/templates";
 import { columnsOf, TABLE_NAMES } from "../../transfer/backup/tables";
 import { estimateBackupBytes } from "../../transfer/backup/estimateBackupBytes";
-import { MAX_HISTORY_BYTES, MAX_SET_COUNT } from "../../transfer/limits";
+import {
+  MAX_FILE_BYTES,
+  MAX_HISTORY_BYTES,
+  MAX_SET_COUNT,
+} from "../../transfer/limits";
 import { saveOwnExercise } from "../library/thunks";
 import {
   changeSetup,
@@ -62,7 +66,7 @@ async function readAllTables(app) {
 
 async function exportBackup(app) {
   await app.dispatch(shareBackup());
-  return app.services.files.shared.at(-1).text;
+  return app.services.files.shared.at(-1).content;
 }
 
 function pickBackupFile(app, content) {
@@ -198,6 +202,60 @@ test("estimateBackupBytes counts multi-byte and escaped characters as a backup d
   const expectedBytes = Buffer.byteLength(await exportBackup(app));
   const estimatedBytes = await estimateBackupBytes(app.services.sql);
   expect(estimatedBytes / expectedBytes).toBeCloseTo(1, 2);
+});
+
+test("a history over MAX_FILE_BYTES is backed up as a zip that restores whole", async () => {
+  const source = await launchUsedApp();
+  // Three bytes per character, so only its UTF-8 size exceeds the limit.
+  const note = "€".repeat(MAX_FILE_BYTES / 3);
+  await source.services.sql.run(
+    "UPDATE workouts SET note = ? WHERE rowid = 1",
+    [note],
+  );
+  const target = await launchTestApp();
+
+  await restoreFile(target, await exportBackup(source));
+
+  expect(source.services.files.shared[0].name).toMatch(
+    /^detent-backup-.*\.zip$/,
+  );
+  expect(await readAllTables(target)).toEqual(await readAllTables(source));
+});
+
+test.each(["0008-06-01", "1969-12-31", "2250-06-01", "2569-06-01"])(
+  "a workout logged and backed up with the clock at %s is restored",
+  async (day) => {
+    const app = await launchUsedApp();
+    app.services.clock.set(Date.parse(day));
+    await app.completeWorkout({ kind: "challenge", day: 2 });
+    const expectedTables = await readAllTables(app);
+
+    await restoreFile(app, await exportBackup(app));
+
+    expect(await readAllTables(app)).toEqual(expectedTables);
+  },
+);
+
+test("a plan with thousands of added and skipped sets is restored", async () => {
+  const app = await launchUsedApp();
+  await app.services.sql.run(
+    "UPDATE plan_items SET extraSets = 5000, skippedSets = 5000",
+  );
+  const expectedTables = await readAllTables(app);
+
+  await restoreFile(app, await exportBackup(app));
+
+  expect(await readAllTables(app)).toEqual(expectedTables);
+});
+
+test("no backup is shared if restore would refuse a stored value", async () => {
+  const app = await launchUsedApp();
+  await app.services.sql.run("UPDATE sets SET exerciseId = ''");
+
+  await expect(exportBackup(app)).rejects.toMatchObject({
+    problem: { code: "damagedData", location: "sets 1 exerciseId" },
+  });
+  expect(app.services.files.shared).toEqual([]);
 });
 
 test("restore says what will be lost, waits for a workout, and queues no health work", async () => {

@@ -47,7 +47,7 @@ async function importCsv(app, content, choicesByName = {}) {
 
 async function exportCsv(app, decimalComma) {
   await app.dispatch(shareCsv(decimalComma));
-  return app.services.files.shared.at(-1).text;
+  return app.services.files.shared.at(-1).content;
 }
 
 test("an import keeps other equipment apart, builds records and queues no health work", async () => {

@@ -7,12 +7,16 @@ import {
 import type { Sql } from "../../db/sql";
 import { localDayAt } from "../../training/dates";
 import {
+  decodeBackupFile,
+  encodeBackupFile,
+} from "../../transfer/backup/backupFile";
+import {
   compareBackup,
   type BackupComparison,
 } from "../../transfer/backup/compareBackup";
 import { createBackup } from "../../transfer/backup/createBackup";
 import { BACKUP_FORMAT } from "../../transfer/backup/format";
-import { parseBackup, type Backup } from "../../transfer/backup/parseBackup";
+import type { Backup } from "../../transfer/backup/parseBackup";
 import { restoreBackup } from "../../transfer/backup/restoreBackup";
 import { exportCsv } from "../../transfer/csv/exportCsv";
 import { parseLog } from "../../transfer/csv/parseLog";
@@ -22,7 +26,7 @@ import {
   type ImportPlan,
 } from "../../transfer/import/plan";
 import { writeImport } from "../../transfer/import/writeImport";
-import { pickText } from "../../transfer/pickText";
+import { decodeText, pickFile } from "../../transfer/pickFile";
 import type { OnProgress } from "../../transfer/storeSets";
 import { reloadFromDatabase } from "../reload";
 import {
@@ -52,9 +56,10 @@ function rewrite<Result>(
 export function shareBackup(): AppThunk {
   return async (_dispatch, _getState, { db, services }) => {
     const now = services.now();
-    const text = await db.read((sql) => createBackup(sql, now));
-    const name = `${BACKUP_FORMAT}-${localDayAt(now)}.json`;
-    await services.files.share({ name, type: "json", text });
+    const json = await db.read((sql) => createBackup(sql, now));
+    const { type, content } = encodeBackupFile(json);
+    const name = `${BACKUP_FORMAT}-${localDayAt(now)}.${type}`;
+    await services.files.share({ name, type, content });
   };
 }
 
@@ -72,7 +77,7 @@ export function shareCsv(decimalComma: boolean): AppThunk<boolean> {
     );
     if (text === null) return false;
     const name = `detent-sets-${localDayAt(services.now())}.csv`;
-    await services.files.share({ name, type: "csv", text });
+    await services.files.share({ name, type: "csv", content: text });
     return true;
   };
 }
@@ -80,9 +85,9 @@ export function shareCsv(decimalComma: boolean): AppThunk<boolean> {
 /** Resolves to null if the user cancels. */
 export function pickBackup(): AppThunk<PickedBackup | null> {
   return async (_dispatch, _getState, { db, services }) => {
-    const file = await pickText(services.files);
+    const file = await pickFile(services.files);
     if (!file) return null;
-    const backup = parseBackup(file.text);
+    const backup = decodeBackupFile(file.bytes);
     const comparison = await db.read((sql) => compareBackup(sql, backup));
     return { ...comparison, fileName: file.name, backup };
   };
@@ -104,9 +109,9 @@ export function restore(
 /** Resolves to null if the user cancels. */
 export function pickImport(): AppThunk<ImportDraft | null> {
   return async (_dispatch, getState, { db, services }) => {
-    const file = await pickText(services.files);
+    const file = await pickFile(services.files);
     if (!file) return null;
-    const log = parseLog(file.text);
+    const log = parseLog(decodeText(file.bytes));
     const language = selectLanguage(getState());
     return db.read((sql) => draftImport(sql, file.name, log, language));
   };

@@ -1,10 +1,15 @@
 import { z } from "zod";
 import { bundledFacts } from "../../catalog/exercises";
 import type { Instant } from "../../training/types";
-import { FILE_INSTANT } from "../limits";
 import { TransferError } from "../problems";
 import { BACKUP_FORMAT, BACKUP_VERSION, looksLikeBackup } from "./format";
-import { TABLE_NAMES, TABLES, type TableName, type Tables } from "./tables";
+import {
+  instant,
+  TABLE_NAMES,
+  TABLES,
+  type TableName,
+  type Tables,
+} from "./tables";
 
 export interface Backup {
   createdAt: Instant;
@@ -22,7 +27,7 @@ const STORED_TABLE = z.object({
 });
 
 const CONTENTS = z.object({
-  createdAt: z.int().min(FILE_INSTANT.min).max(FILE_INSTANT.max),
+  createdAt: instant,
   tables: z.record(z.string(), STORED_TABLE),
 });
 

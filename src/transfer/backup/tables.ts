@@ -27,12 +27,14 @@ const flag = z.literal([0, 1]);
 const count = z.int().min(0);
 const amount = z.number().min(0).max(1e12);
 const bodyWeightKg = amount.positive().nullable();
-const instant = wholeIn({ min: Date.UTC(1900, 0), max: Date.UTC(2300, 0) });
-const localDay = z.iso.date().regex(/^(19|2[012])/);
+/** SQLite's date range: with a wrong device clock, the app can store any of it. */
+export const instant = wholeIn({
+  min: Date.parse("0000-01-01"),
+  max: Date.UTC(10_000, 0) - 1,
+});
+const localDay = z.iso.date();
 const muscleGroup = z.enum(MUSCLE_GROUPS);
 const challengeDay = wholeIn({ min: 1, max: CHALLENGE_DAYS.length });
-/** The player draws a row for each. */
-const setsInPlan = wholeIn({ min: 0, max: 1000 });
 
 /** What a backup holds of each table. A table comes after those that it refers to. */
 export const TABLES = {
@@ -128,8 +130,8 @@ export const TABLES = {
     targetReps: wholeIn(TARGET_REPS),
     weightKg: amount,
     advice: z.enum(ADVICE),
-    extraSets: setsInPlan,
-    skippedSets: setsInPlan,
+    extraSets: count,
+    skippedSets: count,
   }),
   plan_positions: z.object({
     workoutId: id,

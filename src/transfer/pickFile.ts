@@ -2,7 +2,7 @@ import type { Files } from "../services/files/types";
 import { MAX_FILE_BYTES, MAX_FILE_MB } from "./limits";
 import { TransferError } from "./problems";
 
-function decode(bytes: Uint8Array): string {
+function decodeUtf8(bytes: Uint8Array): string {
   try {
     return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
   } catch {
@@ -10,20 +10,25 @@ function decode(bytes: Uint8Array): string {
   }
 }
 
+/** Throws a `TransferError` if `bytes` is not UTF-8 or holds only whitespace. */
+export function decodeText(bytes: Uint8Array): string {
+  const text = decodeUtf8(bytes);
+  if (!/\S/.test(text)) throw new TransferError({ code: "emptyFile" });
+  return text;
+}
+
 function refuseUnreadable(): never {
   throw new TransferError({ code: "unreadableFile" });
 }
 
-/** Null if the user cancels. A file past the limit is refused before it is read. */
-export async function pickText(
+/** Resolves to null if the user cancels. A file over `MAX_FILE_BYTES` is refused unread. */
+export async function pickFile(
   files: Pick<Files, "pick">,
-): Promise<{ name: string; text: string } | null> {
+): Promise<{ name: string; bytes: Uint8Array } | null> {
   const file = await files.pick().catch(refuseUnreadable);
   if (!file) return null;
   if (file.size > MAX_FILE_BYTES) {
     throw new TransferError({ code: "tooLarge", limitMb: MAX_FILE_MB });
   }
-  const text = decode(await file.bytes().catch(refuseUnreadable));
-  if (!/\S/.test(text)) throw new TransferError({ code: "emptyFile" });
-  return { name: file.name, text };
+  return { name: file.name, bytes: await file.bytes().catch(refuseUnreadable) };
 }
