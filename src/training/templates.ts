@@ -38,12 +38,29 @@ export function swapped(item: TemplateItem, exerciseId: string): TemplateItem {
   return trainerItem(exerciseId, item.targetSets, item.targetReps);
 }
 
-export function withStandingSwaps(
+/** Whether `weightKg` applies every time, as a weight typed into a template does. */
+export function hasFixedWeight({
+  weightKg,
+  weightOnce,
+}: TemplateItem): boolean {
+  return weightKg !== null && !weightOnce;
+}
+
+/** Skips an item that has a fixed weight, or whose replacement is already in the workout. */
+export function applyStandingSwaps(
   items: readonly TemplateItem[],
   swaps: StandingSwaps,
 ): TemplateItem[] {
+  const exerciseIds = new Set(items.map((item) => item.exerciseId));
   return items.map((item) => {
     const replacementId = swaps[item.exerciseId];
-    return replacementId ? swapped(item, replacementId) : item;
+    if (
+      !replacementId ||
+      exerciseIds.has(replacementId) ||
+      hasFixedWeight(item)
+    )
+      return item;
+    exerciseIds.add(replacementId);
+    return swapped(item, replacementId);
   });
 }

@@ -1,5 +1,7 @@
 import type { TypedSet } from "../../training/pastWorkouts";
-import type { TemplateItem } from "../../training/types";
+import { applyStandingSwaps } from "../../training/templates";
+import type { Template, TemplateItem } from "../../training/types";
+import { selectUsableSwaps } from "../setup/selectors";
 import type { AppThunk } from "../types";
 import { EMPTY_OUTLINE, loadSuggestions } from "../workout/outline";
 
@@ -18,4 +20,12 @@ export function draftSets(items: TemplateItem[]): AppThunk<TypedSet[]> {
       })),
     );
   };
+}
+
+/** Drafts the sets of the exercises that the template's Preview shows. */
+export function draftTemplateSets({ items }: Template): AppThunk<TypedSet[]> {
+  return (dispatch, getState) =>
+    dispatch(
+      draftSets(applyStandingSwaps(items, selectUsableSwaps(getState()))),
+    );
 }

@@ -128,6 +128,23 @@ export function selectStandingSwaps(state: RootState): StandingSwaps {
   return state.setup.standingSwaps;
 }
 
+/** The standing swaps whose replacement the user has the equipment for. */
+export const selectUsableSwaps: (state: RootState) => StandingSwaps =
+  createSelector(
+    [
+      selectStandingSwaps,
+      selectExerciseOf,
+      (state: RootState) => selectProfile(state).hasBench,
+    ],
+    (swaps, exerciseOf, hasBench) =>
+      Object.fromEntries(
+        Object.entries(swaps).filter(
+          ([, replacementId]) =>
+            hasBench || !exerciseOf(replacementId).needsBench,
+        ),
+      ),
+  );
+
 export function selectEnrollment(state: RootState): Enrollment | null {
   return state.setup.enrollment;
 }

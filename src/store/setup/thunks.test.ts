@@ -1,6 +1,8 @@
 import { launchTestApp } from "../../../dev/testing";
+import { trainerItem } from "../../training/templates";
+import { draftTemplateSets } from "../progress/draftSets";
 import { selectProfile, selectStandingSwaps } from "./selectors";
-import { keepSwap, undoSwap, updateProfile } from "./thunks";
+import { keepSwap, saveTemplate, undoSwap, updateProfile } from "./thunks";
 
 let app;
 beforeEach(async () => {
@@ -46,11 +48,71 @@ describe("a standing swap", () => {
     return items.map((item) => item.exerciseId);
   }
 
+  function createTemplate(items) {
+    return {
+      id: "own",
+      name: "Own",
+      muscleGroup: "chest",
+      plannedFrom: null,
+      items,
+    };
+  }
+
+  async function loadTemplateExerciseIds(items) {
+    await app.dispatch(saveTemplate(createTemplate(items)));
+    const outline = await app.loadOutline({
+      kind: "template",
+      templateId: "own",
+    });
+    return outline.items.map((item) => item.exerciseId);
+  }
+
   test("replaces the exercise in later workouts", async () => {
     await app.relaunch();
     const exerciseIds = await loadFirstDayExerciseIds();
     expect(exerciseIds).toContain("floor-press");
     expect(exerciseIds).not.toContain("bench-press");
+  });
+
+  test("applies to an own template's item whose weight the trainer suggests", async () => {
+    expect(await loadTemplateExerciseIds([trainerItem("bench-press")])).toEqual(
+      ["floor-press"],
+    );
+  });
+
+  test("applies to a past workout that is filled in from a template", async () => {
+    const template = createTemplate([trainerItem("bench-press", 1)]);
+    expect(await app.dispatch(draftTemplateSets(template))).toMatchObject([
+      { exerciseId: "floor-press" },
+    ]);
+  });
+
+  test("skips an item with a typed weight", async () => {
+    const items = [{ ...trainerItem("bench-press"), weightKg: 20 }];
+    expect(await loadTemplateExerciseIds(items)).toEqual(["bench-press"]);
+  });
+
+  test("skips a workout that already contains the replacement", async () => {
+    const items = [trainerItem("bench-press"), trainerItem("floor-press")];
+    expect(await loadTemplateExerciseIds(items)).toEqual([
+      "bench-press",
+      "floor-press",
+    ]);
+  });
+
+  test("does not duplicate the replacement of another swap", async () => {
+    await app.dispatch(keepSwap("incline-press", "floor-press"));
+    const items = [trainerItem("bench-press"), trainerItem("incline-press")];
+    expect(await loadTemplateExerciseIds(items)).toEqual([
+      "floor-press",
+      "incline-press",
+    ]);
+  });
+
+  test("does not add a bench exercise for a user without a bench", async () => {
+    await app.dispatch(keepSwap("floor-press", "incline-press"));
+    await app.dispatch(updateProfile({ hasBench: false }));
+    expect(await loadFirstDayExerciseIds()).toContain("floor-press");
   });
 
   test("can be undone", async () => {

@@ -4,7 +4,7 @@ import { readSets } from "../../db/sets";
 import type { Sql } from "../../db/sql";
 import { readWorkout } from "../../db/workouts";
 import { getRepeatItems } from "../../training/repeatItems";
-import { fromCatalogItems, withStandingSwaps } from "../../training/templates";
+import { applyStandingSwaps, fromCatalogItems } from "../../training/templates";
 import type {
   Instant,
   TemplateItem,
@@ -14,8 +14,8 @@ import type {
 import {
   selectLanguage,
   selectProfile,
-  selectStandingSwaps,
   selectTemplates,
+  selectUsableSwaps,
 } from "../setup/selectors";
 import type { AppThunk, RootState } from "../types";
 import { readTrainer, type Suggested } from "./trainer";
@@ -47,7 +47,7 @@ export function challengeOutline(state: RootState, day: number): Outline {
   return {
     ...EMPTY_OUTLINE,
     challengeDay: day,
-    items: withStandingSwaps(items, selectStandingSwaps(state)),
+    items: applyStandingSwaps(items, selectUsableSwaps(state)),
   };
 }
 
@@ -59,7 +59,7 @@ function templateOutline(state: RootState, templateId: string): Outline | null {
     name: template.source === "user" ? template.name : null,
     muscleGroup: template.muscleGroup,
     templateId,
-    items: withStandingSwaps(template.items, selectStandingSwaps(state)),
+    items: applyStandingSwaps(template.items, selectUsableSwaps(state)),
   };
 }
 

@@ -20,7 +20,7 @@ import { useServices } from "../../../hooks/useServices";
 import { useToday } from "../../../hooks/useToday";
 import { useWrite } from "../../../hooks/useWrite";
 import { useAppDispatch } from "../../../store/hooks";
-import { draftSets } from "../../../store/progress/draftSets";
+import { draftTemplateSets } from "../../../store/progress/draftSets";
 import { logPastWorkout } from "../../../store/progress/journalThunks";
 import { radius, space } from "../../../theme";
 import { addDays } from "../../../training/dates";
@@ -58,7 +58,7 @@ export function LogWorkout({
   const leave = useLeaveGuard(sets.length > 0);
 
   async function fillFrom(chosen: Template): Promise<void> {
-    setSets(await dispatch(draftSets(chosen.items)));
+    setSets(await dispatch(draftTemplateSets(chosen)));
     setTemplate(chosen);
     setSheet(null);
   }

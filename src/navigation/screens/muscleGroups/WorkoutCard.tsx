@@ -9,10 +9,10 @@ import { useAppSelector } from "../../../store/hooks";
 import {
   selectExerciseOf,
   selectMinutesOf,
-  selectStandingSwaps,
+  selectUsableSwaps,
 } from "../../../store/setup/selectors";
 import { radius, space } from "../../../theme";
-import { withStandingSwaps } from "../../../training/templates";
+import { applyStandingSwaps } from "../../../training/templates";
 import type { Template } from "../../../training/types";
 
 const THUMBNAILS_SHOWN = 5;
@@ -28,9 +28,9 @@ export function WorkoutCard({
   const navigation = useNavigation();
   const exerciseOf = useAppSelector(selectExerciseOf);
   const minutesOf = useAppSelector(selectMinutesOf);
-  const items = withStandingSwaps(
+  const items = applyStandingSwaps(
     template.items,
-    useAppSelector(selectStandingSwaps),
+    useAppSelector(selectUsableSwaps),
   );
   const exercises = items.map((item) => exerciseOf(item.exerciseId));
   const facts = [
