@@ -5,6 +5,7 @@ import {
   openLatestWorkout,
   saveFloorPress,
 } from "./support/progress";
+import { logSet, saveWorkout } from "./support/workout";
 
 test.beforeEach(async ({ page }) => {
   await page.clock.install({ time: CLOCK_START });
@@ -141,6 +142,21 @@ test.describe("a saved workout of 10 × 15 kg and 10 × 20 kg", () => {
     await getButton(page, "Start").click();
 
     await expect(getTextbox(page, "Weight")).toHaveValue("22.5");
+  });
+
+  test("a completed plan leaves Home", async ({ page }) => {
+    await getButton(page, "Plan next").click();
+    await getButton(page, "Done").click();
+    await getButton(page, "Back").click();
+    await getTab(page, "Home").click();
+    await page.getByTestId("home-workout").click();
+    await getButton(page, "Start").click();
+    await logSet(page);
+    await logSet(page);
+    await saveWorkout(page);
+
+    await expect(page.getByTestId("last-workout")).toContainText("450 kg");
+    await expect(page.getByTestId("home-workout")).toHaveCount(0);
   });
 
   test("Delete plan removes the plan from Home", async ({ page }) => {

@@ -1,14 +1,15 @@
+import type { MuscleGroup } from "../catalog/types";
 import type { Instant, LiveWorkout } from "../training/types";
 import { endOf } from "../training/workoutLife";
 import { changeWorkoutSets } from "./changeSets";
 import { creditChallenge } from "./enrollments";
 import { deletePlanPosition } from "./plans";
 import type { Sql } from "./sql";
-import { releasePlannedWeights } from "./templates";
 import { updateWorkout } from "./workouts";
 
 export interface Completion {
   now: Instant;
+  muscleGroup: MuscleGroup;
   healthSync: boolean;
   keepDayOpen: boolean;
 }
@@ -26,12 +27,13 @@ export async function markDiscarded(
 
 export async function markCompleted(
   sql: Sql,
-  { workout, plan, sets }: LiveWorkout,
-  { now, healthSync, keepDayOpen }: Completion,
+  { workout, sets }: LiveWorkout,
+  { now, muscleGroup, healthSync, keepDayOpen }: Completion,
 ): Promise<void> {
   await deletePlanPosition(sql, workout.id);
   await updateWorkout(sql, workout.id, {
     state: "completed",
+    muscleGroup,
     endedAt: endOf(workout, sets),
     healthSyncState: healthSync ? "pending" : "off",
   });
@@ -42,13 +44,4 @@ export async function markCompleted(
     "completion",
   );
   await creditChallenge(sql, completed, keepDayOpen);
-  // A repeat has the template's id but not its weights, so those still apply next time.
-  const isRepeat = plan.items.some(({ advice }) => advice === "repeat");
-  if (workout.templateId !== null && !isRepeat) {
-    await releasePlannedWeights(
-      sql,
-      workout.templateId,
-      sets.map((set) => set.exerciseId),
-    );
-  }
 }

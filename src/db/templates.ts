@@ -1,3 +1,4 @@
+import { findConsumedItems, type SavedWorkout } from "../training/planNext";
 import type { Template, TemplateItem } from "../training/types";
 import { groupBy } from "../utils/collections";
 import { IN_LIST, insertRows, type Sql } from "./sql";
@@ -79,15 +80,21 @@ export function writeTemplateOrder(
   );
 }
 
-/** Hands the exercises' planned weights over to the trainer, now that they were used. */
-export function releasePlannedWeights(
+/** Clears the planned weights of `templates` that `workout` consumed, so that the trainer suggests them. */
+export async function releasePlannedWeights(
   sql: Sql,
-  templateId: string,
-  exerciseIds: readonly string[],
+  templates: readonly Template[],
+  workout: SavedWorkout,
 ): Promise<void> {
-  return sql.run(
-    `UPDATE template_items SET weightKg = NULL, weightOnce = 0
-     WHERE templateId = ? AND weightOnce AND exerciseId ${IN_LIST}`,
-    [templateId, JSON.stringify(exerciseIds)],
-  );
+  for (const template of templates) {
+    const exerciseIds = findConsumedItems(template, workout).map(
+      (item) => item.exerciseId,
+    );
+    if (exerciseIds.length === 0) continue;
+    await sql.run(
+      `UPDATE template_items SET weightKg = NULL, weightOnce = 0
+       WHERE templateId = ? AND weightOnce AND exerciseId ${IN_LIST}`,
+      [template.id, JSON.stringify(exerciseIds)],
+    );
+  }
 }

@@ -1,5 +1,11 @@
-import type { DialSteps, Template, TemplateItem, Workout } from "./types";
-import { snapToDial, stepAbove } from "./weights";
+import type {
+  DialSteps,
+  NewSet,
+  Template,
+  TemplateItem,
+  Workout,
+} from "./types";
+import { snapToDial, stepAbove, weightKey } from "./weights";
 
 export interface RaisedItem extends TemplateItem {
   weightKg: number;
@@ -33,4 +39,33 @@ export function originOf(
   }
   if (challengeDay !== null) return `challenge:${challengeDay}`;
   return name === null ? `workout:${id}` : `name:${name}`;
+}
+
+/** Whether the template is a plan with a raised weight that has yet to be used. */
+export function isPendingPlan({ plannedFrom, items }: Template): boolean {
+  return plannedFrom !== null && items.some((item) => item.weightOnce);
+}
+
+export interface SavedWorkout {
+  /** The template that supplied its weights. */
+  templateId: string | null;
+  sets: readonly Pick<NewSet, "exerciseId" | "reps" | "weightKg">[];
+  /** Some planned sets were neither logged nor skipped. */
+  endedEarly: boolean;
+}
+
+/** Returns the items whose planned weight the workout used, skipped or, from any template, reached. */
+export function findConsumedItems(
+  template: Template,
+  { templateId, sets, endedEarly }: SavedWorkout,
+): TemplateItem[] {
+  return template.items.filter(({ exerciseId, weightKg, weightOnce }) => {
+    if (!weightOnce || weightKg === null) return false;
+    const exerciseSets = sets.filter((set) => set.exerciseId === exerciseId);
+    if (template.id === templateId)
+      return !endedEarly || exerciseSets.length > 0;
+    return exerciseSets.some(
+      (set) => set.reps > 0 && weightKey(set.weightKg) >= weightKey(weightKg),
+    );
+  });
 }

@@ -9,7 +9,7 @@ import { trainerItem } from "../../training/templates";
 import { deleteJournalSet, editJournalSet } from "../progress/journalThunks";
 import { deleteTemplate, saveTemplate, updateProfile } from "../setup/thunks";
 import { discardWorkout, saveWorkout } from "./lifeThunks";
-import { skipRest } from "./planThunks";
+import { addExercise, skipRest } from "./planThunks";
 import { selectHasLiveWorkout } from "./selectors";
 
 const ITEMS = [{ ...trainerItem("bench-press", 2), weightKg: 10 }];
@@ -206,5 +206,33 @@ describe("a workout's history", () => {
     const expectedHistory = await readHistory();
     await app.dispatch(thunk);
     expect(await readHistory()).toEqual(expectedHistory);
+  });
+});
+
+describe("a saved workout's muscle group", () => {
+  async function startEmptyWorkout(exerciseIds) {
+    await app.startWorkout([]);
+    for (const id of exerciseIds) await app.dispatch(addExercise(id));
+  }
+
+  async function saveAfterSets(setCount) {
+    for (let index = 0; index < setCount; index++) await app.logSet();
+    await app.dispatch(saveWorkout());
+    return readOnlyWorkout();
+  }
+
+  test("is that of its logged sets if it was started empty", async () => {
+    await startEmptyWorkout(["hammer-curl", "squat"]);
+    expect((await saveAfterSets(3)).muscleGroup).toBe("biceps");
+  });
+
+  test("is full body if it was started empty and mixes groups", async () => {
+    await startEmptyWorkout(["hammer-curl", "squat"]);
+    expect((await saveAfterSets(4)).muscleGroup).toBe("full_body");
+  });
+
+  test("stays full body for a challenge day that ended after one exercise", async () => {
+    await app.startWorkout({ kind: "challenge", day: 1 });
+    expect((await saveAfterSets(1)).muscleGroup).toBe("full_body");
   });
 });

@@ -2,14 +2,20 @@ import type { UnknownAction } from "@reduxjs/toolkit";
 import { markCompleted, markDiscarded } from "../../db/closeWorkout";
 import { readLiveWorkout, writePlan } from "../../db/plans";
 import { readTally } from "../../db/sensorTally";
+import { releasePlannedWeights } from "../../db/templates";
 import { insertWorkouts, updateWorkout } from "../../db/workouts";
 import { newPlan } from "../../training/plan";
 import { hasExpired, newWorkout } from "../../training/workoutLife";
 import { historyChanged } from "../reads";
-import { selectEnrollment, selectProfile } from "../setup/selectors";
+import {
+  selectEnrollment,
+  selectOwnTemplates,
+  selectProfile,
+} from "../setup/selectors";
 import { setupChanged } from "../setup/slice";
 import { readSetup } from "../setup/thunks";
 import type { AppThunk } from "../types";
+import { selectMuscleGroup } from "./muscleGroup";
 import { readSuggestions, type Outline } from "./outline";
 import { adjustRestToClock } from "./planThunks";
 import { selectHasLiveWorkout } from "./selectors";
@@ -89,14 +95,23 @@ async function discard({ sql, live, now }: Step): Promise<UnknownAction[]> {
   return [workoutClosed({ workoutId, state: "discarded" }), historyChanged()];
 }
 
-async function finish(
+async function finishWorkout(
   context: Step,
   keepDayOpen: boolean,
 ): Promise<UnknownAction[]> {
   const { sql, live, state, now } = context;
-  if (live.sets.length === 0) return discard(context);
+  const { workout, plan, sets } = live;
+  if (sets.length === 0) return discard(context);
   const { healthSync } = selectProfile(state);
-  await markCompleted(sql, live, { now, healthSync, keepDayOpen });
+  const muscleGroup = selectMuscleGroup(state, workout, sets);
+  await markCompleted(sql, live, { now, muscleGroup, healthSync, keepDayOpen });
+  // A repeat has the template's id but not its weights.
+  const isRepeat = plan.items.some(({ advice }) => advice === "repeat");
+  await releasePlannedWeights(sql, selectOwnTemplates(state), {
+    templateId: isRepeat ? null : workout.templateId,
+    sets,
+    endedEarly: plan.currentItemId !== null,
+  });
   return [
     setupChanged(await readSetup(sql, ["enrollment", "templates"])),
     workoutClosed({ workoutId: live.workout.id, state: "completed" }),
@@ -108,7 +123,7 @@ async function finish(
 export function saveWorkout({
   keepDayOpen = false,
 }: { keepDayOpen?: boolean } = {}): AppThunk {
-  return step((context) => finish(context, keepDayOpen));
+  return step((context) => finishWorkout(context, keepDayOpen));
 }
 
 export function discardWorkout(): AppThunk {
@@ -117,6 +132,8 @@ export function discardWorkout(): AppThunk {
 
 export function closeExpiredWorkout(): AppThunk {
   return step(async (context) =>
-    hasExpired(context.live.workout, context.now) ? finish(context, false) : [],
+    hasExpired(context.live.workout, context.now)
+      ? finishWorkout(context, false)
+      : [],
   );
 }

@@ -8,6 +8,7 @@ import { IconButton, Screen, SectionHeading } from "../../../components";
 import { useAppSelector } from "../../../store/hooks";
 import { selectOwnTemplates } from "../../../store/setup/selectors";
 import { space } from "../../../theme";
+import { isPendingPlan } from "../../../training/planNext";
 import type { Template } from "../../../training/types";
 import { WorkoutCard } from "../muscleGroups/WorkoutCard";
 import { PairingPrompt } from "../pairing/PairingPrompt";
@@ -66,10 +67,7 @@ export function Home(): ReactElement {
       <Hero />
       <PairingPrompt />
       <Tiles />
-      <Shelf
-        title={t("planned")}
-        templates={own.filter(({ plannedFrom }) => plannedFrom)}
-      />
+      <Shelf title={t("planned")} templates={own.filter(isPendingPlan)} />
       <LastWorkoutCard />
       <Shelf
         title={t("myWorkouts")}
