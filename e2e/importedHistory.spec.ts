@@ -69,11 +69,34 @@ test.describe("a workout that is heavier than the dial", () => {
     await expect(lightSet).toContainText("10 × 40 kg");
   });
 
-  test("is planned at the dial's top step", async ({ page }) => {
+  test("limits a typed weight to what its CSV export can import", async ({
+    page,
+  }) => {
+    const heavySet = page.getByTestId("set-row").nth(1);
+    await heavySet.click();
+    await getTextbox(page, "Weight").fill("8080");
+    await getButton(page, "Save").click();
+
+    await expect(heavySet).toContainText("5 × 5,000 kg");
+  });
+
+  test("is repeated with weights that ignore the dial", async ({ page }) => {
+    await getButton(page, "Repeat").click();
+    await getButton(page, "Start").click();
+    const weightField = getTextbox(page, "Weight");
+    await expect(weightField).toHaveValue("80");
+    await weightField.fill("101");
+    await weightField.blur();
+    await getButton(page, /heavier/i).click();
+
+    await expect(weightField).toHaveValue("103.5");
+  });
+
+  test("is planned one plate increment heavier", async ({ page }) => {
     await getButton(page, "Plan next").click();
 
     await expect(page.getByTestId("planned-exercise").first()).toContainText(
-      "80 kg → 25 kg",
+      "80 kg → 82.5 kg",
     );
   });
 

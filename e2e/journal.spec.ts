@@ -5,7 +5,7 @@ import {
   openLatestWorkout,
   saveFloorPress,
 } from "./support/progress";
-import { logSet, saveWorkout } from "./support/workout";
+import { playToSummary, saveWorkout } from "./support/workout";
 
 test.beforeEach(async ({ page }) => {
   await page.clock.install({ time: CLOCK_START });
@@ -151,8 +151,7 @@ test.describe("a saved workout of 10 × 15 kg and 10 × 20 kg", () => {
     await getTab(page, "Home").click();
     await page.getByTestId("home-workout").click();
     await getButton(page, "Start").click();
-    await logSet(page);
-    await logSet(page);
+    await playToSummary(page);
     await saveWorkout(page);
 
     await expect(page.getByTestId("last-workout")).toContainText("450 kg");

@@ -3,8 +3,8 @@ import { bundledFacts } from "./exercises";
 import { muscleIntensity } from "./muscles";
 import { LEVELS, MUSCLES, type ExerciseFacts } from "./types";
 
-/** By the number of levels that an alternative is harder. The last exceeds any similarity score. */
-const DIFFICULTY_PENALTIES = [0, 1, 100];
+/** For an alternative that is two levels harder. It exceeds any similarity score. */
+const TOO_HARD_PENALTY = 100;
 
 /** From 0, for no muscle in common, to 1. */
 function sharedWork(a: ExerciseFacts, b: ExerciseFacts): number {
@@ -34,7 +34,7 @@ function scoreSimilarity(
     3 * Number(other.pattern === original.pattern) +
     0.5 * sharedWords(original, other) +
     Number(other.perSide === original.perSide) -
-    DIFFICULTY_PENALTIES[Math.max(0, levelsHarder)]
+    (levelsHarder >= 2 ? TOO_HARD_PENALTY : Math.max(0, levelsHarder))
   );
 }
 

@@ -7,6 +7,7 @@ import { coachByVoice } from "./cues/voiceCoach";
 import { syncHealth } from "./health/worker";
 import { followDumbbell, storeTally } from "./sensor/listeners";
 import { refreshAfterEdit } from "./progress/refreshAfterEdit";
+import { refreshOwnMaxWeights } from "./setup/freeWeights";
 import { mirrorFlags } from "./setup/mirrorFlags";
 import type { Listen } from "./types";
 import { refreshRecordReads } from "./workout/refreshRecordReads";
@@ -25,4 +26,5 @@ export const LISTENERS: readonly ((listen: Listen) => void)[] = [
   mirrorFlags,
   refreshRecordReads,
   refreshAfterEdit,
+  refreshOwnMaxWeights,
 ];

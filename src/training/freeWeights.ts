@@ -1,17 +1,27 @@
 import type { Units } from "../catalog/types";
-import type { DialSteps, Lift } from "./types";
+import { WEIGHT_KG } from "./limits";
+import type { DialSteps } from "./types";
 import { toKg, weightKey } from "./weights";
 
 const PLATE_INCREMENT: Record<Units, number> = { kg: 2.5, lb: 5 };
+/** The largest increase that the trainer suggests. */
+const MAX_STEPS_UP = 2;
 
-/** Whether any of `sets` is heavier than the top step of `dial`, as imported barbell sets are. */
-export function exceedsDial(sets: readonly Lift[], dial: DialSteps): boolean {
-  const topKey = weightKey(Math.max(...dial));
-  return sets.some(({ weightKg }) => weightKey(weightKg) > topKey);
+/** Whether `weightKg` is heavier than every step of `dial`, as an imported barbell set is. */
+export function exceedsDial(weightKg: number, dial: DialSteps): boolean {
+  return weightKey(weightKg) > weightKey(Math.max(...dial));
 }
 
-/** One plate increment below and above `weightKg`, in kilograms and never negative. */
+/** Returns 0, then the weights whole plate increments from `weightKg`, up to `MAX_STEPS_UP` above it. */
 export function getPlateSteps(weightKg: number, units: Units): DialSteps {
   const incrementKg = toKg(PLATE_INCREMENT[units], units);
-  return [Math.max(0, weightKg - incrementKg), weightKg + incrementKg];
+  const lighterCount = Math.floor(weightKg / incrementKg);
+  const steps = Array.from(
+    { length: lighterCount + 1 + MAX_STEPS_UP },
+    (_, index) => weightKg + (index - lighterCount) * incrementKg,
+  );
+  return [
+    0,
+    ...steps.filter((step) => weightKey(step) > 0 && step <= WEIGHT_KG.max),
+  ];
 }

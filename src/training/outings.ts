@@ -57,27 +57,31 @@ function findMostFrequentWeight(
   return weightKg;
 }
 
-/** Returns the sets at the working weight: the most frequent one, not counting back-off sets. */
-export function getWorkingSets(outing: OutingSets): Lift[] {
-  const workingKg = findMostFrequentWeight(
+/** Returns the most frequent weight, not counting back-off sets, with the reps of every set at it. */
+export function getWorkingWeight(outing: OutingSets): {
+  weightKg: number;
+  repCounts: number[];
+} {
+  const weightKg = findMostFrequentWeight(
     excludeBackOffSets(outing),
     getRequiredReps(outing.targets),
   );
-  return outing.sets.filter((set) => isSameWeight(set.weightKg, workingKg));
+  const repCounts = outing.sets
+    .filter((set) => isSameWeight(set.weightKg, weightKg))
+    .map((set) => set.reps);
+  return { weightKg, repCounts };
 }
 
 /** Only the first `targets.targetSets` sets at the working weight can cause a miss. */
 export function evaluateOuting({ targets, sets }: Outing): OutingResult {
   const requiredReps = getRequiredReps(targets);
-  const working = getWorkingSets({
+  const working = getWorkingWeight({
     targets,
     // An imported set with 0 reps was not performed.
     sets: targets ? sets : sets.filter((set) => set.reps > 0),
   });
-  const { weightKg } = working[0];
-  const repCounts = working
-    .slice(0, targets?.targetSets)
-    .map((set) => set.reps);
+  const { weightKg } = working;
+  const repCounts = working.repCounts.slice(0, targets?.targetSets);
   const reps = sumBy(repCounts, (count) => count) / repCounts.length;
   const minReps = Math.min(...repCounts);
   const missed = minReps < requiredReps;

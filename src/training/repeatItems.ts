@@ -1,9 +1,12 @@
 import { groupBy, sumBy } from "../utils/collections";
 import { clamp, TARGET_REPS, TARGET_SETS } from "./limits";
-import { excludeBackOffSets, getRequiredReps, getWorkingSets } from "./outings";
+import {
+  excludeBackOffSets,
+  getRequiredReps,
+  getWorkingWeight,
+} from "./outings";
 import { wasStartedEmpty } from "./plan";
 import type {
-  Lift,
   LoggedSet,
   Outing,
   PlanItem,
@@ -29,15 +32,15 @@ function getTargets(
   planItems: readonly PlanItem[],
 ): Outing["targets"] {
   const items = planItems.filter((item) => item.exerciseId === exerciseId);
-  if (items.length === 0) return null;
-  return { ...items[0], targetSets: sumBy(items, (item) => item.targetSets) };
+  const [firstItem] = items;
+  if (!firstItem) return null;
+  return { ...firstItem, targetSets: sumBy(items, (item) => item.targetSets) };
 }
 
 function chooseTargetReps(
-  workingSets: readonly Lift[],
+  repCounts: readonly number[],
   targets: Outing["targets"],
 ): number {
-  const repCounts = workingSets.map((set) => set.reps);
   const shortfall = getRequiredReps(targets) - Math.max(...repCounts);
   return targets && shortfall <= NEAR_MISS_REPS
     ? targets.baseReps
@@ -60,7 +63,7 @@ export function getRepeatItems(
         exerciseSets,
         (set) => set.type === "working",
       );
-      const workingSets = getWorkingSets({
+      const { weightKg, repCounts } = getWorkingWeight({
         targets,
         sets: preferSets(countedSets, (set) => set.reps > 0),
       });
@@ -71,8 +74,8 @@ export function getRepeatItems(
       return {
         exerciseId,
         targetSets: clamp(setCount, TARGET_SETS),
-        targetReps: chooseTargetReps(workingSets, targets),
-        weightKg: workingSets[0].weightKg,
+        targetReps: chooseTargetReps(repCounts, targets),
+        weightKg,
         weightOnce: false,
       };
     },

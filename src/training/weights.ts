@@ -61,13 +61,20 @@ export function stepBelow(
   return steps.findLast((step) => weightKey(step) < weightKey(weightKg));
 }
 
+/** Snaps `weightKg` to `steps`, or with `ignoresDial` only clamps it to `WEIGHT_KG`. */
+export function constrainWeight(
+  weightKg: number,
+  steps: DialSteps,
+  ignoresDial: boolean,
+): number {
+  return ignoresDial ? clamp(weightKg, WEIGHT_KG) : snapToDial(weightKg, steps);
+}
+
 /** Snaps `typedKg` to `steps` if `loggedKg` is one of them, and otherwise clamps it to `WEIGHT_KG`. */
 export function correctedWeight(
   typedKg: number,
   loggedKg: number,
   steps: DialSteps,
 ): number {
-  return isOnDial(loggedKg, steps)
-    ? snapToDial(typedKg, steps)
-    : clamp(typedKg, WEIGHT_KG);
+  return constrainWeight(typedKg, steps, !isOnDial(loggedKg, steps));
 }

@@ -2,8 +2,10 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../hooks/useFormat";
 import { useAppSelector } from "../../store/hooks";
+import { selectFreeWeightIds } from "../../store/setup/freeWeights";
 import { selectDial, selectExerciseOf } from "../../store/setup/selectors";
 import { exceedsDial, getPlateSteps } from "../../training/freeWeights";
+import { clamp, WEIGHT_KG } from "../../training/limits";
 import type { Lift, LoggedSet } from "../../training/types";
 import { correctedWeight, stepsFor } from "../../training/weights";
 import { Button } from "../Button";
@@ -34,7 +36,9 @@ export function SetEditorSheet({
   const exercise = useAppSelector(selectExerciseOf)(set.exerciseId);
   const steps = stepsFor(exercise, useAppSelector(selectDial));
   const { units } = useFormat();
-  const ignoresDial = exceedsDial(exerciseSets, steps);
+  const ignoresDial =
+    useAppSelector(selectFreeWeightIds).has(exercise.id) ||
+    exerciseSets.some(({ weightKg }) => exceedsDial(weightKg, steps));
   const [lift, setLift] = useState<Lift>({
     reps: set.reps,
     weightKg: set.weightKg,
@@ -69,7 +73,9 @@ export function SetEditorSheet({
         }
         repsHint={exercise.perSide ? t("perSide") : undefined}
         snap={(typedKg) =>
-          ignoresDial ? typedKg : correctedWeight(typedKg, set.weightKg, steps)
+          ignoresDial
+            ? clamp(typedKg, WEIGHT_KG)
+            : correctedWeight(typedKg, set.weightKg, steps)
         }
         onChange={(change) => setLift((earlier) => ({ ...earlier, ...change }))}
       />

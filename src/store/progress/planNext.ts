@@ -1,12 +1,18 @@
 import { readPlanItems } from "../../db/plans";
 import type { WorkoutWithSets } from "../../db/storedTotals";
+import { getPlateSteps } from "../../training/freeWeights";
 import {
   originOf,
   raiseOneStep,
   type RaisedItem,
 } from "../../training/planNext";
 import { getRepeatItems } from "../../training/repeatItems";
-import { selectDial, selectOwnTemplates } from "../setup/selectors";
+import { selectFreeWeightIds } from "../setup/freeWeights";
+import {
+  selectDial,
+  selectOwnTemplates,
+  selectUnits,
+} from "../setup/selectors";
 import { saveTemplate } from "../setup/thunks";
 import type { AppThunk } from "../types";
 
@@ -16,7 +22,7 @@ export interface NextPlan {
   replacesEarlier: boolean;
 }
 
-/** Saves the workout as a template with each exercise one dial step heavier. */
+/** Saves the workout as a template with each exercise one dial step or plate increment heavier. */
 export function planNext(
   { workout, sets }: WorkoutWithSets,
   name: string,
@@ -24,8 +30,15 @@ export function planNext(
   return async (dispatch, getState, { db, services }) => {
     const planItems = await db.read((sql) => readPlanItems(sql, workout.id));
     const dial = selectDial(getState());
+    const units = selectUnits(getState());
+    const freeWeightIds = selectFreeWeightIds(getState());
     const items = getRepeatItems(workout, sets, planItems).map((item) =>
-      raiseOneStep(item, dial),
+      raiseOneStep(
+        item,
+        freeWeightIds.has(item.exerciseId)
+          ? getPlateSteps(item.weightKg, units)
+          : dial,
+      ),
     );
     const templates = selectOwnTemplates(getState());
     const plannedFrom = originOf(workout, templates);

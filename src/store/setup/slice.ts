@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { Language } from "../../catalog/types";
+import type { MaxWeight } from "../../db/ownMaxWeights";
 import type { PairedDevice } from "../../db/pairedDevice";
 import type { OwnDial } from "../../db/profile";
 import type { StandingSwaps } from "../../training/templates";
@@ -16,6 +17,7 @@ export interface Setup {
   ownDials: OwnDial[];
   pairedDevice: PairedDevice | null;
   ownExercises: OwnExercise[];
+  ownMaxWeights: MaxWeight[];
   exerciseNotes: Record<string, string>;
   standingSwaps: StandingSwaps;
   templates: Template[];
@@ -33,6 +35,7 @@ const initialState: SetupState = {
   ownDials: [],
   pairedDevice: null,
   ownExercises: [],
+  ownMaxWeights: [],
   exerciseNotes: {},
   standingSwaps: {},
   templates: [],

@@ -2,6 +2,7 @@ import type { DumbbellModel, Units } from "../../catalog/types";
 import { readLatestEnrollment } from "../../db/enrollments";
 import { readExerciseNotes, writeExerciseNote } from "../../db/exerciseNotes";
 import { readOwnExercises } from "../../db/ownExercises";
+import { readOwnMaxWeights } from "../../db/ownMaxWeights";
 import { readPairedDevice } from "../../db/pairedDevice";
 import {
   readOwnDials,
@@ -33,6 +34,7 @@ const READERS: { [Part in keyof Setup]: (sql: Sql) => Promise<Setup[Part]> } = {
   ownDials: readOwnDials,
   pairedDevice: readPairedDevice,
   ownExercises: readOwnExercises,
+  ownMaxWeights: readOwnMaxWeights,
   exerciseNotes: readExerciseNotes,
   standingSwaps: readStandingSwaps,
   templates: readTemplates,

@@ -17,13 +17,16 @@ import type {
   NewRecord,
   SetValues,
 } from "../../training/types";
-import { snapToDial, stepsFor } from "../../training/weights";
+import { constrainWeight, stepsFor } from "../../training/weights";
 import { selectLiveDialKg } from "../sensor/selectors";
+import { selectFreeWeightIds } from "../setup/freeWeights";
 import { selectDial, selectExerciseOf } from "../setup/selectors";
 import type { RootState } from "../types";
 
 export interface SetToDo extends CurrentSet {
   exercise: Exercise;
+  /** The exercise is not done with the dumbbell, so neither snapping nor the sensor applies. */
+  isFreeWeight: boolean;
   /** The weights that this exercise allows on the user's dial. */
   steps: DialSteps;
   plannedKg: number;
@@ -44,19 +47,16 @@ export function selectRestDeadline(state: RootState): Instant | null {
 /** The set being done, or during rest the one that comes next. */
 export const selectSetToDo: (state: RootState) => SetToDo | null =
   createSelector(
-    [selectLiveWorkout, selectExerciseOf, selectDial],
-    (live, exerciseOf, dial) => {
+    [selectLiveWorkout, selectExerciseOf, selectDial, selectFreeWeightIds],
+    (live, exerciseOf, dial, freeWeightIds) => {
       const set = live && currentSet(live);
       if (!set) return null;
       const exercise = exerciseOf(set.item.exerciseId);
       const steps = stepsFor(exercise, dial);
+      const isFreeWeight = freeWeightIds.has(exercise.id);
       // Snapped on use, since the units or the model may have changed since planning.
-      return {
-        ...set,
-        exercise,
-        steps,
-        plannedKg: snapToDial(set.item.weightKg, steps),
-      };
+      const plannedKg = constrainWeight(set.item.weightKg, steps, isFreeWeight);
+      return { ...set, exercise, isFreeWeight, steps, plannedKg };
     },
   );
 
@@ -74,7 +74,7 @@ export const selectTally: (state: RootState) => Tally | null = createSelector(
   ],
   (set, stored, entered, dialKg) => {
     if (stored) return stored;
-    if (!set || dialKg === null) return null;
+    if (!set || set.isFreeWeight || dialKg === null) return null;
     if ((entered.weightKg ?? set.plannedKg) === 0) return null;
     return withEntered(newTally(set.slot, dialKg), entered, set.exercise);
   },
@@ -98,12 +98,16 @@ export const selectEntry: (state: RootState) => SetValues | null =
     [selectSetToDo, selectEntered, selectTally, selectCountingTally],
     (set, entered, tally, counting): SetValues | null => {
       if (!set) return null;
-      const { exercise, item, steps, plannedKg } = set;
+      const { exercise, item, isFreeWeight, steps, plannedKg } = set;
       if (counting) return sensedValues(counting, exercise);
       if (tally) return unsensedValues(tally, exercise, item.targetReps, steps);
       return {
         reps: entered.reps ?? item.targetReps,
-        weightKg: snapToDial(entered.weightKg ?? plannedKg, steps),
+        weightKg: constrainWeight(
+          entered.weightKg ?? plannedKg,
+          steps,
+          isFreeWeight,
+        ),
         source: "manual",
       };
     },

@@ -3,17 +3,22 @@ import type { Sql } from "../../db/sql";
 import { readStartTimesSince } from "../../db/workouts";
 import { EXERCISE_BREAK } from "../../training/breaks";
 import { localDayAt } from "../../training/dates";
+import { getPlateSteps } from "../../training/freeWeights";
+import { evaluateOuting } from "../../training/outings";
 import { suggest, type Lifter } from "../../training/progression";
 import type {
+  DialSteps,
   Instant,
   Outing,
   PlannedExercise,
   TemplateItem,
 } from "../../training/types";
+import { selectFreeWeightIds } from "../setup/freeWeights";
 import {
   selectDial,
   selectExerciseOf,
   selectProfile,
+  selectUnits,
 } from "../setup/selectors";
 import type { RootState } from "../types";
 
@@ -22,7 +27,7 @@ export interface Suggested extends PlannedExercise {
   lastTime: Outing | null;
 }
 
-/** Reads the history of these exercises, and returns a trainer who can plan them. */
+/** Reads the history of `exerciseIds`, and returns a function that plans an item of one of them. */
 export async function readTrainer(
   sql: Sql,
   state: RootState,
@@ -34,17 +39,30 @@ export async function readTrainer(
     readStartTimesSince(sql, localDayAt(now - EXERCISE_BREAK)),
   ]);
   const exerciseOf = selectExerciseOf(state);
-  const lifter: Lifter = {
-    dial: selectDial(state),
-    experience: selectProfile(state).experience,
-    recentWorkouts,
-    now,
-  };
+  const { experience } = selectProfile(state);
+  const freeWeightIds = selectFreeWeightIds(state);
+
+  function getSteps(item: TemplateItem, lastTime: Outing | null): DialSteps {
+    if (!freeWeightIds.has(item.exerciseId)) return selectDial(state);
+    const baseKg =
+      item.weightKg ?? (lastTime && evaluateOuting(lastTime).weightKg);
+    return baseKg === null
+      ? selectDial(state)
+      : getPlateSteps(baseKg, selectUnits(state));
+  }
+
   return (item) => {
     const history = outings[item.exerciseId] ?? [];
+    const lastTime = history[0] ?? null;
+    const lifter: Lifter = {
+      dial: getSteps(item, lastTime),
+      experience,
+      recentWorkouts,
+      now,
+    };
     return {
       ...suggest(item, exerciseOf(item.exerciseId), history, lifter),
-      lastTime: history[0] ?? null,
+      lastTime,
     };
   };
 }

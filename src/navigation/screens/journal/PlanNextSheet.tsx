@@ -10,7 +10,7 @@ import { useAppSelector } from "../../../store/hooks";
 import type { NextPlan } from "../../../store/progress/planNext";
 import { selectExerciseOf } from "../../../store/setup/selectors";
 import { deleteTemplate } from "../../../store/setup/thunks";
-import { space } from "../../../theme";
+import { LIMITED_FONT_SCALE, space } from "../../../theme";
 import type { RaisedItem } from "../../../training/planNext";
 import type { Workout } from "../../../training/types";
 import { isSameWeight } from "../../../training/weights";
@@ -29,7 +29,9 @@ function PlannedExercise({
     <View accessible testID="planned-exercise" style={styles.row}>
       <ExerciseThumbnail exercise={exercise} size={48} />
       <View style={styles.details}>
-        <Text variant="labelSmall">{exercise.name}</Text>
+        <Text variant="labelSmall" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+          {exercise.name}
+        </Text>
         <View style={styles.change}>
           <Text variant="bodySmall" tone="muted">
             {isChanged && `${format.weight(lastKg)} → `}

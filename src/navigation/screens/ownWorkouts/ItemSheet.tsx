@@ -14,11 +14,21 @@ import {
 } from "../../../components";
 import { SwapSheet } from "../../../components/exercise";
 import { useAppSelector } from "../../../store/hooks";
-import { selectDial, selectExerciseOf } from "../../../store/setup/selectors";
+import { selectFreeWeightIds } from "../../../store/setup/freeWeights";
+import {
+  selectDial,
+  selectExerciseOf,
+  selectUnits,
+} from "../../../store/setup/selectors";
+import { getPlateSteps } from "../../../training/freeWeights";
 import { TARGET_REPS, TARGET_SETS } from "../../../training/limits";
 import { swapped } from "../../../training/templates";
 import type { TemplateItem } from "../../../training/types";
-import { snapToDial, stepsFor } from "../../../training/weights";
+import {
+  constrainWeight,
+  snapToDial,
+  stepsFor,
+} from "../../../training/weights";
 
 interface ItemSheetProps {
   item: TemplateItem;
@@ -38,6 +48,8 @@ export function ItemSheet({
   const { t } = useTranslation(["ownWorkouts", "common"]);
   const exercise = useAppSelector(selectExerciseOf)(item.exerciseId);
   const steps = stepsFor(exercise, useAppSelector(selectDial));
+  const units = useAppSelector(selectUnits);
+  const isFreeWeight = useAppSelector(selectFreeWeightIds).has(exercise.id);
   const [isSwapping, setIsSwapping] = useState(false);
   const change = (patch: Partial<TemplateItem>): void =>
     onChange({ ...item, ...patch });
@@ -71,8 +83,9 @@ export function ItemSheet({
       />
       {item.weightKg !== null && (
         <WeightStepper
-          steps={steps}
-          hint={t("perDumbbell")}
+          steps={isFreeWeight ? getPlateSteps(item.weightKg, units) : steps}
+          snap={(typedKg) => constrainWeight(typedKg, steps, isFreeWeight)}
+          hint={isFreeWeight ? undefined : t("perDumbbell")}
           value={item.weightKg}
           onChange={(weightKg) => change({ weightKg })}
         />

@@ -9,7 +9,7 @@ import { ExerciseThumbnail } from "../../../components/exercise/ExerciseThumbnai
 import { useFormat } from "../../../hooks/useFormat";
 import { reasonFor } from "../../../i18n/reason";
 import type { Suggested } from "../../../store/workout/trainer";
-import { space } from "../../../theme";
+import { LIMITED_FONT_SCALE, space } from "../../../theme";
 
 interface PreviewRowProps {
   exercise: Exercise;
@@ -36,7 +36,9 @@ export function PreviewRow({
       >
         <ExerciseThumbnail exercise={exercise} size={60} />
         <View style={styles.words}>
-          <Text variant="labelSmall">{exercise.name}</Text>
+          <Text variant="labelSmall" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+            {exercise.name}
+          </Text>
           <Text variant="bodySmall">
             {targetSets} × {targetReps}
             {exercise.perSide && ` ${t("sets:perSide")}`} ·{" "}
