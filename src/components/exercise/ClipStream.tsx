@@ -1,4 +1,5 @@
 import { Image } from "expo-image";
+import { VideoView } from "expo-video";
 import Pause from "lucide-react-native/icons/pause";
 import Play from "lucide-react-native/icons/play";
 import VideoOff from "lucide-react-native/icons/video-off";
@@ -10,10 +11,9 @@ import { thumbnailOf } from "../../catalog/thumbnails";
 import type { Exercise } from "../../catalog/types";
 import { useServices } from "../../hooks/useServices";
 import { radius, space, stroke, useTheme } from "../../theme";
-import { Deferred } from "../Deferred";
 import { Icon } from "../Icon";
 import { Touchable } from "../Touchable";
-import { LoopingVideo } from "./LoopingVideo";
+import { useLoopingPlayer } from "./useLoopingPlayer";
 
 /** With no first frame by then, the stream shows as unavailable. A later frame still plays. */
 const FIRST_FRAME_TIMEOUT_MS = 8000;
@@ -41,8 +41,11 @@ export function ClipStream({
   const [paused, setPaused] = useState(useReducedMotion());
   const [hasFrame, setHasFrame] = useState(false);
   const [hasTimedOut, setHasTimedOut] = useState(false);
-  const [hasError, setHasError] = useState(false);
-  const isUnavailable = hasError || (hasTimedOut && !hasFrame);
+  const { player, status } = useLoopingPlayer(
+    clips.urlOf(path),
+    inView && !paused,
+  );
+  const isUnavailable = status === "error" || (hasTimedOut && !hasFrame);
   const showsClip = hasFrame && !isUnavailable;
   const state = isUnavailable ? "unavailable" : paused ? "paused" : "playing";
 
@@ -66,15 +69,17 @@ export function ClipStream({
       style={StyleSheet.absoluteFill}
     >
       <View aria-hidden style={styles.layers}>
-        <Deferred>
-          <LoopingVideo
-            url={clips.urlOf(path)}
-            shouldPlay={inView && !paused}
-            onFirstFrame={() => setHasFrame(true)}
-            onErrorChange={setHasError}
-            style={styles.clip}
-          />
-        </Deferred>
+        <VideoView
+          player={player}
+          contentFit="contain"
+          nativeControls={false}
+          playsInline
+          allowsVideoFrameAnalysis={false}
+          // Android's default surface ignores rounded corners and screen transitions.
+          surfaceType="textureView"
+          onFirstFrameRender={() => setHasFrame(true)}
+          style={styles.clip}
+        />
         {!showsClip && (
           <View
             testID="exercise-still"
