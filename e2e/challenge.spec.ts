@@ -76,6 +76,26 @@ test("a day ended early can be kept open", async ({ page }) => {
   await expect(getButton(page, "Start day 1")).toBeVisible();
 });
 
+test("starting an unfinished day again leaves its result to the new workout", async ({
+  page,
+}) => {
+  await startCurrentDay(page);
+  await logSet(page, { reps: 10, weight: 20 });
+  await getButton(page, "Minimize").click();
+  await getButton(page, "6-Week Challenge").click();
+  await page.getByTestId("challenge-day-1").click();
+  await getButton(page, "Start").click();
+  await getButton(page, "Finish it and start this one").click();
+
+  await logSet(page, { reps: 10, weight: 30 });
+  await endWorkout(page);
+  await saveWorkout(page);
+  await getButton(page, "6-Week Challenge").click();
+  await expect(page.getByTestId("challenge-day-1")).toContainText(
+    "1 set · 300 lb",
+  );
+});
+
 test("training on consecutive days gets advice but no lock", async ({
   page,
 }) => {

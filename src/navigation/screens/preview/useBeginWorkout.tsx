@@ -14,6 +14,7 @@ import {
 } from "../../../store/workout/lifeThunks";
 import type { Outline } from "../../../store/workout/outline";
 import { selectLiveWorkout } from "../../../store/workout/selectors";
+import type { LiveWorkout } from "../../../training/types";
 
 interface BeginWorkout {
   begin: (outline: Outline) => void;
@@ -53,6 +54,17 @@ export function useBeginWorkout(): BeginWorkout {
     if (await write(startWorkout(outline))) openPlayer();
   }
 
+  function finishAndStart(
+    { workout, plan }: LiveWorkout,
+    outline: Outline,
+  ): Promise<void> {
+    // When an unfinished challenge day is started again, the new workout completes it.
+    const keepDayOpen =
+      workout.challengeDay === outline.challengeDay &&
+      plan.currentItemId !== null;
+    return start(outline, saveWorkout({ keepDayOpen }));
+  }
+
   async function discardAndStart(outline: Outline): Promise<void> {
     const agreed =
       live?.sets.length === 0 ||
@@ -81,7 +93,7 @@ export function useBeginWorkout(): BeginWorkout {
             ? [
                 {
                   label: t("conflict.finish"),
-                  onPress: () => void start(waiting, saveWorkout()),
+                  onPress: () => void finishAndStart(live, waiting),
                 },
               ]
             : []),
