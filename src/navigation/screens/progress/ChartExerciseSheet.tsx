@@ -7,6 +7,7 @@ import { useFormat } from "../../../hooks/useFormat";
 import { useAppSelector } from "../../../store/hooks";
 import { selectExerciseOf } from "../../../store/setup/selectors";
 import type { ExerciseActivity } from "../../../training/balance";
+import type { LocalDay } from "../../../training/types";
 
 interface ChartExerciseSheetProps {
   activity: readonly ExerciseActivity[];
@@ -26,6 +27,15 @@ export function ChartExerciseSheet({
   const format = useFormat();
   const getExercise = useAppSelector(selectExerciseOf);
   const [query, setQuery] = useState("");
+
+  /** Marks own exercises, since an imported one can have a bundled one's name. */
+  function formatHint(exerciseId: string, lastDay: LocalDay): string {
+    const day = format.day(lastDay);
+    return getExercise(exerciseId).bundled
+      ? day
+      : `${t("exercise:own")} · ${day}`;
+  }
+
   return (
     <Sheet tall title={t("chooseExercise")} onClose={onClose}>
       <SearchField
@@ -41,7 +51,7 @@ export function ChartExerciseSheet({
         renderItem={({ item: { exerciseId, lastDay } }) => (
           <TickRow
             label={getExercise(exerciseId).name}
-            hint={format.day(lastDay)}
+            hint={formatHint(exerciseId, lastDay)}
             selected={exerciseId === selectedId}
             onPress={() => {
               onSelect(exerciseId);
