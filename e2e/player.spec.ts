@@ -28,6 +28,24 @@ test.describe("in the Player", () => {
     await expect(getTextbox(page, "Reps")).toHaveValue("9");
   });
 
+  test("typed reps above the limit are logged as 100", async ({ page }) => {
+    await logSet(page, { reps: 150, weight: 20 });
+    await expect(page.getByTestId("done-set")).toHaveAccessibleName(
+      /100 × 20 lb/,
+    );
+  });
+
+  test("an empty or unreadable weight keeps the earlier value", async ({
+    page,
+  }) => {
+    const weightInput = getTextbox(page, "Weight");
+    for (const text of ["22,5", "", "abc"]) {
+      await weightInput.fill(text);
+      await weightInput.blur();
+      await expect(weightInput).toHaveValue("22.5");
+    }
+  });
+
   test("the next set keeps the weight used and returns to the target reps", async ({
     page,
   }) => {
