@@ -13,6 +13,7 @@ import { updateProfile } from "../setup/thunks";
 import { deleteAllData } from "../wipe";
 import { discardWorkout } from "../workout/lifeThunks";
 import { enterValues } from "../workout/setThunks";
+import { selectTargetWeightKg } from "./playerStatus";
 import {
   selectConnectionStatus,
   selectIsBatteryLow,
@@ -38,6 +39,23 @@ describe("a lost connection", () => {
       weightKg: 15,
       source: "manual",
     });
+  });
+
+  test("keeps the target weight that the user dialed during a set", async () => {
+    const app = await startPairedWorkout();
+    await app.performReps(5);
+    await app.setDial(7.5);
+    await app.dropConnection();
+    expect(app.select(selectTargetWeightKg)).toBe(7.5);
+  });
+
+  test("keeps the target weight that the user dialed during a rest", async () => {
+    const app = await startPairedWorkout();
+    await app.performReps(10);
+    await app.completeSet();
+    await app.setDial(12.5);
+    await app.dropConnection();
+    expect(app.select(selectTargetWeightKg)).toBe(12.5);
   });
 
   test("lets the user finish the set manually", async () => {

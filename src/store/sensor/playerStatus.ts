@@ -1,4 +1,4 @@
-import { isUntouched } from "../../training/tally";
+import { isBodyweight, isUntouched } from "../../training/tally";
 import { isSameWeight, snapToDial } from "../../training/weights";
 import type { RootState } from "../types";
 import {
@@ -8,6 +8,7 @@ import {
   selectRestDeadline,
   selectRestReps,
   selectSetToDo,
+  selectTally,
 } from "../workout/selectors";
 import {
   selectConnectionStatus,
@@ -39,15 +40,18 @@ export type PlayerSensorStatus =
 
 /**
  * The weight to advise for the current set. Between two sets of one exercise a
- * weight change is the user's choice, so the live weight replaces `plannedKg`.
+ * weight change is the user's choice, so the last sensed `dialKg` replaces
+ * `plannedKg`, also while the connection is lost.
  */
 export function selectTargetWeightKg(state: RootState): number {
   const set = selectSetToDo(state);
   if (!set) return 0;
-  const tally = selectCountingTally(state);
+  const tally = selectTally(state);
   const previousSet = selectLiveWorkout(state)?.sets.at(-1);
   const isSameExercise = previousSet?.planItemId === set.item.id;
-  return tally && isSameExercise ? tally.dialKg : set.plannedKg;
+  return tally && !isBodyweight(tally) && isSameExercise
+    ? tally.dialKg
+    : set.plannedKg;
 }
 
 function selectLiveSetStatus(state: RootState): LiveSetStatus {
