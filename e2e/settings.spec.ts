@@ -50,7 +50,7 @@ test("changes show at once and survive a restart", async ({ page }) => {
   ]) {
     await expect(getButton(page, row)).toBeVisible();
   }
-  await expect(getSwitch(page, /Sprachcoach/)).toBeChecked();
+  await expect(getSwitch(page, /Sprachansagen/)).toBeChecked();
   await expect(getSwitch(page, /Ich habe eine Bank/)).not.toBeChecked();
 
   await selectOption(page, /^Sprache/, /Wie das Gerät/);

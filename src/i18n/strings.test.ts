@@ -45,6 +45,15 @@ describe.each(Object.entries(areas))("%s", (_area, strings) => {
     ).toEqual([]);
   });
 
+  test("French punctuation cannot wrap away from its word", () => {
+    const displayed = flatten(strings.fr).filter(
+      ([key]) => !key.startsWith("spoken."),
+    );
+    expect(displayed.filter(([, text]) => / [:;?!»]|« /.test(text))).toEqual(
+      [],
+    );
+  });
+
   test("every singular has its plural", () => {
     const keys = flatten(strings).map(([key]) => key);
     const stems = (suffix) =>

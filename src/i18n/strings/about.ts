@@ -12,7 +12,7 @@ export const about = defineStrings({
     privacy: systemTexts.en.privacy,
     contentTitle: "Where the guidance comes from",
     content:
-      "An AI model wrote the exercise texts, programs and translations, and posed the animated videos. No trainer or translator has reviewed them.",
+      "An AI model wrote the exercise texts, programs and translations, and animated the videos. No trainer or translator has reviewed them.",
     licences: "Open-source licenses",
   },
   fr: {

@@ -5,7 +5,7 @@ export const challenge = defineStrings({
     title: "6-Week Challenge",
     headline: "Six weeks. Then lift day one again.",
     about:
-      "Three full-body workouts a week, with a rest day between them. The trainer picks every weight from your dial, and the last day repeats the first, so that you can see how far you came.",
+      "Three full-body workouts a week, with a rest day between them. The trainer picks every weight from your dial, and the last day repeats the first, so you can see how far you’ve come.",
     needs: "You need your dumbbells and room to lie down. A bench is optional.",
     weeks: "Weeks",
     workouts: "Workouts",
@@ -41,7 +41,7 @@ export const challenge = defineStrings({
     leaveMessage:
       "Its workouts stay in your journal. A new start begins at day 1.",
     lapse: {
-      daysAway: "Days away",
+      daysAway: "Days off",
       title: "Welcome back",
       message:
         "Pick up where you stopped, or begin again. Your journal keeps every workout either way.",
@@ -52,7 +52,7 @@ export const challenge = defineStrings({
     },
     finish: {
       overline: "Challenge completed",
-      headline: "Look how far you came.",
+      headline: "Look how far you’ve\u00a0come.",
       results: "See your results",
       earlier: "Completed challenges",
       totalVolume: "Total volume",
@@ -67,12 +67,12 @@ export const challenge = defineStrings({
     completed: "Completed",
   },
   fr: {
-    title: "Défi de 6 semaines",
+    title: "Défi de 6\u00a0semaines",
     headline: "Six semaines. Puis refaites le premier jour.",
     about:
-      "Trois séances pour tout le corps par semaine, avec un jour de repos entre elles. Le coach choisit chaque charge sur votre molette, et le dernier jour reprend le premier pour mesurer le chemin parcouru.",
+      "Trois séances par semaine pour tout le corps, avec un jour de repos entre elles. Le coach choisit chaque charge sur votre molette, et le dernier jour reprend le premier pour mesurer le chemin parcouru.",
     needs:
-      "Il vous faut vos haltères et la place de vous allonger. Le banc est facultatif.",
+      "Il vous faut vos haltères et de la place pour vous allonger. Le banc est facultatif.",
     weeks: "Semaines",
     workouts: "Séances",
     minutesEach: "Minutes",
@@ -82,7 +82,7 @@ export const challenge = defineStrings({
     week: "Semaine {{week}}",
     day: "Jour {{day}}",
     dayOf: "Jour {{day}} sur {{total}}",
-    daysDone: "Jours faits : {{done}} sur {{total}}",
+    daysDone: "{{done}} sur {{total}} jours",
     lifted: "Déjà soulevé : {{volume}}",
     liftedInTotal: "{{volume}} soulevés au total",
     phase: {
@@ -148,7 +148,7 @@ export const challenge = defineStrings({
     week: "Woche {{week}}",
     day: "Tag {{day}}",
     dayOf: "Tag {{day}} von {{total}}",
-    daysDone: "{{done}} von {{total}} Tagen geschafft",
+    daysDone: "{{done}} von {{total}} Tagen",
     lifted: "Bisher {{volume}} bewegt",
     liftedInTotal: "Insgesamt {{volume}} bewegt",
     phase: {
@@ -199,7 +199,7 @@ export const challenge = defineStrings({
     completed: "Geschafft",
   },
   es: {
-    title: "Reto de 6 semanas",
+    title: "Reto de 6\u00a0semanas",
     headline: "Seis semanas. Y luego, repite el primer día.",
     about:
       "Tres sesiones de cuerpo completo por semana, con un día de descanso entre ellas. El entrenador elige cada peso de tu dial, y el último día repite el primero para que veas cuánto has avanzado.",
@@ -214,7 +214,7 @@ export const challenge = defineStrings({
     week: "Semana {{week}}",
     day: "Día {{day}}",
     dayOf: "Día {{day}} de {{total}}",
-    daysDone: "{{done}} de {{total}} días hechos",
+    daysDone: "{{done}} de {{total}} días",
     lifted: "Levantado hasta ahora: {{volume}}",
     liftedInTotal: "{{volume}} levantados en total",
     phase: {
@@ -265,7 +265,7 @@ export const challenge = defineStrings({
     completed: "Completado",
   },
   it: {
-    title: "Sfida di 6 settimane",
+    title: "Sfida di 6\u00a0settimane",
     headline: "Sei settimane. Poi rifai il primo giorno.",
     about:
       "Tre allenamenti total body a settimana, con un giorno di riposo in mezzo. Il coach sceglie ogni peso sulla tua ghiera e l’ultimo giorno ripete il primo, così vedi quanta strada hai fatto.",
@@ -280,7 +280,7 @@ export const challenge = defineStrings({
     week: "Settimana {{week}}",
     day: "Giorno {{day}}",
     dayOf: "Giorno {{day}} di {{total}}",
-    daysDone: "Giorni fatti: {{done}} su {{total}}",
+    daysDone: "{{done}} su {{total}} giorni",
     lifted: "Sollevato finora: {{volume}}",
     liftedInTotal: "{{volume}} sollevati in tutto",
     phase: {

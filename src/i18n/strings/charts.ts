@@ -45,9 +45,9 @@ export const charts = defineStrings({
   fr: {
     range: {
       label: "Période",
-      "1m": "1 m",
-      "3m": "3 m",
-      "6m": "6 m",
+      "1m": "1\u00a0M",
+      "3m": "3\u00a0M",
+      "6m": "6\u00a0M",
       "1y": "1 an",
       all: "Tout",
     },
@@ -127,9 +127,9 @@ export const charts = defineStrings({
   es: {
     range: {
       label: "Periodo",
-      "1m": "1 m",
-      "3m": "3 m",
-      "6m": "6 m",
+      "1m": "1\u00a0M",
+      "3m": "3\u00a0M",
+      "6m": "6\u00a0M",
       "1y": "1 año",
       all: "Todo",
     },
@@ -168,9 +168,9 @@ export const charts = defineStrings({
   it: {
     range: {
       label: "Periodo",
-      "1m": "1 m",
-      "3m": "3 m",
-      "6m": "6 m",
+      "1m": "1\u00a0M",
+      "3m": "3\u00a0M",
+      "6m": "6\u00a0M",
       "1y": "1 anno",
       all: "Tutto",
     },

@@ -54,7 +54,7 @@ export const exercise = defineStrings({
       unavailable: "Vidéo indisponible. Réessayer",
     },
     swap: {
-      title: "Remplacer {{name}}",
+      title: "Remplacer\u00a0: {{name}}",
       subtitle: "Les plus proches d’abord",
       keep: "Toujours faire ce remplacement",
       none: "Plus aucune alternative",
@@ -85,9 +85,9 @@ export const exercise = defineStrings({
       unavailable: "Video nicht verfügbar. Erneut versuchen",
     },
     swap: {
-      title: "{{name}} ersetzen",
+      title: "{{name}} tauschen",
       subtitle: "Die ähnlichsten zuerst",
-      keep: "Immer so ersetzen",
+      keep: "Immer so tauschen",
       none: "Keine Alternative übrig",
       noneMessage: "Im Tab „Übungen“ kannst du eigene anlegen.",
     },

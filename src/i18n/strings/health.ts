@@ -8,7 +8,7 @@ export const health = defineStrings({
     dashboard: { appleHealth: "Apple Health", healthConnect: "Health Connect" },
     hint: {
       purpose:
-        "Adds each workout you save to {{dashboard}}, with its estimated calories.",
+        "Adds your finished workouts and their estimated calories to {{dashboard}}.",
       denied:
         "Permission was denied. Allow workouts and calories for Detent in the settings of {{dashboard}}, and sync comes back on.",
       unavailable:
@@ -28,7 +28,7 @@ export const health = defineStrings({
     dashboard: { appleHealth: "Santé", healthConnect: "Santé Connect" },
     hint: {
       purpose:
-        "Ajoute chaque séance enregistrée à {{dashboard}}, avec ses calories estimées.",
+        "Ajoute à {{dashboard}} chaque séance enregistrée, avec ses calories estimées.",
       denied:
         "L’accès a été refusé. Dans {{dashboard}}, autorisez les séances et les calories pour Detent, et la synchronisation reprendra.",
       unavailable:

@@ -44,7 +44,7 @@ export const journal = defineStrings({
     plan: {
       action: "Plan next",
       title: "Planned for next time",
-      where: "You’ll find it on Home and under {{group}}.",
+      where: "You’ll find it on Home and under “{{group}}”.",
       replaced: "It replaces your earlier plan for this workout.",
       atTop: "Stays, because your dial goes no higher.",
       aboveTop: "Your dial goes no higher.",
@@ -94,7 +94,8 @@ export const journal = defineStrings({
     plan: {
       action: "Planifier la suite",
       title: "Prévu pour la prochaine fois",
-      where: "Vous le retrouverez sur l’accueil et sous {{group}}.",
+      where:
+        "Vous retrouverez ce plan sur l’accueil et dans «\u00a0{{group}}\u00a0».",
       replaced: "Il remplace votre plan précédent pour cette séance.",
       atTop: "Inchangé : votre molette ne va pas plus haut.",
       aboveTop: "Votre molette ne va pas plus haut.",
@@ -144,7 +145,7 @@ export const journal = defineStrings({
     plan: {
       action: "Nächstes planen",
       title: "Fürs nächste Mal geplant",
-      where: "Du findest den Plan auf der Startseite und unter {{group}}.",
+      where: "Du findest den Plan auf der Startseite und unter „{{group}}“.",
       replaced: "Er ersetzt deinen früheren Plan für dieses Training.",
       atTop: "Bleibt, weil deine Hantel nicht schwerer geht.",
       aboveTop: "Schwerer geht deine Hantel nicht.",
@@ -194,7 +195,7 @@ export const journal = defineStrings({
     plan: {
       action: "Planear el siguiente",
       title: "Planeado para la próxima vez",
-      where: "Lo encontrarás en Inicio y en {{group}}.",
+      where: "Lo encontrarás en Inicio y en «{{group}}».",
       replaced: "Sustituye a tu plan anterior para este entrenamiento.",
       atTop: "Se mantiene: tu selector no sube más.",
       aboveTop: "Tu selector no sube más.",
@@ -244,7 +245,7 @@ export const journal = defineStrings({
     plan: {
       action: "Pianifica il prossimo",
       title: "In programma per la prossima volta",
-      where: "Lo trovi nella Home e in {{group}}.",
+      where: "Lo trovi nella Home e in «{{group}}».",
       replaced: "Sostituisce il piano precedente per questo allenamento.",
       atTop: "Resta uguale: il selettore non va oltre.",
       aboveTop: "Il selettore non va oltre.",

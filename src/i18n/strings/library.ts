@@ -38,7 +38,7 @@ export const library = defineStrings({
       cuesHint: "One per line. You’ll see them as you train.",
       tooMany: "Use {{cues}} cues at most.",
       tooLong: "Keep each line to {{characters}} characters.",
-      added: "“{{name}}” is in your library",
+      added: "Exercise added",
     },
     deleteTitle: "Delete “{{name}}”?",
     remove: {
@@ -94,7 +94,7 @@ export const library = defineStrings({
       cuesHint: "Une par ligne. Elles s’affichent pendant la séance.",
       tooMany: "{{cues}} consignes au maximum.",
       tooLong: "{{characters}} caractères au maximum par ligne.",
-      added: "« {{name}} » figure dans vos exercices",
+      added: "Exercice ajouté",
     },
     deleteTitle: "Supprimer « {{name}} » ?",
     remove: {
@@ -150,7 +150,7 @@ export const library = defineStrings({
       cuesHint: "Einer pro Zeile. Du siehst sie beim Training.",
       tooMany: "Höchstens {{cues}} Hinweise sind möglich.",
       tooLong: "Eine Zeile darf höchstens {{characters}} Zeichen haben.",
-      added: "„{{name}}“ ist jetzt bei deinen Übungen",
+      added: "Übung hinzugefügt",
     },
     deleteTitle: "„{{name}}“ löschen?",
     remove: {
@@ -206,7 +206,7 @@ export const library = defineStrings({
       cuesHint: "Una por línea. Las verás mientras entrenas.",
       tooMany: "Usa {{cues}} indicaciones como máximo.",
       tooLong: "Usa {{characters}} caracteres por línea como máximo.",
-      added: "«{{name}}» ya está en tus ejercicios",
+      added: "Ejercicio añadido",
     },
     deleteTitle: "¿Eliminar «{{name}}»?",
     remove: {
@@ -262,7 +262,7 @@ export const library = defineStrings({
       cuesHint: "Una per riga. Le vedrai mentre ti alleni.",
       tooMany: "Usa al massimo {{cues}} indicazioni.",
       tooLong: "Usa al massimo {{characters}} caratteri per riga.",
-      added: "«{{name}}» è ora tra i tuoi esercizi",
+      added: "Esercizio aggiunto",
     },
     deleteTitle: "Eliminare «{{name}}»?",
     remove: {

@@ -44,7 +44,7 @@ export const onboarding = defineStrings({
       overline: "Bienvenue dans Detent",
       title: "Plus de force, cran après cran.",
       message:
-        "Votre coach pour haltères réglables. Il guide chaque série, tient les comptes et sait quand passer au cran suivant.",
+        "Votre coach pour haltères réglables. Il guide chaque série, note tout et sait quand passer au cran suivant.",
       start: "Commencer",
       restore: "Restaurer une sauvegarde",
     },
@@ -54,7 +54,7 @@ export const onboarding = defineStrings({
         "Choisissez l’unité inscrite sur votre molette. Vous pourrez en changer à tout moment.",
     },
     model: {
-      title: "Quels haltères avez-vous ?",
+      title: "Quels haltères avez\u2011vous\u00a0?",
       subtitle: "Detent ne propose que des poids que vous pouvez régler.",
       differs: "Autres crans",
     },
@@ -93,7 +93,7 @@ export const onboarding = defineStrings({
     },
     model: {
       title: "Welche Hanteln benutzt du?",
-      subtitle: "Jeder Vorschlag passt zu ihren Stufen.",
+      subtitle: "So passt jedes vorgeschlagene Gewicht.",
       differs: "Andere Stufen",
     },
     health: {
@@ -156,7 +156,7 @@ export const onboarding = defineStrings({
       overline: "Ti diamo il benvenuto in Detent",
       title: "Più forte, uno scatto alla volta.",
       message:
-        "Il tuo trainer per manubri regolabili. Guida ogni serie, tiene il conto e sa quando salire di peso.",
+        "Il tuo coach per manubri regolabili. Guida ogni serie, tiene il conto e sa quando salire di peso.",
       start: "Inizia",
       restore: "Ripristina un backup",
     },

@@ -98,7 +98,7 @@ export const pairing = defineStrings({
     ready: {
       heading: "Tout est prêt",
       message:
-        "Le poids et les répétitions se renseignent tout seuls pendant la séance.",
+        "Le poids et les répétitions sont désormais saisis automatiquement.",
     },
     away: {
       heading: "Reconnexion…",
@@ -160,7 +160,7 @@ export const pairing = defineStrings({
       message: "Gewicht und Wiederholungen werden jetzt automatisch erfasst.",
     },
     away: {
-      heading: "Warte auf die Hantel…",
+      heading: "Hantel wird gesucht…",
       message:
         "Heb sie an, um sie zu wecken. In Reichweite verbindet sie sich von selbst.",
     },

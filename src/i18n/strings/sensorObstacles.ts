@@ -10,8 +10,7 @@ export const sensorObstacles = defineStrings({
     },
     bluetoothOff: {
       heading: "Bluetooth is off",
-      message:
-        "Turn it on, and Detent will look for your dumbbell straight away.",
+      message: "Turn it on, and Detent will look for your dumbbell right away.",
     },
     locationOff: {
       heading: "Location is off",

@@ -43,10 +43,10 @@ export const settings = defineStrings({
       },
     },
     outOfRange:
-      "Enter a weight from {{min, number}} to {{max, number}} {{units}}.",
+      "Enter a weight from {{min, number}} to {{max, number}}\u00a0{{units}}.",
     rest: {
       label: "Rest default",
-      hint: "Each workout starts with this rest between sets.",
+      hint: "Your usual rest between sets.",
     },
     voice: {
       label: "Voice coach",
@@ -81,7 +81,7 @@ export const settings = defineStrings({
     },
     language: {
       label: "Langue",
-      device: "Comme l’appareil",
+      device: "Automatique",
     },
     units: {
       label: "Unités",
@@ -112,10 +112,10 @@ export const settings = defineStrings({
       },
     },
     outOfRange:
-      "Saisissez un poids entre {{min, number}} et {{max, number}} {{units}}.",
+      "Saisissez un poids entre {{min, number}} et {{max, number}}\u00a0{{units}}.",
     rest: {
       label: "Repos par défaut",
-      hint: "Chaque séance commence avec ce repos entre les séries.",
+      hint: "Votre repos habituel entre les séries.",
     },
     voice: {
       label: "Coach vocal",
@@ -150,7 +150,7 @@ export const settings = defineStrings({
     },
     language: {
       label: "Sprache",
-      device: "Wie das Gerät",
+      device: "Systemsprache",
     },
     units: {
       label: "Einheiten",
@@ -181,13 +181,13 @@ export const settings = defineStrings({
       },
     },
     outOfRange:
-      "Gib ein Gewicht von {{min, number}} bis {{max, number}} {{units}} ein.",
+      "Gib ein Gewicht von {{min, number}} bis {{max, number}}\u00a0{{units}} ein.",
     rest: {
       label: "Standardpause",
-      hint: "Mit dieser Satzpause beginnt jedes Training.",
+      hint: "Deine übliche Pause zwischen Sätzen.",
     },
     voice: {
-      label: "Sprachcoach",
+      label: "Sprachansagen",
       hint: "Sagt jede Übung mit Gewicht an",
     },
     bodyWeight: {
@@ -219,7 +219,7 @@ export const settings = defineStrings({
     },
     language: {
       label: "Idioma",
-      device: "El del dispositivo",
+      device: "Automático",
     },
     units: {
       label: "Unidades",
@@ -250,10 +250,10 @@ export const settings = defineStrings({
       },
     },
     outOfRange:
-      "Escribe un peso entre {{min, number}} y {{max, number}} {{units}}.",
+      "Escribe un peso entre {{min, number}} y {{max, number}}\u00a0{{units}}.",
     rest: {
       label: "Descanso habitual",
-      hint: "Cada entrenamiento empieza con este descanso entre series.",
+      hint: "Tu descanso habitual entre series.",
     },
     voice: {
       label: "Entrenador por voz",
@@ -288,7 +288,7 @@ export const settings = defineStrings({
     },
     language: {
       label: "Lingua",
-      device: "Come il telefono",
+      device: "Automatica",
     },
     units: {
       label: "Unità",
@@ -319,10 +319,10 @@ export const settings = defineStrings({
       },
     },
     outOfRange:
-      "Inserisci un peso tra {{min, number}} e {{max, number}} {{units}}.",
+      "Inserisci un peso tra {{min, number}} e {{max, number}}\u00a0{{units}}.",
     rest: {
       label: "Recupero predefinito",
-      hint: "Ogni allenamento inizia con questo recupero tra le serie.",
+      hint: "Il tuo recupero abituale tra le serie.",
     },
     voice: {
       label: "Coach vocale",

@@ -19,7 +19,7 @@ export const shell = defineStrings({
     newer: {
       title: "Detent needs an update",
       message:
-        "A newer version wrote your journal, and this one can’t read it. Your data is untouched. Update the app to continue.",
+        "Your journal was saved by a newer version of Detent. Your data is untouched. Update the app to continue.",
       action: "Check again",
     },
     crashed: {
@@ -48,7 +48,7 @@ export const shell = defineStrings({
     newer: {
       title: "Detent doit être mis à jour",
       message:
-        "Votre journal vient d’une version plus récente, et celle-ci ne peut pas le lire. Vos données sont intactes. Mettez l’app à jour pour continuer.",
+        "Votre journal vient d’une version plus récente de Detent. Vos données sont intactes. Mettez l’app à jour pour continuer.",
       action: "Vérifier à nouveau",
     },
     crashed: {
@@ -77,7 +77,7 @@ export const shell = defineStrings({
     newer: {
       title: "Detent braucht ein Update",
       message:
-        "Dein Tagebuch stammt aus einer neueren Version, und diese kann es nicht lesen. Deine Daten sind unverändert. Aktualisiere die App, um weiterzumachen.",
+        "Dein Tagebuch stammt aus einer neueren Version von Detent. Deine Daten sind unverändert. Aktualisiere die App, um weiterzumachen.",
       action: "Erneut prüfen",
     },
     crashed: {
@@ -106,7 +106,7 @@ export const shell = defineStrings({
     newer: {
       title: "Detent necesita actualizarse",
       message:
-        "Tu diario procede de una versión más reciente y esta no puede leerlo. Tus datos están intactos. Actualiza la app para continuar.",
+        "Tu diario procede de una versión más reciente de Detent. Tus datos están intactos. Actualiza la app para continuar.",
       action: "Volver a comprobar",
     },
     crashed: {
@@ -135,7 +135,7 @@ export const shell = defineStrings({
     newer: {
       title: "Detent va aggiornato",
       message:
-        "Il tuo diario viene da una versione più recente e questa non può leggerlo. I tuoi dati sono intatti. Aggiorna l’app per continuare.",
+        "Il tuo diario viene da una versione più recente di Detent. I tuoi dati sono intatti. Aggiorna l’app per continuare.",
       action: "Controlla di nuovo",
     },
     crashed: {

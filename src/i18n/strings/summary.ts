@@ -45,7 +45,7 @@ export const summary = defineStrings({
       "Ses séries seront supprimées et ne compteront ni dans vos records ni dans vos graphiques.",
     lastWorkout: "Dernière séance",
     noWorkouts: "Aucune séance pour l’instant",
-    noWorkoutsHint: "Terminez-en une et son résumé apparaîtra ici.",
+    noWorkoutsHint: "Votre premier bilan apparaîtra ici.",
     streak_one: "semaine d’affilée",
     streak_other: "semaines d’affilée",
     thisWeek_one: "{{count, number}} séance cette semaine",

@@ -5,7 +5,7 @@ export const wipe = defineStrings({
     row: "Delete all my data",
     title: "Delete all your data?",
     message:
-      "Your workouts, records, challenge and settings are erased from this phone for good. Workouts already sent to {{dashboard}} stay there.",
+      "Your workouts, records, challenge and settings will be permanently erased from this phone. Workouts already sent to {{dashboard}} stay there.",
     confirm: "Delete everything",
     failed: "Not everything could be deleted. Free some storage and try again.",
   },

@@ -30,7 +30,7 @@ export const workouts = defineStrings({
     },
   },
   fr: {
-    title: "Séances par groupe musculaire",
+    title: "Séances par muscle",
     planned: "Prévue",
     own: "Personnelle",
     needsBench: "Banc",
@@ -43,18 +43,18 @@ export const workouts = defineStrings({
     gone: "Cette séance n’existe plus",
     conflict: {
       title: "Une séance est en cours",
-      resume: "La reprendre",
-      finish: "La conclure et commencer celle-ci",
-      discard: "L’abandonner et commencer celle-ci",
+      resume: "Reprendre",
+      finish: "Terminer et commencer",
+      discard: "Abandonner et commencer",
       discardTitle: "Abandonner cette séance ?",
       discardMessage: "Ses séries ne compteront nulle part.",
     },
     swaps: {
-      title: "Remplacements gardés",
-      emptyTitle: "Aucun remplacement gardé",
+      title: "Exercices remplacés",
+      emptyTitle: "Aucun exercice remplacé",
       emptyMessage:
         "Quand vous remplacez un exercice, vous pouvez garder le nouveau pour de bon. Il apparaît alors ici.",
-      insteadOf: "À la place de : {{name}}",
+      insteadOf: "À la place de\u00a0: {{name}}",
     },
   },
   de: {
@@ -78,8 +78,8 @@ export const workouts = defineStrings({
       discardMessage: "Seine Sätze zählen dann nirgends.",
     },
     swaps: {
-      title: "Fest getauschte Übungen",
-      emptyTitle: "Nichts fest getauscht",
+      title: "Getauschte Übungen",
+      emptyTitle: "Keine getauschten Übungen",
       emptyMessage:
         "Wenn du eine Übung tauschst, kannst du die neue dauerhaft behalten. Sie erscheint dann hier.",
       insteadOf: "Statt {{name}}",
@@ -114,7 +114,7 @@ export const workouts = defineStrings({
     },
   },
   it: {
-    title: "Allenamenti per gruppo muscolare",
+    title: "Allenamenti per muscolo",
     planned: "Pianificato",
     own: "Personale",
     needsBench: "Panca",

@@ -59,7 +59,7 @@ function ConnectionBanner({ isLost }: { isLost: boolean }): ReactElement {
         tone: "danger",
         icon: BluetoothOff,
         title: t("connectionLost.title"),
-        message: t("connectionLost.message"),
+        message: t("manualEntry"),
       };
     }
     return {
