@@ -21,7 +21,7 @@ export function AddCard({
   return (
     <Card variant="dashed" onPress={onPress} style={styles.card}>
       <Icon icon={icon} size={18} bold />
-      <Text variant="labelSmall" style={styles.label}>
+      <Text variant="labelSmall" align="center" style={styles.label}>
         {label}
       </Text>
     </Card>

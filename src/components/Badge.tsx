@@ -1,6 +1,13 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
-import { radius, space, toneFill, useTheme, type TintedTone } from "../theme";
+import {
+  LIMITED_FONT_SCALE,
+  radius,
+  space,
+  toneFill,
+  useTheme,
+  type TintedTone,
+} from "../theme";
 import { Icon, type IconShape } from "./Icon";
 import { Text } from "./Text";
 
@@ -36,7 +43,12 @@ export function Badge({
           bold
         />
       )}
-      <Text variant="captionStrong" tone={tone} style={styles.label}>
+      <Text
+        variant="captionStrong"
+        tone={tone}
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>

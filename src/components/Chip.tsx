@@ -9,6 +9,7 @@ interface ChipProps extends Omit<TouchableProps, "children"> {
   label: string;
   selected?: boolean;
   icon?: IconShape;
+  trailingIcon?: IconShape;
   /** One of several, a filter of its own, or an action. */
   role?: "radio" | "checkbox" | "button";
 }
@@ -17,6 +18,7 @@ export function Chip({
   label,
   selected = false,
   icon,
+  trailingIcon,
   role = "radio",
   style,
   ...rest
@@ -42,6 +44,9 @@ export function Chip({
         <Text variant="captionStrong" tone={tone}>
           {label}
         </Text>
+        {trailingIcon && (
+          <Icon icon={trailingIcon} tone={tone} size={15} bold />
+        )}
       </View>
     </Touchable>
   );

@@ -40,7 +40,11 @@ export function Row({
       {icon && <Icon icon={icon} tone={tone} />}
       <View style={styles.words}>
         <View style={[styles.line, destructive && styles.centred]}>
-          <Text variant="row" tone={tone}>
+          <Text
+            variant="row"
+            tone={tone}
+            align={destructive ? "center" : undefined}
+          >
             {label}
           </Text>
           {value ? <Text tone="muted">{value}</Text> : null}

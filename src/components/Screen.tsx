@@ -146,7 +146,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: space.sm,
-    paddingHorizontal: space.lg,
+    paddingHorizontal: space.gutter,
     paddingVertical: space.sm,
   },
   content: { gap: space.gutter, paddingTop: space.xs },

@@ -3,7 +3,7 @@ import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { size } from "../theme";
+import { size, space } from "../theme";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
 import { Input, type InputProps } from "./Input";
@@ -21,6 +21,7 @@ export function SearchField({
   ...rest
 }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
+  const hasText = rest.value !== "";
   return (
     <View style={styles.field}>
       <Input
@@ -29,13 +30,13 @@ export function SearchField({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={[styles.input, style]}
+        style={[styles.input, hasText && styles.clearableInput, style]}
         {...rest}
       />
       <View style={styles.glass}>
         <Icon icon={Search} tone="muted" size={18} />
       </View>
-      {rest.value !== "" && (
+      {hasText && (
         <IconButton
           icon={X}
           label={t("clearSearch")}
@@ -51,7 +52,8 @@ export function SearchField({
 
 const styles = StyleSheet.create({
   field: { justifyContent: "center" },
-  input: { paddingHorizontal: size.target },
+  input: { paddingLeft: size.target, paddingRight: space.sm },
+  clearableInput: { paddingRight: size.target },
   glass: { position: "absolute", left: 15, pointerEvents: "none" },
   clear: { position: "absolute", right: 0 },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { View, type ViewProps } from "react-native";
+import { LIMITED_FONT_SCALE } from "../theme";
 import { Text } from "./Text";
 
 interface StatProps extends ViewProps {
@@ -18,12 +19,23 @@ export function Stat({
 }: StatProps): ReactElement {
   return (
     <View accessible {...rest}>
-      <Text variant="caption" tone="muted" align={align}>
+      <Text
+        variant="caption"
+        tone="muted"
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        align={align}
+      >
         {label}
       </Text>
       <Text variant="stat" align={align}>
         {value}
-        {unit ? <Text variant="caption" tone="muted">{` ${unit}`}</Text> : null}
+        {unit ? (
+          <Text
+            variant="caption"
+            tone="muted"
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          >{` ${unit}`}</Text>
+        ) : null}
       </Text>
     </View>
   );

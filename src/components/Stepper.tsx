@@ -3,7 +3,7 @@ import Plus from "lucide-react-native/icons/plus";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { radius, space } from "../theme";
+import { LIMITED_FONT_SCALE, radius, space } from "../theme";
 import { readTypedNumber } from "../training/typedNumber";
 import { IconButton } from "./IconButton";
 import { Input } from "./Input";
@@ -141,11 +141,22 @@ export function Stepper({
   if (isLarge) {
     return (
       <View style={styles.column}>
-        <Text variant="overline" tone="muted" align="center">
+        <Text
+          variant="overline"
+          tone="muted"
+          align="center"
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        >
           {label}
         </Text>
         {input}
-        <Text variant="caption" tone="muted" align="center" style={styles.note}>
+        <Text
+          variant="caption"
+          tone="muted"
+          align="center"
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          style={styles.note}
+        >
           {note}
         </Text>
         <View style={styles.buttons}>

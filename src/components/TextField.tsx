@@ -26,7 +26,7 @@ export function TextField({
           style={[
             styles.input,
             !rest.multiline && styles.single,
-            { borderColor: error ? colors.dangerText : colors.input },
+            { borderColor: error ? colors.dangerText : colors.border },
             style,
           ]}
           {...rest}

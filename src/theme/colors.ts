@@ -14,7 +14,7 @@ const light = {
   soft: "rgba(0, 0, 0, 0.05)",
   track: "rgba(0, 0, 0, 0.12)",
   thumb: "#FFFFFF",
-  input: "#EFF2F5",
+  input: "#F0F0F0",
   scrim: "rgba(0, 0, 0, 0.5)",
   shadow: "rgba(0, 0, 0, 0.06)",
   live: "#22B574",

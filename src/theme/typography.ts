@@ -4,6 +4,8 @@ import type { FONT_FILES } from "./fonts";
 export const MAX_FONT_SCALE = 1.5;
 /** For display sizes and narrow columns, where a long word would otherwise break. */
 export const LIMITED_FONT_SCALE = 1.25;
+/** For a column that its longest German word nearly fills on a 360-point screen. */
+export const MINIMAL_FONT_SCALE = 1.1;
 const MIN_DISPLAY_FONT_SIZE = 20;
 
 /** Each weight is its own family, so `fontWeight` is never set. */

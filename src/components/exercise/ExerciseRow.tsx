@@ -39,10 +39,19 @@ export const ExerciseRow = memo(function ExerciseRow({
         <Text variant="label" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
           {exercise.name}
         </Text>
-        <Text variant="caption" tone="muted" numberOfLines={1}>
+        <Text
+          variant="caption"
+          tone="muted"
+          numberOfLines={2}
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        >
           {muscles.join(", ")}
         </Text>
-        <Text variant="tiny" tone="muted">
+        <Text
+          variant="tiny"
+          tone="muted"
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        >
           {exercise.needsBench ? `${kind} · ${t("bench")}` : kind}
         </Text>
       </View>

@@ -1,6 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 import { MUSCLE_GROUPS, type MuscleGroup } from "../../catalog/types";
+import { size } from "../../theme";
 import { Chip, ChipRow } from "../Chip";
 
 interface MuscleGroupChipsProps {
@@ -35,8 +37,10 @@ export function MuscleGroupFilter({
   onChange,
 }: MuscleGroupFilterProps): ReactElement {
   const { t } = useTranslation();
+  // In a wider window a scrolling row would be clipped short of the screen edge.
+  const isWide = useWindowDimensions().width > size.content;
   return (
-    <ChipRow>
+    <ChipRow wrap={isWide}>
       <Chip
         label={t("all")}
         selected={value === null}

@@ -20,11 +20,18 @@ export function Toast({ message, onUndo, onClose }: ToastProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.place, { top: insets.top + TOP }]}>
+    <View style={[styles.container, { top: insets.top + TOP }]}>
       <View
         role="alert"
         testID="toast"
-        style={[styles.toast, { backgroundColor: colors.ink }]}
+        // The ring separates the toast from ink-coloured text behind it.
+        style={[
+          styles.toast,
+          {
+            backgroundColor: colors.ink,
+            boxShadow: `0 0 0 4px ${colors.page}`,
+          },
+        ]}
       >
         <View style={styles.message}>
           <Text variant="bodySmall" tone="onInk">
@@ -47,10 +54,10 @@ export function Toast({ message, onUndo, onClose }: ToastProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  place: {
+  container: {
     position: "absolute",
-    left: space.lg,
-    right: space.lg,
+    left: space.gutter,
+    right: space.gutter,
     alignItems: "center",
     pointerEvents: "box-none",
   },
@@ -58,7 +65,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     width: "100%",
-    maxWidth: size.content,
+    maxWidth: size.content - 2 * space.gutter,
     borderRadius: radius.tray,
     pointerEvents: "box-none",
   },

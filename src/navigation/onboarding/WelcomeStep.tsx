@@ -12,7 +12,8 @@ const SHORT_SCREEN = 720;
 export function WelcomeStep({ flow, ...editor }: StepProps): ReactElement {
   const { t } = useTranslation("onboarding");
   const navigation = useNavigation();
-  const isShort = useWindowDimensions().height < SHORT_SCREEN;
+  const { height, fontScale } = useWindowDimensions();
+  const isShort = height / Math.max(1, fontScale) < SHORT_SCREEN;
   return (
     <Screen
       back={false}

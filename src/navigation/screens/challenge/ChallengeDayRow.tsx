@@ -13,6 +13,7 @@ import { useAppSelector } from "../../../store/hooks";
 import { space } from "../../../theme";
 import type { DayState } from "../../../training/challenge";
 import type { ChallengeResult } from "../../../training/types";
+import { preventLineBreaks } from "../../../utils/text";
 
 const MARKS = {
   locked: { icon: Lock, tone: "faint", size: 18 },
@@ -70,7 +71,7 @@ export function ChallengeDayRow({
           {title}
         </Text>
         <Text variant="caption" tone="muted">
-          {facts.join(" · ")}
+          {facts.map(preventLineBreaks).join(" · ")}
         </Text>
       </View>
       <View style={styles.mark}>

@@ -2,7 +2,6 @@ import {
   useNavigation,
   type StaticScreenProps,
 } from "@react-navigation/native";
-import Star from "lucide-react-native/icons/star";
 import Trophy from "lucide-react-native/icons/trophy";
 import { Fragment, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -12,7 +11,6 @@ import {
   Card,
   Divider,
   Group,
-  Icon,
   Row,
   Screen,
   SectionHeading,
@@ -26,11 +24,12 @@ import {
 } from "../../../store/challenge/reads";
 import { useAppSelector } from "../../../store/hooks";
 import { selectExerciseOf } from "../../../store/setup/selectors";
-import { space } from "../../../theme";
+import { space, useTheme } from "../../../theme";
 import { CHALLENGE_LENGTH } from "../../../training/challenge";
 import { compareLifts, gainBetween } from "../../../training/challengeFinish";
 import type { ChallengeResult, Lift } from "../../../training/types";
 import { groupBy, sumBy } from "../../../utils/collections";
+import { RecordStar } from "../records/RecordStar";
 import { BeforeAndAfter } from "./BeforeAndAfter";
 import { ChallengeDial } from "./ChallengeDial";
 
@@ -79,6 +78,7 @@ export function ChallengeFinish({
   route,
 }: StaticScreenProps<{ enrollmentId: string }>): ReactElement {
   const { t } = useTranslation(["challenge", "common"]);
+  const { colors } = useTheme();
   const navigation = useNavigation();
   const format = useFormat();
   const exerciseOf = useAppSelector(selectExerciseOf);
@@ -101,7 +101,7 @@ export function ChallengeFinish({
     >
       <View style={styles.hero}>
         <ChallengeDial size={120} daysDone={CHALLENGE_LENGTH}>
-          <Icon icon={Trophy} tone="record" size={40} />
+          <Trophy size={40} color={colors.record} strokeWidth={1.8} />
         </ChallengeDial>
         <Text variant="overline" tone="muted" align="center">
           {t("finish.overline")}
@@ -144,7 +144,7 @@ export function ChallengeFinish({
               key={record.exerciseId}
               label={exerciseOf(record.exerciseId).name}
               value={format.set(record)}
-              trailing={<Icon icon={Star} tone="record" size={16} filled />}
+              trailing={<RecordStar size={16} />}
               onPress={() =>
                 navigation.navigate("ExerciseDetail", {
                   exerciseId: record.exerciseId,

@@ -11,6 +11,7 @@ import {
 } from "../../../training/challenge";
 import type { ChallengeResult, Enrollment } from "../../../training/types";
 import { sumBy } from "../../../utils/collections";
+import { preventLineBreaks } from "../../../utils/text";
 import { ChallengeDial } from "./ChallengeDial";
 
 interface ChallengeStandingProps {
@@ -43,8 +44,8 @@ export function ChallengeStanding({
         {results.length > 0 && (
           <Text variant="bodySmall" tone="muted">
             {t(isActive ? "lifted" : "liftedInTotal", {
-              volume: format.volume(
-                sumBy(results, (result) => result.volumeKg),
+              volume: preventLineBreaks(
+                format.volume(sumBy(results, (result) => result.volumeKg)),
               ),
             })}
           </Text>

@@ -1,8 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
+import Flag from "lucide-react-native/icons/flag";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Card, Text } from "../../../components";
+import { Card, Icon, Text } from "../../../components";
 import { ExerciseThumbnail } from "../../../components/exercise/ExerciseThumbnail";
 import { useAppSelector } from "../../../store/hooks";
 import {
@@ -10,16 +11,15 @@ import {
   selectExerciseOf,
   selectTemplates,
 } from "../../../store/setup/selectors";
-import { radius, space } from "../../../theme";
 import {
-  CHALLENGE_LENGTH,
-  daysDone,
-  weekOf,
-} from "../../../training/challenge";
+  LIMITED_FONT_SCALE,
+  MINIMAL_FONT_SCALE,
+  radius,
+  space,
+} from "../../../theme";
+import { CHALLENGE_LENGTH, daysDone } from "../../../training/challenge";
 import { ChallengeDial } from "../challenge/ChallengeDial";
 
-/** Above this, "Muskelgruppe" is wider than a tile. */
-const TITLE_MAX_FONT_SCALE = 1.1;
 const PICTURE_SIZE = 68;
 const PICTURED_EXERCISE = "biceps-curl";
 
@@ -41,12 +41,16 @@ function Tile({ title, detail, onPress, children }: TileProps): ReactElement {
       {children}
       <Text
         variant="label"
-        maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MINIMAL_FONT_SCALE}
         style={styles.title}
       >
         {title}
       </Text>
-      <Text variant="caption" tone="muted">
+      <Text
+        variant="caption"
+        tone="muted"
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+      >
         {detail}
       </Text>
     </Card>
@@ -84,9 +88,13 @@ export function Tiles(): ReactElement {
         onPress={() => navigation.navigate("Challenge")}
       >
         <ChallengeDial size={PICTURE_SIZE} daysDone={done} isActive>
-          <Text variant="heading" maxFontSizeMultiplier={1}>
-            {hasBegun ? done : weekOf(CHALLENGE_LENGTH)}
-          </Text>
+          {hasBegun ? (
+            <Text variant="heading" maxFontSizeMultiplier={1}>
+              {done}
+            </Text>
+          ) : (
+            <Icon icon={Flag} bold />
+          )}
         </ChallengeDial>
       </Tile>
     </View>

@@ -1,12 +1,14 @@
 import Clock from "lucide-react-native/icons/clock";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { Chip, ChipRow, Row, Sheet } from "../../../components";
 import { useFormat } from "../../../hooks/useFormat";
 import { HOUR } from "../../../training/dates";
 
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
+/** Above this scale "10:00 AM" is wider than a third of the sheet. */
+const THREE_COLUMN_MAX_FONT_SCALE = 1.1;
 
 interface StartHourRowProps {
   /** From 0 to 23, in local time. */
@@ -21,6 +23,9 @@ export function StartHourRow({
   const { t } = useTranslation("journal");
   const format = useFormat();
   const [isOpen, setIsOpen] = useState(false);
+  const { fontScale } = useWindowDimensions();
+  const chipStyle =
+    fontScale > THREE_COLUMN_MAX_FONT_SCALE ? styles.half : styles.third;
 
   function formatHour(hour: number): string {
     return format.time(hour * HOUR, 0);
@@ -46,7 +51,7 @@ export function StartHourRow({
                   onChange(hour);
                   setIsOpen(false);
                 }}
-                style={styles.chip}
+                style={chipStyle}
               />
             ))}
           </ChipRow>
@@ -56,4 +61,7 @@ export function StartHourRow({
   );
 }
 
-const styles = StyleSheet.create({ chip: { flexBasis: "30%", flexGrow: 1 } });
+const styles = StyleSheet.create({
+  third: { flexBasis: "30%", flexGrow: 1 },
+  half: { flexBasis: "45%", flexGrow: 1 },
+});

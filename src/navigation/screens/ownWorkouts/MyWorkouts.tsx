@@ -47,12 +47,7 @@ export function MyWorkouts(): ReactElement {
       title={t("title")}
       scrollRef={scroller}
       actions={
-        <IconButton
-          icon={Plus}
-          label={t("new")}
-          variant="primary"
-          onPress={() => edit({})}
-        />
+        <IconButton icon={Plus} label={t("new")} onPress={() => edit({})} />
       }
     >
       {templates.length === 0 ? (

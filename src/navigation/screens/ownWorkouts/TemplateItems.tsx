@@ -7,7 +7,7 @@ import { ExerciseThumbnail } from "../../../components/exercise";
 import { useFormat } from "../../../hooks/useFormat";
 import { useAppSelector } from "../../../store/hooks";
 import { selectExerciseOf } from "../../../store/setup/selectors";
-import { space } from "../../../theme";
+import { LIMITED_FONT_SCALE, MINIMAL_FONT_SCALE, space } from "../../../theme";
 import type { TemplateItem } from "../../../training/types";
 import { ItemSheet } from "./ItemSheet";
 import { DraggableList, DragHandle, PositionRow } from "./Reordering";
@@ -76,10 +76,13 @@ function ItemCard({
       >
         <ExerciseThumbnail exercise={exercise} size={56} />
         <View style={styles.words}>
-          <Text variant="label">{exercise.name}</Text>
+          <Text variant="label" maxFontSizeMultiplier={MINIMAL_FONT_SCALE}>
+            {exercise.name}
+          </Text>
           <Text
             variant="caption"
             tone="muted"
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
           >{`${item.targetSets} × ${item.targetReps} · ${weight}`}</Text>
         </View>
       </Touchable>

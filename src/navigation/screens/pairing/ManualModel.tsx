@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { modelName } from "../../../catalog/dials";
 import { Button } from "../../../components";
+import { preventLineBreaks } from "../../../utils/text";
 import { useProfileEditor } from "../settings/useProfileEditor";
 import { PairingFrame } from "./PairingFrame";
 
@@ -9,9 +10,10 @@ import { PairingFrame } from "./PairingFrame";
 export function ManualModel(): ReactElement {
   const { t } = useTranslation("pairing");
   const { profile, change } = useProfileEditor();
+  const connectedName = modelName("connected");
   const names = {
-    model: modelName(profile.dumbbellModel),
-    connected: modelName("connected"),
+    model: preventLineBreaks(modelName(profile.dumbbellModel)),
+    connected: preventLineBreaks(connectedName),
   };
   return (
     <PairingFrame
@@ -22,6 +24,7 @@ export function ManualModel(): ReactElement {
         <Button
           variant="outlined"
           label={t("manual.switch", names)}
+          aria-label={t("manual.switch", { connected: connectedName })}
           onPress={() => void change({ dumbbellModel: "connected" })}
         />
       }

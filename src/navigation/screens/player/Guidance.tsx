@@ -8,17 +8,20 @@ import { Card, Icon, Text, Touchable } from "../../../components";
 import { ExerciseVideo } from "../../../components/exercise/ExerciseVideo";
 import { useAppSelector } from "../../../store/hooks";
 import { selectExerciseNote } from "../../../store/setup/selectors";
-import { radius, space, useTheme } from "../../../theme";
+import { MAX_FONT_SCALE, radius, space, useTheme } from "../../../theme";
 import { HowToSheet } from "./HowToSheet";
 import { usePlayerLayout } from "./usePlayerLayout";
 
 const MAX_CUES_BELOW_CLIP = 3;
+/** Above this scale "zusammenführen" is wider than the cue column of a 360-point screen. */
+const MAX_FONT_SCALE_BESIDE_CLIP = 1.35;
 
 /** The clip and as many cues as fit. It fills the Player's remaining height. */
 export function Guidance({ exercise }: { exercise: Exercise }): ReactElement {
   const { t } = useTranslation("player");
   const { colors } = useTheme();
   const { isTall, cueVariant } = usePlayerLayout();
+  const maxFontScale = isTall ? MAX_FONT_SCALE : MAX_FONT_SCALE_BESIDE_CLIP;
   const note = useAppSelector((state) =>
     selectExerciseNote(state, exercise.id),
   );
@@ -49,6 +52,7 @@ export function Guidance({ exercise }: { exercise: Exercise }): ReactElement {
                 variant="captionStrong"
                 tone="record"
                 numberOfLines={2}
+                maxFontSizeMultiplier={maxFontScale}
                 style={styles.fill}
               >
                 {note}
@@ -65,7 +69,11 @@ export function Guidance({ exercise }: { exercise: Exercise }): ReactElement {
                     { backgroundColor: colors.musclePrimary },
                   ]}
                 />
-                <Text variant={cueVariant} style={styles.fill}>
+                <Text
+                  variant={cueVariant}
+                  maxFontSizeMultiplier={maxFontScale}
+                  style={styles.fill}
+                >
                   {cue}
                 </Text>
               </View>
@@ -73,7 +81,7 @@ export function Guidance({ exercise }: { exercise: Exercise }): ReactElement {
           {note === "" && exercise.cues.length === 0 && (
             <View style={styles.cue}>
               <Icon icon={Info} tone="muted" size={16} />
-              <Text variant="caption" tone="muted">
+              <Text variant="caption" tone="muted" style={styles.fill}>
                 {t("addNote")}
               </Text>
             </View>
@@ -96,7 +104,8 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   sideBySide: { flexDirection: "row" },
   pictureAbove: { flexGrow: 1, minHeight: 96 },
-  pictureBeside: { width: "44%", minHeight: 72 },
+  // `minHeight` fits a three-line cue at MAX_FONT_SCALE_BESIDE_CLIP.
+  pictureBeside: { width: "44%", minHeight: 78 },
   cues: { rowGap: space.xs },
   cuesBelow: { paddingLeft: space.md, paddingBottom: space.md },
   // A cue that does not fit wraps into a second column, out of sight, rather than being cut in half.

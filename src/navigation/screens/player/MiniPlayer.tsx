@@ -10,7 +10,7 @@ import {
   selectLiveWorkout,
   selectSetToDo,
 } from "../../../store/workout/selectors";
-import { radius, size, space } from "../../../theme";
+import { LIMITED_FONT_SCALE, radius, size, space } from "../../../theme";
 import { RestCountdown, Stopwatch, useRestWatch } from "./clocks";
 
 function Capsule(): ReactNode {
@@ -34,10 +34,20 @@ function Capsule(): ReactNode {
         onPress={() => navigation.navigate("Workout", { screen: "Player" })}
       >
         <View style={styles.words}>
-          <Text variant="label" tone="onInk" numberOfLines={1}>
+          <Text
+            variant="label"
+            tone="onInk"
+            numberOfLines={1}
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          >
             {set?.exercise.name ?? nameOf(live.workout)}
           </Text>
-          <Text variant="caption" tone="mutedOnInk" numberOfLines={1}>
+          <Text
+            variant="caption"
+            tone="mutedOnInk"
+            numberOfLines={1}
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          >
             {isResting ? `${t("rest")} · ${position}` : position}
           </Text>
         </View>
@@ -67,7 +77,7 @@ const styles = StyleSheet.create({
     width: "100%",
     maxWidth: size.content,
     alignSelf: "center",
-    paddingHorizontal: space.lg,
+    paddingHorizontal: space.gutter,
     paddingVertical: space.sm,
   },
   capsule: {

@@ -27,7 +27,7 @@ import {
   jumpToExercise,
   skipExercise,
 } from "../../../store/workout/planThunks";
-import { radius, space, useTheme } from "../../../theme";
+import { LIMITED_FONT_SCALE, radius, space, useTheme } from "../../../theme";
 import { plannedSets, setsLeft, setsOf } from "../../../training/plan";
 import type { LiveWorkout, LoggedSet, PlanItem } from "../../../training/types";
 import { LiveSetEditor } from "./LiveSetEditor";
@@ -75,8 +75,14 @@ export function OverviewItem({
       <Touchable aria-expanded={isOpen} style={styles.head} onPress={onToggle}>
         <ExerciseThumbnail exercise={exercise} size={48} />
         <View style={styles.words}>
-          <Text variant="labelSmall">{exercise.name}</Text>
-          <Text variant="caption" tone="muted">
+          <Text variant="labelSmall" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+            {exercise.name}
+          </Text>
+          <Text
+            variant="caption"
+            tone="muted"
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          >
             {t("setsDone", { done: sets.length, total: plannedSets(item) })}
             {item.skippedSets > 0 &&
               ` · ${t("setsSkipped", { count: item.skippedSets })}`}

@@ -9,6 +9,7 @@ import {
   type TouchableProps,
 } from "../../../components";
 import {
+  LIMITED_FONT_SCALE,
   radius,
   space,
   toneFill,
@@ -43,10 +44,19 @@ export function SensorBar({
     <Touchable style={[styles.bar, { backgroundColor }]} {...touchableProps}>
       <Icon icon={icon} tone={tone} size={18} bold />
       <View aria-live="polite" style={styles.text}>
-        <Text testID={titleTestID} variant="captionStrong" tone={tone}>
+        <Text
+          testID={titleTestID}
+          variant="captionStrong"
+          tone={tone}
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        >
           {title}
         </Text>
-        <Text variant="caption" tone={isInverted ? "onInk" : "ink"}>
+        <Text
+          variant="caption"
+          tone={isInverted ? "onInk" : "ink"}
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        >
           {message}
         </Text>
       </View>

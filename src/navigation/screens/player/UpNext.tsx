@@ -14,9 +14,15 @@ import {
 } from "../../../store/sensor/playerStatus";
 import { selectLiveDialKg } from "../../../store/sensor/selectors";
 import type { SetToDo } from "../../../store/workout/selectors";
-import { LIMITED_FONT_SCALE, space, useTheme } from "../../../theme";
+import {
+  LIMITED_FONT_SCALE,
+  MINIMAL_FONT_SCALE,
+  space,
+  useTheme,
+} from "../../../theme";
 import type { LoggedSet } from "../../../training/types";
 import { isSameWeight } from "../../../training/weights";
+import { preventLineBreaks } from "../../../utils/text";
 import { SensorDialBadge } from "./SensorDialBadge";
 import { usePlayerLayout } from "./usePlayerLayout";
 
@@ -29,7 +35,7 @@ function DialAdvice({
 }): ReactElement {
   const { t } = useTranslation("player");
   const { colors } = useTheme();
-  const weight = useFormat().weight(toKg);
+  const weight = preventLineBreaks(useFormat().weight(toKg));
   const turnVariant = usePlayerLayout().isTall ? "heading" : "label";
   const mustTurn = toKg > 0 && !isSameWeight(toKg, fromKg);
   return (
@@ -42,6 +48,7 @@ function DialAdvice({
       />
       <Text
         variant={mustTurn ? turnVariant : "row"}
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
         tone={mustTurn ? "ink" : "muted"}
         style={styles.words}
       >
@@ -83,18 +90,27 @@ export function UpNext({ next, previous }: UpNextProps): ReactElement {
           <ExerciseThumbnail exercise={exercise} size={64} />
         )}
         <View style={styles.words}>
-          <Text variant="caption" tone="muted">
+          <Text
+            variant="caption"
+            tone="muted"
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          >
             {t("upNext")} ·{" "}
             {t("setOf", { number: next.number, total: next.count })}
           </Text>
           <Text
             role="heading"
             variant="label"
-            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+            maxFontSizeMultiplier={
+              isNewExercise ? MINIMAL_FONT_SCALE : LIMITED_FONT_SCALE
+            }
           >
             {exercise.name}
           </Text>
-          <Text variant={isTall ? "row" : "bodySmall"}>
+          <Text
+            variant={isTall ? "row" : "bodySmall"}
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          >
             {format.set({ reps: item.targetReps, weightKg: targetKg })}
             {exercise.perSide && ` · ${t("sets:perSide")}`}
           </Text>
@@ -104,6 +120,7 @@ export function UpNext({ next, previous }: UpNextProps): ReactElement {
         <Text
           variant={isTall ? "body" : "caption"}
           tone="muted"
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
           style={styles.setup}
         >
           {exercise.setup}

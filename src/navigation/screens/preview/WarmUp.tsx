@@ -7,6 +7,7 @@ import { useFormat } from "../../../hooks/useFormat";
 import { useAppSelector } from "../../../store/hooks";
 import { selectDial } from "../../../store/setup/selectors";
 import { WARM_UP_AREA, warmUpWeight } from "../../../training/warmUp";
+import { preventLineBreaks } from "../../../utils/text";
 
 interface WarmUpProps {
   muscleGroup: MuscleGroup;
@@ -23,7 +24,9 @@ export function WarmUp({
   const lightSet =
     weightKg === undefined
       ? t("warmUp.emptyHanded")
-      : t("warmUp.lightSet", { weight: format.weight(weightKg) });
+      : t("warmUp.lightSet", {
+          weight: preventLineBreaks(format.weight(weightKg)),
+        });
   return (
     <Banner
       icon={Flame}

@@ -5,12 +5,13 @@ import { Button, Group, Icon, Row } from "../../../components";
 import type { DatedRecord } from "../../../db/reports";
 import { useFormat } from "../../../hooks/useFormat";
 import { useExerciseRecordsQuery } from "../../../store/progress/reads";
+import { preventLineBreaks } from "../../../utils/text";
 import { ReadFailure } from "../progress/ReadFailure";
 import { Section } from "../progress/Section";
 import { recordValue } from "./recordWords";
 import { ShareRecordSheet } from "./ShareRecordSheet";
 
-const WEIGHTS_AT_FIRST = 4;
+const COLLAPSED_ROW_COUNT = 4;
 
 /** Every record of one exercise. A tap shares it. */
 export function ExerciseRecords({
@@ -26,9 +27,11 @@ export function ExerciseRecords({
   const records = read.data ?? [];
   const overall = records.filter(({ kind }) => kind !== "max_reps_at_weight");
   const byWeight = records.filter(({ kind }) => kind === "max_reps_at_weight");
+  // The button is as tall as a row, so it never replaces a single one.
+  const isCollapsed = !showsAll && byWeight.length > COLLAPSED_ROW_COUNT + 1;
 
-  function row(record: DatedRecord): ReactElement {
-    const day = format.day(record.localDay);
+  function renderRow(record: DatedRecord): ReactElement {
+    const day = preventLineBreaks(format.day(record.localDay));
     return (
       <Row
         key={`${record.kind} ${record.weightKey}`}
@@ -50,17 +53,18 @@ export function ExerciseRecords({
       <ReadFailure of={read} />
       {overall.length > 0 && (
         <Section title={t("title")}>
-          <Group>{overall.map(row)}</Group>
+          <Group>{overall.map(renderRow)}</Group>
         </Section>
       )}
       {byWeight.length > 0 && (
         <Section title={t("repsByWeight")}>
           <Group>
-            {(showsAll ? byWeight : byWeight.slice(0, WEIGHTS_AT_FIRST)).map(
-              row,
-            )}
+            {(isCollapsed
+              ? byWeight.slice(0, COLLAPSED_ROW_COUNT)
+              : byWeight
+            ).map(renderRow)}
           </Group>
-          {!showsAll && byWeight.length > WEIGHTS_AT_FIRST && (
+          {isCollapsed && (
             <Button
               variant="plain"
               size="small"

@@ -8,6 +8,7 @@ import { selectExerciseOf } from "../../../store/setup/selectors";
 import { space } from "../../../theme";
 import type { NewRecord } from "../../../training/types";
 import { groupBy } from "../../../utils/collections";
+import { preventLineBreaks } from "../../../utils/text";
 import { Section } from "../progress/Section";
 import { RecordStar } from "./RecordStar";
 
@@ -52,9 +53,11 @@ export function NewRecords({
                 >
                   <View style={styles.fill}>
                     <Text variant="bodySmall">
-                      {t(`kind.${kind}`, { weight: format.weight(weightKg) })}
+                      {t(`kind.${kind}`, {
+                        weight: preventLineBreaks(format.weight(weightKg)),
+                      })}
                       {kind === "max_volume" &&
-                        ` · ${format.set({ reps, weightKg })}`}
+                        ` · ${preventLineBreaks(format.set({ reps, weightKg }))}`}
                     </Text>
                     <Text variant="caption" tone="muted">
                       {t("beat", { value: write[kind](previousValue) })}

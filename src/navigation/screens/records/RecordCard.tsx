@@ -6,7 +6,7 @@ import { Card, Text } from "../../../components";
 import { ExerciseThumbnail } from "../../../components/exercise";
 import type { DatedRecord } from "../../../db/reports";
 import { useFormat } from "../../../hooks/useFormat";
-import { space } from "../../../theme";
+import { LIMITED_FONT_SCALE, space } from "../../../theme";
 import { RecordStar } from "./RecordStar";
 
 interface RecordCardProps {
@@ -31,7 +31,9 @@ export const RecordCard = memo(function RecordCard({
     >
       <ExerciseThumbnail exercise={exercise} size={52} />
       <View style={styles.details}>
-        <Text variant="labelSmall">{exercise.name}</Text>
+        <Text variant="labelSmall" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+          {exercise.name}
+        </Text>
         <View style={styles.valueRow}>
           <RecordStar size={15} />
           <Text variant="heading" style={styles.value}>

@@ -1,7 +1,7 @@
 import X from "lucide-react-native/icons/x";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { modelName, standardSteps } from "../../../catalog/dials";
 import type { DumbbellModel, Units } from "../../../catalog/types";
 import {
@@ -19,6 +19,7 @@ import { useFormat } from "../../../hooks/useFormat";
 import { useAppDispatch, useAppSelector } from "../../../store/hooks";
 import { selectModelSteps } from "../../../store/setup/selectors";
 import { saveOwnDial } from "../../../store/setup/thunks";
+import { space } from "../../../theme";
 import {
   addTypedSteps,
   areSameSteps,
@@ -123,6 +124,7 @@ export function DialEditor({
             variant="plain"
             size="small"
             disabled={steps.length === 0}
+            style={styles.clearButton}
             onPress={() => updateForm([])}
           />
         </SectionHeading>
@@ -131,7 +133,7 @@ export function DialEditor({
             <Chip
               key={step}
               role="button"
-              icon={X}
+              trailingIcon={X}
               label={format.number(step, 2)}
               aria-label={t("dial.remove", {
                 weight: `${format.number(step, 2)} ${units}`,
@@ -147,3 +149,8 @@ export function DialEditor({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  // Offsets the button's padding, so that its label ends at the gutter.
+  clearButton: { marginRight: -space.lg },
+});

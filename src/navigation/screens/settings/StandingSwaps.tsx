@@ -1,12 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
+import Undo2 from "lucide-react-native/icons/undo-2";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import {
-  Button,
   Card,
   EmptyState,
+  IconButton,
   Row,
   Screen,
   Text,
@@ -19,7 +20,7 @@ import {
   selectStandingSwaps,
 } from "../../../store/setup/selectors";
 import { undoSwap } from "../../../store/setup/thunks";
-import { space } from "../../../theme";
+import { LIMITED_FONT_SCALE, space } from "../../../theme";
 
 export function StandingSwapsRow(): ReactElement {
   const { t } = useTranslation("workouts");
@@ -53,14 +54,23 @@ export function StandingSwaps(): ReactElement {
         <Card key={exerciseId} style={styles.swap}>
           <ExerciseThumbnail exercise={exerciseOf(replacementId)} size={52} />
           <View style={styles.words}>
-            <Text variant="labelSmall">{exerciseOf(replacementId).name}</Text>
-            <Text variant="caption" tone="muted">
+            <Text
+              variant="labelSmall"
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+            >
+              {exerciseOf(replacementId).name}
+            </Text>
+            <Text
+              variant="caption"
+              tone="muted"
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+            >
               {t("swaps.insteadOf", { name: exerciseOf(exerciseId).name })}
             </Text>
           </View>
-          <Button
+          <IconButton
+            icon={Undo2}
             variant="soft"
-            size="small"
             label={t("common:undo")}
             onPress={() => void write(undoSwap(exerciseId))}
           />

@@ -6,7 +6,7 @@ import { ExerciseThumbnail } from "../../../components/exercise";
 import { useFormat } from "../../../hooks/useFormat";
 import { useAppSelector } from "../../../store/hooks";
 import { selectExerciseOf } from "../../../store/setup/selectors";
-import { space } from "../../../theme";
+import { LIMITED_FONT_SCALE, space } from "../../../theme";
 import { changeSince } from "../../../training/comparison";
 import type { Lift, LoggedSet, Outing } from "../../../training/types";
 import { groupBy } from "../../../utils/collections";
@@ -65,7 +65,12 @@ export function AgainstLastTime({
                 >
                   <ExerciseThumbnail exercise={{ id: exerciseId }} size={48} />
                   <View style={styles.details}>
-                    <Text variant="label">{exerciseOf(exerciseId).name}</Text>
+                    <Text
+                      variant="label"
+                      maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+                    >
+                      {exerciseOf(exerciseId).name}
+                    </Text>
                     <View style={styles.line}>
                       <Text variant="bodySmall" style={styles.sets}>
                         {formatSets(now, format)}

@@ -6,7 +6,7 @@ import { useFormat } from "../../../hooks/useFormat";
 import { useServices } from "../../../hooks/useServices";
 import { useToday } from "../../../hooks/useToday";
 import { useConsistencyQuery } from "../../../store/progress/reads";
-import { size, space } from "../../../theme";
+import { MINIMAL_FONT_SCALE, size, space } from "../../../theme";
 import { startOfWeek } from "../../../training/dates";
 
 export function WeekAndStreak(): ReactElement {
@@ -20,10 +20,17 @@ export function WeekAndStreak(): ReactElement {
         <>
           <Text variant="title">{format.number(data.streakWeeks)}</Text>
           <View style={styles.words}>
-            <Text variant="captionStrong">
+            <Text
+              variant="captionStrong"
+              maxFontSizeMultiplier={MINIMAL_FONT_SCALE}
+            >
               {t("streak", { count: data.streakWeeks })}
             </Text>
-            <Text variant="caption" tone="muted">
+            <Text
+              variant="caption"
+              tone="muted"
+              maxFontSizeMultiplier={MINIMAL_FONT_SCALE}
+            >
               {t("thisWeek", { count: data.workoutsThisWeek })}
             </Text>
           </View>
