@@ -2,15 +2,20 @@ import type { Page } from "@playwright/test";
 import { readFileSync } from "node:fs";
 import { LANGUAGES } from "../src/catalog/types";
 import { expect, openApp } from "./support";
+import { setFontScale } from "./support/fontScale";
 import { pickExercise } from "./support/library";
 import { getButton, getTextbox } from "./support/locators";
 import { test } from "./tour/fixture";
 
-/** The smallest screen of each of the Player's layouts. */
-const VIEWPORTS = [640, 700, 740, 820].map((height) => ({
-  width: 360,
-  height,
-}));
+/** The smallest screen of each of the Player's layouts, and a common one with the largest text. */
+const SCREENS = [
+  ...[640, 700, 740, 820].map((height) => ({
+    width: 360,
+    height,
+    fontScale: 1,
+  })),
+  { width: 390, height: 844, fontScale: 1.5 },
+];
 
 function findNameWithLongestSetup(language: string): string {
   const texts = JSON.parse(
@@ -29,8 +34,9 @@ function measureOverflow(page: Page) {
 }
 
 async function expectPlayerToFit(page: Page) {
-  for (const viewport of VIEWPORTS) {
+  for (const { fontScale, ...viewport } of SCREENS) {
     await page.setViewportSize(viewport);
+    await setFontScale(page, fontScale);
     await expect
       .poll(() => measureOverflow(page), `overflow at ${viewport.height}`)
       .toBe(0);

@@ -2,6 +2,7 @@ import { standIns } from "../standIns";
 import { keepAcrossReloads } from "./keepAcrossReloads";
 import { mountPhoneFrame } from "./phoneFrame";
 import { preloadAssets } from "./preloadAssets";
+import { simulateFontScale } from "./simulateFontScale";
 
 export function preparePage(): void {
   window.standIns = standIns;
@@ -9,6 +10,7 @@ export function preparePage(): void {
   keepAcrossReloads("health", standIns.health.state);
   keepAcrossReloads("airplaneMode", standIns.airplaneMode);
   keepAcrossReloads("restAlert", standIns.restAlerts.scheduled);
+  simulateFontScale();
   mountPhoneFrame();
   preloadAssets();
 }

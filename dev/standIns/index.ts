@@ -14,6 +14,7 @@ export const standIns = {
   shareSheet: createStandInShareSheet(),
   lastAnnouncement: observable<string | null>(null),
   airplaneMode: observable(false),
+  fontScale: observable(1),
 };
 
 declare global {

@@ -20,7 +20,11 @@ interface TourFixtures {
     name: "Home" | "Exercises" | "Journal" | "Settings",
   ) => Promise<void>;
   /** Waits for `content`, a locator or a translation key, then audits or saves the screen. */
-  inspectScreen: (name: string, content: Locator | string) => Promise<void>;
+  inspectScreen: (
+    name: string,
+    content: Locator | string,
+    options?: { scrollTarget: Locator },
+  ) => Promise<void>;
 }
 
 export const test = baseTest.extend<TourOptions & TourFixtures>({
@@ -45,7 +49,7 @@ export const test = baseTest.extend<TourOptions & TourFixtures>({
     ),
 
   inspectScreen: ({ page, translate, screenshotDirectory }, provide) =>
-    provide((name, content) =>
+    provide((name, content, options) =>
       test.step(name, async () => {
         const locator =
           typeof content === "string"
@@ -53,7 +57,12 @@ export const test = baseTest.extend<TourOptions & TourFixtures>({
             : content;
         await locator.filter({ visible: true }).first().waitFor();
         if (screenshotDirectory) {
-          await saveScreenshots(page, screenshotDirectory, name);
+          await saveScreenshots(
+            page,
+            screenshotDirectory,
+            name,
+            options?.scrollTarget,
+          );
           return;
         }
         await expectLargeTargets(page);

@@ -5,13 +5,17 @@ import { test } from "./fixture";
 
 const LONG_EXERCISE_NAME =
   "Half-Kneeling Bottoms-Up Press (Slow Tempo, Each Side)";
+/** A toast covers the screen's title until it expires. */
+const TOAST_DURATION_MS = 5000;
 
-test.beforeEach(({ page, language }) =>
-  openApp(page, { lang: language, history: 1500 }),
-);
+test.beforeEach(async ({ page, language }) => {
+  await page.clock.install();
+  await openApp(page, { lang: language, history: 1500 });
+});
 
 test("the Exercise Library", async ({
   page,
+  translate,
   clickButton,
   openTab,
   inspectScreen,
@@ -23,8 +27,14 @@ test("the Exercise Library", async ({
   await page.getByRole("textbox").fill("bench press");
   await page.getByTestId("exercise-row").first().click();
   await inspectScreen("exercise", "library:technique");
+  await inspectScreen("exercise-muscles", "library:muscles.title", {
+    scrollTarget: page
+      .getByRole("img", { name: translate("exercise:figure", { muscles: "" }) })
+      .last(),
+  });
   await clickButton("library:toProgress");
-  await inspectScreen("exercise-progress", page.getByTestId("chart"));
+  const chart = page.getByTestId("chart");
+  await inspectScreen("exercise-progress", chart, { scrollTarget: chart });
 });
 
 test("an own exercise", async ({
@@ -44,6 +54,7 @@ test("an own exercise", async ({
   await clickButton("save");
   await getTextbox(page, translate("exercise:search")).fill(LONG_EXERCISE_NAME);
   await pickExercise(page, LONG_EXERCISE_NAME);
+  await page.clock.fastForward(TOAST_DURATION_MS);
   await inspectScreen("exercise-own", "charts:noHistory");
 });
 
@@ -60,6 +71,8 @@ test("an own workout", async ({ page, clickButton, inspectScreen }) => {
   await inspectScreen("workout-editor-item", "ownWorkouts:letTrainer");
   await clickButton("close");
   await clickButton("save");
+  await page.getByTestId("toast").waitFor();
+  await page.clock.fastForward(TOAST_DURATION_MS);
   await inspectScreen("own-workouts", page.getByTestId("own-workout"));
   await clickButton("ownWorkouts:options", { name: "Push A" });
   await inspectScreen("own-workout-menu", "ownWorkouts:duplicate");

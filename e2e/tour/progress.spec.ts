@@ -22,6 +22,8 @@ test("with no history", async ({
   await clickButton("close");
   await clickButton("journal:date");
   await inspectScreen("journal-date", page.getByTestId("date-sheet"));
+  await page.getByTestId("calendar-month").last().click();
+  await inspectScreen("journal-date-years", page.getByRole("radio"));
 });
 
 test.describe("with a year of history", () => {
@@ -59,17 +61,28 @@ test.describe("with a year of history", () => {
     await page.getByTestId("chart-exercise").click();
     await inspectScreen("progress-choose-exercise", "charts:chooseExercise");
     await clickButton("close");
-    await page.getByTestId("muscle-balance").scrollIntoViewIfNeeded();
-    await inspectScreen("progress-muscles", page.getByTestId("muscle-balance"));
+    const muscleBalance = page.getByTestId("muscle-balance");
+    await inspectScreen("progress-muscles", muscleBalance, {
+      scrollTarget: muscleBalance,
+    });
   });
 
-  test("the records", async ({ page, clickButton, inspectScreen }) => {
+  test("the records", async ({
+    page,
+    translate,
+    clickButton,
+    inspectScreen,
+  }) => {
     await clickButton("home:records");
     await inspectScreen("records", page.getByTestId("record-row"));
     await page.getByTestId("record-row").first().click();
     await inspectScreen("records-exercise", page.getByTestId("record"));
     await page.getByTestId("record").nth(1).click();
     await inspectScreen("records-share", page.getByTestId("image-card"));
+    await page
+      .getByRole("radio", { name: translate("records:look.light") })
+      .click();
+    await inspectScreen("records-share-light", page.getByTestId("image-card"));
   });
 
   test("a Summary with new records", async ({

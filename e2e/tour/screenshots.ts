@@ -1,5 +1,6 @@
-import type { Page } from "@playwright/test";
+import type { Locator, Page } from "@playwright/test";
 import { join } from "node:path";
+import { setFontScale } from "../support/fontScale";
 
 const PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 360, height: 640 };
@@ -36,65 +37,44 @@ const VARIANTS = [
   },
   { name: "tablet", viewport: TABLET, colorScheme: "light", fontScale: 1 },
   { name: "large-text", viewport: PHONE, colorScheme: "light", fontScale: 1.5 },
+  {
+    name: "small-large-text",
+    viewport: SMALL_PHONE,
+    colorScheme: "light",
+    fontScale: 1.5,
+  },
   { name: "phone-light", viewport: PHONE, colorScheme: "light", fontScale: 1 },
 ] as const;
+
+/** A comma-separated list of variant names. By default every variant is saved. */
+const selectedNames = process.env.VARIANTS?.split(",");
 
 const LAYOUT_DELAY_MS = 250;
 
 /**
- * Runs in the page. react-native-web has no font scale, so this applies one as
- * a phone does, capped by the maxFontSizeMultiplier prop of each text.
+ * Writes `<outputDirectory>/<variant>/<screenName>.png` for every variant.
+ * `scrollTarget` is centred in each, because a resize keeps the scroll offset.
  */
-function applyFontScale(fontScale: number) {
-  const elements = [
-    ...document.querySelectorAll<HTMLElement>("[dir=auto], input, textarea"),
-  ];
-  for (const element of elements) {
-    for (const animation of element.getAnimations()) animation.cancel();
-  }
-  if (fontScale === 1) return;
-
-  for (const element of elements) {
-    const fiberKey = Object.keys(element).find((key) =>
-      key.startsWith("__reactFiber"),
-    );
-    let fiber = element[fiberKey];
-    while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier)
-      fiber = fiber.return;
-    const scale = Math.min(
-      fontScale,
-      fiber?.memoizedProps.maxFontSizeMultiplier ?? fontScale,
-    );
-    if (scale === 1) continue;
-    const { fontSize, lineHeight } = getComputedStyle(element);
-    // An animation overrides the styles without changing those that React manages.
-    element.animate(
-      {
-        fontSize: `calc(${fontSize} * ${scale})`,
-        lineHeight:
-          lineHeight === "normal"
-            ? lineHeight
-            : `calc(${lineHeight} * ${scale})`,
-      },
-      { fill: "forwards" },
-    );
-  }
-}
-
-/** Writes `<outputDirectory>/<variant>/<screenName>.png` for every variant. */
 export async function saveScreenshots(
   page: Page,
   outputDirectory: string,
   screenName: string,
+  scrollTarget?: Locator,
 ) {
   for (const { name, viewport, colorScheme, fontScale } of VARIANTS) {
+    if (selectedNames && !selectedNames.includes(name)) continue;
     await page.setViewportSize(viewport);
     await page.emulateMedia({ colorScheme });
-    await page.evaluate(applyFontScale, fontScale);
+    await setFontScale(page, fontScale);
     await page.waitForTimeout(LAYOUT_DELAY_MS);
+    await scrollTarget?.evaluate((element) =>
+      element.scrollIntoView({ block: "center" }),
+    );
     await page.screenshot({
       path: join(outputDirectory, name, `${screenName}.png`),
       style: "#stand-ins-tab { display: none !important }",
     });
   }
+  await page.setViewportSize(PHONE);
+  await setFontScale(page, 1);
 }

@@ -1,4 +1,5 @@
 import { openApp } from "../support";
+import { getButton } from "../support/locators";
 import { setDatabaseVersion } from "../support/storage";
 import { test } from "./fixture";
 
@@ -19,6 +20,7 @@ test("onboarding", async ({ page, clickButton, inspectScreen }) => {
 test("settings", async ({
   page,
   language,
+  translate,
   clickButton,
   openTab,
   inspectScreen,
@@ -34,7 +36,9 @@ test("settings", async ({
   await clickButton("wipe:row");
   await inspectScreen("settings-wipe", "wipe:title");
   await clickButton("cancel");
-  await inspectScreen("settings-end", "wipe:row");
+  await inspectScreen("settings-end", "wipe:row", {
+    scrollTarget: getButton(page, translate("wipe:row")),
+  });
   await clickButton("workouts:swaps.title");
   await inspectScreen("settings-swaps-empty", "workouts:swaps.emptyTitle");
 });

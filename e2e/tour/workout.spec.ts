@@ -1,4 +1,5 @@
 import { openApp, restartApp } from "../support";
+import { getButton } from "../support/locators";
 import {
   injectRenderError,
   RENDER_ERROR_PATTERN,
@@ -9,6 +10,7 @@ import { test } from "./fixture";
 test("choosing a workout", async ({
   page,
   language,
+  translate,
   clickButton,
   openTab,
   inspectScreen,
@@ -32,7 +34,7 @@ test("choosing a workout", async ({
   await restartApp(page);
   await openTab("Settings");
   await clickButton("workouts:swaps.title");
-  await inspectScreen("settings-swaps", "undo");
+  await inspectScreen("settings-swaps", getButton(page, translate("undo")));
 });
 
 test("an empty workout", async ({
