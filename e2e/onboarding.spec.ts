@@ -156,7 +156,7 @@ test.describe("on a German phone", () => {
   }) => {
     await openApp(page);
     await expect(page.locator("html")).toHaveAttribute("lang", "de");
-    await getButton(page, "Sprache Wie das Gerät").click();
+    await getButton(page, "Sprache Systemsprache").click();
     await getRadio(page, "Français").click();
     await expect(page.locator("html")).toHaveAttribute("lang", "fr");
     await getButton(page, "Commencer").click();

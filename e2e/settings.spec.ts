@@ -53,7 +53,7 @@ test("changes show at once and survive a restart", async ({ page }) => {
   await expect(getSwitch(page, /Sprachansagen/)).toBeChecked();
   await expect(getSwitch(page, /Ich habe eine Bank/)).not.toBeChecked();
 
-  await selectOption(page, /^Sprache/, /Wie das Gerät/);
+  await selectOption(page, /^Sprache/, /Systemsprache/);
   await expect(getHeading(page, "Settings")).toBeVisible();
 });
 
