@@ -1,0 +1,28 @@
+import { openApp } from "../support";
+import { getTextbox } from "../support/locators";
+import { test } from "./fixture";
+
+test("an exercise created in the picker", async ({
+  page,
+  language,
+  translate,
+  clickButton,
+  inspectScreen,
+}) => {
+  await openApp(page, { lang: language });
+  await clickButton("home:myWorkouts");
+  await clickButton("ownWorkouts:empty.action");
+  await clickButton("ownWorkouts:addExercise");
+  await getTextbox(page, translate("exercise:search")).fill("Farmer Walk");
+  await inspectScreen("exercise-picker-no-match", "exercise:noMatch.title");
+  await clickButton("library:createOwn");
+  // react-native-web removes the role of a covered modal but not its aria-modal, which axe rejects.
+  await page
+    .locator("[aria-modal]:not([role])", {
+      has: page.getByTestId("exercise-picker"),
+    })
+    .evaluate((modal) => modal.setAttribute("role", "dialog"));
+  await inspectScreen("new-exercise", page.getByTestId("new-exercise"));
+  await clickButton("save");
+  await inspectScreen("new-exercise-error", "library:editor.groupMissing");
+});
