@@ -75,6 +75,7 @@ function selectLiveSetStatus(state: RootState): LiveSetStatus {
 export function selectPlayerSensorStatus(state: RootState): PlayerSensorStatus {
   if (!selectHasSensor(state)) return "hidden";
   if (selectIsSensorStuck(state)) return "writeFailed";
+  if (selectSetToDo(state)?.isFreeWeight) return "hidden";
   if (selectRestReps(state) > 0) return "repsDuringRest";
   if (selectConnectionStatus(state) === "reconnecting")
     return state.sensor.isAwaitingConnection

@@ -134,6 +134,10 @@ describe("with the dumbbell connected, a free-weight set", () => {
     await app.startWorkout(REPEAT_SOURCE);
   });
 
+  test("shows no sensor status", () => {
+    expect(app.getSensorStatus()).toBe("hidden");
+  });
+
   test("ignores the sensor", async () => {
     await app.performReps(2);
     await app.setDial(15);

@@ -126,10 +126,12 @@ export function UpNext({ next, previous }: UpNextProps): ReactElement {
           {exercise.setup}
         </Text>
       )}
-      <DialAdvice
-        toKg={targetKg}
-        fromKg={liveDialKg ?? previous?.weightKg ?? 0}
-      />
+      {!next.isFreeWeight && (
+        <DialAdvice
+          toKg={targetKg}
+          fromKg={liveDialKg ?? previous?.weightKg ?? 0}
+        />
+      )}
     </Card>
   );
 }
