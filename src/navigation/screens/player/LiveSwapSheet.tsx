@@ -29,7 +29,7 @@ export function LiveSwapSheet({
 
   return (
     <SwapSheet
-      canKeep
+      canKeep={item.advice !== "own_weight"}
       exercise={exerciseOf(item.exerciseId)}
       excludeIds={plan.items.map(({ exerciseId }) => exerciseId)}
       onPick={({ id }, keep) => void swap(id, keep)}

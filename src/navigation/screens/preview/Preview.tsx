@@ -136,7 +136,7 @@ export function Preview({
         </>
       )}
       <SwapSheet
-        canKeep
+        canKeep={suggestions[swapping?.index ?? 0]?.advice !== "own_weight"}
         exercise={swapping && exerciseOf(swapping.exerciseId)}
         excludeIds={items.map((item) => item.exerciseId)}
         onPick={({ id }, keep) => void pickSwap(id, keep)}
