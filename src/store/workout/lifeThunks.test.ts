@@ -236,3 +236,9 @@ describe("a saved workout's muscle group", () => {
     expect((await saveAfterSets(1)).muscleGroup).toBe("full_body");
   });
 });
+
+test("an empty workout in progress takes the muscle group of an added exercise", async () => {
+  await app.startWorkout([]);
+  await app.dispatch(addExercise("hammer-curl"));
+  expect(app.getLiveWorkout().workout.muscleGroup).toBe("biceps");
+});

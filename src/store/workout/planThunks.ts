@@ -17,8 +17,9 @@ import {
   withRestSettled,
 } from "../../training/rest";
 import { trainerItem } from "../../training/templates";
-import type { Instant, LiveWorkout, Plan } from "../../training/types";
+import type { Instant, LiveWorkout, Plan, Workout } from "../../training/types";
 import type { AppThunk } from "../types";
+import { selectMuscleGroup } from "./muscleGroup";
 import { selectLiveWorkout } from "./selectors";
 import { planChanged, restEnded } from "./slice";
 import { step, type Step } from "./step";
@@ -27,14 +28,12 @@ import { readTrainer } from "./trainer";
 export async function storePlan(
   { sql, live, now }: Step,
   plan: Plan,
+  workoutPatch: Partial<Workout> = {},
 ): Promise<UnknownAction> {
+  const patch = { ...workoutPatch, updatedAt: now };
   await writePlan(sql, live.workout.id, plan);
-  await updateWorkout(sql, live.workout.id, { updatedAt: now });
-  return planChanged({
-    ...live,
-    workout: { ...live.workout, updatedAt: now },
-    plan,
-  });
+  await updateWorkout(sql, live.workout.id, patch);
+  return planChanged({ ...live, workout: { ...live.workout, ...patch }, plan });
 }
 
 function changePlan(change: (step: Step) => Plan | Promise<Plan>): AppThunk {
@@ -66,9 +65,12 @@ export function addSet(itemId: number): AppThunk {
 }
 
 export function addExercise(exerciseId: string): AppThunk {
-  return changePlan(async ({ sql, live, state, now }) => {
-    const plan = await readTrainer(sql, state, [exerciseId], now);
-    return withExerciseAdded(live, plan(trainerItem(exerciseId)));
+  return step(async (context) => {
+    const { sql, live, state, now } = context;
+    const planItem = await readTrainer(sql, state, [exerciseId], now);
+    const plan = withExerciseAdded(live, planItem(trainerItem(exerciseId)));
+    const muscleGroup = selectMuscleGroup(state, live.workout, plan.items);
+    return [await storePlan(context, plan, { muscleGroup })];
   });
 }
 
