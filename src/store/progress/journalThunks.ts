@@ -3,6 +3,7 @@ import { deleteWorkouts } from "../../db/deleteWorkouts";
 import { readWorkoutWithSets } from "../../db/reports";
 import type { Sql } from "../../db/sql";
 import type { WorkoutWithSets } from "../../db/storedTotals";
+import { releasePlannedWeights } from "../../db/templates";
 import { insertWorkouts, updateWorkout } from "../../db/workouts";
 import type { Services } from "../../services/types";
 import { withCorrection } from "../../training/corrections";
@@ -24,16 +25,28 @@ import type {
 } from "../../training/types";
 import { endOf, newWorkout } from "../../training/workoutLife";
 import { historyChanged } from "../reads";
-import { selectExerciseOf, selectProfile } from "../setup/selectors";
+import {
+  selectExerciseOf,
+  selectOwnTemplates,
+  selectProfile,
+} from "../setup/selectors";
+import { setupChanged, type Setup } from "../setup/slice";
+import { readSetup } from "../setup/thunks";
 import type { AppThunk, RootState } from "../types";
 import { loadWorkoutReport } from "./reads";
 import { workoutEdited } from "./refreshAfterEdit";
 
+/** `write` returns the parts of the setup that it changed, if any. */
 function changeHistory(
-  write: (sql: Sql, services: Services, state: RootState) => Promise<unknown>,
+  write: (
+    sql: Sql,
+    services: Services,
+    state: RootState,
+  ) => Promise<Partial<Setup> | void>,
 ): AppThunk {
   return async (dispatch, getState, { db, services }) => {
-    await db.write((sql) => write(sql, services, getState()));
+    const setup = await db.write((sql) => write(sql, services, getState()));
+    if (setup) dispatch(setupChanged(setup));
     dispatch(historyChanged());
   };
 }
@@ -168,5 +181,11 @@ export function logPastWorkout({
     await insertWorkouts(sql, [workout]);
     const put = lateSets(sets, workout, []);
     await changeWorkoutSets(sql, { workoutId: id, put }, now, "completion");
+    await releasePlannedWeights(sql, selectOwnTemplates(state), {
+      templateId: workout.templateId,
+      sets,
+      endedEarly: false,
+    });
+    return readSetup(sql, ["templates"]);
   });
 }

@@ -1,7 +1,11 @@
 import { launchTestApp } from "../../../dev/testing";
-import { DAY } from "../../training/dates";
+import { DAY, localDayAt } from "../../training/dates";
 import { trainerItem } from "../../training/templates";
-import { deleteWorkout, editJournalSet } from "../progress/journalThunks";
+import {
+  deleteWorkout,
+  editJournalSet,
+  logPastWorkout,
+} from "../progress/journalThunks";
 import { keepSwap, saveTemplate } from "../setup/thunks";
 import { discardWorkout, saveWorkout } from "./lifeThunks";
 import { loadSuggestions } from "./outline";
@@ -148,6 +152,21 @@ describe('a weight from "Plan next"', () => {
   test("is not consumed by another workout at a lighter weight", async () => {
     await app.completeWorkout(ITEMS, { weightKg: 12.5 });
     expect((await loadNextSuggestion(TEMPLATE_SOURCE)).advice).toBe("planned");
+  });
+
+  test("is consumed by a past workout that reaches it", async () => {
+    await app.dispatch(
+      logPastWorkout({
+        id: "past",
+        day: localDayAt(app.services.now() - DAY),
+        hour: 18,
+        minutes: 45,
+        sets: [
+          { id: "set", exerciseId: "bench-press", reps: 10, weightKg: 20 },
+        ],
+      }),
+    );
+    expect((await loadNextSuggestion(TEMPLATE_SOURCE)).weightKg).toBe(20);
   });
 
   test("is not consumed by a discarded workout", async () => {
