@@ -6,6 +6,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import {
+  Deferred,
   EmptyState,
   Group,
   IconButton,
@@ -16,6 +17,7 @@ import {
 import { useJournalSpanQuery } from "../../../store/progress/reads";
 import { space } from "../../../theme";
 import { Progress } from "../progress/Progress";
+import { ProgressPrefetch } from "../progress/ProgressPrefetch";
 import { ReadFailure } from "../progress/ReadFailure";
 import { ImportRow } from "../transfer/ImportRow";
 import { WorkoutList } from "./WorkoutList";
@@ -97,6 +99,9 @@ export function Journal(): ReactElement {
       ) : (
         <Progress header={header} trained={trained} />
       )}
+      <Deferred>
+        <ProgressPrefetch trained={trained} />
+      </Deferred>
     </Screen>
   );
 }
