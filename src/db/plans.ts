@@ -24,6 +24,16 @@ const POSITIONS_TABLE = {
   columns: ["workoutId", "currentItemId", "restSec", "restDeadline"],
 } as const;
 
+function writePlanPosition(
+  sql: Sql,
+  workoutId: string,
+  plan: Plan,
+): Promise<void> {
+  return upsertRows(sql, "plan_positions", POSITIONS_TABLE, [
+    { ...plan, workoutId },
+  ]);
+}
+
 export async function writePlan(
   sql: Sql,
   workoutId: string,
@@ -35,13 +45,24 @@ export async function writePlan(
     position,
   }));
   await upsertRows(sql, "plan_items", ITEMS_TABLE, items);
-  await upsertRows(sql, "plan_positions", POSITIONS_TABLE, [
-    { ...plan, workoutId },
-  ]);
+  await writePlanPosition(sql, workoutId, plan);
   await sql.run(
     `DELETE FROM plan_items WHERE workoutId = ? AND id NOT ${IN_LIST}`,
     [workoutId, JSON.stringify(items.map(({ id }) => id))],
   );
+}
+
+/** Replaces `live.plan`, which is the stored one, with `plan`. Unchanged items are not rewritten. */
+export function updatePlan(
+  sql: Sql,
+  live: LiveWorkout,
+  plan: Plan,
+): Promise<void> {
+  const hasSameItems =
+    JSON.stringify(plan.items) === JSON.stringify(live.plan.items);
+  return hasSameItems
+    ? writePlanPosition(sql, live.workout.id, plan)
+    : writePlan(sql, live.workout.id, plan);
 }
 
 /** The items stay, so that the trainer can judge the sets against their targets. */

@@ -1,6 +1,6 @@
 import type { UnknownAction } from "@reduxjs/toolkit";
 import type { Database } from "../../db/database";
-import { writePlan } from "../../db/plans";
+import { updatePlan } from "../../db/plans";
 import { updateWorkout } from "../../db/workouts";
 import {
   currentSet,
@@ -31,7 +31,7 @@ export async function storePlan(
   workoutPatch: Partial<Workout> = {},
 ): Promise<UnknownAction> {
   const patch = { ...workoutPatch, updatedAt: now };
-  await writePlan(sql, live.workout.id, plan);
+  await updatePlan(sql, live, plan);
   await updateWorkout(sql, live.workout.id, patch);
   return planChanged({ ...live, workout: { ...live.workout, ...patch }, plan });
 }
@@ -111,9 +111,7 @@ export async function adjustRestToClock(
   const plan = withRestSettled(live.plan, now);
   if (plan !== live.plan && plan.restDeadline !== null) {
     // A failed write must block neither the launch nor the countdown.
-    await db
-      .write((sql) => writePlan(sql, live.workout.id, plan))
-      .catch(() => undefined);
+    await db.write((sql) => updatePlan(sql, live, plan)).catch(() => undefined);
   }
   return plan;
 }

@@ -1,6 +1,6 @@
 import type { UnknownAction } from "@reduxjs/toolkit";
 import { changeWorkoutSets } from "../../db/changeSets";
-import { writePlan } from "../../db/plans";
+import { updatePlan } from "../../db/plans";
 import { withCorrection } from "../../training/corrections";
 import { afterSet, withExtraSetDropped } from "../../training/plan";
 import { withoutRest, withRestStarted } from "../../training/rest";
@@ -24,7 +24,7 @@ import {
   valueEntered,
 } from "./slice";
 import { commit, step, type Step } from "./step";
-import { recordsOfLatestSet, writeSet } from "./writeSet";
+import { readLatestSetRecords, writeSet } from "./writeSet";
 
 /** Takes a change in the Player's fields. On a sensed set it is a correction. */
 export function enterValues(values: Partial<Lift>): AppThunk {
@@ -93,9 +93,9 @@ export function correctLiveSet(setId: string, lift: Lift): AppThunk {
       isLatest && planItemId !== null
         ? afterSet(live, planItemId, lift.weightKg)
         : live.plan;
-    await writePlan(sql, workoutId, plan);
+    await updatePlan(sql, live, plan);
 
-    const records = await recordsOfLatestSet(sql, stored);
+    const records = await readLatestSetRecords(sql, stored);
     return [setCorrected({ live: { ...stored, plan }, records })];
   });
 }
@@ -111,7 +111,7 @@ export function undoLiveSet(setId: string): AppThunk {
       now,
     );
     const plan = withoutRest({ ...live.plan, currentItemId: set.planItemId });
-    await writePlan(sql, set.workoutId, plan);
+    await updatePlan(sql, live, plan);
     return [setUndone({ live: { ...stored, plan }, set })];
   });
 }

@@ -1,16 +1,17 @@
 import { changeWorkoutSets } from "../../db/changeSets";
-import { writePlan } from "../../db/plans";
+import { updatePlan } from "../../db/plans";
 import { readNewRecords } from "../../db/records";
 import type { Sql } from "../../db/sql";
 import type { WorkoutWithSets } from "../../db/storedTotals";
 import { afterSet, withSetAdded, type CurrentSet } from "../../training/plan";
+import { recordsOf } from "../../training/records";
 import { withoutRest, withRestStarted } from "../../training/rest";
 import type { NewRecord, SetValues } from "../../training/types";
 import { nextSequence } from "../../training/workoutLife";
 import type { SetLogged } from "./slice";
 import type { Step } from "./step";
 
-export async function recordsOfLatestSet(
+export async function readLatestSetRecords(
   sql: Sql,
   { workout, sets }: WorkoutWithSets,
 ): Promise<NewRecord[]> {
@@ -18,6 +19,11 @@ export async function recordsOfLatestSet(
   const ofExercise = sets.filter(
     (set) => set.exerciseId === latest?.exerciseId,
   );
+  // Most sets equal an earlier one of their workout, and need no query.
+  const isBestOfWorkout = recordsOf(ofExercise).some(
+    ({ setId }) => setId === latest?.id,
+  );
+  if (!isBestOfWorkout) return [];
   const records = await readNewRecords(sql, workout, ofExercise);
   return records.filter((record) => record.setId === latest?.id);
 }
@@ -63,10 +69,10 @@ export async function writeSet(
   );
   const plan =
     then === "rest" ? withRestStarted(moved, now) : withoutRest(moved);
-  await writePlan(sql, workoutId, plan);
+  await updatePlan(sql, live, plan);
 
   const set = stored.sets.at(-1);
   if (!set) throw new Error("The set was not stored.");
-  const records = await recordsOfLatestSet(sql, stored);
+  const records = await readLatestSetRecords(sql, stored);
   return { live: { ...stored, plan }, set, records };
 }
