@@ -5,7 +5,10 @@ import { Banner, Group, Row, Screen } from "../../../components";
 import { useFormat } from "../../../hooks/useFormat";
 import type { PickedBackup } from "../../../store/transfer/thunks";
 import { localDayAt } from "../../../training/dates";
-import { HOLDINGS, type Holding } from "../../../transfer/backup/compareBackup";
+import {
+  DATA_CATEGORIES,
+  type DataCategory,
+} from "../../../transfer/backup/compareBackup";
 import { FileSummary } from "./FileSummary";
 import { TaskFooter } from "./TaskFooter";
 import type { TransferTask } from "./useTransferTask";
@@ -30,12 +33,14 @@ export function BackupPreview({
   const format = useFormat();
   const { backup, held, lost } = picked;
 
-  function getLabel(holding: Holding): string {
-    return holding === "workouts" ? t("workouts") : t(`restore.${holding}`);
+  function getLabel(category: DataCategory): string {
+    return category === "workouts" ? t("workouts") : t(`restore.${category}`);
   }
 
-  const losses = HOLDINGS.filter((holding) => lost[holding] > 0)
-    .map((holding) => `${getLabel(holding)} · ${format.number(lost[holding])}`)
+  const losses = DATA_CATEGORIES.filter((category) => lost[category] > 0)
+    .map(
+      (category) => `${getLabel(category)} · ${format.number(lost[category])}`,
+    )
     .join("\n");
 
   return (
@@ -70,13 +75,15 @@ export function BackupPreview({
         exerciseCount={picked.exerciseCount}
       />
       <Group>
-        {HOLDINGS.filter((holding) => holding !== "workouts").map((holding) => (
-          <Row
-            key={holding}
-            label={getLabel(holding)}
-            value={format.number(held[holding])}
-          />
-        ))}
+        {DATA_CATEGORIES.filter((category) => category !== "workouts").map(
+          (category) => (
+            <Row
+              key={category}
+              label={getLabel(category)}
+              value={format.number(held[category])}
+            />
+          ),
+        )}
       </Group>
     </Screen>
   );
