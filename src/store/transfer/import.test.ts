@@ -3,7 +3,9 @@ import fc from "fast-check";
 import Papa from "papaparse";
 import { launchTestApp } from "../../../dev/testing";
 import { LANGUAGES } from "../../catalog/types";
+import { DAY, localDayAt } from "../../training/dates";
 import { WEIGHT_KG } from "../../training/limits";
+import { trainerItem } from "../../training/templates";
 import {
   MAX_FILE_BYTES,
   MAX_HISTORY_BYTES,
@@ -17,6 +19,7 @@ import {
 } from "../progress/journalThunks";
 import { noteWorkout } from "../progress/notes";
 import { saveExerciseNote } from "../setup/thunks";
+import { loadSuggestions } from "../workout/outline";
 import {
   inspectImport,
   pickImport,
@@ -74,6 +77,59 @@ test("an import keeps other equipment apart, builds records and queues no health
     { name: "Legs", muscleGroup: "legs", setCount: 3 },
   ]);
   expect(app.services.health.workouts()).toEqual([]);
+});
+
+/** Imports one Floor Press workout of the previous day. Each of `setRows` is "set order,weight,reps". */
+async function importFloorPressSets(app, setRows) {
+  const day = localDayAt(app.services.now() - DAY);
+  const rows = setRows.map(
+    (row) => `${day} 18:00:00,Chest,30min,Floor Press (Dumbbell),${row}`,
+  );
+  const header =
+    "Date,Workout Name,Duration,Exercise Name,Set Order,Weight,Reps";
+  await importCsv(app, [header, ...rows].join("\n"));
+}
+
+describe("an imported warm-up set", () => {
+  let app;
+  beforeEach(async () => {
+    app = await launchTestApp();
+    // The warm-up weight is both the heaviest and the most frequent.
+    await importFloorPressSets(app, [
+      ...Array(4).fill("W,25,10"),
+      "1,10,10",
+      "2,10,10",
+      "3,10,10",
+    ]);
+  });
+
+  test("counts in volume", async () => {
+    expect(await queryValues(app, "SELECT volumeKg FROM workouts")).toEqual([
+      4 * 250 + 3 * 100,
+    ]);
+  });
+
+  test("sets no record", async () => {
+    expect(
+      await queryValues(
+        app,
+        "SELECT value FROM records WHERE kind = 'max_weight'",
+      ),
+    ).toEqual([10]);
+  });
+
+  test("does not affect the suggested weight", async () => {
+    const outline = await app.loadOutline([trainerItem("floor-press")]);
+    expect(await app.dispatch(loadSuggestions(outline))).toMatchObject([
+      { weightKg: 12.5 },
+    ]);
+  });
+});
+
+test("an imported set may exceed the entry limit of 100 reps", async () => {
+  const app = await launchTestApp();
+  await importFloorPressSets(app, ["1,5,150"]);
+  expect(await queryValues(app, "SELECT reps FROM sets")).toEqual([150]);
 });
 
 test("a file with no unit needs one", async () => {
