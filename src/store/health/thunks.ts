@@ -13,14 +13,19 @@ export function readHealthAccess(
   };
 }
 
-/** Switching on asks for permission. A refusal shows on the switch, and is no error. */
+/** Never rejects: a failed request counts as a denial. */
+export function requestHealthAccess(): AppThunk {
+  return async (dispatch) => {
+    await dispatch(readHealthAccess("requestPermission")).catch(() =>
+      dispatch(healthAccessRead("denied")),
+    );
+  };
+}
+
+/** Requests permission if `healthSync` is true. A denial shows on the switch and is not an error. */
 export function setHealthSync(healthSync: boolean): AppThunk {
   return async (dispatch) => {
-    if (healthSync) {
-      await dispatch(readHealthAccess("requestPermission")).catch(() =>
-        dispatch(healthAccessRead("denied")),
-      );
-    }
+    if (healthSync) await dispatch(requestHealthAccess());
     await dispatch(updateProfile({ healthSync }));
   };
 }

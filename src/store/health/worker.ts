@@ -23,7 +23,7 @@ interface DrainOptions {
   canPrompt: boolean;
 }
 
-/** Access is "undetermined" for a profile that was restored on a new phone. */
+/** Access is "undetermined" on an iPhone that was restored from a device backup. */
 function resolveAccess({ canPrompt }: DrainOptions): AppThunk<HealthAccess> {
   return async (dispatch) => {
     const access = await dispatch(readHealthAccess("checkPermission"));

@@ -28,10 +28,12 @@ import {
 import { writeImport } from "../../transfer/import/writeImport";
 import { decodeText, pickFile } from "../../transfer/pickFile";
 import type { OnProgress } from "../../transfer/storeSets";
+import { requestHealthAccess } from "../health/thunks";
 import { reloadFromDatabase } from "../reload";
 import {
   selectExerciseOf,
   selectLanguage,
+  selectProfile,
   selectUnits,
 } from "../setup/selectors";
 import type { AppThunk } from "../types";
@@ -93,14 +95,17 @@ export function pickBackup(): AppThunk<PickedBackup | null> {
   };
 }
 
-/** Resolves to the language that the app speaks afterwards. */
+/** Resolves to the language of the restored profile. */
 export function restore(
   backup: Backup,
   onProgress?: OnProgress,
 ): AppThunk<Language> {
   return async (dispatch, getState) => {
     await dispatch(rewrite((sql) => restoreBackup(sql, backup, onProgress)));
-    // The backup may hold a workout that was left open. Launch tries this again.
+    // A backup carries no permission, and Health Connect reports one never requested as denied.
+    if (selectProfile(getState()).healthSync)
+      await dispatch(requestHealthAccess());
+    // The backup may contain an expired workout. A failure is retried at the next launch.
     await dispatch(closeExpiredWorkout()).catch(() => undefined);
     return selectLanguage(getState());
   };
