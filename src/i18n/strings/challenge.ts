@@ -82,7 +82,7 @@ export const challenge = defineStrings({
     week: "Semaine {{week}}",
     day: "Jour {{day}}",
     dayOf: "Jour {{day}} sur {{total}}",
-    daysDone: "{{done}} sur {{total}} jours",
+    daysDone: "{{done}}/{{total}} jours",
     lifted: "Déjà soulevé : {{volume}}",
     liftedInTotal: "{{volume}} soulevés au total",
     phase: {
@@ -280,7 +280,7 @@ export const challenge = defineStrings({
     week: "Settimana {{week}}",
     day: "Giorno {{day}}",
     dayOf: "Giorno {{day}} di {{total}}",
-    daysDone: "{{done}} su {{total}} giorni",
+    daysDone: "{{done}}/{{total}} giorni",
     lifted: "Sollevato finora: {{volume}}",
     liftedInTotal: "{{volume}} sollevati in tutto",
     phase: {

@@ -38,7 +38,7 @@ export function ExerciseEditor({
     const exercise = form.validateValues();
     if (!exercise) return scrollToFirstError();
     if (!(await write(saveOwnExercise(exercise)))) return;
-    if (!savedExercise) toast(t("editor.added", { name: exercise.name }));
+    if (!savedExercise) toast(t("editor.added"));
     leaveScreen();
   }
 
