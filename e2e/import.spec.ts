@@ -93,6 +93,18 @@ test.describe("the preview of a Strong file with no unit", () => {
   });
 });
 
+test("the screen is not busy while undo awaits confirmation", async ({
+  page,
+}) => {
+  await importFile(page, readFixture("fitnotes"));
+  await getButton(page, /^Import workouts/).click();
+  await getButton(page, "Undo the import of log.csv").click();
+  await page.getByTestId("confirm").waitFor();
+  await expect(
+    page.getByRole("button", { name: "Choose a file", includeHidden: true }),
+  ).toBeEnabled();
+});
+
 test("undo removes what an import added", async ({ page }) => {
   await importFile(page, readFixture("fitnotes"));
   await getButton(page, /^Import workouts/).click();
@@ -121,7 +133,7 @@ test("importing the CSV export adds nothing twice", async ({ page }) => {
 test("a refused file shows the cause", async ({ page }) => {
   await getButton(page, /^Import workouts/).click();
   for (const [content, expectedMessage] of [
-    ["Date,Payee,Amount", "no header row from Strong"],
+    ["Date,Payee,Amount", "doesn’t look like an export from Strong"],
     [Buffer.from("Übung", "latin1"), "UTF-8"],
     [
       readFixture("fitnotes").replace(/2024-03-../g, "01/02/2024"),

@@ -41,6 +41,9 @@ test("restore", async ({ page, clickButton, chooseFile, inspectScreen }) => {
   await clickButton("yourData:backUp");
   await clickButton("yourData:restore.title");
   await inspectScreen("restore", "yourData:restore.intro");
-  await chooseFile(await (await download).path());
+  const backup = await download;
+  const backupPath = test.info().outputPath(backup.suggestedFilename());
+  await backup.saveAs(backupPath);
+  await chooseFile(backupPath);
   await inspectScreen("restore-preview", page.getByTestId("file-summary"));
 });

@@ -12,7 +12,7 @@ export const fileProblems = defineStrings({
     notUtf8:
       "This file isn’t text in the UTF-8 encoding. Choose the original file, or save it as UTF-8 (in a spreadsheet, “CSV UTF-8”).",
     foreignFile:
-      "This file has no header row from Strong, Hevy, FitNotes or Detent. Choose a CSV export from one of them.",
+      "This doesn’t look like an export from Strong, Hevy, FitNotes or Detent. Choose a CSV file from one of them.",
     backupNotCsv:
       "This is a Detent backup. Open it with “Restore a backup” in Settings.",
     noSets: "This file holds no sets: none of its rows has any reps.",
@@ -69,7 +69,7 @@ export const fileProblems = defineStrings({
     notUtf8:
       "Ce fichier n’est pas un texte encodé en UTF-8. Choisissez le fichier d’origine ou enregistrez-le en UTF-8 (dans un tableur, « CSV UTF-8 »).",
     foreignFile:
-      "Ce fichier n’a pas de ligne d’en-tête de Strong, Hevy, FitNotes ou Detent. Choisissez un export CSV de l’une de ces apps.",
+      "Ce fichier ne semble pas venir de Strong, Hevy, FitNotes ou Detent. Choisissez un export CSV de l’une de ces apps.",
     backupNotCsv:
       "Ce fichier est une sauvegarde Detent. Ouvrez-le avec « Restaurer une sauvegarde » dans les réglages.",
     noSets:
@@ -130,7 +130,7 @@ export const fileProblems = defineStrings({
     notUtf8:
       "Diese Datei ist kein Text in der Kodierung UTF-8. Wähle die Originaldatei oder speichere sie als UTF-8 (im Tabellenprogramm „CSV UTF-8“).",
     foreignFile:
-      "Diese Datei hat keine Kopfzeile von Strong, Hevy, FitNotes oder Detent. Wähle einen CSV-Export aus einer dieser Apps.",
+      "Das sieht nicht nach einem Export aus Strong, Hevy, FitNotes oder Detent aus. Wähle eine CSV-Datei aus einer dieser Apps.",
     backupNotCsv:
       "Das ist ein Detent-Backup. Öffne es in den Einstellungen mit „Backup wiederherstellen“.",
     noSets:
@@ -191,7 +191,7 @@ export const fileProblems = defineStrings({
     notUtf8:
       "Este archivo no es texto con codificación UTF-8. Elige el archivo original o guárdalo como UTF-8 (en una hoja de cálculo, «CSV UTF-8»).",
     foreignFile:
-      "Este archivo no tiene un encabezado de Strong, Hevy, FitNotes o Detent. Elige un CSV exportado desde una de esas apps.",
+      "Este archivo no parece venir de Strong, Hevy, FitNotes o Detent. Elige un CSV exportado desde una de esas apps.",
     backupNotCsv:
       "Es una copia de seguridad de Detent. Ábrela con «Restaurar una copia» en Ajustes.",
     noSets: "Este archivo no contiene series: ninguna fila tiene repeticiones.",
@@ -251,7 +251,7 @@ export const fileProblems = defineStrings({
     notUtf8:
       "Questo file non è un testo con codifica UTF-8. Scegli il file originale o salvalo in UTF-8 (in un foglio di calcolo, «CSV UTF-8»).",
     foreignFile:
-      "Questo file non ha un’intestazione di Strong, Hevy, FitNotes o Detent. Scegli un CSV esportato da una di queste app.",
+      "Questo file non sembra provenire da Strong, Hevy, FitNotes o Detent. Scegli un CSV esportato da una di queste app.",
     backupNotCsv:
       "Questo è un backup di Detent. Aprilo con «Ripristina un backup» nelle impostazioni.",
     noSets: "Questo file non contiene serie: nessuna riga ha ripetizioni.",

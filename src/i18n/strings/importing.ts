@@ -7,7 +7,7 @@ export const importing = defineStrings({
     where: {
       title: "Where to get the file",
       Strong: "In its settings, export your workouts.",
-      Hevy: "In its settings, open export and import, then export your workouts.",
+      Hevy: "In its settings, export your workouts under “Export & Import”.",
       FitNotes: "In its settings on Android, choose the spreadsheet export.",
       footnote:
         "Detent’s own CSV works too. Workouts that you already have are never added twice.",
@@ -28,7 +28,7 @@ export const importing = defineStrings({
         "Their names don’t say, so they become your own exercises unless you match them.",
       matched: "Matched",
       matchedHint:
-        "Detent logs one dumbbell’s weight. If you logged the pair, tap the exercise to halve it.",
+        "Detent logs one dumbbell’s weight. If you logged the pair, tap the exercise to halve its weights.",
       own: "New exercises of your own",
       ownHint: "They keep their names, and their own records and charts.",
       upTo: "up to {{weight}}",
@@ -61,9 +61,9 @@ export const importing = defineStrings({
     working: "Importing…",
     done: {
       overline: "Import complete",
-      title: "Your history has moved in.",
+      title: "Your history is here.",
       message:
-        "It now counts in your journal, records and suggested weights. You can undo it under “Import workouts”.",
+        "It now counts in your journal, records and suggested weights. You can undo the import under “Import workouts”.",
       openJournal: "Open the journal",
     },
     past: {
@@ -79,11 +79,11 @@ export const importing = defineStrings({
   },
   fr: {
     intro:
-      "Emportez votre historique. Vous verrez le contenu du fichier avant tout ajout.",
+      "Retrouvez votre historique ici. Vous verrez le contenu du fichier avant tout ajout.",
     where: {
       title: "Où trouver le fichier",
       Strong: "Dans ses réglages, exportez vos séances.",
-      Hevy: "Dans ses réglages, ouvrez l’export et l’import, puis exportez vos séances.",
+      Hevy: "Dans ses réglages, exportez vos séances depuis «\u00a0Export et import\u00a0».",
       FitNotes:
         "Dans ses réglages sur Android, choisissez l’export pour tableur.",
       footnote:
@@ -105,7 +105,7 @@ export const importing = defineStrings({
         "Leur nom ne le dit pas : sans association, ils deviennent des exercices personnels.",
       matched: "Associés",
       matchedHint:
-        "Detent note le poids d’un seul haltère. Si vous notiez la paire, touchez l’exercice pour le diviser par deux.",
+        "Detent note le poids d’un seul haltère. Si vous notiez la paire, touchez l’exercice pour diviser ses poids par deux.",
       own: "Nouveaux exercices personnels",
       ownHint:
         "Ils gardent leur nom, leurs propres records et leurs graphiques.",
@@ -141,7 +141,7 @@ export const importing = defineStrings({
       overline: "Import terminé",
       title: "Votre historique est arrivé.",
       message:
-        "Il compte désormais dans votre journal, vos records et les poids suggérés. Vous pouvez l’annuler dans « Importer des séances ».",
+        "Il compte désormais dans votre journal, vos records et les charges suggérées. Vous pouvez annuler l’import dans « Importer des séances ».",
       openJournal: "Ouvrir le journal",
     },
     past: {
@@ -161,7 +161,7 @@ export const importing = defineStrings({
     where: {
       title: "So bekommst du die Datei",
       Strong: "Exportiere dort in den Einstellungen deine Trainings.",
-      Hevy: "Öffne dort in den Einstellungen Export und Import und exportiere deine Trainings.",
+      Hevy: "Exportiere deine Trainings dort in den Einstellungen unter „Export & Import“.",
       FitNotes:
         "Wähle dort unter Android in den Einstellungen den Tabellenexport.",
       footnote:
@@ -183,7 +183,7 @@ export const importing = defineStrings({
         "Der Name verrät es nicht. Ohne Zuordnung werden daraus eigene Übungen.",
       matched: "Zugeordnet",
       matchedHint:
-        "Detent zählt das Gewicht einer Hantel. Hast du das Paar notiert, tippe auf die Übung und halbiere es.",
+        "Detent zählt das Gewicht einer Hantel. Hast du das Paar notiert, tippe auf die Übung und halbiere die Gewichte.",
       own: "Neue eigene Übungen",
       ownHint: "Sie behalten ihren Namen und eigene Rekorde und Diagramme.",
       upTo: "bis {{weight}}",
@@ -218,14 +218,14 @@ export const importing = defineStrings({
       overline: "Import abgeschlossen",
       title: "Dein Verlauf ist angekommen.",
       message:
-        "Er zählt jetzt für Tagebuch, Rekorde und Gewichtsvorschläge. Unter „Trainings importieren“ kannst du das rückgängig machen.",
+        "Er zählt jetzt für Tagebuch, Rekorde und Gewichtsvorschläge. Unter „Trainings importieren“ kannst du den Import rückgängig machen.",
       openJournal: "Tagebuch öffnen",
     },
     past: {
       title: "Frühere Importe",
       undoLabel: "Import von {{fileName}} rückgängig machen",
       confirmTitle: "Import rückgängig machen?",
-      confirmMessage: "Entfernt wird, was er hinzugefügt hat: {{counts}}.",
+      confirmMessage: "Dabei werden entfernt: {{counts}}.",
       edited: "Auch deine späteren Änderungen hieran gehen verloren:",
       more: "und {{more, number}} weitere",
       keep: "Behalten",
@@ -238,7 +238,7 @@ export const importing = defineStrings({
     where: {
       title: "Dónde conseguir el archivo",
       Strong: "En sus ajustes, exporta tus entrenamientos.",
-      Hevy: "En sus ajustes, abre exportar e importar y exporta tus entrenamientos.",
+      Hevy: "En sus ajustes, exporta tus entrenamientos desde «Exportar e importar».",
       FitNotes: "En sus ajustes de Android, elige exportar a hoja de cálculo.",
       footnote:
         "El CSV de Detent también sirve. Los entrenamientos que ya tienes nunca se añaden dos veces.",
@@ -259,7 +259,7 @@ export const importing = defineStrings({
         "Su nombre no lo indica: si no los asocias, serán ejercicios propios.",
       matched: "Asociados",
       matchedHint:
-        "Detent anota el peso de una mancuerna. Si anotabas el par, toca el ejercicio para dividirlo entre dos.",
+        "Detent anota el peso de una mancuerna. Si anotabas el par, toca el ejercicio para dividir sus pesos entre dos.",
       own: "Nuevos ejercicios propios",
       ownHint: "Conservan su nombre y sus propios récords y gráficos.",
       upTo: "hasta {{weight}}",
@@ -294,7 +294,7 @@ export const importing = defineStrings({
       overline: "Importación completada",
       title: "Tu historial ya está aquí.",
       message:
-        "Ya cuenta en tu diario, tus récords y los pesos sugeridos. Puedes deshacerlo en «Importar entrenamientos».",
+        "Ya cuenta en tu diario, tus récords y los pesos sugeridos. Puedes deshacer la importación en «Importar entrenamientos».",
       openJournal: "Abrir el diario",
     },
     past: {
@@ -314,7 +314,7 @@ export const importing = defineStrings({
     where: {
       title: "Dove trovare il file",
       Strong: "Nelle sue impostazioni, esporta gli allenamenti.",
-      Hevy: "Nelle sue impostazioni, apri esporta e importa, poi esporta gli allenamenti.",
+      Hevy: "Nelle sue impostazioni, esporta gli allenamenti da «Esporta e importa».",
       FitNotes:
         "Nelle sue impostazioni su Android, scegli l’esportazione in foglio di calcolo.",
       footnote:
@@ -336,7 +336,7 @@ export const importing = defineStrings({
         "Il nome non lo dice: se non li abbini, diventano esercizi personali.",
       matched: "Abbinati",
       matchedHint:
-        "Detent registra il peso di un manubrio. Se segnavi la coppia, tocca l’esercizio per dimezzarlo.",
+        "Detent registra il peso di un manubrio. Se segnavi la coppia, tocca l’esercizio per dimezzarne i pesi.",
       own: "Nuovi esercizi personali",
       ownHint: "Mantengono il nome e i propri record e grafici.",
       upTo: "fino a {{weight}}",
@@ -371,7 +371,7 @@ export const importing = defineStrings({
       overline: "Importazione completata",
       title: "Il tuo storico è arrivato.",
       message:
-        "Ora conta nel diario, nei record e nei pesi suggeriti. Puoi annullare in «Importa allenamenti».",
+        "Ora conta nel diario, nei record e nei pesi suggeriti. Puoi annullare l’importazione in «Importa allenamenti».",
       openJournal: "Apri il diario",
     },
     past: {

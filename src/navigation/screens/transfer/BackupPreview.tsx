@@ -9,6 +9,7 @@ import {
   DATA_CATEGORIES,
   type DataCategory,
 } from "../../../transfer/backup/compareBackup";
+import { preventLineBreaks } from "../../../utils/text";
 import { FileSummary } from "./FileSummary";
 import { TaskFooter } from "./TaskFooter";
 import type { TransferTask } from "./useTransferTask";
@@ -46,8 +47,7 @@ export function BackupPreview({
   return (
     <Screen
       title={t("restore.backupFrom", {
-        // No-break spaces keep the date on one line.
-        day: format.day(localDayAt(backup.createdAt)).replaceAll(" ", "\u00A0"),
+        day: preventLineBreaks(format.day(localDayAt(backup.createdAt))),
       })}
       subtitle={replaces ? t("restore.replaces") : undefined}
       back={{ onPress: onBack }}

@@ -9,6 +9,7 @@ import { useAppSelector } from "../../../store/hooks";
 import { selectExerciseOf } from "../../../store/setup/selectors";
 import type { ExercisePreview } from "../../../transfer/import/plan";
 import { groupBy } from "../../../utils/collections";
+import { preventLineBreaks } from "../../../utils/text";
 
 const KINDS = ["unsure", "matched", "own"] as const;
 type Kind = (typeof KINDS)[number];
@@ -46,7 +47,9 @@ function MatchGroup({
       !choice.exerciseId && t(`common:muscleGroup.${choice.muscleGroup}`),
       t("common:setCount", { count: setCount }),
       heaviestKg > 0 &&
-        t("preview.upTo", { weight: format.weight(heaviestKg) }),
+        t("preview.upTo", {
+          weight: preventLineBreaks(format.weight(heaviestKg)),
+        }),
       choice.halved && t("preview.halved"),
     ]
       .filter(Boolean)

@@ -19,6 +19,7 @@ import { selectExerciseOf } from "../../../store/setup/selectors";
 import type { Choice } from "../../../transfer/import/choices";
 import type { ExercisePreview } from "../../../transfer/import/plan";
 import { space } from "../../../theme";
+import { preventLineBreaks } from "../../../utils/text";
 
 interface MatchSheetProps {
   preview: ExercisePreview;
@@ -89,8 +90,8 @@ export function MatchSheet({
           <SwitchRow
             label={t("match.halve")}
             hint={t("match.halveHint", {
-              pair: format.weight(loggedKg),
-              single: format.weight(loggedKg / 2),
+              pair: preventLineBreaks(format.weight(loggedKg)),
+              single: preventLineBreaks(format.weight(loggedKg / 2)),
             })}
             value={choice.halved}
             onChange={(halved) => onChange({ ...choice, halved })}
@@ -98,6 +99,7 @@ export function MatchSheet({
         </Group>
       )}
       <ExercisePickerSheet
+        canCreate={false}
         visible={isPicking}
         title={t("match.pick")}
         onPick={({ id }) => importAs(id)}

@@ -14,6 +14,7 @@ import { useAppDispatch } from "../../../store/hooks";
 import { usePastImportsQuery } from "../../../store/transfer/reads";
 import { inspectImport, undoImport } from "../../../store/transfer/thunks";
 import { localDayAt } from "../../../training/dates";
+import { preventLineBreaks } from "../../../utils/text";
 import type { TransferTask } from "./useTransferTask";
 
 const MAX_LISTED_WORKOUTS = 8;
@@ -38,7 +39,9 @@ export function PastImports({
     const workouts = t("common:workoutCount", { count: workoutCount });
     const sets = t("common:setCount", { count: setCount });
     const lines = [
-      t("past.confirmMessage", { counts: `${workouts}, ${sets}` }),
+      t("past.confirmMessage", {
+        counts: [workouts, sets].map(preventLineBreaks).join(", "),
+      }),
     ];
     if (edited.length > 0) lines.push("", t("past.edited"));
     for (const { name, localDay } of edited.slice(0, MAX_LISTED_WORKOUTS)) {
@@ -49,17 +52,30 @@ export function PastImports({
     return lines.join("\n");
   }
 
-  async function confirmAndUndoImport(batchId: string): Promise<void> {
+  async function confirmAndUndoImport(
+    batchId: string,
+    contents: ImportContents,
+  ): Promise<void> {
     const agreed = await confirm({
       title: t("past.confirmTitle"),
-      message: formatUndoWarning(await dispatch(inspectImport(batchId))),
+      message: formatUndoWarning(contents),
       confirmLabel: t("common:remove"),
       cancelLabel: t("past.keep"),
       destructive: true,
     });
     if (!agreed) return;
-    await dispatch(undoImport(batchId));
-    toast(t("past.undone"));
+    task.run(async () => {
+      await dispatch(undoImport(batchId));
+      toast(t("past.undone"));
+    });
+  }
+
+  function requestUndo(batchId: string): void {
+    task.run(async () => {
+      const contents = await dispatch(inspectImport(batchId));
+      // Not awaited, so that `task` shows no spinner while the dialog is open.
+      void confirmAndUndoImport(batchId, contents);
+    });
   }
 
   if (imports.length === 0) return null;
@@ -77,7 +93,7 @@ export function PastImports({
               variant="soft"
               label={t("past.undoLabel", { fileName })}
               disabled={task.busy}
-              onPress={() => task.run(() => confirmAndUndoImport(id))}
+              onPress={() => requestUndo(id)}
             />
           }
         />
