@@ -1,4 +1,5 @@
 import { caloriesPerRep } from "../catalog/exercises";
+import { holdsRecordAmong } from "../training/records";
 import { workoutTotals } from "../training/totals";
 import type { Instant, LoggedSet, NewSet, Workout } from "../training/types";
 import { weightKey } from "../training/weights";
@@ -17,6 +18,8 @@ export interface SetChange {
   /** Sets to add, or to replace where the id is known. */
   put?: readonly NewSet[];
   remove?: readonly string[] | "all";
+  /** The workout as stored, if the caller has it. It saves reading it again. */
+  stored?: WorkoutWithSets;
 }
 
 /** An import or a restore changes no timestamp and queues no health work. */
@@ -115,6 +118,42 @@ function apply(
   };
 }
 
+async function applyChanges(
+  sql: Sql,
+  changes: readonly SetChange[],
+  why: Cause,
+): Promise<Outcome[]> {
+  const unreadIds = changes
+    .filter(({ stored }) => !stored)
+    .map(({ workoutId }) => workoutId);
+  const [workoutRows, setRows] =
+    unreadIds.length > 0
+      ? await Promise.all([
+          readWorkouts(sql, unreadIds),
+          readSets(sql, unreadIds),
+        ])
+      : [[], []];
+  const workouts = groupBy(workoutRows, ({ id }) => id);
+  const sets = groupBy(setRows, (set) => set.workoutId);
+  return changes.map((change) => {
+    if (change.stored) return apply(change.stored, change, why);
+    const workout = workouts.get(change.workoutId)?.[0];
+    if (!workout) throw new Error(`No workout has id ${change.workoutId}.`);
+    return apply({ workout, sets: sets.get(workout.id) ?? [] }, change, why);
+  });
+}
+
+/** A new set that is not among the best of its own workout cannot change a record. */
+function listSetsAffectingRecords({
+  sets,
+  written,
+  outdated,
+}: Outcome): LoggedSet[] {
+  const isNewWorkout = written.length === sets.length;
+  if (isNewWorkout || outdated.length > 0) return [...written, ...outdated];
+  return written.filter((set) => holdsRecordAmong(set, sets));
+}
+
 async function store(
   sql: Sql,
   outcomes: readonly Outcome[],
@@ -161,23 +200,10 @@ export async function changeSets(
 ): Promise<void> {
   const touchedExercises = new Set<string>();
   for (const chunk of inChunks(changes, WORKOUTS_AT_ONCE)) {
-    const ids = chunk.map((change) => change.workoutId);
-    const [workoutRows, setRows] = await Promise.all([
-      readWorkouts(sql, ids),
-      readSets(sql, ids),
-    ]);
-    const workouts = groupBy(workoutRows, ({ id }) => id);
-    const sets = groupBy(setRows, (set) => set.workoutId);
-    const outcomes = chunk.map((change) => {
-      const workout = workouts.get(change.workoutId)?.[0];
-      if (!workout) throw new Error(`There is no workout ${change.workoutId}.`);
-      return apply({ workout, sets: sets.get(workout.id) ?? [] }, change, why);
-    });
+    const outcomes = await applyChanges(sql, chunk, why);
     await store(sql, outcomes, why);
-    for (const { written, outdated } of outcomes) {
-      for (const set of [...written, ...outdated])
-        touchedExercises.add(set.exerciseId);
-    }
+    for (const set of outcomes.flatMap(listSetsAffectingRecords))
+      touchedExercises.add(set.exerciseId);
     onStored?.(outcomes);
   }
   await refreshRecords(sql, touchedExercises);

@@ -34,6 +34,7 @@ function writePlanPosition(
   ]);
 }
 
+/** Inserts or updates the items and the position. It deletes no item. */
 export async function writePlan(
   sql: Sql,
   workoutId: string,
@@ -46,23 +47,23 @@ export async function writePlan(
   }));
   await upsertRows(sql, "plan_items", ITEMS_TABLE, items);
   await writePlanPosition(sql, workoutId, plan);
-  await sql.run(
-    `DELETE FROM plan_items WHERE workoutId = ? AND id NOT ${IN_LIST}`,
-    [workoutId, JSON.stringify(items.map(({ id }) => id))],
-  );
 }
 
 /** Replaces `live.plan`, which is the stored one, with `plan`. Unchanged items are not rewritten. */
-export function updatePlan(
+export async function updatePlan(
   sql: Sql,
   live: LiveWorkout,
   plan: Plan,
 ): Promise<void> {
-  const hasSameItems =
-    JSON.stringify(plan.items) === JSON.stringify(live.plan.items);
-  return hasSameItems
-    ? writePlanPosition(sql, live.workout.id, plan)
-    : writePlan(sql, live.workout.id, plan);
+  const workoutId = live.workout.id;
+  if (JSON.stringify(plan.items) === JSON.stringify(live.plan.items))
+    return writePlanPosition(sql, workoutId, plan);
+
+  await writePlan(sql, workoutId, plan);
+  await sql.run(
+    `DELETE FROM plan_items WHERE workoutId = ? AND id NOT ${IN_LIST}`,
+    [workoutId, JSON.stringify(plan.items.map(({ id }) => id))],
+  );
 }
 
 /** The items stay, so that the trainer can judge the sets against their targets. */

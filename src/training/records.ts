@@ -89,6 +89,16 @@ export function recordsOf(sets: readonly LoggedSet[]): PersonalRecord[] {
   return [...byExercise.values()].flatMap(recordsOfExercise);
 }
 
+export function holdsRecordAmong(
+  set: LoggedSet,
+  sets: readonly LoggedSet[],
+): boolean {
+  const exerciseSets = sets.filter(
+    ({ exerciseId }) => exerciseId === set.exerciseId,
+  );
+  return recordsOf(exerciseSets).some(({ setId }) => setId === set.id);
+}
+
 function isSameContest(a: PersonalRecord, b: PersonalRecord): boolean {
   return (
     a.kind === b.kind &&

@@ -65,7 +65,12 @@ function editWorkout(
       const { patch, ...change } = edit(stored, services);
       if (patch) await updateWorkout(sql, workoutId, patch);
       if (change.put?.length || change.remove?.length) {
-        await changeWorkoutSets(sql, { workoutId, ...change }, services.now());
+        const patched = { ...stored, workout: { ...stored.workout, ...patch } };
+        await changeWorkoutSets(
+          sql,
+          { workoutId, ...change, stored: patched },
+          services.now(),
+        );
       }
     });
     dispatch(workoutEdited());

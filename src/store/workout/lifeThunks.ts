@@ -27,6 +27,7 @@ import {
   workoutStarted,
 } from "./slice";
 import { step, type Step } from "./step";
+import type { Suggested } from "./trainer";
 
 export function loadLiveWorkout(): AppThunk {
   return (dispatch, _getState, { db, services, inTurn }) =>
@@ -45,8 +46,14 @@ export function loadLiveWorkout(): AppThunk {
     });
 }
 
-/** Does nothing while another workout is in progress. */
-export function startWorkout(outline: Outline): AppThunk {
+/**
+ * Does nothing while another workout is in progress. Without `suggestions`,
+ * which a Preview has already read for `outline`, it reads them.
+ */
+export function startWorkout(
+  outline: Outline,
+  suggestions?: Suggested[],
+): AppThunk {
   return (dispatch, getState, { db, services, inTurn }) =>
     inTurn(async () => {
       const state = getState();
@@ -66,12 +73,9 @@ export function startWorkout(outline: Outline): AppThunk {
         bodyWeightKg,
       });
       const live = await db.write(async (sql) => {
-        const exercises = await readSuggestions(
-          sql,
-          state,
-          outline,
-          workout.startedAt,
-        );
+        const exercises =
+          suggestions ??
+          (await readSuggestions(sql, state, outline, workout.startedAt));
         const plan = newPlan(exercises, restDefaultSec);
         await insertWorkouts(sql, [workout]);
         await writePlan(sql, workout.id, plan);

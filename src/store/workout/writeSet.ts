@@ -4,7 +4,7 @@ import { readNewRecords } from "../../db/records";
 import type { Sql } from "../../db/sql";
 import type { WorkoutWithSets } from "../../db/storedTotals";
 import { afterSet, withSetAdded, type CurrentSet } from "../../training/plan";
-import { recordsOf } from "../../training/records";
+import { holdsRecordAmong } from "../../training/records";
 import { withoutRest, withRestStarted } from "../../training/rest";
 import type { NewRecord, SetValues } from "../../training/types";
 import { nextSequence } from "../../training/workoutLife";
@@ -16,16 +16,11 @@ export async function readLatestSetRecords(
   { workout, sets }: WorkoutWithSets,
 ): Promise<NewRecord[]> {
   const latest = sets.at(-1);
-  const ofExercise = sets.filter(
-    (set) => set.exerciseId === latest?.exerciseId,
-  );
   // Most sets equal an earlier one of their workout, and need no query.
-  const isBestOfWorkout = recordsOf(ofExercise).some(
-    ({ setId }) => setId === latest?.id,
-  );
-  if (!isBestOfWorkout) return [];
+  if (!latest || !holdsRecordAmong(latest, sets)) return [];
+  const ofExercise = sets.filter((set) => set.exerciseId === latest.exerciseId);
   const records = await readNewRecords(sql, workout, ofExercise);
-  return records.filter((record) => record.setId === latest?.id);
+  return records.filter((record) => record.setId === latest.id);
 }
 
 /**
@@ -54,7 +49,7 @@ export async function writeSet(
   } as const;
   const stored = await changeWorkoutSets(
     sql,
-    { workoutId, put: [newSet] },
+    { workoutId, put: [newSet], stored: live },
     now,
   );
 

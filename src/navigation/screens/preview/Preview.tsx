@@ -97,7 +97,10 @@ export function Preview({
             )}
           </>
         ) : (
-          <Button label={t("start")} onPress={() => begin(outline)} />
+          <Button
+            label={t("start")}
+            onPress={() => begin(outline, suggestions)}
+          />
         )
       }
     >

@@ -14,10 +14,11 @@ import {
 } from "../../../store/workout/lifeThunks";
 import type { Outline } from "../../../store/workout/outline";
 import { selectLiveWorkout } from "../../../store/workout/selectors";
+import type { Suggested } from "../../../store/workout/trainer";
 import type { LiveWorkout } from "../../../training/types";
 
 interface BeginWorkout {
-  begin: (outline: Outline) => void;
+  begin: (outline: Outline, suggestions?: Suggested[]) => void;
   /** Asks what becomes of a workout that is already in progress. */
   conflictDialog: ReactNode;
 }
@@ -48,10 +49,20 @@ export function useBeginWorkout(): BeginWorkout {
     );
   }
 
-  async function start(outline: Outline, closeOther?: AppThunk): Promise<void> {
+  async function startAndOpen(
+    outline: Outline,
+    suggestions?: Suggested[],
+  ): Promise<void> {
+    if (await write(startWorkout(outline, suggestions))) openPlayer();
+  }
+
+  /** Closing the other workout can change the suggestions, so they are read again. */
+  async function closeAndStart(
+    closeOther: AppThunk,
+    outline: Outline,
+  ): Promise<void> {
     setWaiting(null);
-    if (closeOther && !(await write(closeOther))) return;
-    if (await write(startWorkout(outline))) openPlayer();
+    if (await write(closeOther)) await startAndOpen(outline);
   }
 
   function finishAndStart(
@@ -62,7 +73,7 @@ export function useBeginWorkout(): BeginWorkout {
     const keepDayOpen =
       workout.challengeDay === outline.challengeDay &&
       plan.currentItemId !== null;
-    return start(outline, saveWorkout({ keepDayOpen }));
+    return closeAndStart(saveWorkout({ keepDayOpen }), outline);
   }
 
   async function discardAndStart(outline: Outline): Promise<void> {
@@ -74,14 +85,14 @@ export function useBeginWorkout(): BeginWorkout {
         confirmLabel: t("common:discard"),
         destructive: true,
       }));
-    if (agreed) await start(outline, discardWorkout());
+    if (agreed) await closeAndStart(discardWorkout(), outline);
   }
 
   return {
-    begin: (outline) =>
+    begin: (outline, suggestions) =>
       selectLiveWorkout(store.getState())
         ? setWaiting(outline)
-        : void start(outline),
+        : void startAndOpen(outline, suggestions),
     conflictDialog: live && waiting && (
       <Dialog
         title={t("conflict.title")}
