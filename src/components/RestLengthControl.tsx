@@ -7,7 +7,6 @@ import { StyleSheet, View } from "react-native";
 import { useFormat } from "../hooks/useFormat";
 import { size, space, useTheme } from "../theme";
 import { clamp, REST_SEC } from "../training/limits";
-import { Deferred } from "./Deferred";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 
@@ -61,29 +60,27 @@ export function RestLengthControl({
           disabled={seconds <= REST_SEC.min}
           onPress={() => void saveLength(seconds - BUTTON_STEP_SEC)}
         />
-        <View style={styles.slider}>
-          <Deferred>
-            <Slider
-              aria-label={t("restLength.label")}
-              aria-valuemin={REST_SEC.min}
-              aria-valuemax={REST_SEC.max}
-              aria-valuenow={seconds}
-              minimumValue={REST_SEC.min}
-              maximumValue={REST_SEC.max}
-              step={SLIDER_STEP_SEC}
-              value={seconds}
-              tapToSeek
-              onValueChange={(dragged) =>
-                setUnsaved(dragged === value ? null : dragged)
-              }
-              onSlidingComplete={(dragged) => void saveLength(dragged)}
-              minimumTrackTintColor={colors.ink}
-              maximumTrackTintColor={colors.outline}
-              thumbTintColor={colors.ink}
-              style={styles.slider}
-            />
-          </Deferred>
-        </View>
+
+        <Slider
+          aria-label={t("restLength.label")}
+          aria-valuemin={REST_SEC.min}
+          aria-valuemax={REST_SEC.max}
+          aria-valuenow={seconds}
+          minimumValue={REST_SEC.min}
+          maximumValue={REST_SEC.max}
+          step={SLIDER_STEP_SEC}
+          value={seconds}
+          tapToSeek
+          onValueChange={(dragged) =>
+            setUnsaved(dragged === value ? null : dragged)
+          }
+          onSlidingComplete={(dragged) => void saveLength(dragged)}
+          minimumTrackTintColor={colors.ink}
+          maximumTrackTintColor={colors.outline}
+          thumbTintColor={colors.ink}
+          style={styles.slider}
+        />
+
         <IconButton
           icon={Plus}
           variant="soft"

@@ -4,7 +4,7 @@ import ListOrdered from "lucide-react-native/icons/list-ordered";
 import { useEffect, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { IconButton, Screen } from "../../../components";
+import { Deferred, IconButton, Screen } from "../../../components";
 import { useAppSelector } from "../../../store/hooks";
 import {
   selectLiveWorkout,
@@ -83,14 +83,18 @@ export function Player(): ReactElement {
         <DoneSets key="doneSets" live={live} item={worked} onEdit={setEdited} />
       )}
       {!set && <NothingLeft hasSets={live.sets.length > 0} />}
-      {set && isResting && <RestView live={live} next={set} />}
+      <RestView live={live} next={isResting ? set : null} />
       {set && !isResting && <SetView live={live} set={set} />}
       {set && !isResting && (
         <DoneSets
           key="doneSets"
           live={live}
           item={set.item}
-          leading={<LastTime live={live} set={set} />}
+          leading={
+            <Deferred enabled={live.sets.length === 0}>
+              <LastTime live={live} set={set} />
+            </Deferred>
+          }
           onEdit={setEdited}
         />
       )}

@@ -67,36 +67,36 @@ export function PlayerFooter({
       endButton
     );
   }
-  if (isResting) {
-    return (
-      <View style={styles.row}>
-        {endButton}
-        <Button
-          testID="skip-rest"
-          size="medium"
-          label={t("skipRest")}
-          style={styles.twoThirds}
-          onPress={() => void write(skipRest())}
-        />
-      </View>
-    );
-  }
+  // End keeps its position in the tree, so that it is not remounted at each set.
   return (
     <>
-      <Button
-        label={t("completeSet")}
-        icon={Check}
-        onPress={() => void write(completeSet(slot))}
-      />
-      <View style={[styles.row, styles.tight]}>
+      {!isResting && (
         <Button
-          variant="plain"
-          size="small"
-          label={t("common:skip")}
-          style={styles.third}
-          onPress={() => void write(skipSet(slot))}
+          label={t("completeSet")}
+          icon={Check}
+          onPress={() => void write(completeSet(slot))}
         />
+      )}
+      <View style={[styles.row, !isResting && styles.tight]}>
+        {!isResting && (
+          <Button
+            variant="plain"
+            size="small"
+            label={t("common:skip")}
+            style={styles.third}
+            onPress={() => void write(skipSet(slot))}
+          />
+        )}
         {endButton}
+        {isResting && (
+          <Button
+            testID="skip-rest"
+            size="medium"
+            label={t("skipRest")}
+            style={styles.twoThirds}
+            onPress={() => void write(skipRest())}
+          />
+        )}
       </View>
     </>
   );
@@ -106,5 +106,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", justifyContent: "space-between", gap: space.sm },
   tight: { marginVertical: -space.xs },
   third: { minWidth: "33%", paddingHorizontal: space.sm },
-  twoThirds: { flex: 1 },
+  twoThirds: { flex: 1, paddingHorizontal: space.xs },
 });

@@ -1,5 +1,5 @@
 import Star from "lucide-react-native/icons/star";
-import type { ReactElement } from "react";
+import { Activity, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Badge } from "../../../components";
@@ -17,20 +17,21 @@ import { RestRing } from "./RestRing";
 import { SensorStatus } from "./SensorStatus";
 import { UpNext } from "./UpNext";
 
-export function RestView({
-  live,
-  next,
-}: {
+interface RestViewProps {
   live: LiveWorkout;
-  next: SetToDo;
-}): ReactElement {
+  /** The set after the rest. Null hides the view. */
+  next: SetToDo | null;
+}
+
+/** Stays mounted during a set, so that Complete Set only reveals the timer. */
+export function RestView({ live, next }: RestViewProps): ReactElement {
   const { t } = useTranslation("player");
   const format = useFormat();
   const write = useWrite();
   const record = useAppSelector(selectFreshRecord);
   return (
     <>
-      {record && (
+      {next && record && (
         <Badge
           testID="live-record"
           tone="record"
@@ -39,13 +40,19 @@ export function RestView({
           style={styles.record}
         />
       )}
-      <RestRing plan={live.plan} />
-      <RestLengthControl
-        value={live.plan.restSec}
-        onChange={(seconds) => void write(setRestLength(seconds))}
-      />
-      <SensorStatus />
-      <UpNext next={next} previous={live.sets.at(-1)} />
+      <Activity mode={next ? "visible" : "hidden"}>
+        <RestRing plan={live.plan} />
+        <RestLengthControl
+          value={live.plan.restSec}
+          onChange={(seconds) => void write(setRestLength(seconds))}
+        />
+      </Activity>
+      {next && (
+        <>
+          <SensorStatus />
+          <UpNext next={next} previous={live.sets.at(-1)} />
+        </>
+      )}
     </>
   );
 }
