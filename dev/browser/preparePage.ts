@@ -1,3 +1,4 @@
+import { enableScreens } from "react-native-screens";
 import { standIns } from "../standIns";
 import { keepAcrossReloads } from "./keepAcrossReloads";
 import { mountPhoneFrame } from "./phoneFrame";
@@ -10,6 +11,8 @@ export function preparePage(): void {
   keepAcrossReloads("health", standIns.health.state);
   keepAcrossReloads("airplaneMode", standIns.airplaneMode);
   keepAcrossReloads("restAlert", standIns.restAlerts.scheduled);
+  // Takes inactive tabs out of the layout, which is the default on a phone.
+  enableScreens();
   simulateFontScale();
   mountPhoneFrame();
   preloadAssets();

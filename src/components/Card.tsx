@@ -8,12 +8,14 @@ interface CardProps extends ViewProps {
   variant?: "plain" | "inverted" | "dashed" | "record";
   padded?: boolean;
   onPress?: () => void;
+  onPressIn?: () => void;
 }
 
 export function Card({
   variant = "plain",
   padded = true,
   onPress,
+  onPressIn,
   style,
   ...rest
 }: CardProps): ReactElement {
@@ -35,7 +37,12 @@ export function Card({
     style,
   ];
   return onPress ? (
-    <Touchable onPress={onPress} style={cardStyle} {...rest} />
+    <Touchable
+      onPress={onPress}
+      onPressIn={onPressIn}
+      style={cardStyle}
+      {...rest}
+    />
   ) : (
     <View style={cardStyle} {...rest} />
   );

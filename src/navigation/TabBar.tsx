@@ -59,7 +59,7 @@ const Tab = memo(function Tab({
         variant="tiny"
         tone={selected ? "ink" : "muted"}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={1.1}
       >
         {t(`tabs.${name}`)}
       </Text>

@@ -6,9 +6,11 @@ import { ExerciseLibrary } from "./screens/library/ExerciseLibrary";
 import { MiniPlayer } from "./screens/player/MiniPlayer";
 import { Settings } from "./screens/settings/Settings";
 import { TabBar } from "./TabBar";
+import { TabLocale } from "./TabLocale";
 
 export const Tabs = createBottomTabNavigator({
   screenOptions: { headerShown: false },
+  screenLayout: ({ children }) => <TabLocale>{children}</TabLocale>,
   tabBar: (props) => (
     <View>
       <MiniPlayer />

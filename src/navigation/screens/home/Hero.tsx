@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { challengeDay } from "../../../catalog/workouts";
 import { Button, Text } from "../../../components";
+import { useDeferredWhileCovered } from "../../../hooks/useDeferredWhileCovered";
 import { useFormat } from "../../../hooks/useFormat";
 import { useToday } from "../../../hooks/useToday";
 import { useWorkoutName } from "../../../hooks/useWorkoutName";
@@ -42,7 +43,9 @@ function WorkoutUnderWay(): ReactNode {
   const { t } = useTranslation(["home", "common"]);
   const navigation = useNavigation();
   const nameOf = useWorkoutName();
-  const workout = useAppSelector(selectLiveWorkout)?.workout;
+  const workout = useDeferredWhileCovered(
+    useAppSelector(selectLiveWorkout)?.workout,
+  );
   if (!workout) return null;
   return (
     <>
@@ -121,7 +124,9 @@ function Greeting(): ReactElement {
 
 /** Leads with the thing to do now: the workout under way, else today's challenge day. */
 export function Hero(): ReactElement {
-  const hasLiveWorkout = useAppSelector(selectHasLiveWorkout);
+  const hasLiveWorkout = useDeferredWhileCovered(
+    useAppSelector(selectHasLiveWorkout),
+  );
   const enrollment = useAppSelector(selectEnrollment);
   if (hasLiveWorkout) return <WorkoutUnderWay />;
   return enrollment?.status === "active" ? (

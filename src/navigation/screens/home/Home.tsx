@@ -1,10 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import ClipboardList from "lucide-react-native/icons/clipboard-list";
 import Trophy from "lucide-react-native/icons/trophy";
-import { useDeferredValue, type ReactElement, type ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { IconButton, Screen, SectionHeading } from "../../../components";
+import { useDeferredWhileCovered } from "../../../hooks/useDeferredWhileCovered";
 import { useAppSelector } from "../../../store/hooks";
 import { selectOwnTemplates } from "../../../store/setup/selectors";
 import { space } from "../../../theme";
@@ -45,8 +46,7 @@ function Shelf({
 export function Home(): ReactElement {
   const { t } = useTranslation("home");
   const navigation = useNavigation();
-  // Templates change on the screens that cover Home, so those render first.
-  const own = useDeferredValue(useAppSelector(selectOwnTemplates));
+  const own = useDeferredWhileCovered(useAppSelector(selectOwnTemplates));
   return (
     <Screen testID="home" contentStyle={styles.content}>
       <View style={styles.top}>

@@ -11,7 +11,7 @@ import {
   selectExerciseNote,
   selectExerciseOf,
 } from "../../../store/setup/selectors";
-import { space } from "../../../theme";
+import { LIMITED_FONT_SCALE, space } from "../../../theme";
 
 export function ExerciseHeading({
   exerciseId,
@@ -31,7 +31,9 @@ export function ExerciseHeading({
       >
         <ExerciseThumbnail exercise={exercise} size={48} />
         <View style={styles.fill}>
-          <Text variant="label">{exercise.name}</Text>
+          <Text variant="label" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+            {exercise.name}
+          </Text>
           {note !== "" && (
             <Text variant="caption" tone="muted">
               {note}

@@ -6,7 +6,7 @@ import { Card, Divider, Icon, Text, Touchable } from "../../../components";
 import { ExerciseThumbnail } from "../../../components/exercise";
 import { useAppSelector } from "../../../store/hooks";
 import { selectExerciseOf } from "../../../store/setup/selectors";
-import { space } from "../../../theme";
+import { LIMITED_FONT_SCALE, space } from "../../../theme";
 import type { ExerciseActivity } from "../../../training/balance";
 import type { DaySpan } from "../../../training/trends";
 import { ChartExerciseSheet } from "./ChartExerciseSheet";
@@ -42,7 +42,11 @@ export function StrengthChart({
           style={styles.chooser}
         >
           <ExerciseThumbnail exercise={exercise} size={44} />
-          <Text variant="label" style={styles.name}>
+          <Text
+            variant="label"
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+            style={styles.name}
+          >
             {exercise.name}
           </Text>
           <Icon icon={ChevronsUpDown} tone="muted" size={18} />

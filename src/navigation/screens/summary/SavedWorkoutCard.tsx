@@ -8,8 +8,11 @@ import { ExerciseThumbnail } from "../../../components/exercise";
 import type { JournalEntry } from "../../../db/journal";
 import { useFormat } from "../../../hooks/useFormat";
 import { useWorkoutName } from "../../../hooks/useWorkoutName";
-import { useAppSelector } from "../../../store/hooks";
-import { useNewRecordCountQuery } from "../../../store/progress/reads";
+import { useAppDispatch, useAppSelector } from "../../../store/hooks";
+import {
+  loadWorkoutReport,
+  useNewRecordCountQuery,
+} from "../../../store/progress/reads";
 import { selectExerciseOf } from "../../../store/setup/selectors";
 import { LIMITED_FONT_SCALE, radius, space } from "../../../theme";
 import { WorkoutStats } from "./WorkoutStats";
@@ -39,6 +42,7 @@ export const SavedWorkoutCard = memo(function SavedWorkoutCard({
 }: SavedWorkoutCardProps): ReactElement {
   const format = useFormat();
   const navigation = useNavigation();
+  const dispatch = useAppDispatch();
   const getWorkoutName = useWorkoutName();
   const getExercise = useAppSelector(selectExerciseOf);
   const exercises = workout.exerciseIds.map((id) => getExercise(id));
@@ -46,6 +50,7 @@ export const SavedWorkoutCard = memo(function SavedWorkoutCard({
   return (
     <Card
       testID={testID}
+      onPressIn={() => void dispatch(loadWorkoutReport(workout.id))}
       onPress={() =>
         navigation.navigate("WorkoutDetail", { workoutId: workout.id })
       }
