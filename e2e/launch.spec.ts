@@ -32,3 +32,16 @@ test("a database from a newer version is refused and left whole", async ({
   await getTab(page, "Settings").click();
   await expect(getButton(page, "Dumbbell model Selector 90")).toBeVisible();
 });
+
+test("Home's first render includes the last workout", async ({ page }) => {
+  await page.addInitScript(() => {
+    new MutationObserver(() => {
+      window.firstHomeText ??=
+        document.querySelector("[data-testid=home]")?.textContent;
+    }).observe(document, { subtree: true, childList: true });
+  });
+
+  await openApp(page, { history: 100 });
+
+  expect(await page.evaluate(() => window.firstHomeText)).toContain("Volume");
+});

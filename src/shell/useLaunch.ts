@@ -2,6 +2,7 @@ import { useEffect, useState } from "react";
 import type { Language } from "../catalog/types";
 import type { Services } from "../services/types";
 import { launchStore, type AppStore } from "../store/launch";
+import { subscribeToLatestWorkouts } from "../store/progress/reads";
 
 type Launch =
   | { status: "opening" }
@@ -10,7 +11,10 @@ type Launch =
 
 async function attemptLaunch(services: Services): Promise<Launch> {
   try {
-    return { status: "ready", store: await launchStore(services) };
+    const store = await launchStore(services);
+    // Home's tiles would otherwise move, possibly under a finger, when this data arrives.
+    await store.dispatch(subscribeToLatestWorkouts());
+    return { status: "ready", store };
   } catch (error) {
     // The profile is out of reach, but its language is mirrored outside the database.
     const flags = await services.flags.read().catch(() => null);

@@ -97,6 +97,17 @@ export function loadWorkoutReport(
   };
 }
 
+/** Subscribes for the store's lifetime, and resolves after the first read. */
+export function subscribeToLatestWorkouts(): AppThunk {
+  const { journalSpan, journal } = progressReads.endpoints;
+  return async (dispatch) => {
+    await Promise.all([
+      dispatch(journalSpan.initiate()),
+      dispatch(journal.initiate({})),
+    ]);
+  };
+}
+
 /** Resolves once the query for the latest workouts is not fetching. */
 export function waitForLatestWorkouts(): AppThunk {
   return async (dispatch) => {
