@@ -4,6 +4,7 @@ import { injectRenderError, RENDER_ERROR_PATTERN } from "./support/renderError";
 import {
   completeSet,
   logSet,
+  openPreview,
   saveWorkout,
   skipRest,
   startWorkout,
@@ -72,6 +73,22 @@ test("a workout without sets is discarded on a return to the foreground 13 hours
   await setForeground(page, true);
   await expect(page.getByText("No workouts yet")).toBeVisible();
   await expect(page.getByTestId("resume-workout")).toBeHidden();
+});
+
+test("a Preview left open takes account of the workout saved after 12 hours", async ({
+  page,
+}) => {
+  await logSet(page, { reps: 10, weight: 50 });
+  await getButton(page, "Minimize").click();
+  await openPreview(page);
+  const firstRow = page.getByTestId("preview-row").first();
+  await firstRow.waitFor();
+
+  await setForeground(page, false);
+  await page.clock.setFixedTime(START_TIME + 13 * HOUR_MS);
+  await setForeground(page, true);
+
+  await expect(firstRow).toContainText(/· 50\slb/);
 });
 
 test("a render error shows the recovery screen, and the workout survives it", async ({

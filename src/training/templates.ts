@@ -1,5 +1,5 @@
 import type { CatalogItem } from "../catalog/types";
-import type { TemplateItem } from "./types";
+import type { Advice, TemplateItem } from "./types";
 
 /** The exercise to use in place of another, by the other's id. */
 export type StandingSwaps = Readonly<Record<string, string>>;
@@ -38,11 +38,13 @@ export function swapped(item: TemplateItem, exerciseId: string): TemplateItem {
   return trainerItem(exerciseId, item.targetSets, item.targetReps);
 }
 
+/** False for the advice of an item with a fixed weight, which standing swaps skip. */
+export function allowsStandingSwap(advice: Advice | undefined): boolean {
+  return advice !== "own_weight" && advice !== "nearest_to_own";
+}
+
 /** Whether `weightKg` applies every time, as a weight typed into a template does. */
-export function hasFixedWeight({
-  weightKg,
-  weightOnce,
-}: TemplateItem): boolean {
+function hasFixedWeight({ weightKg, weightOnce }: TemplateItem): boolean {
   return weightKg !== null && !weightOnce;
 }
 

@@ -5,6 +5,7 @@ import { useAppSelector } from "../../../store/hooks";
 import { selectExerciseOf } from "../../../store/setup/selectors";
 import { keepSwap } from "../../../store/setup/thunks";
 import { swapExercise } from "../../../store/workout/planThunks";
+import { allowsStandingSwap } from "../../../training/templates";
 import type { Plan, PlanItem } from "../../../training/types";
 
 interface LiveSwapSheetProps {
@@ -29,7 +30,7 @@ export function LiveSwapSheet({
 
   return (
     <SwapSheet
-      canKeep={item.advice !== "own_weight"}
+      canKeep={allowsStandingSwap(item.advice)}
       exercise={exerciseOf(item.exerciseId)}
       excludeIds={plan.items.map(({ exerciseId }) => exerciseId)}
       onPick={({ id }, keep) => void swap(id, keep)}

@@ -25,6 +25,7 @@ import {
 import { keepSwap } from "../../../store/setup/thunks";
 import { space } from "../../../theme";
 import { dayState } from "../../../training/challenge";
+import { allowsStandingSwap } from "../../../training/templates";
 import type { WorkoutSource } from "../../../training/types";
 import { sumBy } from "../../../utils/collections";
 import { DayNotice } from "../challenge/DayNotice";
@@ -68,7 +69,7 @@ export function Preview({
     if (!swapping) return;
     if (keep && !(await write(keepSwap(swapping.exerciseId, replacementId))))
       return;
-    await swap(swapping.index, replacementId);
+    swap(swapping.index, replacementId);
     setSwapping(null);
   }
 
@@ -139,7 +140,7 @@ export function Preview({
         </>
       )}
       <SwapSheet
-        canKeep={suggestions[swapping?.index ?? 0]?.advice !== "own_weight"}
+        canKeep={allowsStandingSwap(suggestions[swapping?.index ?? 0]?.advice)}
         exercise={swapping && exerciseOf(swapping.exerciseId)}
         excludeIds={items.map((item) => item.exerciseId)}
         onPick={({ id }, keep) => void pickSwap(id, keep)}

@@ -1,7 +1,10 @@
-import { useCallback, useEffect, useState } from "react";
+import { useEffect, useState } from "react";
+import { useToday } from "../../../hooks/useToday";
 import { useAppDispatch, useAppSelector } from "../../../store/hooks";
+import { useJournalSpanQuery } from "../../../store/progress/reads";
 import {
   selectEnrollment,
+  selectExerciseOf,
   selectOwnTemplates,
 } from "../../../store/setup/selectors";
 import {
@@ -22,7 +25,7 @@ interface PreviewState {
   /** Undefined while it loads, and null if the source is gone. */
   shown: Shown | null | undefined;
   ownTemplate: Template | undefined;
-  swap: (index: number, exerciseId: string) => Promise<void>;
+  swap: (index: number, exerciseId: string) => void;
 }
 
 export function usePreview(source: WorkoutSource): PreviewState {
@@ -31,33 +34,35 @@ export function usePreview(source: WorkoutSource): PreviewState {
   const ownTemplate = useAppSelector(selectOwnTemplates).find(
     ({ id }) => source.kind === "template" && id === source.templateId,
   );
-  const [shown, setShown] = useState<Shown | null>();
+  const today = useToday();
+  const exerciseOf = useAppSelector(selectExerciseOf);
+  // This query runs again after every change to the history.
+  const { requestId: historyRequestId } = useJournalSpanQuery();
+  const [outline, setOutline] = useState<Outline | null>();
+  const [shown, setShown] = useState<Shown>();
   const [failure, setFailure] = useState<unknown>();
   // The recovery screen says what to do about a database that cannot be read.
   if (failure) throw failure;
 
-  const show = useCallback(
-    async (outline: Outline | null) =>
-      setShown(
-        outline && {
-          outline,
-          suggestions: await dispatch(loadSuggestions(outline)),
-        },
-      ),
-    [dispatch],
-  );
-
   useEffect(() => {
-    dispatch(loadOutline(source)).then(show).catch(setFailure);
-  }, [dispatch, show, source, ownTemplate, enrollmentId]);
+    dispatch(loadOutline(source)).then(setOutline).catch(setFailure);
+  }, [dispatch, source, ownTemplate, enrollmentId]);
 
-  async function swap(index: number, exerciseId: string): Promise<void> {
-    if (!shown) return;
-    const items = shown.outline.items.map((item, at) =>
-      at === index ? swapped(item, exerciseId) : item,
+  // Start uses these suggestions, so they follow the date, the history and the exercises.
+  useEffect(() => {
+    if (!outline) return;
+    dispatch(loadSuggestions(outline))
+      .then((suggestions) => setShown({ outline, suggestions }))
+      .catch(setFailure);
+  }, [dispatch, outline, today, historyRequestId, exerciseOf]);
+
+  function swap(swappedIndex: number, exerciseId: string): void {
+    if (!outline) return;
+    const items = outline.items.map((item, index) =>
+      index === swappedIndex ? swapped(item, exerciseId) : item,
     );
-    await show({ ...shown.outline, items }).catch(setFailure);
+    setOutline({ ...outline, items });
   }
 
-  return { shown, ownTemplate, swap };
+  return { shown: outline && shown, ownTemplate, swap };
 }
