@@ -35,6 +35,24 @@ test("an adjusted rest length applies to later rests", async ({ page }) => {
   await expect(page.getByTestId("rest-left")).toHaveText("1:15");
 });
 
+test("a slider drag that outlasts the rest is discarded", async ({ page }) => {
+  await completeSet(page);
+  await page.getByRole("slider").hover();
+  await page.mouse.down();
+  await page.mouse.move(250, 0, { steps: 3 });
+  await expect(page.getByRole("slider")).not.toHaveAttribute(
+    "aria-valuenow",
+    "60",
+  );
+
+  await page.clock.fastForward("01:00");
+  await getButton(page, "Complete Set").waitFor();
+  await page.mouse.up();
+  await completeSet(page);
+
+  await expect(page.getByRole("slider")).toHaveAttribute("aria-valuenow", "60");
+});
+
 test("the rest before a new exercise shows its clip and the dial setting", async ({
   page,
 }) => {

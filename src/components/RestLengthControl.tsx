@@ -1,7 +1,7 @@
 import Slider from "@react-native-community/slider";
 import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
-import { useState, type ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useFormat } from "../hooks/useFormat";
@@ -33,6 +33,9 @@ export function RestLengthControl({
   const [unsaved, setUnsaved] = useState<number | null>(null);
   const seconds = unsaved ?? value;
   const length = format.clock(seconds);
+
+  // A parent `Activity` keeps state while hidden, so this drops an unfinished drag.
+  useEffect(() => () => setUnsaved(null), []);
 
   async function saveLength(requestedSec: number): Promise<void> {
     const next = clamp(requestedSec, REST_SEC);
