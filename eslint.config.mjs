@@ -88,6 +88,13 @@ const COLOR_LITERAL = {
   message: "Colours live in src/theme.",
 };
 
+const BARE_TEXT = {
+  selector:
+    "JSXElement:not([openingElement.name.name=/Text$/]) > JSXExpressionContainer > Literal",
+  message:
+    "A string must be inside <Text>. Only the browser accepts it elsewhere.",
+};
+
 const DEV_FLAG = {
   name: "__DEV__",
   message: "Inject development behaviour from dev/index.tsx.",
@@ -163,7 +170,12 @@ export default defineConfig(
       "no-console": "error",
       "no-restricted-globals": ["error", DEV_FLAG, ...NETWORK_GLOBALS],
       "no-restricted-properties": ["error", ...MISSING_IN_HERMES],
-      "no-restricted-syntax": ["error", ITERATOR_HELPER, COLOR_LITERAL],
+      "no-restricted-syntax": [
+        "error",
+        ITERATOR_HELPER,
+        COLOR_LITERAL,
+        BARE_TEXT,
+      ],
       "@typescript-eslint/no-non-null-assertion": "error",
     },
   },

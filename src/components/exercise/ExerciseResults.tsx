@@ -120,6 +120,8 @@ export function ExerciseResults({
       stickyHeaderIndices={items.flatMap((item, index) =>
         isHeading(item) ? [index] : [],
       )}
+      // On Android, clipping would toggle with the presence of sticky headers, which crashes.
+      removeClippedSubviews={false}
       initialNumToRender={ITEMS_ABOVE_FOLD}
       maxToRenderPerBatch={5}
       windowSize={5}

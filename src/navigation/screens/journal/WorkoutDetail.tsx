@@ -137,7 +137,6 @@ function SavedWorkout({
         onDelete={deleteSet}
       />
       <Deferred>
-        {" "}
         <WorkoutNote
           stored={workout.note}
           save={(note) => noteWorkout(id, note)}
