@@ -5,10 +5,13 @@ export interface MaxWeight {
   weightKg: number;
 }
 
-/** Reads the `max_weight` record of each own exercise that has one. */
+/** Reads each own exercise's heaviest working weight in its latest completed workout, if it has one. */
 export function readOwnMaxWeights(sql: Sql): Promise<MaxWeight[]> {
   return sql.all(
-    `SELECT r.exerciseId, r.weightKg FROM own_exercises AS e
-     CROSS JOIN records AS r ON r.exerciseId = e.id AND r.kind = 'max_weight'`,
+    `SELECT e.id AS exerciseId, (
+       SELECT bestWeightKg FROM exercise_totals
+       WHERE exerciseId = e.id AND bestReps IS NOT NULL
+       ORDER BY startedAt DESC LIMIT 1) AS weightKg
+     FROM own_exercises AS e WHERE weightKg IS NOT NULL`,
   );
 }

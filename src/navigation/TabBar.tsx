@@ -7,7 +7,7 @@ import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Icon, Text, Touchable } from "../components";
-import { radius, size, space, useTheme } from "../theme";
+import { MINIMAL_FONT_SCALE, radius, size, space, useTheme } from "../theme";
 
 const ICONS = {
   Home: House,
@@ -59,7 +59,7 @@ const Tab = memo(function Tab({
         variant="tiny"
         tone={selected ? "ink" : "muted"}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.1}
+        maxFontSizeMultiplier={MINIMAL_FONT_SCALE}
       >
         {t(`tabs.${name}`)}
       </Text>

@@ -1,4 +1,8 @@
-import { miniSerializeError, type SerializedError } from "@reduxjs/toolkit";
+import {
+  miniSerializeError,
+  type SerializedError,
+  type UnknownAction,
+} from "@reduxjs/toolkit";
 import { createApi, fakeBaseQuery } from "@reduxjs/toolkit/query/react";
 import type { Database } from "../db/database";
 import type { Sql } from "../db/sql";
@@ -21,6 +25,13 @@ export const reads = createApi({
 /** Dispatched after a completed workout is added, edited or deleted. */
 export function historyChanged(): ReturnType<typeof reads.util.invalidateTags> {
   return reads.util.invalidateTags([...TAGS]);
+}
+
+export function isHistoryChange(action: UnknownAction): boolean {
+  return (
+    reads.util.invalidateTags.match(action) &&
+    action.payload.includes("History")
+  );
 }
 
 type QueryFn<Argument, Result> = (

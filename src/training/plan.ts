@@ -216,7 +216,7 @@ export function wasStartedEmpty({
 }
 
 /** Whether no set remains. A workout that was started empty lasts until the user ends it. */
-export function hasRunItsCourse({ workout, plan, sets }: LiveWorkout): boolean {
+export function isPlanComplete({ workout, plan, sets }: LiveWorkout): boolean {
   return (
     plan.currentItemId === null && sets.length > 0 && !wasStartedEmpty(workout)
   );

@@ -1,4 +1,4 @@
-import { isAnyOf, type UnknownAction } from "@reduxjs/toolkit";
+import { isAnyOf } from "@reduxjs/toolkit";
 import {
   readHealthJobAfter,
   settleHealthJob,
@@ -10,7 +10,7 @@ import type { HealthAccess } from "../../services/health/types";
 import type { Workout } from "../../training/types";
 import { createQueue } from "../../utils/queue";
 import { appBackgrounded, appOpened } from "../lifecycle";
-import { reads } from "../reads";
+import { isHistoryChange, reads } from "../reads";
 import { selectProfile } from "../setup/selectors";
 import type { AppThunk, Listen, RootState } from "../types";
 import { readHealthAccess } from "./thunks";
@@ -96,13 +96,6 @@ function drainQueue(options: DrainOptions, afterTicket = 0): AppThunk {
   };
 }
 
-function changesHistory(action: UnknownAction): boolean {
-  return (
-    reads.util.invalidateTags.match(action) &&
-    action.payload.includes("History")
-  );
-}
-
 function hasSyncSettingChanged(
   state: RootState,
   previousState: RootState,
@@ -125,10 +118,10 @@ export function syncHealth(listen: Listen): void {
   listen({
     predicate: (action, state, previousState) =>
       appOpened(action) ||
-      changesHistory(action) ||
+      isHistoryChange(action) ||
       hasSyncSettingChanged(state, previousState),
     effect: async (action, { dispatch }) => {
-      const canPrompt = isAppOpen && changesHistory(action);
+      const canPrompt = isAppOpen && isHistoryChange(action);
       // After a database error the job stays queued for the next run.
       await enqueue(() => dispatch(drainQueue({ canPrompt }))).catch(
         () => undefined,

@@ -80,6 +80,12 @@ describe("an own exercise with history above the dial", () => {
     expect(await logWeight(8080)).toBe(5000);
   });
 
+  test("snaps again after a workout within the dial", async () => {
+    await app.completeWorkout(REPEAT_SOURCE, { weightKg: 10 });
+    await app.startWorkout([trainerItem(OWN_ID)]);
+    expect(await logWeight(11)).toBe(10);
+  });
+
   test("snaps again once that history is deleted", async () => {
     await app.dispatch(deleteWorkout(REPEAT_SOURCE.workoutId));
     await flushListeners();

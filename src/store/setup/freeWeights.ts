@@ -3,7 +3,7 @@ import type { Units } from "../../catalog/types";
 import { readOwnMaxWeights } from "../../db/ownMaxWeights";
 import { exceedsDial } from "../../training/freeWeights";
 import { toKg } from "../../training/weights";
-import { reads } from "../reads";
+import { isHistoryChange } from "../reads";
 import type { Listen, RootState } from "../types";
 import {
   selectExerciseOf,
@@ -19,7 +19,7 @@ function selectStepsInUnits(state: RootState, units: Units): number[] {
 }
 
 /**
- * The own exercises whose record or template weight exceeds the dial, such as
+ * The own exercises whose latest or template weight exceeds the dial, such as
  * imported barbell lifts. Their weights never snap, and step by plate increments.
  */
 export const selectFreeWeightIds: (state: RootState) => ReadonlySet<string> =
@@ -47,9 +47,7 @@ export const selectFreeWeightIds: (state: RootState) => ReadonlySet<string> =
 export function refreshOwnMaxWeights(listen: Listen): void {
   listen({
     predicate: (action, state) =>
-      reads.util.invalidateTags.match(action) &&
-      action.payload.includes("History") &&
-      selectOwnExercises(state).length > 0,
+      isHistoryChange(action) && selectOwnExercises(state).length > 0,
     effect: async (_action, { dispatch, extra: { db } }) => {
       // After a failed read, the previous value stays until the next change.
       const ownMaxWeights = await db.read(readOwnMaxWeights).catch(() => null);

@@ -15,20 +15,11 @@ import {
 import { SwapSheet } from "../../../components/exercise";
 import { useAppSelector } from "../../../store/hooks";
 import { selectFreeWeightIds } from "../../../store/setup/freeWeights";
-import {
-  selectDial,
-  selectExerciseOf,
-  selectUnits,
-} from "../../../store/setup/selectors";
-import { getPlateSteps } from "../../../training/freeWeights";
+import { selectDial, selectExerciseOf } from "../../../store/setup/selectors";
 import { TARGET_REPS, TARGET_SETS } from "../../../training/limits";
 import { swapped } from "../../../training/templates";
 import type { TemplateItem } from "../../../training/types";
-import {
-  constrainWeight,
-  snapToDial,
-  stepsFor,
-} from "../../../training/weights";
+import { snapToDial, stepsFor } from "../../../training/weights";
 
 interface ItemSheetProps {
   item: TemplateItem;
@@ -48,7 +39,6 @@ export function ItemSheet({
   const { t } = useTranslation(["ownWorkouts", "common"]);
   const exercise = useAppSelector(selectExerciseOf)(item.exerciseId);
   const steps = stepsFor(exercise, useAppSelector(selectDial));
-  const units = useAppSelector(selectUnits);
   const isFreeWeight = useAppSelector(selectFreeWeightIds).has(exercise.id);
   const [isSwapping, setIsSwapping] = useState(false);
   const change = (patch: Partial<TemplateItem>): void =>
@@ -83,9 +73,9 @@ export function ItemSheet({
       />
       {item.weightKg !== null && (
         <WeightStepper
-          steps={isFreeWeight ? getPlateSteps(item.weightKg, units) : steps}
-          snap={(typedKg) => constrainWeight(typedKg, steps, isFreeWeight)}
-          hint={isFreeWeight ? undefined : t("perDumbbell")}
+          steps={steps}
+          isFreeWeight={isFreeWeight}
+          hint={t("perDumbbell")}
           value={item.weightKg}
           onChange={(weightKg) => change({ weightKg })}
         />

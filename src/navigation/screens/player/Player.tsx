@@ -11,7 +11,7 @@ import {
   selectSetToDo,
 } from "../../../store/workout/selectors";
 import { space } from "../../../theme";
-import { hasRunItsCourse, lastWorkedItem } from "../../../training/plan";
+import { isPlanComplete, lastWorkedItem } from "../../../training/plan";
 import type { LiveWorkout, LoggedSet } from "../../../training/types";
 import { DoneSets } from "./DoneSets";
 import { LastTime } from "./LastTime";
@@ -31,7 +31,7 @@ function useSummaryAfterFinalSet(live: LiveWorkout | null): void {
   const isFocused = useIsFocused();
   const hasOpened = useRef(false);
   const finishedWorkoutId =
-    live && hasRunItsCourse(live) ? live.workout.id : null;
+    live && isPlanComplete(live) ? live.workout.id : null;
   useEffect(() => {
     if (finishedWorkoutId === null) hasOpened.current = false;
     else if (isFocused && !hasOpened.current) {

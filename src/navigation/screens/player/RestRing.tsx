@@ -21,7 +21,7 @@ export function RestRing({ plan }: { plan: Plan }): ReactElement {
   const format = useFormat();
   const seconds = useRestSecondsLeft(plan);
   const [height, containerProps] = useViewLength("height");
-  const fittedDiameter = Math.min(MAX_DIAMETER, Math.floor(height) - space.sm);
+  const fittedDiameter = Math.min(MAX_DIAMETER, height - space.sm);
   const isEnclosing = fittedDiameter >= MIN_ENCLOSING_DIAMETER;
   const diameter = isEnclosing ? fittedDiameter : SMALL_DIAMETER;
 

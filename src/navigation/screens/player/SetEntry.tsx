@@ -3,15 +3,12 @@ import { useTranslation } from "react-i18next";
 import { RepsStepper, WeightStepper } from "../../../components";
 import { LiftCard } from "../../../components/workout/LiftFields";
 import { useAppDispatch, useAppSelector } from "../../../store/hooks";
-import { selectUnits } from "../../../store/setup/selectors";
 import {
   selectCountingTally,
   selectEntry,
   type SetToDo,
 } from "../../../store/workout/selectors";
 import { enterValues } from "../../../store/workout/setThunks";
-import { getPlateSteps } from "../../../training/freeWeights";
-import { constrainWeight } from "../../../training/weights";
 
 /** A sensor count starts at 0, so the hint then shows the target. */
 function useRepsHint({ exercise, item }: SetToDo): string | undefined {
@@ -45,15 +42,14 @@ function WeightField({ set }: { set: SetToDo }): ReactElement {
   const { t } = useTranslation("sets");
   const dispatch = useAppDispatch();
   const weightKg = useAppSelector((state) => selectEntry(state)?.weightKg ?? 0);
-  const units = useAppSelector(selectUnits);
   const { isFreeWeight, steps } = set;
   return (
     <WeightStepper
       size="large"
       value={weightKg}
-      steps={isFreeWeight ? getPlateSteps(weightKg, units) : steps}
-      snap={(typedKg) => constrainWeight(typedKg, steps, isFreeWeight)}
-      hint={isFreeWeight ? undefined : t("perDumbbell")}
+      steps={steps}
+      isFreeWeight={isFreeWeight}
+      hint={t("perDumbbell")}
       onChange={(value) => void dispatch(enterValues({ weightKg: value }))}
     />
   );
