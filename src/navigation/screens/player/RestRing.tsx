@@ -21,7 +21,9 @@ export function RestRing({ plan }: { plan: Plan }): ReactElement {
   const format = useFormat();
   const seconds = useRestSecondsLeft(plan);
   const [height, containerProps] = useViewLength("height");
-  const fittedDiameter = Math.min(MAX_DIAMETER, height - space.sm);
+  // The height is 0 while the ring is pre-rendered for the first rest.
+  const fittedDiameter =
+    height === 0 ? MAX_DIAMETER : Math.min(MAX_DIAMETER, height - space.sm);
   const isEnclosing = fittedDiameter >= MIN_ENCLOSING_DIAMETER;
   const diameter = isEnclosing ? fittedDiameter : SMALL_DIAMETER;
 
@@ -50,22 +52,20 @@ export function RestRing({ plan }: { plan: Plan }): ReactElement {
 
   return (
     <View style={styles.container} {...containerProps}>
-      {height > 0 && (
-        <View style={[StyleSheet.absoluteFill, styles.row]}>
-          <CircularProgress
-            size={diameter}
-            width={Math.max(8, Math.round(diameter / 24))}
-            fill={(100 * seconds) / plan.restSec}
-            rotation={0}
-            lineCap="round"
-            tintColor={colors.ink}
-            backgroundColor={colors.divider}
-          >
-            {() => isEnclosing && countdown}
-          </CircularProgress>
-          {!isEnclosing && countdown}
-        </View>
-      )}
+      <View style={[StyleSheet.absoluteFill, styles.row]}>
+        <CircularProgress
+          size={diameter}
+          width={Math.max(8, Math.round(diameter / 24))}
+          fill={(100 * seconds) / plan.restSec}
+          rotation={0}
+          lineCap="round"
+          tintColor={colors.ink}
+          backgroundColor={colors.divider}
+        >
+          {() => isEnclosing && countdown}
+        </CircularProgress>
+        {!isEnclosing && countdown}
+      </View>
     </View>
   );
 }
