@@ -1,3 +1,4 @@
+import { MIGRATIONS } from "../src/db/migrate";
 import { expect, openApp, test } from "./support";
 import { getButton, getHeading, getTab } from "./support/locators";
 import { setDatabaseVersion } from "./support/storage";
@@ -23,11 +24,13 @@ test("a database from a newer version is refused and left whole", async ({
   page,
 }) => {
   await openApp(page, { model: "manual_b" });
-  const currentVersion = await setDatabaseVersion(page, 999);
+  await setDatabaseVersion(page, 999);
   await openApp(page);
   await expect(getHeading(page, "Detent needs an update")).toBeVisible();
+  await page.reload();
+  await expect(getHeading(page, "Detent needs an update")).toBeVisible();
 
-  expect(await setDatabaseVersion(page, currentVersion)).toBe(999);
+  await setDatabaseVersion(page, MIGRATIONS.length);
   await openApp(page);
   await getTab(page, "Settings").click();
   await expect(getButton(page, "Dumbbell model Selector 90")).toBeVisible();

@@ -12,6 +12,8 @@ export function adaptToBrowser(services: Services): Services {
     ...services,
     async connectSql() {
       const sql = await services.connectSql();
+      // A browser has no shared memory for SQLite, so WAL mode needs an exclusive lock.
+      await sql.exec("PRAGMA locking_mode = EXCLUSIVE");
       await applyLaunchParameters(sql, services);
       return sql;
     },
