@@ -1,4 +1,5 @@
-import type { MuscleGroup } from "../catalog/types";
+import type { MuscleGroup, Units } from "../catalog/types";
+import { exceedsDial, getPlateSteps } from "./freeWeights";
 import type { DialSteps } from "./types";
 import { stepBelow } from "./weights";
 
@@ -19,6 +20,10 @@ export const WARM_UP_AREA = {
 export function warmUpWeight(
   workingKg: number,
   dial: DialSteps,
+  units: Units,
 ): number | undefined {
-  return stepBelow(workingKg * HEAVIEST_SHARE, dial);
+  const steps = exceedsDial(workingKg, dial)
+    ? getPlateSteps(workingKg, units)
+    : dial;
+  return stepBelow(workingKg * HEAVIEST_SHARE, steps);
 }

@@ -20,7 +20,8 @@ export function WarmUp({
 }: WarmUpProps): ReactElement {
   const { t } = useTranslation("trainer");
   const format = useFormat();
-  const weightKg = warmUpWeight(firstWeightKg, useAppSelector(selectDial));
+  const dial = useAppSelector(selectDial);
+  const weightKg = warmUpWeight(firstWeightKg, dial, format.units);
   const lightSet =
     weightKg === undefined
       ? t("warmUp.emptyHanded")
