@@ -1,20 +1,19 @@
 import { useDeferredValue, type ReactNode } from "react";
 
 interface DeferredProps {
-  /** When false, the children mount in the first render. */
+  /** When false, the children render with their parent. */
   enabled?: boolean;
   children: ReactNode;
 }
 
 /**
- * Mounts its children in a background render, so they do not delay a screen's
- * first frame. Unless they are below the fold, the parent must reserve their size.
- * React can discard that render, so it must not create a native object such as a video player.
+ * Mounts and updates its children in a background render, so they do not delay a
+ * tap's first frame. Unless they are below the fold, the parent must reserve their size.
  */
 export function Deferred({
   enabled = true,
   children,
 }: DeferredProps): ReactNode {
-  const isMounted = useDeferredValue(true, !enabled);
-  return isMounted && children;
+  const deferredChildren = useDeferredValue<ReactNode>(children, null);
+  return enabled ? deferredChildren : children;
 }

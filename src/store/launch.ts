@@ -37,6 +37,8 @@ function createStore(context: StoreContext): AppStore {
       })
         .prepend(effects.middleware)
         .concat(reads.middleware),
+    // By default a query result waits for the next animation frame before it renders.
+    enhancers: (defaults) => defaults({ autoBatch: { type: "tick" } }),
   });
 }
 

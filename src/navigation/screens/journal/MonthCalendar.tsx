@@ -24,6 +24,28 @@ import { MonthHeader } from "./MonthHeader";
 
 const SWIPE = 30;
 
+function WeekdayInitials({ firstDay }: { firstDay: LocalDay }): ReactElement {
+  const format = useFormat();
+  const week = Array.from({ length: 7 }, (_, index) =>
+    addDays(firstDay, index),
+  );
+  return (
+    <View aria-hidden style={styles.week}>
+      {week.map((day) => (
+        <Text
+          key={day}
+          variant="caption"
+          tone="muted"
+          align="center"
+          style={styles.cell}
+        >
+          {format.day(day, "weekdayInitial")}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
 interface MonthCalendarProps {
   month: DaySpan;
   onMonth: (month: DaySpan) => void;
@@ -44,9 +66,6 @@ export function MonthCalendar({
   const workoutsPerDay = useWorkoutsPerDayQuery(month).data;
   const trained = useJournalSpanQuery().data ?? { from: today, to: today };
   const reach = { from: trained.from, to: getCalendarEnd(today, trained.to) };
-  const week = Array.from({ length: 7 }, (_, index) =>
-    addDays(startOfWeek(today, weekStart), index),
-  );
 
   function showMonthOf(day: LocalDay): void {
     const nextMonth = monthOf(day > reach.to ? reach.to : day);
@@ -84,19 +103,7 @@ export function MonthCalendar({
   return (
     <Card testID="calendar" style={styles.card}>
       <MonthHeader month={month} reach={reach} onShow={showMonthOf} />
-      <View aria-hidden style={styles.week}>
-        {week.map((day) => (
-          <Text
-            key={day}
-            variant="caption"
-            tone="muted"
-            align="center"
-            style={styles.cell}
-          >
-            {format.day(day, "weekdayInitial")}
-          </Text>
-        ))}
-      </View>
+      <WeekdayInitials firstDay={startOfWeek(today, weekStart)} />
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <View collapsable={false}>
           {getCalendarWeeks(month, weekStart).map((days, rowIndex) => (

@@ -1,11 +1,12 @@
 import type { StaticScreenProps } from "@react-navigation/native";
-import { Fragment, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { challengeDay } from "../../../catalog/workouts";
 import {
   Button,
   Card,
+  Deferred,
   Divider,
   EmptyState,
   Screen,
@@ -35,6 +36,8 @@ import { PreviewRow } from "./PreviewRow";
 import { useBeginWorkout } from "./useBeginWorkout";
 import { usePreview } from "./usePreview";
 import { WarmUp } from "./WarmUp";
+
+const ROWS_ABOVE_FOLD = 4;
 
 export function Preview({
   route,
@@ -125,7 +128,7 @@ export function Preview({
           />
           <Card padded={false}>
             {suggestions.map((suggestion, index) => (
-              <Fragment key={index}>
+              <Deferred key={index} enabled={index >= ROWS_ABOVE_FOLD}>
                 {index > 0 && <Divider inset={84} />}
                 <PreviewRow
                   exercise={exerciseOf(suggestion.exerciseId)}
@@ -134,7 +137,7 @@ export function Preview({
                     setSwapping({ index, exerciseId: suggestion.exerciseId })
                   }
                 />
-              </Fragment>
+              </Deferred>
             ))}
           </Card>
         </>

@@ -6,24 +6,38 @@ import { Card, Group, Row, Text } from "../../../components";
 import { MuscleFigure } from "../../../components/exercise";
 import { useFormat } from "../../../hooks/useFormat";
 import { useToday } from "../../../hooks/useToday";
+import { useAppSelector } from "../../../store/hooks";
+import { selectExerciseOf } from "../../../store/setup/selectors";
 import { radius, space, useTheme } from "../../../theme";
-import { REGION_MUSCLES, type RegionLoad } from "../../../training/balance";
+import {
+  REGION_MUSCLES,
+  regionLoads,
+  type ExerciseActivity,
+} from "../../../training/balance";
 import { addDays } from "../../../training/dates";
+import type { LocalDay } from "../../../training/types";
 import { Section } from "./Section";
 
 /** A longer gap is shown as a date instead of a number of days. */
 const MAX_RELATIVE_DAYS = 60;
 
+interface MuscleBalanceProps {
+  activity: readonly ExerciseActivity[];
+  /** The day of the journal's first workout. */
+  firstDay: LocalDay;
+}
+
 export function MuscleBalance({
-  loads,
-}: {
-  loads: readonly RegionLoad[];
-}): ReactElement {
+  activity,
+  firstDay,
+}: MuscleBalanceProps): ReactElement {
   const { t } = useTranslation(["charts", "common"]);
   const { colors } = useTheme();
   const format = useFormat();
   const navigation = useNavigation();
   const today = useToday();
+  const getExercise = useAppSelector(selectExerciseOf);
+  const loads = regionLoads(activity, getExercise, { firstDay, today });
   const maxSetCount = Math.max(1, ...loads.map(({ setCount }) => setCount));
   const intensity = Object.fromEntries(
     loads.flatMap(({ region, setCount }) =>

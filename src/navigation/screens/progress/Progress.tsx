@@ -2,11 +2,8 @@ import { useState, type ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Deferred } from "../../../components";
 import { useToday } from "../../../hooks/useToday";
-import { useAppSelector } from "../../../store/hooks";
 import { useExerciseActivityQuery } from "../../../store/progress/reads";
-import { selectExerciseOf } from "../../../store/setup/selectors";
 import { space, useTheme } from "../../../theme";
-import { regionLoads } from "../../../training/balance";
 import {
   getChartSpan,
   openingRange,
@@ -29,7 +26,6 @@ interface ProgressProps {
 export function Progress({ header, trained }: ProgressProps): ReactElement {
   const { colors } = useTheme();
   const today = useToday();
-  const exerciseOf = useAppSelector(selectExerciseOf);
   const [range, setRange] = useState<ChartRange>(openingRange(today, trained));
   const span = getChartSpan(range, today, trained);
   const read = useExerciseActivityQuery(span);
@@ -49,12 +45,7 @@ export function Progress({ header, trained }: ProgressProps): ReactElement {
         {read.data && (
           <Deferred>
             <StrengthChart activity={read.data} span={span} />
-            <MuscleBalance
-              loads={regionLoads(read.data, exerciseOf, {
-                firstDay: trained.from,
-                today,
-              })}
-            />
+            <MuscleBalance activity={read.data} firstDay={trained.from} />
           </Deferred>
         )}
       </View>

@@ -18,11 +18,7 @@ export function LastWorkoutCard(): ReactElement {
         <EmptyState title={t("noWorkouts")} message={t("noWorkoutsHint")} />
       )}
       {lastWorkout && (
-        <SavedWorkoutCard
-          key={lastWorkout.id}
-          testID="last-workout"
-          workout={lastWorkout}
-        />
+        <SavedWorkoutCard testID="last-workout" workout={lastWorkout} />
       )}
     </Section>
   );

@@ -65,7 +65,7 @@ export const SavedWorkoutCard = memo(function SavedWorkoutCard({
         >
           {format.day(workout.localDay, "full")}
         </Text>
-        <RecordCountBadge workoutId={workout.id} />
+        <RecordCountBadge key={workout.id} workoutId={workout.id} />
       </View>
       <View style={styles.titleRow}>
         {exercises[0] && (
