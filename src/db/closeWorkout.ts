@@ -1,5 +1,5 @@
 import type { MuscleGroup } from "../catalog/types";
-import type { Instant, LiveWorkout } from "../training/types";
+import type { Instant, LiveWorkout, Workout } from "../training/types";
 import { endOf } from "../training/workoutLife";
 import { changeWorkoutSets } from "./changeSets";
 import { creditChallenge } from "./enrollments";
@@ -31,15 +31,19 @@ export async function markCompleted(
   { now, muscleGroup, healthSync, keepDayOpen }: Completion,
 ): Promise<void> {
   await deletePlanPosition(sql, workout.id);
-  await updateWorkout(sql, workout.id, {
+  const patch: Partial<Workout> = {
     state: "completed",
     muscleGroup,
     endedAt: endOf(workout, sets),
     healthSyncState: healthSync ? "pending" : "off",
-  });
+  };
+  await updateWorkout(sql, workout.id, patch);
   const completed = await changeWorkoutSets(
     sql,
-    { workoutId: workout.id },
+    {
+      workoutId: workout.id,
+      stored: { workout: { ...workout, ...patch }, sets },
+    },
     now,
     "completion",
   );
