@@ -30,6 +30,9 @@ export function createMemorySql(databaseFile?: Uint8Array): MemorySql {
         prepared.free();
       }
     },
+    async prepare(statement) {
+      (await opening).prepare(statement).free();
+    },
     fileBytes: async () => (await opening).export(),
     close: async () => (await opening).close(),
   };

@@ -15,6 +15,8 @@ export interface Database {
   read<Result>(work: Work<Result>): Promise<Result>;
   /** Runs the work in one transaction: all of it is kept, or none. */
   write<Result>(work: Work<Result>): Promise<Result>;
+  /** Runs the queries of `work`, and compiles its writes without executing them. */
+  prepare(work: Work<unknown>): Promise<void>;
   /** Rewrites the file, so that nothing deleted lingers in it or in its log. */
   compact(): Promise<void>;
 }
@@ -34,6 +36,10 @@ async function runInTransaction<Result>(
     await sql.exec("ROLLBACK").catch(() => undefined);
     throw error;
   }
+}
+
+async function prepareStatements(sql: Sql, work: Work<unknown>): Promise<void> {
+  await work({ ...sql, exec: async () => undefined, run: sql.prepare });
 }
 
 /** Migrates the connection and puts it behind one queue, so that transactions never overlap. */
@@ -56,6 +62,7 @@ export async function openDatabase(
   return {
     read: (work) => enqueue(() => work(sql)),
     write: (work) => enqueue(() => runInTransaction(sql, work)),
+    prepare: (work) => enqueue(() => prepareStatements(sql, work)),
     compact: () =>
       enqueue(() => sql.exec("VACUUM; PRAGMA wal_checkpoint(TRUNCATE);")),
   };

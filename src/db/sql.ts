@@ -6,7 +6,10 @@ export interface Sql {
   exec(script: string): Promise<void>;
   /** Runs a statement that returns no rows. */
   run(statement: string, params?: readonly SqlValue[]): Promise<void>;
+  /** Runs a query. It must change no row, since `Database.prepare` executes it too. */
   all<Row>(statement: string, params?: readonly SqlValue[]): Promise<Row[]>;
+  /** Compiles a statement ahead of its first `run` or `all`. */
+  prepare(statement: string): Promise<void>;
 }
 
 /** Matches against a list of any length, bound as one `JSON.stringify` array. */

@@ -37,3 +37,15 @@ test("a bulk statement is finalized after one use", async () => {
   );
   expect(statement.finalizeAsync).toHaveBeenCalledTimes(1);
 });
+
+test("prepare compiles a statement without executing it", async () => {
+  await sql.prepare("DELETE FROM sets");
+  expect(prepareAsync).toHaveBeenCalledWith("DELETE FROM sets");
+  expect(statement.executeAsync).not.toHaveBeenCalled();
+});
+
+test("a statement that was prepared in advance is not compiled again", async () => {
+  await sql.prepare("DELETE FROM sets");
+  await sql.run("DELETE FROM sets");
+  expect(prepareAsync).toHaveBeenCalledTimes(1);
+});

@@ -44,5 +44,9 @@ export async function connectExpoSql(
       executeStatement<Row, Row[]>(source, params, (result) =>
         result.getAllAsync(),
       ),
+    async prepare(source) {
+      if (!idleStatements.has(source))
+        idleStatements.set(source, await database.prepareAsync(source));
+    },
   };
 }

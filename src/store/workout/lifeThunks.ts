@@ -5,6 +5,7 @@ import { readTally } from "../../db/sensorTally";
 import { releasePlannedWeights } from "../../db/templates";
 import { insertWorkouts, updateWorkout } from "../../db/workouts";
 import { newPlan } from "../../training/plan";
+import type { LiveWorkout } from "../../training/types";
 import { hasExpired, newWorkout } from "../../training/workoutLife";
 import { historyChanged } from "../reads";
 import {
@@ -46,6 +47,33 @@ export function loadLiveWorkout(): AppThunk {
     });
 }
 
+async function insertLiveWorkout(
+  { sql, state, now, newId }: Omit<Step, "live">,
+  outline: Outline,
+  suggestions?: Suggested[],
+): Promise<LiveWorkout> {
+  const { bodyWeightKg, restDefaultSec } = selectProfile(state);
+  const { name, muscleGroup, templateId, challengeDay } = outline;
+  // Read at the start, since the challenge can be restarted while a Preview is open.
+  const enrollment = challengeDay === null ? null : selectEnrollment(state);
+  const workout = newWorkout({
+    id: newId(),
+    startedAt: now,
+    name,
+    muscleGroup,
+    templateId,
+    challengeDay,
+    enrollmentId: enrollment?.id ?? null,
+    bodyWeightKg,
+  });
+  const exercises =
+    suggestions ?? (await readSuggestions(sql, state, outline, now));
+  const plan = newPlan(exercises, restDefaultSec);
+  await insertWorkouts(sql, [workout]);
+  await writePlan(sql, workout.id, plan);
+  return { workout, plan, sets: [] };
+}
+
 /**
  * Does nothing while another workout is in progress. Without `suggestions`,
  * which a Preview has already read for `outline`, it reads them.
@@ -54,35 +82,33 @@ export function startWorkout(
   outline: Outline,
   suggestions?: Suggested[],
 ): AppThunk {
-  return (dispatch, getState, { db, services, inTurn }) =>
+  return (dispatch, getState, { db, services: { now, newId }, inTurn }) =>
     inTurn(async () => {
       const state = getState();
       if (selectHasLiveWorkout(state)) return;
-      const { bodyWeightKg, restDefaultSec } = selectProfile(state);
-      const { name, muscleGroup, templateId, challengeDay } = outline;
-      // Read at the start, since the challenge can be restarted while a Preview is open.
-      const enrollment = challengeDay === null ? null : selectEnrollment(state);
-      const workout = newWorkout({
-        id: services.newId(),
-        startedAt: services.now(),
-        name,
-        muscleGroup,
-        templateId,
-        challengeDay,
-        enrollmentId: enrollment?.id ?? null,
-        bodyWeightKg,
-      });
-      const live = await db.write(async (sql) => {
-        const exercises =
-          suggestions ??
-          (await readSuggestions(sql, state, outline, workout.startedAt));
-        const plan = newPlan(exercises, restDefaultSec);
-        await insertWorkouts(sql, [workout]);
-        await writePlan(sql, workout.id, plan);
-        return { workout, plan, sets: [] };
-      });
+      const live = await db.write((sql) =>
+        insertLiveWorkout(
+          { sql, state, now: now(), newId },
+          outline,
+          suggestions,
+        ),
+      );
       dispatch(workoutStarted(live));
     });
+}
+
+export function prepareStart(
+  outline: Outline,
+  suggestions: Suggested[],
+): AppThunk {
+  return (_dispatch, getState, { db, services: { now, newId } }) =>
+    db.prepare((sql) =>
+      insertLiveWorkout(
+        { sql, state: getState(), now: now(), newId },
+        outline,
+        suggestions,
+      ),
+    );
 }
 
 export function noteLiveWorkout(note: string): AppThunk {
@@ -132,6 +158,12 @@ export function saveWorkout({
 
 export function discardWorkout(): AppThunk {
   return step(discard);
+}
+
+export function discardWorkoutIfEmpty(): AppThunk {
+  return step(async (context) =>
+    context.live.sets.length === 0 ? discard(context) : [],
+  );
 }
 
 export function closeExpiredWorkout(): AppThunk {

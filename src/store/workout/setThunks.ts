@@ -23,7 +23,7 @@ import {
   tallyChanged,
   valueEntered,
 } from "./slice";
-import { commit, step, type Step } from "./step";
+import { commit, prepareStep, step, type Step } from "./step";
 import { readLatestSetRecords, writeSet } from "./writeSet";
 
 /** Takes a change in the Player's fields. On a sensed set it is a correction. */
@@ -73,6 +73,19 @@ export function completeSet(slot: string): AppThunk {
       await dispatch(applyBacklog());
       await dispatch(commit((context) => writeCompletion(context, slot)));
     });
+}
+
+export function prepareSetWrite(slot: string): AppThunk {
+  return prepareStep(async (context) => {
+    const set = selectSetToDo(context.state);
+    if (set?.slot !== slot) return [];
+    const values = {
+      reps: set.item.targetReps,
+      weightKg: set.plannedKg,
+      source: "manual",
+    } as const;
+    return [setLogged(await writeSet(context, set, values, "rest"))];
+  });
 }
 
 export function correctLiveSet(setId: string, lift: Lift): AppThunk {

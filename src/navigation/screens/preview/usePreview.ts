@@ -1,4 +1,5 @@
 import { useEffect, useState } from "react";
+import { usePreparedWrite } from "../../../hooks/usePreparedWrite";
 import { useToday } from "../../../hooks/useToday";
 import { useAppDispatch, useAppSelector } from "../../../store/hooks";
 import { useJournalSpanQuery } from "../../../store/progress/reads";
@@ -7,6 +8,7 @@ import {
   selectExerciseOf,
   selectOwnTemplates,
 } from "../../../store/setup/selectors";
+import { prepareStart } from "../../../store/workout/lifeThunks";
 import {
   loadOutline,
   loadSuggestions,
@@ -55,6 +57,10 @@ export function usePreview(source: WorkoutSource): PreviewState {
       .then((suggestions) => setShown({ outline, suggestions }))
       .catch(setFailure);
   }, [dispatch, outline, today, historyRequestId, exerciseOf]);
+
+  usePreparedWrite(
+    shown ? prepareStart(shown.outline, shown.suggestions) : null,
+  );
 
   function swap(swappedIndex: number, exerciseId: string): void {
     if (!outline) return;
