@@ -85,6 +85,7 @@ export function createTestServices<Overrides extends Partial<Services>>(
       beep: async () => note("beep"),
       speak: async (text, language) => note(`speak ${language}: ${text}`),
       stopSpeaking: () => note("stop speaking"),
+      waitUntilVideoAllowed: async () => undefined,
       attachVideo: () => () => undefined,
     },
     restAlerts: {

@@ -63,6 +63,22 @@ test("check 10: music mixing, as the exact calls on Android", async () => {
   ]);
 });
 
+test.each([
+  ["iOS", true, "1150 video allowed"],
+  ["Android", false, "0 video allowed"],
+])(
+  "on %s, a video player that is requested during a beep waits only if it would end the ducking",
+  async (_platform, holdsVideo, expectedCall) => {
+    const { phone, session } = setUp({ holdsVideo });
+    void session.beep();
+    void session
+      .waitUntilVideoAllowed()
+      .then(() => phone.note("video allowed"));
+    await jest.runAllTimersAsync();
+    expect(phone.calls).toContain(expectedCall);
+  },
+);
+
 test("the music comes back when the end of a sound is never reported", async () => {
   const { phone, music, session } = setUp();
   phone.faults.neverFinishes = true;

@@ -155,6 +155,9 @@ export function createAudioSession({
       speechRound += 1;
       speech.stop().catch(() => undefined);
     },
+    async waitUntilVideoAllowed() {
+      if (holdsVideo) await enqueue(async () => undefined);
+    },
     attachVideo(video) {
       videos.add(video);
       if (holding) video.pause();

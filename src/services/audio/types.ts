@@ -12,6 +12,8 @@ export interface AudioSession {
   speak(text: string, language: Language): Promise<void>;
   /** Ends the current speech and drops any that waits. */
   stopSpeaking(): void;
+  /** On iOS a new video player ends the ducking, so there this resolves after the queued sounds. */
+  waitUntilVideoAllowed(): Promise<void>;
   /**
    * A video stays attached for as long as it should be playing, so that it can
    * be held still around a sound on iOS. Returns a function that detaches it.
