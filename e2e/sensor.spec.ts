@@ -42,6 +42,29 @@ test("check 6: connection loss", async ({ page }) => {
   await expect(page.getByTestId("done-set")).toHaveText("9 × 12.5 kg");
 });
 
+test("a set that is logged while End asks for confirmation is kept", async ({
+  page,
+}) => {
+  await startPairedWorkout(page);
+  await performReps(page, 8);
+  await getButton(page, "End").click();
+  await setDial(page, 20);
+  await expect(page.getByTestId("done-set")).toHaveCount(1);
+  await page.getByTestId("confirm").click();
+  await expect(page.getByTestId("exercise-comparison")).toContainText("8 ×");
+});
+
+test("a set that the dial starts takes the focus from the Reps field", async ({
+  page,
+}) => {
+  await startPairedWorkout(page);
+  await performReps(page, 8);
+  await getTextbox(page, "Reps").fill("9");
+  await setDial(page, 20);
+  await expect(getTextbox(page, "Reps")).toHaveValue("0");
+  await expect(getTextbox(page, "Reps")).not.toBeFocused();
+});
+
 test("live values resume when the connection is restored", async ({ page }) => {
   await startPairedWorkout(page);
   await stopDumbbell(page);

@@ -3,7 +3,7 @@ import en from "../src/catalog/data/text/en.json";
 import { expect, openApp, setForeground, test } from "./support";
 import { openExercise, pickExercise } from "./support/library";
 import { getButton } from "./support/locators";
-import { logSet, startWorkout } from "./support/workout";
+import { completeSet, logSet, startWorkout } from "./support/workout";
 
 const CLIP_URL_PATTERN = "**/clips/**";
 const RETRY_LABEL = "Video unavailable. Try again";
@@ -175,4 +175,34 @@ test("check 12: offline video", async ({
   await expect(
     page.getByText(/set 2 of 3/i).filter({ visible: true }),
   ).toBeVisible();
+});
+
+test("the Player's clip pauses during the rest", async ({ page }) => {
+  await startWorkout(page);
+  await expectPlaying(page);
+  await completeSet(page);
+  await expect(page.locator("video")).toHaveJSProperty("paused", true);
+});
+
+test("an exercise's next set reuses its video player", async ({ page }) => {
+  await startWorkout(page);
+  await expectPlaying(page);
+  const video = await page.locator("video").elementHandle();
+  await logSet(page);
+  await expectPlaying(page);
+  expect(await video.evaluate(({ isConnected }) => isConnected)).toBe(true);
+});
+
+test("the next exercise's clip is not loaded before its rest", async ({
+  page,
+}) => {
+  await startWorkout(page);
+  await logSet(page);
+  await logSet(page);
+  const upNext = page.getByTestId("up-next");
+  await expect(upNext).toContainText(en["floor-fly"].name);
+  await expectPlaying(page);
+  await expect(upNext.locator("video")).toHaveCount(0);
+  await completeSet(page);
+  await expect(upNext.locator("video")).toHaveJSProperty("paused", false);
 });

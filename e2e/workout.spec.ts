@@ -8,6 +8,7 @@ import {
   openPreview,
   playToSummary,
   saveWorkout,
+  skipRest,
   startWorkout,
 } from "./support/workout";
 
@@ -57,6 +58,17 @@ test("a double tap logs one set and leaves the rest running", async ({
   await getButton(page, "Complete Set").dblclick({ delay: 60 });
   await expect(page.getByTestId("rest-left")).toBeVisible();
   await expect(page.getByTestId("done-set")).toHaveCount(1);
+});
+
+test("a press that ends after Complete Set is hidden logs no second set", async ({
+  page,
+}) => {
+  await startWorkout(page);
+  await completeSet(page);
+  await expect(page.getByTestId("done-set")).toHaveCount(1);
+  await page.getByText("Complete Set").dispatchEvent("click");
+  await skipRest(page);
+  await expect(page.getByText("Set 2 of 3", { exact: true })).toBeVisible();
 });
 
 test("a failed write shows an error and keeps the values for a retry", async ({

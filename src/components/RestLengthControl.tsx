@@ -1,12 +1,14 @@
 import Slider from "@react-native-community/slider";
 import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
-import { useEffect, useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useFormat } from "../hooks/useFormat";
+import { useStateWhileVisible } from "../hooks/useStateWhileVisible";
 import { size, space, useTheme } from "../theme";
 import { clamp, REST_SEC } from "../training/limits";
+import { useIsVisibleRef } from "./Hideable";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 
@@ -30,14 +32,14 @@ export function RestLengthControl({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const format = useFormat();
-  const [unsaved, setUnsaved] = useState<number | null>(null);
+  const [unsaved, setUnsaved] = useStateWhileVisible<number | null>(null);
+  const isVisibleRef = useIsVisibleRef();
   const seconds = unsaved ?? value;
   const length = format.clock(seconds);
 
-  // A parent `Activity` keeps state while hidden, so this drops an unfinished drag.
-  useEffect(() => () => setUnsaved(null), []);
-
   async function saveLength(requestedSec: number): Promise<void> {
+    // A drag can end after the control is hidden.
+    if (!isVisibleRef.current) return;
     const next = clamp(requestedSec, REST_SEC);
     setUnsaved(next);
     await Promise.resolve(onChange(next)).finally(() =>

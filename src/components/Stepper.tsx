@@ -29,6 +29,8 @@ export interface StepperProps {
   onChange?: (value: number) => void;
   /** Follows −, + and the end of typing. */
   onCommit?: (value: number) => void;
+  /** A new value drops half-typed text and closes the keypad. */
+  inputKey?: string;
   disabled?: boolean;
   testID?: string;
 }
@@ -38,9 +40,9 @@ interface Draft {
   value: number;
   /** What empty or unreadable text falls back to. */
   earlier: number;
+  inputKey: string | undefined;
 }
 
-/** Give it a new `key` to drop half-typed text, as when the next set comes up. */
 export function Stepper({
   label,
   unit,
@@ -55,6 +57,7 @@ export function Stepper({
   fromTyped,
   onChange,
   onCommit,
+  inputKey,
   disabled,
   testID,
 }: StepperProps): ReactElement {
@@ -66,6 +69,7 @@ export function Stepper({
     // An external change to `value`, such as a sensor rep, replaces the typed text.
     if (value !== draft?.value) setDraft(null);
   }
+  if (draft && draft.inputKey !== inputKey) setDraft(null);
   const isLarge = size === "large";
   const shown = draft?.text ?? text;
 
@@ -73,7 +77,7 @@ export function Stepper({
     const earlier = draft?.earlier ?? value;
     const typed = readTypedNumber(typedText);
     const next = typed === null ? earlier : fromTyped(typed);
-    setDraft({ text: typedText, value: next, earlier });
+    setDraft({ text: typedText, value: next, earlier, inputKey });
     onChange?.(next);
   }
 
@@ -116,6 +120,7 @@ export function Stepper({
   );
   const input = (
     <Input
+      key={inputKey}
       aria-label={label}
       testID={testID}
       variant={isLarge ? "numeral" : "stat"}

@@ -7,16 +7,26 @@ import {
   type ViewStyle,
 } from "react-native";
 import { opacity, size } from "../theme";
+import { useIsVisibleRef } from "./Hideable";
 
 export interface TouchableProps extends Omit<PressableProps, "style"> {
   style?: StyleProp<ViewStyle>;
 }
 
 /** The base of every control: a role, a thumb-sized target and pressed feedback. */
-export function Touchable({ style, ...rest }: TouchableProps): ReactElement {
+export function Touchable({
+  style,
+  onPress,
+  ...rest
+}: TouchableProps): ReactElement {
+  const isVisibleRef = useIsVisibleRef();
   return (
     <Pressable
       role="button"
+      // On a phone, a touch that began before the control was hidden still ends in a press.
+      onPress={(event) => {
+        if (isVisibleRef.current) onPress?.(event);
+      }}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -12,6 +12,7 @@ export * from "./Field";
 export * from "./FooterTray";
 export * from "./Group";
 export * from "./HealthSyncNote";
+export * from "./Hideable";
 export * from "./Icon";
 export * from "./IconButton";
 export * from "./Logo";

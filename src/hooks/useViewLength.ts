@@ -1,5 +1,6 @@
 import { useLayoutEffect, useRef, useState, type Ref } from "react";
 import type { LayoutChangeEvent, View } from "react-native";
+import { useIsVisible } from "../components/Hideable";
 
 interface MeasuredViewProps {
   ref: Ref<View>;
@@ -15,10 +16,12 @@ export function useViewLength(
 ): [length: number, viewProps: MeasuredViewProps] {
   const ref = useRef<View>(null);
   const [length, setLength] = useState(0);
+  const isVisible = useIsVisible();
 
   useLayoutEffect(() => {
+    if (!isVisible) return;
     setLength(Math.round(ref.current?.getBoundingClientRect()[dimension] ?? 0));
-  }, [dimension]);
+  }, [dimension, isVisible]);
 
   function onLayout({ nativeEvent }: LayoutChangeEvent): void {
     const newLength = Math.round(nativeEvent.layout[dimension]);

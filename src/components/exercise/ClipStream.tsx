@@ -1,5 +1,4 @@
 import { Image } from "expo-image";
-import { VideoView } from "expo-video";
 import Pause from "lucide-react-native/icons/pause";
 import Play from "lucide-react-native/icons/play";
 import VideoOff from "lucide-react-native/icons/video-off";
@@ -11,9 +10,10 @@ import { thumbnailOf } from "../../catalog/thumbnails";
 import type { Exercise } from "../../catalog/types";
 import { useServices } from "../../hooks/useServices";
 import { radius, space, stroke, useTheme } from "../../theme";
+import { runAfterPaint } from "../../utils/runAfterPaint";
 import { Icon } from "../Icon";
 import { Touchable } from "../Touchable";
-import { useLoopingPlayer } from "./useLoopingPlayer";
+import { LoopingVideo } from "./LoopingVideo";
 
 /** With no first frame by then, the stream shows as unavailable. A later frame still plays. */
 const FIRST_FRAME_TIMEOUT_MS = 8000;
@@ -37,25 +37,32 @@ export function ClipStream({
 }: ClipStreamProps): ReactElement {
   const { t } = useTranslation("exercise");
   const { colors } = useTheme();
-  const { clips } = useServices();
+  const { audio, clips } = useServices();
   const [paused, setPaused] = useState(useReducedMotion());
   const [hasFrame, setHasFrame] = useState(false);
   const [hasTimedOut, setHasTimedOut] = useState(false);
-  const { player, status } = useLoopingPlayer(
-    clips.urlOf(path),
-    inView && !paused,
-  );
-  const isUnavailable = status === "error" || (hasTimedOut && !hasFrame);
+  const [hasError, setHasError] = useState(false);
+  const [hasPlayer, setHasPlayer] = useState(false);
+  const isUnavailable = hasError || (hasTimedOut && !hasFrame);
   const showsClip = hasFrame && !isUnavailable;
   const state = isUnavailable ? "unavailable" : paused ? "paused" : "playing";
 
+  // Creating a player is a synchronous native call, so the thumbnail is drawn first.
   useEffect(() => {
+    if (!inView) return;
+    return runAfterPaint(() => {
+      void audio.waitUntilVideoAllowed().then(() => setHasPlayer(true));
+    });
+  }, [audio, inView]);
+
+  useEffect(() => {
+    if (!hasPlayer || !inView) return;
     const timer = setTimeout(
       () => setHasTimedOut(true),
       FIRST_FRAME_TIMEOUT_MS,
     );
     return () => clearTimeout(timer);
-  }, []);
+  }, [hasPlayer, inView]);
 
   // Coming back into view counts as reopening the exercise.
   useEffect(() => {
@@ -69,17 +76,15 @@ export function ClipStream({
       style={StyleSheet.absoluteFill}
     >
       <View aria-hidden style={styles.layers}>
-        <VideoView
-          player={player}
-          contentFit="contain"
-          nativeControls={false}
-          playsInline
-          allowsVideoFrameAnalysis={false}
-          // Android's default surface ignores rounded corners and screen transitions.
-          surfaceType="textureView"
-          onFirstFrameRender={() => setHasFrame(true)}
-          style={styles.clip}
-        />
+        {hasPlayer && (
+          <LoopingVideo
+            url={clips.urlOf(path)}
+            shouldPlay={inView && !paused}
+            onErrorChange={setHasError}
+            onFirstFrameRender={() => setHasFrame(true)}
+            style={styles.clip}
+          />
+        )}
         {!showsClip && (
           <View
             testID="exercise-still"

@@ -10,6 +10,7 @@ import { muscleIntensity } from "../../catalog/muscles";
 import type { Exercise } from "../../catalog/types";
 import { useServices } from "../../hooks/useServices";
 import { radius, useTheme } from "../../theme";
+import { useIsVisible } from "../Hideable";
 import { ClipStream } from "./ClipStream";
 import { MuscleFigure } from "./MuscleFigure";
 
@@ -27,6 +28,7 @@ export function ExerciseVideo({
   const { colors, scheme } = useTheme();
   const { device } = useServices();
   const isFocused = useIsFocused();
+  const isVisible = useIsVisible();
   const inForeground = useSyncExternalStore(
     device.onForegroundChange,
     device.isInForeground,
@@ -44,7 +46,7 @@ export function ExerciseVideo({
           key={`${exercise.id} ${path} ${attempt}`}
           exercise={exercise}
           path={path}
-          inView={isFocused && inForeground}
+          inView={isFocused && isVisible && inForeground}
           onRetry={retry}
         />
       ) : (

@@ -1,6 +1,10 @@
 import { createSelector } from "@reduxjs/toolkit";
 import type { Exercise } from "../../catalog/types";
-import { currentSet, type CurrentSet } from "../../training/plan";
+import {
+  currentSet,
+  withSetSkipped,
+  type CurrentSet,
+} from "../../training/plan";
 import {
   isBodyweight,
   newTally,
@@ -44,12 +48,11 @@ export function selectRestDeadline(state: RootState): Instant | null {
   return state.workout.live?.plan.restDeadline ?? null;
 }
 
-/** The set being done, or during rest the one that comes next. */
-export const selectSetToDo: (state: RootState) => SetToDo | null =
-  createSelector(
-    [selectLiveWorkout, selectExerciseOf, selectDial, selectFreeWeightIds],
-    (live, exerciseOf, dial, freeWeightIds) => {
-      const set = live && currentSet(live);
+const selectSetToDoOf = createSelector(
+  [selectExerciseOf, selectDial, selectFreeWeightIds],
+  (exerciseOf, dial, freeWeightIds) =>
+    (live: LiveWorkout): SetToDo | null => {
+      const set = currentSet(live);
       if (!set) return null;
       const exercise = exerciseOf(set.item.exerciseId);
       const steps = stepsFor(exercise, dial);
@@ -58,6 +61,23 @@ export const selectSetToDo: (state: RootState) => SetToDo | null =
       const plannedKg = constrainWeight(set.item.weightKg, steps, isFreeWeight);
       return { ...set, exercise, isFreeWeight, steps, plannedKg };
     },
+);
+
+/** The set being done, or during rest the one that comes next. */
+export const selectSetToDo: (state: RootState) => SetToDo | null =
+  createSelector(
+    [selectLiveWorkout, selectSetToDoOf],
+    (live, getSetToDo) => live && getSetToDo(live),
+  );
+
+/** The set after the one of `selectSetToDo`. */
+export const selectFollowingSet: (state: RootState) => SetToDo | null =
+  createSelector(
+    [selectLiveWorkout, selectSetToDo, selectSetToDoOf],
+    (live, set, getSetToDo) =>
+      live &&
+      set &&
+      getSetToDo({ ...live, plan: withSetSkipped(live, set.item.id) }),
   );
 
 function selectEntered(state: RootState): Partial<Lift> {

@@ -2,7 +2,7 @@ import Bluetooth from "lucide-react-native/icons/bluetooth";
 import Check from "lucide-react-native/icons/check";
 import Pencil from "lucide-react-native/icons/pencil";
 import Plus from "lucide-react-native/icons/plus";
-import type { ReactElement, ReactNode } from "react";
+import { useDeferredValue, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Icon, IconButton, Text, Touchable } from "../../../components";
@@ -31,12 +31,12 @@ const SOURCE_ICONS = {
 function DoneSet({
   set,
   isCompact,
-  onPress,
+  onEdit,
 }: {
   set: LoggedSet;
   /** Stacks the reps above the weight, in about half the width. */
   isCompact: boolean;
-  onPress: () => void;
+  onEdit: (set: LoggedSet) => void;
 }): ReactElement {
   const { t } = useTranslation(["player", "sets"]);
   const { colors } = useTheme();
@@ -54,7 +54,7 @@ function DoneSet({
         isCompact ? styles.compactSet : styles.wideSet,
         { backgroundColor: toneFill(colors, isRecord ? "record" : "ink") },
       ]}
-      onPress={onPress}
+      onPress={() => onEdit(set)}
     >
       <View style={styles.setLine}>
         <Icon
@@ -93,7 +93,8 @@ export function DoneSets({
   const { t } = useTranslation("player");
   const { colors } = useTheme();
   const write = useWrite();
-  const sets = setsOf(item, live.sets);
+  // A new set is added after the rest timer appears, so that it does not delay it.
+  const sets = setsOf(item, useDeferredValue(live.sets));
   return (
     <View style={styles.line}>
       {leading}
@@ -103,7 +104,7 @@ export function DoneSets({
             key={set.id}
             set={set}
             isCompact={sets.length > 1 || set.weightKg === 0}
-            onPress={() => onEdit(set)}
+            onEdit={onEdit}
           />
         ))}
       </View>

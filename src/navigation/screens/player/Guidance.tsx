@@ -1,31 +1,39 @@
 import Info from "lucide-react-native/icons/info";
 import StickyNote from "lucide-react-native/icons/sticky-note";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { Exercise } from "../../../catalog/types";
 import { Card, Icon, Text, Touchable } from "../../../components";
 import { ExerciseVideo } from "../../../components/exercise/ExerciseVideo";
+import { useStateWhileVisible } from "../../../hooks/useStateWhileVisible";
 import { useAppSelector } from "../../../store/hooks";
 import { selectExerciseNote } from "../../../store/setup/selectors";
 import { MAX_FONT_SCALE, radius, space, useTheme } from "../../../theme";
 import { HowToSheet } from "./HowToSheet";
-import { usePlayerLayout } from "./usePlayerLayout";
+import type { PlayerLayout } from "./usePlayerLayout";
 
 const MAX_CUES_BELOW_CLIP = 3;
 /** Above this scale "zusammenführen" is wider than the cue column of a 360-point screen. */
 const MAX_FONT_SCALE_BESIDE_CLIP = 1.35;
 
+interface GuidanceProps {
+  exercise: Exercise;
+  layout: PlayerLayout;
+}
+
 /** The clip and as many cues as fit. It fills the Player's remaining height. */
-export function Guidance({ exercise }: { exercise: Exercise }): ReactElement {
+export function Guidance({
+  exercise,
+  layout: { isTall, cueVariant },
+}: GuidanceProps): ReactElement {
   const { t } = useTranslation("player");
   const { colors } = useTheme();
-  const { isTall, cueVariant } = usePlayerLayout();
   const maxFontScale = isTall ? MAX_FONT_SCALE : MAX_FONT_SCALE_BESIDE_CLIP;
   const note = useAppSelector((state) =>
     selectExerciseNote(state, exercise.id),
   );
-  const [showsAll, setShowsAll] = useState(false);
+  const [showsAll, setShowsAll] = useStateWhileVisible<boolean>(false);
 
   return (
     <Card padded={false} style={[styles.card, !isTall && styles.sideBySide]}>

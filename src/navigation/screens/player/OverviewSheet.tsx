@@ -1,21 +1,18 @@
-import { useState, type ReactElement } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Sheet } from "../../../components";
 import { useWorkoutName } from "../../../hooks/useWorkoutName";
-import type { LiveWorkout } from "../../../training/types";
+import { useAppSelector } from "../../../store/hooks";
+import { selectLiveWorkout } from "../../../store/workout/selectors";
 import { AddExercise } from "./AddExercise";
 import { OverviewItem } from "./OverviewItem";
 
-export function OverviewSheet({
-  live,
-  onClose,
-}: {
-  live: LiveWorkout;
-  onClose: () => void;
-}): ReactElement {
+export function OverviewSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation("player");
   const nameOf = useWorkoutName();
-  const [openItemId, setOpenItemId] = useState(live.plan.currentItemId);
+  const live = useAppSelector(selectLiveWorkout);
+  const [openItemId, setOpenItemId] = useState(live?.plan.currentItemId);
+  if (!live) return null;
   return (
     <Sheet
       testID="overview"

@@ -1,108 +1,100 @@
 import Check from "lucide-react-native/icons/check";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { Button, useConfirm } from "../../../components";
+import { Keyboard, StyleSheet, View } from "react-native";
+import { Button, Hideable } from "../../../components";
+import { usePreparedWrite } from "../../../hooks/usePreparedWrite";
 import { useWrite } from "../../../hooks/useWrite";
-import { useAppDispatch } from "../../../store/hooks";
-import { loadWorkoutReport } from "../../../store/progress/reads";
-import { discardWorkout } from "../../../store/workout/lifeThunks";
+import { useAppSelector } from "../../../store/hooks";
 import { skipRest, skipSet } from "../../../store/workout/planThunks";
-import { completeSet } from "../../../store/workout/setThunks";
+import {
+  selectLiveWorkout,
+  selectSetToDo,
+} from "../../../store/workout/selectors";
+import { completeSet, prepareSetWrite } from "../../../store/workout/setThunks";
 import { space } from "../../../theme";
+import { EndButton } from "./EndButton";
 import { useOpenSummary } from "./useOpenSummary";
-
-interface PlayerFooterProps {
-  workoutId: string;
-  /** Undefined once no set is left. */
-  slot: string | undefined;
-  isResting: boolean;
-  hasSets: boolean;
-}
 
 // Complete Set stands a row higher than any button that follows it, here or in
 // the Summary, so that the second half of a double tap lands on none of them.
-export function PlayerFooter({
-  workoutId,
-  slot,
-  isResting,
-  hasSets,
-}: PlayerFooterProps): ReactElement {
+function SetButtons({ slot }: { slot: string }): ReactElement {
   const { t } = useTranslation(["player", "common"]);
-  const dispatch = useAppDispatch();
-  const openSummary = useOpenSummary();
-  const confirm = useConfirm();
   const write = useWrite();
-
-  async function endWorkout(): Promise<void> {
-    // The Summary's data loads while the user reads the question.
-    void dispatch(loadWorkoutReport(workoutId));
-    const agreed = await confirm({
-      title: t("endTitle"),
-      message: t(hasSets ? "endMessage" : "endEmptyMessage"),
-      confirmLabel: t("endConfirm"),
-      cancelLabel: t("keepGoing"),
-      destructive: !hasSets,
-    });
-    if (!agreed) return;
-    if (!hasSets) await write(discardWorkout());
-    else if (!isResting || (await write(skipRest())))
-      await openSummary(workoutId);
-  }
-
-  const endButton = (
-    <Button
-      variant="dangerPlain"
-      size="small"
-      label={t("end")}
-      style={styles.third}
-      onPress={() => void endWorkout()}
-    />
-  );
-
-  if (slot === undefined) {
-    return hasSets ? (
-      <Button label={t("finish")} onPress={() => void openSummary(workoutId)} />
-    ) : (
-      endButton
-    );
-  }
-  // End keeps its position in the tree, so that it is not remounted at each set.
+  usePreparedWrite(prepareSetWrite(slot));
   return (
     <>
-      {!isResting && (
+      <Button
+        label={t("completeSet")}
+        icon={Check}
+        onPress={() => {
+          Keyboard.dismiss();
+          void write(completeSet(slot));
+        }}
+      />
+      <View style={[styles.row, styles.tight]}>
         <Button
-          label={t("completeSet")}
-          icon={Check}
-          onPress={() => void write(completeSet(slot))}
+          variant="plain"
+          size="small"
+          label={t("common:skip")}
+          style={styles.third}
+          onPress={() => void write(skipSet(slot))}
         />
-      )}
-      <View style={[styles.row, !isResting && styles.tight]}>
-        {!isResting && (
-          <Button
-            variant="plain"
-            size="small"
-            label={t("common:skip")}
-            style={styles.third}
-            onPress={() => void write(skipSet(slot))}
-          />
-        )}
-        {endButton}
-        {isResting && (
-          <Button
-            testID="skip-rest"
-            size="medium"
-            label={t("skipRest")}
-            style={styles.twoThirds}
-            onPress={() => void write(skipRest())}
-          />
-        )}
+        <EndButton style={styles.third} />
       </View>
     </>
   );
 }
 
+function RestButtons(): ReactElement {
+  const { t } = useTranslation("player");
+  const write = useWrite();
+  return (
+    <>
+      <EndButton style={styles.third} />
+      <Button
+        testID="skip-rest"
+        size="medium"
+        label={t("skipRest")}
+        style={styles.twoThirds}
+        onPress={() => void write(skipRest())}
+      />
+    </>
+  );
+}
+
+export function PlayerFooter(): ReactNode {
+  const { t } = useTranslation("player");
+  const openSummary = useOpenSummary();
+  const live = useAppSelector(selectLiveWorkout);
+  const set = useAppSelector(selectSetToDo);
+  if (!live) return null;
+
+  if (!set) {
+    return live.sets.length > 0 ? (
+      <Button
+        label={t("finish")}
+        onPress={() => void openSummary(live.workout.id)}
+      />
+    ) : (
+      <EndButton />
+    );
+  }
+  const isResting = live.plan.restDeadline !== null;
+  return (
+    <>
+      <Hideable isVisible={!isResting} style={styles.column}>
+        <SetButtons slot={set.slot} />
+      </Hideable>
+      <Hideable isVisible={isResting} style={styles.row}>
+        <RestButtons />
+      </Hideable>
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
+  column: { gap: space.sm },
   row: { flexDirection: "row", justifyContent: "space-between", gap: space.sm },
   tight: { marginVertical: -space.xs },
   third: { minWidth: "33%", paddingHorizontal: space.sm },

@@ -19,7 +19,9 @@ export function RestRing({ plan }: { plan: Plan }): ReactElement {
   const { t } = useTranslation("player");
   const { colors } = useTheme();
   const format = useFormat();
-  const seconds = useRestSecondsLeft(plan);
+  const secondsLeft = useRestSecondsLeft(plan);
+  // Before the rest starts, the hidden ring is drawn as it will first appear.
+  const seconds = plan.restDeadline === null ? plan.restSec : secondsLeft;
   const [height, containerProps] = useViewLength("height");
   // The height is 0 while the ring is pre-rendered for the first rest.
   const fittedDiameter =

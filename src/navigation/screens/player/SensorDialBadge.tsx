@@ -2,7 +2,7 @@ import Bluetooth from "lucide-react-native/icons/bluetooth";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { Badge } from "../../../components";
+import { Badge, useIsVisible } from "../../../components";
 import { useFormat } from "../../../hooks/useFormat";
 import { useAppSelector } from "../../../store/hooks";
 import { selectLiveDialKg } from "../../../store/sensor/selectors";
@@ -13,7 +13,8 @@ export function SensorDialBadge(): ReactNode {
   const { t } = useTranslation("sensorStatus");
   const format = useFormat();
   const dialKg = useAppSelector(selectLiveDialKg);
-  if (dialKg === null) return null;
+  const isVisible = useIsVisible();
+  if (dialKg === null || !isVisible) return null;
 
   const weight = format.weight(dialKg);
   return (

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { RepsStepper, WeightStepper } from "../../../components";
+import { Hideable, RepsStepper, WeightStepper } from "../../../components";
 import { LiftCard } from "../../../components/workout/LiftFields";
 import { useAppDispatch, useAppSelector } from "../../../store/hooks";
 import {
@@ -24,43 +24,57 @@ function useRepsHint({ exercise, item }: SetToDo): string | undefined {
     : t("repsHint.bothSides", { target });
 }
 
-function RepsField({ set }: { set: SetToDo }): ReactElement {
+interface FieldProps {
+  set: SetToDo;
+  value: number;
+}
+
+function RepsField({ set, value }: FieldProps): ReactElement {
   const dispatch = useAppDispatch();
-  const reps = useAppSelector((state) => selectEntry(state)?.reps ?? 0);
   const hint = useRepsHint(set);
   return (
     <RepsStepper
       size="large"
-      value={reps}
+      inputKey={set.slot}
+      value={value}
       hint={hint}
-      onChange={(value) => void dispatch(enterValues({ reps: value }))}
+      onChange={(reps) => void dispatch(enterValues({ reps }))}
     />
   );
 }
 
-function WeightField({ set }: { set: SetToDo }): ReactElement {
+function WeightField({ set, value }: FieldProps): ReactElement {
   const { t } = useTranslation("sets");
   const dispatch = useAppDispatch();
-  const weightKg = useAppSelector((state) => selectEntry(state)?.weightKg ?? 0);
   const { isFreeWeight, steps } = set;
   return (
     <WeightStepper
       size="large"
-      value={weightKg}
+      inputKey={set.slot}
+      value={value}
       steps={steps}
       isFreeWeight={isFreeWeight}
       hint={t("perDumbbell")}
-      onChange={(value) => void dispatch(enterValues({ weightKg: value }))}
+      onChange={(weightKg) => void dispatch(enterValues({ weightKg }))}
     />
   );
 }
 
-/** Each field subscribes to its own value, so a rep event renders only `RepsField`. */
-export function SetEntry({ set }: { set: SetToDo }): ReactElement {
+interface SetEntryProps {
+  set: SetToDo;
+  isVisible: boolean;
+}
+
+export function SetEntry({ set, isVisible }: SetEntryProps): ReactElement {
+  // Selected outside `Hideable`, so that hidden fields update in the background.
+  const reps = useAppSelector((state) => selectEntry(state)?.reps ?? 0);
+  const weightKg = useAppSelector((state) => selectEntry(state)?.weightKg ?? 0);
   return (
-    <LiftCard
-      repsField={<RepsField set={set} />}
-      weightField={<WeightField set={set} />}
-    />
+    <Hideable isVisible={isVisible}>
+      <LiftCard
+        repsField={<RepsField set={set} value={reps} />}
+        weightField={<WeightField set={set} value={weightKg} />}
+      />
+    </Hideable>
   );
 }

@@ -63,7 +63,7 @@ function DialAdvice({
 
 interface UpNextProps {
   next: SetToDo;
-  previous: LoggedSet | undefined;
+  previous: Pick<LoggedSet, "exerciseId" | "weightKg"> | undefined;
 }
 
 /** Before a new exercise it shows the clip and the set-up too. */

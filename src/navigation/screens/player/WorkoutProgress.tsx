@@ -1,14 +1,17 @@
-import type { ReactElement } from "react";
+import { useDeferredValue, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ProgressBar } from "../../../components";
+import { useAppSelector } from "../../../store/hooks";
+import { selectLiveWorkout } from "../../../store/workout/selectors";
 import { size, space } from "../../../theme";
 import { shareDone } from "../../../training/plan";
-import type { LiveWorkout } from "../../../training/types";
 import { Stopwatch } from "./clocks";
 
-export function WorkoutProgress({ live }: { live: LiveWorkout }): ReactElement {
+export function WorkoutProgress(): ReactNode {
   const { t } = useTranslation("player");
+  const live = useDeferredValue(useAppSelector(selectLiveWorkout));
+  if (!live) return null;
   return (
     <View style={styles.block}>
       <Stopwatch

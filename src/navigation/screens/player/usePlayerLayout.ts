@@ -4,7 +4,7 @@ import { useAppSelector } from "../../../store/hooks";
 import { selectPlayerSensorStatus } from "../../../store/sensor/playerStatus";
 import { size, space, type TextVariant } from "../../../theme";
 
-interface PlayerLayout {
+export interface PlayerLayout {
   /** Gives the clip a row of its own, and enlarges the text of the rest view. */
   isTall: boolean;
   cueVariant: TextVariant;

@@ -1,10 +1,11 @@
 import { useEvent } from "expo";
 import {
   useVideoPlayer,
+  VideoView,
   type VideoPlayer,
-  type VideoPlayerStatus,
+  type VideoViewProps,
 } from "expo-video";
-import { useEffect } from "react";
+import { useEffect, type ReactElement } from "react";
 import { useServices } from "../../hooks/useServices";
 
 function loopSilently(player: VideoPlayer): void {
@@ -16,15 +17,28 @@ function loopSilently(player: VideoPlayer): void {
   player.keepScreenOnWhilePlaying = false;
 }
 
-export function useLoopingPlayer(
-  url: string,
-  shouldPlay: boolean,
-): { player: VideoPlayer; status: VideoPlayerStatus } {
+interface LoopingVideoProps extends Pick<
+  VideoViewProps,
+  "onFirstFrameRender" | "style"
+> {
+  url: string;
+  shouldPlay: boolean;
+  onErrorChange: (hasError: boolean) => void;
+}
+
+export function LoopingVideo({
+  url,
+  shouldPlay,
+  onErrorChange,
+  ...viewProps
+}: LoopingVideoProps): ReactElement {
   const { audio } = useServices();
   const player = useVideoPlayer(url, loopSilently);
   const { status } = useEvent(player, "statusChange", {
     status: player.status,
   });
+
+  useEffect(() => onErrorChange(status === "error"), [status, onErrorChange]);
 
   // Pausing is no part of the clean-up, because on unmounting the player is already released.
   useEffect(() => {
@@ -37,5 +51,16 @@ export function useLoopingPlayer(
     });
   }, [audio, player, shouldPlay, status]);
 
-  return { player, status };
+  return (
+    <VideoView
+      player={player}
+      contentFit="contain"
+      nativeControls={false}
+      playsInline
+      allowsVideoFrameAnalysis={false}
+      // Android's default surface ignores rounded corners and screen transitions.
+      surfaceType="textureView"
+      {...viewProps}
+    />
+  );
 }

@@ -1,29 +1,27 @@
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
 import Flag from "lucide-react-native/icons/flag";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Badge, IconButton, Text } from "../../../components";
+import { useStateWhileVisible } from "../../../hooks/useStateWhileVisible";
 import type { SetToDo } from "../../../store/workout/selectors";
 import { space } from "../../../theme";
-import type { LiveWorkout } from "../../../training/types";
-import { Guidance } from "./Guidance";
+import type { Plan } from "../../../training/types";
 import { LiveSwapSheet } from "./LiveSwapSheet";
-import { SensorStatus } from "./SensorStatus";
-import { SetEntry } from "./SetEntry";
 
 /** A longer name is set smaller, to leave the picture its room. */
 const LONG_NAME = 18;
 
-export function SetView({
-  live,
+export function SetHeading({
+  plan,
   set,
 }: {
-  live: LiveWorkout;
+  plan: Plan;
   set: SetToDo;
 }): ReactElement {
   const { t } = useTranslation("player");
-  const [isSwapping, setIsSwapping] = useState(false);
+  const [isSwapping, setIsSwapping] = useStateWhileVisible<boolean>(false);
   const { exercise, number, count } = set;
   return (
     <>
@@ -54,12 +52,9 @@ export function SetView({
           onPress={() => setIsSwapping(true)}
         />
       </View>
-      <Guidance exercise={exercise} />
-      <SensorStatus />
-      <SetEntry key={set.slot} set={set} />
       {isSwapping && (
         <LiveSwapSheet
-          plan={live.plan}
+          plan={plan}
           item={set.item}
           onClose={() => setIsSwapping(false)}
         />
