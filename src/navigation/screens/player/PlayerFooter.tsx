@@ -16,55 +16,27 @@ import { space } from "../../../theme";
 import { EndButton } from "./EndButton";
 import { useOpenSummary } from "./useOpenSummary";
 
-// Complete Set stands a row higher than any button that follows it, here or in
-// the Summary, so that the second half of a double tap lands on none of them.
-function SetButtons({ slot }: { slot: string }): ReactElement {
-  const { t } = useTranslation(["player", "common"]);
+function CompleteSetButton({ slot }: { slot: string }): ReactElement {
+  const { t } = useTranslation("player");
   const write = useWrite();
   usePreparedWrite(prepareSetWrite(slot));
   return (
-    <>
-      <Button
-        label={t("completeSet")}
-        icon={Check}
-        onPress={() => {
-          Keyboard.dismiss();
-          void write(completeSet(slot));
-        }}
-      />
-      <View style={[styles.row, styles.tight]}>
-        <Button
-          variant="plain"
-          size="small"
-          label={t("common:skip")}
-          style={styles.third}
-          onPress={() => void write(skipSet(slot))}
-        />
-        <EndButton style={styles.third} />
-      </View>
-    </>
+    <Button
+      label={t("completeSet")}
+      icon={Check}
+      onPress={() => {
+        Keyboard.dismiss();
+        void write(completeSet(slot));
+      }}
+    />
   );
 }
 
-function RestButtons(): ReactElement {
-  const { t } = useTranslation("player");
-  const write = useWrite();
-  return (
-    <>
-      <EndButton style={styles.third} />
-      <Button
-        testID="skip-rest"
-        size="medium"
-        label={t("skipRest")}
-        style={styles.twoThirds}
-        onPress={() => void write(skipRest())}
-      />
-    </>
-  );
-}
-
+// Complete Set stands a row higher than any button that follows it, here or in
+// the Summary, so that the second half of a double tap lands on none of them.
 export function PlayerFooter(): ReactNode {
-  const { t } = useTranslation("player");
+  const { t } = useTranslation(["player", "common"]);
+  const write = useWrite();
   const openSummary = useOpenSummary();
   const live = useAppSelector(selectLiveWorkout);
   const set = useAppSelector(selectSetToDo);
@@ -83,20 +55,39 @@ export function PlayerFooter(): ReactNode {
   const isResting = live.plan.restDeadline !== null;
   return (
     <>
-      <Hideable isVisible={!isResting} style={styles.column}>
-        <SetButtons slot={set.slot} />
+      <Hideable isVisible={!isResting}>
+        <CompleteSetButton slot={set.slot} />
       </Hideable>
-      <Hideable isVisible={isResting} style={styles.row}>
-        <RestButtons />
-      </Hideable>
+      <View style={[styles.row, !isResting && styles.tight]}>
+        <Hideable isVisible={!isResting} style={styles.third}>
+          <Button
+            variant="plain"
+            size="small"
+            label={t("common:skip")}
+            style={styles.smallButton}
+            onPress={() => void write(skipSet(set.slot))}
+          />
+        </Hideable>
+        <EndButton style={[styles.third, styles.smallButton]} />
+        <Hideable isVisible={isResting} style={styles.twoThirds}>
+          <Button
+            testID="skip-rest"
+            size="medium"
+            label={t("skipRest")}
+            style={styles.skipRest}
+            onPress={() => void write(skipRest())}
+          />
+        </Hideable>
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { gap: space.sm },
   row: { flexDirection: "row", justifyContent: "space-between", gap: space.sm },
   tight: { marginVertical: -space.xs },
-  third: { minWidth: "33%", paddingHorizontal: space.sm },
-  twoThirds: { flex: 1, paddingHorizontal: space.xs },
+  third: { minWidth: "33%" },
+  twoThirds: { flex: 1 },
+  smallButton: { paddingHorizontal: space.sm },
+  skipRest: { paddingHorizontal: space.xs },
 });
