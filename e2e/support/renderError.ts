@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 
-export const RENDER_ERROR_PATTERN = /Injected render error/;
+/** React logs its error 520 when it retries a background render that threw. */
+export const RENDER_ERROR_PATTERN = /Injected render error|React error #520/;
 
 /** Makes every render that formats a number throw, until the returned function is called. */
 export async function injectRenderError(page: Page) {
