@@ -14,7 +14,9 @@ test.beforeEach(({ page }) =>
 );
 
 function expectPosition(page, position) {
-  return expect(page.getByTestId("player").getByText(position)).toBeVisible();
+  return expect(
+    page.getByTestId("player").getByText(position).filter({ visible: true }),
+  ).toBeVisible();
 }
 
 test.describe("in the Player", () => {

@@ -100,7 +100,10 @@ test("the Summary of a workout ended early returns to the same set", async ({
   await endWorkout(page);
   await getButton(page, "Back to the workout").click();
   await expect(
-    page.getByTestId("player").getByText("Set 2 of 3"),
+    page
+      .getByTestId("player")
+      .getByText("Set 2 of 3")
+      .filter({ visible: true }),
   ).toBeVisible();
 });
 
@@ -132,7 +135,10 @@ test("starting a second workout can finish the first", async ({ page }) => {
   await getButton(page, "Start").click();
   await getButton(page, "Finish it and start this one").click();
   await expect(
-    page.getByTestId("player").getByText("Set 1 of 3"),
+    page
+      .getByTestId("player")
+      .getByText("Set 1 of 3")
+      .filter({ visible: true }),
   ).toBeVisible();
 
   await getButton(page, "Minimize").click();
