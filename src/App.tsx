@@ -1,4 +1,3 @@
-import { reloadAppAsync } from "expo";
 import { useFonts } from "expo-font";
 import { hide as hideSplash, preventAutoHideAsync } from "expo-splash-screen";
 import { useEffect, type ReactElement, type ReactNode } from "react";
@@ -32,16 +31,13 @@ export function App({ services }: AppProps): ReactElement {
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ThemeProvider>
-          <Launcher services={services} />
+          <ServicesContext value={services}>
+            <Launcher services={services} />
+          </ServicesContext>
         </ThemeProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );
-}
-
-/** A failed open can leave the SQLite module unusable, so a retry reloads the app. */
-function retryLaunch(): void {
-  void reloadAppAsync();
 }
 
 function Launcher({ services }: AppProps): ReactNode {
@@ -57,6 +53,8 @@ function Launcher({ services }: AppProps): ReactNode {
   if (isWaiting) return null;
   if (launch.status === "failed") {
     const isNewer = launch.error instanceof NewerDatabaseError;
+    // A failed open can leave the SQLite module unusable, so a retry reloads the app.
+    const retryLaunch = (): void => void services.device.reloadApp();
     return (
       <LocaleProvider language={launch.language} units={services.device.units}>
         {isNewer ? (
@@ -68,16 +66,14 @@ function Launcher({ services }: AppProps): ReactNode {
     );
   }
   return (
-    <ServicesContext value={services}>
-      <Provider store={launch.store}>
-        <UserLocale>
-          <ErrorBoundary>
-            <OverlayProvider>
-              <Navigation />
-            </OverlayProvider>
-          </ErrorBoundary>
-        </UserLocale>
-      </Provider>
-    </ServicesContext>
+    <Provider store={launch.store}>
+      <UserLocale>
+        <ErrorBoundary>
+          <OverlayProvider>
+            <Navigation />
+          </OverlayProvider>
+        </ErrorBoundary>
+      </UserLocale>
+    </Provider>
   );
 }

@@ -65,6 +65,8 @@ export function createTestServices<Overrides extends Partial<Services>>(
       language: "en",
       units: "lb",
       weekStart: 1,
+      hasLocaleChanged: () => false,
+      reloadApp: async () => note("reload app"),
       isInForeground: foreground.get,
       onForegroundChange: foreground.subscribe,
       openSettings: async () => note("open settings"),

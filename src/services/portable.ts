@@ -1,4 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { reloadAppAsync } from "expo";
 import { randomUUID } from "expo-crypto";
 import * as DocumentPicker from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
@@ -56,6 +57,7 @@ export function createPortableServices(audio: AudioLibrary): PortableServices {
       linking: Linking,
       accessibility: AccessibilityInfo,
       listCache: () => Paths.cache.list(),
+      reloadApp: reloadAppAsync,
     }),
     files: createPhoneFiles(DocumentPicker, { File, Paths }, Sharing),
     flags: createFlagStore(AsyncStorage),

@@ -7,6 +7,7 @@ function createTestDevice({
   cache = [],
   accessibility = {},
 } = {}) {
+  const settings = { tags, firstWeekday, timeZone: "America/Los_Angeles" };
   const listeners = new Set();
   const appState = {
     currentState: "active",
@@ -22,12 +23,12 @@ function createTestDevice({
     listCache: () => cache,
     localization: {
       getLocales: () =>
-        tags.map((languageTag) => ({
+        settings.tags.map((languageTag) => ({
           languageTag,
           languageCode: languageTag.slice(0, 2),
           measurementSystem,
         })),
-      getCalendars: () => [{ firstWeekday }],
+      getCalendars: () => [settings],
     },
   });
   function emitAppStates(...states) {
@@ -36,7 +37,7 @@ function createTestDevice({
       for (const listener of listeners) listener(state);
     }
   }
-  return { device, emitAppStates };
+  return { device, settings, emitAppStates };
 }
 
 test.each([
@@ -87,3 +88,17 @@ test("an announcement is queued behind the screen reader's current utterance", (
     accessibility.announceForAccessibilityWithOptions,
   ).toHaveBeenCalledWith("Rest is over", { queue: true });
 });
+
+test.each([
+  [{ timeZone: "Europe/Paris" }, true],
+  [{ tags: ["fr-FR"] }, true],
+  [{ firstWeekday: 2 }, true],
+  [{ tags: ["en-US", "fr-FR"] }, false],
+])(
+  "after the settings change to %j, hasLocaleChanged is %s",
+  (change, expected) => {
+    const { device, settings } = createTestDevice();
+    Object.assign(settings, change);
+    expect(device.hasLocaleChanged()).toBe(expected);
+  },
+);

@@ -8,6 +8,7 @@ interface DeviceLibraries {
   linking: Pick<Linking, "openSettings">;
   accessibility: Pick<AccessibilityInfo, "announceForAccessibilityWithOptions">;
   listCache(): { delete(): void }[];
+  reloadApp(): Promise<void>;
 }
 
 export function createDevice({
@@ -16,7 +17,15 @@ export function createDevice({
   linking,
   accessibility,
   listCache,
+  reloadApp,
 }: DeviceLibraries): Device {
+  function readLocaleKey(): string {
+    const { language, weekStart } = readLocalePreferences(localization);
+    const timeZone = localization.getCalendars()[0]?.timeZone;
+    return [language, weekStart, timeZone].join();
+  }
+  const initialLocaleKey = readLocaleKey();
+
   // An "inactive" iOS app, as under a system prompt, still runs and plays sound.
   function isInForeground(): boolean {
     return appState.currentState !== "background";
@@ -24,6 +33,8 @@ export function createDevice({
 
   return {
     ...readLocalePreferences(localization),
+    hasLocaleChanged: () => readLocaleKey() !== initialLocaleKey,
+    reloadApp,
     isInForeground,
     onForegroundChange(listener) {
       let wasActive = isInForeground();

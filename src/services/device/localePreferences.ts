@@ -7,7 +7,7 @@ interface Localization {
     Locale,
     "languageCode" | "languageTag" | "measurementSystem"
   >[];
-  getCalendars(): Pick<Calendar, "firstWeekday">[];
+  getCalendars(): Pick<Calendar, "firstWeekday" | "timeZone">[];
 }
 
 function isLanguage(code: string | null): code is Language {

@@ -6,6 +6,10 @@ export interface Device {
   readonly language: Language;
   readonly units: Units;
   readonly weekStart: WeekStart;
+  /** Whether the time zone, `language` or `weekStart` has changed since the runtime started. */
+  hasLocaleChanged(): boolean;
+  /** Restarts the JavaScript runtime and the native modules. */
+  reloadApp(): Promise<void>;
   isInForeground(): boolean;
   /** Returns a function that stops listening. */
   onForegroundChange(listener: (active: boolean) => void): () => void;
