@@ -73,6 +73,19 @@ describe("an iPhone restored from a device backup with a pairing", () => {
   });
 });
 
+test("requestPermission resolves only once iOS's prompt is answered", async () => {
+  const { sensor, manager, controls } = setUp();
+  controls.setBluetooth("denied");
+  jest.spyOn(manager, "state").mockResolvedValue("Unknown");
+  const onResolved = jest.fn();
+  void sensor.requestPermission().then(onResolved);
+  await jest.advanceTimersByTimeAsync(60_000);
+  expect(onResolved).not.toHaveBeenCalled();
+  controls.setBluetooth("on");
+  await jest.advanceTimersByTimeAsync(0);
+  expect(onResolved).toHaveBeenCalled();
+});
+
 test("scans only once iOS's prompt is answered", async () => {
   const { sensor, manager, controls } = setUp();
   controls.setBluetooth("denied");

@@ -34,11 +34,25 @@ export function createRadio(
     return created;
   }
 
+  function waitForKnownState(): Promise<void> {
+    return new Promise((resolve) => {
+      const unsubscribe = states.subscribe(checkState);
+      function finishWaiting(): void {
+        unsubscribe();
+        resolve();
+      }
+      function checkState(state: RadioState): void {
+        if (state !== "Unknown") finishWaiting();
+      }
+      manager().state().then(checkState, finishWaiting);
+    });
+  }
+
   return {
     async requestPermission() {
       // Android rejects if the app has just left the screen, which is a refusal.
       await permission.request().catch(() => undefined);
-      manager();
+      await waitForKnownState();
     },
     async acquire(scope) {
       if (!(await scope.wait(permission.isGranted())))

@@ -43,9 +43,13 @@ test("a refusal is no error, and is not asked about at every rest", async () => 
   phone.answer = async () => false;
   await alerts.schedule(ALERT);
   await alerts.schedule(ALERT);
-  phone.canAskAgain = false;
-  await createRestAlerts(phone.library, () => now).schedule(ALERT);
   expect(phone).toMatchObject({ promptCount: 1, pending: [] });
+});
+
+test("permission is requested after a prompt was dismissed in an earlier launch", async () => {
+  phone.canAskAgain = false;
+  await alerts.schedule(ALERT);
+  expect(phone.pending).toHaveLength(1);
 });
 
 test("a rest skipped while the prompt is open leaves no alert", async () => {

@@ -41,8 +41,9 @@ export function createRestAlerts(
   });
 
   async function isAllowed(): Promise<boolean> {
-    const { granted, canAskAgain } = await library.getPermissionsAsync();
-    if (granted || !canAskAgain || asked) return granted;
+    // `canAskAgain` is ignored: Android also reports false after a dismissed prompt.
+    const { granted } = await library.getPermissionsAsync();
+    if (granted || asked) return granted;
     asked = true;
     const answer = await library.requestPermissionsAsync({
       ios: { allowAlert: true, allowSound: true },
