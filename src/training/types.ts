@@ -62,7 +62,13 @@ export type WorkoutSource =
   | { kind: "challenge"; day: number }
   | { kind: "repeat"; workoutId: string };
 
-export type HealthSyncState = "pending" | "synced" | "failed" | "off";
+export const HEALTH_SYNC_STATES = [
+  "pending",
+  "synced",
+  "failed",
+  "off",
+] as const;
+export type HealthSyncState = (typeof HEALTH_SYNC_STATES)[number];
 
 export interface WorkoutTotals {
   setCount: number;

@@ -38,13 +38,7 @@ import {
 const REBUILT = ["records", "exercise_totals"];
 const OF_THIS_PHONE = ["paired_device", "sensor_tally", "health_queue"];
 const REBUILT_COLUMNS = {
-  workouts: [
-    "setCount",
-    "repCount",
-    "volumeKg",
-    "caloriesEst",
-    "healthSyncState",
-  ],
+  workouts: ["setCount", "repCount", "volumeKg", "caloriesEst"],
   sets: ["setNo", "weightKey"],
 };
 
@@ -280,6 +274,26 @@ test("restore says what will be lost, waits for a workout, and queues no health 
   expect(health_queue).toEqual([]);
   expect(challenge_results).toHaveLength(1);
 });
+
+test.each([
+  ["grant", "synced"],
+  ["fail", "off"],
+])(
+  "a workout whose health write was answered with %s is restored as %s",
+  async (answer, expectedState) => {
+    const app = await launchTestApp({ healthSync: true });
+    app.services.health.setAnswer(answer);
+    await app.completeWorkout([trainerItem("bench-press", 1)]);
+    await restoreFile(app, await exportBackup(app));
+    expect(
+      await app.queryRows(
+        "SELECT healthSyncState, healthRecordId FROM workouts",
+      ),
+    ).toEqual([
+      { healthSyncState: expectedState, healthRecordId: expect.any(String) },
+    ]);
+  },
+);
 
 describe("the losses that restore lists", () => {
   const OWN = { id: "own", name: "Mine", muscleGroup: "core" };

@@ -9,6 +9,7 @@ import {
 } from "../../db/sql";
 import { emptyAllTables } from "../../db/tables";
 import { insertWorkouts } from "../../db/workouts";
+import type { HealthSyncState } from "../../training/types";
 import { newWorkout } from "../../training/workoutLife";
 import { groupBy } from "../../utils/collections";
 import { TransferError } from "../problems";
@@ -18,6 +19,16 @@ import { columnsOf, TABLE_NAMES, type TableName, type Tables } from "./tables";
 
 const BROKEN_CONSTRAINT = /(UNIQUE|CHECK|FOREIGN KEY) constraint failed.*/;
 
+/** A restore queues no health job, so "pending" and "failed" become "off". */
+function getRestoredSyncState({
+  healthRecordId,
+  healthSyncState = "synced",
+}: Tables["workouts"][number]): HealthSyncState {
+  return healthRecordId !== null && healthSyncState === "synced"
+    ? "synced"
+    : "off";
+}
+
 function fill(
   sql: Sql,
   table: TableName,
@@ -25,12 +36,8 @@ function fill(
   onProgress?: OnProgress,
 ): Promise<void> {
   if (table === "workouts") {
-    // Nothing is queued for the health dashboard, so nothing may wait for it.
     const workouts = tables.workouts.map((row) =>
-      newWorkout({
-        ...row,
-        healthSyncState: row.healthRecordId === null ? "off" : "synced",
-      }),
+      newWorkout({ ...row, healthSyncState: getRestoredSyncState(row) }),
     );
     return insertWorkouts(sql, workouts);
   }

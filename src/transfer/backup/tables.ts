@@ -13,7 +13,7 @@ import {
   TARGET_SETS,
   type Range,
 } from "../../training/limits";
-import { ADVICE } from "../../training/types";
+import { ADVICE, HEALTH_SYNC_STATES } from "../../training/types";
 import { FILE_REPS, UTC_OFFSET_MIN } from "../limits";
 
 function wholeIn({ min, max }: Range): z.ZodNumber {
@@ -117,6 +117,7 @@ export const TABLES = {
     bodyWeightKg,
     note: text,
     healthRecordId: text.nullable(),
+    healthSyncState: z.enum(HEALTH_SYNC_STATES).optional(),
     importBatchId: id.nullable(),
     sourceKey: text.nullable(),
   }),
