@@ -48,6 +48,15 @@ export function isUntouched({ counted, repOffset }: Tally): boolean {
   return counted === 0 && repOffset === null;
 }
 
+/** Whether `tally` has the entered values of `lift`, and no sensed rep. */
+export function holdsOnlyLift(tally: Tally, lift: Partial<Lift>): boolean {
+  return (
+    tally.counted === 0 &&
+    tally.repOffset === lift.reps &&
+    tally.correctedKg === lift.weightKg
+  );
+}
+
 export function isBodyweight({ correctedKg }: Tally): boolean {
   return correctedKg === 0;
 }
@@ -79,7 +88,6 @@ export function withDial(tally: Tally, dialKg: number): Tally {
 export function endsSet(tally: Tally, dialKg: number, sides: Sides): boolean {
   const { reps, weightKg } = liftOf(tally, sides);
   return (
-    tally.counted > 0 &&
     reps > 0 &&
     !isBodyweight(tally) &&
     !isSameWeight(dialKg, tally.dialKg) &&
@@ -106,7 +114,8 @@ export function unsensedValues(
     return sensedValues(tally, sides);
   const { reps, weightKg } = liftOf(tally, sides);
   return {
-    reps: isUntouched(tally) ? targetReps : reps,
+    // An extra set was not planned, so it has no target.
+    reps: isUntouched(tally) && !tally.isExtra ? targetReps : reps,
     weightKg: snapToDial(weightKg, steps),
     source: "manual",
   };

@@ -9,6 +9,7 @@ import {
 } from "../../training/sensorEvents";
 import {
   endsSet,
+  isUntouched,
   newTally,
   sensedValues,
   withDial,
@@ -23,7 +24,12 @@ import {
   selectSetToDo,
   selectTally,
 } from "../workout/selectors";
-import { liftedDuringRest, setLogged, tallyChanged } from "../workout/slice";
+import {
+  dialRead,
+  liftedDuringRest,
+  setLogged,
+  tallyChanged,
+} from "../workout/slice";
 import { commit } from "../workout/step";
 import { writeSet } from "../workout/writeSet";
 import { arrivalApplied, backlogStuck, type Arrival } from "./slice";
@@ -69,10 +75,26 @@ function getWeightActions(
   return [tallyChanged(tally && withDial(tally, weightKg)), applied];
 }
 
-/** Stores the derived tally, so that the weight field keeps the last `dialKg`. */
+/** False while the dial is still at the previous exercise's weight, and the set has no input. */
+function selectIsDialSetForExercise(state: RootState): boolean {
+  const live = selectLiveWorkout(state);
+  const tally = selectTally(state);
+  if (!live || !tally) return false;
+  const previousSet = live.sets.at(-1);
+  const exerciseStartedAt = previousSet?.completedAt ?? live.workout.startedAt;
+  return (
+    !isUntouched(tally) ||
+    tally.correctedKg !== null ||
+    selectRestReps(state) > 0 ||
+    previousSet?.planItemId === live.plan.currentItemId ||
+    state.sensor.readings.turnedAt >= exerciseStartedAt
+  );
+}
+
+/** Storing the tally keeps the last `dialKg` in the weight field. Without it, `plannedKg` applies. */
 function getGapActions(state: RootState): UnknownAction[] {
   return [
-    tallyChanged(selectTally(state)),
+    tallyChanged(selectIsDialSetForExercise(state) ? selectTally(state) : null),
     arrivalApplied({ dialKg: null, isAfterGap: true }),
   ];
 }
@@ -119,6 +141,7 @@ function applyArrival(arrival: Arrival): AppThunk {
       if (dialKg !== null) await dispatch(splitSetAt(dialKg));
       actions = getRepActions(getState(), arrival);
     } else {
+      dispatch(dialRead(arrival.weightKg));
       await dispatch(splitSetAt(arrival.weightKg));
       actions = getWeightActions(getState(), arrival);
     }

@@ -41,6 +41,40 @@ describe("a lost connection", () => {
     });
   });
 
+  async function restBeforeSecondExercise() {
+    const app = await startPairedWorkout([
+      createItem("floor-press", 1),
+      createItem("floor-fly"),
+    ]);
+    await app.setDial(20);
+    await app.performReps(10);
+    app.services.clock.advance(SECOND);
+    await app.completeSet();
+    return app;
+  }
+
+  test("prefills a new exercise's planned weight if the dial was not turned", async () => {
+    const app = await restBeforeSecondExercise();
+    await app.dropConnection();
+    expect(app.getEntry().weightKg).toBe(10);
+  });
+
+  test("keeps the weight that the user dialed for a new exercise", async () => {
+    const app = await restBeforeSecondExercise();
+    await app.setDial(7.5);
+    await app.dropConnection();
+    expect(app.getEntry().weightKg).toBe(7.5);
+  });
+
+  test("does not log the unused extra set that a weight change added", async () => {
+    const app = await startPairedWorkout([createItem("floor-press", 1)]);
+    await app.performReps(10);
+    await app.setDial(7.5);
+    await app.dropConnection();
+    await app.completeSet();
+    expect(await app.readStoredSets()).toHaveLength(1);
+  });
+
   test("keeps the target weight that the user dialed during a set", async () => {
     const app = await startPairedWorkout();
     await app.performReps(5);

@@ -71,6 +71,15 @@ describe("a weight change after a rep", () => {
   });
 });
 
+test("a weight change after entered reps logs them at the previous weight", async () => {
+  const app = await startPairedWorkout();
+  await app.dispatch(enterValues({ reps: 9 }));
+  await app.setDial(20);
+  expect(await app.readStoredSets()).toEqual([
+    { reps: 9, weightKg: 10, source: "sensor_edited" },
+  ]);
+});
+
 describe("Complete Set after a weight change", () => {
   test("starts the rest without logging a second set", async () => {
     const app = await changeWeightAfterSixReps();

@@ -7,15 +7,13 @@ import { withoutRest, withRestStarted } from "../../training/rest";
 import { isUntouched, withEntered } from "../../training/tally";
 import type { Lift } from "../../training/types";
 import { applyBacklog } from "../sensor/backlog";
+import { selectLiveDialKg } from "../sensor/selectors";
+import { selectFreeWeightIds } from "../setup/freeWeights";
 import type { AppThunk } from "../types";
 import { storePlan } from "./planThunks";
+import { selectEntry, selectSetToDo, selectTally } from "./selectors";
 import {
-  selectCountingTally,
-  selectEntry,
-  selectSetToDo,
-  selectTally,
-} from "./selectors";
-import {
+  dialRead,
   emptySetRejected,
   setCorrected,
   setLogged,
@@ -46,12 +44,12 @@ async function writeCompletion(
   const { live, state, now } = context;
   const set = selectSetToDo(state);
   const entry = selectEntry(state);
-  const tally = selectCountingTally(state);
+  const tally = selectTally(state);
   // The screen may not yet show the set that a weight change started.
   const isCurrentSlot = slot === set?.slot || slot === tally?.splitFrom;
   if (!set || !entry || !isCurrentSlot) return [];
 
-  if (!tally || !isUntouched(tally))
+  if (!tally || !isUntouched(tally) || entry.reps > 0)
     return [setLogged(await writeSet(context, set, entry, "rest"))];
   if (tally.splitFrom === null)
     return live.plan.restDeadline === null ? [emptySetRejected()] : [];
@@ -115,7 +113,7 @@ export function correctLiveSet(setId: string, lift: Lift): AppThunk {
 
 /** Takes a set back, and returns to it with its values in the fields. */
 export function undoLiveSet(setId: string): AppThunk {
-  return step(async ({ sql, live, now }) => {
+  return step(async ({ sql, live, state, now }) => {
     const set = live.sets.find(({ id }) => id === setId);
     if (!set) return [];
     const stored = await changeWorkoutSets(
@@ -125,6 +123,11 @@ export function undoLiveSet(setId: string): AppThunk {
     );
     const plan = withoutRest({ ...live.plan, currentItemId: set.planItemId });
     await updatePlan(sql, live, plan);
-    return [setUndone({ live: { ...stored, plan }, set })];
+
+    const usesDial =
+      set.weightKg > 0 && !selectFreeWeightIds(state).has(set.exerciseId);
+    const undone = setUndone({ live: { ...stored, plan }, set, usesDial });
+    const dialKg = selectLiveDialKg(state);
+    return dialKg === null ? [undone] : [undone, dialRead(dialKg)];
   });
 }

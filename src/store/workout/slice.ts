@@ -1,12 +1,13 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { currentSet } from "../../training/plan";
-import type { Tally } from "../../training/tally";
+import { holdsOnlyLift, type Tally } from "../../training/tally";
 import type {
   Lift,
   LiveWorkout,
   LoggedSet,
   NewRecord,
 } from "../../training/types";
+import { isSameWeight } from "../../training/weights";
 
 interface WorkoutState {
   live: LiveWorkout | null;
@@ -14,6 +15,8 @@ interface WorkoutState {
   entered: Partial<Lift>;
   /** Once the sensor has a part in the current set, this replaces `entered`. */
   tally: Tally | null;
+  /** The dial weight of the undone set whose values the fields hold, until they change. */
+  undoneKg: number | null;
   /** Lifts sensed during this rest. They count only if the user starts the set. */
   restReps: number;
   /** Complete Set was pressed on this set while its tally had no reps. */
@@ -28,6 +31,11 @@ export interface SetLogged {
   records: NewRecord[];
 }
 
+interface SetUndone extends Omit<SetLogged, "records"> {
+  /** False for a bodyweight or free-weight set. */
+  usesDial: boolean;
+}
+
 export interface WorkoutClosed {
   workoutId: string;
   state: "completed" | "discarded";
@@ -36,6 +44,7 @@ export interface WorkoutClosed {
 const BLANK_SET = {
   entered: {},
   tally: null,
+  undoneKg: null,
   restReps: 0,
   isEmptySetRejected: false,
 };
@@ -82,17 +91,21 @@ export const workoutSlice = createSlice({
       state.live = payload.live;
       state.freshRecords = payload.records;
     },
-    setUndone: (
-      _state,
-      { payload }: PayloadAction<Omit<SetLogged, "records">>,
-    ) => ({
+    setUndone: (_state, { payload }: PayloadAction<SetUndone>) => ({
       ...BLANK_SET,
       live: payload.live,
       entered: { reps: payload.set.reps, weightKg: payload.set.weightKg },
+      undoneKg: payload.usesDial ? payload.set.weightKg : null,
       freshRecords: [],
     }),
+    /** An undone set can be continued only at its own weight. At another, the count starts at 0. */
+    dialRead(state, { payload: dialKg }: PayloadAction<number>) {
+      if (state.undoneKg !== null && !isSameWeight(state.undoneKg, dialKg))
+        Object.assign(state, BLANK_SET);
+    },
     valueEntered(state, { payload }: PayloadAction<Partial<Lift>>) {
       Object.assign(state.entered, payload);
+      state.undoneKg = null;
     },
     tallyChanged(state, { payload }: PayloadAction<Tally | null>) {
       // One that was stored just before a kill can be of a set logged since.
@@ -100,6 +113,8 @@ export const workoutSlice = createSlice({
       // Lifts at another weight are not the coming set's.
       if (state.tally && state.tally.dialKg !== payload?.dialKg)
         state.restReps = 0;
+      if (payload && !holdsOnlyLift(payload, state.entered))
+        state.undoneKg = null;
       state.tally = payload;
     },
     liftedDuringRest(
@@ -129,6 +144,7 @@ export const {
   setLogged,
   setCorrected,
   setUndone,
+  dialRead,
   valueEntered,
   tallyChanged,
   liftedDuringRest,

@@ -32,8 +32,9 @@ function createWeightEventCommand(
   const tally = app.select(selectTally);
   const entry = app.select(selectEntry);
   if (!tally || !entry) return { thunk };
+  const holdsUndoneSet = app.select(({ workout }) => workout.undoneKg !== null);
   const endsSet =
-    tally.counted > 0 &&
+    !holdsUndoneSet &&
     entry.reps > 0 &&
     entry.weightKg > 0 &&
     getWeightKey(weightKg) !== getWeightKey(entry.weightKg) &&
