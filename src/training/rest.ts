@@ -1,6 +1,6 @@
 import { SECOND } from "./dates";
 import { clamp, REST_SEC } from "./limits";
-import type { Instant, Plan } from "./types";
+import type { Instant, LiveWorkout, Plan } from "./types";
 
 type Rest = Pick<Plan, "restSec" | "restDeadline">;
 
@@ -28,6 +28,17 @@ export function withoutRest(plan: Plan): Plan {
 export function withRestStarted(plan: Plan, now: Instant): Plan {
   if (plan.currentItemId === null) return withoutRest(plan);
   return { ...plan, restDeadline: now + plan.restSec * SECOND };
+}
+
+/** If `plan` adds a set after what was the last of `live`, that set's rest runs from its completion. */
+export function withRestResumed(
+  live: LiveWorkout,
+  plan: Plan,
+  now: Instant,
+): Plan {
+  const lastSet = live.sets.at(-1);
+  if (!lastSet || live.plan.currentItemId !== null) return plan;
+  return withRestSettled(withRestStarted(plan, lastSet.completedAt), now);
 }
 
 /** The new length applies to the running rest and to every later one. */

@@ -14,6 +14,7 @@ import {
 import {
   withoutRest,
   withRestLength,
+  withRestResumed,
   withRestSettled,
 } from "../../training/rest";
 import { trainerItem } from "../../training/templates";
@@ -57,18 +58,23 @@ export function skipExercise(itemId: number): AppThunk {
 }
 
 export function jumpToExercise(itemId: number): AppThunk {
-  return changePlan(({ live }) => withJumpTo(live, itemId));
+  return changePlan(({ live, now }) =>
+    withRestResumed(live, withJumpTo(live, itemId), now),
+  );
 }
 
 export function addSet(itemId: number): AppThunk {
-  return changePlan(({ live }) => withSetAdded(live, itemId));
+  return changePlan(({ live, now }) =>
+    withRestResumed(live, withSetAdded(live, itemId), now),
+  );
 }
 
 export function addExercise(exerciseId: string): AppThunk {
   return step(async (context) => {
     const { sql, live, state, now } = context;
     const planItem = await readTrainer(sql, state, [exerciseId], now);
-    const plan = withExerciseAdded(live, planItem(trainerItem(exerciseId)));
+    const exercise = planItem(trainerItem(exerciseId));
+    const plan = withRestResumed(live, withExerciseAdded(live, exercise), now);
     const muscleGroup = selectMuscleGroup(state, live.workout, plan.items);
     return [await storePlan(context, plan, { muscleGroup })];
   });
