@@ -40,6 +40,25 @@ test("a past workout is logged from a template at a chosen time", async ({
   await expect(page.getByTestId("set-row")).toHaveCount(8);
 });
 
+test("deleting every drafted set detaches a past workout from its template", async ({
+  page,
+}) => {
+  const setRows = page.getByTestId("set-row");
+  await getTab(page, "Journal").click();
+  await getButton(page, "Log a past workout").click();
+  await getButton(page, "Fill in from a workout").click();
+  await getButton(page, /^Chest Express/).click();
+  for (let rowCount = 8; rowCount > 0; rowCount--) {
+    await expect(setRows).toHaveCount(rowCount);
+    await setRows.first().click();
+    await getButton(page, "Delete set").click();
+  }
+
+  await expect(page.getByTestId("log-workout")).not.toContainText(
+    "Chest Express",
+  );
+});
+
 test.describe("a saved workout of 10 × 15 kg and 10 × 20 kg", () => {
   test.beforeEach(async ({ page }) => {
     await saveFloorPress(page, [15, 20]);

@@ -8,33 +8,40 @@ type Row = Lift &
   Pick<Outing, "startedAt" | "localDay"> & {
     exerciseId: string;
     workoutId: string;
+    planItemId: number | null;
   } & (Targets | Record<keyof Targets, null>);
 
-function asOuting(rows: [Row, ...Row[]]): Outing {
-  const [first] = rows;
+/** If the plan listed the exercise more than once, only the item with the heaviest set counts. */
+function toOuting(workoutRows: [Row, ...Row[]]): Outing {
+  const heaviest = workoutRows.reduce((best, row) =>
+    row.weightKg > best.weightKg ? row : best,
+  );
+  const rows = workoutRows.filter(
+    (row) => row.planItemId === heaviest.planItemId,
+  );
   return {
-    startedAt: first.startedAt,
-    localDay: first.localDay,
+    startedAt: heaviest.startedAt,
+    localDay: heaviest.localDay,
     targets:
-      first.targetSets === null
+      heaviest.targetSets === null
         ? null
         : {
-            targetSets: first.targetSets,
-            baseReps: first.baseReps,
-            targetReps: first.targetReps,
+            targetSets: heaviest.targetSets,
+            baseReps: heaviest.baseReps,
+            targetReps: heaviest.targetReps,
           },
     sets: rows.map(({ reps, weightKg }) => ({ reps, weightKg })),
   };
 }
 
-/** Each exercise's latest outings in completed workouts, newest first. Outings with 0 reps are omitted. */
+/** Each exercise's latest outings in completed workouts, newest heaviest. Outings with 0 reps are omitted. */
 export async function readLatestOutings(
   sql: Sql,
   exerciseIds: readonly string[],
 ): Promise<Record<string, Outing[]>> {
   const rows = await sql.all<Row>(
     `SELECT t.exerciseId, t.workoutId, t.startedAt, t.localDay,
-            s.reps, s.weightKg, p.targetSets, p.baseReps, p.targetReps
+            s.planItemId, s.reps, s.weightKg, p.targetSets, p.baseReps, p.targetReps
      FROM json_each(?) AS requested
      CROSS JOIN exercise_totals AS t ON t.exerciseId = requested.value AND t.startedAt IN (
        SELECT startedAt FROM exercise_totals
@@ -51,7 +58,7 @@ export async function readLatestOutings(
     [...groupBy(rows, (row) => row.exerciseId)].map(
       ([exerciseId, ofExercise]) => [
         exerciseId,
-        [...groupBy(ofExercise, (row) => row.workoutId).values()].map(asOuting),
+        [...groupBy(ofExercise, (row) => row.workoutId).values()].map(toOuting),
       ],
     ),
   );

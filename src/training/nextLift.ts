@@ -189,6 +189,20 @@ function qualifiesForProgression({
   );
 }
 
+/** Whether an earlier outing at `lighterKg` qualified for the step up, and `last` was not a miss. */
+function hasEarnedStepUp(
+  lighterKg: number,
+  context: ProgressionContext,
+): boolean {
+  const { last, earlier } = context;
+  const completedReps = findSuccessAtWeight(lighterKg, earlier)?.minReps ?? 0;
+  return (
+    !last.missed &&
+    last.reps >= MIN_SUGGESTED_REPS &&
+    completedReps >= getRepsRequiredForStepUp(lighterKg, context)
+  );
+}
+
 function suggestForNewRepTarget(context: ProgressionContext): Suggestion {
   const { last, reps, steps, exercise } = context;
   const advice = "new_rep_target";
@@ -214,7 +228,8 @@ function suggestForNewRepTarget(context: ProgressionContext): Suggestion {
     weightDelta === 0 ||
     (getJumpAdjustment(weightKg, last.weightKg, exercise).requiredExtraReps >
       0 &&
-      reps - last.reps <= MAX_BUILD_UP_REPS);
+      (reps - last.reps <= MAX_BUILD_UP_REPS ||
+        hasEarnedStepUp(weightKg, context)));
   return keepsWeight
     ? suggestBuildUp(context)
     : suggestDeload(weightKg, context, advice);
@@ -226,9 +241,12 @@ export function suggestNextLift(context: ProgressionContext): Suggestion {
   if (last.baseReps !== reps) return suggestForNewRepTarget(context);
   if (last.missed) return suggestAfterMiss(context);
   if (qualifiesForProgression(context)) return suggestAfterSuccess(context);
-  return last.onTarget && last.minReps < reps
-    ? suggestBuildUp(context)
-    : { weightKg: last.weightKg, reps: last.requiredReps, advice: "hold" };
+  if (last.onTarget && last.minReps < reps) return suggestBuildUp(context);
+  return {
+    weightKg: last.weightKg,
+    reps: Math.min(last.minReps, last.targetReps),
+    advice: "hold",
+  };
 }
 
 export function suggestAfterBreak(

@@ -11,6 +11,8 @@ export interface OutingResult extends Lift {
   minReps: number;
   /** The template's reps. */
   baseReps: number;
+  /** The reps that the trainer suggested. */
+  targetReps: number;
   /** The minimum for each set. It excludes reps that the trainer added to `baseReps`. */
   requiredReps: number;
   /** The rep target for the next outing at the same weight. */
@@ -23,7 +25,7 @@ export interface OutingResult extends Lift {
 type OutingSets = Pick<Outing, "targets" | "sets">;
 
 /** The minimum for each set, without reps that the trainer added. It is 0 without `targets`. */
-export function getRequiredReps(targets: Outing["targets"]): number {
+function getRequiredReps(targets: Outing["targets"]): number {
   return targets ? Math.min(targets.baseReps, targets.targetReps) : 0;
 }
 
@@ -103,6 +105,7 @@ export function evaluateOuting({ targets, sets }: Outing): OutingResult {
     repCounts,
     minReps,
     baseReps,
+    targetReps,
     requiredReps: Math.min(baseReps, targetReps),
     nextTargetReps:
       minReps >= targetReps

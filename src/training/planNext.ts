@@ -29,8 +29,9 @@ export function raiseOneStep(
 }
 
 /** Plans with the same origin replace one another. A plan passes its origin on. */
-export function originOf(
+export function getPlanOrigin(
   { id, name, templateId, challengeDay }: Workout,
+  items: readonly TemplateItem[],
   templates: readonly Template[],
 ): string {
   if (templateId !== null) {
@@ -38,7 +39,10 @@ export function originOf(
     return template?.plannedFrom ?? templateId;
   }
   if (challengeDay !== null) return `challenge:${challengeDay}`;
-  return name === null ? `workout:${id}` : `name:${name}`;
+  if (name === null) return `workout:${id}`;
+  // Other trackers give unrelated workouts one default name, such as "Evening Workout".
+  const exerciseIds = items.map((item) => item.exerciseId).sort();
+  return `name:${name}:${exerciseIds.join()}`;
 }
 
 /** Whether the template is a plan with a raised weight that has yet to be used. */

@@ -35,7 +35,7 @@ function getSuggestion(outings, options = {}) {
     const startedAt = TEST_START - (daysSinceLatest + 3 * index) * DAY;
     return { ...outing, startedAt, localDay: localDayAt(startedAt) };
   });
-  const dial = standardSteps(model, "lb").map(lbToKg);
+  const dial = (options.dial ?? standardSteps(model, "lb")).map(lbToKg);
   const { weightKg, targetReps, advice } = suggest(
     { ...trainerItem("press"), ...options.item },
     { ...PRESS, ...options.exercise },
@@ -121,6 +121,20 @@ describe("after every set reached the target", () => {
       10,
       "hold",
     ]);
+  });
+
+  test("added reps are kept if a set was skipped", () => {
+    const history = [createOuting(52.5, [20, 20], { targetReps: 20 })];
+    expect(getSuggestion(history)).toEqual([52.5, 20, "hold"]);
+  });
+
+  test("a large step that was logged without targets is kept", () => {
+    const history = [
+      createOuting(5, [16, 16, 16], { targetReps: 16 }),
+      { ...createOuting(10, [6, 6, 6]), targets: null },
+    ];
+    const dial = [5, 10, 15];
+    expect(getSuggestion(history, { dial })).toEqual([10, 8, "build_up"]);
   });
 
   test("the weight holds if only one set was planned", () => {

@@ -1,10 +1,6 @@
 import { groupBy, sumBy } from "../utils/collections";
 import { clamp, TARGET_REPS, TARGET_SETS } from "./limits";
-import {
-  excludeBackOffSets,
-  getRequiredReps,
-  getWorkingWeight,
-} from "./outings";
+import { excludeBackOffSets, getWorkingWeight } from "./outings";
 import { wasStartedEmpty } from "./plan";
 import type {
   LoggedSet,
@@ -14,7 +10,7 @@ import type {
   Workout,
 } from "./types";
 
-/** The largest shortfall of the best set at which the planned rep target is kept. */
+/** The largest shortfall of the best set at which the template's rep target is kept. */
 const NEAR_MISS_REPS = 2;
 
 export type RepeatItem = TemplateItem & { weightKg: number };
@@ -41,8 +37,7 @@ function chooseTargetReps(
   repCounts: readonly number[],
   targets: Outing["targets"],
 ): number {
-  const shortfall = getRequiredReps(targets) - Math.max(...repCounts);
-  return targets && shortfall <= NEAR_MISS_REPS
+  return targets && targets.baseReps - Math.max(...repCounts) <= NEAR_MISS_REPS
     ? targets.baseReps
     : clamp(Math.min(...repCounts), TARGET_REPS);
 }

@@ -142,6 +142,29 @@ test("plans from different templates coexist", async () => {
   expect(getOwnTemplates()).toHaveLength(2);
 });
 
+test("plans from workouts that share only a name coexist", async () => {
+  const outline = { name: "Evening Workout" };
+  for (const exerciseId of ["bench-press", "squat"]) {
+    const items = [trainerItem(exerciseId, 1)];
+    const workoutId = await journal.logLiveWorkout([], { ...outline, items });
+    await journal.logSet();
+    await journal.dispatch(saveWorkout());
+    await journal.dispatch(
+      planNext(await journal.readReport(workoutId), "Next"),
+    );
+  }
+  expect(getOwnTemplates()).toHaveLength(2);
+});
+
+test("a repeat keeps reps that the trainer reduced by more than two", async () => {
+  await journal.dispatch(updateProfile({ dumbbellModel: "manual_b" }));
+  const workoutId = await journal.completeWorkout([
+    trainerItem("lateral-raise", 2, 12),
+  ]);
+  const { items } = await journal.loadOutline({ kind: "repeat", workoutId });
+  expect(items).toMatchObject([{ targetReps: 6 }]);
+});
+
 describe("a workout planned as 3 × 10", () => {
   /** `sets` are `[reps, weightLb]`. Those after the third are added to the plan. */
   async function logWorkout(

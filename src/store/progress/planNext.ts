@@ -2,7 +2,7 @@ import { readPlanItems } from "../../db/plans";
 import type { WorkoutWithSets } from "../../db/storedTotals";
 import { getPlateSteps } from "../../training/freeWeights";
 import {
-  originOf,
+  getPlanOrigin,
   raiseOneStep,
   type RaisedItem,
 } from "../../training/planNext";
@@ -41,7 +41,7 @@ export function planNext(
       ),
     );
     const templates = selectOwnTemplates(getState());
-    const plannedFrom = originOf(workout, templates);
+    const plannedFrom = getPlanOrigin(workout, items, templates);
     const earlier = templates.find(
       (entry) => entry.plannedFrom === plannedFrom,
     );

@@ -118,7 +118,7 @@ export async function readSuggestions(
   return items
     .map(plan)
     .map((suggested) =>
-      isRepeat && suggested.advice === "own_weight"
+      isRepeat && ["own_weight", "nearest_to_own"].includes(suggested.advice)
         ? { ...suggested, advice: "repeat" }
         : suggested,
     );

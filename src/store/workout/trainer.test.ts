@@ -6,7 +6,7 @@ import {
   editJournalSet,
   logPastWorkout,
 } from "../progress/journalThunks";
-import { keepSwap, saveTemplate } from "../setup/thunks";
+import { keepSwap, saveTemplate, updateProfile } from "../setup/thunks";
 import { discardWorkout, saveWorkout } from "./lifeThunks";
 import { loadSuggestions } from "./outline";
 import { addExercise, jumpToExercise } from "./planThunks";
@@ -56,6 +56,18 @@ describe("the trainer's history", () => {
     expect(await loadNextSuggestion()).toMatchObject({
       weightKg: 12.5,
       advice: "step_back",
+    });
+  });
+
+  test("judges an exercise that was listed twice by its heavier item", async () => {
+    const heavyItem = trainerItem("bench-press", 3, 8);
+    await app.completeWorkout([
+      { ...trainerItem("bench-press", 2, 15), weightKg: 10 },
+      { ...heavyItem, weightKg: 20 },
+    ]);
+    expect(await loadNextSuggestion([heavyItem])).toMatchObject({
+      weightKg: 22.5,
+      advice: "step_up",
     });
   });
 
@@ -167,6 +179,16 @@ describe('a weight from "Plan next"', () => {
       }),
     );
     expect((await loadNextSuggestion(TEMPLATE_SOURCE)).weightKg).toBe(20);
+  });
+
+  test("is not consumed by a repeat after a change of units", async () => {
+    const workoutId = await app.completeWorkout(TEMPLATE_SOURCE);
+    await saveTemplateWithWeight({ weightKg: 20, weightOnce: true });
+    await app.dispatch(updateProfile({ units: "lb" }));
+    await app.completeWorkout({ kind: "repeat", workoutId });
+    expect(await app.queryRows("SELECT weightKg FROM template_items")).toEqual([
+      { weightKg: 20 },
+    ]);
   });
 
   test("is not consumed by a discarded workout", async () => {

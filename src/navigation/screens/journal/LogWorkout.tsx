@@ -63,6 +63,12 @@ export function LogWorkout({
     setSheet(null);
   }
 
+  function deleteSet(setId: string): void {
+    const remainingSets = sets.filter((set) => set.id !== setId);
+    setSets(remainingSets);
+    if (remainingSets.length === 0) setTemplate(undefined);
+  }
+
   async function save(): Promise<void> {
     setIsSaving(true);
     const past = { id: services.newId(), template, sets, ...when };
@@ -120,7 +126,7 @@ export function LogWorkout({
             sets.map((set) => (set.id === id ? { ...set, ...lift } : set)),
           )
         }
-        onDelete={({ id }) => setSets(sets.filter((set) => set.id !== id))}
+        onDelete={({ id }) => deleteSet(id)}
       />
       {sheet === "date" && (
         <DateSheet
