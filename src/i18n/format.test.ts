@@ -51,3 +51,17 @@ test("a region's habits apply within the language", () => {
     "6 Oct 2026",
   );
 });
+
+test("a tie rounds up even where Intl rounds half to even, as on iOS", () => {
+  const { NumberFormat } = Intl;
+  const spy = jest
+    .spyOn(Intl, "NumberFormat")
+    .mockImplementation(
+      (locale, options) =>
+        new NumberFormat(locale, { ...options, roundingMode: "halfEven" }),
+    );
+  const format = createFormat("en", "kg");
+  const results = [format.volume(1012.5), format.percent(0.125)];
+  spy.mockRestore();
+  expect(results).toEqual(["1,013 kg", "13%"]);
+});

@@ -65,6 +65,11 @@ function clock(seconds: number): string {
     .join(":");
 }
 
+/** On iOS, `Intl.NumberFormat` would round a tie to the even digit. */
+function roundHalfUp(value: number, decimalCount: number): number {
+  return Number(value.toFixed(decimalCount));
+}
+
 /** `locale` adds a region's habits, such as en-GB's, to the language. */
 export function createFormat(
   language: Language,
@@ -90,7 +95,7 @@ export function createFormat(
   );
 
   function number(value: number, maxDecimals = 0): string {
-    return numbers(maxDecimals).format(value);
+    return numbers(maxDecimals).format(roundHalfUp(value, maxDecimals));
   }
 
   function weightValue(weightKg: number): string {
@@ -124,7 +129,7 @@ export function createFormat(
     language,
     units,
     number,
-    percent: (fraction) => percents("percent").format(fraction),
+    percent: (fraction) => percents("percent").format(roundHalfUp(fraction, 2)),
     weightValue,
     weight,
     volumeValue,
