@@ -95,6 +95,17 @@ const BARE_TEXT = {
     "A string must be inside <Text>. Only the browser accepts it elsewhere.",
 };
 
+const LIVE_REGION = {
+  selector: "JSXAttribute[name.name='aria-live']",
+  message: "iOS has no live regions. Use useAnnouncement.",
+};
+const TAP_CAPTURING_SCROLL_VIEW = {
+  selector:
+    "JSXOpeningElement[name.name=/^(ScrollView|FlatList|SectionList)$/]:not(:has(> JSXAttribute[name.name='keyboardShouldPersistTaps']))",
+  message:
+    "Set keyboardShouldPersistTaps. By default, a tap on any descendant, even in a sheet, only closes the keyboard.",
+};
+
 const DEV_FLAG = {
   name: "__DEV__",
   message: "Inject development behaviour from dev/index.tsx.",
@@ -175,6 +186,8 @@ export default defineConfig(
         ITERATOR_HELPER,
         COLOR_LITERAL,
         BARE_TEXT,
+        LIVE_REGION,
+        TAP_CAPTURING_SCROLL_VIEW,
       ],
       "@typescript-eslint/no-non-null-assertion": "error",
     },

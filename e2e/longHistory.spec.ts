@@ -1,4 +1,5 @@
 import { expect, openApp, test } from "./support";
+import { expectAnnouncement } from "./support/accessibility";
 import { getButton, getRadio, getTab } from "./support/locators";
 import { CLOCK_START } from "./support/progress";
 
@@ -35,9 +36,7 @@ test("choosing a year lists the workouts from that month back", async ({
 test("changing the month announces it to screen readers", async ({ page }) => {
   await getButton(page, "Previous month").click();
 
-  expect(
-    await page.evaluate(() => window.standIns.lastAnnouncement.get()),
-  ).toBe("September 2026");
+  await expectAnnouncement(page, "September 2026");
 });
 
 test("the Records screen filters by muscle group", async ({ page }) => {

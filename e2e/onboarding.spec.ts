@@ -1,4 +1,5 @@
 import { expect, openApp, restartApp, test } from "./support";
+import { expectAnnouncement } from "./support/accessibility";
 import {
   getButton,
   getHeading,
@@ -122,6 +123,13 @@ test("an impossible body weight is refused, and the step can still be skipped", 
   await getButton(page, "Skip").click();
   await getTab(page, "Settings").click();
   await expect(getButton(page, "Body weight Not set")).toBeVisible();
+});
+
+test("a field's error is announced to the screen reader", async ({ page }) => {
+  await openStep(page, "you");
+  await getTextbox(page, "Body weight (lb)").fill("1800");
+  await getButton(page, "Finish").click();
+  await expectAnnouncement(page, "Enter a weight from 55 to 660 lb.");
 });
 
 test("a body weight keeps its meaning when the user goes back to change units", async ({

@@ -1,5 +1,5 @@
 import { expect, openApp, restartApp, test } from "./support";
-import { pickExercise } from "./support/library";
+import { findExercise, pickExercise } from "./support/library";
 import {
   getButton,
   getHeading,
@@ -7,7 +7,13 @@ import {
   getTab,
   getTextbox,
 } from "./support/locators";
-import { logSet, openPreview, startWorkout } from "./support/workout";
+import {
+  endWorkout,
+  logSet,
+  openPreview,
+  saveWorkout,
+  startWorkout,
+} from "./support/workout";
 
 test.beforeEach(({ page }) =>
   openApp(page, { model: "manual_a", units: "lb", lang: "en" }),
@@ -133,6 +139,34 @@ test("an empty workout takes exercises as it goes", async ({ page }) => {
   await logSet(page);
   await expect(getHeading(page, "Bench Press")).toBeVisible();
   await expect(page.getByTestId("done-set")).toHaveCount(1);
+});
+
+test("a Preview keeps its swap when the challenge is started", async ({
+  page,
+}) => {
+  await getButton(page, "6-Week Challenge").click();
+  await page.getByTestId("challenge-day-1").click();
+  await getButton(page, "Swap Goblet Squat").click();
+  await pickExercise(page, "Squat");
+  await getButton(page, "Start challenge").click();
+  await getButton(page, "Start").click();
+  await expect(getHeading(page, "Squat")).toBeVisible();
+});
+
+test("the Summary and the Journal say that reps are per side", async ({
+  page,
+}) => {
+  const caption = page.getByText("Reps per side").filter({ visible: true });
+  await getButton(page, "Muscle Group Workouts").click();
+  await getButton(page, "Start an empty workout").click();
+  await getButton(page, "Add an exercise").click();
+  await findExercise(page, "One-Arm Row");
+  await logSet(page);
+  await endWorkout(page);
+  await expect(caption).toBeVisible();
+  await saveWorkout(page);
+  await page.getByTestId("last-workout").click();
+  await expect(caption).toBeVisible();
 });
 
 test("a kept swap applies until it is undone in Settings", async ({ page }) => {

@@ -1,5 +1,5 @@
-import type { Page } from "@playwright/test";
 import { expect, openApp, test } from "./support";
+import { expectAnnouncement } from "./support/accessibility";
 import { getButton } from "./support/locators";
 import { advanceToRestDeadline, readRestAlert } from "./support/rest";
 import {
@@ -11,10 +11,6 @@ import {
 
 const START_TIME = Date.UTC(2026, 0, 5, 12);
 const NEXT_SET_TEXT = "Floor Press, set 2 of 3: 10 × 20 lb";
-
-function readLastAnnouncement(page: Page) {
-  return page.evaluate(() => window.standIns.lastAnnouncement.get());
-}
 
 test.beforeEach(async ({ page }) => {
   await page.clock.setFixedTime(START_TIME);
@@ -54,7 +50,5 @@ test("the end of a rest is announced to the screen reader", async ({
   page,
 }) => {
   await advanceToRestDeadline(page);
-  expect(await readLastAnnouncement(page)).toBe(
-    `Rest is over. ${NEXT_SET_TEXT}`,
-  );
+  await expectAnnouncement(page, `Rest is over. ${NEXT_SET_TEXT}`);
 });

@@ -1,4 +1,5 @@
 import { expect, openApp, restartApp, test } from "./support";
+import { expectAnnouncement } from "./support/accessibility";
 import {
   getPermissionRequestCount,
   performReps,
@@ -40,6 +41,14 @@ test("check 6: connection loss", async ({ page }) => {
   await expect(getTextbox(page, "Reps")).toHaveValue("3");
   await completeSet(page, { reps: 9, weight: 12.5 });
   await expect(page.getByTestId("done-set")).toHaveText("9 × 12.5 kg");
+});
+
+test("a refused empty set is announced to the screen reader", async ({
+  page,
+}) => {
+  await startPairedWorkout(page);
+  await getButton(page, "Complete Set").click();
+  await expectAnnouncement(page, "No reps yet.");
 });
 
 test("a set that is logged while End asks for confirmation is kept", async ({

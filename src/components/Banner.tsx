@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
+import { useAnnouncement } from "../hooks/useAnnouncement";
 import {
   radius,
   size,
@@ -16,6 +17,8 @@ interface BannerProps extends ViewProps {
   title?: string;
   message: string;
   tone?: TintedTone;
+  /** Whether the screen reader speaks it when it appears. */
+  isAlert?: boolean;
   icon?: IconShape;
   action?: ButtonProps;
 }
@@ -24,16 +27,18 @@ export function Banner({
   title,
   message,
   tone = "ink",
+  isAlert = tone === "danger",
   icon,
   action,
   style,
   ...rest
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
+  const announcement = title ? `${title}. ${message}` : message;
+  useAnnouncement(isAlert ? announcement : null);
   return (
     <View
-      role={tone === "danger" ? "alert" : "status"}
-      aria-live="polite"
+      role={isAlert ? "alert" : "status"}
       style={[
         styles.banner,
         { backgroundColor: toneFill(colors, tone) },

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { useAnnouncement } from "../hooks/useAnnouncement";
 import { Text } from "./Text";
 
 export interface FieldProps {
@@ -15,12 +16,13 @@ export function Field({
   error,
   children,
 }: PropsWithChildren<FieldProps>): ReactElement {
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <Text variant="labelSmall">{label}</Text>
       {children}
       {error ? (
-        <Text role="alert" aria-live="polite" variant="caption" tone="danger">
+        <Text role="alert" variant="caption" tone="danger">
           {error}
         </Text>
       ) : null}

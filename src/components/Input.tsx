@@ -53,6 +53,7 @@ const styles = StyleSheet.create({
     minHeight: size.target,
     paddingHorizontal: 14,
     paddingVertical: 0,
+    includeFontPadding: false,
     borderRadius: radius.row,
   },
   multiline: {

@@ -12,7 +12,6 @@ interface OptionCardProps {
   icon?: IconShape;
   selected: boolean;
   onPress: () => void;
-  testID?: string;
   /** Drawn across the card, under the label and hint. */
   children?: ReactNode;
 }

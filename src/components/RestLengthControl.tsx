@@ -1,10 +1,11 @@
 import Slider from "@react-native-community/slider";
 import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
-import type { ReactElement } from "react";
+import { useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useFormat } from "../hooks/useFormat";
+import { useServices } from "../hooks/useServices";
 import { useStateWhileVisible } from "../hooks/useStateWhileVisible";
 import { size, space, useTheme } from "../theme";
 import { clamp, REST_SEC } from "../training/limits";
@@ -33,7 +34,9 @@ export function RestLengthControl({
   const { colors } = useTheme();
   const format = useFormat();
   const [unsaved, setUnsaved] = useStateWhileVisible<number | null>(null);
+  const { device } = useServices();
   const isVisibleRef = useIsVisibleRef();
+  const isDraggingRef = useRef(false);
   const seconds = unsaved ?? value;
   const length = format.clock(seconds);
 
@@ -42,6 +45,7 @@ export function RestLengthControl({
     if (!isVisibleRef.current) return;
     const next = clamp(requestedSec, REST_SEC);
     setUnsaved(next);
+    device.announce(t("restLength.spoken", { seconds: next }));
     await Promise.resolve(onChange(next)).finally(() =>
       setUnsaved((latest) => (latest === next ? null : latest)),
     );
@@ -50,7 +54,6 @@ export function RestLengthControl({
   return (
     <View style={styles.control}>
       <Text
-        aria-live="polite"
         align="center"
         variant={large ? "numeral" : "caption"}
         tone={large ? "ink" : "muted"}
@@ -67,7 +70,8 @@ export function RestLengthControl({
         />
 
         <Slider
-          aria-label={t("restLength.label")}
+          // The native slider ignores `aria-label`.
+          accessibilityLabel={t("restLength.label")}
           aria-valuemin={REST_SEC.min}
           aria-valuemax={REST_SEC.max}
           aria-valuenow={seconds}
@@ -76,10 +80,18 @@ export function RestLengthControl({
           step={SLIDER_STEP_SEC}
           value={seconds}
           tapToSeek
-          onValueChange={(dragged) =>
-            setUnsaved(dragged === value ? null : dragged)
-          }
-          onSlidingComplete={(dragged) => void saveLength(dragged)}
+          onSlidingStart={() => {
+            isDraggingRef.current = true;
+          }}
+          onValueChange={(sliderSec) => {
+            // A screen reader changes the value without a drag.
+            if (isDraggingRef.current) setUnsaved(sliderSec);
+            else void saveLength(sliderSec);
+          }}
+          onSlidingComplete={(sliderSec) => {
+            isDraggingRef.current = false;
+            void saveLength(sliderSec);
+          }}
           minimumTrackTintColor={colors.ink}
           maximumTrackTintColor={colors.outline}
           thumbTintColor={colors.ink}

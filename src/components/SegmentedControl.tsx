@@ -36,6 +36,8 @@ export function SegmentedControl<Value extends string | number>({
             style={styles.target}
           >
             <View
+              // Android loses the radius of a flattened view that gains a background.
+              collapsable={false}
               style={[
                 styles.segment,
                 selected && { backgroundColor: colors.ink },
@@ -61,7 +63,7 @@ const INSET = 3;
 
 const styles = StyleSheet.create({
   track: { flexDirection: "row", borderRadius: radius.row },
-  target: { flexGrow: 1, flexShrink: 1, padding: INSET },
+  target: { flexGrow: 1, flexShrink: 1, minWidth: 0, padding: INSET },
   segment: {
     flexGrow: 1,
     justifyContent: "center",

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { View, type ViewProps } from "react-native";
 import { LIMITED_FONT_SCALE } from "../theme";
 import { Text } from "./Text";
+import { UnitSuffix } from "./UnitSuffix";
 
 interface StatProps extends ViewProps {
   label: string;
@@ -30,11 +31,7 @@ export function Stat({
       <Text variant="stat" align={align}>
         {value}
         {unit ? (
-          <Text
-            variant="caption"
-            tone="muted"
-            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-          >{` ${unit}`}</Text>
+          <UnitSuffix unit={unit} variant="caption" tone="muted" />
         ) : null}
       </Text>
     </View>

@@ -1,8 +1,8 @@
 import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
-import { useState, type ReactElement } from "react";
+import { useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View, type TextInput } from "react-native";
 import { LIMITED_FONT_SCALE, radius, space } from "../theme";
 import { readTypedNumber } from "../training/typedNumber";
 import { IconButton } from "./IconButton";
@@ -27,8 +27,6 @@ export interface StepperProps {
   fromTyped: (typed: number) => number;
   /** Follows each keystroke too, so the caller can act with the keypad open. */
   onChange?: (value: number) => void;
-  /** Follows −, + and the end of typing. */
-  onCommit?: (value: number) => void;
   /** A new value drops half-typed text and closes the keypad. */
   inputKey?: string;
   disabled?: boolean;
@@ -56,12 +54,12 @@ export function Stepper({
   above,
   fromTyped,
   onChange,
-  onCommit,
   inputKey,
   disabled,
   testID,
 }: StepperProps): ReactElement {
   const { t } = useTranslation();
+  const inputRef = useRef<TextInput>(null);
   const [draft, setDraft] = useState<Draft | null>(null);
   const [previousValue, setPreviousValue] = useState(value);
   if (value !== previousValue) {
@@ -81,9 +79,9 @@ export function Stepper({
     onChange?.(next);
   }
 
-  function finishTyping(): void {
-    setDraft(null);
-    if (draft && draft.value !== draft.earlier) onCommit?.(draft.value);
+  /** On iOS, `selectTextOnFocus` applies only to a focus requested from JavaScript. */
+  function selectTextOnIos(): void {
+    if (Platform.OS === "ios") inputRef.current?.setSelection(0, shown.length);
   }
 
   function stepButton(
@@ -102,7 +100,6 @@ export function Stepper({
           if (next === undefined) return;
           setDraft(null);
           onChange?.(next);
-          onCommit?.(next);
         }}
       />
     );
@@ -121,6 +118,7 @@ export function Stepper({
   const input = (
     <Input
       key={inputKey}
+      ref={inputRef}
       aria-label={label}
       testID={testID}
       variant={isLarge ? "numeral" : "stat"}
@@ -133,7 +131,8 @@ export function Stepper({
       readOnly={disabled}
       value={shown}
       onChangeText={type}
-      onBlur={finishTyping}
+      onFocus={selectTextOnIos}
+      onBlur={() => setDraft(null)}
       style={[
         styles.input,
         isLarge ? styles.numeral : styles.figure,
@@ -198,7 +197,8 @@ const styles = StyleSheet.create({
     backgroundColor: "transparent",
   },
   figure: { width: 76 },
-  numeral: { width: "100%", height: 62, marginTop: -space.xs },
+  // In a box lower than the font's own line, Android scrolls the text.
+  numeral: { width: "100%", height: 68, marginTop: -7, marginBottom: -3 },
   longNumeral: { fontSize: 42 },
   note: { flexGrow: 1, minHeight: 18, marginTop: space.xxs },
   buttons: { flexDirection: "row", gap: space.sm, marginTop: 6 },

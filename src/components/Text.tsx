@@ -1,11 +1,14 @@
 import type { ReactElement } from "react";
 import {
+  PixelRatio,
+  Platform,
   StyleSheet,
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from "react-native";
 import {
   getMaxFontScale,
+  scaleTextMetrics,
   tabularFigures,
   toneColor,
   typography,
@@ -27,19 +30,37 @@ export function Text({
   tone = "ink",
   align,
   tabular,
+  maxFontSizeMultiplier,
   style,
   ...rest
 }: TextProps): ReactElement {
   const { colors } = useTheme();
+  const maxFontScale = maxFontSizeMultiplier ?? getMaxFontScale(variant);
+  const textStyle: TextProps["style"] = [
+    variantStyles[variant],
+    tabular && tabularFigures,
+    { color: toneColor(colors, tone), textAlign: align },
+    style,
+  ];
+
+  // Android applies `maxFontSizeMultiplier` to `fontSize`, but not to `lineHeight`.
+  if (Platform.OS === "android" && PixelRatio.getFontScale() > maxFontScale) {
+    const metrics = scaleTextMetrics(
+      StyleSheet.flatten(textStyle),
+      maxFontScale,
+    );
+    return (
+      <NativeText
+        allowFontScaling={false}
+        style={[textStyle, metrics]}
+        {...rest}
+      />
+    );
+  }
   return (
     <NativeText
-      maxFontSizeMultiplier={getMaxFontScale(variant)}
-      style={[
-        variantStyles[variant],
-        tabular && tabularFigures,
-        { color: toneColor(colors, tone), textAlign: align },
-        style,
-      ]}
+      maxFontSizeMultiplier={maxFontScale}
+      style={textStyle}
       {...rest}
     />
   );

@@ -31,6 +31,7 @@ export * from "./Stepper";
 export * from "./Text";
 export * from "./TextField";
 export * from "./Touchable";
+export * from "./UnitSuffix";
 export * from "./WeightStepper";
 export * from "./overlays/Dialog";
 export * from "./overlays/Sheet";

@@ -28,6 +28,9 @@ import { Restore } from "./screens/transfer/Restore";
 import { Tabs } from "./Tabs";
 import { WorkoutStack } from "./WorkoutStack";
 
+/** From iOS 26, a swipe anywhere goes back, which conflicts with dragging on a chart. */
+const CHART_SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
+
 function useIsOnboarded(): boolean {
   return useAppSelector(selectIsOnboarded);
 }
@@ -71,14 +74,20 @@ export const RootStack = createNativeStackNavigator({
         Challenge,
         ChallengeFinish,
         StandingSwaps,
-        ExerciseDetail,
+        ExerciseDetail: {
+          screen: ExerciseDetail,
+          options: CHART_SCREEN_OPTIONS,
+        },
         ExerciseEditor,
         MyWorkouts,
         TemplateEditor,
         WorkoutDetail,
         LogWorkout,
         Records,
-        ExerciseHistory,
+        ExerciseHistory: {
+          screen: ExerciseHistory,
+          options: CHART_SCREEN_OPTIONS,
+        },
         Import,
         Restore,
       },

@@ -61,3 +61,16 @@ export function getMaxFontScale(variant: TextVariant): number {
     ? LIMITED_FONT_SCALE
     : MAX_FONT_SCALE;
 }
+
+type TextMetrics = Pick<TextStyle, "fontSize" | "lineHeight" | "letterSpacing">;
+
+export function scaleTextMetrics(
+  { fontSize, lineHeight, letterSpacing }: TextMetrics,
+  scale: number,
+): TextMetrics {
+  return {
+    fontSize: fontSize && fontSize * scale,
+    lineHeight: lineHeight && lineHeight * scale,
+    letterSpacing: letterSpacing && letterSpacing * scale,
+  };
+}

@@ -97,12 +97,7 @@ export function TrendChart({
   return (
     <View testID="chart" style={styles.chart}>
       <View style={styles.top}>
-        <View
-          accessible
-          aria-live="polite"
-          testID="chart-reading"
-          style={styles.reading}
-        >
+        <View accessible testID="chart-reading" style={styles.reading}>
           <Text variant="caption" tone="muted" numberOfLines={1}>
             {reading.label}
           </Text>

@@ -56,5 +56,5 @@ export function ModalFrame({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  backdrop: { opacity: 0 },
+  backdrop: { outlineStyle: "solid", outlineWidth: 0 },
 });

@@ -1,5 +1,11 @@
-import { createContext, use, type ReactElement, type ReactNode } from "react";
-import { Modal, Platform } from "react-native";
+import {
+  createContext,
+  use,
+  useLayoutEffect,
+  type ReactElement,
+  type ReactNode,
+} from "react";
+import { Keyboard, Modal, Platform } from "react-native";
 import { FullWindowOverlay } from "react-native-screens";
 
 const IsInsideModalContext = createContext(false);
@@ -21,10 +27,13 @@ export function ModalHost({
   onRequestClose,
   children,
 }: ModalHostProps): ReactElement {
-  const isNested = use(IsInsideModalContext);
-  if (isNested && Platform.OS === "ios") {
-    return <FullWindowOverlay>{children}</FullWindowOverlay>;
-  }
+  const usesOverlay = use(IsInsideModalContext) && Platform.OS === "ios";
+  // The overlay does not take the focus, so an open keyboard would cover it.
+  useLayoutEffect(() => {
+    if (usesOverlay) Keyboard.dismiss();
+  }, [usesOverlay]);
+
+  if (usesOverlay) return <FullWindowOverlay>{children}</FullWindowOverlay>;
   return (
     <Modal
       aria-label={label}

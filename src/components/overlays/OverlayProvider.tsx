@@ -5,7 +5,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from "react";
-import { AccessibilityInfo } from "react-native";
+import { useServices } from "../../hooks/useServices";
 import { ConfirmDialog } from "./ConfirmDialog";
 import {
   OverlaysContext,
@@ -30,6 +30,7 @@ export function OverlayProvider({
 }: {
   children: ReactNode;
 }): ReactElement {
+  const { device } = useServices();
   const [layers, setLayers] = useState<string[]>([]);
   const [question, setQuestion] = useState<OpenQuestion | null>(null);
   const [toast, setToast] = useState<ToastProps | null>(null);
@@ -53,10 +54,10 @@ export function OverlayProvider({
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    device.announce(toast.message);
     const timer = setTimeout(toast.onClose, TOAST_MS);
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [device, toast]);
 
   function answer(agreed: boolean): void {
     question?.resolve(agreed);

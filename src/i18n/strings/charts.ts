@@ -11,7 +11,6 @@ export const charts = defineStrings({
       all: "All",
     },
     metric: {
-      label: "Chart",
       weight: "Best weight",
       oneRepMax: "Est. 1RM",
       volume: "Volume",
@@ -52,7 +51,6 @@ export const charts = defineStrings({
       all: "Tout",
     },
     metric: {
-      label: "Graphique",
       weight: "Charge",
       oneRepMax: "1RM estimé",
       volume: "Volume",
@@ -93,7 +91,6 @@ export const charts = defineStrings({
       all: "Alle",
     },
     metric: {
-      label: "Diagramm",
       weight: "Gewicht",
       oneRepMax: "Gesch. 1RM",
       volume: "Volumen",
@@ -134,7 +131,6 @@ export const charts = defineStrings({
       all: "Todo",
     },
     metric: {
-      label: "Gráfico",
       weight: "Peso",
       oneRepMax: "1RM estim.",
       volume: "Volumen",
@@ -175,7 +171,6 @@ export const charts = defineStrings({
       all: "Tutto",
     },
     metric: {
-      label: "Grafico",
       weight: "Peso",
       oneRepMax: "1RM stimato",
       volume: "Volume",

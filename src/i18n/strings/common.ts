@@ -51,6 +51,7 @@ export const common = defineStrings({
     },
     restLength: {
       label: "Rest length",
+      spoken: "Rest: {{seconds}} seconds",
       shorter: "{{seconds}} seconds less",
       longer: "{{seconds}} seconds more",
     },
@@ -112,6 +113,7 @@ export const common = defineStrings({
     },
     restLength: {
       label: "Durée du repos",
+      spoken: "Repos\u00a0: {{seconds}} secondes",
       shorter: "{{seconds}} secondes de moins",
       longer: "{{seconds}} secondes de plus",
     },
@@ -173,6 +175,7 @@ export const common = defineStrings({
     },
     restLength: {
       label: "Pausenlänge",
+      spoken: "Pause: {{seconds}} Sekunden",
       shorter: "{{seconds}} Sekunden weniger",
       longer: "{{seconds}} Sekunden mehr",
     },
@@ -234,6 +237,7 @@ export const common = defineStrings({
     },
     restLength: {
       label: "Duración del descanso",
+      spoken: "Descanso: {{seconds}} segundos",
       shorter: "{{seconds}} segundos menos",
       longer: "{{seconds}} segundos más",
     },
@@ -295,6 +299,7 @@ export const common = defineStrings({
     },
     restLength: {
       label: "Durata del recupero",
+      spoken: "Recupero: {{seconds}} secondi",
       shorter: "{{seconds}} secondi in meno",
       longer: "{{seconds}} secondi in più",
     },

@@ -3,6 +3,7 @@ import { defineStrings } from "../defineStrings";
 export const sets = defineStrings({
   en: {
     editTitle: "Set {{number}}",
+    repsPerSide: "Reps per side",
     perSide: "per side",
     perDumbbell: "per dumbbell",
     warmup: "Warm-up",
@@ -19,6 +20,7 @@ export const sets = defineStrings({
   },
   fr: {
     editTitle: "Série {{number}}",
+    repsPerSide: "Répétitions par côté",
     perSide: "par côté",
     perDumbbell: "par haltère",
     warmup: "Échauffement",
@@ -35,6 +37,7 @@ export const sets = defineStrings({
   },
   de: {
     editTitle: "Satz {{number}}",
+    repsPerSide: "Wiederholungen pro Seite",
     perSide: "pro Seite",
     perDumbbell: "pro Hantel",
     warmup: "Aufwärmen",
@@ -51,6 +54,7 @@ export const sets = defineStrings({
   },
   es: {
     editTitle: "Serie {{number}}",
+    repsPerSide: "Repeticiones por lado",
     perSide: "por lado",
     perDumbbell: "por mancuerna",
     warmup: "Calentamiento",
@@ -67,6 +71,7 @@ export const sets = defineStrings({
   },
   it: {
     editTitle: "Serie {{number}}",
+    repsPerSide: "Ripetizioni per lato",
     perSide: "per lato",
     perDumbbell: "per manubrio",
     warmup: "Riscaldamento",

@@ -44,6 +44,7 @@ export function HealthStep({ flow, profile, change }: StepProps): ReactElement {
       </View>
       {access && access !== "granted" && (
         <Banner
+          isAlert
           message={t(
             access === "unavailable" ? "health.unavailable" : "health.denied",
           )}

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { UNITS, type Units } from "../../catalog/types";
-import { OptionCard, OptionList, Text } from "../../components";
+import { OptionCard, OptionList, Text, UnitSuffix } from "../../components";
 import { useFormat } from "../../hooks/useFormat";
 import { Step, type StepProps } from "./Step";
 
@@ -28,10 +28,11 @@ export function UnitsStep({ flow, profile, change }: StepProps): ReactElement {
                 tone={selected ? "onInk" : "ink"}
               >
                 {format.number(EXAMPLES[units], 1)}
-                <Text
+                <UnitSuffix
+                  unit={units}
                   variant="heading"
                   tone={selected ? "mutedOnInk" : "muted"}
-                >{` ${units}`}</Text>
+                />
               </Text>
             </OptionCard>
           );

@@ -18,13 +18,20 @@ export function announceWorkoutEvents(listen: Listen): void {
   listen({
     actionCreator: setLogged,
     effect: (
-      { payload: { set, records } },
+      { payload: { live, set, records } },
       { getState, extra: { services } },
     ) => {
-      if (records.length === 0) return;
       const format = selectFormat(getState());
       const t = translator(format.language, "player");
-      services.device.announce(t("newRecord", { lift: format.set(set) }));
+      const lift = format.set(set);
+      const result = t(records.length > 0 ? "newRecord" : "setLogged", {
+        lift,
+      });
+      const rest = translator(format.language, "common")("restLength.spoken", {
+        seconds: live.plan.restSec,
+      });
+      const isResting = live.plan.restDeadline !== null;
+      services.device.announce(isResting ? `${result}. ${rest}` : result);
     },
   });
 }

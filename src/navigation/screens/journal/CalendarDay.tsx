@@ -55,7 +55,8 @@ export const CalendarDay = memo(function CalendarDay({
 });
 
 const styles = StyleSheet.create({
-  cell: { flex: 1, alignItems: "center", justifyContent: "center" },
+  // Yoga adds `minWidth` to a flex share, which would make a day wider than a blank cell.
+  cell: { flex: 1, minWidth: 0, alignItems: "center", justifyContent: "center" },
   circle: {
     position: "absolute",
     width: 34,

@@ -18,7 +18,7 @@ export function ExerciseHeading({
 }: {
   exerciseId: string;
 }): ReactElement {
-  const { t } = useTranslation("journal");
+  const { t } = useTranslation(["journal", "sets"]);
   const navigation = useNavigation();
   const exercise = useAppSelector(selectExerciseOf)(exerciseId);
   const note = useAppSelector((state) => selectExerciseNote(state, exerciseId));
@@ -34,6 +34,11 @@ export function ExerciseHeading({
           <Text variant="label" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
             {exercise.name}
           </Text>
+          {exercise.perSide && (
+            <Text variant="caption" tone="muted">
+              {t("sets:repsPerSide")}
+            </Text>
+          )}
           {note !== "" && (
             <Text variant="caption" tone="muted">
               {note}

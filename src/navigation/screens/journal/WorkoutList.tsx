@@ -57,6 +57,7 @@ export function WorkoutList({
 
   return (
     <FlatList
+      keyboardShouldPersistTaps="handled"
       data={entries}
       renderItem={renderEntry}
       initialNumToRender={2}

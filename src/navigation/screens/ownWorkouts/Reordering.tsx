@@ -4,12 +4,7 @@ import GripVertical from "lucide-react-native/icons/grip-vertical";
 import ListOrdered from "lucide-react-native/icons/list-ordered";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  AccessibilityInfo,
-  StyleSheet,
-  View,
-  type ScrollView,
-} from "react-native";
+import { StyleSheet, View, type ScrollView } from "react-native";
 import type { AnimatedRef } from "react-native-reanimated";
 import Sortable from "react-native-sortables";
 import { Icon, IconButton, Row } from "../../../components";
@@ -76,19 +71,22 @@ export function PositionRow<Item>({
 }: Order<Item> & { item: Item }): ReactNode {
   const { t } = useTranslation("ownWorkouts");
   const index = items.indexOf(item);
-  const labelAt = (place: number): string =>
-    t("position", { place: place + 1, total: items.length });
+  const { device } = useServices();
 
-  function moveTo(place: number): void {
-    onReorder(moved(items, index, place));
-    AccessibilityInfo.announceForAccessibility(labelAt(place));
+  function formatPosition(itemIndex: number): string {
+    return t("position", { place: itemIndex + 1, total: items.length });
+  }
+
+  function moveToIndex(targetIndex: number): void {
+    onReorder(moved(items, index, targetIndex));
+    device.announce(formatPosition(targetIndex));
   }
 
   if (items.length < 2) return null;
   return (
     <Row
       icon={ListOrdered}
-      label={labelAt(index)}
+      label={formatPosition(index)}
       trailing={
         <>
           <IconButton
@@ -96,14 +94,14 @@ export function PositionRow<Item>({
             label={t("moveUp")}
             variant="soft"
             disabled={index === 0}
-            onPress={() => moveTo(index - 1)}
+            onPress={() => moveToIndex(index - 1)}
           />
           <IconButton
             icon={ArrowDown}
             label={t("moveDown")}
             variant="soft"
             disabled={index === items.length - 1}
-            onPress={() => moveTo(index + 1)}
+            onPress={() => moveToIndex(index + 1)}
           />
         </>
       }

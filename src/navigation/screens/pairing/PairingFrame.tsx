@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Screen, Text } from "../../../components";
+import { useAnnouncement } from "../../../hooks/useAnnouncement";
 import { size, space } from "../../../theme";
 import { Beacon, type BeaconProps } from "./Beacon";
 
@@ -22,6 +23,7 @@ export function PairingFrame({
   children,
 }: PairingFrameProps): ReactElement {
   const { t } = useTranslation("pairing");
+  useAnnouncement(heading);
   return (
     <Screen
       center={
@@ -37,7 +39,7 @@ export function PairingFrame({
       footer={footer}
     >
       <Beacon {...beacon} />
-      <View aria-live="polite" style={styles.words}>
+      <View style={styles.words}>
         <Text role="heading" variant="cardTitle" align="center">
           {heading}
         </Text>

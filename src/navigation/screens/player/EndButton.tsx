@@ -8,7 +8,10 @@ import { loadWorkoutReport } from "../../../store/progress/reads";
 import type { RootState } from "../../../store/types";
 import { discardWorkoutIfEmpty } from "../../../store/workout/lifeThunks";
 import { skipRest } from "../../../store/workout/planThunks";
-import { selectLiveWorkout } from "../../../store/workout/selectors";
+import {
+  selectLiveWorkout,
+  selectTally,
+} from "../../../store/workout/selectors";
 import { useOpenSummary } from "./useOpenSummary";
 
 export function EndButton({ style }: Pick<ButtonProps, "style">): ReactElement {
@@ -32,9 +35,11 @@ export function EndButton({ style }: Pick<ButtonProps, "style">): ReactElement {
     const hasSets = live.sets.length > 0;
     // The Summary's data loads while the user reads the question.
     void dispatch(loadWorkoutReport(live.workout.id));
+    const hasUnloggedReps = Boolean(selectTally(store.getState())?.counted);
+    const message = t(hasSets ? "endMessage" : "endEmptyMessage");
     const agreed = await confirm({
       title: t("endTitle"),
-      message: t(hasSets ? "endMessage" : "endEmptyMessage"),
+      message: hasUnloggedReps ? `${t("endUnloggedReps")} ${message}` : message,
       confirmLabel: t("endConfirm"),
       cancelLabel: t("keepGoing"),
       destructive: !hasSets,

@@ -8,6 +8,7 @@ import {
   type IconShape,
   type TouchableProps,
 } from "../../../components";
+import { useAnnouncement } from "../../../hooks/useAnnouncement";
 import {
   LIMITED_FONT_SCALE,
   radius,
@@ -24,6 +25,8 @@ export interface SensorBarProps extends Omit<TouchableProps, "children"> {
   title: string;
   titleTestID?: string;
   message: string;
+  /** Whether the screen reader speaks it when it appears. */
+  isAlert?: boolean;
   trailing?: ReactNode;
 }
 
@@ -34,16 +37,18 @@ export function SensorBar({
   title,
   titleTestID,
   message,
+  isAlert,
   trailing,
   ...touchableProps
 }: SensorBarProps): ReactElement {
   const { colors } = useTheme();
+  useAnnouncement(isAlert ? `${title}. ${message}` : null);
   const isInverted = tone === "onInk";
   const backgroundColor = isInverted ? colors.ink : toneFill(colors, tone);
   return (
     <Touchable style={[styles.bar, { backgroundColor }]} {...touchableProps}>
       <Icon icon={icon} tone={tone} size={18} bold />
-      <View aria-live="polite" style={styles.text}>
+      <View style={styles.text}>
         <Text
           testID={titleTestID}
           variant="captionStrong"

@@ -33,6 +33,7 @@ function LiveSetBar({ status }: { status: LiveSetStatus }): ReactElement {
   return (
     <PairingLink
       tone={status === "noReps" ? "danger" : "live"}
+      isAlert={status === "noReps" || status === "dialMismatch"}
       icon={BluetoothConnected}
       title={t(`sets:source.${source}`)}
       titleTestID="sensor-badge"
@@ -118,6 +119,7 @@ export function SensorStatus(): ReactNode {
     case "writeFailed":
       return (
         <SensorBar
+          isAlert
           tone="danger"
           icon={CircleAlert}
           title={t("writeFailed.title")}
@@ -128,6 +130,7 @@ export function SensorStatus(): ReactNode {
     case "repsDuringRest":
       return (
         <SensorBar
+          isAlert
           tone="onInk"
           icon={Play}
           title={t("repsDuringRest.title")}

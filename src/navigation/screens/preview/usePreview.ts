@@ -4,7 +4,6 @@ import { useToday } from "../../../hooks/useToday";
 import { useAppDispatch, useAppSelector } from "../../../store/hooks";
 import { useJournalSpanQuery } from "../../../store/progress/reads";
 import {
-  selectEnrollment,
   selectExerciseOf,
   selectOwnTemplates,
 } from "../../../store/setup/selectors";
@@ -32,7 +31,6 @@ interface PreviewState {
 
 export function usePreview(source: WorkoutSource): PreviewState {
   const dispatch = useAppDispatch();
-  const enrollmentId = useAppSelector(selectEnrollment)?.id;
   const ownTemplate = useAppSelector(selectOwnTemplates).find(
     ({ id }) => source.kind === "template" && id === source.templateId,
   );
@@ -46,9 +44,11 @@ export function usePreview(source: WorkoutSource): PreviewState {
   // The recovery screen says what to do about a database that cannot be read.
   if (failure) throw failure;
 
+  // Reloading drops the swaps, and saving any template gives `ownTemplate` a new identity.
+  const ownTemplateJson = JSON.stringify(ownTemplate);
   useEffect(() => {
     dispatch(loadOutline(source)).then(setOutline).catch(setFailure);
-  }, [dispatch, source, ownTemplate, enrollmentId]);
+  }, [dispatch, source, ownTemplateJson]);
 
   // Start uses these suggestions, so they follow the date, the history and the exercises.
   useEffect(() => {

@@ -33,6 +33,7 @@ export function Progress({ header, trained }: ProgressProps): ReactElement {
   return (
     <ScrollView
       stickyHeaderIndices={[1]}
+      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >
       {header}

@@ -46,7 +46,7 @@ export function AgainstLastTime({
   sets,
   earlier,
 }: AgainstLastTimeProps): ReactElement {
-  const { t } = useTranslation("summary");
+  const { t } = useTranslation(["summary", "sets"]);
   const format = useFormat();
   const exerciseOf = useAppSelector(selectExerciseOf);
   return (
@@ -55,6 +55,7 @@ export function AgainstLastTime({
         {[...groupBy(sets, (set) => set.exerciseId)].map(
           ([exerciseId, now], index) => {
             const last = earlier[exerciseId]?.[0]?.sets;
+            const { name, perSide } = exerciseOf(exerciseId);
             return (
               <View key={exerciseId}>
                 {index > 0 && <Divider inset={space.md} />}
@@ -69,8 +70,13 @@ export function AgainstLastTime({
                       variant="label"
                       maxFontSizeMultiplier={LIMITED_FONT_SCALE}
                     >
-                      {exerciseOf(exerciseId).name}
+                      {name}
                     </Text>
+                    {perSide && (
+                      <Text variant="caption" tone="muted">
+                        {t("sets:repsPerSide")}
+                      </Text>
+                    )}
                     <View style={styles.line}>
                       <Text variant="bodySmall" style={styles.sets}>
                         {formatSets(now, format)}
