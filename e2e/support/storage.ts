@@ -14,6 +14,30 @@ export async function failNextWrite(page: Page) {
   });
 }
 
+/** Makes every statement that is compiled from now on fail, as it would on a damaged file. */
+export async function failNewStatements(page: Page) {
+  await page.evaluate(() => {
+    const postMessage = Worker.prototype.postMessage;
+    Worker.prototype.postMessage = function (message) {
+      if (message.type === "prepare")
+        message.data.source = "SELECT * FROM missing_table";
+      postMessage.call(this, message);
+    };
+  });
+}
+
+/** Makes the database fail to open at every later launch. */
+export async function failDatabaseOpen(page: Page) {
+  await page.addInitScript(() => {
+    const postMessage = Worker.prototype.postMessage;
+    Worker.prototype.postMessage = function (message) {
+      if (message.data?.source?.includes("PRAGMA journal_mode"))
+        message.data.source = "SELECT * FROM missing_table";
+      postMessage.call(this, message);
+    };
+  });
+}
+
 /** Sets the database's user_version at the next launch, before the app reads it. */
 export async function setDatabaseVersion(page: Page, version: number) {
   await page.evaluate(

@@ -60,6 +60,8 @@ test("finishing the challenge", async ({
     await page.getByTestId("preview-row").first().waitFor();
     await clickButton("start");
     await ([1, 4, 18].includes(day) ? logEverySet() : logOneSet());
+    if (day === 2)
+      await inspectScreen("summary-keep-day-open", "summary:keepDayOpen");
     await clickButton("save");
     await page.getByTestId("summary").waitFor({ state: "hidden" });
   }

@@ -2,7 +2,12 @@ import type { Locator } from "@playwright/test";
 import type { Language } from "../../src/catalog/types";
 import { i18n } from "../../src/i18n";
 import { test as baseTest } from "../support";
-import { expectAccessible, expectLargeTargets } from "../support/accessibility";
+import {
+  expectAccessible,
+  expectLargeTargets,
+  expectOpaqueTargets,
+} from "../support/accessibility";
+import { expectSameLayoutInYoga } from "../support/yogaLayout";
 import { saveScreenshots } from "./screenshots";
 
 export interface TourOptions {
@@ -19,6 +24,10 @@ interface TourFixtures {
   openTab: (
     name: "Home" | "Exercises" | "Journal" | "Settings",
   ) => Promise<void>;
+  /** Goes from Home to the Player of the first listed workout. */
+  startFirstWorkout: () => Promise<void>;
+  /** Logs the Player's current set, ends the workout and saves it. */
+  saveAfterOneSet: () => Promise<void>;
   /** Waits for `content`, a locator or a translation key, then audits or saves the screen. */
   inspectScreen: (
     name: string,
@@ -48,6 +57,24 @@ export const test = baseTest.extend<TourOptions & TourFixtures>({
       page.getByRole("tab", { name: translate(`shell:tabs.${name}`) }).click(),
     ),
 
+  startFirstWorkout: ({ page, clickButton }, provide) =>
+    provide(async () => {
+      await clickButton("workouts:title");
+      await page.getByTestId("workout-card").first().click();
+      await page.getByTestId("preview-row").first().waitFor();
+      await clickButton("start");
+    }),
+
+  saveAfterOneSet: ({ page, clickButton }, provide) =>
+    provide(async () => {
+      await clickButton("player:completeSet");
+      await page.getByTestId("skip-rest").waitFor();
+      await clickButton("player:end");
+      await page.getByTestId("confirm").click();
+      await page.getByTestId("summary").waitFor();
+      await clickButton("save");
+    }),
+
   inspectScreen: ({ page, translate, screenshotDirectory }, provide) =>
     provide((name, content, options) =>
       test.step(name, async () => {
@@ -66,6 +93,8 @@ export const test = baseTest.extend<TourOptions & TourFixtures>({
           return;
         }
         await expectLargeTargets(page);
+        await expectOpaqueTargets(page);
+        await expectSameLayoutInYoga(page);
         for (const colorScheme of ["dark", "light"] as const) {
           await page.emulateMedia({ colorScheme });
           await expectAccessible(page);

@@ -1,4 +1,5 @@
 import { openApp } from "../support";
+import { pickExercise } from "../support/library";
 import { getTextbox } from "../support/locators";
 import { test } from "./fixture";
 
@@ -25,4 +26,35 @@ test("an exercise created in the picker", async ({
   await inspectScreen("new-exercise", page.getByTestId("new-exercise"));
   await clickButton("save");
   await inspectScreen("new-exercise-error", "library:editor.groupMissing");
+});
+
+test("an archived exercise", async ({
+  page,
+  language,
+  translate,
+  clickButton,
+  openTab,
+  saveAfterOneSet,
+  inspectScreen,
+}) => {
+  const searchField = getTextbox(page, translate("exercise:search"));
+  await openApp(page, { lang: language });
+  await clickButton("workouts:title");
+  await clickButton("workouts:startEmpty");
+  await clickButton("player:addExercise");
+  await searchField.fill("Farmer Walk");
+  await clickButton("library:createOwn");
+  await page.getByTestId("new-exercise").getByRole("radio").last().click();
+  await clickButton("save");
+  await saveAfterOneSet();
+
+  await openTab("Exercises");
+  await searchField.fill("Farmer Walk");
+  await pickExercise(page, "Farmer Walk");
+  await clickButton("library:remove.action");
+  await inspectScreen("exercise-archive", "library:remove.archiveMessage");
+  await page.getByTestId("confirm").click();
+  await clickButton("library:archived.title");
+  await pickExercise(page, "Farmer Walk");
+  await inspectScreen("exercise-archived", "library:archived.notice");
 });

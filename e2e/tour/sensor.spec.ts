@@ -61,6 +61,7 @@ test("pairing", async ({
   language,
   openTab,
   clickButton,
+  startFirstWorkout,
   inspectScreen,
 }) => {
   await openApp(page, { lang: language, model: "connected", units: "kg" });
@@ -79,9 +80,7 @@ test("pairing", async ({
 
   await clickButton("back");
   await openTab("Home");
-  await clickButton("workouts:title");
-  await page.getByTestId("workout-card").first().click();
-  await clickButton("start");
+  await startFirstWorkout();
   await inspectScreen(
     "player-sensor-not-connected",
     "sensorStatus:notConnected",

@@ -41,6 +41,8 @@ test("restore", async ({ page, clickButton, chooseFile, inspectScreen }) => {
   await clickButton("yourData:backUp");
   await clickButton("yourData:restore.title");
   await inspectScreen("restore", "yourData:restore.intro");
+  await chooseFile("package.json");
+  await inspectScreen("restore-error", "yourData:fileRefused");
   const backup = await download;
   const backupPath = test.info().outputPath(backup.suggestedFilename());
   await backup.saveAs(backupPath);
