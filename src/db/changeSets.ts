@@ -1,12 +1,17 @@
 import { caloriesPerRep } from "../catalog/exercises";
-import { holdsRecordAmong } from "../training/records";
 import { workoutTotals } from "../training/totals";
-import type { Instant, LoggedSet, NewSet, Workout } from "../training/types";
+import type {
+  Instant,
+  LoggedSet,
+  NewRecord,
+  NewSet,
+  Workout,
+} from "../training/types";
 import { weightKey } from "../training/weights";
 import { groupBy } from "../utils/collections";
 import { refreshChallengeResult } from "./enrollments";
 import { queueHealthWork } from "./healthQueue";
-import { refreshRecords } from "./records";
+import { refreshRecords, storeLatestSetRecords } from "./records";
 import { readSets } from "./sets";
 import { inChunks, updateRows, upsertRows, type Sql } from "./sql";
 import { storeExerciseTotals, type WorkoutWithSets } from "./storedTotals";
@@ -143,17 +148,6 @@ async function applyChanges(
   });
 }
 
-/** A new set that is not among the best of its own workout cannot change a record. */
-function listSetsAffectingRecords({
-  sets,
-  written,
-  outdated,
-}: Outcome): LoggedSet[] {
-  const isNewWorkout = written.length === sets.length;
-  if (isNewWorkout || outdated.length > 0) return [...written, ...outdated];
-  return written.filter((set) => holdsRecordAmong(set, sets));
-}
-
 async function store(
   sql: Sql,
   outcomes: readonly Outcome[],
@@ -189,8 +183,8 @@ async function store(
 }
 
 /**
- * The one way to change sets. Set numbers, stored totals, records and the
- * health queue follow in the caller's transaction.
+ * Changes sets. Set numbers, stored totals, records and the health queue follow
+ * in the caller's transaction.
  */
 export async function changeSets(
   sql: Sql,
@@ -202,8 +196,10 @@ export async function changeSets(
   for (const chunk of inChunks(changes, WORKOUTS_AT_ONCE)) {
     const outcomes = await applyChanges(sql, chunk, why);
     await store(sql, outcomes, why);
-    for (const set of outcomes.flatMap(listSetsAffectingRecords))
-      touchedExercises.add(set.exerciseId);
+    for (const { written, outdated } of outcomes) {
+      for (const set of [...written, ...outdated])
+        touchedExercises.add(set.exerciseId);
+    }
     onStored?.(outcomes);
   }
   await refreshRecords(sql, touchedExercises);
@@ -222,4 +218,22 @@ export async function changeWorkoutSets(
   );
   const { workout, sets } = stored[0] as WorkoutWithSets;
   return { workout, sets };
+}
+
+/** Like `changeWorkoutSets` for the next set of `live`, with one query for both the stored and the new records. */
+export async function appendLiveSet(
+  sql: Sql,
+  live: WorkoutWithSets,
+  set: NewSet,
+  now: Instant,
+): Promise<WorkoutWithSets & { records: NewRecord[] }> {
+  const cause: Cause = { cause: "user", now };
+  const outcome = apply(
+    live,
+    { workoutId: live.workout.id, put: [set] },
+    cause,
+  );
+  await store(sql, [outcome], cause);
+  const records = await storeLatestSetRecords(sql, outcome);
+  return { workout: outcome.workout, sets: outcome.sets, records };
 }

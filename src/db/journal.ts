@@ -1,7 +1,7 @@
 import { addDays } from "../training/dates";
 import type { DaySpan } from "../training/trends";
-import type { LocalDay, LoggedSet, Workout } from "../training/types";
-import { IN_LIST, type Sql } from "./sql";
+import type { LocalDay, Workout } from "../training/types";
+import type { Sql } from "./sql";
 
 export const PAGE_SIZE = 20;
 
@@ -18,8 +18,10 @@ export async function readJournalPage(
   { from, to }: Partial<DaySpan>,
   after: JournalCursor | null,
 ): Promise<JournalEntry[]> {
-  const workouts = await sql.all<Workout>(
-    `SELECT * FROM workouts
+  const rows = await sql.all<Workout & { exerciseIdsJson: string }>(
+    `SELECT *, (SELECT json_group_array(exerciseId ORDER BY sequence) FROM sets
+                WHERE workoutId = workouts.id AND setNo = 1) AS exerciseIdsJson
+     FROM workouts
      WHERE state = 'completed' AND localDay BETWEEN ?1 AND ?2
        AND (localDay < ?2 OR (startedAt, id) < (?3, ?4))
      ORDER BY localDay DESC, startedAt DESC, id DESC LIMIT ?5`,
@@ -31,16 +33,9 @@ export async function readJournalPage(
       PAGE_SIZE,
     ],
   );
-  const firstSets = await sql.all<Pick<LoggedSet, "workoutId" | "exerciseId">>(
-    `SELECT workoutId, exerciseId FROM sets
-     WHERE workoutId ${IN_LIST} AND setNo = 1 ORDER BY sequence`,
-    [JSON.stringify(workouts.map(({ id }) => id))],
-  );
-  return workouts.map((workout) => ({
+  return rows.map(({ exerciseIdsJson, ...workout }) => ({
     ...workout,
-    exerciseIds: firstSets
-      .filter(({ workoutId }) => workoutId === workout.id)
-      .map(({ exerciseId }) => exerciseId),
+    exerciseIds: JSON.parse(exerciseIdsJson),
   }));
 }
 

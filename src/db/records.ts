@@ -1,4 +1,4 @@
-import { newRecordsOf, recordsOf } from "../training/records";
+import { holdsRecordAmong, newRecordsOf, recordsOf } from "../training/records";
 import type {
   LoggedSet,
   NewRecord,
@@ -6,6 +6,7 @@ import type {
   Workout,
 } from "../training/types";
 import { IN_LIST, insertRows, type Sql } from "./sql";
+import type { WorkoutWithSets } from "./storedTotals";
 
 const COLUMNS = [
   "exerciseId",
@@ -77,16 +78,47 @@ function readContenders(
   ]);
 }
 
+async function replaceRecords(
+  sql: Sql,
+  exerciseIds: Iterable<string>,
+  contenders: readonly LoggedSet[],
+): Promise<void> {
+  await sql.run(`DELETE FROM records WHERE exerciseId ${IN_LIST}`, [
+    JSON.stringify([...exerciseIds]),
+  ]);
+  await insertRows(sql, "records", COLUMNS, recordsOf(contenders));
+}
+
 export async function refreshRecords(
   sql: Sql,
   exerciseIds: ReadonlySet<string>,
 ): Promise<void> {
   if (exerciseIds.size === 0) return;
-  const records = recordsOf(await readContenders(sql, exerciseIds));
-  await sql.run(`DELETE FROM records WHERE exerciseId ${IN_LIST}`, [
-    JSON.stringify([...exerciseIds]),
-  ]);
-  await insertRows(sql, "records", COLUMNS, records);
+  await replaceRecords(
+    sql,
+    exerciseIds,
+    await readContenders(sql, exerciseIds),
+  );
+}
+
+/** Stores the records that the latest set of the workout in progress holds, and returns those that it broke. */
+export async function storeLatestSetRecords(
+  sql: Sql,
+  { workout, sets }: WorkoutWithSets,
+): Promise<NewRecord[]> {
+  const latestSet = sets.at(-1);
+  // Most sets equal an earlier one of their workout, and need no query.
+  if (!latestSet || !holdsRecordAmong(latestSet, sets)) return [];
+
+  const { exerciseId } = latestSet;
+  const workoutSets = sets.filter((set) => set.exerciseId === exerciseId);
+  const earlierSets = await readContenders(sql, [exerciseId], workout);
+  const contenders = [...earlierSets, ...workoutSets];
+  if (holdsRecordAmong(latestSet, contenders))
+    await replaceRecords(sql, [exerciseId], contenders);
+  return newRecordsOf(workoutSets, earlierSets).filter(
+    (record) => record.setId === latestSet.id,
+  );
 }
 
 /** The records that these sets of a workout broke when they were lifted. */

@@ -27,7 +27,7 @@ import {
   workoutLoaded,
   workoutStarted,
 } from "./slice";
-import { step, type Step } from "./step";
+import { prepareStep, step, type Step } from "./step";
 import type { Suggested } from "./trainer";
 
 export function loadLiveWorkout(): AppThunk {
@@ -154,6 +154,10 @@ export function saveWorkout({
   keepDayOpen = false,
 }: { keepDayOpen?: boolean } = {}): AppThunk {
   return step((context) => finishWorkout(context, keepDayOpen));
+}
+
+export function prepareSave(): AppThunk {
+  return prepareStep((context) => finishWorkout(context, false));
 }
 
 export function discardWorkout(): AppThunk {

@@ -1,6 +1,11 @@
 import { launchTestApp } from "../../../dev/testing";
 import { trainerItem } from "../../training/templates";
-import { prepareStart, startWorkout } from "./lifeThunks";
+import {
+  prepareSave,
+  prepareStart,
+  saveWorkout,
+  startWorkout,
+} from "./lifeThunks";
 import { loadSuggestions } from "./outline";
 import { prepareSetWrite } from "./setThunks";
 
@@ -34,6 +39,12 @@ describe.each([
     setUp: () => app.startWorkout(ITEMS),
     prepare: () => app.dispatch(prepareSetWrite(app.getSetToDo().slot)),
     write: () => app.logSet(),
+  },
+  {
+    name: "prepareSave",
+    setUp: () => app.startWorkout(ITEMS).then(() => app.logSet()),
+    prepare: () => app.dispatch(prepareSave()),
+    write: () => app.dispatch(saveWorkout()),
   },
 ])("$name", ({ setUp, prepare, write }) => {
   beforeEach(setUp);

@@ -1,6 +1,7 @@
 import type { UnknownAction } from "@reduxjs/toolkit";
 import { changeWorkoutSets } from "../../db/changeSets";
 import { updatePlan } from "../../db/plans";
+import { storeLatestSetRecords } from "../../db/records";
 import { withCorrection } from "../../training/corrections";
 import { afterSet, withExtraSetDropped } from "../../training/plan";
 import { withoutRest, withRestStarted } from "../../training/rest";
@@ -22,7 +23,7 @@ import {
   valueEntered,
 } from "./slice";
 import { commit, prepareStep, step, type Step } from "./step";
-import { readLatestSetRecords, writeSet } from "./writeSet";
+import { writeSet } from "./writeSet";
 
 /** Takes a change in the Player's fields. On a sensed set it is a correction. */
 export function enterValues(values: Partial<Lift>): AppThunk {
@@ -106,7 +107,7 @@ export function correctLiveSet(setId: string, lift: Lift): AppThunk {
         : live.plan;
     await updatePlan(sql, live, plan);
 
-    const records = await readLatestSetRecords(sql, stored);
+    const records = await storeLatestSetRecords(sql, stored);
     return [setCorrected({ live: { ...stored, plan }, records })];
   });
 }

@@ -1,27 +1,11 @@
-import { changeWorkoutSets } from "../../db/changeSets";
+import { appendLiveSet } from "../../db/changeSets";
 import { updatePlan } from "../../db/plans";
-import { readNewRecords } from "../../db/records";
-import type { Sql } from "../../db/sql";
-import type { WorkoutWithSets } from "../../db/storedTotals";
 import { afterSet, withSetAdded, type CurrentSet } from "../../training/plan";
-import { holdsRecordAmong } from "../../training/records";
 import { withoutRest, withRestStarted } from "../../training/rest";
-import type { NewRecord, SetValues } from "../../training/types";
+import type { SetValues } from "../../training/types";
 import { nextSequence } from "../../training/workoutLife";
 import type { SetLogged } from "./slice";
 import type { Step } from "./step";
-
-export async function readLatestSetRecords(
-  sql: Sql,
-  { workout, sets }: WorkoutWithSets,
-): Promise<NewRecord[]> {
-  const latest = sets.at(-1);
-  // Most sets equal an earlier one of their workout, and need no query.
-  if (!latest || !holdsRecordAmong(latest, sets)) return [];
-  const ofExercise = sets.filter((set) => set.exerciseId === latest.exerciseId);
-  const records = await readNewRecords(sql, workout, ofExercise);
-  return records.filter((record) => record.setId === latest.id);
-}
 
 /**
  * Logs the current set. With `then` as "continue", the same exercise's next set
@@ -47,11 +31,7 @@ export async function writeSet(
     // A clock set back must not put a set before the ones that it followed.
     completedAt: Math.max(now, live.sets.at(-1)?.completedAt ?? startedAt),
   } as const;
-  const stored = await changeWorkoutSets(
-    sql,
-    { workoutId, put: [newSet], stored: live },
-    now,
-  );
+  const { records, ...stored } = await appendLiveSet(sql, live, newSet, now);
 
   const needsExtraSet = then === "continue" && current.number === current.count;
   const moved = afterSet(
@@ -68,6 +48,5 @@ export async function writeSet(
 
   const set = stored.sets.at(-1);
   if (!set) throw new Error("The set was not stored.");
-  const records = await readLatestSetRecords(sql, stored);
   return { live: { ...stored, plan }, set, records };
 }

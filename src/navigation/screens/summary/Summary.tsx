@@ -12,6 +12,7 @@ import {
   Text,
   useConfirm,
 } from "../../../components";
+import { usePreparedWrite } from "../../../hooks/usePreparedWrite";
 import { useWorkoutName } from "../../../hooks/useWorkoutName";
 import { useWrite } from "../../../hooks/useWrite";
 import { useAppSelector } from "../../../store/hooks";
@@ -20,6 +21,7 @@ import { selectEnrollment } from "../../../store/setup/selectors";
 import {
   discardWorkout,
   noteLiveWorkout,
+  prepareSave,
   saveWorkout,
 } from "../../../store/workout/lifeThunks";
 import { useLatestOutingsQuery } from "../../../store/workout/reads";
@@ -64,6 +66,7 @@ function LiveSummary({ workout, plan, sets }: LiveWorkout): ReactElement {
   const [keepDayOpen, setKeepDayOpen] = useState(false);
   const [showsCard, setShowsCard] = useState(false);
   usePauseRepCounting();
+  usePreparedWrite(prepareSave());
 
   const toShare = report?.toShare ?? [];
   const endedEarly = plan.currentItemId !== null;
