@@ -56,7 +56,12 @@ export const CalendarDay = memo(function CalendarDay({
 
 const styles = StyleSheet.create({
   // Yoga adds `minWidth` to a flex share, which would make a day wider than a blank cell.
-  cell: { flex: 1, minWidth: 0, alignItems: "center", justifyContent: "center" },
+  cell: {
+    flex: 1,
+    minWidth: 0,
+    alignItems: "center",
+    justifyContent: "center",
+  },
   circle: {
     position: "absolute",
     width: 34,
