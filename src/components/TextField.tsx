@@ -1,13 +1,10 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
-import { Platform, StyleSheet, View, type TextInput } from "react-native";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import { space, stroke, useTheme } from "../theme";
 import { Field, type FieldProps } from "./Field";
 import { Input, type InputProps } from "./Input";
 
-/** Android shows no keyboard for an input that is focused before its modal's window. */
-const ANDROID_FOCUS_DELAY_MS = 200;
-
-export interface TextFieldProps extends Omit<InputProps, "ref">, FieldProps {
+export interface TextFieldProps extends InputProps, FieldProps {
   /** Stands beside the box, as a unit or a button does. */
   trailing?: ReactNode;
 }
@@ -17,29 +14,15 @@ export function TextField({
   hint,
   error,
   trailing,
-  autoFocus,
   style,
   ...rest
 }: TextFieldProps): ReactElement {
-  const inputRef = useRef<TextInput>(null);
-  const isFocusDelayed = autoFocus && Platform.OS === "android";
-  useEffect(() => {
-    if (!isFocusDelayed) return;
-    const timer = setTimeout(
-      () => inputRef.current?.focus(),
-      ANDROID_FOCUS_DELAY_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [isFocusDelayed]);
-
   const { colors } = useTheme();
   return (
     <Field label={label} hint={hint} error={error}>
       <View style={styles.line}>
         <Input
-          ref={inputRef}
           aria-label={label}
-          autoFocus={autoFocus && !isFocusDelayed}
           style={[
             styles.input,
             !rest.multiline && styles.single,

@@ -30,7 +30,7 @@ export function withRestStarted(plan: Plan, now: Instant): Plan {
   return { ...plan, restDeadline: now + plan.restSec * SECOND };
 }
 
-/** If `plan` adds a set after what was the last of `live`, that set's rest runs from its completion. */
+/** If `live` had no set left and `plan` has one, the rest runs from the last set's `completedAt`. */
 export function withRestResumed(
   live: LiveWorkout,
   plan: Plan,

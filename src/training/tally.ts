@@ -49,7 +49,10 @@ export function isUntouched({ counted, repOffset }: Tally): boolean {
 }
 
 /** Whether `tally` has the entered values of `lift`, and no sensed rep. */
-export function holdsOnlyLift(tally: Tally, lift: Partial<Lift>): boolean {
+export function matchesEnteredValues(
+  tally: Tally,
+  lift: Partial<Lift>,
+): boolean {
   return (
     tally.counted === 0 &&
     tally.repOffset === lift.reps &&

@@ -57,12 +57,22 @@ function getRepActions(state: RootState, event: RepEvent): UnknownAction[] {
   ];
 }
 
+/** Whether a reading of `dialKg` ends the active set. */
+function selectEndsSet(state: RootState, dialKg: number): boolean {
+  const set = selectSetToDo(state);
+  const tally = selectTally(state);
+  if (!set || !tally) return false;
+  // Reps entered before the dumbbell connected may be a target, not a result.
+  if (tally.counted === 0 && state.workout.entered.reps !== undefined)
+    return false;
+  return endsSet(tally, dialKg, set.exercise);
+}
+
 function getWeightActions(
   state: RootState,
   { weightKg, ts }: WeightEvent,
 ): UnknownAction[] {
   const { dialKg, turnedAt } = state.sensor.readings;
-  const set = selectSetToDo(state);
   const tally = selectTally(state);
   const hasChanged = dialKg !== null && !isSameWeight(dialKg, weightKg);
   const applied = arrivalApplied({
@@ -71,7 +81,7 @@ function getWeightActions(
     turnedAt: hasChanged ? ts : turnedAt,
   });
   // During a pause the set is not split, and its reps keep their weight.
-  if (set && tally && endsSet(tally, weightKg, set.exercise)) return [applied];
+  if (selectEndsSet(state, weightKg)) return [applied];
   return [tallyChanged(tally && withDial(tally, weightKg)), applied];
 }
 
@@ -81,13 +91,13 @@ function selectIsDialSetForExercise(state: RootState): boolean {
   const tally = selectTally(state);
   if (!live || !tally) return false;
   const previousSet = live.sets.at(-1);
-  const exerciseStartedAt = previousSet?.completedAt ?? live.workout.startedAt;
   return (
+    !previousSet ||
     !isUntouched(tally) ||
     tally.correctedKg !== null ||
     selectRestReps(state) > 0 ||
-    previousSet?.planItemId === live.plan.currentItemId ||
-    state.sensor.readings.turnedAt >= exerciseStartedAt
+    previousSet.planItemId === live.plan.currentItemId ||
+    state.sensor.readings.turnedAt >= previousSet.completedAt
   );
 }
 
@@ -105,7 +115,7 @@ function splitSetAt(dialKg: number): AppThunk {
     if (getState().sensor.isCountingPaused) return;
     const set = selectSetToDo(getState());
     const tally = selectTally(getState());
-    if (!set || !tally || !endsSet(tally, dialKg, set.exercise)) return;
+    if (!set || !tally || !selectEndsSet(getState(), dialKg)) return;
     const values = sensedValues(tally, set.exercise);
     await dispatch(
       commit(async (step) => {

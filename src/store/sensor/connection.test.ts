@@ -92,6 +92,17 @@ describe("a lost connection", () => {
     expect(app.select(selectTargetWeightKg)).toBe(12.5);
   });
 
+  test("after a failed write logs one set for one tap", async () => {
+    const app = await startPairedWorkout();
+    await app.performReps(6);
+    app.injectFault({ kind: "error", at: "INSERT INTO sets" });
+    await app.setDial(15);
+    app.injectFault({ kind: "error", at: "INSERT INTO sets" });
+    await app.dropConnection();
+    await app.completeSet();
+    expect(await app.readStoredSets()).toMatchObject([{ reps: 6 }]);
+  });
+
   test("lets the user finish the set manually", async () => {
     const app = await startPairedWorkout();
     await app.performReps(5);
@@ -115,6 +126,14 @@ describe("a dumbbell that is unreachable at the start of a workout", () => {
   test("is not reported as a lost connection", async () => {
     const app = await startDisconnectedWorkout();
     expect(app.getSensorStatus()).toBe("notConnected");
+  });
+
+  test("logs no set from reps that were entered before it connected", async () => {
+    const app = await startDisconnectedWorkout();
+    await app.dispatch(enterValues({ reps: 12 }));
+    await app.restoreConnection();
+    await app.setDial(15);
+    expect(await app.readStoredSets()).toEqual([]);
   });
 
   test("is reported as lost once it has connected and dropped", async () => {

@@ -72,7 +72,9 @@ export function storeTally(listen: Listen): void {
       try {
         await db.write((sql) => {
           isWriteQueued = false;
-          return writeTally(sql, getState().workout.tally);
+          const { tally, undoneKg } = getState().workout;
+          // After a relaunch, an undone set's values would count as entered reps.
+          return writeTally(sql, undoneKg === null ? tally : null);
         });
       } catch {
         // If BEGIN fails, the callback above does not run.

@@ -1,5 +1,5 @@
 import { startPairedWorkout } from "../../../dev/testing/sensorApp";
-import { undoLiveSet } from "../workout/setThunks";
+import { enterValues, undoLiveSet } from "../workout/setThunks";
 
 let app;
 beforeEach(async () => {
@@ -52,4 +52,21 @@ test("reconnecting at another weight after an undo starts the count at 0", async
   await app.setDial(15);
   await app.restoreConnection();
   expect(app.getEntry()).toEqual({ reps: 0, weightKg: 15, source: "sensor" });
+});
+
+test("an undone set keeps an entered weight that differs from the dial", async () => {
+  await app.dispatch(enterValues({ weightKg: 12.5 }));
+  await app.completeSet();
+  await undoLastSet();
+  expect(app.getEntry()).toMatchObject({ reps: 8, weightKg: 12.5 });
+});
+
+test("an undone set is not logged again after a relaunch", async () => {
+  await app.completeSet();
+  await undoLastSet();
+  await app.dropConnection();
+  await app.relaunch();
+  await app.setDial(15);
+  await app.restoreConnection();
+  expect(await app.readStoredSets()).toEqual([]);
 });

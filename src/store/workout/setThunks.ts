@@ -6,11 +6,11 @@ import { withCorrection } from "../../training/corrections";
 import { afterSet, withExtraSetDropped } from "../../training/plan";
 import { withoutRest, withRestStarted } from "../../training/rest";
 import { isUntouched, withEntered } from "../../training/tally";
-import type { Lift } from "../../training/types";
+import type { Lift, LoggedSet } from "../../training/types";
 import { applyBacklog } from "../sensor/backlog";
 import { selectLiveDialKg } from "../sensor/selectors";
 import { selectFreeWeightIds } from "../setup/freeWeights";
-import type { AppThunk } from "../types";
+import type { AppThunk, RootState } from "../types";
 import { storePlan } from "./planThunks";
 import { selectEntry, selectSetToDo, selectTally } from "./selectors";
 import {
@@ -50,7 +50,8 @@ async function writeCompletion(
   const isCurrentSlot = slot === set?.slot || slot === tally?.splitFrom;
   if (!set || !entry || !isCurrentSlot) return [];
 
-  if (!tally || !isUntouched(tally) || entry.reps > 0)
+  const hasPrefilledReps = entry.reps > 0 && slot === set.slot;
+  if (!tally || !isUntouched(tally) || hasPrefilledReps)
     return [setLogged(await writeSet(context, set, entry, "rest"))];
   if (tally.splitFrom === null)
     return live.plan.restDeadline === null ? [emptySetRejected()] : [];
@@ -112,7 +113,17 @@ export function correctLiveSet(setId: string, lift: Lift): AppThunk {
   });
 }
 
-/** Takes a set back, and returns to it with its values in the fields. */
+/** Returns the dial's weight during `set`, or null if the set did not use the dial. */
+function selectDialKgOfSet(state: RootState, set: LoggedSet): number | null {
+  if (set.weightKg === 0 || selectFreeWeightIds(state).has(set.exerciseId))
+    return null;
+  // An entered weight can differ from the dial's.
+  return set.source === "sensor"
+    ? set.weightKg
+    : (selectLiveDialKg(state) ?? set.weightKg);
+}
+
+/** Deletes a set and returns to it. The fields get its values, unless the dial is at another weight. */
 export function undoLiveSet(setId: string): AppThunk {
   return step(async ({ sql, live, state, now }) => {
     const set = live.sets.find(({ id }) => id === setId);
@@ -125,9 +136,8 @@ export function undoLiveSet(setId: string): AppThunk {
     const plan = withoutRest({ ...live.plan, currentItemId: set.planItemId });
     await updatePlan(sql, live, plan);
 
-    const usesDial =
-      set.weightKg > 0 && !selectFreeWeightIds(state).has(set.exerciseId);
-    const undone = setUndone({ live: { ...stored, plan }, set, usesDial });
+    const undoneKg = selectDialKgOfSet(state, set);
+    const undone = setUndone({ live: { ...stored, plan }, set, undoneKg });
     const dialKg = selectLiveDialKg(state);
     return dialKg === null ? [undone] : [undone, dialRead(dialKg)];
   });

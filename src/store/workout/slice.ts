@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { currentSet } from "../../training/plan";
-import { holdsOnlyLift, type Tally } from "../../training/tally";
+import { matchesEnteredValues, type Tally } from "../../training/tally";
 import type {
   Lift,
   LiveWorkout,
@@ -31,10 +31,7 @@ export interface SetLogged {
   records: NewRecord[];
 }
 
-interface SetUndone extends Omit<SetLogged, "records"> {
-  /** False for a bodyweight or free-weight set. */
-  usesDial: boolean;
-}
+type SetUndone = Omit<SetLogged, "records"> & Pick<WorkoutState, "undoneKg">;
 
 export interface WorkoutClosed {
   workoutId: string;
@@ -95,7 +92,7 @@ export const workoutSlice = createSlice({
       ...BLANK_SET,
       live: payload.live,
       entered: { reps: payload.set.reps, weightKg: payload.set.weightKg },
-      undoneKg: payload.usesDial ? payload.set.weightKg : null,
+      undoneKg: payload.undoneKg,
       freshRecords: [],
     }),
     /** An undone set can be continued only at its own weight. At another, the count starts at 0. */
@@ -113,7 +110,7 @@ export const workoutSlice = createSlice({
       // Lifts at another weight are not the coming set's.
       if (state.tally && state.tally.dialKg !== payload?.dialKg)
         state.restReps = 0;
-      if (payload && !holdsOnlyLift(payload, state.entered))
+      if (payload && !matchesEnteredValues(payload, state.entered))
         state.undoneKg = null;
       state.tally = payload;
     },

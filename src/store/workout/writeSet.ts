@@ -18,7 +18,7 @@ export async function writeSet(
   then: "rest" | "continue",
 ): Promise<SetLogged> {
   const { item } = current;
-  const { id: workoutId, startedAt } = live.workout;
+  const { startedAt } = live.workout;
 
   const newSet = {
     ...values,

@@ -32,9 +32,12 @@ function createWeightEventCommand(
   const tally = app.select(selectTally);
   const entry = app.select(selectEntry);
   if (!tally || !entry) return { thunk };
-  const holdsUndoneSet = app.select(({ workout }) => workout.undoneKg !== null);
+  // These are an undone set's reps, or reps entered before the dumbbell connected.
+  const hasOnlyPrefilledReps =
+    tally.counted === 0 &&
+    app.select(({ workout }) => workout.entered.reps !== undefined);
   const endsSet =
-    !holdsUndoneSet &&
+    !hasOnlyPrefilledReps &&
     entry.reps > 0 &&
     entry.weightKg > 0 &&
     getWeightKey(weightKg) !== getWeightKey(entry.weightKg) &&
