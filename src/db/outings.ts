@@ -11,33 +11,48 @@ type Row = Lift &
     planItemId: number | null;
   } & (Targets | Record<keyof Targets, null>);
 
-/** If the plan listed the exercise more than once, only the item with the heaviest set counts. */
-function toOuting(workoutRows: [Row, ...Row[]]): Outing {
-  const heaviest = workoutRows.reduce((best, row) =>
-    row.weightKg > best.weightKg ? row : best,
-  );
-  const rows = workoutRows.filter(
-    (row) => row.planItemId === heaviest.planItemId,
-  );
+type WorkoutRows = [Row, ...Row[]];
+
+function toOuting(rows: WorkoutRows): Outing {
+  const [first] = rows;
   return {
-    startedAt: heaviest.startedAt,
-    localDay: heaviest.localDay,
+    startedAt: first.startedAt,
+    localDay: first.localDay,
     targets:
-      heaviest.targetSets === null
+      first.targetSets === null
         ? null
         : {
-            targetSets: heaviest.targetSets,
-            baseReps: heaviest.baseReps,
-            targetReps: heaviest.targetReps,
+            targetSets: first.targetSets,
+            baseReps: first.baseReps,
+            targetReps: first.targetReps,
           },
     sets: rows.map(({ reps, weightKg }) => ({ reps, weightKg })),
   };
 }
 
-/** Each exercise's latest outings in completed workouts, newest heaviest. Outings with 0 reps are omitted. */
+function getMaxLiftedKg(rows: readonly Row[]): number {
+  return Math.max(
+    ...rows.filter((row) => row.reps > 0).map((row) => row.weightKg),
+  );
+}
+
+function selectHeaviestItemRows(rows: WorkoutRows): WorkoutRows {
+  return [...groupBy(rows, (row) => row.planItemId).values()].reduce(
+    (heaviestRows, itemRows) =>
+      getMaxLiftedKg(itemRows) > getMaxLiftedKg(heaviestRows)
+        ? itemRows
+        : heaviestRows,
+  );
+}
+
+/**
+ * Each exercise's latest outings in completed workouts, newest first. Outings with 0 reps are omitted.
+ * With `heaviestItemOnly`, an exercise that a plan listed twice keeps only the item with the heaviest set.
+ */
 export async function readLatestOutings(
   sql: Sql,
   exerciseIds: readonly string[],
+  { heaviestItemOnly = false }: { heaviestItemOnly?: boolean } = {},
 ): Promise<Record<string, Outing[]>> {
   const rows = await sql.all<Row>(
     `SELECT t.exerciseId, t.workoutId, t.startedAt, t.localDay,
@@ -58,7 +73,14 @@ export async function readLatestOutings(
     [...groupBy(rows, (row) => row.exerciseId)].map(
       ([exerciseId, ofExercise]) => [
         exerciseId,
-        [...groupBy(ofExercise, (row) => row.workoutId).values()].map(toOuting),
+        [...groupBy(ofExercise, (row) => row.workoutId).values()].map(
+          (workoutRows) =>
+            toOuting(
+              heaviestItemOnly
+                ? selectHeaviestItemRows(workoutRows)
+                : workoutRows,
+            ),
+        ),
       ],
     ),
   );

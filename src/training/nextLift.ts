@@ -189,14 +189,15 @@ function qualifiesForProgression({
   );
 }
 
-/** Whether an earlier outing at `lighterKg` qualified for the step up, and `last` was not a miss. */
+/** Whether an earlier outing at `lighterKg` qualified for the step to `last`, and `last` was not a miss. */
 function hasEarnedStepUp(
   lighterKg: number,
   context: ProgressionContext,
 ): boolean {
-  const { last, earlier } = context;
+  const { last, earlier, steps } = context;
   const completedReps = findSuccessAtWeight(lighterKg, earlier)?.minReps ?? 0;
   return (
+    isSameWeight(stepAbove(lighterKg, steps) ?? lighterKg, last.weightKg) &&
     !last.missed &&
     last.reps >= MIN_SUGGESTED_REPS &&
     completedReps >= getRepsRequiredForStepUp(lighterKg, context)

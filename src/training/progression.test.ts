@@ -137,6 +137,15 @@ describe("after every set reached the target", () => {
     expect(getSuggestion(history, { dial })).toEqual([10, 8, "build_up"]);
   });
 
+  test("a weight two steps above the last success is not treated as earned", () => {
+    const history = [
+      createOuting(15, [15, 15, 15], { baseReps: 15, targetReps: 15 }),
+      createOuting(20, [5, 5, 5], { baseReps: 5, targetReps: 5 }),
+    ];
+    const [weightLb] = getSuggestion(history, { item: { targetReps: 15 } });
+    expect(weightLb).toBe(15);
+  });
+
   test("the weight holds if only one set was planned", () => {
     const history = [createOuting(20, [10], { targetSets: 1 })];
     expect(getSuggestion(history)).toEqual([20, 10, "hold"]);

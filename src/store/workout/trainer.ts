@@ -35,7 +35,7 @@ export async function readTrainer(
   now: Instant,
 ): Promise<(item: TemplateItem) => Suggested> {
   const [outings, recentWorkouts] = await Promise.all([
-    readLatestOutings(sql, exerciseIds),
+    readLatestOutings(sql, exerciseIds, { heaviestItemOnly: true }),
     readStartTimesSince(sql, localDayAt(now - EXERCISE_BREAK)),
   ]);
   const exerciseOf = selectExerciseOf(state);
