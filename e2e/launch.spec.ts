@@ -1,6 +1,6 @@
 import { MIGRATIONS } from "../src/db/migrate";
-import { expect, openApp, test } from "./support";
-import { getButton, getHeading, getTab } from "./support/locators";
+import { expect, openApp, setForeground, test } from "./support";
+import { getButton, getHeading, getTab, getTextbox } from "./support/locators";
 import { setDatabaseVersion } from "./support/storage";
 
 test("a second tab explains itself in the user's language, and opens once the first is closed", async ({
@@ -47,4 +47,33 @@ test("Home's first render includes the last workout", async ({ page }) => {
   await openApp(page, { history: 100 });
 
   expect(await page.evaluate(() => window.firstHomeText)).toContain("Volume");
+});
+
+test.describe("a change of the system language", () => {
+  async function switchSystemToGerman(page) {
+    await setForeground(page, false);
+    const setLanguages = () =>
+      void Object.defineProperty(navigator, "languages", { value: ["de-DE"] });
+    await page.evaluate(setLanguages);
+    await page.addInitScript(setLanguages);
+    await setForeground(page, true);
+  }
+
+  test.beforeEach(({ page }) => openApp(page, { model: "manual_a" }));
+
+  test("applies on returning to the app", async ({ page }) => {
+    await switchSystemToGerman(page);
+    await expect(getTab(page, "Einstellungen")).toBeVisible();
+  });
+
+  test("waits until an open editor is closed", async ({ page }) => {
+    await getTab(page, "Exercises").click();
+    await getButton(page, "New exercise").click();
+    await getTextbox(page, "Name").fill("Halo");
+    await switchSystemToGerman(page);
+
+    await getButton(page, "Back").click();
+    await getButton(page, "Discard").click();
+    await expect(getTab(page, "Einstellungen")).toBeVisible();
+  });
 });

@@ -8,6 +8,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Icon, Text, Touchable } from "../components";
 import { MINIMAL_FONT_SCALE, radius, size, space, useTheme } from "../theme";
+import { useReloadOnLocaleChange } from "./useReloadOnLocaleChange";
 
 const ICONS = {
   Home: House,
@@ -72,6 +73,7 @@ export function TabBar({
   navigation,
   insets,
 }: BottomTabBarProps): ReactElement {
+  useReloadOnLocaleChange();
   const { colors } = useTheme();
   return (
     <View

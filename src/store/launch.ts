@@ -60,9 +60,6 @@ export async function launchStore(services: Services): Promise<AppStore> {
 
   const inOrder = createQueue();
   services.device.onForegroundChange((active) => {
-    // Hermes caches the time zone, and `Device` the language, for the runtime's lifetime.
-    if (active && services.device.hasLocaleChanged())
-      void services.device.reloadApp();
     void inOrder(async () => {
       if (active) await dispatch(applyTwelveHourRule());
       dispatch(active ? appForegrounded(services.now()) : appBackgrounded());
