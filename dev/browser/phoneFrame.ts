@@ -8,6 +8,8 @@ const WIDE_WINDOW = "(min-width: 800px)";
 const FRAME_CSS = `
   /* Enables subpixel glyph positioning, which phones use and Chromium on Linux does not. */
   * { text-rendering: geometricPrecision; }
+  /* A modal focuses its backdrop on opening. */
+  [data-testid="backdrop"] { outline: none; }
   aside#stand-ins { display: none; }
   @media ${WIDE_WINDOW} {
     html {

@@ -1,6 +1,12 @@
-import type { ReactElement, Ref } from "react";
+import { useEffect, useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, TextInput, type TextInputProps } from "react-native";
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  type FocusEvent,
+  type TextInputProps,
+} from "react-native";
 import {
   MAX_FONT_SCALE,
   radius,
@@ -11,21 +17,47 @@ import {
   type TextVariant,
 } from "../theme";
 
+/** Android shows no keyboard for an input that is focused before its modal's window. */
+const ANDROID_FOCUS_DELAY_MS = 200;
+
 export interface InputProps extends TextInputProps {
   variant?: TextVariant;
-  ref?: Ref<TextInput>;
 }
 
 /** The bare box inside `TextField`, `SearchField` and `Stepper`. */
 export function Input({
   variant = "body",
+  autoFocus,
+  onFocus,
   style,
   ...rest
 }: InputProps): ReactElement {
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
+  const inputRef = useRef<TextInput>(null);
+
+  const isFocusDelayed = autoFocus && Platform.OS === "android";
+  useEffect(() => {
+    if (!isFocusDelayed) return;
+    const timer = setTimeout(
+      () => inputRef.current?.focus(),
+      ANDROID_FOCUS_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [isFocusDelayed]);
+
+  function handleFocus(event: FocusEvent): void {
+    // On iOS, `selectTextOnFocus` applies only to a focus requested from JavaScript.
+    if (rest.selectTextOnFocus && Platform.OS === "ios")
+      inputRef.current?.setSelection(0, rest.value?.length ?? 0);
+    onFocus?.(event);
+  }
+
   return (
     <TextInput
+      ref={inputRef}
+      autoFocus={autoFocus && !isFocusDelayed}
+      onFocus={handleFocus}
       keyboardAppearance={scheme}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.muted}

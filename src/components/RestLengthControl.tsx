@@ -19,7 +19,7 @@ const BUTTON_STEP_SEC = 15;
 interface RestLengthControlProps {
   /** In seconds. */
   value: number;
-  /** Follows a tap or the end of a drag. The new length shows until its promise settles. */
+  /** Follows a tap, the end of a drag or a screen reader's change. The new length shows until its promise settles. */
   onChange: (seconds: number) => unknown;
   /** Shows the length as a large numeral instead of a caption. */
   large?: boolean;

@@ -1,8 +1,8 @@
 import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
-import { useRef, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform, StyleSheet, View, type TextInput } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { LIMITED_FONT_SCALE, radius, space } from "../theme";
 import { readTypedNumber } from "../training/typedNumber";
 import { IconButton } from "./IconButton";
@@ -59,7 +59,6 @@ export function Stepper({
   testID,
 }: StepperProps): ReactElement {
   const { t } = useTranslation();
-  const inputRef = useRef<TextInput>(null);
   const [draft, setDraft] = useState<Draft | null>(null);
   const [previousValue, setPreviousValue] = useState(value);
   if (value !== previousValue) {
@@ -77,11 +76,6 @@ export function Stepper({
     const next = typed === null ? earlier : fromTyped(typed);
     setDraft({ text: typedText, value: next, earlier, inputKey });
     onChange?.(next);
-  }
-
-  /** On iOS, `selectTextOnFocus` applies only to a focus requested from JavaScript. */
-  function selectTextOnIos(): void {
-    if (Platform.OS === "ios") inputRef.current?.setSelection(0, shown.length);
   }
 
   function stepButton(
@@ -118,7 +112,6 @@ export function Stepper({
   const input = (
     <Input
       key={inputKey}
-      ref={inputRef}
       aria-label={label}
       testID={testID}
       variant={isLarge ? "numeral" : "stat"}
@@ -131,7 +124,6 @@ export function Stepper({
       readOnly={disabled}
       value={shown}
       onChangeText={type}
-      onFocus={selectTextOnIos}
       onBlur={() => setDraft(null)}
       style={[
         styles.input,
@@ -197,7 +189,7 @@ const styles = StyleSheet.create({
     backgroundColor: "transparent",
   },
   figure: { width: 76 },
-  // In a box lower than the font's own line, Android scrolls the text.
+  // If `height` is less than the font's line height, Android scrolls the text.
   numeral: { width: "100%", height: 68, marginTop: -7, marginBottom: -3 },
   longNumeral: { fontSize: 42 },
   note: { flexGrow: 1, minHeight: 18, marginTop: space.xxs },

@@ -45,7 +45,7 @@ export function ModalFrame({
             aria-label={t("dismiss")}
             testID="backdrop"
             onPress={onDismiss}
-            style={[StyleSheet.absoluteFill, styles.backdrop]}
+            style={StyleSheet.absoluteFill}
           />
           {children}
         </KeyboardAvoidingView>
@@ -54,7 +54,4 @@ export function ModalFrame({
   );
 }
 
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  backdrop: { outlineStyle: "solid", outlineWidth: 0 },
-});
+const styles = StyleSheet.create({ fill: { flex: 1 } });

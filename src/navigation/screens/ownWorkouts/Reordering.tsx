@@ -74,7 +74,7 @@ export function PositionRow<Item>({
   const { device } = useServices();
 
   function formatPosition(itemIndex: number): string {
-    return t("position", { place: itemIndex + 1, total: items.length });
+    return t("position", { position: itemIndex + 1, total: items.length });
   }
 
   function moveToIndex(targetIndex: number): void {

@@ -33,7 +33,7 @@ function LiveSetBar({ status }: { status: LiveSetStatus }): ReactElement {
   return (
     <PairingLink
       tone={status === "noReps" ? "danger" : "live"}
-      isAlert={status === "noReps" || status === "dialMismatch"}
+      isAlert={status === "noReps"}
       icon={BluetoothConnected}
       title={t(`sets:source.${source}`)}
       titleTestID="sensor-badge"
@@ -71,9 +71,10 @@ function ConnectionBanner({ isLost }: { isLost: boolean }): ReactElement {
     };
   }
 
+  // `announceConnectionLoss` speaks a loss, with throttling.
   return (
     <View testID="connection-banner" role="alert">
-      <PairingLink {...getBarProps()} />
+      <PairingLink isAlert={!isLost} {...getBarProps()} />
     </View>
   );
 }
