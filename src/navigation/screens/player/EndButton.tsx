@@ -39,7 +39,7 @@ export function EndButton({ style }: Pick<ButtonProps, "style">): ReactElement {
     const message = t(hasSets ? "endMessage" : "endEmptyMessage");
     const agreed = await confirm({
       title: t("endTitle"),
-      message: hasUnloggedReps ? `${t("endUnloggedReps")} ${message}` : message,
+      message: hasUnloggedReps ? `${message} ${t("endUnloggedReps")}` : message,
       confirmLabel: t("endConfirm"),
       cancelLabel: t("keepGoing"),
       destructive: !hasSets,
