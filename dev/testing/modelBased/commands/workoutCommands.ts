@@ -11,9 +11,9 @@ import {
 } from "../../../../src/store/workout/outline";
 import * as planThunks from "../../../../src/store/workout/planThunks";
 import {
-  selectCountingTally,
   selectEntry,
   selectSetToDo,
+  selectTally,
 } from "../../../../src/store/workout/selectors";
 import {
   completeSet,
@@ -61,8 +61,8 @@ function createCompleteSetCommand({
   if (!set || !entry) return undefined;
   const thunk = completeSet(set.slot);
 
-  const tally = app.select(selectCountingTally);
-  if (tally?.counted === 0 && tally.repOffset === null) {
+  const tally = app.select(selectTally);
+  if (tally?.counted === 0 && tally.repOffset === null && entry.reps === 0) {
     // An empty sensor set is never logged. After a dial change the tap starts the rest.
     return tally.splitFrom === null
       ? { thunk }
