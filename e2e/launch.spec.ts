@@ -1,5 +1,5 @@
 import { MIGRATIONS } from "../src/db/migrate";
-import { expect, openApp, setForeground, test } from "./support";
+import { expect, openApp, restartApp, setForeground, test } from "./support";
 import { getButton, getHeading, getTab, getTextbox } from "./support/locators";
 import { setDatabaseVersion } from "./support/storage";
 
@@ -27,7 +27,7 @@ test("a database from a newer version is refused and left whole", async ({
   await setDatabaseVersion(page, 999);
   await openApp(page);
   await expect(getHeading(page, "Detent needs an update")).toBeVisible();
-  await page.reload();
+  await restartApp(page);
   await expect(getHeading(page, "Detent needs an update")).toBeVisible();
 
   await setDatabaseVersion(page, MIGRATIONS.length);

@@ -1,11 +1,13 @@
-import type { Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 import type { LaunchParameters } from "../../dev/browser/launchParameters";
+
+const LAUNCH_TIMEOUT_MS = 120_000;
 
 async function waitForFirstScreen(page: Page) {
   await page
     .locator("#root :is(button, [role=button], [role=tab]):not(#stand-ins-tab)")
     .first()
-    .waitFor({ timeout: 120_000 });
+    .waitFor({ timeout: LAUNCH_TIMEOUT_MS });
 }
 
 /** Opens a fresh install, or with any parameter an app that is past onboarding. */
@@ -19,8 +21,17 @@ export async function openApp(page: Page, parameters: LaunchParameters = {}) {
 
 /** Kills the app and launches it again. */
 export async function restartApp(page: Page) {
-  await page.reload();
-  await waitForFirstScreen(page);
+  // A busy SQLite worker can outlive its page, and keep the database file locked.
+  await expect
+    .poll(
+      async () => {
+        await page.reload();
+        await waitForFirstScreen(page);
+        return page.getByText("NoModificationAllowedError").count();
+      },
+      { timeout: LAUNCH_TIMEOUT_MS },
+    )
+    .toBe(0);
 }
 
 /** Sends the app to the background, or brings it back. */
