@@ -11,7 +11,6 @@ import {
   endsSet,
   isUntouched,
   newTally,
-  sensedValues,
   withDial,
   withReps,
 } from "../../training/tally";
@@ -19,6 +18,7 @@ import { isSameWeight } from "../../training/weights";
 import type { AppThunk, RootState } from "../types";
 import {
   selectCountingTally,
+  selectEntry,
   selectLiveWorkout,
   selectRestReps,
   selectSetToDo,
@@ -114,9 +114,8 @@ function splitSetAt(dialKg: number): AppThunk {
   return async (dispatch, getState) => {
     if (getState().sensor.isCountingPaused) return;
     const set = selectSetToDo(getState());
-    const tally = selectTally(getState());
-    if (!set || !tally || !selectEndsSet(getState(), dialKg)) return;
-    const values = sensedValues(tally, set.exercise);
+    const values = selectEntry(getState());
+    if (!set || !values || !selectEndsSet(getState(), dialKg)) return;
     await dispatch(
       commit(async (step) => {
         const logged = await writeSet(step, set, values, "continue");

@@ -156,6 +156,17 @@ describe("a restored connection", () => {
     expect(app.getEntry().reps).toBe(6);
   });
 
+  test("at another weight logs the reps entered meanwhile as a manual set", async () => {
+    const app = await startPairedWorkout();
+    await app.dropConnection();
+    await app.dispatch(enterValues({ reps: 9 }));
+    await app.setDial(15);
+    await app.restoreConnection();
+    expect(await app.readStoredSets()).toEqual([
+      { reps: 9, weightKg: 10, source: "manual" },
+    ]);
+  });
+
   test("applies a weight change made while disconnected", async () => {
     const app = await startPairedWorkout();
     await app.performReps(5);

@@ -32,10 +32,11 @@ function createWeightEventCommand(
   const tally = app.select(selectTally);
   const entry = app.select(selectEntry);
   if (!tally || !entry) return { thunk };
-  // These are an undone set's reps, or reps entered before the dumbbell connected.
+  // These are the target, an undone set's reps, or reps entered before the dumbbell connected.
   const hasOnlyPrefilledReps =
     tally.counted === 0 &&
-    app.select(({ workout }) => workout.entered.reps !== undefined);
+    (tally.repOffset === null ||
+      app.select(({ workout }) => workout.entered.reps !== undefined));
   const endsSet =
     !hasOnlyPrefilledReps &&
     entry.reps > 0 &&
