@@ -65,3 +65,14 @@ test("a tie rounds up even where Intl rounds half to even, as on iOS", () => {
   spy.mockRestore();
   expect(results).toEqual(["1,013 kg", "13%"]);
 });
+
+test.each([
+  [0.075, "8%"],
+  [0.145, "15%"],
+  [-0.075, "-8%"],
+])(
+  "the tie %d, which is inexact in binary, reads as %s",
+  (fraction, expected) => {
+    expect(pounds.percent(fraction)).toBe(expected);
+  },
+);

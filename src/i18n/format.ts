@@ -67,7 +67,10 @@ function clock(seconds: number): string {
 
 /** On iOS, `Intl.NumberFormat` would round a tie to the even digit. */
 function roundHalfUp(value: number, decimalCount: number): number {
-  return Number(value.toFixed(decimalCount));
+  const scale = 10 ** decimalCount;
+  // `toPrecision` removes the floating-point error that puts 0.145 * 100 below 14.5.
+  const scaledValue = Number((Math.abs(value) * scale).toPrecision(15));
+  return (Math.sign(value) * Math.round(scaledValue)) / scale;
 }
 
 /** `locale` adds a region's habits, such as en-GB's, to the language. */
