@@ -1,18 +1,18 @@
 import exercises from "../../src/catalog/data/exercises.json";
 import english from "../../src/catalog/data/text/en.json";
-import type { ExerciseFacts, ExerciseText } from "../../src/catalog/types";
+import type { ExerciseMetadata, ExerciseText } from "../../src/catalog/types";
 import type { Motion } from "./motion/types";
 import { MOTIONS } from "./motions";
 
 export interface Clip {
-  exercise: ExerciseFacts;
+  exercise: ExerciseMetadata;
   motion: Motion;
 }
 
-export const EXERCISES = exercises as ExerciseFacts[];
+export const EXERCISES = exercises as ExerciseMetadata[];
 export const ENGLISH: Record<string, ExerciseText> = english;
 
-export function clipOf(id: string): Clip {
+export function getClip(id: string): Clip {
   const exercise = EXERCISES.find((candidate) => candidate.id === id);
   const motion = MOTIONS[id];
   if (!exercise) throw new Error(`The catalog has no exercise "${id}"`);
@@ -27,7 +27,7 @@ export function clipsNamed(names: string[]): Clip[] {
       ({ id, muscleGroup }) => muscleGroup === name && id in MOTIONS,
     );
     return group.length > 0
-      ? group.map(({ id }) => clipOf(id))
-      : [clipOf(name)];
+      ? group.map(({ id }) => getClip(id))
+      : [getClip(name)];
   });
 }

@@ -1,7 +1,7 @@
 import { chromium } from "@playwright/test";
 import { writeFileSync } from "node:fs";
 import { findChromium } from "../../e2e/support/chromium";
-import { MARK_VIEW_BOX, markPaths } from "../../src/components/mark";
+import { MARK_VIEW_BOX, getMarkPaths } from "../../src/components/mark";
 import { palettes } from "../../src/theme/colors";
 
 interface Picture {
@@ -35,7 +35,7 @@ const PICTURES: Record<string, Picture> = {
 };
 
 function svg({ scale, ink, accent, ground = "none" }: Picture): string {
-  const paths = markPaths(ink, accent).map(
+  const paths = getMarkPaths(ink, accent).map(
     ({ d, fill, stroke, strokeWidth, opacity }) =>
       `    <path d="${d}" fill="${fill}" stroke="${stroke}" stroke-width="${strokeWidth}" opacity="${opacity}"/>`,
   );

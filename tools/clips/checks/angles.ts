@@ -27,10 +27,10 @@ const WITHIN_REACH: Ranges = { handMiss: [0, 0.5], footMiss: [0, 0.2] };
 export function checkAngles(motion: Motion, findings: Findings): void {
   const expectAt = (
     moment: Moment,
-    wanted: Partial<Record<Check, Ranges>>,
+    expectedRanges: Partial<Record<Check, Ranges>>,
   ): void => {
     const { measures } = figureAt(motion, moment);
-    for (const [check, ranges = {}] of Object.entries(wanted)) {
+    for (const [check, ranges = {}] of Object.entries(expectedRanges)) {
       for (const [name, range] of Object.entries(ranges)) {
         const names = (
           name in measures ? [name] : SIDES.map((side) => name + side)

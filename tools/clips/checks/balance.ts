@@ -1,5 +1,12 @@
 import { Box3, Vector3 } from "three";
-import { SIDES, type Bone, type Side } from "../figure/skeleton";
+import {
+  SIDES,
+  SIGN,
+  WRIST_TO_HANDLE,
+  type Bone,
+  type Side,
+} from "../figure/skeleton";
+import { pointIn } from "../math/frames";
 import { describeMoment, samples } from "../motion/timeline";
 import type { Motion } from "../motion/types";
 import type { Figure } from "../rig/solve";
@@ -22,6 +29,7 @@ const SEGMENTS: Segment[] = [
 const DUMBBELL_KG = 10;
 /** The ball of a planted foot is 2 cm above its sole. */
 const PLANTED_WITHIN = 2.6;
+const HANG_TOLERANCE = 6;
 
 export function isPlanted(
   motion: Motion,
@@ -47,9 +55,36 @@ function centreOfMass({ bones, dumbbells }: Figure): Vector3 {
   );
 }
 
+/** A hanging figure grips a bar with both hands, and its weight is in line with them. */
+function checkHang(motion: Motion, findings: Findings): void {
+  const toFurniture = distanceToFurniture(motion);
+  for (const moment of samples(motion, 8)) {
+    const figure = figureAt(motion, moment);
+    const label = describeMoment(moment);
+    for (const side of SIDES) {
+      const grip = pointIn(
+        figure.bones[`hand${side}`],
+        WRIST_TO_HANDLE,
+        SIGN[side],
+      );
+      findings.expect(
+        "rests",
+        `hand${side}'s distance from the bar (${label})`,
+        toFurniture(grip),
+        [-Infinity, 0],
+      );
+      findings.expect(
+        "balance",
+        `the centre of mass's z (${label})`,
+        centreOfMass(figure).z,
+        [grip.z - HANG_TOLERANCE, grip.z + HANG_TOLERANCE],
+      );
+    }
+  }
+}
+
 /** A figure that stands on its feet alone keeps its weight over them, except in mid-step. */
-export function checkBalance(motion: Motion, findings: Findings): void {
-  if (motion.rests) return;
+function checkStance(motion: Motion, findings: Findings): void {
   for (const moment of samples(motion, 8)) {
     if (motion.moves[moment.move]?.step && moment.progress % 1 !== 0) continue;
     const figure = figureAt(motion, moment);
@@ -78,4 +113,9 @@ export function checkBalance(motion: Motion, findings: Findings): void {
       max.z + 2,
     ]);
   }
+}
+
+export function checkBalance(motion: Motion, findings: Findings): void {
+  if (motion.hangs) checkHang(motion, findings);
+  else if (!motion.rests) checkStance(motion, findings);
 }

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { clipOf, type Clip } from "../catalog";
+import { getClip, type Clip } from "../catalog";
 import { amend } from "../motion/poses";
 import type { Motion } from "../motion/types";
 import { view } from "../motions/views";
@@ -9,23 +9,23 @@ import { checkClip } from "./checkClip";
 import type { Check } from "./findings";
 
 function altered(id: string, change: Partial<Motion>) {
-  const clip = clipOf(id);
+  const clip = getClip(id);
   return { ...clip, motion: { ...clip.motion, ...change } };
 }
 
 function starting(id: string, change: PoseChange) {
-  return altered(id, { start: amend(clipOf(id).motion.start, change) });
+  return altered(id, { start: amend(getClip(id).motion.start, change) });
 }
 
 function ending(id: string, change: PoseChange) {
-  const moves = clipOf(id).motion.moves.map((move) => ({
+  const moves = getClip(id).motion.moves.map((move) => ({
     ...move,
     to: { ...move.to, ...change },
   }));
   return altered(id, { moves });
 }
 
-const dragged = clipOf("forward-lunge").motion.moves.map((move) => ({
+const dragged = getClip("forward-lunge").motion.moves.map((move) => ({
   ...move,
   step: undefined,
 }));
@@ -136,6 +136,21 @@ const BROKEN: [string, Check, Clip][] = [
     "catalog",
     altered("biceps-curl", { on: { kind: "flat", z: -90 } }),
   ],
+  [
+    "a bench where the catalog asks for a chair",
+    "catalog",
+    altered("seated-curl", { on: { kind: "flat" } }),
+  ],
+  [
+    "hands that miss the bar",
+    "rests",
+    altered("dead-hang", { on: { kind: "pullUpBar", z: 4 } }),
+  ],
+  [
+    "a hanging body held behind the bar",
+    "balance",
+    ending("pull-up", { hips: [0, 169, -18] }),
+  ],
 ];
 
 for (const [fault, check, clip] of BROKEN) {
@@ -145,5 +160,5 @@ for (const [fault, check, clip] of BROKEN) {
 }
 
 await test("a sound motion has no failures", () => {
-  assert.deepEqual([...checkClip(clipOf("goblet-squat"))], []);
+  assert.deepEqual([...checkClip(getClip("goblet-squat"))], []);
 });

@@ -1,32 +1,17 @@
 import type { Clip } from "../catalog";
-import { START, samples } from "../motion/timeline";
-import { stageFor } from "../render/camera";
+import { samples } from "../motion/timeline";
+import { createStage } from "../render/camera";
 import { createRenderer, type Picture } from "../render/renderer";
 import { createTint } from "../render/shade";
-import { figureAt, sceneAt } from "../scene/scene";
+import { getFilmedScene } from "../scene/filmedScene";
 import { checkAngles } from "./angles";
 import { checkBalance } from "./balance";
 import { checkContacts } from "./contacts";
 import { checkContinuity } from "./continuity";
+import { checkEquipment } from "./equipment";
 import { Findings } from "./findings";
 
 const PREVIEW_SIZE = 160;
-
-function checkEquipment({ exercise, motion }: Clip, findings: Findings): void {
-  const benches = Number(exercise.needsBench);
-  findings.expect(
-    "catalog",
-    "the number of dumbbells",
-    figureAt(motion, START).dumbbells.length,
-    [exercise.dumbbells, exercise.dumbbells],
-  );
-  findings.expect(
-    "catalog",
-    "the number of benches",
-    motion.on && motion.on.kind !== "mat" ? 1 : 0,
-    [benches, benches],
-  );
-}
 
 function tintedPerThousand(picture: Picture): number {
   let tinted = 0;
@@ -35,17 +20,15 @@ function tintedPerThousand(picture: Picture): number {
   return (1000 * tinted) / PREVIEW_SIZE ** 2;
 }
 
-function checkMusclesShow(
-  { exercise, motion }: Clip,
-  findings: Findings,
-): void {
+function checkMusclesShow(clip: Clip, findings: Findings): void {
+  const { exercise, motion } = clip;
   const render = createRenderer(
-    stageFor(motion),
+    createStage(clip),
     createTint({ ...exercise, secondaryMuscles: [] }, motion),
     PREVIEW_SIZE,
   );
   const shown = samples(motion, 1)
-    .flatMap((moment) => render(sceneAt(motion, moment)))
+    .flatMap((moment) => render(getFilmedScene(clip, moment)))
     .map(tintedPerThousand);
   findings.expect(
     "muscle hidden",

@@ -12,7 +12,7 @@ import { checkLimbs } from "./limbs";
 const GIVE = { floor: 1.5, furniture: 2.5, dumbbell: 0.8 };
 const TOUCHING = 1.2;
 
-const heightOf: Distance = (point) => point.y;
+const getHeight: Distance = (point) => point.y;
 
 function nearest(part: Placed, distance: Distance): number {
   let gap = Infinity;
@@ -46,7 +46,7 @@ function checkSupport(
   label: string,
   findings: Findings,
 ): void {
-  for (const [bone, gap] of gapsByBone(scene.body, heightOf))
+  for (const [bone, gap] of gapsByBone(scene.body, getHeight))
     findings.expect("floor", `${bone}'s height (${label})`, gap, [
       -GIVE.floor,
       Infinity,
@@ -76,7 +76,7 @@ function checkDumbbells(
   dumbbells.forEach((dumbbell, index) => {
     const toDumbbell = distanceTo(dumbbellDistance, figure.dumbbells[index]!);
     const gaps = new Map<string, number>(gapsByBone(body, toDumbbell))
-      .set("the floor", nearest(dumbbell, heightOf))
+      .set("the floor", nearest(dumbbell, getHeight))
       .set("the furniture", nearest(dumbbell, distanceToFurniture(motion)));
     for (const other of dumbbells)
       if (other !== dumbbell)

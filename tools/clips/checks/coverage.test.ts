@@ -1,10 +1,10 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { clipOf } from "../catalog";
+import { getClip } from "../catalog";
 import { checkCoverage } from "./coverage";
 
-const curl = clipOf("biceps-curl").motion;
-const squat = clipOf("goblet-squat").motion;
+const curl = getClip("biceps-curl").motion;
+const squat = getClip("goblet-squat").motion;
 
 await test("exercises and motions must match one to one", () => {
   assert.deepEqual(checkCoverage(["curl", "squat"], { curl, squat }), []);

@@ -20,16 +20,16 @@ export function checkCoverage(
   exerciseIds: string[],
   motions: Motions,
 ): string[] {
-  const problems = exerciseIds
+  const errors = exerciseIds
     .filter((id) => !(id in motions))
     .map((id) => `${id} has no motion`);
   const owners = new Map<string, string>();
   for (const [id, motion] of Object.entries(motions)) {
-    if (!exerciseIds.includes(id)) problems.push(`${id} is not in the catalog`);
+    if (!exerciseIds.includes(id)) errors.push(`${id} is not in the catalog`);
     const print = fingerprint(motion);
     const twin = owners.get(print);
-    if (twin) problems.push(`${id} has the same motion as ${twin}`);
+    if (twin) errors.push(`${id} has the same motion as ${twin}`);
     owners.set(print, id);
   }
-  return problems;
+  return errors;
 }

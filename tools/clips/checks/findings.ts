@@ -33,7 +33,7 @@ export class Findings {
     if (excess <= (this.failures.get(check)?.excess ?? 0)) return;
     this.failures.set(check, {
       excess,
-      message: `${subject} is ${value.toFixed(1)}, wanted ${low.toFixed(1)} to ${high.toFixed(1)}`,
+      message: `${subject} is ${value.toFixed(1)}, expected ${low.toFixed(1)} to ${high.toFixed(1)}`,
     });
   }
 }

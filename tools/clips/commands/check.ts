@@ -17,7 +17,7 @@ for (const clip of clipsNamed(
   if (failures.size > 0) process.exitCode = 1;
 }
 
-for (const problem of names.length > 0 ? [] : checkCoverage(allIds, MOTIONS)) {
-  console.log(`FAILED: ${problem}`);
+for (const error of names.length > 0 ? [] : checkCoverage(allIds, MOTIONS)) {
+  console.log(`FAILED: ${error}`);
   process.exitCode = 1;
 }

@@ -1,5 +1,4 @@
 import { RADIANS, mix, ramp, type Vec3 } from "../math/scalar";
-import { loft } from "../shapes/loft";
 import {
   FAR,
   ellipsoid,
@@ -8,25 +7,15 @@ import {
   smoothMin,
   union,
 } from "../shapes/sdf";
-import { head } from "./head";
-import armTable from "./lofts/arm.json";
-import legTable from "./lofts/leg.json";
-import torsoTable from "./lofts/torso.json";
 import { ANKLE_HEIGHT, BIND_SPREAD, JOINT, LENGTH } from "./skeleton";
+import type { Physique } from "./types";
 
-export const LOFTS = {
-  torso: loft(torsoTable),
-  arm: loft(armTable),
-  leg: loft(legTable),
-};
 export const LEG_LENGTH = LENGTH.thigh + LENGTH.shin;
 
-const neck = union(
-  1.2,
-  rod([0, 148, -3], [0, 164, -0.8], 6.2, 5.3),
-  rod([1.6, 147.5, 3.6], [4, 162, -1.2], 0.9, 1.3),
-);
-const collarbone = rod([2.4, 146.6, 4.9], [15, 147.4, 0.2], 0.8);
+const SHORTS_LEG_LENGTH = 20;
+const ARMHOLE_CLEARANCE = 1.5;
+const CLOTH_THICKNESS = 0.22;
+
 const shoeUpper = union(
   3,
   ellipsoid([0, -4.6, -1.6], [3.7, 5.6, 4.9]),
@@ -64,25 +53,37 @@ function inLimb(joint: Vec3, spread: number, point: Vec3): Vec3 {
   return [x * cos + y * sin, y * cos - x * sin, point[2] - joint[2]];
 }
 
-function withHead(torso: number, x: number, y: number, z: number): number {
+function withHead(
+  { collarbone, neck, head }: Physique,
+  torso: number,
+  x: number,
+  y: number,
+  z: number,
+): number {
   const shoulders = smoothMin(torso, collarbone(x, y, z), 1.4);
   return smoothMin(smoothMin(shoulders, neck(x, y, z), 1.6), head(x, y, z), 1);
 }
 
-export function bodyPoint(signedX: number, y: number, z: number): BodyPoint {
+export function getBodyPoint(
+  physique: Physique,
+  signedX: number,
+  y: number,
+  z: number,
+): BodyPoint {
+  const { lofts } = physique;
   const x = Math.abs(signedX);
   const at: Vec3 = [x, y, z];
   const inArm = inLimb(JOINT.shoulder, BIND_SPREAD.arm, at);
   const inLeg = inLimb(JOINT.hip, BIND_SPREAD.leg, at);
-  const torso = y > 70 ? LOFTS.torso.sdf(x, y, z) : FAR;
+  const torso = y > 70 ? lofts.torso.sdf(x, y, z) : FAR;
   return {
     at,
     inArm,
     inLeg,
     torso,
-    upperBody: y > 138 && x < 26 ? withHead(torso, x, y, z) : torso,
-    arm: y > 88 ? LOFTS.arm.sdf(...inArm) : FAR,
-    leg: y < 112 ? LOFTS.leg.sdf(...inLeg) : FAR,
+    upperBody: y > 138 && x < 26 ? withHead(physique, torso, x, y, z) : torso,
+    arm: y > 88 ? lofts.arm.sdf(...inArm) : FAR,
+    leg: y < 112 ? lofts.leg.sdf(...inLeg) : FAR,
     shoe: y < 20 ? shoe(inLeg) : FAR,
   };
 }
@@ -91,18 +92,29 @@ export function isOnArm({ arm, upperBody, leg }: BodyPoint): boolean {
   return arm < upperBody && arm < leg;
 }
 
-/** Distance from the waistband or the hem, positive on the cloth. */
-export function insideShorts({ at: [x, y, z], inLeg }: BodyPoint): number {
-  return x < 26 ? Math.min(100.5 - z * 0.12 - y, inLeg[1] + 20) : -FAR;
+/** Distance to the nearest hem, positive on the cloth. */
+export function getClothDepth(physique: Physique, point: BodyPoint): number {
+  return Math.min(
+    physique.getClothDepth(point.at),
+    point.inLeg[1] + SHORTS_LEG_LENGTH,
+    point.arm - Math.min(point.upperBody, point.leg) - ARMHOLE_CLEARANCE,
+  );
 }
 
-export function body(x: number, y: number, z: number): number {
-  const point = bodyPoint(x, y, z);
+export function getBodyDistance(
+  physique: Physique,
+  x: number,
+  y: number,
+  z: number,
+): number {
+  const point = getBodyPoint(physique, x, y, z);
   const withArms = smoothMin(
     point.upperBody,
     point.arm,
     mix(1.8, 3, ramp(140, 147, y)),
   );
   const bare = smoothMin(smoothMin(withArms, point.leg, 2.2), point.shoe, 0.3);
-  return bare - 0.22 * ramp(-0.2, 0.2, insideShorts(point));
+  return (
+    bare - CLOTH_THICKNESS * ramp(-0.2, 0.2, getClothDepth(physique, point))
+  );
 }

@@ -1,6 +1,10 @@
-import { body } from "../figure/body";
+import { getBodyDistance } from "../figure/body";
 import { HANDS } from "../figure/hands";
+import { createMan } from "../figure/man";
 import { SKIN_GREY, paintBody } from "../figure/paint";
+import type { Physique } from "../figure/types";
+import { createWoman } from "../figure/woman";
+import { DUMBBELL } from "../props/dumbbell";
 import { dumbbellModel } from "../props/dumbbellModel";
 import { FURNITURE, type Furniture } from "../props/furniture";
 import type { Sdf } from "../shapes/sdf";
@@ -33,9 +37,15 @@ function mirrored(mesh: Mesh): Mesh {
   };
 }
 
-function bakeBody(): Mesh {
-  const surface = surfaceNets(body, [-64, -3, -18], [64, 184, 24], 0.33);
-  return finish(surface, painted(surface, paintBody), {
+function bakeBody(physique: Physique): Mesh {
+  const surface = surfaceNets(
+    (x, y, z) => getBodyDistance(physique, x, y, z),
+    [-64, -3, -18],
+    [64, 188, 24],
+    0.33,
+  );
+  const paints = painted(surface, (x, y, z) => paintBody(physique, x, y, z));
+  return finish(surface, paints, {
     triangles: 110_000,
     casterTriangles: 2200,
     probeSpacing: 1.9,
@@ -52,8 +62,8 @@ function bakeHand(shape: Sdf): Mesh {
   );
 }
 
-function bakeDumbbell(): Mesh {
-  const { surface, greys } = dumbbellModel();
+function bakeDumbbell(plateCount: number): Mesh {
+  const { surface, greys } = dumbbellModel(plateCount);
   return finish(
     surface,
     greys.map((grey) => ({ grey })),
@@ -61,8 +71,8 @@ function bakeDumbbell(): Mesh {
   );
 }
 
-function bakeFurniture({ sdf, grey }: Furniture): Mesh {
-  const surface = surfaceNets(sdf, [-39, -5.1, -98.1], [39, 130, 98], 0.7);
+function bakeFurniture({ sdf, grey, bounds }: Furniture): Mesh {
+  const surface = surfaceNets(sdf, ...bounds, 0.7);
   // Widely spaced probes blur the separate lights' shadows into one.
   return finish(
     surface,
@@ -71,7 +81,7 @@ function bakeFurniture({ sdf, grey }: Furniture): Mesh {
   );
 }
 
-export function bake(): Meshes {
+function bakeProps(): Partial<Meshes> {
   const furniture = Object.entries(FURNITURE).map(([kind, shape]) => [
     kind,
     bakeFurniture(shape),
@@ -83,9 +93,20 @@ export function bake(): Meshes {
       [`${name}R`, mirrored(left)],
     ];
   });
-  return {
-    body: bakeBody(),
-    dumbbell: bakeDumbbell(),
-    ...Object.fromEntries([...furniture, ...hands]),
-  } as Meshes;
+  const dumbbells = DUMBBELL.plateRadii.map((_, index) => [
+    `dumbbell${index + 1}`,
+    bakeDumbbell(index + 1),
+  ]);
+  return Object.fromEntries([
+    ...furniture,
+    ...hands,
+    ...dumbbells,
+  ]) as Partial<Meshes>;
 }
+
+/** Each group is baked and cached separately. */
+export const MESH_GROUPS = {
+  man: (): Partial<Meshes> => ({ man: bakeBody(createMan()) }),
+  woman: (): Partial<Meshes> => ({ woman: bakeBody(createWoman()) }),
+  props: bakeProps,
+};

@@ -31,15 +31,20 @@ export function scatterProbes(
   }));
   const probes: Site[] = [];
   const layers = new Map<number, number[]>();
-  const layerOf = (site: Site): number => Math.floor(site.position.y / spacing);
-  const near = (site: Site): number[] => layers.get(layerOf(site)) ?? [];
+  const getLayerIndex = (site: Site): number =>
+    Math.floor(site.position.y / spacing);
+  const near = (site: Site): number[] => layers.get(getLayerIndex(site)) ?? [];
 
   for (const site of sites) {
     if (
       near(site).some((probe) => separation(site, probes[probe]!, spacing) < 1)
     )
       continue;
-    for (let layer = layerOf(site) - 2; layer <= layerOf(site) + 2; layer++)
+    for (
+      let layer = getLayerIndex(site) - 2;
+      layer <= getLayerIndex(site) + 2;
+      layer++
+    )
       layers.set(layer, [...(layers.get(layer) ?? []), probes.length]);
     probes.push(site);
   }

@@ -1,5 +1,6 @@
 import type { HandShape } from "../figure/hands";
 import type { Bone, Side } from "../figure/skeleton";
+import type { FigureName } from "../figure/types";
 import type { FurnitureKind } from "../props/furniture";
 import type { Surface } from "../shapes/surfaceNets";
 
@@ -50,6 +51,7 @@ export interface Mesh extends Surface {
   gloss: number;
 }
 
+/** A dumbbell's number is its plate count on each end. */
 export type MeshName =
-  "body" | "dumbbell" | FurnitureKind | `${HandShape}${Side}`;
+  FigureName | `dumbbell${number}` | FurnitureKind | `${HandShape}${Side}`;
 export type Meshes = Record<MeshName, Mesh>;

@@ -1,7 +1,7 @@
 import { SIDES } from "../figure/skeleton";
 import { monotoneCurve, type Knot } from "../math/curve";
 import { clamp, mix, ramp, type Vec3 } from "../math/scalar";
-import { legOf, type Pose } from "../rig/pose";
+import { getLeg, type Pose } from "../rig/pose";
 import { amend, bySide, mirror } from "./poses";
 import type { Moment } from "./timeline";
 import type { Motion } from "./types";
@@ -10,7 +10,7 @@ const STEP_CLEARANCE = 7;
 /** A greater change of level is climbed before the foot travels. */
 const LEDGE = 15;
 
-function fieldOf(value: unknown, name: string): unknown {
+function getField(value: unknown, name: string): unknown {
   return (value as Record<string, unknown> | undefined)?.[name];
 }
 
@@ -36,7 +36,7 @@ function blend(
 
   const blendField = (name: string): unknown =>
     blend(
-      knots.map(({ at, value }) => ({ at, value: fieldOf(value, name) })),
+      knots.map(({ at, value }) => ({ at, value: getField(value, name) })),
       progress,
       `${path}.${name}`,
     );
@@ -84,13 +84,13 @@ export function poseAt(
   for (const side of SIDES) {
     const [flight, origin, target] = [
       step?.[side],
-      legOf(first, side).at,
-      legOf(last, side).at,
+      getLeg(first, side).at,
+      getLeg(last, side).at,
     ];
     if (!flight || !origin || !target) continue;
     const share = clamp((progress - flight[0]) / (flight[1] - flight[0]));
     pose[`leg${side}`] = {
-      ...legOf(pose, side),
+      ...getLeg(pose, side),
       at: footInFlight(origin, target, share),
     };
   }

@@ -1,5 +1,5 @@
 import type { Vec3 } from "../math/scalar";
-import { armOf, legOf, type Pose, type PoseChange } from "../rig/pose";
+import { getArm, getLeg, type Pose, type PoseChange } from "../rig/pose";
 import type { Move } from "./types";
 
 const HANDED_FIELDS = [
@@ -18,10 +18,10 @@ export function bySide<Change extends PoseChange>(pose: Change): Change {
     ...pose,
     arms: undefined,
     legs: undefined,
-    armL: armOf(pose, "L"),
-    armR: armOf(pose, "R"),
-    legL: legOf(pose, "L"),
-    legR: legOf(pose, "R"),
+    armL: getArm(pose, "L"),
+    armR: getArm(pose, "R"),
+    legL: getLeg(pose, "L"),
+    legR: getLeg(pose, "R"),
   };
 }
 

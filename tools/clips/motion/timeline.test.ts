@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { STAND } from "../motions/stances";
 import { view } from "../motions/views";
-import { START, getVideoMoments } from "./timeline";
+import { FPS, START, getRepMoments, getVideoMoments } from "./timeline";
 import type { Motion } from "./types";
 
 const HINGE: Motion = {
@@ -32,5 +32,34 @@ await test("an out-of-range thumbnailMove throws", () => {
   assert.throws(
     () => getVideoMoments({ ...HINGE, thumbnailMove: 1 }),
     /thumbnailMove 1 is not an index of moves/,
+  );
+});
+
+const HOLD: Motion = {
+  ...HINGE,
+  rep: "hold",
+  moves: [{ to: { lean: 45 } }, { to: { spine: -2 } }],
+};
+
+await test("a hold repeats its last move for two breaths", () => {
+  const depths = getRepMoments(HOLD).map(({ move, progress }) =>
+    move === 1 ? progress : 0,
+  );
+  const inhalations = depths.filter(
+    (depth, index) => depth === 1 && depths[index - 1] !== 1,
+  );
+  assert.equal(inhalations.length, 2);
+});
+
+const STEADY: Motion = {
+  ...HINGE,
+  rep: "steady",
+  moves: [{ seconds: 1, via: [{ lean: 45 }], to: { lean: 0 } }],
+};
+
+await test("a steady rep repeats at constant speed, without a pause", () => {
+  assert.deepEqual(
+    getVideoMoments(STEADY).map(({ progress }) => progress),
+    Array.from({ length: 4 * FPS }, (_, frame) => (frame % FPS) / FPS),
   );
 });

@@ -16,8 +16,12 @@ const TEMPO: Record<Rep, { seconds: number; returnTakes: number }> = {
   liftFirst: { seconds: 1, returnTakes: 2 },
   lowerFirst: { seconds: 2, returnTakes: 0.5 },
   even: { seconds: 1.5, returnTakes: 1 },
+  hold: { seconds: 1.25, returnTakes: 1 },
   cycle: { seconds: 1.25, returnTakes: 0 },
+  steady: { seconds: 1.25, returnTakes: 0 },
 };
+/** A `steady` rep repeats to fill about this duration on each camera. */
+const STEADY_SECONDS = 3.5;
 const PAUSE_SECONDS = {
   opening: 0.2,
   between: 0.08,
@@ -35,13 +39,15 @@ function hold(moment: Moment, seconds: number): Moment[] {
 }
 
 function sweep({ rep, moves }: Motion, stretch: number): Moment[] {
+  const isSteady = rep === "steady";
+  const defaultPause = isSteady ? 0 : PAUSE_SECONDS.between;
   return moves.flatMap(
-    ({ seconds = TEMPO[rep].seconds, pause = PAUSE_SECONDS.between }, move) => {
+    ({ seconds = TEMPO[rep].seconds, pause = defaultPause }, move) => {
       const frames = 2 * Math.round((seconds * FPS) / 2) * stretch;
-      const moments = Array.from({ length: frames }, (_, frame) => ({
-        move,
-        progress: ease((frame + 1) / frames),
-      }));
+      const moments = Array.from({ length: frames }, (_, frame) => {
+        const time = (frame + 1) / frames;
+        return { move, progress: isSteady ? time : ease(time) };
+      });
       return [
         ...moments,
         ...hold({ move, progress: 1 }, move < moves.length - 1 ? pause : 0),
@@ -50,16 +56,21 @@ function sweep({ rep, moves }: Motion, stretch: number): Moment[] {
   );
 }
 
+/** The frames between the moves and their reversal: a pause or, in a `hold`, one more breath. */
+function getTurningMoments({ rep, moves }: Motion, out: Moment[]): Moment[] {
+  if (rep !== "hold")
+    return hold(out.at(-1)!, moves.at(-1)?.pause ?? PAUSE_SECONDS.turning);
+  const inhalation = out.filter(({ move }) => move === moves.length - 1);
+  return [...inhalation.toReversed(), ...inhalation];
+}
+
 function oneRep(motion: Motion): Moment[] {
+  if (motion.rep === "steady") return [START, ...sweep(motion, 1)];
   const out = [...hold(START, PAUSE_SECONDS.opening), ...sweep(motion, 1)];
   if (motion.rep === "cycle") return out;
-  const turning = hold(
-    out.at(-1)!,
-    motion.moves.at(-1)?.pause ?? PAUSE_SECONDS.turning,
-  );
   return [
     ...out,
-    ...turning,
+    ...getTurningMoments(motion, out),
     ...sweep(motion, TEMPO[motion.rep].returnTakes).reverse(),
     START,
   ];
@@ -79,9 +90,19 @@ export function getThumbnailMoment({ thumbnailMove }: Motion): Moment {
     : { move: thumbnailMove, progress: 1 };
 }
 
+/** The rep without its last frame, which equals its first, repeated for about `STEADY_SECONDS`. */
+function repeatSteadyRep(moments: Moment[]): Moment[] {
+  const period = moments.slice(0, -1);
+  const count = Math.max(1, Math.round((STEADY_SECONDS * FPS) / period.length));
+  return Array.from({ length: count }, () => period).flat();
+}
+
 /** One camera's frames: the rep, rotated so that the thumbnail's moment is first. */
 export function getVideoMoments(motion: Motion): Moment[] {
-  const moments = getRepMoments(motion);
+  const moments =
+    motion.rep === "steady"
+      ? repeatSteadyRep(getRepMoments(motion))
+      : getRepMoments(motion);
   const thumbnail = getThumbnailMoment(motion);
   const firstIndex = moments.findIndex(
     ({ move, progress }) =>
@@ -93,6 +114,7 @@ export function getVideoMoments(motion: Motion): Moment[] {
     ...moments.slice(firstIndex),
     ...moments.slice(0, firstIndex),
   ];
+  if (motion.rep === "steady") return rotated;
   return [...rotated, ...hold(rotated.at(-1)!, PAUSE_SECONDS.closing)];
 }
 

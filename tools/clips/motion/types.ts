@@ -1,4 +1,5 @@
 import type { Bone, Side } from "../figure/skeleton";
+import type { FigureName } from "../figure/types";
 import type { FurnitureKind } from "../props/furniture";
 import type { LimbMeasure, Measure } from "../rig/measures";
 import type { Pose, PoseChange } from "../rig/pose";
@@ -14,6 +15,8 @@ export interface View {
   /** A close-up frames only what lies above or below a height. */
   above?: number;
   below?: number;
+  /** Frames only what lies behind this Z, such as the upper body of a supine figure. */
+  behind?: number;
 }
 
 export interface Placement {
@@ -38,10 +41,16 @@ export interface Move {
   form?: Ranges;
 }
 
-/** All but a cycle return by playing the moves backwards. */
-export type Rep = "liftFirst" | "lowerFirst" | "even" | "cycle";
+/**
+ * All but `cycle` and `steady` return by playing the moves backwards.
+ * The last move of a `hold` is one inhalation.
+ */
+export type Rep =
+  "liftFirst" | "lowerFirst" | "even" | "hold" | "cycle" | "steady";
 
 export interface Motion {
+  /** Who demonstrates it. Defaults to the man. */
+  figure?: FigureName;
   rep: Rep;
   /** Follows the rep with its mirror image. */
   alternate?: boolean;
@@ -51,6 +60,8 @@ export interface Motion {
   armSide?: Side;
   on?: Placement;
   views: readonly [View, View];
+  /** Both cameras travel along Z with the hips, as for a carry. */
+  tracking?: boolean;
   start: Pose;
   moves: Move[];
   /** Index of the move whose end pose is the thumbnail and the video's first frame. Defaults to `start`. */
@@ -58,6 +69,8 @@ export interface Motion {
   form?: { always?: Ranges; start?: Ranges };
   /** Bones that must touch the floor or the furniture throughout. */
   rests?: Bone[];
+  /** The hands carry the body, so both must grip the furniture throughout. */
+  hangs?: boolean;
 }
 
 /** By the catalog's exercise id. */

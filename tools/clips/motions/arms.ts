@@ -46,3 +46,12 @@ export const ACROSS_HIPS: PoseChange = {
   weight: { hold: "ends", on: "pelvis", at: [0, 1, 17.6] },
   arms: { local: true, elbow: [1, 0, -0.7] },
 };
+
+/** Palm down beside the trunk, for `LIE_ON_MAT`. */
+export const ARM_ON_MAT: Arm = {
+  hand: "flat",
+  at: [31, 2.4, 11.5],
+  elbow: [1, -0.25, 0],
+  fingers: [0.1, -0.06, 1],
+  palm: [0, -1, 0],
+};

@@ -5,6 +5,7 @@ import { CHEST } from "./chest";
 import { CORE } from "./core";
 import { FULL_BODY } from "./full_body";
 import { LEGS } from "./legs";
+import { MOBILITY } from "./mobility";
 import { SHOULDERS } from "./shoulders";
 import { TRICEPS } from "./triceps";
 
@@ -17,4 +18,5 @@ export const MOTIONS: Motions = {
   ...LEGS,
   ...CORE,
   ...FULL_BODY,
+  ...MOBILITY,
 };

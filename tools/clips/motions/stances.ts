@@ -21,6 +21,22 @@ export const HINGED: Pose = {
   spine: -4,
   nod: -8,
 };
+/** Hinged in a split stance, with the left hand braced on the front thigh. */
+export const SPLIT_HINGE: Pose = {
+  hips: [0, 81, -8],
+  lean: 70,
+  spine: -3,
+  nod: -4,
+  legL: { at: [13, 0, 24], toeOut: 4 },
+  legR: { at: [12, 0, -52], toeOut: 4, heel: 20 },
+  armL: {
+    hand: "cup",
+    at: [14, 68, 21],
+    elbow: [1, 0, -0.6],
+    fingers: [-0.5, -0.6, 0.6],
+    palm: [0, -0.7, -0.7],
+  },
+};
 
 export const FLAT_BENCH: Placement = { kind: "flat" };
 export const LIE_ON_BENCH: Pose = {

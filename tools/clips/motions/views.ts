@@ -8,3 +8,12 @@ export function view(azimuth: number, elevation: number): View {
 export function closeUp(azimuth: number, elevation: number, above = 68): View {
   return { azimuth, elevation, above };
 }
+
+/** Crops the legs of a figure whose head is towards -Z, at Z = `behind`. */
+export function upperBody(
+  azimuth: number,
+  elevation: number,
+  behind: number,
+): View {
+  return { azimuth, elevation, behind };
+}

@@ -19,10 +19,15 @@ export function onBackground(picture: Picture, theme: Theme): Uint8Array {
   return new Uint8Array(rgb.buffer);
 }
 
+/** WebP stores alpha losslessly, so fewer levels make a soft shadow much smaller. */
+const ALPHA_STEP = 5;
+
 export function withStraightAlpha(picture: Picture): Uint8Array {
   return Uint8Array.from(
     picture.map((value, at) =>
-      at % 4 === 3 ? value : (value * 255) / (picture[at | 3] || 255),
+      at % 4 === 3
+        ? Math.round(value / ALPHA_STEP) * ALPHA_STEP
+        : (value * 255) / (picture[at | 3] || 255),
     ),
   );
 }

@@ -1,15 +1,15 @@
 import type { Clip } from "../catalog";
 import { getThumbnailMoment, getVideoMoments } from "../motion/timeline";
-import type { Motion } from "../motion/types";
+
 import { inProject } from "../paths";
-import { stageFor } from "../render/camera";
+import { createStage } from "../render/camera";
 import {
   createRenderer,
   type Picture,
   type Renderer,
 } from "../render/renderer";
 import { createTint } from "../render/shade";
-import { sceneAt } from "../scene/scene";
+import { getFilmedScene } from "../scene/filmedScene";
 import { encode } from "./ffmpeg";
 import {
   BACKGROUNDS,
@@ -31,13 +31,23 @@ const H264 = {
   color_trc: "iec61966-2-1",
   color_range: "tv",
   "c:v": "libx264",
-  preset: "faster",
-  crf: "27",
+  preset: "veryslow",
+  // These two halve the preset's encoding time, for 3% more bytes.
+  refs: "3",
+  "motion-est": "hex",
+  tune: "animation",
+  crf: "31",
+  level: "4.0",
   g: "600",
   threads: "1",
   movflags: "+faststart",
 };
 const WEBP = { "c:v": "libwebp", quality: "78" };
+
+/** Encodes the last frame more finely, so that it matches the keyframe that it loops to. */
+function getSeamZone(frameCount: number): string {
+  return `zones=${frameCount - 1},${frameCount - 1},q=27`;
+}
 
 export function videoFile(id: string, theme: Theme): string {
   return inProject("media", theme, `${id}.mp4`);
@@ -48,7 +58,8 @@ export function thumbnailFile(id: string): string {
 }
 
 /** One rep from each camera. Each dissolves into the next, and the last into the first. */
-function film(motion: Motion, render: Renderer): Picture[] {
+function film(clip: Clip, render: Renderer): Picture[] {
+  const { motion } = clip;
   const drawn = new Map<string, Picture[]>();
   const frames = getVideoMoments(motion).map((moment) => {
     const key = [
@@ -56,7 +67,7 @@ function film(motion: Motion, render: Renderer): Picture[] {
       moment.progress.toFixed(6),
       moment.mirrored,
     ].join();
-    const pictures = drawn.get(key) ?? render(sceneAt(motion, moment));
+    const pictures = drawn.get(key) ?? render(getFilmedScene(clip, moment));
     drawn.set(key, pictures);
     return pictures;
   });
@@ -81,10 +92,11 @@ function themed(pictures: Picture[], theme: Theme): Uint8Array[] {
   return pictures.map((picture) => frames.get(picture)!);
 }
 
-export async function writeClip({ exercise, motion }: Clip): Promise<void> {
-  const stage = stageFor(motion);
+export async function writeClip(clip: Clip): Promise<void> {
+  const { exercise, motion } = clip;
+  const stage = createStage(clip);
   const tint = createTint(exercise, motion);
-  const pictures = film(motion, createRenderer(stage, tint, VIDEO_SIZE));
+  const pictures = film(clip, createRenderer(stage, tint, VIDEO_SIZE));
   for (const theme of THEMES)
     await encode(
       {
@@ -92,14 +104,14 @@ export async function writeClip({ exercise, motion }: Clip): Promise<void> {
         size: VIDEO_SIZE,
         frames: themed(pictures, theme),
       },
-      H264,
+      { ...H264, "x264-params": getSeamZone(pictures.length) },
       videoFile(exercise.id, theme),
     );
   const [opening] = createRenderer(
     stage,
     tint,
     THUMBNAIL_SIZE,
-  )(sceneAt(motion, getThumbnailMoment(motion)));
+  )(getFilmedScene(clip, getThumbnailMoment(motion)));
   await encode(
     {
       pixelFormat: "rgba",

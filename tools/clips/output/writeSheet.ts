@@ -1,16 +1,16 @@
 import type { Clip } from "../catalog";
 import { START, type Moment } from "../motion/timeline";
 import type { Motion } from "../motion/types";
-import { stageFor } from "../render/camera";
+import { createStage } from "../render/camera";
 import { createRenderer } from "../render/renderer";
 import { createTint } from "../render/shade";
-import { sceneAt } from "../scene/scene";
+import { getFilmedScene } from "../scene/filmedScene";
 import { encode } from "./ffmpeg";
 import { THEMES, onBackground } from "./pictures";
 
 const SHEET_WIDTH = 2000;
 
-function posesWanted({ moves }: Motion): number {
+function getPoseCount({ moves }: Motion): number {
   const isIntricate = moves.some(
     ({ via = [], step }) => step ?? via.length > 1,
   );
@@ -33,18 +33,19 @@ function momentsShown({ moves }: Motion, count: number): Moment[] {
 
 /** Each exercise from its first camera on the light background, then from its second on the dark. */
 export async function writeSheet(clips: Clip[], file: string): Promise<void> {
-  const poses = Math.max(...clips.map(({ motion }) => posesWanted(motion)));
+  const poses = Math.max(...clips.map(({ motion }) => getPoseCount(motion)));
   const rowsEach = clips.length === 1 || poses > 4 ? 2 : 1;
   const columns = (2 * poses) / rowsEach;
   const size = Math.floor(SHEET_WIDTH / columns);
-  const frames = clips.flatMap(({ exercise, motion }) => {
+  const frames = clips.flatMap((clip) => {
+    const { exercise, motion } = clip;
     const render = createRenderer(
-      stageFor(motion),
+      createStage(clip),
       createTint(exercise, motion),
       size,
     );
     const shots = momentsShown(motion, poses).map((moment) =>
-      render(sceneAt(motion, moment)),
+      render(getFilmedScene(clip, moment)),
     );
     return THEMES.flatMap((theme, camera) =>
       shots.map((pictures) => onBackground(pictures[camera]!, theme)),

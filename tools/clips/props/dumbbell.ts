@@ -14,7 +14,20 @@ export const DUMBBELL = {
   dialEnd: 16.8,
 };
 
-/** Distance to the dumbbell's envelope, for the collision checks. */
+export const MAX_PLATE_COUNT = DUMBBELL.plateRadii.length;
+const PLATE_PAIR_KG = 2.5;
+
+/** The number of plates on each end that depicts `weightKg`. */
+export function getPlateCount(weightKg: number): number {
+  return Math.min(1 + Math.round(weightKg / PLATE_PAIR_KG), MAX_PLATE_COUNT);
+}
+
+/** How much nearer to the handle each dial is than on a fully loaded dumbbell. */
+export function getDialInset(plateCount: number): number {
+  return (MAX_PLATE_COUNT - plateCount) * DUMBBELL.platePitch;
+}
+
+/** Distance to the fully loaded dumbbell's envelope, for the collision checks. */
 export function dumbbellDistance(
   x: number,
   y: number,

@@ -11,7 +11,7 @@ import {
   toCreasedNormals,
 } from "three/addons/utils/BufferGeometryUtils.js";
 import type { Surface } from "../shapes/surfaceNets";
-import { DUMBBELL } from "./dumbbell";
+import { DUMBBELL, getDialInset } from "./dumbbell";
 
 interface Part {
   geometry: BufferGeometry;
@@ -82,15 +82,11 @@ function dial(): Part[] {
   ];
 }
 
-function end(): Part[] {
-  const {
-    handleRadius,
-    handleEnd,
-    plateRadii,
-    firstPlate,
-    platePitch,
-    dialStart,
-  } = DUMBBELL;
+function end(plateCount: number): Part[] {
+  const { handleRadius, handleEnd, plateRadii, firstPlate, platePitch } =
+    DUMBBELL;
+  const inset = getDialInset(plateCount);
+  const dialStart = DUMBBELL.dialStart - inset;
   const carrier = new BoxGeometry(
     2 * SLOT_HALF_WIDTH - 0.7,
     4,
@@ -101,19 +97,27 @@ function end(): Part[] {
     part(disc(4.6, handleEnd, firstPlate, 5.2), GREY.steel),
     part(disc(5.6, firstPlate + 0.3, dialStart - 0.5), GREY.core),
     part(carrier, GREY.steel),
-    ...plateRadii.map((radius, index) =>
-      part(plate(radius, firstPlate + index * platePitch), GREY.plate),
-    ),
-    ...dial(),
+    ...plateRadii
+      .slice(-plateCount)
+      .map((radius, index) =>
+        part(plate(radius, firstPlate + index * platePitch), GREY.plate),
+      ),
+    ...dial().map(({ geometry, grey }) => ({
+      geometry: geometry.translate(0, 0, -inset),
+      grey,
+    })),
   ];
 }
 
-export function dumbbellModel(): { surface: Surface; greys: number[] } {
-  const farEnd = end().map(({ geometry, grey }) => ({
+export function dumbbellModel(plateCount: number): {
+  surface: Surface;
+  greys: number[];
+} {
+  const farEnd = end(plateCount).map(({ geometry, grey }) => ({
     geometry: geometry.rotateY(Math.PI),
     grey,
   }));
-  const parts = [...end(), ...farEnd];
+  const parts = [...end(plateCount), ...farEnd];
   const whole = mergeGeometries(parts.map(({ geometry }) => geometry));
   return {
     surface: {

@@ -1,16 +1,29 @@
-import { RADIANS } from "../math/scalar";
+import { RADIANS, type Vec3 } from "../math/scalar";
 import { FAR, rod, roundedBox, union, type Sdf } from "../shapes/sdf";
 
 /** One definition serves both the mesh and the contact checks. */
 export interface Furniture {
   sdf: Sdf;
   grey: Sdf;
+  /** The volume that is meshed. */
+  bounds: Bounds;
 }
 
+type Bounds = readonly [min: Vec3, max: Vec3];
+
 export const BENCH_HEIGHT = 44;
+export const BOX_HEIGHT = 40;
+export const CHAIR_BACK_HEIGHT = 92;
+export const PULL_UP_BAR_HEIGHT = 228;
+export const DIP_BAR = { x: 28, height: 112 };
+const BENCH_BOUNDS: Bounds = [
+  [-39, -5.1, -98.1],
+  [39, 130, 98],
+];
 const HINGE_Z = 22;
 const PAD_GREY = 0.2;
 const FRAME_GREY = 0.34;
+const WALL_GREY = 0.3;
 
 const base = union(
   0.6,
@@ -21,8 +34,9 @@ const base = union(
   ]),
 );
 
-function upholstered(pad: Sdf, frame: Sdf): Furniture {
+function upholstered(pad: Sdf, frame: Sdf, bounds = BENCH_BOUNDS): Furniture {
   return {
+    bounds,
     sdf: (x, y, z) => Math.min(pad(x, y, z), frame(x, y, z)),
     grey: (x, y, z) => (pad(x, y, z) < frame(x, y, z) ? PAD_GREY : FRAME_GREY),
   };
@@ -82,6 +96,81 @@ function declineBench(): Furniture {
   );
 }
 
+/** The seat is as high as a bench, so a seated pose fits either. */
+function createChair(): Furniture {
+  const seat = roundedBox([0, BENCH_HEIGHT - 2, 0], [19, 2, 20], 1.8);
+  const back = roundedBox([0, CHAIR_BACK_HEIGHT - 11, -21], [19, 11, 1.8], 1.7);
+  const legs = [-16.5, 16.5].flatMap((x) => [
+    rod([x, 1.6, 18.5], [x, 40, 16.5], 1.6),
+    rod([x, 1.6, -26], [x, 40, -20], 1.6),
+    rod([x, 40, -20], [x, 84, -23], 1.6),
+    rod([x, 38.5, -20], [x, 38.5, 16.5], 1.5),
+  ]);
+  return upholstered(union(0.1, seat, back), union(0.6, ...legs), [
+    [-22, -2.1, -31],
+    [22, 95, 23],
+  ]);
+}
+
+function createBox(): Furniture {
+  const top = roundedBox([0, BOX_HEIGHT - 2, 0], [30, 2, 23], 1.5);
+  const body = roundedBox([0, 19, 0], [29, 19, 22], 1.2);
+  const handHole = rod([0, 28, -5], [0, 28, 5], 2);
+  return upholstered(
+    top,
+    (x, y, z) => Math.max(body(x, y, z), -handHole(0, y, z)),
+    [
+      [-33, -2.2, -26],
+      [33, 43, 26],
+    ],
+  );
+}
+
+/** A section of wall with a baseboard. Its face is the plane Z = 0, seen from +Z. */
+function createWall(): Furniture {
+  const panel = roundedBox([0, 95, -3], [45, 95, 3], 1);
+  const baseboard = roundedBox([0, 4.5, -3], [45.6, 4.5, 4], 0.8);
+  return {
+    sdf: union(0.1, panel, baseboard),
+    grey: () => WALL_GREY,
+    bounds: [
+      [-48, -2.2, -9.1],
+      [48, 193, 3],
+    ],
+  };
+}
+
+/** The uprights stand ahead of the bar, so that they do not hide the figure in a side view. */
+function createPullUpBar(): Furniture {
+  const frame = [-58, 58].flatMap((x) => [
+    rod([x, 2.4, -35], [x, 2.4, 70], 2.4),
+    rod([x, 2.4, 45], [x, PULL_UP_BAR_HEIGHT, 45], 2.2),
+    rod([x, PULL_UP_BAR_HEIGHT, 45], [x, PULL_UP_BAR_HEIGHT, 0], 2.2),
+  ]);
+  return upholstered(
+    rod([-58, PULL_UP_BAR_HEIGHT, 0], [58, PULL_UP_BAR_HEIGHT, 0], 1.6),
+    union(0.6, ...frame),
+    [
+      [-63, -2.2, -40],
+      [63, PULL_UP_BAR_HEIGHT + 5, 75],
+    ],
+  );
+}
+
+function createDipBars(): Furniture {
+  const { height } = DIP_BAR;
+  const offsets = [-DIP_BAR.x, DIP_BAR.x];
+  const bars = offsets.map((x) => rod([x, height, -38], [x, height, 38], 1.7));
+  const frame = [-38, 38].flatMap((z) => [
+    rod([-42, 2.4, z], [42, 2.4, z], 2.4),
+    ...offsets.map((x) => rod([x, 2.4, z], [x, height, z], 2)),
+  ]);
+  return upholstered(union(0.1, ...bars), union(0.6, ...frame), [
+    [-47, -2.2, -43],
+    [47, height + 5, 43],
+  ]);
+}
+
 export const FURNITURE = {
   flat: upholstered(
     roundedBox([0, BENCH_HEIGHT - 3.5, 0], [14.5, 3.5, 60], 2.4),
@@ -92,6 +181,11 @@ export const FURNITURE = {
   incline55: adjustableBench(55),
   upright: adjustableBench(82),
   decline: declineBench(),
+  chair: createChair(),
+  box: createBox(),
+  wall: createWall(),
+  pullUpBar: createPullUpBar(),
+  dipBars: createDipBars(),
   // The mat's top is at floor level, so a floor pose works with or without it.
   mat: upholstered(roundedBox([0, -1.5, 0], [36, 1.5, 95], 1.2), () => FAR),
 };

@@ -1,5 +1,5 @@
 import type { Sphere } from "three";
-import { clamp, mix, ramp } from "../math/scalar";
+import { clamp, mix } from "../math/scalar";
 import type { Placed } from "../scene/scene";
 import type { Camera } from "./camera";
 
@@ -64,7 +64,7 @@ export function floorShade(parts: Placed[], bounds: Sphere): Float32Array {
   return shade;
 }
 
-/** Writes the shadow as translucent black, fading out before the picture's edge. */
+/** Writes the shadow as translucent black. */
 export function drawFloor(
   pixels: Uint8ClampedArray,
   size: number,
@@ -98,12 +98,8 @@ export function drawFloor(
         mix(shade[cell + CELLS]!, shade[cell + CELLS + 1]!, across),
         row - (row | 0),
       );
-      const fade = ramp(
-        size * 0.005,
-        size * 0.07,
-        Math.min(x, y, size - 1 - x, size - 1 - y),
-      );
-      pixels[(y * size + x) * 4 + 3] = DARKEST_ALPHA * darkness * fade;
+
+      pixels[(y * size + x) * 4 + 3] = DARKEST_ALPHA * darkness;
     }
   }
 }

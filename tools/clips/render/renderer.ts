@@ -1,4 +1,5 @@
 import type { Placed, Scene } from "../scene/scene";
+import { fadeBorder } from "./border";
 import { CAMERA_DISTANCE, type Camera, type Stage } from "./camera";
 import { drawFloor, floorShade } from "./floor";
 import { depthBuffer, rasterise } from "./raster";
@@ -59,6 +60,7 @@ export function createRenderer(
       const picture = new Uint8ClampedArray(size * size * 4);
       drawFloor(picture, size, floor, camera, bounds);
       resolve(picture, buffer, layers);
+      fadeBorder(picture, size);
       return picture;
     });
   };

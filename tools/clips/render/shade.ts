@@ -1,4 +1,4 @@
-import type { ExerciseFacts } from "../../../src/catalog/types";
+import type { ExerciseMetadata } from "../../../src/catalog/types";
 import { muscleTable } from "../figure/muscleIds";
 import { clamp, mix, ramp } from "../math/scalar";
 import type { Motion } from "../motion/types";
@@ -9,19 +9,15 @@ import { axesFrom, type Axes, type Camera } from "./camera";
 const PRIMARY = 2;
 const SECONDARY = 1;
 /** Linear red, green and blue for no tint, SECONDARY and PRIMARY. */
-const HUES = Float32Array.of(0, 0, 0, 0.84, 0.37, 0.2, 0.9, 0.115, 0.025);
-/** HUES on the shorts, where the pale SECONDARY hue would resemble bare skin. */
-const CLOTH_HUES = Float32Array.of(
-  0,
-  0,
-  0,
-  0.3,
-  0.075,
-  0.06,
-  0.765,
-  0.098,
-  0.021,
+const HUES = Float32Array.from(
+  [
+    [0, 0, 0],
+    [0.62, 0.4, 0.28],
+    [0.95, 0.115, 0.018],
+  ].flat(),
 );
+/** How much of PRIMARY's lighting is its own glow, which keeps it bright in shadow. */
+const PRIMARY_GLOW = 0.38;
 /** These work as one, whichever side lifts. */
 const MIDLINE = ["abs", "lowerBack"];
 const ARM_MUSCLES = [
@@ -47,7 +43,7 @@ export function createTint(
   {
     primaryMuscles,
     secondaryMuscles,
-  }: Pick<ExerciseFacts, "primaryMuscles" | "secondaryMuscles">,
+  }: Pick<ExerciseMetadata, "primaryMuscles" | "secondaryMuscles">,
   motion: Pick<Motion, "side" | "armSide">,
 ): Float32Array {
   return muscleTable((muscle, side) => {
@@ -103,15 +99,15 @@ export function shade(
       mesh.gloss * highlight * direct + grazing * (0.03 + 0.06 * diffuse);
 
     const role = tint[mesh.muscle[vertex]!]! | 0;
-    const tinted = role ? mesh.tintable[vertex]! : 0;
+    // Cloth shows only PRIMARY: a paler patch on it resembles bare skin or a bruise.
+    const covered = role === SECONDARY ? mesh.cloth[vertex]! : 0;
+    const tinted = role ? mesh.tintable[vertex]! * (1 - covered) : 0;
+    const glow = role === PRIMARY ? PRIMARY_GLOW * tinted : 0;
+    const lighting = mix(diffuse, 1, glow);
     for (let channel = 0; channel < 3; channel++) {
-      const hueIndex = role * 3 + channel;
-      const hue = mix(
-        HUES[hueIndex]!,
-        CLOTH_HUES[hueIndex]!,
-        mesh.cloth[vertex]!,
-      );
-      const light = mix(mesh.grey[vertex]!, hue, tinted) * diffuse + sheen;
+      const hue = HUES[role * 3 + channel]!;
+      const light =
+        mix(mesh.grey[vertex]!, hue, tinted) * lighting + sheen * (1 - glow);
       colours[vertex * 4 + channel] =
         TONE[(clamp(light, 0, 2) * TONE_STEPS) | 0]!;
     }

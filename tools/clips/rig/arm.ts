@@ -56,7 +56,7 @@ function restingShoulder(chest: Frame, side: Side): Vector3 {
   return attach(chest, "chest", `upperArm${side}`).position;
 }
 
-function goalOf(chest: Frame, arm: Arm, side: Side): ArmGoal {
+function getArmGoal(chest: Frame, arm: Arm, side: Side): ArmGoal {
   const sign = SIGN[side];
   const direction = (value: Vec3): Vector3 =>
     axis((arm.local ? chest : WORLD).rotation, value, sign);
@@ -122,8 +122,10 @@ function turnHand(
     const { y, w } = chain(intoForearm, hand);
     return { rotation: hand, twist: (2 * Math.atan(y / w)) / RADIANS };
   }
-  const wanted = thumb?.clone().applyQuaternion(intoForearm);
-  const twist = wanted ? Math.atan2(wanted.x, wanted.z) / RADIANS : turn * sign;
+  const targetThumb = thumb?.clone().applyQuaternion(intoForearm);
+  const twist = targetThumb
+    ? Math.atan2(targetThumb.x, targetThumb.z) / RADIANS
+    : turn * sign;
   const straight = chain(forearm, euler(0, twist));
   const give = new Quaternion();
   if (thumb)
@@ -145,7 +147,7 @@ export function solveArm(
   demands?: Partial<ArmGoal>,
 ): SolvedArm {
   const sign = SIGN[side];
-  const goal = { ...goalOf(chest, arm, side), ...demands };
+  const goal = { ...getArmGoal(chest, arm, side), ...demands };
 
   // The shoulder girdle follows the arm upwards by itself.
   const elevation = angleBetween(

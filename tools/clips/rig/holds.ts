@@ -2,6 +2,7 @@ import type { Quaternion } from "three";
 import type { HandShape } from "../figure/hands";
 import { euler } from "../math/frames";
 import type { Vec3 } from "../math/scalar";
+import { getDialInset } from "../props/dumbbell";
 import type { HoldName } from "./pose";
 
 /** The left hand's place on a dumbbell centred on the origin, for a lifter facing +Z. */
@@ -60,3 +61,11 @@ export const HOLDS: Record<HoldName, Hold> = {
     followsForearms: true,
   },
 };
+
+/** Hands on the ends move inward on a shorter dumbbell. */
+export function getHold(name: HoldName, plateCount: number): Hold {
+  const hold = HOLDS[name];
+  if (name !== "ends") return hold;
+  const [x, y, z] = hold.wrist;
+  return { ...hold, wrist: [x - getDialInset(plateCount), y, z] };
+}

@@ -38,22 +38,22 @@ const LEG: Limb = { upper: LENGTH.thigh, lower: LENGTH.shin, jointFaces: 1 };
 const UNLOCKED_KNEE = 5;
 /** A foot further away than this share of the leg is not being stood on. */
 const STANDING_SPREAD = 0.8;
+const ANKLE_TO_HEEL: Vec3 = [0, -ANKLE_HEIGHT, -4];
 
-/** `heel` rotates the foot about its ball, whose position is fixed. */
-function solveFooting(
+/** A positive `heel` rotates the foot about its ball, and a negative one about its heel. */
+export function solveFooting(
   at: Vec3,
   { toeOut = 0, heel = 0, inversion = 0 }: Leg,
   sign: number,
 ): Footing {
-  const toes = euler(0, toeOut * sign, -inversion * sign);
+  const flat = euler(0, toeOut * sign, -inversion * sign);
   const foot = euler(heel, toeOut * sign, -inversion * sign);
-  const flatAnkle = vector(at, sign).add(axis(toes, [0, ANKLE_HEIGHT, 0]));
+  const flatAnkle = vector(at, sign).add(axis(flat, [0, ANKLE_HEIGHT, 0]));
+  const pivot = heel < 0 ? ANKLE_TO_HEEL : ANKLE_TO_BALL;
   return {
-    ankle: flatAnkle
-      .add(axis(toes, ANKLE_TO_BALL))
-      .sub(axis(foot, ANKLE_TO_BALL)),
+    ankle: flatAnkle.add(axis(flat, pivot)).sub(axis(foot, pivot)),
     foot,
-    toes,
+    toes: heel < 0 ? foot : flat,
   };
 }
 

@@ -3,7 +3,7 @@ import type { Side } from "../figure/skeleton";
 import type { Vec3 } from "../math/scalar";
 
 // Centimetres and degrees. A limb's vectors are [outward, up, forward], so one
-// description serves either side. docs/clips.md explains every field.
+// description serves either side. ../README.md explains every field.
 
 export interface Trunk {
   hips: Vec3;
@@ -95,10 +95,10 @@ export interface Pose extends Trunk {
 
 export type PoseChange = Partial<Pose>;
 
-export function armOf(pose: PoseChange, side: Side): Arm {
+export function getArm(pose: PoseChange, side: Side): Arm {
   return { ...pose.arms, ...pose[`arm${side}`] };
 }
 
-export function legOf(pose: PoseChange, side: Side): Leg {
+export function getLeg(pose: PoseChange, side: Side): Leg {
   return { ...pose.legs, ...pose[`leg${side}`] };
 }

@@ -17,11 +17,12 @@ import {
   pointIn,
   type Frame,
 } from "../math/frames";
+import { MAX_PLATE_COUNT } from "../props/dumbbell";
 import { solveArm } from "./arm";
-import { HOLDS } from "./holds";
+import { HOLDS, getHold } from "./holds";
 import { excessHeight, solveLeg, type SolvedLeg } from "./leg";
 import { measure, type Measures } from "./measures";
-import { armOf, legOf, type Pose, type Weight } from "./pose";
+import { getArm, getLeg, type Pose, type Weight } from "./pose";
 import { placePelvis, solveTrunk } from "./trunk";
 import { holdInBothHands, type Arms } from "./twoHanded";
 
@@ -32,7 +33,7 @@ export interface Figure {
   dumbbells: Frame[];
 }
 
-function anchorOf(
+function getAnchor(
   { on = "chest" }: Weight,
   trunk: Record<TrunkBone, Frame>,
   { L, R }: Record<Side, SolvedLeg>,
@@ -51,12 +52,13 @@ function carry(
   pose: Pose,
   chest: Frame,
   arms: Arms,
+  plateCount: number,
 ): { arms: Arms; dumbbell: Frame } {
   const centre = weight.at && pointIn(anchor, weight.at);
   const tip = euler(weight.pitch ?? 0, weight.yaw, weight.roll);
   if (weight.hold)
     return holdInBothHands(pose, chest, arms, {
-      hold: HOLDS[weight.hold],
+      hold: getHold(weight.hold, plateCount),
       centre,
       tip,
     });
@@ -69,24 +71,31 @@ function carry(
   };
 }
 
-export function solve(pose: Pose): Figure {
+export function solve(pose: Pose, plateCount = MAX_PLATE_COUNT): Figure {
   const { weight } = pose;
   const pelvis = placePelvis(pose);
   pelvis.position.y -= Math.max(
-    ...SIDES.map((side) => excessHeight(pelvis, legOf(pose, side), side)),
+    ...SIDES.map((side) => excessHeight(pelvis, getLeg(pose, side), side)),
   );
   const trunk = solveTrunk(pelvis, pose);
-  const legs = perSide((side) => solveLeg(pelvis, legOf(pose, side), side));
+  const legs = perSide((side) => solveLeg(pelvis, getLeg(pose, side), side));
   const freeArms = perSide((side) =>
-    solveArm(trunk.chest, armOf(pose, side), side),
+    solveArm(trunk.chest, getArm(pose, side), side),
   );
   const carried =
     weight &&
-    carry(weight, anchorOf(weight, trunk, legs), pose, trunk.chest, freeArms);
+    carry(
+      weight,
+      getAnchor(weight, trunk, legs),
+      pose,
+      trunk.chest,
+      freeArms,
+      plateCount,
+    );
   const arms = carried?.arms ?? freeArms;
 
   const emptyHand = (side: Side): HandShape | undefined =>
-    weight?.hold ? HOLDS[weight.hold].hand : armOf(pose, side).hand;
+    weight?.hold ? HOLDS[weight.hold].hand : getArm(pose, side).hand;
   const gripped = SIDES.filter((side) => !emptyHand(side)).map((side) => {
     const { hand } = arms[side].bones;
     return {

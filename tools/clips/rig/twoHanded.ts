@@ -19,7 +19,7 @@ import {
 import { ramp } from "../math/scalar";
 import { solveArm, type ArmGoal, type SolvedArm } from "./arm";
 import type { Hold } from "./holds";
-import { armOf, type Pose } from "./pose";
+import { getArm, type Pose } from "./pose";
 
 export type Arms = Record<Side, SolvedArm>;
 
@@ -102,7 +102,7 @@ export function holdInBothHands(
     const position = centre ?? whereArmsMeet(free, hold, rotation);
     return {
       arms: perSide((side) =>
-        solveArm(chest, armOf(pose, side), side, {
+        solveArm(chest, getArm(pose, side), side, {
           ...handOn({ position, rotation }, hold, side),
           ...keptElbow(side),
         }),

@@ -6,6 +6,7 @@ import type { Mesh, MeshName } from "../mesh/types";
 import { poseAt } from "../motion/interpolate";
 import type { Moment } from "../motion/timeline";
 import type { Motion, Placement } from "../motion/types";
+import { MAX_PLATE_COUNT } from "../props/dumbbell";
 import { solve, type Figure } from "../rig/solve";
 import { skin } from "./skin";
 
@@ -25,7 +26,7 @@ export interface Scene {
 }
 
 function place(name: MeshName, { position, rotation }: Frame): Placed {
-  const mesh = MESHES[name];
+  const mesh = MESHES[name]!;
   const positions = new Float32Array(mesh.positions.length);
   const normals = new Float32Array(positions.length);
   const scratch = new Vector3();
@@ -61,13 +62,19 @@ export function figureAt(motion: Motion, moment: Moment): Figure {
   return solve(poseAt(motion, moment));
 }
 
-export function sceneAt(motion: Motion, moment: Moment): Scene {
-  const figure = figureAt(motion, moment);
-  const body = { mesh: MESHES.body, ...skin(MESHES.body, figure) };
+export function createScene(
+  motion: Motion,
+  figure: Figure,
+  plateCount: number,
+): Scene {
+  const mesh = MESHES[motion.figure ?? "man"];
+  const body = { mesh, ...skin(mesh, figure) };
   const hands = SIDES.map((side) =>
     place(`${figure.hands[side]}${side}`, figure.bones[`hand${side}`]),
   );
-  const dumbbells = figure.dumbbells.map((frame) => place("dumbbell", frame));
+  const dumbbells = figure.dumbbells.map((frame) =>
+    place(`dumbbell${plateCount}`, frame),
+  );
   const furniture = motion.on ? [placeFurniture(motion.on)] : [];
   return {
     figure,
@@ -76,6 +83,11 @@ export function sceneAt(motion: Motion, moment: Moment): Scene {
     furniture,
     all: [body, ...hands, ...dumbbells, ...furniture],
   };
+}
+
+/** The scene in room coordinates, with fully loaded dumbbells, as the checks need it. */
+export function sceneAt(motion: Motion, moment: Moment): Scene {
+  return createScene(motion, figureAt(motion, moment), MAX_PLATE_COUNT);
 }
 
 /** Visits a few thousand evenly spread points of a surface. `point` is reused between visits. */

@@ -8,7 +8,7 @@ export const EXTENSIONS: Motions = {
   "good-morning": {
     rep: "lowerFirst",
     thumbnailMove: 0,
-    views: [view(62, 4), view(108, 6)],
+    views: [view(112, 18), view(72, 4)],
     start: amend(FEET_UNDER_HIPS, ACROSS_CHEST, {
       hips: [0, 93.4, 1],
       weight: { at: [0, 18, 21] },
@@ -26,16 +26,18 @@ export const EXTENSIONS: Motions = {
     },
   },
   "superman-pull": {
+    figure: "woman",
     rep: "even",
     thumbnailMove: 1,
     on: { ...MAT, z: 10 },
-    views: [view(52, 42), view(98, 14)],
+    views: [view(40, 44), view(62, 22)],
     start: {
-      hips: [0, 10.5, 0],
+      hips: [0, 9.6, 0],
       lean: 89,
       spine: -2,
       legs: { raise: 1, spread: 3, bend: 4, point: 52 },
       arms: {
+        hand: "flat",
         local: true,
         reach: [9, 59, 4],
         elbow: [1, -0.4, -0.25],

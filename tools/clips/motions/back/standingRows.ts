@@ -29,9 +29,10 @@ export const STANDING_ROWS: Motions = {
     },
   },
   "underhand-row": {
+    figure: "woman",
     rep: "liftFirst",
     thumbnailMove: 0,
-    views: [view(62, 22), view(128, 18)],
+    views: [view(72, 34), view(104, 20)],
     start: {
       ...ROW_STANCE,
       hips: [0, 89, -16],
@@ -60,9 +61,10 @@ export const STANDING_ROWS: Motions = {
     },
   },
   "wide-row": {
+    figure: "woman",
     rep: "liftFirst",
     thumbnailMove: 0,
-    views: [view(32, 34), view(105, 14)],
+    views: [view(46, 40), view(96, 14)],
     start: {
       ...ROW_STANCE,
       hips: [0, 86, -22],
@@ -85,6 +87,7 @@ export const STANDING_ROWS: Motions = {
   "split-stance-row": {
     rep: "liftFirst",
     side: "R",
+    thumbnailMove: 0,
     views: [view(-112, 20), view(-62, 10)],
     start: {
       hips: [0, 77, 0],
@@ -103,9 +106,9 @@ export const STANDING_ROWS: Motions = {
     },
     moves: [
       {
-        via: [{ armR: { reach: [6, -47, -17] } }],
-        to: { armR: { reach: [10, -29, -29], protract: -14 } },
-        form: { shoulderR: [10, 45], elbowR: [70, 105] },
+        via: [{ armR: { reach: [6, -43, -17] } }],
+        to: { armR: { reach: [10, -18, -27], protract: -14 } },
+        form: { upperArmTiltR: [85, 110], elbowR: [90, 120] },
       },
     ],
     form: {

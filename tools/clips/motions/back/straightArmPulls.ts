@@ -8,7 +8,7 @@ import {
   LIE_ON_MAT,
   MAT,
 } from "../stances";
-import { closeUp, view } from "../views";
+import { closeUp, upperBody, view } from "../views";
 
 const PULLOVER_TOP: PoseChange = {
   weight: { hold: "handle" },
@@ -20,7 +20,7 @@ export const STRAIGHT_ARM_PULLS: Motions = {
     rep: "lowerFirst",
     thumbnailMove: 0,
     on: FLAT_BENCH,
-    views: [view(62, 22), view(95, 8)],
+    views: [view(56, 26), view(112, 16)],
     start: { ...LIE_ON_BENCH, ...PULLOVER_TOP },
     moves: [{ to: { arms: { raise: 162 } }, form: { shoulder: [150, 175] } }],
     form: { always: { elbow: [10, 30], spine: [-5, 5] } },
@@ -30,7 +30,7 @@ export const STRAIGHT_ARM_PULLS: Motions = {
     rep: "lowerFirst",
     thumbnailMove: 0,
     on: { ...MAT, z: -14 },
-    views: [view(64, 26), view(95, 8)],
+    views: [view(56, 28), upperBody(122, 22, 25)],
     start: { ...LIE_ON_MAT, ...PULLOVER_TOP, nod: -10 },
     moves: [{ to: { arms: { raise: 160 } }, form: { shoulder: [150, 175] } }],
     form: { always: { elbow: [10, 30], spine: [0, 5] } },

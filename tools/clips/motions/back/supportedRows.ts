@@ -11,6 +11,7 @@ import { ROW_PAST_RIBS, STRETCHED } from "./rowArms";
 
 export const SUPPORTED_ROWS: Motions = {
   "one-arm-row": {
+    figure: "woman",
     rep: "liftFirst",
     side: "R",
     on: FLAT_BENCH,
@@ -34,9 +35,10 @@ export const SUPPORTED_ROWS: Motions = {
     rests: ["shinL", "handL"],
   },
   "chest-supported-row": {
+    figure: "woman",
     rep: "liftFirst",
     on: CHEST_SUPPORT,
-    views: [view(120, 30), view(80, 10)],
+    views: [view(105, 34), view(75, 10)],
     start: {
       ...LIE_ON_CHEST_SUPPORT,
       arms: { ...STRETCHED, reach: [7, -57, 0] },

@@ -34,9 +34,10 @@ const STRICT_CURL: Ranges = {
 
 export const STANDING_CURLS: Motions = {
   "biceps-curl": {
+    figure: "woman",
     rep: "liftFirst",
     thumbnailMove: 0,
-    views: [closeUp(40, 6), closeUp(78, 4)],
+    views: [closeUp(34, 8, 80), closeUp(-54, 4, 80)],
     start: { ...STAND, arms: SUPINATED_BOTTOM },
     moves: [
       { to: { arms: SUPINATED_TOP }, pause: 0.4, form: { elbow: [120, 145] } },
@@ -49,7 +50,7 @@ export const STANDING_CURLS: Motions = {
   "hammer-curl": {
     rep: "liftFirst",
     thumbnailMove: 0,
-    views: [closeUp(44, 6), closeUp(82, 4)],
+    views: [closeUp(32, 6, 80), closeUp(58, 4, 80)],
     start: { ...STAND, arms: AT_SIDES },
     moves: [
       {
@@ -63,8 +64,9 @@ export const STANDING_CURLS: Motions = {
     },
   },
   "reverse-curl": {
+    figure: "woman",
     rep: "liftFirst",
-    views: [closeUp(-32, 8), closeUp(-72, 6)],
+    views: [closeUp(-24, 8, 80), closeUp(-52, 6, 80)],
     start: { ...STAND, arms: PRONATED_BOTTOM },
     moves: [{ to: { arms: PRONATED_TOP }, form: { elbow: [120, 145] } }],
     form: {
@@ -102,10 +104,11 @@ export const STANDING_CURLS: Motions = {
     form: { always: STRICT_CURL },
   },
   "cross-body-curl": {
+    figure: "woman",
     rep: "liftFirst",
     alternate: true,
     thumbnailMove: 0,
-    views: [closeUp(8, 6), closeUp(42, 6)],
+    views: [closeUp(4, 6, 78), closeUp(32, 6, 78)],
     start: { ...STAND, arms: AT_SIDES },
     moves: [
       {
@@ -119,7 +122,7 @@ export const STANDING_CURLS: Motions = {
   },
   "waiter-curl": {
     rep: "liftFirst",
-    views: [closeUp(35, 6), closeUp(80, 4)],
+    views: [closeUp(42, 6, 85), closeUp(80, 4, 85)],
     start: {
       ...STAND,
       weight: { hold: "waiter" },
@@ -131,9 +134,10 @@ export const STANDING_CURLS: Motions = {
     form: { always: { shoulder: [0, 30], trunk: [-3, 3] } },
   },
   "drag-curl": {
+    figure: "woman",
     rep: "liftFirst",
     thumbnailMove: 0,
-    views: [closeUp(58, 8), closeUp(95, 4)],
+    views: [closeUp(40, 8, 78), closeUp(66, 4, 78)],
     start: {
       ...STAND,
       arms: { reach: [5, -53.5, 16], elbow: [0.1, -0.3, -1], turn: 84 },

@@ -15,9 +15,10 @@ import {
 
 export const BENCH_PRESSES: Motions = {
   "bench-press": {
+    figure: "woman",
     rep: "lowerFirst",
     on: FLAT_BENCH,
-    views: [view(135, 32), view(72, 16)],
+    views: [view(128, 34), view(76, 16)],
     start: { ...LIE_ON_BENCH, arms: PRONATED_LOCKOUT },
     moves: [
       {
@@ -48,9 +49,10 @@ export const BENCH_PRESSES: Motions = {
     rests: ["pelvis", "chest", "head"],
   },
   "decline-press": {
+    figure: "woman",
     rep: "lowerFirst",
     on: { kind: "decline" },
-    views: [view(122, 22), view(80, 12)],
+    views: [view(132, 36), view(76, 16)],
     start: {
       ...LIE_ON_DECLINE,
       arms: { ...PRONATED_LOCKOUT, reach: [1, 55, 4] },
@@ -68,7 +70,7 @@ export const BENCH_PRESSES: Motions = {
   "squeeze-press": {
     rep: "lowerFirst",
     on: FLAT_BENCH,
-    views: [view(152, 28), view(65, 20)],
+    views: [view(140, 34), view(65, 20)],
     start: {
       ...LIE_ON_BENCH,
       arms: {

@@ -30,7 +30,7 @@ export const FLIES: Motions = {
   "chest-fly": {
     rep: "lowerFirst",
     on: FLAT_BENCH,
-    views: [view(32, 36), view(168, 22)],
+    views: [view(112, 40), view(32, 36)],
     start: { ...LIE_ON_BENCH, arms: ABOVE_CHEST },
     moves: [OPEN_ARMS],
     thumbnailMove: 0,
@@ -38,9 +38,10 @@ export const FLIES: Motions = {
     rests: ["pelvis", "chest", "head"],
   },
   "incline-fly": {
+    figure: "woman",
     rep: "lowerFirst",
     on: INCLINE_BENCH,
-    views: [view(32, 20), view(-62, 20)],
+    views: [view(42, 22), view(-62, 20)],
     start: { ...LIE_ON_INCLINE, arms: ABOVE_CHEST },
     moves: [OPEN_ARMS],
     thumbnailMove: 0,
@@ -50,7 +51,7 @@ export const FLIES: Motions = {
   "decline-fly": {
     rep: "lowerFirst",
     on: { kind: "decline" },
-    views: [view(128, 26), view(168, 20)],
+    views: [view(122, 40), view(46, 38)],
     start: { ...LIE_ON_DECLINE, arms: ABOVE_CHEST },
     moves: [OPEN_ARMS],
     thumbnailMove: 0,
@@ -58,9 +59,10 @@ export const FLIES: Motions = {
     rests: ["pelvis", "chest", "head"],
   },
   "floor-fly": {
+    figure: "woman",
     rep: "lowerFirst",
     on: MAT,
-    views: [view(35, 42), view(165, 24)],
+    views: [view(126, 46), view(148, 42)],
     start: { ...SUPINE_ON_MAT, arms: ABOVE_CHEST },
     moves: [
       {
@@ -74,9 +76,10 @@ export const FLIES: Motions = {
     rests: ["pelvis", "chest", "head"],
   },
   "around-the-world": {
+    figure: "woman",
     rep: "even",
     on: FLAT_BENCH,
-    views: [view(35, 55), view(125, 26)],
+    views: [view(142, 52), view(56, 40)],
     start: {
       ...LIE_ON_BENCH,
       arms: { raise: 28, plane: 86, bend: 14, turn: 88 },

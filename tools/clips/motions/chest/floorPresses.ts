@@ -1,13 +1,8 @@
 import type { Motions, Ranges } from "../../motion/types";
 import type { Arm, Pose } from "../../rig/pose";
 import { MAT } from "../stances";
-import { closeUp, view } from "../views";
-import {
-  ABOVE_MAT,
-  LOCKOUT_FORM,
-  PRONATED_LOCKOUT,
-  SUPINE_ON_MAT,
-} from "./supinePoses";
+import { upperBody, view } from "../views";
+import { LOCKOUT_FORM, PRONATED_LOCKOUT, SUPINE_ON_MAT } from "./supinePoses";
 
 const MID_PRESS: Arm = { reach: [17, 38, 14] };
 const ELBOW_ON_FLOOR: Arm = {
@@ -27,7 +22,7 @@ const FREE_ARM_ON_FLOOR: Arm = {
   palm: [0, -1, 0],
 };
 const GLUTE_BRIDGE: Pose = {
-  hips: [0, 31.5, 3],
+  hips: [0, 31, 3],
   lean: -116,
   spine: 4,
   nod: 30,
@@ -38,7 +33,7 @@ export const FLOOR_PRESSES: Motions = {
   "floor-press": {
     rep: "lowerFirst",
     on: MAT,
-    views: [view(142, 32), closeUp(72, 16, ABOVE_MAT)],
+    views: [view(138, 34), upperBody(78, 16, 25)],
     start: { ...SUPINE_ON_MAT, arms: PRONATED_LOCKOUT },
     moves: [
       {
@@ -52,9 +47,10 @@ export const FLOOR_PRESSES: Motions = {
     rests: ["pelvis", "chest", "head"],
   },
   "bridge-press": {
+    figure: "woman",
     rep: "liftFirst",
     on: MAT,
-    views: [view(111, 15), closeUp(145, 30, ABOVE_MAT)],
+    views: [view(122, 26), view(82, 12)],
     start: { ...GLUTE_BRIDGE, arms: ELBOW_ON_FLOOR },
     moves: [
       {
@@ -71,10 +67,11 @@ export const FLOOR_PRESSES: Motions = {
     rests: ["chest", "head", "footL", "footR"],
   },
   "one-arm-floor-press": {
+    figure: "woman",
     rep: "lowerFirst",
     side: "L",
     on: MAT,
-    views: [view(142, 28), closeUp(92, 18, ABOVE_MAT)],
+    views: [view(135, 34), upperBody(92, 18, 25)],
     start: {
       ...SUPINE_ON_MAT,
       armL: { ...PRONATED_LOCKOUT, thumb: [-1, 0, -0.7] },

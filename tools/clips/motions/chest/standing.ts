@@ -28,8 +28,9 @@ export const STANDING: Motions = {
     form: { always: { elbow: [10, 30], turn: [55, 95], trunk: [0, 5] } },
   },
   "svend-press": {
+    figure: "woman",
     rep: "even",
-    views: [closeUp(42, 16), closeUp(85, 8)],
+    views: [closeUp(44, 28, 86), closeUp(76, 8, 86)],
     start: {
       ...STAND,
       weight: { hold: "handle", at: [0, 5, 28], pitch: 16 },

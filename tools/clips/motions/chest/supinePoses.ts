@@ -2,9 +2,6 @@ import type { Ranges } from "../../motion/types";
 import type { Arm, Pose } from "../../rig/pose";
 import { LIE_ON_MAT } from "../stances";
 
-/** `closeUp` height that excludes the mat from the camera framing. */
-export const ABOVE_MAT = 1;
-
 /** `nod` extends the neck until the head rests on the mat. */
 export const SUPINE_ON_MAT: Pose = { ...LIE_ON_MAT, nod: -12 };
 

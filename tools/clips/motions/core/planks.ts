@@ -2,6 +2,7 @@ import type { Vec3 } from "../../math/scalar";
 import { amend, mirrorMove } from "../../motion/poses";
 import type { Motions, Move } from "../../motion/types";
 import type { Arm, PoseChange } from "../../rig/pose";
+import { HAND_ON_HIP } from "../arms";
 import { HIGH_PLANK, MAT } from "../stances";
 import { view } from "../views";
 
@@ -77,11 +78,12 @@ export const PLANKS: Motions = {
     rests: ["toesL", "toesR"],
   },
   "side-plank-hip-lift": {
+    figure: "woman",
     rep: "liftFirst",
     side: "R",
     thumbnailMove: 0,
     on: MAT,
-    views: [view(-88, 10), view(-125, 14)],
+    views: [view(-112, 14), view(-66, 16)],
     start: amend({
       hips: [0, 23, -3.3],
       lean: -70.5,
@@ -89,12 +91,7 @@ export const PLANKS: Motions = {
       sideBend: 20,
       legL: { ankle: [0, 15.5, 82.5] },
       legR: { ankle: [0, 5.5, 78.5] },
-      armL: {
-        grip: [0, 46.5, 5.7],
-        elbow: [0.4, 1, 0],
-        fingers: [0, -0.6, 1],
-        thumb: [-1, 0, 0],
-      },
+      armL: HAND_ON_HIP,
       armR: { hand: "fist", at: [26, 4, -55], elbow: [-1, -1, 0] },
     }),
     moves: [
@@ -104,7 +101,6 @@ export const PLANKS: Motions = {
           hips: [0, 37, 0],
           lean: -72.5,
           sideBend: 0,
-          armL: { grip: [0, 60, 9] },
         },
         form: { hip: [0, 12], sideBend: [-3, 3] },
       },

@@ -22,7 +22,7 @@ export const SIT_UPS: Motions = {
     rep: "liftFirst",
     thumbnailMove: 0,
     on: MAT,
-    views: [view(64, 32), view(95, 10)],
+    views: [view(48, 42), view(114, 18)],
     start: CRUNCH_START,
     // `lean` past -90 is a posterior pelvic tilt, which keeps the lumbar spine down.
     moves: [
@@ -35,10 +35,11 @@ export const SIT_UPS: Motions = {
     rests: ["pelvis", "footL", "footR"],
   },
   "weighted-sit-up": {
+    figure: "woman",
     rep: "even",
     thumbnailMove: 0,
     on: MAT,
-    views: [view(66, 16), view(95, 10)],
+    views: [view(48, 32), view(116, 16)],
     start: amend(CRUNCH_START, { legs: { at: [13, 0, 68] } }),
     moves: [
       {

@@ -21,7 +21,7 @@ export const STANDING: Motions = {
     rep: "lowerFirst",
     side: "R",
     thumbnailMove: 0,
-    views: [closeUp(-10, 6, 55), view(-38, 6)],
+    views: [closeUp(-10, 6, 60), closeUp(-30, 6, 60)],
     start: { ...STAND, armL: HANGING, armR: HAND_BEHIND_HEAD },
     moves: [
       {
@@ -32,6 +32,7 @@ export const STANDING: Motions = {
     form: { always: { trunk: [-3, 3], twist: [-3, 3], elbowL: [0, 12] } },
   },
   woodchop: {
+    figure: "woman",
     rep: "liftFirst",
     views: [view(10, 8), view(-45, 8)],
     start: {
@@ -68,10 +69,11 @@ export const STANDING: Motions = {
     },
   },
   windmill: {
+    figure: "woman",
     rep: "lowerFirst",
     side: "R",
     thumbnailMove: 0,
-    views: [view(-14, 8), view(-62, 10)],
+    views: [view(-14, 8), view(-48, 10)],
     start: {
       hips: [-2, 94, 0],
       facing: 20,
@@ -88,6 +90,7 @@ export const STANDING: Motions = {
         turn: 20,
       },
       armR: {
+        hand: "fist",
         reach: [0, 1, 0],
         bend: 3,
         elbow: [1, 0, 0],

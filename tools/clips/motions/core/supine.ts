@@ -1,15 +1,16 @@
 import type { Motions, Ranges } from "../../motion/types";
-import type { Leg, Pose } from "../../rig/pose";
+import type { Arm, Leg, Pose } from "../../rig/pose";
+import { palmDownAt } from "../arms";
 import { LIE_ON_MAT, MAT } from "../stances";
 import { view } from "../views";
 
-/** Supine, with one dumbbell above the chest on straight arms. */
-const SUPINE_LOCKOUT: Pose = {
+/** Supine, with straight arms above the shoulders. */
+const SUPINE_REACH: Pose = {
   ...LIE_ON_MAT,
   hips: [0, 11.1, -4],
-  weight: { hold: "handle" },
-  arms: { raise: 80, bend: 8 },
+  arms: { hand: "flat", raise: 86, plane: -4, bend: 6 },
 };
+const ARMS_ON_MAT: Arm = { ...palmDownAt(28, 0, 0), elbow: [1, -0.4, 0] };
 const STRAIGHT_LEG: Leg = { spread: -2, bend: 4, point: 25 };
 const BRACED_TRUNK: Ranges = {
   spine: [0, 8],
@@ -19,13 +20,14 @@ const BRACED_TRUNK: Ranges = {
 
 export const SUPINE: Motions = {
   "dead-bug": {
+    figure: "woman",
     rep: "even",
     alternate: true,
     thumbnailMove: 0,
     on: MAT,
-    views: [view(110, 30), view(80, 10)],
+    views: [view(130, 40), view(72, 18)],
     start: {
-      ...SUPINE_LOCKOUT,
+      ...SUPINE_REACH,
       legs: { raise: 90, bend: 90, spread: 2, point: 10 },
     },
     moves: [
@@ -42,8 +44,12 @@ export const SUPINE: Motions = {
     rep: "liftFirst",
     thumbnailMove: 0,
     on: MAT,
-    views: [view(72, 24), view(100, 10)],
-    start: { ...SUPINE_LOCKOUT, legs: { ...STRAIGHT_LEG, raise: 13 } },
+    views: [view(132, 38), view(102, 14)],
+    start: {
+      ...SUPINE_REACH,
+      arms: ARMS_ON_MAT,
+      legs: { ...STRAIGHT_LEG, raise: 13 },
+    },
     moves: [
       {
         seconds: 1.2,
@@ -52,7 +58,7 @@ export const SUPINE: Motions = {
       },
     ],
     form: {
-      always: { ...BRACED_TRUNK, knee: [0, 10] },
+      always: { spine: [0, 8], knee: [0, 10] },
       start: { hip: [5, 20] },
     },
     rests: ["pelvis", "chest", "head"],
@@ -61,9 +67,9 @@ export const SUPINE: Motions = {
     rep: "liftFirst",
     thumbnailMove: 0,
     on: { ...MAT, z: -30 },
-    views: [view(112, 26), view(84, 8)],
+    views: [view(132, 44), view(84, 8)],
     start: {
-      ...SUPINE_LOCKOUT,
+      ...SUPINE_REACH,
       legs: { ...STRAIGHT_LEG, raise: 90 },
     },
     moves: [
@@ -82,12 +88,13 @@ export const SUPINE: Motions = {
     rests: ["pelvis"],
   },
   "v-up": {
+    figure: "woman",
     rep: "liftFirst",
     thumbnailMove: 0,
     on: MAT,
-    views: [view(72, 20), view(94, 8)],
+    views: [view(48, 30), view(100, 14)],
     start: {
-      ...SUPINE_LOCKOUT,
+      ...SUPINE_REACH,
       legs: { ...STRAIGHT_LEG, raise: 2.2 },
     },
     moves: [

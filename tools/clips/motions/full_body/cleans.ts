@@ -98,8 +98,9 @@ export const CLEANS: Motions = {
     form: { always: NEUTRAL_SPINE, start: { trunk: [30, 50], elbow: [0, 10] } },
   },
   "clean-and-press": {
+    figure: "woman",
     rep: "cycle",
-    views: [view(-78, 8), view(-120, 6)],
+    views: [view(-62, 8), view(-104, 6)],
     thumbnailMove: 0,
     start: { ...STAND, ...BESIDE_SHINS },
     moves: [

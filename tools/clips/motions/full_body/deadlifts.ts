@@ -6,7 +6,7 @@ import { view } from "../views";
 export const DEADLIFTS: Motions = {
   "deadlift-to-row": {
     rep: "even",
-    views: [view(125, 16), view(70, 8)],
+    views: [view(118, 20), view(66, 8)],
     thumbnailMove: 1,
     start: {
       ...SOFT_KNEES,

@@ -1,7 +1,10 @@
 import type { Motions } from "../../motion/types";
+import { CARRIES } from "./carries";
 import { CLEANS } from "./cleans";
+import { COMBINATIONS } from "./combinations";
 import { DEADLIFTS } from "./deadlifts";
 import { LUNGES } from "./lunges";
+import { MOUNTAIN_CLIMBER } from "./mountainClimber";
 import { PLANKS } from "./planks";
 import { PRESSES } from "./presses";
 import { PULLS } from "./pulls";
@@ -13,4 +16,7 @@ export const FULL_BODY: Motions = {
   ...PULLS,
   ...LUNGES,
   ...PLANKS,
+  ...CARRIES,
+  ...COMBINATIONS,
+  ...MOUNTAIN_CLIMBER,
 };

@@ -9,7 +9,7 @@ export const LUNGES: Motions = {
   "lunge-to-curl": {
     rep: "even",
     alternate: true,
-    views: [view(24, 8), view(85, 8)],
+    views: [view(42, 8), view(85, 8)],
     thumbnailMove: 1,
     start: { ...FEET_UNDER_HIPS, arms: AT_SIDES },
     moves: [
@@ -26,7 +26,7 @@ export const LUNGES: Motions = {
   "overhead-lunge": {
     rep: "even",
     armSide: "R",
-    views: [view(-35, 8), view(-92, 6)],
+    views: [view(-48, 8), view(-92, 6)],
     thumbnailMove: 0,
     start: {
       ...FEET_UNDER_HIPS,

@@ -1,13 +1,14 @@
 import type { Motions } from "../../motion/types";
 import { FRONT_RACK, NEUTRAL_SPINE, RACKED_SQUAT } from "../legs/poses";
 import { FEET_UNDER_HIPS, SQUAT_STANCE } from "../stances";
-import { view } from "../views";
+import { closeUp, view } from "../views";
 import { LOCKOUT, LOCKOUT_FORM, LOWER_TO_RACK, PRESS_MIDPOINT } from "./poses";
 
 export const PRESSES: Motions = {
   thruster: {
+    figure: "woman",
     rep: "cycle",
-    views: [view(32, 8), view(98, 6)],
+    views: [view(48, 8), view(98, 6)],
     thumbnailMove: 1,
     start: { ...SQUAT_STANCE, arms: FRONT_RACK },
     moves: [
@@ -36,7 +37,7 @@ export const PRESSES: Motions = {
   },
   "push-press": {
     rep: "cycle",
-    views: [view(-80, 6), view(-20, 8)],
+    views: [closeUp(-42, 14, 45), closeUp(-78, 6, 45)],
     thumbnailMove: 1,
     start: { ...FEET_UNDER_HIPS, arms: FRONT_RACK },
     moves: [

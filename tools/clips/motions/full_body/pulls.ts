@@ -49,6 +49,7 @@ const SUMO_EXTENSION: PoseChange = {
 
 export const PULLS: Motions = {
   snatch: {
+    figure: "woman",
     rep: "cycle",
     armSide: "L",
     views: [view(35, 8), view(115, 6)],
@@ -133,8 +134,9 @@ export const PULLS: Motions = {
     },
   },
   "sumo-high-pull": {
+    figure: "woman",
     rep: "liftFirst",
-    views: [view(22, 10), view(112, 8)],
+    views: [view(28, 10), view(96, 8)],
     thumbnailMove: 0,
     start: amend(SUMO_STANCE, SUMO_HALF_SQUAT),
     moves: [
@@ -144,18 +146,20 @@ export const PULLS: Motions = {
           { when: 0.5, ...SUMO_EXTENSION },
           {
             when: 0.8,
-            arms: { reach: [-13, -37, 20], bend: 74, elbow: [1, 0.75, 0.25] },
+            arms: { reach: [-13, -33, 24], bend: 68, elbow: [1, 0.1, -0.3] },
+            weight: { pitch: -34 },
           },
         ],
         to: {
           ...SUMO_EXTENSION,
           arms: {
-            reach: [-13, -22, 20],
-            bend: 108,
-            elbow: [1, 0.85, 0.3],
+            reach: [-13, -17, 27],
+            bend: 91,
+            elbow: [1, 0.25, -0.1],
             shrug: 8,
+            protract: 4,
           },
-          weight: { pitch: -25 },
+          weight: { pitch: -58 },
         },
         form: { upperArmTilt: [55, 80], knee: [0, 18] },
       },

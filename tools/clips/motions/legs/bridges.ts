@@ -13,9 +13,10 @@ const THRUST_TOP: PoseChange = { hips: [0, 53.5, 0], lean: -87, nod: 40 };
 
 export const BRIDGES: Motions = {
   "hip-thrust": {
+    figure: "woman",
     rep: "liftFirst",
     on: THRUST_BENCH,
-    views: [view(82, 3), view(55, 14)],
+    views: [view(86, 4), view(62, 14)],
     thumbnailMove: 0,
     start: amend(THRUST_BOTTOM, ACROSS_HIPS, {
       legs: { at: [17, 0, 42], toeOut: 10, knee: [0.2, 1, 0.5] },
@@ -42,13 +43,7 @@ export const BRIDGES: Motions = {
       ...THRUST_BOTTOM,
       legL: { at: [9, 0, 42], toeOut: 5, knee: [0.05, 1, 0.5] },
       legR: { raise: 112, spread: 4, bend: 90, point: 10 },
-      armL: {
-        local: true,
-        reach: [0, -29, 15],
-        elbow: [0.6, 0, -1],
-        thumb: [-1, 0, 0],
-      },
-      armR: {
+      arms: {
         hand: "flat",
         at: [54, 46.3, -43],
         elbow: [0.2, -0.05, -1],
@@ -62,7 +57,6 @@ export const BRIDGES: Motions = {
         to: {
           ...THRUST_TOP,
           legR: { raise: 78 },
-          armL: { reach: [-1, -41, 14.5] },
         },
         form: { hipL: [0, 15], shinTiltL: [0, 12] },
         pause: 0.5,
@@ -74,7 +68,7 @@ export const BRIDGES: Motions = {
   "glute-bridge": {
     rep: "liftFirst",
     on: MAT,
-    views: [view(85, 8), view(48, 22)],
+    views: [view(112, 12), view(46, 22)],
     thumbnailMove: 0,
     start: amend(LIE_ON_MAT, ACROSS_HIPS, {
       nod: -10,
@@ -100,7 +94,7 @@ export const BRIDGES: Motions = {
   "frog-pump": {
     rep: "even",
     on: MAT,
-    views: [view(50, 20), view(88, 6)],
+    views: [view(102, 4), view(66, 14)],
     thumbnailMove: 0,
     start: amend(
       {

@@ -20,6 +20,7 @@ export const CALF_RAISES: Motions = {
     form: { always: { knee: [0, 10] } },
   },
   "single-leg-calf-raise": {
+    figure: "woman",
     rep: "liftFirst",
     side: "L",
     views: [view(112, 8), { ...view(95, 6), below: 100 }],
@@ -28,8 +29,7 @@ export const CALF_RAISES: Motions = {
       hips: [3, 94, 3],
       legL: { at: [7, 0, 0], toeOut: 3 },
       legR: { raise: 4, bend: 88, point: 20 },
-      armL: AT_SIDES,
-      armR: HAND_ON_HIP,
+      arms: HAND_ON_HIP,
     },
     moves: [
       {

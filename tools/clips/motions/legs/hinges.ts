@@ -14,8 +14,9 @@ const IN_FRONT_OF_THIGH: Arm = {
 
 export const HINGES: Motions = {
   deadlift: {
+    figure: "woman",
     rep: "lowerFirst",
-    views: [view(100, 8), view(42, 8)],
+    views: [view(98, 8), view(46, 8)],
     thumbnailMove: 0,
     start: { ...STAND, arms: HANGING },
     moves: [
@@ -37,8 +38,9 @@ export const HINGES: Motions = {
     },
   },
   "romanian-deadlift": {
+    figure: "woman",
     rep: "lowerFirst",
-    views: [view(122, 8), view(75, 8)],
+    views: [view(104, 8), view(66, 8)],
     thumbnailMove: 0,
     start: { ...SOFT_KNEES, arms: IN_FRONT_OF_THIGH },
     moves: [
@@ -86,20 +88,20 @@ export const HINGES: Motions = {
   },
   "stiff-leg-deadlift": {
     rep: "lowerFirst",
-    views: [view(-104, 6), view(-58, 8)],
+    views: [view(-112, 6), view(-64, 8)],
     thumbnailMove: 0,
     start: { ...FEET_UNDER_HIPS, arms: IN_FRONT_OF_THIGH },
     moves: [
       {
-        via: [{ hips: [0, 93, -12], arms: { reach: [2, -55, 2] } }],
+        via: [{ hips: [0, 93.2, -10], arms: { reach: [2, -55, 2] } }],
         to: {
-          hips: [0, 91.8, -20],
-          lean: 90,
+          hips: [0, 92.1, -18],
+          lean: 75,
           spine: -5,
           nod: -6,
           arms: { reach: [2, -55, 0] },
         },
-        form: { trunk: [80, 90], upperArmTilt: [0, 8] },
+        form: { trunk: [65, 75], upperArmTilt: [0, 8] },
       },
     ],
     form: { always: { ...NEUTRAL_SPINE, knee: [5, 16], elbow: [0, 15] } },

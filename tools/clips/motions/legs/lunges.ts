@@ -54,7 +54,7 @@ function createWalkingStep(plantedFootZ: number): Move {
 export const LUNGES: Motions = {
   "forward-lunge": {
     rep: "even",
-    views: [view(70, 8), view(-18, 8)],
+    views: [view(70, 8), view(-42, 8)],
     thumbnailMove: 0,
     start: { ...FEET_UNDER_HIPS, arms: HANGING },
     moves: [
@@ -71,17 +71,20 @@ export const LUNGES: Motions = {
     form: { always: { trunk: [-3, 12] } },
   },
   "reverse-lunge": {
+    figure: "woman",
     rep: "even",
     side: "L",
-    views: [view(112, 14), view(45, 8)],
+    views: [view(102, 12), view(52, 8)],
     thumbnailMove: 0,
     start: { ...FEET_UNDER_HIPS, arms: HANGING },
     moves: [createReverseLunge(16)],
     form: { always: { trunk: [-3, 20] } },
   },
   "walking-lunge": {
+    figure: "woman",
     rep: "cycle",
-    views: [view(140, 8), view(48, 8)],
+    tracking: true,
+    views: [view(102, 8), view(52, 8)],
     start: amend({ ...FEET_UNDER_HIPS, arms: HANGING }, createLungePose(0)),
     moves: [
       mirrorMove(createWalkingStep(STRIDE)),
@@ -91,7 +94,7 @@ export const LUNGES: Motions = {
   },
   "lateral-lunge": {
     rep: "even",
-    views: [view(8, 8), view(62, 8)],
+    views: [view(12, 8), view(48, 8)],
     thumbnailMove: 0,
     start: {
       ...FEET_UNDER_HIPS,
@@ -119,9 +122,10 @@ export const LUNGES: Motions = {
     form: { always: { ...NEUTRAL_SPINE, kneeR: [0, 18] } },
   },
   "curtsy-lunge": {
+    figure: "woman",
     rep: "even",
     side: "L",
-    views: [view(18, 10), view(105, 12)],
+    views: [view(34, 10), view(100, 12)],
     thumbnailMove: 0,
     start: { ...FEET_UNDER_HIPS, ...GOBLET },
     moves: [

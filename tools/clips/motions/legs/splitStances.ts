@@ -1,13 +1,14 @@
 import type { Motions } from "../../motion/types";
-import { BENCH_HEIGHT } from "../../props/furniture";
-import { HANGING } from "../arms";
+import { BOX_HEIGHT } from "../../props/furniture";
+import { HAND_ON_HIP, HANGING } from "../arms";
 import { view } from "../views";
 
 export const SPLIT_STANCES: Motions = {
   "split-squat": {
+    figure: "woman",
     rep: "lowerFirst",
     side: "L",
-    views: [view(80, 8), view(-8, 10)],
+    views: [view(88, 8), view(-54, 10)],
     start: {
       hips: [0, 84, -6],
       lean: 4,
@@ -34,7 +35,7 @@ export const SPLIT_STANCES: Motions = {
       lean: 10,
       legL: { at: [10, 0, 28], toeOut: 3 },
       legR: { ankle: [10, 48.5, -54], point: 54, knee: [0, -1, 0.5] },
-      arms: HANGING,
+      arms: HAND_ON_HIP,
     },
     moves: [
       {
@@ -45,16 +46,17 @@ export const SPLIT_STANCES: Motions = {
     rests: ["toesR"],
   },
   "step-up": {
+    figure: "woman",
     rep: "liftFirst",
     side: "L",
-    on: { kind: "flat", z: 44, turn: 90 },
-    views: [view(60, 10), view(100, 8)],
+    on: { kind: "box", z: 51 },
+    views: [view(62, 10), view(100, 8)],
     start: {
       hips: [0, 93, 6],
       lean: 12,
-      legL: { at: [11, BENCH_HEIGHT, 38] },
+      legL: { at: [11, BOX_HEIGHT, 38] },
       legR: { at: [11, 0, -2] },
-      arms: HANGING,
+      arms: HAND_ON_HIP,
     },
     moves: [
       {
@@ -62,12 +64,12 @@ export const SPLIT_STANCES: Motions = {
         step: { R: [0.25, 1] },
         via: [
           { when: 0.25, hips: [2, 98, 19], lean: 24, legR: { heel: 30 } },
-          { when: 0.65, hips: [5, 128, 32], lean: 13, legR: { heel: 30 } },
+          { when: 0.65, hips: [5, 124, 32], lean: 13, legR: { heel: 30 } },
         ],
         to: {
-          hips: [0, 137.8, 40],
+          hips: [0, 133.8, 40],
           lean: 0,
-          legR: { at: [11, BENCH_HEIGHT, 38] },
+          legR: { at: [11, BOX_HEIGHT, 38] },
         },
         form: { knee: [0, 15] },
       },

@@ -1,19 +1,23 @@
 import type { Motions } from "../../motion/types";
+import type { Arm } from "../../rig/pose";
 import { GOBLET, HANGING } from "../arms";
 import { SQUAT_STANCE, STAND } from "../stances";
 import { view } from "../views";
-import {
-  DEEP_SQUAT,
-  FRONT_RACK,
-  NEUTRAL_SPINE,
-  RACKED_SQUAT,
-  SUMO_STANCE,
-} from "./poses";
+import { DEEP_SQUAT, FRONT_RACK, NEUTRAL_SPINE, SUMO_STANCE } from "./poses";
+
+/** `FRONT_RACK` with the upper arms nearly level. */
+const HIGH_RACK: Arm = {
+  ...FRONT_RACK,
+  reach: [2, 14.5, 12],
+  elbow: [0.2, -0.6, 1],
+  thumb: [0, -0.85, -1],
+};
 
 export const SQUATS: Motions = {
   "goblet-squat": {
+    figure: "woman",
     rep: "lowerFirst",
-    views: [view(40, 10), view(92, 6)],
+    views: [view(48, 10), view(92, 6)],
     thumbnailMove: 0,
     start: { ...SQUAT_STANCE, ...GOBLET },
     moves: [{ ...DEEP_SQUAT, to: { ...DEEP_SQUAT.to, weight: { pitch: 13 } } }],
@@ -24,7 +28,7 @@ export const SQUATS: Motions = {
   },
   squat: {
     rep: "lowerFirst",
-    views: [view(35, 10), view(98, 6)],
+    views: [view(45, 10), view(98, 6)],
     thumbnailMove: 0,
     start: { ...STAND, legs: { at: [15, 0, 0], toeOut: 10 }, arms: HANGING },
     moves: [
@@ -40,18 +44,27 @@ export const SQUATS: Motions = {
     },
   },
   "front-squat": {
+    figure: "woman",
     rep: "lowerFirst",
-    views: [view(26, 8), view(95, 6)],
+    views: [view(24, 8), view(82, 6)],
     thumbnailMove: 0,
-    start: { ...SQUAT_STANCE, arms: FRONT_RACK },
-    moves: [RACKED_SQUAT],
+    start: { ...SQUAT_STANCE, arms: HIGH_RACK },
+    moves: [
+      {
+        ...DEEP_SQUAT,
+        to: {
+          ...DEEP_SQUAT.to,
+          arms: { reach: [2, 17, 7.5], thumb: [0, -1.3, -1] },
+        },
+      },
+    ],
     form: {
-      always: { ...NEUTRAL_SPINE, trunk: [-3, 28], upperArmTilt: [45, 95] },
+      always: { ...NEUTRAL_SPINE, trunk: [-3, 28], upperArmTilt: [70, 95] },
     },
   },
   "sumo-squat": {
     rep: "lowerFirst",
-    views: [view(15, 10), view(75, 8)],
+    views: [view(22, 10), view(62, 8)],
     thumbnailMove: 0,
     start: SUMO_STANCE,
     moves: [

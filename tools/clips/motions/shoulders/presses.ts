@@ -7,7 +7,7 @@ import {
   STAND,
   UPRIGHT_BENCH,
 } from "../stances";
-import { closeUp, view } from "../views";
+import { closeUp } from "../views";
 
 const AT_SHOULDERS: Arm = {
   reach: [18, 7, 14],
@@ -25,8 +25,9 @@ const PRESS: Move = {
 
 export const PRESSES: Motions = {
   "overhead-press": {
+    figure: "woman",
     rep: "liftFirst",
-    views: [closeUp(18, 8, 88), view(65, 6)],
+    views: [closeUp(32, 24, 100), closeUp(70, 6, 90)],
     start: { ...FEET_UNDER_HIPS, arms: AT_SHOULDERS },
     moves: [PRESS],
     form: { always: { forearmTilt: [0, 20], trunk: [-3, 5] } },
@@ -34,7 +35,7 @@ export const PRESSES: Motions = {
   "seated-overhead-press": {
     rep: "liftFirst",
     on: UPRIGHT_BENCH,
-    views: [view(24, 10), view(72, 8)],
+    views: [closeUp(30, 22, 52), closeUp(72, 8, 45)],
     start: { ...SIT_AGAINST_BACKREST, arms: AT_SHOULDERS },
     moves: [PRESS],
     form: { always: { forearmTilt: [0, 20] } },
@@ -42,7 +43,7 @@ export const PRESSES: Motions = {
   },
   "arnold-press": {
     rep: "liftFirst",
-    views: [closeUp(22, 10, 88), closeUp(-50, 8, 88)],
+    views: [closeUp(28, 20, 100), closeUp(-50, 10, 100)],
     start: { ...STAND, arms: { ...FRONT_RACK, turn: 80 } },
     moves: [
       {
@@ -62,7 +63,7 @@ export const PRESSES: Motions = {
   "one-arm-overhead-press": {
     rep: "liftFirst",
     side: "L",
-    views: [closeUp(22, 10, 80), view(72, 6)],
+    views: [closeUp(34, 18, 100), closeUp(72, 6, 90)],
     start: {
       ...STAND,
       armL: { ...FRONT_RACK, reach: [7, 4, 18], thumb: [0, 0, -1] },

@@ -1,8 +1,8 @@
 import { amend } from "../../motion/poses";
 import type { Motions, Move, Ranges } from "../../motion/types";
+import { CHAIR } from "../chairPoses";
 import {
   CHEST_SUPPORT,
-  FLAT_BENCH,
   LIE_ON_CHEST_SUPPORT,
   SIT_ON_BENCH_END,
   STAND,
@@ -17,8 +17,9 @@ const ABDUCT_ARMS: Move = {
 
 export const RAISES: Motions = {
   "lateral-raise": {
+    figure: "woman",
     rep: "liftFirst",
-    views: [view(22, 14), closeUp(140, 18)],
+    views: [closeUp(32, 26, 75), closeUp(150, 20, 75)],
     start: { ...STAND, lean: 5, arms: { raise: 14, plane: 78, bend: 16 } },
     moves: [ABDUCT_ARMS],
     thumbnailMove: 0,
@@ -29,8 +30,8 @@ export const RAISES: Motions = {
   },
   "seated-lateral-raise": {
     rep: "liftFirst",
-    on: FLAT_BENCH,
-    views: [view(26, 16), view(155, 18)],
+    on: CHAIR,
+    views: [view(34, 26), view(155, 22)],
     start: amend(SIT_ON_BENCH_END, {
       legs: { at: [8, 0, 90], toeOut: 3, knee: [0, 1, 1] },
       arms: { raise: 16, plane: 88, bend: 16 },
@@ -45,10 +46,10 @@ export const RAISES: Motions = {
   },
   "front-raise": {
     rep: "liftFirst",
-    views: [closeUp(55, 10), view(-80, 8)],
+    views: [closeUp(50, 22, 75), closeUp(-80, 8, 75)],
     start: {
       ...STAND,
-      arms: { raise: 17, plane: 18, bend: 8, roll: -20, thumb: [-1, 0, 0] },
+      arms: { raise: 18, plane: 18, bend: 8, roll: -20, thumb: [-1, 0, 0] },
     },
     moves: [
       {
@@ -63,8 +64,9 @@ export const RAISES: Motions = {
     },
   },
   "upright-row": {
+    figure: "woman",
     rep: "liftFirst",
-    views: [closeUp(18, 10), closeUp(118, 16)],
+    views: [closeUp(24, 18, 75), closeUp(125, 18, 75)],
     start: {
       ...STAND,
       arms: {
@@ -86,12 +88,18 @@ export const RAISES: Motions = {
     },
   },
   "incline-y-raise": {
+    figure: "woman",
     rep: "liftFirst",
     on: CHEST_SUPPORT,
-    views: [view(148, 34), view(75, 14)],
+    views: [view(118, 38), view(70, 14)],
     start: {
       ...LIE_ON_CHEST_SUPPORT,
-      arms: { reach: [0.15, -1, 0.03], elbow: [0, -0.3, -1], bend: 8 },
+      arms: {
+        hand: "fist",
+        reach: [0.15, -1, 0.03],
+        elbow: [0, -0.3, -1],
+        bend: 8,
+      },
     },
     moves: [
       {

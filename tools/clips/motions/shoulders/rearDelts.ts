@@ -1,6 +1,5 @@
 import type { Motions, Move } from "../../motion/types";
 import type { Arm } from "../../rig/pose";
-import { ABOVE_MAT } from "../chest/supinePoses";
 import {
   CHEST_SUPPORT,
   HINGED,
@@ -8,7 +7,7 @@ import {
   LIE_ON_RIGHT_SIDE,
   MAT,
 } from "../stances";
-import { closeUp, view } from "../views";
+import { view } from "../views";
 
 const BELOW_SHOULDERS: Arm = {
   reach: [-0.02, -1, 0.04],
@@ -31,8 +30,9 @@ const ARM_UNDER_HEAD: Arm = {
 
 export const REAR_DELTS: Motions = {
   "reverse-fly": {
+    figure: "woman",
     rep: "liftFirst",
-    views: [view(35, 28), view(118, 20)],
+    views: [view(38, 34), view(105, 22)],
     start: { ...HINGED, lean: 78, arms: BELOW_SHOULDERS },
     moves: [SPREAD_ARMS],
     thumbnailMove: 0,
@@ -96,16 +96,17 @@ export const REAR_DELTS: Motions = {
     },
   },
   "side-lying-external-rotation": {
+    figure: "woman",
     rep: "liftFirst",
     side: "L",
     on: MAT,
-    views: [view(135, 30), closeUp(-135, 38, ABOVE_MAT)],
+    views: [view(142, 24), view(-140, 18)],
     start: {
       ...LIE_ON_RIGHT_SIDE,
-      armL: { raise: 12, plane: 30, roll: -30, bend: 90 },
+      armL: { hand: "fist", raise: 12, plane: 30, roll: -48, bend: 90 },
       armR: ARM_UNDER_HEAD,
     },
-    moves: [{ to: { armL: { roll: 60 } }, form: { forearmTiltL: [15, 45] } }],
+    moves: [{ to: { armL: { roll: 68 } }, form: { forearmTiltL: [15, 45] } }],
     thumbnailMove: 0,
     form: { always: { elbowL: [85, 95], shoulderL: [0, 15] } },
     rests: ["thighR"],

@@ -1,21 +1,21 @@
 import type { Motions } from "../../motion/types";
 import type { Arm } from "../../rig/pose";
 import {
-  ABOVE_MAT,
   LOCKOUT_FORM,
   NEUTRAL_LOCKOUT,
   SUPINE_ON_MAT,
 } from "../chest/supinePoses";
 import { FLAT_BENCH, LIE_ON_BENCH, MAT } from "../stances";
-import { closeUp, view } from "../views";
+import { upperBody, view } from "../views";
 
 const MID_PRESS: Arm = { reach: [5, 38, 20] };
 
 export const CLOSE_GRIP_PRESSES: Motions = {
   "close-grip-press": {
+    figure: "woman",
     rep: "lowerFirst",
     on: FLAT_BENCH,
-    views: [view(30, 30), view(76, 14)],
+    views: [view(56, 20), upperBody(92, 10, 45)],
     start: { ...LIE_ON_BENCH, arms: NEUTRAL_LOCKOUT },
     moves: [
       {
@@ -30,7 +30,7 @@ export const CLOSE_GRIP_PRESSES: Motions = {
   "close-grip-floor-press": {
     rep: "liftFirst",
     on: MAT,
-    views: [view(-36, 36), closeUp(76, 18, ABOVE_MAT)],
+    views: [upperBody(-54, 22, 20), upperBody(82, 14, 20)],
     start: {
       ...SUPINE_ON_MAT,
       arms: { ...NEUTRAL_LOCKOUT, reach: [6, 19.5, 28] },

@@ -17,8 +17,9 @@ const UPPER_ARM_LEVEL: Arm = {
 
 export const KICKBACKS: Motions = {
   "triceps-kickback": {
+    figure: "woman",
     rep: "liftFirst",
-    views: [view(78, 20), view(118, 22)],
+    views: [view(78, 22), view(108, 22)],
     start: {
       ...HINGED,
       legs: FEET_UNDER_HIPS.legs,

@@ -1,8 +1,8 @@
 import type { Motions } from "../../motion/types";
 import type { Arm } from "../../rig/pose";
-import { ABOVE_MAT, SUPINE_ON_MAT } from "../chest/supinePoses";
+import { SUPINE_ON_MAT } from "../chest/supinePoses";
 import { FLAT_BENCH, LIE_ON_BENCH, MAT } from "../stances";
-import { closeUp, view } from "../views";
+import { upperBody, view } from "../views";
 
 const HAND_ON_OPPOSITE_ARM: Arm = {
   hand: "cup",
@@ -17,7 +17,7 @@ export const LYING_EXTENSIONS: Motions = {
   "skull-crusher": {
     rep: "lowerFirst",
     on: FLAT_BENCH,
-    views: [view(72, 16), view(28, 34)],
+    views: [view(28, 42), upperBody(80, 14, 45)],
     start: {
       ...LIE_ON_BENCH,
       arms: { aim: [0.04, 1, -0.18], elbow: [-0.08, 0, 1], bend: 5 },
@@ -28,9 +28,10 @@ export const LYING_EXTENSIONS: Motions = {
     rests: ["pelvis", "chest", "head"],
   },
   "floor-skull-crusher": {
+    figure: "woman",
     rep: "lowerFirst",
     on: MAT,
-    views: [view(65, 24), closeUp(-35, 42, ABOVE_MAT)],
+    views: [view(-30, 44), upperBody(-82, 16, 15)],
     start: {
       ...SUPINE_ON_MAT,
       arms: { aim: [0.04, 1, 0], elbow: [-0.08, 0, 1], bend: 5 },
@@ -43,7 +44,7 @@ export const LYING_EXTENSIONS: Motions = {
   "tate-press": {
     rep: "lowerFirst",
     on: FLAT_BENCH,
-    views: [view(158, 20), view(28, 32)],
+    views: [upperBody(138, 24, 45), view(28, 32)],
     start: {
       ...LIE_ON_BENCH,
       arms: { aim: [0.3, 0.95, 0.12], elbow: [1, -0.6, 0.1], bend: 6 },
@@ -66,7 +67,7 @@ export const LYING_EXTENSIONS: Motions = {
     rep: "lowerFirst",
     side: "L",
     on: MAT,
-    views: [view(152, 22), closeUp(42, 36, ABOVE_MAT)],
+    views: [upperBody(122, 24, 20), upperBody(165, 22, 20)],
     start: {
       ...SUPINE_ON_MAT,
       armL: { aim: [0, 1, 0], elbow: [1, 0, 0], bend: 5 },

@@ -1,7 +1,8 @@
 import type { Motions } from "../../motion/types";
 import type { Arm, PoseChange } from "../../rig/pose";
-import { FLAT_BENCH, SIT_ON_BENCH_END, STAND } from "../stances";
-import { closeUp, view } from "../views";
+import { CHAIR } from "../chairPoses";
+import { SIT_ON_BENCH_END, STAND } from "../stances";
+import { closeUp } from "../views";
 
 const HAND_ON_RIBS: Arm = {
   hand: "flat",
@@ -18,7 +19,7 @@ const TWO_HANDED_LOCKOUT: PoseChange = {
 export const OVERHEAD_EXTENSIONS: Motions = {
   "overhead-triceps-extension": {
     rep: "lowerFirst",
-    views: [closeUp(60, 6, 88), closeUp(102, 6, 88)],
+    views: [closeUp(60, 6, 112), closeUp(102, 6, 112)],
     start: { ...STAND, ...TWO_HANDED_LOCKOUT, nod: 4 },
     moves: [{ to: { arms: { bend: 104 } }, form: { elbow: [95, 130] } }],
     thumbnailMove: 0,
@@ -28,9 +29,10 @@ export const OVERHEAD_EXTENSIONS: Motions = {
     },
   },
   "seated-triceps-extension": {
+    figure: "woman",
     rep: "lowerFirst",
-    on: FLAT_BENCH,
-    views: [view(64, 8), closeUp(100, 8, 40)],
+    on: CHAIR,
+    views: [closeUp(58, 8, 48), closeUp(100, 8, 48)],
     start: {
       ...SIT_ON_BENCH_END,
       ...TWO_HANDED_LOCKOUT,
@@ -45,9 +47,10 @@ export const OVERHEAD_EXTENSIONS: Motions = {
     rests: ["pelvis"],
   },
   "one-arm-triceps-extension": {
+    figure: "woman",
     rep: "lowerFirst",
     side: "L",
-    views: [closeUp(52, 6, 88), closeUp(100, 6, 98)],
+    views: [closeUp(52, 6, 112), closeUp(100, 6, 112)],
     start: {
       ...STAND,
       armL: { raise: 172, plane: 4, bend: 6 },

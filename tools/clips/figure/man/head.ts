@@ -1,7 +1,7 @@
-import { length, mix, ramp } from "../math/scalar";
-import { loft } from "../shapes/loft";
-import { ellipsoid, rod, smoothMax, smoothMin } from "../shapes/sdf";
-import skullTable from "./lofts/skull.json";
+import { length, mix, ramp } from "../../math/scalar";
+import { loft } from "../../shapes/loft";
+import { ellipsoid, rod, smoothMax, smoothMin } from "../../shapes/sdf";
+import skullTable from "./skull.json";
 
 /** The head is modelled this far above where it sits. */
 const DROP = 1;
@@ -33,7 +33,7 @@ export function head(x: number, height: number, z: number): number {
 }
 
 /** Paints brows, eyes and a cut that fades towards the ears and the nape. */
-export function headGrey(
+export function paintHead(
   skin: number,
   x: number,
   height: number,
