@@ -10,7 +10,7 @@ if (
   !/^https:\/\/[^\s/]+\S*$/.test(process.env.EXPO_PUBLIC_VIDEO_BASE_URL ?? "")
 ) {
   throw new Error(
-    "Set EXPO_PUBLIC_VIDEO_BASE_URL to the HTTPS address where media/ is published, " +
+    "In .env.local, set EXPO_PUBLIC_VIDEO_BASE_URL to the HTTPS address where media/ is published, " +
       "or set APP_VARIANT=development. See docs/releasing.md.",
   );
 }
@@ -58,6 +58,7 @@ const config: ExpoConfig = {
           NSHealthShareUsageDescription: texts.healthRead,
           NSHealthUpdateUsageDescription: texts.healthWrite,
           NSPhotoLibraryAddUsageDescription: texts.photosAdd,
+          NSPhotoLibraryUsageDescription: texts.photosRead,
         },
         android: { privacy_statement: texts.privacy },
       },
@@ -70,6 +71,12 @@ const config: ExpoConfig = {
     infoPlist: {
       // Required by the share sheet's "Save Image" action.
       NSPhotoLibraryAddUsageDescription: systemTexts.en.photosAdd,
+      // Never shown. App Store validation requires it, since expo-image links PHPhotoLibrary.
+      NSPhotoLibraryUsageDescription: systemTexts.en.photosRead,
+    },
+    entitlements: {
+      // Lets the rest alert sound during a Focus.
+      "com.apple.developer.usernotifications.time-sensitive": true,
     },
   },
   android: {
@@ -81,6 +88,8 @@ const config: ExpoConfig = {
     },
     permissions: androidPermissions(
       "SCHEDULE_EXACT_ALARM",
+      // A reboot clears all alarms, and expo-notifications then schedules the reminders again.
+      "RECEIVE_BOOT_COMPLETED",
       "health.WRITE_EXERCISE",
       "health.WRITE_ACTIVE_CALORIES_BURNED",
     ),
@@ -91,7 +100,6 @@ const config: ExpoConfig = {
         "WRITE_EXTERNAL_STORAGE",
         "SYSTEM_ALERT_WINDOW",
         "RECORD_AUDIO",
-        "RECEIVE_BOOT_COMPLETED",
       ),
       "com.google.android.c2dm.permission.RECEIVE",
       "com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE",
@@ -101,7 +109,14 @@ const config: ExpoConfig = {
   plugins: [
     "./plugins/withoutPush",
     "./plugins/withPrivacyStatement",
-    ["expo-build-properties", { android: { minSdkVersion: 26 } }],
+    [
+      "expo-build-properties",
+      {
+        android: { minSdkVersion: 26 },
+        // An app built with the iOS 27 SDK crashes at launch without the scene lifecycle.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     ["expo-dev-client", { addGeneratedScheme: isDevelopment }],
     ["expo-localization", { supportedLocales: Object.keys(systemTexts) }],
     [

@@ -4,7 +4,7 @@ import { defineConfig, globalIgnores } from "eslint/config";
 import globals from "globals";
 import typescript from "typescript-eslint";
 
-const TESTS = ["**/*.test.ts", "e2e/**"];
+const TESTS = ["**/*.test.{ts,tsx}", "e2e/**"];
 
 const NO_DEV = {
   regex: "(^|/)dev/",
@@ -14,6 +14,11 @@ const NO_RUNTIME = {
   regex: "^(react|expo)($|[-/])|^@(react-native|react-navigation|expo)",
   message:
     "This layer runs without React or a phone. Take what it needs as an argument.",
+};
+const NO_ALERT = {
+  regex: "^react-native$",
+  importNames: ["Alert"],
+  message: "Use useConfirm or Dialog.",
 };
 
 function noLayers(...layers) {
@@ -35,11 +40,6 @@ function restrictImports(files, ...patterns) {
       message:
         "Import the one module that you need: the index bundles them all.",
     })),
-    {
-      name: "react-native",
-      importNames: ["Alert"],
-      message: "Use useConfirm or Dialog.",
-    },
   ];
   return {
     files,
@@ -106,6 +106,19 @@ const TAP_CAPTURING_SCROLL_VIEW = {
     "Set keyboardShouldPersistTaps. By default, a tap on any descendant, even in a sheet, only closes the keyboard.",
 };
 
+const SOURCE_SYNTAX = [
+  ITERATOR_HELPER,
+  COLOR_LITERAL,
+  BARE_TEXT,
+  LIVE_REGION,
+  TAP_CAPTURING_SCROLL_VIEW,
+];
+const DROPPED_ERROR = {
+  selector:
+    "CatchClause[param=null]:not(:has(ThrowStatement)), CallExpression[callee.property.name='catch'] > :function[params.length=0]",
+  message: "Pass the error to logger.logError, or rethrow it.",
+};
+
 const DEV_FLAG = {
   name: "__DEV__",
   message: "Inject development behaviour from dev/index.tsx.",
@@ -113,7 +126,7 @@ const DEV_FLAG = {
 const NETWORK_GLOBALS = ["fetch", "XMLHttpRequest", "WebSocket"].map(
   (name) => ({
     name,
-    message: "Video streaming is the app's only network access.",
+    message: "Video is the app's only network access.",
   }),
 );
 
@@ -161,6 +174,15 @@ export default defineConfig(
     rules: { "@typescript-eslint/no-require-imports": "off" },
   },
   {
+    files: ["dev/testing/entry/*.js"],
+    languageOptions: { globals: globals.jest },
+  },
+  {
+    // The release entry imports native modules, which cannot be handed in.
+    files: ["dev/testing/entry/mockNativeModules.js"],
+    rules: { "no-restricted-properties": "off" },
+  },
+  {
     files: ["**/*.{ts,tsx}"],
     ignores: TESTS,
     rules: {
@@ -181,23 +203,31 @@ export default defineConfig(
       "no-console": "error",
       "no-restricted-globals": ["error", DEV_FLAG, ...NETWORK_GLOBALS],
       "no-restricted-properties": ["error", ...MISSING_IN_HERMES],
-      "no-restricted-syntax": [
-        "error",
-        ITERATOR_HELPER,
-        COLOR_LITERAL,
-        BARE_TEXT,
-        LIVE_REGION,
-        TAP_CAPTURING_SCROLL_VIEW,
-      ],
+      "no-restricted-syntax": ["error", ...SOURCE_SYNTAX, DROPPED_ERROR],
       "@typescript-eslint/no-non-null-assertion": "error",
     },
+  },
+  {
+    // These drop only secondary errors: of a cleanup, or of the log itself.
+    files: [
+      "src/db/database.ts",
+      "src/services/dumbbell/scope.ts",
+      "src/services/logger/logger.ts",
+      "src/utils/queue.ts",
+    ],
+    rules: { "no-restricted-syntax": ["error", ...SOURCE_SYNTAX] },
   },
   {
     files: ["src/theme/**"],
     rules: { "no-restricted-syntax": ["error", ITERATOR_HELPER] },
   },
   restrictImports(["index.ts", "src/**"]),
-  restrictImports([`src/{${SCREEN_LAYERS}}/**`], noLayers("db")),
+  restrictImports([`src/{${SCREEN_LAYERS}}/**`], NO_ALERT, noLayers("db")),
+  restrictImports(
+    ["src/hooks/**"],
+    NO_ALERT,
+    noLayers("navigation", "components", "db"),
+  ),
   restrictImports(
     ["src/services/**"],
     noLayers(...SCREEN_LAYERS, "store", "db"),

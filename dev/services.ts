@@ -1,10 +1,15 @@
 import * as Audio from "expo-audio";
 import Constants from "expo-constants";
+import * as FileSystem from "expo-file-system";
+import * as Speech from "expo-speech";
 import { Platform } from "react-native";
+import clipSizes from "../src/catalog/data/clips.json";
 import { createClips } from "../src/services/clips/clips";
+import { createFileClipStorage } from "../src/services/clips/fileClipStorage";
 import { createPortableServices } from "../src/services/portable";
 import type { Services } from "../src/services/types";
 import { adaptToBrowser } from "./browser/adaptToBrowser";
+import { createBrowserClipStorage } from "./browser/browserClipStorage";
 import { withRequestedSampleSets } from "./sampleHistory/atNextLaunch";
 import { standIns } from "./standIns";
 
@@ -12,20 +17,30 @@ const UNPLAYABLE_CLIP = "data:video/mp4,";
 
 export function createDevServices(): Services {
   const inBrowser = Platform.OS === "web";
-  const clips = createClips(
-    inBrowser
-      ? `${location.origin}/clips`
-      : `http://${Constants.expoConfig?.hostUri}/clips`,
+  const origin = inBrowser
+    ? location.origin
+    : `http://${Constants.expoConfig?.hostUri}`;
+  const portableServices = createPortableServices(
+    standIns.music.listenTo(Audio),
+    standIns.speech.listenTo(Speech),
   );
   const services: Services = {
-    ...createPortableServices(standIns.music.listenTo(Audio)),
+    ...portableServices,
     restAlerts: standIns.restAlerts,
+    reminders: standIns.reminders,
     health: standIns.health,
     dumbbell: standIns.dumbbell,
-    clips: {
-      urlOf: (path) =>
-        standIns.airplaneMode.get() ? UNPLAYABLE_CLIP : clips.urlOf(path),
-    },
+    clips: createClips({
+      clipSizes,
+      getUrl: (path) =>
+        standIns.airplaneMode.get()
+          ? UNPLAYABLE_CLIP
+          : `${origin}/clips/${path}`,
+      storage: inBrowser
+        ? createBrowserClipStorage()
+        : createFileClipStorage(FileSystem),
+      logger: portableServices.logger,
+    }),
   };
   return withRequestedSampleSets(
     inBrowser ? adaptToBrowser(services) : services,

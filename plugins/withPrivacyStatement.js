@@ -59,7 +59,7 @@ function withActivitySource(config) {
     "android",
     async (mod) => {
       const appId = mod.android.package;
-      const folder = path.join(
+      const directory = path.join(
         mod.modRequest.platformProjectRoot,
         "app/src/main/java",
         ...appId.split("."),
@@ -68,9 +68,9 @@ function withActivitySource(config) {
         path.join(__dirname, `${ACTIVITY}.kt`),
         "utf8",
       );
-      await fs.mkdir(folder, { recursive: true });
+      await fs.mkdir(directory, { recursive: true });
       await fs.writeFile(
-        path.join(folder, `${ACTIVITY}.kt`),
+        path.join(directory, `${ACTIVITY}.kt`),
         `package ${appId}\n\n${source}`,
       );
       return mod;

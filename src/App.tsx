@@ -15,7 +15,7 @@ import type { Services } from "./services/types";
 import { ErrorBoundary } from "./shell/ErrorBoundary";
 import { LocaleProvider } from "./shell/LocaleProvider";
 import { ThemeProvider } from "./shell/ThemeProvider";
-import { Trouble } from "./shell/Trouble";
+import { ErrorScreen } from "./shell/ErrorScreen";
 import { useLaunch } from "./shell/useLaunch";
 import { UserLocale } from "./shell/UserLocale";
 import { FONT_FILES } from "./theme/fonts";
@@ -58,9 +58,13 @@ function Launcher({ services }: AppProps): ReactNode {
     return (
       <LocaleProvider language={launch.language} units={services.device.units}>
         {isNewer ? (
-          <Trouble kind="newer" onRetry={retryLaunch} />
+          <ErrorScreen kind="newer" onRetry={retryLaunch} />
         ) : (
-          <Trouble kind="unopened" error={launch.error} onRetry={retryLaunch} />
+          <ErrorScreen
+            kind="unopened"
+            error={launch.error}
+            onRetry={retryLaunch}
+          />
         )}
       </LocaleProvider>
     );
@@ -68,7 +72,7 @@ function Launcher({ services }: AppProps): ReactNode {
   return (
     <Provider store={launch.store}>
       <UserLocale>
-        <ErrorBoundary>
+        <ErrorBoundary logger={services.logger}>
           <OverlayProvider>
             <Navigation />
           </OverlayProvider>

@@ -14,8 +14,11 @@ export const browserFiles: Files = {
       bytes: async () => new Uint8Array(await file.arrayBuffer()),
     };
   },
-  async share({ name, type, content }) {
-    const blob = new Blob([content], { type: FILE_TYPES[type].mimeType });
+  async share({ name, type, chunks }) {
+    const blob = new Blob(
+      chunks.map((chunk) => chunk.slice()),
+      { type: FILE_TYPES[type].mimeType },
+    );
     download(URL.createObjectURL(blob), name);
   },
 };

@@ -5,8 +5,10 @@ import { DumbbellSection } from "./sections/DumbbellSection";
 import { HealthSection } from "./sections/HealthSection";
 import { MusicSection } from "./sections/MusicSection";
 import { NetworkSection } from "./sections/NetworkSection";
+import { RemindersSection } from "./sections/RemindersSection";
 import { RestAlertSection } from "./sections/RestAlertSection";
 import { SampleHistorySection } from "./sections/SampleHistorySection";
+import { SpeechSection } from "./sections/SpeechSection";
 
 export function ControlPanel(): ReactElement {
   return (
@@ -17,8 +19,10 @@ export function ControlPanel(): ReactElement {
       <DumbbellSection />
       <HealthSection />
       <MusicSection />
+      <SpeechSection />
       <NetworkSection />
       <RestAlertSection />
+      <RemindersSection />
       <SampleHistorySection />
     </ScrollView>
   );

@@ -1,19 +1,21 @@
-import { bundledFacts } from "../../src/catalog/exercises";
-import type { CatalogItem, ExerciseFacts } from "../../src/catalog/types";
+import type { BuiltInWorkout } from "../../src/catalog/types";
 import { BUILT_IN_WORKOUTS } from "../../src/catalog/workouts";
 import { addDays, localDayAt, MINUTE, SECOND } from "../../src/training/dates";
-import { clamp } from "../../src/training/limits";
-import { timingOf } from "../../src/training/pastWorkouts";
+import { getTiming } from "../../src/training/history/timing";
 import type {
   DialSteps,
   Instant,
-  Lift,
   NewSet,
+  TemplateItem,
   Workout,
 } from "../../src/training/types";
-import { snapToDial, stepsFor } from "../../src/training/weights";
-import { endOf, newWorkout } from "../../src/training/workoutLife";
+import { fromCatalogItems } from "../../src/training/templates/templates";
+import {
+  getEndTime,
+  createWorkout,
+} from "../../src/training/workout/lifecycle";
 import { sumBy } from "../../src/utils/collections";
+import { addVariety, createSets, type Random } from "./createSets";
 
 export interface SampleOptions {
   setCount: number;
@@ -29,10 +31,12 @@ export interface SampleWorkout {
   sets: NewSet[];
 }
 
-type Random = () => number;
+type SamplePlan = Omit<BuiltInWorkout, "items"> & { items: TemplateItem[] };
 
 /** A split that goes round the muscle groups, with each one's longest workout. */
 const ROTATION = BUILT_IN_WORKOUTS.filter(({ id }) => id.endsWith("-complete"));
+/** One workout in this many has more than straight sets. */
+const VARIED_WORKOUT_INTERVAL = 3;
 const LONGEST_HISTORY_DAYS = 3650;
 
 /** Park and Miller's generator. */
@@ -50,23 +54,6 @@ function strengthAfter(days: number): number {
   return 1 + 0.45 * Math.log1p(days / 45) + 0.07 * Math.sin(days / 60);
 }
 
-function liftsOf(
-  item: CatalogItem,
-  strength: number,
-  dial: DialSteps,
-  random: Random,
-): Lift[] {
-  const facts = bundledFacts(item.exerciseId) as ExerciseFacts;
-  const capacityKg = facts.startWeightKg * strength * (0.97 + 0.06 * random());
-  const weightKg = snapToDial(capacityKg, stepsFor(facts, dial));
-  const ease = weightKg > 0 ? capacityKg / weightKg : strength;
-  const freshReps = item.targetReps * clamp(ease, { min: 0.7, max: 1.6 });
-  return Array.from({ length: item.targetSets }, (_, index) => ({
-    weightKg,
-    reps: Math.max(1, Math.round(freshReps - index * random())),
-  }));
-}
-
 /** Three or four workouts a week with the odd holiday, and closer together where ten years would not hold them. */
 function trainingDays(count: number, random: Random): number[] {
   let day = 0;
@@ -78,15 +65,25 @@ function trainingDays(count: number, random: Random): number[] {
   return days.map((each) => Math.floor(each * squeeze));
 }
 
-function templatesFor(setCount: number): typeof ROTATION {
-  const templates: typeof ROTATION = [];
-  for (let planned = 0; planned < setCount;) {
-    const template = ROTATION[templates.length % ROTATION.length];
-    if (!template) throw new Error("The catalog has no workouts to sample.");
-    templates.push(template);
-    for (const item of template.items) planned += item.targetSets;
+function countSets(plans: readonly SamplePlan[]): number {
+  return sumBy(
+    plans.flatMap(({ items }) => items),
+    (item) => item.sets.length,
+  );
+}
+
+function planWorkouts(setCount: number): SamplePlan[] {
+  const plans: SamplePlan[] = [];
+  for (let plannedCount = 0; plannedCount < setCount;) {
+    const workout = ROTATION[plans.length % ROTATION.length];
+    if (!workout) throw new Error("The catalog has no workouts to sample.");
+    const items = fromCatalogItems(workout.items);
+    const isVaried = plans.length % VARIED_WORKOUT_INTERVAL === 1;
+    const plan = { ...workout, items: isVaried ? addVariety(items) : items };
+    plans.push(plan);
+    plannedCount += countSets([plan]);
   }
-  return templates;
+  return plans;
 }
 
 /** Exactly `setCount` sets, oldest first. The same seed gives the same history. */
@@ -98,56 +95,42 @@ export function sampleHistory({
   newId,
 }: SampleOptions): SampleWorkout[] {
   const random = seeded(seed);
-  const templates = templatesFor(setCount);
+  const templates = planWorkouts(setCount);
   const days = trainingDays(templates.length, random);
   const firstDay = addDays(localDayAt(now), -1 - (days.at(-1) ?? 0));
   // The oldest workout drops the surplus, so that the latest one is complete.
-  const surplusSetCount =
-    sumBy(
-      templates.flatMap(({ items }) => items),
-      (item) => item.targetSets,
-    ) - setCount;
+  const surplusSetCount = countSets(templates) - setCount;
 
   return templates.map((template, index) => {
     const day = days[index] ?? 0;
     const laterThatDay = days.lastIndexOf(day) - index;
     const hour = Math.max(0, 18 - 2 * laterThatDay);
-    const timing = timingOf(
-      { day: addDays(firstDay, day), hour, minutes: 1 },
-      now,
-    );
+    const timing = getTiming({ day: addDays(firstDay, day), hour, minutes: 1 });
     const startedAt = timing.startedAt + Math.floor(random() * 50) * MINUTE;
 
     let completedAt = startedAt;
-    const sets = template.items
-      .flatMap((item) =>
-        liftsOf(item, strengthAfter(day), dial, random).map((lift) => ({
-          ...lift,
-          exerciseId: item.exerciseId,
-        })),
-      )
+    const sets = createSets(template.items, strengthAfter(day), dial, random)
       .slice(index === 0 ? surplusSetCount : 0)
-      .map((lift, position): NewSet => {
+      .map((set, position): NewSet => {
         completedAt += Math.round(95 + 50 * random()) * SECOND;
         return {
-          ...lift,
+          ...set,
           id: newId(),
-          planItemId: null,
+          plannedSetId: null,
           sequence: position + 1,
           source: "manual",
-          type: "working",
           note: "",
           completedAt,
         };
       });
 
-    const workout = newWorkout({
+    const workout = createWorkout({
       id: newId(),
       state: "completed",
       templateId: template.id,
       muscleGroup: template.muscleGroup,
       startedAt,
-      endedAt: endOf({ startedAt, endedAt: null }, sets),
+      endedAt: getEndTime({ startedAt, endedAt: null }, sets),
     });
     return { workout, sets };
   });

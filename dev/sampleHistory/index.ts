@@ -1,11 +1,12 @@
-import { standardSteps } from "../../src/catalog/dials";
-import { changeSets } from "../../src/db/changeSets";
-import { readProfile } from "../../src/db/profile";
-import type { Sql } from "../../src/db/sql";
-import { insertWorkouts } from "../../src/db/workouts";
+import { getStandardSteps } from "../../src/catalog/dials";
+import { changeSets } from "../../src/db/history/changeSets";
+import { readProfile } from "../../src/db/profile/profile";
+import { upsertRows, type Sql } from "../../src/db/sql";
+import { insertWorkouts } from "../../src/db/history/workouts";
 import type { Services } from "../../src/services/types";
-import { DEFAULT_PROFILE } from "../../src/store/setup/selectors";
-import { toKg } from "../../src/training/weights";
+import { DEFAULT_PROFILE } from "../../src/store/profile/selectors";
+import { toKg } from "../../src/training/equipment/weights";
+import { createBodyWeights } from "./createBodyWeights";
 import { sampleHistory, type SampleOptions } from "./generate";
 
 /** Adds a made-up history on the profile's dial, through the app's own write path. */
@@ -18,9 +19,17 @@ export async function writeSampleHistory(
   const history = sampleHistory({
     ...size,
     now: services.now(),
-    dial: standardSteps(dumbbellModel, units).map((step) => toKg(step, units)),
+    dial: getStandardSteps(dumbbellModel, units).map((step) =>
+      toKg(step, units),
+    ),
     newId: () => services.newId(),
   });
+  await upsertRows(
+    sql,
+    "body_weights",
+    { key: ["day"], columns: ["day", "weightKg"] },
+    createBodyWeights(history.map(({ workout }) => workout.localDay)),
+  );
   await insertWorkouts(
     sql,
     history.map(({ workout }) => workout),

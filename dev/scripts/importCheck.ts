@@ -4,12 +4,13 @@ import { basename, resolve } from "node:path";
 import { parseArgs } from "node:util";
 import { UNITS } from "../../src/catalog/types";
 import { openDatabase } from "../../src/db/database";
+import { localDayAt } from "../../src/training/dates";
 import { parseLog } from "../../src/transfer/csv/parseLog";
-import { draftImport } from "../../src/transfer/import/plan";
+import { draftImport } from "../../src/transfer/import/draft";
 import { writeImport } from "../../src/transfer/import/writeImport";
-import { decodeText, pickFile } from "../../src/transfer/pickFile";
-import { problemMessage } from "../../src/transfer/problemMessage";
-import { TransferError } from "../../src/transfer/problems";
+import { pickFile } from "../../src/transfer/pickFile";
+import { formatTransferError } from "../../src/transfer/formatTransferError";
+import { TransferError } from "../../src/transfer/errors";
 import { createTestServices } from "../testing/testServices";
 
 const USAGE = "Usage: npm run -s import:check -- FILE [--unit kg|lb]";
@@ -33,16 +34,28 @@ async function check(): Promise<unknown> {
       bytes: () => readFile(path),
     }),
   });
-  const log = parseLog(file ? decodeText(file.bytes) : "");
+  const log = await parseLog(file?.bytes ?? new Uint8Array());
 
   const services = createTestServices();
   const db = await openDatabase(services.sql);
-  const draft = await db.read((sql) => draftImport(sql, name, log, "en"));
-  await db.write((sql) => writeImport(sql, { ...draft, units }, services));
+  const draft = await db.read((sql) =>
+    draftImport(sql, {
+      fileName: name,
+      log,
+      language: "en",
+      today: localDayAt(Date.now()),
+    }),
+  );
+  const plan = await db.write((sql) =>
+    writeImport(sql, { ...draft, units }, services),
+  );
+  for (const day of plan.futureDays)
+    console.error(`Left out a workout dated in the future: ${day}.`);
   const [counts] = await db.read((sql) =>
     sql.all(
       `SELECT (SELECT count(*) FROM workouts) AS workouts,
-         count(*) AS sets, sum(reps) AS totalReps FROM sets`,
+         count(*) - count(seconds) AS sets, total(reps) AS totalReps,
+         count(seconds) AS timedSets FROM sets`,
     ),
   );
   return counts;
@@ -52,8 +65,8 @@ function explain(error: unknown): string {
   if (!(error instanceof TransferError)) {
     return error instanceof Error ? error.message : String(error);
   }
-  const message = problemMessage(error.problem, "en");
-  return error.problem.code === "unitNeeded" ? `${message}\n${USAGE}` : message;
+  const message = formatTransferError(error.details, "en");
+  return error.details.code === "unitNeeded" ? `${message}\n${USAGE}` : message;
 }
 
 check().then(

@@ -2,9 +2,9 @@ import {
   SensorError,
   type Connection,
   type DumbbellSensor,
-  type Obstacle,
+  type SensorErrorKind,
 } from "../../src/services/dumbbell/types";
-import type { SensorEvent } from "../../src/training/sensorEvents";
+import type { SensorEvent } from "../../src/training/sensor/sensorEvents";
 import type { Instant } from "../../src/training/types";
 import { createEmitter } from "../../src/utils/emitter";
 import {
@@ -31,7 +31,7 @@ export function createFakeDumbbellSensor(
   const { world, controls, notePermissionRequest } = createDumbbellWorld();
   const events = createEmitter<SensorEvent>();
   const connection = observable<Connection>({ status: "disconnected" });
-  let wantedId: string | null = null;
+  let targetId: string | null = null;
 
   function isConnected(): boolean {
     return connection.get().status === "connected";
@@ -41,7 +41,7 @@ export function createFakeDumbbellSensor(
     if (isConnected()) events.emit(event);
   }
 
-  function obstacleTo(id: string): Obstacle | null {
+  function getConnectErrorKind(id: string): SensorErrorKind | null {
     const { bluetooth, awake, otherNearby } = world.get();
     if (bluetooth !== "on") return bluetooth;
     if (id === OTHER_DUMBBELL.id && otherNearby) return "unsupported";
@@ -49,22 +49,22 @@ export function createFakeDumbbellSensor(
   }
 
   function settleConnection(): void {
-    if (wantedId === null) return;
-    const obstacle = obstacleTo(wantedId);
-    if (obstacle) return connection.set({ status: "reconnecting", obstacle });
+    if (targetId === null) return;
+    const errorKind = getConnectErrorKind(targetId);
+    if (errorKind) return connection.set({ status: "reconnecting", errorKind });
     if (isConnected()) return;
     events.emit({ type: "weight", weightKg: world.get().weightKg, ts: now() });
     connection.set({ status: "connected" });
   }
 
   function reconnect(id: string): void {
-    if (wantedId !== id) connection.set({ status: "connecting" });
-    wantedId = id;
+    if (targetId !== id) connection.set({ status: "connecting" });
+    targetId = id;
     settleConnection();
   }
 
   async function disconnect(): Promise<void> {
-    wantedId = null;
+    targetId = null;
     connection.set({ status: "disconnected" });
   }
 
@@ -109,10 +109,10 @@ export function createFakeDumbbellSensor(
         look(world.get());
       }),
     async connect(id) {
-      const obstacle = obstacleTo(id);
-      if (!obstacle) return reconnect(id);
+      const errorKind = getConnectErrorKind(id);
+      if (!errorKind) return reconnect(id);
       await disconnect();
-      throw new SensorError(obstacle);
+      throw new SensorError(errorKind);
     },
     reconnect,
     disconnect,

@@ -2,17 +2,22 @@ import { createFakeDumbbellSensor } from "./dumbbell";
 import { createMemoryHealthSink } from "./health";
 import { createStandInMusic } from "./music";
 import { observable } from "./observable";
+import { createMemoryReminders } from "./reminders";
 import { createMemoryRestAlerts } from "./restAlerts";
 import { createStandInShareSheet } from "./shareSheet";
+import { createSpeechRecorder } from "./speech";
 
 /** The dev entry's stand-ins. Scripts reach them as `window.standIns`. */
 export const standIns = {
   dumbbell: createFakeDumbbellSensor(() => Date.now()),
   health: createMemoryHealthSink(),
   music: createStandInMusic(),
+  speech: createSpeechRecorder(),
   restAlerts: createMemoryRestAlerts(),
+  reminders: createMemoryReminders(),
   shareSheet: createStandInShareSheet(),
   lastAnnouncement: observable<string | null>(null),
+  hapticTickCount: observable(0),
   airplaneMode: observable(false),
   fontScale: observable(1),
 };

@@ -73,7 +73,6 @@ export function connectFaultySql(sql: Sql): FaultySql {
       interceptStatement(statement, () => sql.run(statement, params)),
     all: (statement, params) =>
       interceptStatement(statement, () => sql.all(statement, params)),
-    prepare: (statement) => sql.prepare(statement),
     injectFault(fault) {
       pendingFault = fault;
       statementCount = 0;

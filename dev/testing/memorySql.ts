@@ -1,11 +1,9 @@
 import initSqlJs, { type Database } from "sql.js";
-import type { Sql, SqlValue } from "../../src/db/sql";
+import type { ClosableSql, SqlValue } from "../../src/db/sql";
 
-export interface MemorySql extends Sql {
+export interface MemorySql extends ClosableSql {
   /** The database file as it would lie on disk. It resets the connection's pragmas. */
   fileBytes(): Promise<Uint8Array>;
-  /** Frees its memory, for tests that open thousands. */
-  close(): Promise<void>;
 }
 
 /** SQLite compiled to WebAssembly, on an in-memory copy of `databaseFile` or an empty database. */
@@ -29,9 +27,6 @@ export function createMemorySql(databaseFile?: Uint8Array): MemorySql {
       } finally {
         prepared.free();
       }
-    },
-    async prepare(statement) {
-      (await opening).prepare(statement).free();
     },
     fileBytes: async () => (await opening).export(),
     close: async () => (await opening).close(),

@@ -3,14 +3,15 @@ import { launchStore, type AppStore } from "../../src/store/launch";
 import {
   completeOnboarding,
   type ProfileAnswers,
-} from "../../src/store/setup/thunks";
-import { startWorkout } from "../../src/store/workout/lifeThunks";
-import { EMPTY_OUTLINE } from "../../src/store/workout/outline";
-import { selectSetToDo } from "../../src/store/workout/selectors";
+} from "../../src/store/profile/thunks";
+import { startWorkout } from "../../src/store/workout/lifecycleThunks";
+import { EMPTY_WORKOUT_DRAFT } from "../../src/store/templates/workoutDraft";
+import { selectCurrentSet } from "../../src/store/workout/selectors";
 import { completeSet } from "../../src/store/workout/setThunks";
-import { valueEntered } from "../../src/store/workout/slice";
-import { trainerItem } from "../../src/training/templates";
-import type { Lift, TemplateItem } from "../../src/training/types";
+import { enterValues } from "../../src/store/workout/draftThunks";
+import { createTemplateItem } from "../../src/training/templates/templates";
+import type { TemplateItem } from "../../src/training/types";
+import type { EnteredValues } from "../../src/training/workout/draft/types";
 
 /** Waits one event loop iteration. With test services, store listeners await only microtasks. */
 export function flushListeners(): Promise<void> {
@@ -29,27 +30,27 @@ export async function launchOnboardedStore(
 
 export function createItem(
   exerciseId: string,
-  targetSets = 3,
+  setCount = 3,
   weightKg = 10,
 ): TemplateItem {
-  return { ...trainerItem(exerciseId, targetSets), weightKg };
+  return createTemplateItem(exerciseId, setCount, 10, weightKg);
 }
 
 /** Starts a workout of two sets each of bench press and floor press, at 10 × 10 kg. */
 export async function startShortWorkout(store: AppStore): Promise<void> {
   const items = [createItem("bench-press", 2), createItem("floor-press", 2)];
-  await store.dispatch(startWorkout({ ...EMPTY_OUTLINE, items }));
+  await store.dispatch(startWorkout({ ...EMPTY_WORKOUT_DRAFT, items }));
   await flushListeners();
 }
 
 export async function logSet(
   store: AppStore,
-  lift: Partial<Lift> = {},
+  values?: EnteredValues,
 ): Promise<void> {
-  const set = selectSetToDo(store.getState());
+  const set = selectCurrentSet(store.getState());
   if (!set)
-    throw new Error("logSet requires a live workout with a remaining set.");
-  store.dispatch(valueEntered(lift));
-  await store.dispatch(completeSet(set.slot));
+    throw new Error("logSet requires an active workout with a remaining set.");
+  if (values) await store.dispatch(enterValues(values));
+  await store.dispatch(completeSet(set.id));
   await flushListeners();
 }

@@ -1,30 +1,33 @@
 import assert from "node:assert/strict";
 import type { Services } from "../../src/services/types";
 import { launchStore, type AppStore } from "../../src/store/launch";
-import type { ProfileAnswers } from "../../src/store/setup/thunks";
+import type { ProfileAnswers } from "../../src/store/profile/thunks";
 import type { AppThunk, RootState } from "../../src/store/types";
-import { saveWorkout, startWorkout } from "../../src/store/workout/lifeThunks";
 import {
-  EMPTY_OUTLINE,
-  loadOutline,
-  type Outline,
-} from "../../src/store/workout/outline";
+  saveWorkout,
+  startWorkout,
+} from "../../src/store/workout/lifecycleThunks";
 import {
-  selectLiveWorkout,
-  selectSetToDo,
-  type SetToDo,
+  EMPTY_WORKOUT_DRAFT,
+  loadWorkoutDraft,
+  type WorkoutDraft,
+} from "../../src/store/templates/workoutDraft";
+import {
+  selectActiveWorkout,
+  selectCurrentSet,
+  type UpcomingSet,
 } from "../../src/store/workout/selectors";
 import type {
-  Lift,
-  LiveWorkout,
+  ActiveWorkout,
   TemplateItem,
   WorkoutSource,
 } from "../../src/training/types";
+import type { EnteredValues } from "../../src/training/workout/draft/types";
 import { connectFaultySql, type FaultySql } from "./faultySql";
 import { flushListeners, launchOnboardedStore, logSet } from "./storeHelpers";
 import { createTestServices, type TestServices } from "./testServices";
 
-type OutlineSource = WorkoutSource | TemplateItem[];
+type DraftSource = WorkoutSource | TemplateItem[];
 
 /** An onboarded store on test services, with fault injection and relaunching. */
 export interface TestApp extends Pick<FaultySql, "injectFault" | "isKilled"> {
@@ -40,14 +43,14 @@ export interface TestApp extends Pick<FaultySql, "injectFault" | "isKilled"> {
   /** Backgrounds the app, advances the clock and foregrounds it. */
   suspendAndResume(elapsedMs: number): Promise<void>;
 
-  getLiveWorkout(): LiveWorkout;
-  getSetToDo(): SetToDo;
-  loadOutline(source: OutlineSource): Promise<Outline>;
-  startWorkout(source: OutlineSource): Promise<void>;
-  /** Completes the current set. `lift` overrides its prefilled values. */
-  logSet(lift?: Partial<Lift>): Promise<void>;
+  getActiveWorkout(): ActiveWorkout;
+  getCurrentSet(): UpcomingSet;
+  loadWorkoutDraft(source: DraftSource): Promise<WorkoutDraft>;
+  startWorkout(source: DraftSource): Promise<void>;
+  /** Completes the current set. `values` overrides its prefilled values. */
+  logSet(values?: EnteredValues): Promise<void>;
   /** Starts a workout, logs every set, saves it and returns its id. */
-  completeWorkout(source: OutlineSource, lift?: Partial<Lift>): Promise<string>;
+  completeWorkout(source: DraftSource, values?: EnteredValues): Promise<string>;
 }
 
 /** The default profile is kilograms on `manual_a`. */
@@ -76,6 +79,7 @@ export async function launchTestApp(
     device: {
       ...device,
       onForegroundChange: trackSubscriptions(device.onForegroundChange),
+      onInterruptionChange: trackSubscriptions(device.onInterruptionChange),
     },
     dumbbell: {
       ...dumbbell,
@@ -111,31 +115,32 @@ export async function launchTestApp(
       await flushListeners();
     },
 
-    getLiveWorkout() {
-      const live = app.select(selectLiveWorkout);
-      assert(live, "Expected a workout in progress.");
-      return live;
+    getActiveWorkout() {
+      const activeWorkout = app.select(selectActiveWorkout);
+      assert(activeWorkout, "Expected a workout in progress.");
+      return activeWorkout;
     },
-    getSetToDo() {
-      const set = app.select(selectSetToDo);
+    getCurrentSet() {
+      const set = app.select(selectCurrentSet);
       assert(set, "Expected a workout with a remaining set.");
       return set;
     },
-    async loadOutline(source) {
-      if (Array.isArray(source)) return { ...EMPTY_OUTLINE, items: source };
-      const outline = await store.dispatch(loadOutline(source));
-      assert(outline, `No workout matches source ${JSON.stringify(source)}.`);
-      return outline;
+    async loadWorkoutDraft(source) {
+      if (Array.isArray(source))
+        return { ...EMPTY_WORKOUT_DRAFT, items: source };
+      const draft = await store.dispatch(loadWorkoutDraft(source));
+      assert(draft, `No workout matches source ${JSON.stringify(source)}.`);
+      return draft;
     },
     async startWorkout(source) {
-      await store.dispatch(startWorkout(await app.loadOutline(source)));
+      await store.dispatch(startWorkout(await app.loadWorkoutDraft(source)));
       await flushListeners();
     },
-    logSet: (lift) => logSet(store, lift),
-    async completeWorkout(source, lift) {
+    logSet: (values) => logSet(store, values),
+    async completeWorkout(source, values) {
       await app.startWorkout(source);
-      const { id } = app.getLiveWorkout().workout;
-      while (app.select(selectSetToDo)) await app.logSet(lift);
+      const { id } = app.getActiveWorkout().workout;
+      while (app.select(selectCurrentSet)) await app.logSet(values);
       await store.dispatch(saveWorkout());
       await flushListeners();
       return id;

@@ -1,15 +1,22 @@
-import { alternativesTo } from "./alternatives";
-import { bundledFacts, EXERCISE_FACTS, fromOwnExercise } from "./exercises";
-import { muscleIntensity } from "./muscles";
-import type { ExerciseFacts } from "./types";
+import { findAlternatives } from "./alternatives";
+import { needsBench } from "./equipment";
+import {
+  findBundledMetadata,
+  EXERCISE_METADATA,
+  fromCustomExercise,
+} from "./exercises";
+import { getMuscleIntensity } from "./muscles";
+import type { ExerciseMetadata } from "./types";
 
-const facts = (id: string) => bundledFacts(id) as ExerciseFacts;
+const metadata = (id: string) => findBundledMetadata(id) as ExerciseMetadata;
 
-function idsFor(id: string, hasBench = true, excludeIds: string[] = []) {
-  return alternativesTo(facts(id), EXERCISE_FACTS, {
-    hasBench,
-    excludeIds,
-  }).map((entry) => entry.id);
+function getIds(id: string, hasBench = true, excludeIds: string[] = []) {
+  const exercises = EXERCISE_METADATA.filter(
+    (exercise) => hasBench || !needsBench(exercise),
+  );
+  return findAlternatives(metadata(id), exercises, excludeIds).map(
+    (entry) => entry.id,
+  );
 }
 
 test.each([
@@ -18,36 +25,50 @@ test.each([
   ["lateral-raise", "seated-lateral-raise"],
   ["skull-crusher", "floor-skull-crusher"],
   ["deadlift", "romanian-deadlift"],
+  ["pull-up", "chin-up"],
+  ["plank", "side-plank"],
+  ["farmers-carry", "suitcase-carry"],
+  ["one-arm-row", "chair-supported-row"],
+  ["hamstring-stretch", "hip-flexor-stretch"],
   ["calf-raise", "single-leg-calf-raise"],
 ])("the closest to %s is %s", (id, closest) => {
-  expect(idsFor(id)[0]).toBe(closest);
+  expect(getIds(id)[0]).toBe(closest);
 });
 
 test("a fly gives way to other flies before any press", () => {
-  expect(idsFor("chest-fly").slice(0, 3).sort()).toEqual([
+  expect(getIds("chest-fly").slice(0, 3).sort()).toEqual([
     "decline-fly",
     "floor-fly",
     "incline-fly",
   ]);
 });
 
-test("every exercise has alternatives of its own group that need no bench", () => {
-  for (const { id, muscleGroup } of EXERCISE_FACTS) {
-    const found = idsFor(id, false);
+test("alternatives stay within the category", () => {
+  for (const { id, category } of EXERCISE_METADATA) {
+    const categories = getIds(id).map((other) => metadata(other).category);
+    expect([...new Set(categories)]).toEqual([category]);
+  }
+});
+
+test("every strength exercise has alternatives of its own group that need no bench", () => {
+  const lifts = EXERCISE_METADATA.filter((e) => e.category === "strength");
+  for (const { id, muscleGroup } of lifts) {
+    const found = getIds(id, false);
     expect(found.length).toBeGreaterThan(2);
     expect(found).not.toContain(id);
+    expect(found.map(metadata).filter(needsBench)).toEqual([]);
     for (const other of found)
-      expect(facts(other)).toMatchObject({ muscleGroup, needsBench: false });
+      expect(metadata(other)).toMatchObject({ muscleGroup });
   }
 });
 
 describe("a beginner exercise", () => {
-  const beginnerIds = EXERCISE_FACTS.filter(
+  const beginnerIds = EXERCISE_METADATA.filter(
     ({ level }) => level === "beginner",
   ).map(({ id }) => id);
 
   function getAlternativeLevels(id: string) {
-    return idsFor(id).map((otherId) => facts(otherId).level);
+    return getIds(id).map((otherId) => metadata(otherId).level);
   }
 
   test("has a beginner alternative", () => {
@@ -65,29 +86,28 @@ describe("a beginner exercise", () => {
 });
 
 test("what the workout already holds is not offered", () => {
-  expect(idsFor("bench-press", true, ["floor-press"])).toEqual(
-    idsFor("bench-press").slice(1),
+  expect(getIds("bench-press", true, ["floor-press"])).toEqual(
+    getIds("bench-press").slice(1),
   );
 });
 
-test("an own exercise ranks after the catalog's", () => {
-  const own = fromOwnExercise({
+test("a custom exercise ranks after the catalog's", () => {
+  const own = fromCustomExercise({
     id: "own",
     name: "Machine Press",
     muscleGroup: "shoulders",
     cues: [],
   });
-  const alternatives = alternativesTo(
-    facts("lateral-raise"),
-    [own, ...EXERCISE_FACTS],
-    { hasBench: true },
-  );
+  const alternatives = findAlternatives(metadata("lateral-raise"), [
+    own,
+    ...EXERCISE_METADATA,
+  ]);
   expect(alternatives.at(-1)).toBe(own);
 });
 
 test("a muscle is primary if any exercise makes it so, in either order", () => {
-  const pair = [facts("bench-press"), facts("skull-crusher")];
+  const pair = [metadata("bench-press"), metadata("skull-crusher")];
   const expected = { chest: 1, triceps: 1, frontDelt: 0.5 };
-  expect(muscleIntensity(pair)).toMatchObject(expected);
-  expect(muscleIntensity(pair.toReversed())).toMatchObject(expected);
+  expect(getMuscleIntensity(pair)).toMatchObject(expected);
+  expect(getMuscleIntensity(pair.toReversed())).toMatchObject(expected);
 });

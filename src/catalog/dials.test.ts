@@ -1,12 +1,12 @@
 import { z } from "zod";
 import models from "./data/models.json";
-import { standardSteps } from "./dials";
-import { DUMBBELL_MODELS } from "./types";
+import { getDialEditions, getStandardSteps } from "./dials";
+import { DUMBBELL_MODELS, UNITS } from "./types";
 
 const steps = z.array(z.number().positive());
 const modelsSchema = z.record(
   z.enum(DUMBBELL_MODELS),
-  z.strictObject({ name: z.string().min(1), lb: steps, kg: steps }),
+  z.strictObject({ name: z.string().min(1).optional(), lb: steps, kg: steps }),
 );
 
 const range = (from, to, by) =>
@@ -25,6 +25,27 @@ describe("the dumbbell models", () => {
     ["connected", "lb", [...range(5, 25, 2.5), ...range(30, 60, 5)]],
     ["connected", "kg", range(2.5, 27.5, 2.5)],
   ])("give %s its %s steps", (model, units, expected) => {
-    expect(standardSteps(model, units)).toEqual(expected);
+    expect(getStandardSteps(model, units)).toEqual(expected);
+  });
+});
+
+describe("the dial editions", () => {
+  it("have strictly ascending steps", () => {
+    const editions = DUMBBELL_MODELS.flatMap((model) =>
+      UNITS.flatMap((units) => getDialEditions(model, units)),
+    );
+    for (const edition of editions)
+      expect(edition.steps).toEqual(
+        [...new Set(edition.steps)].sort((a, b) => a - b),
+      );
+  });
+
+  it.each([
+    ["manual_a", [25, 24, 24]],
+    ["manual_b", [40, 41, 40]],
+  ])("of %s begin with its standard steps", (model, maxSteps) => {
+    const editions = getDialEditions(model, "kg");
+    expect(editions[0].steps).toEqual(getStandardSteps(model, "kg"));
+    expect(editions.map((edition) => edition.steps.at(-1))).toEqual(maxSteps);
   });
 });

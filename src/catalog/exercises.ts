@@ -1,4 +1,4 @@
-import facts from "./data/exercises.json";
+import metadata from "./data/exercises.json";
 import de from "./data/text/de.json";
 import en from "./data/text/en.json";
 import es from "./data/text/es.json";
@@ -6,17 +6,20 @@ import fr from "./data/text/fr.json";
 import it from "./data/text/it.json";
 import type {
   Exercise,
-  ExerciseFacts,
+  ExerciseMetadata,
   ExerciseText,
   Language,
+  LoadType,
   Muscle,
   MuscleGroup,
 } from "./types";
 
 /** The tests check the JSON against a schema, so launch need not. */
-export const EXERCISE_FACTS = facts as ExerciseFacts[];
+export const EXERCISE_METADATA = metadata as ExerciseMetadata[];
 
-const FACTS_BY_ID = new Map(EXERCISE_FACTS.map((entry) => [entry.id, entry]));
+const METADATA_BY_ID = new Map(
+  EXERCISE_METADATA.map((entry) => [entry.id, entry]),
+);
 
 const TEXTS: Record<Language, Record<string, ExerciseText>> = {
   en,
@@ -27,7 +30,7 @@ const TEXTS: Record<Language, Record<string, ExerciseText>> = {
 };
 
 /** About the catalog's median, for exercises that it does not know. */
-const OWN_CALORIES_PER_REP = 0.9;
+const CUSTOM_CALORIES_PER_REP = 0.9;
 
 const MUSCLES_OF_GROUP: Record<MuscleGroup, Muscle[]> = {
   chest: ["chest"],
@@ -40,29 +43,55 @@ const MUSCLES_OF_GROUP: Record<MuscleGroup, Muscle[]> = {
   full_body: ["quads", "glutes", "upperBack", "frontDelt", "abs"],
 };
 
-export function bundledFacts(id: string): ExerciseFacts | undefined {
-  return FACTS_BY_ID.get(id);
-}
-
-export function caloriesPerRep(exerciseId: string): number {
-  return bundledFacts(exerciseId)?.caloriesPerRepFactor ?? OWN_CALORIES_PER_REP;
+export function findBundledMetadata(id: string): ExerciseMetadata | undefined {
+  return METADATA_BY_ID.get(id);
 }
 
 export function bundledExercises(language: Language): Exercise[] {
-  return EXERCISE_FACTS.map((entry) => ({
+  return EXERCISE_METADATA.map((entry) => ({
     ...entry,
     ...(TEXTS[language][entry.id] as ExerciseText),
     bundled: true,
   }));
 }
 
-/** Fills in what the user is not asked about their own exercise. */
-export function fromOwnExercise({
+/** Returns the name in each language, or none for a custom exercise. */
+export function getBundledNames(exerciseId: string): string[] {
+  return Object.values(TEXTS).flatMap((texts) => texts[exerciseId]?.name ?? []);
+}
+
+/** What the user states about how a custom exercise is logged. */
+export type ExerciseTraits = Pick<
+  ExerciseMetadata,
+  "metric" | "loadType" | "dumbbells" | "perSide"
+>;
+
+export const DEFAULT_EXERCISE_TRAITS: ExerciseTraits = {
+  metric: "reps",
+  loadType: "dumbbell",
+  dumbbells: 2,
+  perSide: false,
+};
+
+const CUSTOM_START_WEIGHTS_KG: Record<LoadType, number> = {
+  dumbbell: 5,
+  bodyweight: 0,
+  assisted: 20,
+  external: 10,
+};
+
+/** Fills in what the user is not asked about a custom exercise. */
+export function fromCustomExercise({
   id,
   name,
   muscleGroup,
   cues,
-}: Pick<Exercise, "id" | "name" | "muscleGroup" | "cues">): Exercise {
+  metric,
+  loadType,
+  dumbbells,
+  perSide,
+}: Pick<Exercise, "id" | "name" | "muscleGroup" | "cues"> &
+  ExerciseTraits): Exercise {
   return {
     id,
     name,
@@ -71,16 +100,29 @@ export function fromOwnExercise({
     setup: "",
     breathing: "",
     mistake: "",
+    category: "strength",
     pattern: "isolation",
+    family: null,
     primaryMuscles: MUSCLES_OF_GROUP[muscleGroup],
     secondaryMuscles: [],
-    dumbbells: 2,
-    perSide: false,
-    needsBench: false,
+    metric,
+    loadType,
+    dumbbells,
+    perSide,
+    alternatesSides: false,
+    equipment: [],
+    isOnFloor: false,
+    loadedJoints: [],
+    cautions: [],
+    allowsOneDumbbell: false,
     allowsBodyweight: true,
     level: "beginner",
-    startWeightKg: 5,
-    caloriesPerRepFactor: OWN_CALORIES_PER_REP,
+    easierId: null,
+    harderId: null,
+    startWeightKg: CUSTOM_START_WEIGHTS_KG[loadType],
+    startTarget: metric === "reps" ? 10 : 30,
+    secondsPerRep: 4,
+    caloriesPerRepFactor: CUSTOM_CALORIES_PER_REP,
     videoPath: null,
     bundled: false,
   };

@@ -2,17 +2,17 @@ import { createHash } from "node:crypto";
 import { existsSync, readdirSync, readFileSync, statSync } from "node:fs";
 import path from "node:path";
 import { groupBy, sumBy } from "../utils/collections";
-import { EXERCISE_FACTS } from "./exercises";
+import { EXERCISE_METADATA } from "./exercises";
 
 const MEGABYTE = 1_000_000;
 
 describe.each([
   {
     kind: "clips",
-    folder: "../../media",
+    directory: "../../media",
     extension: ".mp4",
     budget: 50,
-    names: EXERCISE_FACTS.flatMap(({ videoPath }) =>
+    names: EXERCISE_METADATA.flatMap(({ videoPath }) =>
       ["light", "dark"].map((theme) =>
         path.normalize(String(videoPath).replace("{theme}", theme)),
       ),
@@ -20,18 +20,18 @@ describe.each([
   },
   {
     kind: "thumbnails",
-    folder: "thumbnails",
+    directory: "thumbnails",
     extension: ".webp",
     budget: 2,
-    names: EXERCISE_FACTS.map(({ id }) => `${id}.webp`),
+    names: EXERCISE_METADATA.map(({ id }) => `${id}.webp`),
   },
-])("$kind", ({ folder, extension, budget, names }) => {
-  const at = (name: string) => path.join(__dirname, folder, name);
-  const sizeOf = (name: string) =>
+])("$kind", ({ directory, extension, budget, names }) => {
+  const at = (name: string) => path.join(__dirname, directory, name);
+  const getSize = (name: string) =>
     existsSync(at(name)) ? statSync(at(name)).size : 0;
 
   test("no exercise lacks one", () => {
-    expect(names.filter((name) => sizeOf(name) === 0)).toEqual([]);
+    expect(names.filter((name) => getSize(name) === 0)).toEqual([]);
   });
 
   test("none is left over from an exercise that is gone", () => {
@@ -42,7 +42,7 @@ describe.each([
   });
 
   test("no two are the same", () => {
-    const byContent = groupBy(names.filter(sizeOf), (name) =>
+    const byContent = groupBy(names.filter(getSize), (name) =>
       createHash("sha256")
         .update(readFileSync(at(name)))
         .digest("hex"),
@@ -53,6 +53,6 @@ describe.each([
   });
 
   test(`together they fit in ${budget} MB`, () => {
-    expect(sumBy(names, sizeOf)).toBeLessThanOrEqual(budget * MEGABYTE);
+    expect(sumBy(names, getSize)).toBeLessThanOrEqual(budget * MEGABYTE);
   });
 });

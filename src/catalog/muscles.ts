@@ -1,4 +1,4 @@
-import type { ExerciseFacts, Muscle } from "./types";
+import type { ExerciseMetadata, Muscle } from "./types";
 
 /** How hard each muscle works, from 0 to 1. */
 export type MuscleIntensity = Partial<Record<Muscle, number>>;
@@ -7,9 +7,9 @@ const PRIMARY = 1;
 export const SECONDARY = 0.5;
 
 /** A muscle that is primary in any of the exercises counts as primary. */
-export function muscleIntensity(
+export function getMuscleIntensity(
   exercises: readonly Pick<
-    ExerciseFacts,
+    ExerciseMetadata,
     "primaryMuscles" | "secondaryMuscles"
   >[],
 ): MuscleIntensity {

@@ -5,9 +5,10 @@ import en from "./data/text/en.json";
 import es from "./data/text/es.json";
 import fr from "./data/text/fr.json";
 import italian from "./data/text/it.json";
-import { EXERCISE_FACTS } from "./exercises";
+import { EXERCISE_METADATA } from "./exercises";
 import { LANGUAGES } from "./types";
-import { BUILT_IN_WORKOUTS, CHALLENGE_DAYS } from "./workouts";
+import { PROGRAMS } from "./programs";
+import { BUILT_IN_WORKOUTS } from "./workouts";
 
 const TEXTS = { en, fr, de, es, it: italian };
 
@@ -17,7 +18,7 @@ const longestCue = (language) => (language === "en" ? 45 : 50);
 const sentence = z.string().regex(/^\p{Lu}.+\.$/u);
 const textsSchema = (language) =>
   z.record(
-    z.enum(EXERCISE_FACTS.map(({ id }) => id)),
+    z.enum(EXERCISE_METADATA.map(({ id }) => id)),
     z.strictObject({
       name: z.string().min(3).max(35),
       setup: sentence,
@@ -38,13 +39,18 @@ const sentencesIn = (language) =>
       text.breathing,
       text.mistake,
     ]),
-    ...CHALLENGE_DAYS.map(({ note }) => note[language]),
+    ...PROGRAMS.flatMap(({ weeks, workouts }) => [
+      ...weeks,
+      ...Object.values(workouts),
+    ]).flatMap(({ note }) => note?.[language] ?? []),
   ].flatMap((text) => text.replace(/\.$/, "").split(". "));
 
 const namesIn = (language) => [
   ...Object.values(TEXTS[language]).map(({ name }) => name),
   ...BUILT_IN_WORKOUTS.map(({ name }) => name[language]),
-  ...CHALLENGE_DAYS.map(({ title }) => title[language]),
+  ...PROGRAMS.flatMap(({ workouts }) => Object.values(workouts)).map(
+    ({ title }) => title[language],
+  ),
 ];
 
 const repeated = (texts) =>

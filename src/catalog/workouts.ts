@@ -1,20 +1,14 @@
-import challenge from "./data/challenge.json";
 import workouts from "./data/workouts.json";
-import type { BuiltInWorkout, ChallengeDay, Language } from "./types";
+import { findCatalogDay } from "./programs";
+import type { BuiltInWorkout, Language } from "./types";
 
 export const BUILT_IN_WORKOUTS = workouts as BuiltInWorkout[];
-export const CHALLENGE_DAYS: ChallengeDay[] = challenge;
-
-export function challengeDay(day: number): ChallengeDay {
-  const entry = CHALLENGE_DAYS[day - 1];
-  if (!entry) throw new Error(`The challenge has no day ${day}.`);
-  return entry;
-}
 
 interface Named {
   name: string | null;
   templateId: string | null;
-  challengeDay: number | null;
+  programId: string | null;
+  programDay: number | null;
 }
 
 /** A workout's own name, or the catalog's for it. Undefined if it has neither. */
@@ -23,9 +17,8 @@ export function workoutName(
   language: Language,
 ): string | undefined {
   if (workout.name) return workout.name;
-  if (workout.challengeDay) {
-    return challengeDay(workout.challengeDay).title[language];
-  }
+  const catalogDay = findCatalogDay(workout.programId, workout.programDay);
+  if (catalogDay) return catalogDay.title[language];
   return BUILT_IN_WORKOUTS.find(({ id }) => id === workout.templateId)?.name[
     language
   ];

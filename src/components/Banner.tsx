@@ -1,7 +1,13 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View, type ViewProps } from "react-native";
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewProps,
+} from "react-native";
 import { useAnnouncement } from "../hooks/useAnnouncement";
 import {
+  LIMITED_FONT_SCALE,
   radius,
   size,
   space,
@@ -36,6 +42,16 @@ export function Banner({
   const { colors } = useTheme();
   const announcement = title ? `${title}. ${message}` : message;
   useAnnouncement(isAlert ? announcement : null);
+  // Beside large text, the action leaves a column too narrow for a long word.
+  const isStacked = useWindowDimensions().fontScale > LIMITED_FONT_SCALE;
+  const button = action && (
+    <Button
+      variant="plain"
+      size="small"
+      style={isStacked ? styles.stackedAction : styles.action}
+      {...action}
+    />
+  );
   return (
     <View
       role={isAlert ? "alert" : "status"}
@@ -50,15 +66,9 @@ export function Banner({
       <View style={styles.words}>
         {title ? <Text variant="labelSmall">{title}</Text> : null}
         <Text variant="caption">{message}</Text>
+        {isStacked && button}
       </View>
-      {action && (
-        <Button
-          variant="plain"
-          size="small"
-          style={styles.action}
-          {...action}
-        />
-      )}
+      {!isStacked && button}
     </View>
   );
 }
@@ -74,4 +84,5 @@ const styles = StyleSheet.create({
   },
   words: { flex: 1, gap: space.xxs, paddingVertical: 10 },
   action: { maxWidth: "40%", paddingHorizontal: 0 },
+  stackedAction: { alignSelf: "flex-start", paddingHorizontal: 0 },
 });

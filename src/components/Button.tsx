@@ -33,6 +33,8 @@ export interface ButtonProps extends Omit<TouchableProps, "children"> {
   trailingIcon?: IconShape;
   /** Shows a spinner and takes no taps. */
   busy?: boolean;
+  /** Limits the label's font scale in a narrow button. */
+  maxFontSizeMultiplier?: number;
 }
 
 export function Button({
@@ -43,6 +45,7 @@ export function Button({
   trailingIcon,
   busy,
   disabled,
+  maxFontSizeMultiplier,
   style,
   ...rest
 }: ButtonProps): ReactElement {
@@ -73,6 +76,7 @@ export function Button({
         variant={size === "large" ? "label" : "labelSmall"}
         tone={tone}
         align="center"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={styles.label}
       >
         {label}

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 import { radius, space, stroke, useTheme } from "../theme";
+import { Glass } from "./Glass";
 import { Touchable } from "./Touchable";
 
 interface CardProps extends ViewProps {
@@ -17,6 +18,7 @@ export function Card({
   onPress,
   onPressIn,
   style,
+  children,
   ...rest
 }: CardProps): ReactElement {
   const { colors } = useTheme();
@@ -30,7 +32,7 @@ export function Card({
       borderWidth: stroke.outline,
     },
   }[variant];
-  const cardStyle = [
+  const cardStyle: ViewProps["style"] = [
     styles.card,
     padded ? styles.padded : styles.clipped,
     look,
@@ -42,9 +44,19 @@ export function Card({
       onPressIn={onPressIn}
       style={cardStyle}
       {...rest}
-    />
+    >
+      {variant !== "dashed" && (
+        <Glass
+          borderRadius={Number(StyleSheet.flatten(cardStyle).borderRadius)}
+          tintColor={variant === "inverted" ? colors.ink : undefined}
+        />
+      )}
+      {children}
+    </Touchable>
   ) : (
-    <View style={cardStyle} {...rest} />
+    <View style={cardStyle} {...rest}>
+      {children}
+    </View>
   );
 }
 

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
-import { clamp, REPS, type Range } from "../training/limits";
+import { clamp, type Range } from "../training/limits";
 import { Stepper, type StepperProps } from "./Stepper";
 
 interface CountStepperProps extends Omit<
@@ -24,21 +23,6 @@ export function CountStepper({
       above={value < range.max ? value + 1 : undefined}
       fromTyped={(typed) => clamp(Math.round(typed), range)}
       {...rest}
-    />
-  );
-}
-
-export function RepsStepper(
-  props: Partial<CountStepperProps> & { value: number },
-): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <CountStepper
-      label={t("reps")}
-      decreaseLabel={t("stepper.repFewer")}
-      increaseLabel={t("stepper.repMore")}
-      range={REPS}
-      {...props}
     />
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { radius, size, stroke, useTheme, type Tone } from "../theme";
+import { Glass } from "./Glass";
 import { Icon, type IconShape } from "./Icon";
 import { Touchable, type TouchableProps } from "./Touchable";
 
@@ -38,6 +39,7 @@ export function IconButton({
       style={[styles.circle, variantStyle, style]}
       {...rest}
     >
+      {variant === "card" && <Glass borderRadius={size.target / 2} />}
       <Icon icon={icon} tone={tone ?? defaultTone} size={21} />
     </Touchable>
   );

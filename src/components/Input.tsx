@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from "react";
+import { startTransition, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import {
   Platform,
@@ -17,9 +17,6 @@ import {
   type TextVariant,
 } from "../theme";
 
-/** Android shows no keyboard for an input that is focused before its modal's window. */
-const ANDROID_FOCUS_DELAY_MS = 200;
-
 export interface InputProps extends TextInputProps {
   variant?: TextVariant;
 }
@@ -27,7 +24,8 @@ export interface InputProps extends TextInputProps {
 /** The bare box inside `TextField`, `SearchField` and `Stepper`. */
 export function Input({
   variant = "body",
-  autoFocus,
+  value,
+  onChangeText,
   onFocus,
   style,
   ...rest
@@ -36,27 +34,28 @@ export function Input({
   const { colors, scheme } = useTheme();
   const inputRef = useRef<TextInput>(null);
 
-  const isFocusDelayed = autoFocus && Platform.OS === "android";
-  useEffect(() => {
-    if (!isFocusDelayed) return;
-    const timer = setTimeout(
-      () => inputRef.current?.focus(),
-      ANDROID_FOCUS_DELAY_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [isFocusDelayed]);
+  // In a `Portal`, a new `value` arrives one commit after the keystroke. Without
+  // `pendingText` the input would revert for that commit, and lose its caret position.
+  const [pendingText, setPendingText] = useState<string | null>(null);
+
+  function handleChangeText(text: string): void {
+    setPendingText(text);
+    onChangeText?.(text);
+    startTransition(() => setPendingText(null));
+  }
 
   function handleFocus(event: FocusEvent): void {
     // On iOS, `selectTextOnFocus` applies only to a focus requested from JavaScript.
     if (rest.selectTextOnFocus && Platform.OS === "ios")
-      inputRef.current?.setSelection(0, rest.value?.length ?? 0);
+      inputRef.current?.setSelection(0, value?.length ?? 0);
     onFocus?.(event);
   }
 
   return (
     <TextInput
       ref={inputRef}
-      autoFocus={autoFocus && !isFocusDelayed}
+      value={pendingText ?? value}
+      onChangeText={handleChangeText}
       onFocus={handleFocus}
       keyboardAppearance={scheme}
       maxFontSizeMultiplier={MAX_FONT_SCALE}

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { useTheme } from "../theme";
-import { MARK_VIEW_BOX, markPaths } from "./mark";
+import { MARK_VIEW_BOX, getMarkPaths } from "./mark";
 import { Text } from "./Text";
 
 const NAME = "Detent";
@@ -23,7 +23,7 @@ export function Logo({ size = 32, withName }: LogoProps): ReactElement {
       style={[styles.logo, { gap: size / 4 }]}
     >
       <Svg width={size} height={size} viewBox={MARK_VIEW_BOX}>
-        {markPaths(colors.ink, colors.musclePrimary).map((path) => (
+        {getMarkPaths(colors.ink, colors.musclePrimary).map((path) => (
           <Path
             key={path.d}
             strokeLinecap="round"

@@ -1,15 +1,13 @@
 import Slider from "@react-native-community/slider";
 import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
-import { useRef, type ReactElement } from "react";
+import { useRef, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useFormat } from "../hooks/useFormat";
 import { useServices } from "../hooks/useServices";
-import { useStateWhileVisible } from "../hooks/useStateWhileVisible";
 import { size, space, useTheme } from "../theme";
 import { clamp, REST_SEC } from "../training/limits";
-import { useIsVisibleRef } from "./Hideable";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 
@@ -23,28 +21,34 @@ interface RestLengthControlProps {
   onChange: (seconds: number) => unknown;
   /** Shows the length as a large numeral instead of a caption. */
   large?: boolean;
+  /** Replaces the slider and the caption, where they do not fit. The control then fills its height. */
+  center?: ReactNode;
 }
 
 export function RestLengthControl({
   value,
   onChange,
   large,
+  center,
 }: RestLengthControlProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const format = useFormat();
-  const [unsaved, setUnsaved] = useStateWhileVisible<number | null>(null);
-  const { device } = useServices();
-  const isVisibleRef = useIsVisibleRef();
+  const [unsaved, setUnsaved] = useState<number | null>(null);
+  const { device, haptics } = useServices();
   const isDraggingRef = useRef(false);
   const seconds = unsaved ?? value;
   const length = format.clock(seconds);
+  const fillStyle = center ? styles.fill : null;
+
+  function showLength(next: number): void {
+    if (next !== seconds) haptics.tick();
+    setUnsaved(next);
+  }
 
   async function saveLength(requestedSec: number): Promise<void> {
-    // A drag can end after the control is hidden.
-    if (!isVisibleRef.current) return;
     const next = clamp(requestedSec, REST_SEC);
-    setUnsaved(next);
+    showLength(next);
     device.announce(t("restLength.spoken", { seconds: next }));
     await Promise.resolve(onChange(next)).finally(() =>
       setUnsaved((latest) => (latest === next ? null : latest)),
@@ -52,55 +56,61 @@ export function RestLengthControl({
   }
 
   return (
-    <View style={styles.control}>
-      <Text
-        align="center"
-        variant={large ? "numeral" : "caption"}
-        tone={large ? "ink" : "muted"}
-      >
-        {large ? length : `${t("restLength.label")} · ${length}`}
-      </Text>
-      <View style={styles.line}>
+    <View style={[styles.control, fillStyle]}>
+      {!center && (
+        <Text
+          align="center"
+          variant={large ? "numeral" : "caption"}
+          tone={large ? "ink" : "muted"}
+        >
+          {large ? length : `${t("restLength.label")} · ${length}`}
+        </Text>
+      )}
+      <View style={[styles.line, fillStyle]}>
         <IconButton
           icon={Minus}
           variant="soft"
+          isRepeatable
           label={t("restLength.shorter", { seconds: BUTTON_STEP_SEC })}
           disabled={seconds <= REST_SEC.min}
           onPress={() => void saveLength(seconds - BUTTON_STEP_SEC)}
         />
 
-        <Slider
-          // The native slider ignores `aria-label`.
-          accessibilityLabel={t("restLength.label")}
-          aria-valuemin={REST_SEC.min}
-          aria-valuemax={REST_SEC.max}
-          aria-valuenow={seconds}
-          minimumValue={REST_SEC.min}
-          maximumValue={REST_SEC.max}
-          step={SLIDER_STEP_SEC}
-          value={seconds}
-          tapToSeek
-          onSlidingStart={() => {
-            isDraggingRef.current = true;
-          }}
-          onValueChange={(sliderSec) => {
-            // A screen reader changes the value without a drag.
-            if (isDraggingRef.current) setUnsaved(sliderSec);
-            else void saveLength(sliderSec);
-          }}
-          onSlidingComplete={(sliderSec) => {
-            isDraggingRef.current = false;
-            void saveLength(sliderSec);
-          }}
-          minimumTrackTintColor={colors.ink}
-          maximumTrackTintColor={colors.outline}
-          thumbTintColor={colors.ink}
-          style={styles.slider}
-        />
+        {center ?? (
+          <Slider
+            // The native slider ignores `aria-label`.
+            accessibilityLabel={t("restLength.label")}
+            aria-valuemin={REST_SEC.min}
+            aria-valuemax={REST_SEC.max}
+            aria-valuenow={seconds}
+            minimumValue={REST_SEC.min}
+            maximumValue={REST_SEC.max}
+            step={SLIDER_STEP_SEC}
+            value={seconds}
+            tapToSeek
+            onSlidingStart={() => {
+              isDraggingRef.current = true;
+            }}
+            onValueChange={(sliderSec) => {
+              // A screen reader changes the value without a drag.
+              if (isDraggingRef.current) showLength(sliderSec);
+              else void saveLength(sliderSec);
+            }}
+            onSlidingComplete={(sliderSec) => {
+              isDraggingRef.current = false;
+              void saveLength(sliderSec);
+            }}
+            minimumTrackTintColor={colors.ink}
+            maximumTrackTintColor={colors.outline}
+            thumbTintColor={colors.ink}
+            style={styles.slider}
+          />
+        )}
 
         <IconButton
           icon={Plus}
           variant="soft"
+          isRepeatable
           label={t("restLength.longer", { seconds: BUTTON_STEP_SEC })}
           disabled={seconds >= REST_SEC.max}
           onPress={() => void saveLength(seconds + BUTTON_STEP_SEC)}
@@ -112,6 +122,7 @@ export function RestLengthControl({
 
 const styles = StyleSheet.create({
   control: { alignSelf: "stretch" },
+  fill: { flexGrow: 1 },
   line: { flexDirection: "row", alignItems: "center", gap: space.md },
   slider: { flex: 1, height: size.target },
 });

@@ -2,7 +2,8 @@ import Check from "lucide-react-native/icons/check";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { radius, space, useTheme } from "../theme";
+import { useServices } from "../hooks/useServices";
+import { space, useTheme } from "../theme";
 import { Divider } from "./Divider";
 import { Icon, type IconShape } from "./Icon";
 import { Text } from "./Text";
@@ -98,26 +99,22 @@ interface SwitchRowProps extends RowBasics {
   onChange: (value: boolean) => void;
 }
 
-/** The whole row is the switch, so the toggle in it is only a drawing. */
+/** The whole row is the switch, so the system's control in it is hidden from screen readers. */
 export function SwitchRow({
   value,
   onChange,
   ...rest
 }: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
+  const { Switch } = useServices().systemUi;
   const toggle = (
-    <View
-      style={[
-        styles.track,
-        value && styles.trackOn,
-        { backgroundColor: value ? colors.ink : colors.track },
-      ]}
-    >
-      <View
-        style={[
-          styles.thumb,
-          { backgroundColor: value ? colors.onInk : colors.thumb },
-        ]}
+    <View aria-hidden>
+      <Switch
+        value={value}
+        disabled={Boolean(rest.disabled)}
+        onValueChange={onChange}
+        trackColor={{ false: colors.track, true: colors.live }}
+        thumbColor={colors.thumb}
       />
     </View>
   );
@@ -150,7 +147,4 @@ const styles = StyleSheet.create({
     columnGap: space.md,
   },
   centred: { justifyContent: "center" },
-  track: { width: 50, padding: 3, borderRadius: radius.round },
-  trackOn: { alignItems: "flex-end" },
-  thumb: { width: 24, height: 24, borderRadius: radius.round },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { size, space } from "../theme";
 import { Text } from "./Text";
@@ -7,7 +7,6 @@ interface ScreenTitleProps {
   title: string;
   overline?: string;
   subtitle?: string;
-  actions?: ReactNode;
 }
 
 /** `Screen` draws this itself. A list uses it as a header that scrolls away. */
@@ -15,7 +14,6 @@ export function ScreenTitle({
   title,
   overline,
   subtitle,
-  actions,
 }: ScreenTitleProps): ReactElement {
   return (
     <View style={styles.block}>
@@ -28,7 +26,6 @@ export function ScreenTitle({
         <Text role="heading" variant="title" style={styles.title}>
           {title}
         </Text>
-        {actions}
       </View>
       {subtitle ? <Text tone="muted">{subtitle}</Text> : null}
     </View>
@@ -40,7 +37,6 @@ const styles = StyleSheet.create({
   line: {
     flexDirection: "row",
     alignItems: "center",
-    gap: space.sm,
     minHeight: size.target,
   },
   title: { flex: 1, paddingVertical: space.xxs },

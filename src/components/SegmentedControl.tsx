@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     justifyContent: "center",
-    paddingHorizontal: space.sm,
+    paddingHorizontal: space.xxs,
     borderRadius: radius.row - INSET,
   },
 });

@@ -3,6 +3,7 @@ import Plus from "lucide-react-native/icons/plus";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useServices } from "../hooks/useServices";
 import { LIMITED_FONT_SCALE, radius, space } from "../theme";
 import { readTypedNumber } from "../training/typedNumber";
 import { IconButton } from "./IconButton";
@@ -59,6 +60,7 @@ export function Stepper({
   testID,
 }: StepperProps): ReactElement {
   const { t } = useTranslation();
+  const { haptics } = useServices();
   const [draft, setDraft] = useState<Draft | null>(null);
   const [previousValue, setPreviousValue] = useState(value);
   if (value !== previousValue) {
@@ -88,10 +90,12 @@ export function Stepper({
         icon={icon}
         label={name}
         variant="soft"
+        isRepeatable
         disabled={disabled || next === undefined}
         style={isLarge ? styles.wideButton : styles.button}
         onPress={() => {
           if (next === undefined) return;
+          haptics.tick();
           setDraft(null);
           onChange?.(next);
         }}

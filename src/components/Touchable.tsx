@@ -1,36 +1,51 @@
 import type { ReactElement } from "react";
 import {
+  Platform,
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from "react-native";
-import { opacity, size } from "../theme";
-import { useIsVisibleRef } from "./Hideable";
+import { useTapGuard } from "../hooks/useTapGuard";
+import { opacity, size, useTheme } from "../theme";
+
+const HAS_RIPPLE = Platform.OS === "android";
 
 export interface TouchableProps extends Omit<PressableProps, "style"> {
+  /** Accepts taps in quick succession. Only for a control that stays where it is, such as a stepper's. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-/** The base of every control: a role, a thumb-sized target and pressed feedback. */
+/** The base of every control: a role, a thumb-sized target, pressed feedback and the tap guard. */
 export function Touchable({
+  isRepeatable,
   style,
   onPress,
   ...rest
 }: TouchableProps): ReactElement {
-  const isVisibleRef = useIsVisibleRef();
+  const { colors } = useTheme();
+  const tapGuard = useTapGuard();
+
+  function handlePress(event: GestureResponderEvent): void {
+    // A press by keyboard or TalkBack has no position.
+    if (!isRepeatable && event?.nativeEvent.pageX)
+      tapGuard?.blockAround(event.nativeEvent);
+    onPress?.(event);
+  }
+
   return (
     <Pressable
       role="button"
-      // On a phone, a touch that began before the control was hidden still ends in a press.
-      onPress={(event) => {
-        if (isVisibleRef.current) onPress?.(event);
-      }}
+      android_ripple={{ color: colors.ripple, foreground: true }}
+      onPress={handlePress}
       style={({ pressed }) => [
         styles.target,
+        HAS_RIPPLE && styles.rippleBounds,
         style,
-        pressed && styles.pressed,
+        pressed && !HAS_RIPPLE && styles.pressed,
         rest.disabled && styles.disabled,
       ]}
       {...rest}
@@ -40,6 +55,7 @@ export function Touchable({
 
 const styles = StyleSheet.create({
   target: { minWidth: size.target, minHeight: size.target },
+  rippleBounds: { overflow: "hidden" },
   pressed: { opacity: opacity.pressed },
   disabled: { opacity: opacity.disabled },
 });

@@ -4,7 +4,7 @@ export const MARK_VIEW_BOX = "-50 -50 100 100";
 const CHOSEN_DEGREES = 45;
 
 /** A point at an angle clockwise from the top, and `aside` further along the tangent. */
-function point(degrees: number, radius: number, aside = 0): string {
+function formatPoint(degrees: number, radius: number, aside = 0): string {
   const sin = Math.sin((degrees * Math.PI) / 180);
   const cos = Math.cos((degrees * Math.PI) / 180);
   return [radius * sin + aside * cos, aside * sin - radius * cos]
@@ -12,18 +12,18 @@ function point(degrees: number, radius: number, aside = 0): string {
     .join(" ");
 }
 
-function ticks(...angles: number[]): string {
+function getTicksPath(...angles: number[]): string {
   return angles
     .map(
       (angle) =>
-        `M${point(angle, 39.5)}L${point(angle, angle % 45 === 0 ? 46.5 : 42.5)}`,
+        `M${formatPoint(angle, 39.5)}L${formatPoint(angle, angle % 45 === 0 ? 46.5 : 42.5)}`,
     )
     .join("");
 }
 
-function knob(): string {
+function getKnobPath(): string {
   const at = (radius: number, aside: number): string =>
-    point(CHOSEN_DEGREES, radius, aside);
+    formatPoint(CHOSEN_DEGREES, radius, aside);
   return `M${at(29.76, 3.75)}A30 30 0 1 1 ${at(29.76, -3.75)}L${at(13, -3.75)}A3.75 3.75 0 0 0 ${at(13, 3.75)}Z`;
 }
 
@@ -35,12 +35,17 @@ export interface MarkPath {
   opacity: number;
 }
 
-export function markPaths(ink: string, accent: string): MarkPath[] {
+export function getMarkPaths(ink: string, accent: string): MarkPath[] {
   const line = { fill: "none", stroke: ink, strokeWidth: 4, opacity: 1 };
   return [
-    { ...line, d: knob(), fill: ink, strokeWidth: 1.5 },
-    { ...line, d: ticks(-135, -112.5, -90, -67.5, -45, -22.5, 0, 22.5) },
-    { ...line, d: ticks(CHOSEN_DEGREES), stroke: accent, strokeWidth: 6.5 },
-    { ...line, d: ticks(67.5, 90, 112.5, 135), opacity: 0.3 },
+    { ...line, d: getKnobPath(), fill: ink, strokeWidth: 1.5 },
+    { ...line, d: getTicksPath(-135, -112.5, -90, -67.5, -45, -22.5, 0, 22.5) },
+    {
+      ...line,
+      d: getTicksPath(CHOSEN_DEGREES),
+      stroke: accent,
+      strokeWidth: 6.5,
+    },
+    { ...line, d: getTicksPath(67.5, 90, 112.5, 135), opacity: 0.3 },
   ];
 }

@@ -1,7 +1,7 @@
 import { connectFaultySql } from "../../dev/testing/faultySql";
 import { createMemorySql } from "../../dev/testing/memorySql";
 import { openDatabase } from "./database";
-import { readExerciseNotes, writeExerciseNote } from "./exerciseNotes";
+import { readExerciseNotes, writeExerciseNote } from "./profile/exerciseNotes";
 import { MIGRATIONS, NewerDatabaseError } from "./migrate";
 import { emptyAllTables } from "./tables";
 
@@ -21,10 +21,10 @@ async function writeThenThrow(sql) {
 }
 
 describe("migration", () => {
-  test("brings an empty database to version 1", async () => {
+  test("brings an empty database to version 2", async () => {
     await openDatabase(connection);
     expect(await connection.all("PRAGMA user_version")).toEqual([
-      { user_version: 1 },
+      { user_version: 2 },
     ]);
   });
 
@@ -53,13 +53,14 @@ describe("migration", () => {
   });
 });
 
-describe("a second migration", () => {
+describe("a later migration", () => {
   // SQLite cannot alter a constraint, so a migration rebuilds the table.
-  const REBUILD_TEMPLATES = `
+  const rebuildTemplates = (sql) =>
+    sql.exec(`
     CREATE TABLE new_templates (id TEXT PRIMARY KEY);
     INSERT INTO new_templates SELECT id FROM templates;
     DROP TABLE templates;
-    ALTER TABLE new_templates RENAME TO templates;`;
+    ALTER TABLE new_templates RENAME TO templates;`);
 
   function readTemplateItems() {
     return connection.all("SELECT * FROM template_items");
@@ -68,17 +69,18 @@ describe("a second migration", () => {
   beforeEach(async () => {
     await openDatabase(connection);
     await connection.exec(`
-      INSERT INTO templates VALUES ('own', 'Own', 'legs', NULL, 1);
-      INSERT INTO template_items VALUES ('own', 0, 'squat', 3, 10, NULL, 0);`);
+      INSERT INTO templates (id, name, muscleGroup, position) VALUES ('own', 'Own', 'legs', 1);
+      INSERT INTO template_items (templateId, position, exerciseId, weightMode)
+      VALUES ('own', 0, 'squat', 'relative');`);
   });
 
   test("keeps the child rows of a table that it rebuilds", async () => {
-    await openDatabase(connection, [...MIGRATIONS, REBUILD_TEMPLATES]);
+    await openDatabase(connection, [...MIGRATIONS, rebuildTemplates]);
     expect(await readTemplateItems()).toHaveLength(1);
   });
 
   test("leaves foreign keys enforced", async () => {
-    await openDatabase(connection, [...MIGRATIONS, REBUILD_TEMPLATES]);
+    await openDatabase(connection, [...MIGRATIONS, rebuildTemplates]);
     await connection.run("DELETE FROM templates");
     expect(await readTemplateItems()).toEqual([]);
   });
@@ -86,7 +88,7 @@ describe("a second migration", () => {
   test("leaves a schema that emptyAllTables can empty", async () => {
     const db = await openDatabase(connection, [
       ...MIGRATIONS,
-      REBUILD_TEMPLATES,
+      rebuildTemplates,
     ]);
     await db.write(emptyAllTables);
     expect(await readTemplateItems()).toEqual([]);
@@ -94,7 +96,10 @@ describe("a second migration", () => {
 
   test("is rolled back if it orphans a row", async () => {
     await expect(
-      openDatabase(connection, [...MIGRATIONS, "DELETE FROM templates"]),
+      openDatabase(connection, [
+        ...MIGRATIONS,
+        (sql) => sql.exec("DELETE FROM templates"),
+      ]),
     ).rejects.toThrow("foreign key of table template_items");
     expect(await connection.all("SELECT * FROM templates")).toHaveLength(1);
   });
@@ -158,4 +163,25 @@ describe("the query queue", () => {
     await db.write(writeNote);
     expect(await db.read(readExerciseNotes)).toEqual({ squat: "Heels down" });
   });
+});
+
+test("a checkpoint empties the write-ahead log", async () => {
+  const db = await openDatabase(connection);
+  const readFrameCount = async () =>
+    (await connection.all("PRAGMA wal_checkpoint(PASSIVE)"))[0].log;
+  await db.write(writeNote);
+  expect(await readFrameCount()).toBeGreaterThan(0);
+  await db.checkpoint();
+  expect(await readFrameCount()).toBe(0);
+});
+
+test("a failed checkpoint is reported, and the database still opens", async () => {
+  const error = new Error("SQLITE_FULL");
+  const exec = (script) =>
+    script.includes("wal_checkpoint")
+      ? Promise.reject(error)
+      : memorySql.exec(script);
+  const onShrinkError = jest.fn();
+  await openDatabase({ ...memorySql, exec }, MIGRATIONS, onShrinkError);
+  expect(onShrinkError).toHaveBeenCalledWith(error);
 });

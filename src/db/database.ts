@@ -1,5 +1,6 @@
 import { createQueue } from "../utils/queue";
-import { migrate, MIGRATIONS } from "./migrate";
+import { rebuildDerivedData } from "./history/derivedData";
+import { migrate, MIGRATIONS, type Migration } from "./migrate";
 import type { Sql } from "./sql";
 
 /**
@@ -8,15 +9,21 @@ import type { Sql } from "./sql";
  */
 const PAGE_CACHE_KIB = 32_000;
 
+/** SQLite's automatic checkpoint runs at about this size, but never shrinks the file. */
+const WAL_SIZE_LIMIT_BYTES = 4 * 1024 * 1024;
+
+const MAX_FREE_PAGE_SHARE = 0.2;
+
 type Work<Result> = (sql: Sql) => Promise<Result>;
+type ErrorHandler = (error: unknown) => void;
 
 /** Work must use the `sql` that it is given: calling back in would wait forever. */
 export interface Database {
   read<Result>(work: Work<Result>): Promise<Result>;
   /** Runs the work in one transaction: all of it is kept, or none. */
   write<Result>(work: Work<Result>): Promise<Result>;
-  /** Runs the queries of `work`, and compiles its writes without executing them. */
-  prepare(work: Work<unknown>): Promise<void>;
+  /** Empties the write-ahead log, which a bulk write leaves as large as the database, and reclaims free pages. */
+  checkpoint(): Promise<void>;
   /** Rewrites the file, so that nothing deleted lingers in it or in its log. */
   compact(): Promise<void>;
 }
@@ -38,32 +45,52 @@ async function runInTransaction<Result>(
   }
 }
 
-async function prepareStatements(sql: Sql, work: Work<unknown>): Promise<void> {
-  await work({ ...sql, exec: async () => undefined, run: sql.prepare });
+/**
+ * Shrinks a file that a migration or an undone import has left largely empty,
+ * since Android stops backing up an app above 25 MB.
+ */
+async function reclaimFreePages(sql: Sql): Promise<void> {
+  const [pages] = await sql.all<{ freeCount: number; totalCount: number }>(
+    `SELECT freelist_count AS freeCount, page_count AS totalCount
+     FROM pragma_freelist_count, pragma_page_count`,
+  );
+  if (pages && pages.freeCount > pages.totalCount * MAX_FREE_PAGE_SHARE)
+    await sql.exec("VACUUM");
+}
+
+/** Never rejects: after a failure, as on a full disk, the data is intact and the next launch tries again. */
+async function shrinkFiles(sql: Sql, onError: ErrorHandler): Promise<void> {
+  await reclaimFreePages(sql).catch(onError);
+  await sql.exec("PRAGMA wal_checkpoint(TRUNCATE)").catch(onError);
 }
 
 /** Migrates the connection and puts it behind one queue, so that transactions never overlap. */
 export async function openDatabase(
   sql: Sql,
-  migrations: readonly string[] = MIGRATIONS,
+  migrations: readonly Migration[] = MIGRATIONS,
+  onShrinkError: ErrorHandler = () => undefined,
 ): Promise<Database> {
   // Foreign keys are off during migration. Otherwise the DROP TABLE of a table
   // rebuild would cascade, and delete every row that refers to that table.
   await sql.exec(`
     PRAGMA journal_mode = WAL;
+    PRAGMA journal_size_limit = ${WAL_SIZE_LIMIT_BYTES};
     PRAGMA secure_delete = ON;
     PRAGMA cache_size = -${PAGE_CACHE_KIB};
     PRAGMA foreign_keys = OFF;
   `);
-  await runInTransaction(sql, () => migrate(sql, migrations));
+  await runInTransaction(sql, async () => {
+    if (await migrate(sql, migrations)) await rebuildDerivedData(sql);
+  });
   await sql.exec("PRAGMA foreign_keys = ON");
+  await shrinkFiles(sql, onShrinkError);
 
   const enqueue = createQueue();
   return {
     read: (work) => enqueue(() => work(sql)),
     write: (work) => enqueue(() => runInTransaction(sql, work)),
-    prepare: (work) => enqueue(() => prepareStatements(sql, work)),
     compact: () =>
       enqueue(() => sql.exec("VACUUM; PRAGMA wal_checkpoint(TRUNCATE);")),
+    checkpoint: () => enqueue(() => shrinkFiles(sql, onShrinkError)),
   };
 }

@@ -1,8 +1,13 @@
-import { FIRST_SCHEMA } from "./migrations/001-first-schema";
+import { migrateToVersion2, VERSION_2_SCHEMA } from "./migrations/version2";
 import { findForeignKeyViolation, type Sql } from "./sql";
 
-/** Version n is reached by the nth script. A released script never changes. */
-export const MIGRATIONS: readonly string[] = [FIRST_SCHEMA];
+export type Migration = (sql: Sql) => Promise<void>;
+
+/** The nth migration takes version n to n + 1. A released one never changes. */
+export const MIGRATIONS: readonly Migration[] = [migrateToVersion2];
+
+/** A new database starts here, and skips the earlier migrations. */
+const BASELINE = { version: 2, schema: VERSION_2_SCHEMA };
 
 export class NewerDatabaseError extends Error {
   constructor(version: number) {
@@ -11,22 +16,32 @@ export class NewerDatabaseError extends Error {
   }
 }
 
-/** Runs the pending `migrations` in the caller's transaction, with foreign keys off. */
+/**
+ * Runs the pending `migrations` in the caller's transaction, with foreign keys
+ * off. Resolves to whether the schema changed.
+ */
 export async function migrate(
   sql: Sql,
-  migrations: readonly string[],
-): Promise<void> {
+  migrations: readonly Migration[] = MIGRATIONS,
+): Promise<boolean> {
+  const latestVersion = migrations.length + 1;
   const [row] = await sql.all<{ user_version: number }>("PRAGMA user_version");
-  const version = row?.user_version ?? 0;
-  if (version > migrations.length) throw new NewerDatabaseError(version);
-  if (version === migrations.length) return;
+  let version = row?.user_version ?? 0;
+  if (version > latestVersion) throw new NewerDatabaseError(version);
+  if (version === latestVersion) return false;
 
-  for (const script of migrations.slice(version)) await sql.exec(script);
+  if (version === 0) {
+    await sql.exec(BASELINE.schema);
+    version = BASELINE.version;
+  }
+  for (const runMigration of migrations.slice(version - 1))
+    await runMigration(sql);
   const violation = await findForeignKeyViolation(sql);
   if (violation) {
     throw new Error(
       `The migration from version ${version} violates a foreign key of table ${violation.table}.`,
     );
   }
-  await sql.exec(`PRAGMA user_version = ${migrations.length}`);
+  await sql.exec(`PRAGMA user_version = ${latestVersion}`);
+  return true;
 }

@@ -6,10 +6,12 @@ export interface Sql {
   exec(script: string): Promise<void>;
   /** Runs a statement that returns no rows. */
   run(statement: string, params?: readonly SqlValue[]): Promise<void>;
-  /** Runs a query. It must change no row, since `Database.prepare` executes it too. */
+  /** Runs a query. */
   all<Row>(statement: string, params?: readonly SqlValue[]): Promise<Row[]>;
-  /** Compiles a statement ahead of its first `run` or `all`. */
-  prepare(statement: string): Promise<void>;
+}
+
+export interface ClosableSql extends Sql {
+  close(): Promise<void>;
 }
 
 /** Matches against a list of any length, bound as one `JSON.stringify` array. */
@@ -82,21 +84,23 @@ export function upsertRows<Column extends string>(
   );
 }
 
-/** Sets some columns of rows that are found by their `id`. */
+/** Sets `columns` of the rows that are found by `key`. */
 export function updateRows<Column extends string>(
   sql: Sql,
   table: string,
-  columns: readonly Column[],
-  rows: readonly Row<NoInfer<Column> | "id">[],
+  { key, columns }: { key: readonly Column[]; columns: readonly Column[] },
+  rows: readonly Row<NoInfer<Column>>[],
 ): Promise<void> {
+  const allColumns = [...key, ...columns];
   const updates = columns.map((column) => `${column} = changed.${column}`);
-  return runWithValues<Column | "id">(
+  const matches = key.map((column) => `${table}.${column} = changed.${column}`);
+  return runWithValues(
     sql,
-    ["id", ...columns],
+    allColumns,
     rows,
-    (values) => `WITH changed (id, ${columns.join()}) AS (${values})
+    (values) => `WITH changed (${allColumns.join()}) AS (${values})
       UPDATE ${table} SET ${updates.join()}
-      FROM changed WHERE ${table}.id = changed.id`,
+      FROM changed WHERE ${matches.join(" AND ")}`,
   );
 }
 

@@ -6,6 +6,17 @@ interface SchemaEntry {
   definition: string;
 }
 
+export async function readSchemaNames(
+  sql: Sql,
+  type: "table" | "index",
+): Promise<string[]> {
+  const rows = await sql.all<{ name: string }>(
+    "SELECT name FROM sqlite_schema WHERE type = ? AND name NOT GLOB 'sqlite_*'",
+    [type],
+  );
+  return rows.map(({ name }) => name);
+}
+
 /**
  * Drops and recreates every table in `sqlite_schema`, and defers foreign keys
  * to the end of the caller's transaction. DROP TABLE frees whole pages, whereas

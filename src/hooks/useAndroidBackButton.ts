@@ -1,22 +1,15 @@
-import { NavigationContext } from "@react-navigation/native";
-import { use, useEffect } from "react";
+import { useEffect, useEffectEvent } from "react";
 import { BackHandler, Platform } from "react-native";
 
-/** While the screen is focused, calls `onBack` instead of popping the route. */
-export function useAndroidBackButton(onBack: (() => void) | undefined): void {
-  // Undefined on the error screens, which render outside the navigator.
-  const navigation = use(NavigationContext);
-
+/** `onPress` returns whether it handled the press. The latest mounted caller is asked first. */
+export function useAndroidBackButton(onPress: () => boolean): void {
+  const handlePress = useEffectEvent(onPress);
+  // Subscribing again would move this listener ahead of those mounted later, such as a sheet's.
   useEffect(() => {
-    if (Platform.OS !== "android" || !onBack) return;
-    const subscription = BackHandler.addEventListener(
-      "hardwareBackPress",
-      () => {
-        if (!navigation?.isFocused()) return false;
-        onBack();
-        return true;
-      },
+    if (Platform.OS !== "android") return;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () =>
+      handlePress(),
     );
     return () => subscription.remove();
-  }, [navigation, onBack]);
+  }, []);
 }

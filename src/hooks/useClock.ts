@@ -6,7 +6,7 @@ import { useServices } from "./useServices";
  * Follows the clock, and renders only when `read` gives a new value. It reads
  * the time rather than counting ticks, since timers stop in the background.
  */
-export function useClock<Value extends string | number>(
+export function useClock<Value extends string | number | null>(
   read: (now: Instant) => Value,
   everyMs: number,
 ): Value {

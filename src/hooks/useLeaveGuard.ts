@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { useConfirm } from "../components";
+import { useConfirm } from "./useConfirm";
 
 /** Asks before a screen is left with unsaved changes. Returns a way back that does not ask. */
 export function useLeaveGuard(hasChanges: boolean): () => void {

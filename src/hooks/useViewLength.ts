@@ -1,6 +1,5 @@
 import { useLayoutEffect, useRef, useState, type Ref } from "react";
 import type { LayoutChangeEvent, View } from "react-native";
-import { useIsVisible } from "../components/Hideable";
 
 interface MeasuredViewProps {
   ref: Ref<View>;
@@ -16,12 +15,10 @@ export function useViewLength(
 ): [length: number, viewProps: MeasuredViewProps] {
   const ref = useRef<View>(null);
   const [length, setLength] = useState(0);
-  const isVisible = useIsVisible();
 
   useLayoutEffect(() => {
-    if (!isVisible) return;
     setLength(Math.round(ref.current?.getBoundingClientRect()[dimension] ?? 0));
-  }, [dimension, isVisible]);
+  }, [dimension]);
 
   function onLayout({ nativeEvent }: LayoutChangeEvent): void {
     const newLength = Math.round(nativeEvent.layout[dimension]);

@@ -1,17 +1,8 @@
-import { useTranslation } from "react-i18next";
-import { workoutName } from "../catalog/workouts";
-import type { Workout } from "../training/types";
+import { getWorkoutName, type NamedWorkout } from "../i18n/workoutName";
 import { useFormat } from "./useFormat";
 
-type Named = Pick<
-  Workout,
-  "name" | "templateId" | "challengeDay" | "muscleGroup"
->;
-
-/** Names a workout in the app's language. One with no name goes by its muscle group. */
-export function useWorkoutName(): (workout: Named) => string {
-  const { t } = useTranslation();
+/** Names a workout in the app's language. */
+export function useWorkoutName(): (workout: NamedWorkout) => string {
   const { language } = useFormat();
-  return (workout) =>
-    workoutName(workout, language) ?? t(`muscleGroup.${workout.muscleGroup}`);
+  return (workout) => getWorkoutName(workout, language);
 }

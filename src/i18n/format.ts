@@ -1,9 +1,10 @@
 import type { Language, Units } from "../catalog/types";
-import { MINUTE, utcOffsetAt } from "../training/dates";
-import type { Instant, Lift, LocalDay } from "../training/types";
-import { fromKg, isSameWeight } from "../training/weights";
+import { MINUTE, getUtcOffset } from "../training/dates";
+import type { Instant, LocalDay } from "../training/types";
+import { fromKg, isSameWeight } from "../training/equipment/weights";
 import { memoize } from "../utils/memoize";
 import { translator } from "./index";
+import { createSetFormat, type SetFormat } from "./setFormat";
 
 const DATE_STYLES = {
   /** Oct 6 */
@@ -29,12 +30,16 @@ type DateStyle = keyof typeof DATE_STYLES;
 export type DayStyle = Exclude<DateStyle, "time">;
 
 /** Weights go in as kilograms and come out in the user's units. */
-export interface Format {
+export interface Format extends SetFormat {
   language: Language;
+  /** A BCP 47 tag. */
+  locale: string;
   units: Units;
   number: (value: number, maxDecimals?: number) => string;
   /** 0.25 as 25% */
   percent: (fraction: number) => string;
+  /** +25%, −3% or 0% */
+  percentChange: (fraction: number) => string;
   /** 22.5 */
   weightValue: (weightKg: number) => string;
   /** 22.5 lb, or Bodyweight */
@@ -43,8 +48,6 @@ export interface Format {
   volumeValue: (volumeKg: number) => string;
   /** 1,250 lb */
   volume: (volumeKg: number) => string;
-  /** 10 × 20 lb */
-  set: (lift: Lift) => string;
   /** 1:05, or 1:01:05 */
   clock: (seconds: number) => string;
   /** 45 s, 40 min, or 1 h 5 min */
@@ -52,6 +55,8 @@ export interface Format {
   /** 120 kcal */
   calories: (kcal: number) => string;
   day: (day: LocalDay, style?: DayStyle) => string;
+  /** Oct 4 – Oct 10, with the years unless both days are in the year of `today`. */
+  dayRange: (from: LocalDay, to: LocalDay, today: LocalDay) => string;
   /** The time on the clock of the place where it happened. */
   time: (instant: Instant, utcOffsetMin?: number) => string;
 }
@@ -73,12 +78,17 @@ function roundHalfUp(value: number, decimalCount: number): number {
   return (Math.sign(value) * Math.round(scaledValue)) / scale;
 }
 
-/** `locale` adds a region's habits, such as en-GB's, to the language. */
+/**
+ * `locale` adds a region's conventions, such as en-GB's, to `language`.
+ * `uses24HourClock` is the phone's setting; null follows `locale`.
+ */
 export function createFormat(
   language: Language,
   units: Units,
   locale: string = language,
+  uses24HourClock: boolean | null = null,
 ): Format {
+  const hourCycle = uses24HourClock ? "h23" : "h12";
   const t = translator(language, "common");
   // Intl formatters are expensive to construct.
   const numbers = memoize(
@@ -93,12 +103,23 @@ export function createFormat(
     (style: DateStyle) =>
       new Intl.DateTimeFormat(locale, {
         ...DATE_STYLES[style],
+        ...(uses24HourClock !== null && { hourCycle }),
         timeZone: "UTC",
       }),
   );
 
   function number(value: number, maxDecimals = 0): string {
     return numbers(maxDecimals).format(roundHalfUp(value, maxDecimals));
+  }
+
+  function percent(fraction: number): string {
+    return percents("percent").format(roundHalfUp(fraction, 2));
+  }
+
+  function percentChange(fraction: number): string {
+    const text = percent(Math.abs(fraction));
+    if (roundHalfUp(fraction, 2) === 0) return text;
+    return `${fraction > 0 ? "+" : "−"}${text}`;
   }
 
   function weightValue(weightKg: number): string {
@@ -128,21 +149,39 @@ export function createFormat(
     return total % 60 === 0 ? hours : `${hours} ${minutes}`;
   }
 
+  function day(localDay: LocalDay, style: DayStyle = "medium"): string {
+    return dates(style).format(Date.parse(localDay));
+  }
+
+  function dayRange(from: LocalDay, to: LocalDay, today: LocalDay): string {
+    const year = to.slice(0, 4);
+    const isOneYear = from.startsWith(year);
+    const end = day(
+      to,
+      isOneYear && today.startsWith(year) ? "short" : "medium",
+    );
+    if (from === to) return end;
+    return `${day(from, isOneYear ? "short" : "medium")} – ${end}`;
+  }
+
   return {
     language,
+    locale,
     units,
     number,
-    percent: (fraction) => percents("percent").format(roundHalfUp(fraction, 2)),
+    percent,
+    percentChange,
     weightValue,
     weight,
     volumeValue,
     volume: (volumeKg) => `${volumeValue(volumeKg)} ${units}`,
-    set: ({ reps, weightKg }) => `${number(reps)} × ${weight(weightKg)}`,
+    ...createSetFormat(language, { number, weight, clock }),
     clock,
     duration,
     calories: (kcal) => `${number(kcal)} kcal`,
-    day: (day, style = "medium") => dates(style).format(Date.parse(day)),
-    time: (instant, utcOffsetMin = utcOffsetAt(instant)) =>
+    day,
+    dayRange,
+    time: (instant, utcOffsetMin = getUtcOffset(instant)) =>
       dates("time").format(instant + utcOffsetMin * MINUTE),
   };
 }

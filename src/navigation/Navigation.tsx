@@ -15,5 +15,5 @@ export function Navigation(): ReactElement {
     const base = scheme === "dark" ? DarkTheme : DefaultTheme;
     return { ...base, colors: { ...base.colors, background: colors.page } };
   }, [scheme, colors]);
-  return <Container theme={theme} documentTitle={{ enabled: false }} />;
+  return <Container theme={theme} />;
 }

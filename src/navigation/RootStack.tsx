@@ -5,24 +5,30 @@ import {
 } from "@react-navigation/native-stack";
 import { useReducedMotion } from "react-native-reanimated";
 import { useAppSelector } from "../store/hooks";
-import { selectIsOnboarded } from "../store/setup/selectors";
+import { selectIsOnboarded } from "../store/profile/selectors";
 import { Onboarding } from "./onboarding/Onboarding";
 import { About } from "./screens/about/About";
 import { Licences } from "./screens/about/Licences";
-import { Challenge } from "./screens/challenge/Challenge";
-import { ChallengeFinish } from "./screens/challenge/ChallengeFinish";
+import { Program } from "./screens/programs/Program";
+import { ProgramFinish } from "./screens/programs/ProgramFinish";
+import { Programs } from "./screens/programs/Programs";
+import { RotationEditor } from "./screens/programs/RotationEditor";
 import { ExerciseDetail } from "./screens/library/ExerciseDetail";
 import { ExerciseEditor } from "./screens/library/ExerciseEditor";
 import { MuscleGroups } from "./screens/muscleGroups/MuscleGroups";
-import { MyWorkouts } from "./screens/ownWorkouts/MyWorkouts";
-import { TemplateEditor } from "./screens/ownWorkouts/TemplateEditor";
+import { MyWorkouts } from "./screens/customWorkouts/MyWorkouts";
+import { ReorderWorkouts } from "./screens/customWorkouts/ReorderWorkouts";
+import { TemplateEditor } from "./screens/customWorkouts/TemplateEditor";
 import { Pairing } from "./screens/pairing/Pairing";
 import { LogWorkout } from "./screens/journal/LogWorkout";
 import { WorkoutDetail } from "./screens/journal/WorkoutDetail";
+import { BodyWeight } from "./screens/bodyWeight/BodyWeight";
 import { ExerciseHistory } from "./screens/records/ExerciseHistory";
+import { Recap } from "./screens/recap/Recap";
 import { Records } from "./screens/records/Records";
 import { Preview } from "./screens/preview/Preview";
-import { StandingSwaps } from "./screens/settings/StandingSwaps";
+import { Routines } from "./screens/routines/Routines";
+import { SavedSwaps } from "./screens/settings/SavedSwaps";
 import { Import } from "./screens/transfer/Import";
 import { Restore } from "./screens/transfer/Restore";
 import { Tabs } from "./Tabs";
@@ -71,24 +77,30 @@ export const RootStack = createNativeStackNavigator({
           screen: WorkoutStack,
           options: { gestureEnabled: false },
         },
-        Challenge,
-        ChallengeFinish,
-        StandingSwaps,
+        Program,
+        ProgramFinish,
+        Programs,
+        RotationEditor,
+        SavedSwaps,
         ExerciseDetail: {
           screen: ExerciseDetail,
           options: CHART_SCREEN_OPTIONS,
         },
         ExerciseEditor,
         MyWorkouts,
+        ReorderWorkouts,
         TemplateEditor,
         WorkoutDetail,
         LogWorkout,
+        Recap,
+        BodyWeight: { screen: BodyWeight, options: CHART_SCREEN_OPTIONS },
         Records,
         ExerciseHistory: {
           screen: ExerciseHistory,
           options: CHART_SCREEN_OPTIONS,
         },
         Import,
+        Routines,
         Restore,
       },
     },

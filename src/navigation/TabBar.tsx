@@ -44,6 +44,7 @@ const Tab = memo(function Tab({
   return (
     <Touchable
       role="tab"
+      isRepeatable
       aria-selected={selected}
       style={styles.tab}
       onPress={selectTab}

@@ -6,14 +6,15 @@ import { ExerciseLibrary } from "./screens/library/ExerciseLibrary";
 import { MiniPlayer } from "./screens/player/MiniPlayer";
 import { Settings } from "./screens/settings/Settings";
 import { TabBar } from "./TabBar";
-import { TabLocale } from "./TabLocale";
 
 export const Tabs = createBottomTabNavigator({
   screenOptions: { headerShown: false },
-  screenLayout: ({ children }) => <TabLocale>{children}</TabLocale>,
   tabBar: (props) => (
     <View>
-      <MiniPlayer />
+      {/* Home has its own resume button. */}
+      <MiniPlayer
+        isHidden={props.state.routeNames[props.state.index] === "Home"}
+      />
       <TabBar {...props} />
     </View>
   ),

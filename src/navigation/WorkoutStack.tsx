@@ -3,9 +3,10 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useKeepAwake } from "expo-keep-awake";
 import { useEffect, useState, type ReactNode } from "react";
 import { useAppDispatch, useAppSelector } from "../store/hooks";
-import { waitForLatestWorkouts } from "../store/progress/reads";
-import { selectEnrollment } from "../store/setup/selectors";
-import { selectHasLiveWorkout } from "../store/workout/selectors";
+import { waitForLatestWorkouts } from "../store/history/reads";
+import { selectEnrollments } from "../store/programs/selectors";
+import { selectHasActiveWorkout } from "../store/workout/selectors";
+import { isInProgress } from "../training/programs/enrollment";
 import { Player } from "./screens/player/Player";
 import { Summary } from "./screens/summary/Summary";
 
@@ -13,28 +14,34 @@ import { Summary } from "./screens/summary/Summary";
 function WhileWorkingOut({ children }: { children: ReactNode }): ReactNode {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const isLive = useAppSelector(selectHasLiveWorkout);
-  const enrollment = useAppSelector(selectEnrollment);
-  const [wasInChallenge] = useState(enrollment?.status === "active");
-  const finishedId =
-    wasInChallenge && enrollment?.status === "completed" ? enrollment.id : null;
+  const isWorkoutActive = useAppSelector(selectHasActiveWorkout);
+  const enrollments = useAppSelector(selectEnrollments);
+  const [idsInProgress] = useState(() =>
+    enrollments.filter(isInProgress).map(({ id }) => id),
+  );
+  const finished = enrollments.find(
+    ({ id, status }) => status === "completed" && idsInProgress.includes(id),
+  );
 
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   useEffect(() => {
-    if (isLive) return;
+    if (isWorkoutActive) return;
     let isCancelled = false;
     // Home would otherwise appear with the previous workout as the latest.
     void dispatch(waitForLatestWorkouts()).then(() => {
       if (isCancelled) return;
       navigation.dispatch(StackActions.popTo("Tabs"));
-      if (finishedId)
-        navigation.navigate("ChallengeFinish", { enrollmentId: finishedId });
+      if (finished)
+        navigation.navigate("ProgramFinish", {
+          programId: finished.programId,
+          enrollmentId: finished.id,
+        });
     });
     return () => {
       isCancelled = true;
     };
-  }, [isLive, finishedId, dispatch, navigation]);
+  }, [isWorkoutActive, finished, dispatch, navigation]);
 
   return children;
 }

@@ -1,10 +1,16 @@
 import * as Audio from "expo-audio";
+import * as FileSystem from "expo-file-system";
 import * as Notifications from "expo-notifications";
+import * as Speech from "expo-speech";
 import { Linking, Platform } from "react-native";
+import clipSizes from "../catalog/data/clips.json";
 import { createClips } from "./clips/clips";
+import { joinClipUrl } from "./clips/clipUrl";
+import { createFileClipStorage } from "./clips/fileClipStorage";
 import { createPhoneDumbbellSensor } from "./dumbbell/phoneSensor";
 import { createPhoneHealthSink } from "./health/phoneSink";
 import { createPortableServices } from "./portable";
+import { createReminders } from "./reminders/reminders";
 import { createRestAlerts } from "./restAlerts/restAlerts";
 import type { RestAlerts } from "./restAlerts/types";
 import type { Services } from "./types";
@@ -23,11 +29,26 @@ function createPhoneRestAlerts(): RestAlerts {
 }
 
 export function createPhoneServices(): Services {
+  const portableServices = createPortableServices(Audio, Speech);
+  const { device, logger } = portableServices;
+  const dumbbell = createPhoneDumbbellSensor(logger);
   return {
-    ...createPortableServices(Audio),
+    ...portableServices,
+    device: {
+      ...device,
+      // On Android the connection would outlive the reload, and hide the dumbbell from scans.
+      reloadApp: () => dumbbell.destroy().then(() => device.reloadApp()),
+    },
     restAlerts: createPhoneRestAlerts(),
+    reminders: createReminders(Notifications, Date.now),
     health: createPhoneHealthSink(),
-    dumbbell: createPhoneDumbbellSensor(),
-    clips: createClips(process.env.EXPO_PUBLIC_VIDEO_BASE_URL ?? ""),
+    dumbbell,
+    clips: createClips({
+      clipSizes,
+      getUrl: (path) =>
+        joinClipUrl(process.env.EXPO_PUBLIC_VIDEO_BASE_URL ?? "", path),
+      storage: createFileClipStorage(FileSystem),
+      logger,
+    }),
   };
 }

@@ -1,7 +1,6 @@
-import { useLocales } from "expo-localization";
-import { useEffect, useMemo, type ReactElement, type ReactNode } from "react";
+import { useCalendars, useLocales } from "expo-localization";
+import { useMemo, type ReactElement, type ReactNode } from "react";
 import { I18nextProvider } from "react-i18next";
-import { Platform } from "react-native";
 import type { Language, Units } from "../catalog/types";
 import { FormatContext } from "../hooks/useFormat";
 import { i18n } from "../i18n";
@@ -20,19 +19,16 @@ export function LocaleProvider({
   const regionalTag = useLocales().find(
     ({ languageCode }) => languageCode === language,
   )?.languageTag;
+  const [{ uses24hourClock }] = useCalendars();
   const format = useMemo(
-    () => createFormat(language, units, regionalTag),
-    [language, units, regionalTag],
+    () => createFormat(language, units, regionalTag, uses24hourClock),
+    [language, units, regionalTag, uses24hourClock],
   );
   // An instance per language switches words and numbers in the same render.
   const instance = useMemo(
     () => i18n.cloneInstance({ lng: language }),
     [language],
   );
-
-  useEffect(() => {
-    if (Platform.OS === "web") document.documentElement.lang = language;
-  }, [language]);
 
   return (
     <I18nextProvider i18n={instance}>

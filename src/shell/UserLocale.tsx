@@ -7,7 +7,7 @@ import {
   type ReactNode,
 } from "react";
 import { useAppSelector } from "../store/hooks";
-import { selectLanguage, selectUnits } from "../store/setup/selectors";
+import { selectLanguage, selectUnits } from "../store/profile/selectors";
 import { LocaleProvider, type Locale } from "./LocaleProvider";
 
 const PreviewContext = createContext<((locale: Locale | null) => void) | null>(

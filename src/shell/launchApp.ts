@@ -1,7 +1,8 @@
 import type { Language } from "../catalog/types";
 import type { Services } from "../services/types";
 import { launchStore, type AppStore } from "../store/launch";
-import { subscribeToLatestWorkouts } from "../store/progress/reads";
+import { subscribeToLatestWorkouts } from "../store/history/reads";
+import { subscribeToRecentTraining } from "../store/home/reads";
 
 export type LaunchResult =
   | { status: "ready"; store: AppStore }
@@ -13,11 +14,17 @@ async function attemptLaunch(services: Services): Promise<LaunchResult> {
   try {
     const store = await launchStore(services);
     // Home's tiles would otherwise move, possibly under a finger, when this data arrives.
-    await store.dispatch(subscribeToLatestWorkouts());
+    await Promise.all([
+      store.dispatch(subscribeToLatestWorkouts()),
+      store.dispatch(subscribeToRecentTraining()),
+    ]);
     return { status: "ready", store };
   } catch (error) {
+    services.logger.logError("launch", error);
     // The profile cannot be read, but its language is mirrored outside the database.
-    const flags = await services.flags.read().catch(() => null);
+    const flags = await services.flags
+      .read()
+      .catch((error) => services.logger.logError("flags.read", error));
     return {
       status: "failed",
       error,

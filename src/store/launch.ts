@@ -4,16 +4,23 @@ import {
   type Store,
 } from "@reduxjs/toolkit";
 import { openDatabase } from "../db/database";
+import { MIGRATIONS } from "../db/migrate";
 import type { Services } from "../services/types";
 import { createQueue } from "../utils/queue";
-import { appBackgrounded, appForegrounded, appLaunched } from "./lifecycle";
+import {
+  appBackgrounded,
+  appForegrounded,
+  appLaunched,
+  interruptionChanged,
+} from "./lifecycle";
 import { LISTENERS } from "./listeners";
 import { reads } from "./reads";
 import { reloadFromDatabase } from "./reload";
 import { rootReducer } from "./rootReducer";
-import { setupChanged } from "./setup/slice";
-import type { AppDispatch, AppThunk, RootState, StoreContext } from "./types";
-import { closeExpiredWorkout } from "./workout/lifeThunks";
+import { setupChanged } from "./profile/slice";
+import type { AppDispatch, RootState, StoreContext } from "./types";
+import { finishPendingWipe } from "./wipe";
+import { closeExpiredWorkout } from "./workout/lifecycleThunks";
 
 export type AppStore = Omit<Store<RootState>, "dispatch"> & {
   dispatch: AppDispatch;
@@ -24,7 +31,10 @@ function createStore(context: StoreContext): AppStore {
     RootState,
     AppDispatch,
     StoreContext
-  >({ extra: context });
+  >({
+    extra: context,
+    onError: (error) => context.services.logger.logError("listener", error),
+  });
   for (const register of LISTENERS) register(effects.startListening);
   return configureStore({
     reducer: rootReducer,
@@ -42,28 +52,31 @@ function createStore(context: StoreContext): AppStore {
   });
 }
 
-/** If the write fails the workout stays open, whole, and the next check tries again. */
-function applyTwelveHourRule(): AppThunk {
-  return (dispatch) => dispatch(closeExpiredWorkout()).catch(() => undefined);
-}
-
 /** Opens the database and returns a store that holds what the first screen needs. */
 export async function launchStore(services: Services): Promise<AppStore> {
-  const db = await openDatabase(await services.connectSql());
-  const store = createStore({ db, services, inTurn: createQueue() });
+  const db = await openDatabase(
+    await services.connectSql(),
+    MIGRATIONS,
+    (error) => services.logger.logError("database.shrink", error),
+  );
+  const store = createStore({ db, services, runExclusive: createQueue() });
   const { dispatch } = store;
 
   dispatch(setupChanged({ deviceLanguage: services.device.language }));
+  await dispatch(finishPendingWipe());
   await dispatch(reloadFromDatabase());
-  await dispatch(applyTwelveHourRule());
+  await dispatch(closeExpiredWorkout());
   dispatch(appLaunched(services.now()));
 
   const inOrder = createQueue();
   services.device.onForegroundChange((active) => {
     void inOrder(async () => {
-      if (active) await dispatch(applyTwelveHourRule());
+      if (active) await dispatch(closeExpiredWorkout());
       dispatch(active ? appForegrounded(services.now()) : appBackgrounded());
     });
   });
+  services.device.onInterruptionChange((isInterrupted) =>
+    dispatch(interruptionChanged(isInterrupted)),
+  );
   return store;
 }

@@ -9,6 +9,11 @@ export const appForegrounded = createAction<Instant>("app/foregrounded");
 
 export const appBackgrounded = createAction("app/backgrounded");
 
+/** The payload is true while a call or other system UI covers the running app. */
+export const interruptionChanged = createAction<boolean>(
+  "app/interruptionChanged",
+);
+
 export const appOpened = isAnyOf(appLaunched, appForegrounded);
 
 export const lifecycleSlice = createSlice({

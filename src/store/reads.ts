@@ -6,13 +6,15 @@ import {
 import { createApi, fakeBaseQuery } from "@reduxjs/toolkit/query/react";
 import type { Database } from "../db/database";
 import type { Sql } from "../db/sql";
+import type { Services } from "../services/types";
 
 /**
  * "History" tags data derived from completed workouts. "Records" also covers the
  * workout in progress. Queries refetch in this order, so after Save the
- * queries of Home run before those of the closing Summary.
+ * queries of Home run before those of the closing Summary. "Notes" tags
+ * the queries that hold a workout's note.
  */
-const TAGS = ["History", "Records", "Health"] as const;
+const TAGS = ["History", "Records", "Health", "Notes"] as const;
 
 /** Cached database reads. Each area adds its own with `injectEndpoints`. */
 export const reads = createApi({
@@ -43,11 +45,13 @@ type QueryFn<Argument, Result> = (
 export function reading<Argument, Result>(
   read: (sql: Sql, argument: Argument) => Promise<Result>,
 ): QueryFn<Argument, Result> {
-  return (argument, { extra }) =>
-    (extra as { db: Database }).db
-      .read((sql) => read(sql, argument))
-      .then(
-        (data) => ({ data }),
-        (error: unknown) => ({ error: miniSerializeError(error) }),
-      );
+  return async (argument, { extra }) => {
+    const { db, services } = extra as { db: Database; services: Services };
+    try {
+      return { data: await db.read((sql) => read(sql, argument)) };
+    } catch (error) {
+      services.logger.logError("read", error);
+      return { error: miniSerializeError(error) };
+    }
+  };
 }

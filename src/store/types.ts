@@ -14,7 +14,7 @@ export interface StoreContext {
   db: Database;
   services: Services;
   /** Orders the live workout's steps, so that each sees the one before it. */
-  inTurn: Queue;
+  runExclusive: Queue;
 }
 
 export type RootState = ReturnType<typeof rootReducer>;

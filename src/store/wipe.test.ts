@@ -6,15 +6,16 @@ import {
   logSet,
   startShortWorkout,
 } from "../../dev/testing/storeHelpers";
+import { launchStore } from "./launch";
 import { pairDumbbell } from "./sensor/thunks";
-import { selectIsOnboarded } from "./setup/selectors";
+import { selectIsOnboarded } from "./profile/selectors";
 import {
   completeOnboarding,
   saveExerciseNote,
   updateProfile,
-} from "./setup/thunks";
+} from "./profile/thunks";
 import { deleteAllData } from "./wipe";
-import { saveWorkout } from "./workout/lifeThunks";
+import { saveWorkout } from "./workout/lifecycleThunks";
 
 const NOTE_TEXT = "my left shoulder clicks";
 
@@ -81,6 +82,38 @@ test("the AsyncStorage flags are cleared", async () => {
 test("the cache directory is cleared", async () => {
   await wipeData();
   expect(services.effects).toContain("clear cache");
+});
+
+test("downloaded clips are removed", async () => {
+  await services.clips.downloadAll();
+  await wipeData();
+  expect(services.clips.getDownloadState().downloadedBytes).toBe(0);
+});
+
+test("the error log is cleared", async () => {
+  services.logger.logError("write", new Error("Failure"));
+  await wipeData();
+  expect(await services.logger.readEntries()).toEqual([]);
+});
+
+test("a wipe that is killed after its commit is finished at launch", async () => {
+  jest
+    .spyOn(services.clips, "removeDownloads")
+    .mockReturnValueOnce(new Promise(() => undefined));
+  void store.dispatch(deleteAllData());
+  await flushListeners();
+  expect(selectIsOnboarded(store.getState())).toBe(false);
+  expect(services.effects).not.toContain("clear cache");
+
+  await launchStore(services);
+  expect(services.effects).toContain("clear cache");
+});
+
+test("a finished wipe is not repeated at launch", async () => {
+  await wipeData();
+  services.effects.length = 0;
+  await launchStore(services);
+  expect(services.effects).not.toContain("clear cache");
 });
 
 test("the dumbbell is disconnected", async () => {

@@ -13,6 +13,8 @@ const light = {
   divider: "#E5E5EA",
   soft: "rgba(0, 0, 0, 0.05)",
   track: "rgba(0, 0, 0, 0.12)",
+  /** Mid-gray, so that it shows on ink as well as on the page. */
+  ripple: "rgba(128, 128, 128, 0.28)",
   thumb: "#FFFFFF",
   input: "#F0F0F0",
   scrim: "rgba(0, 0, 0, 0.5)",

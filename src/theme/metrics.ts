@@ -23,6 +23,9 @@ export const stroke = { hairline: 1, outline: 1.5 } as const;
 
 export const opacity = { pressed: 0.7, disabled: 0.4 } as const;
 
+/** Of animations, in milliseconds. */
+export const duration = { enter: 260, exit: 180, celebration: 1100 } as const;
+
 export const size = {
   /** The least that a thumb can hit. */
   target: 44,

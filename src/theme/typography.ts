@@ -32,6 +32,9 @@ export const tabularFigures: Pick<TextStyle, "fontVariant"> = {
 };
 
 export const typography = {
+  countLarge: { ...face("bold", 160, 168, -6), ...tabularFigures },
+  count: { ...face("bold", 112, 120, -5), ...tabularFigures },
+  countdown: { ...face("bold", 96, 108, -4), ...tabularFigures },
   clock: { ...face("bold", 72, 80, -3), ...tabularFigures },
   numeral: { ...face("bold", 56, 64, -2.5), ...tabularFigures },
   figure: { ...face("bold", 28, 34, -0.8), ...tabularFigures },

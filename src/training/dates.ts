@@ -9,19 +9,19 @@ export const DAY = 24 * HOUR;
 export type WeekStart = number;
 
 /** Minutes east of UTC in the device's time zone at that instant. */
-export function utcOffsetAt(instant: Instant): number {
+export function getUtcOffset(instant: Instant): number {
   // Subtracting from 0 avoids the -0 that negation gives in UTC.
   return 0 - Math.round(new Date(instant).getTimezoneOffset());
 }
 
-/** Like `utcOffsetAt`, for `localTime`: a wall-clock time encoded as a UTC timestamp. */
+/** Like `getUtcOffset`, for `localTime`: a wall-clock time encoded as a UTC timestamp. */
 export function getUtcOffsetAtLocalTime(localTime: number): number {
-  return utcOffsetAt(localTime - utcOffsetAt(localTime) * MINUTE);
+  return getUtcOffset(localTime - getUtcOffset(localTime) * MINUTE);
 }
 
 export function localDayAt(
   instant: Instant,
-  utcOffsetMin: number = utcOffsetAt(instant),
+  utcOffsetMin: number = getUtcOffset(instant),
 ): LocalDay {
   return new Date(instant + utcOffsetMin * MINUTE).toISOString().slice(0, 10);
 }
@@ -30,6 +30,10 @@ export function localDayAt(
 
 export function addDays(day: LocalDay, count: number): LocalDay {
   return localDayAt(Date.parse(day) + count * DAY, 0);
+}
+
+export function listDays(from: LocalDay, count: number): LocalDay[] {
+  return Array.from({ length: count }, (_, index) => addDays(from, index));
 }
 
 export function daysBetween(from: LocalDay, to: LocalDay): number {

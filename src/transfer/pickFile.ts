@@ -1,24 +1,9 @@
 import type { Files } from "../services/files/types";
 import { MAX_FILE_BYTES, MAX_FILE_MB } from "./limits";
-import { TransferError } from "./problems";
+import { TransferError } from "./errors";
 
-function decodeUtf8(bytes: Uint8Array): string {
-  try {
-    return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
-  } catch {
-    throw new TransferError({ code: "notUtf8" });
-  }
-}
-
-/** Throws a `TransferError` if `bytes` is not UTF-8 or holds only whitespace. */
-export function decodeText(bytes: Uint8Array): string {
-  const text = decodeUtf8(bytes);
-  if (!/\S/.test(text)) throw new TransferError({ code: "emptyFile" });
-  return text;
-}
-
-function refuseUnreadable(): never {
-  throw new TransferError({ code: "unreadableFile" });
+function refuseUnreadable(cause: unknown): never {
+  throw new TransferError({ code: "unreadableFile" }, { cause });
 }
 
 /** Resolves to null if the user cancels. A file over `MAX_FILE_BYTES` is refused unread. */

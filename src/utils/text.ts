@@ -10,7 +10,7 @@ export function fold(text: string): string {
 }
 
 /** A name on one line, as it is stored and shown. */
-export function tidyName(text: string): string {
+export function normalizeName(text: string): string {
   return text
     .normalize("NFC")
     .replace(/[\s\p{Cc}]+/gu, " ")
@@ -19,7 +19,7 @@ export function tidyName(text: string): string {
 
 /** Equal for spellings of one name. Signs count: "Dips +" is not "Dips -". */
 export function nameKey(name: string): string {
-  return tidyName(name)
+  return normalizeName(name)
     .normalize("NFKC")
     .toLowerCase()
     .replace(/[‘’]/g, "'")
@@ -29,4 +29,14 @@ export function nameKey(name: string): string {
 /** Replaces the spaces in `text` with no-break spaces, so that a weight or date wraps as one word. */
 export function preventLineBreaks(text: string): string {
   return text.replaceAll(" ", "\u00a0");
+}
+
+/** Shortens `text` to at most `maxLength` characters, the last of which is then an ellipsis. */
+export function truncateText(text: string, maxLength: number): string {
+  const characters = [...text];
+  if (characters.length <= maxLength) return text;
+  return `${characters
+    .slice(0, maxLength - 1)
+    .join("")
+    .trimEnd()}…`;
 }

@@ -12,7 +12,8 @@ assert.deepEqual(bundles.map(({ platform }) => platform).sort(), [
   "ios",
 ]);
 
-const licences = `${JSON.stringify(collectLicences(bundles), null, 2)}\n`;
+const bundledFiles = bundles.flatMap(({ sources }) => sources);
+const licences = `${JSON.stringify(collectLicences(bundledFiles), null, 2)}\n`;
 if (process.argv.includes("--update-licences"))
   writeFileSync(LICENCES_FILE, licences);
 
@@ -37,5 +38,5 @@ for (const { platform, bytes, sources } of bundles) {
 
 assert.ok(
   readFileSync(LICENCES_FILE, "utf8") === licences,
-  "The About screen's licences are out of date. Run: npm run release:check -- --update-licences",
+  "The About screen's licences are out of date. Run: npm run licences",
 );

@@ -14,8 +14,17 @@ describe("the production configuration, after every plugin", () => {
     manifest = config._internal.modResults.android.manifest.manifest;
   });
 
-  test("iOS is entitled to HealthKit alone, and runs nothing in the background", () => {
-    expect(ios.entitlements).toEqual({ "com.apple.developer.healthkit": true });
+  test("iOS adopts the scene lifecycle", () => {
+    expect(JSON.stringify(ios.infoPlist.UIApplicationSceneManifest)).toContain(
+      "EXExpoAppSceneDelegate",
+    );
+  });
+
+  test("iOS is entitled to HealthKit and time-sensitive alerts only, and runs nothing in the background", () => {
+    expect(ios.entitlements).toEqual({
+      "com.apple.developer.healthkit": true,
+      "com.apple.developer.usernotifications.time-sensitive": true,
+    });
     expect(ios.infoPlist.UIBackgroundModes ?? []).toEqual([]);
   });
 
@@ -31,6 +40,7 @@ describe("the production configuration, after every plugin", () => {
       "NSHealthShareUsageDescription",
       "NSHealthUpdateUsageDescription",
       "NSPhotoLibraryAddUsageDescription",
+      "NSPhotoLibraryUsageDescription",
     ]);
     expect(ios.infoPlist.CFBundleLocalizations).toEqual(LANGUAGES);
     for (const key of keys) {
@@ -55,6 +65,7 @@ describe("the production configuration, after every plugin", () => {
       "BLUETOOTH_SCAN",
       "INTERNET",
       "MODIFY_AUDIO_SETTINGS",
+      "RECEIVE_BOOT_COMPLETED",
       "SCHEDULE_EXACT_ALARM",
       "VIBRATE",
       "health.WRITE_ACTIVE_CALORIES_BURNED",

@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from "react";
-import { standardSteps } from "../../../src/catalog/dials";
+import { getStandardSteps } from "../../../src/catalog/dials";
 import { UNITS, type Units } from "../../../src/catalog/types";
 import {
   fromKg,
   snapToDial,
-  stepAbove,
-  stepBelow,
+  getStepAbove,
+  getStepBelow,
   toKg,
-} from "../../../src/training/weights";
+} from "../../../src/training/equipment/weights";
 import { standIns } from "../../standIns";
 import { Action, Actions, Note, Section, useObserved } from "../parts";
 
@@ -20,7 +20,7 @@ const SCRIPT_MS_PER_REP = 500;
 const DRAINED_PCT = 9;
 
 function dialIn(units: Units): number[] {
-  return standardSteps("connected", units).map((step) => toKg(step, units));
+  return getStandardSteps("connected", units).map((step) => toKg(step, units));
 }
 
 export function DumbbellSection(): ReactElement {
@@ -31,7 +31,7 @@ export function DumbbellSection(): ReactElement {
   const [units, setUnits] = useState<Units>("kg");
   const isDrained = batteryPct <= DRAINED_PCT;
 
-  function turn(step: typeof stepAbove): void {
+  function turn(step: typeof getStepAbove): void {
     dumbbell.dial(step(weightKg, dialIn(units)) ?? weightKg);
   }
 
@@ -42,8 +42,8 @@ export function DumbbellSection(): ReactElement {
         {batteryPct}%. Pair it in the app’s settings.
       </Note>
       <Actions>
-        <Action label="Dial down" onPress={() => turn(stepBelow)} />
-        <Action label="Dial up" onPress={() => turn(stepAbove)} />
+        <Action label="Dial down" onPress={() => turn(getStepBelow)} />
+        <Action label="Dial up" onPress={() => turn(getStepAbove)} />
         {UNITS.map((option) => (
           <Action
             key={option}

@@ -97,6 +97,7 @@ export function createBleDouble(world: Observable<DumbbellWorld>): BleDouble {
     openHandles: () =>
       scans.length + monitors.size + Number(connectedId !== null),
 
+    destroy: async () => drop(),
     state: async () => RADIO_STATES[world.get().bluetooth],
     onStateChange: (listener) => ({
       remove: watch(world, "bluetooth", (state) =>

@@ -35,7 +35,7 @@ export function createHealthConnectDouble(): HealthConnectDouble {
     );
   }
 
-  function versionOf(record: HealthConnectRecord): number {
+  function getVersion(record: HealthConnectRecord): number {
     return record.metadata?.clientRecordVersion ?? 0;
   }
 
@@ -77,7 +77,7 @@ export function createHealthConnectDouble(): HealthConnectDouble {
             record.recordType,
             record.metadata?.clientRecordId,
           );
-          if (earlier && versionOf(earlier) >= versionOf(record)) continue;
+          if (earlier && getVersion(earlier) >= getVersion(record)) continue;
           phone.records = [
             ...phone.records.filter((other) => other !== earlier),
             record,

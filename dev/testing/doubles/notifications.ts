@@ -1,6 +1,7 @@
 import type {
   NotificationHandler,
   NotificationPermissionsStatus,
+  NotificationRequest,
   NotificationRequestInput,
   PermissionStatus,
 } from "expo-notifications";
@@ -10,6 +11,7 @@ export interface NotificationsDouble {
   library: NotificationLibrary;
   /** The user at the permission prompt. */
   answer(): Promise<boolean>;
+  isGranted: boolean;
   canAskAgain: boolean;
   promptCount: number;
   channels: string[];
@@ -18,9 +20,8 @@ export interface NotificationsDouble {
 }
 
 export function createNotificationsDouble(): NotificationsDouble {
-  let granted = false;
-
   async function permissions(): Promise<NotificationPermissionsStatus> {
+    const granted = phone.isGranted;
     // Android 13 reports "denied" before it has ever asked.
     const status = (granted ? "granted" : "denied") as PermissionStatus;
     return {
@@ -33,13 +34,14 @@ export function createNotificationsDouble(): NotificationsDouble {
 
   const phone: NotificationsDouble = {
     answer: async () => true,
+    isGranted: false,
     canAskAgain: true,
     promptCount: 0,
     channels: [],
     pending: [],
     handler: null,
     library: {
-      AndroidImportance: { HIGH: 6 },
+      AndroidImportance: { DEFAULT: 5, HIGH: 6 },
       SchedulableTriggerInputTypes: {
         DATE: "date",
       } as NotificationLibrary["SchedulableTriggerInputTypes"],
@@ -53,7 +55,7 @@ export function createNotificationsDouble(): NotificationsDouble {
         // Android shows no prompt to an app without a channel.
         if (phone.channels.length > 0) {
           phone.promptCount += 1;
-          granted = await phone.answer();
+          phone.isGranted = await phone.answer();
         }
         return permissions();
       },
@@ -61,6 +63,8 @@ export function createNotificationsDouble(): NotificationsDouble {
         phone.pending.push(request);
         return request.identifier ?? "generated";
       },
+      getAllScheduledNotificationsAsync: async () =>
+        phone.pending as NotificationRequest[],
       async cancelScheduledNotificationAsync(identifier) {
         phone.pending = phone.pending.filter(
           (request) => request.identifier !== identifier,

@@ -21,7 +21,7 @@ const concurrentCommand = createWeightedArbitrary<CommandName>(
   { weight: 2, values: ["editJournalSet", "deleteJournalSet"] },
   { weight: 1, values: ["discardWorkout", "addJournalSet", "deleteWorkout"] },
   { weight: 1, values: ["suspendAndResume", "checkRest", "changeBodyWeight"] },
-  { weight: 1, values: ["startChallenge", "resumeChallenge"] },
+  { weight: 2, values: ["startProgram"] },
 );
 
 const userCommand = fc.oneof(
@@ -29,18 +29,21 @@ const userCommand = fc.oneof(
   createWeightedArbitrary<CommandName>(
     { weight: 12, values: ["enterAndCompleteSet"] },
     { weight: 3, values: ["skipSet", "swapExercise", "skipRest"] },
-    { weight: 3, values: ["correctLiveSet", "undoLiveSet"] },
+    { weight: 3, values: ["correctSet", "undoSet", "regroupSet"] },
+    { weight: 1, values: ["regroupJournalSet"] },
     { weight: 1, values: ["startWorkout", "skipExercise", "jumpToExercise"] },
     { weight: 1, values: ["addSet", "addExercise", "setRestLength"] },
+    { weight: 3, values: ["pairExercise", "changeSetKind", "runTimer"] },
+    { weight: 1, values: ["unpairExercise", "moveExercise", "restoreSet"] },
     { weight: 1, values: ["changeUnits", "changeDumbbellModel"] },
-    { weight: 1, values: ["restartChallenge", "leaveChallenge"] },
+    { weight: 1, values: ["restartProgram", "leaveProgram"] },
   ),
 );
 
 const sensorCommand = createWeightedArbitrary<CommandName>(
   { weight: 6, values: ["emitReps"] },
   { weight: 3, values: ["turnDial", "reconnectSensor"] },
-  { weight: 1, values: ["disconnectSensor", "startSetNow"] },
+  { weight: 1, values: ["disconnectSensor", "logSetIfOver", "logTrial"] },
 );
 
 const sqlFault = fc.record({
@@ -78,7 +81,7 @@ export const sequenceArbitrary: fc.Arbitrary<Sequence> = fc.noBias(
         { weight: 2, values: ["connected"] },
       ),
       units: fc.constantFrom(...UNITS),
-      hasBench: fc.boolean(),
+      bench: fc.constantFrom("none", "flat", "adjustable"),
       healthSync: fc.boolean(),
     }),
     initialChallengeDay: fc.constantFrom(null, 1, 17, 18),

@@ -1,35 +1,42 @@
 import assert from "node:assert/strict";
 import { isDeepStrictEqual } from "node:util";
-import { startChallenge } from "../../../src/store/challenge/thunks";
 import { pairDumbbell } from "../../../src/store/sensor/thunks";
-import type { ProfileAnswers } from "../../../src/store/setup/thunks";
+import type { ProfileAnswers } from "../../../src/store/profile/thunks";
+import { selectActiveWorkout } from "../../../src/store/workout/selectors";
 import { seeded } from "../../sampleHistory/generate";
 import { OUR_DUMBBELL } from "../../standIns/dumbbellWorld";
 import { InjectedFaultError, type SqlFault } from "../faultySql";
 import { flushListeners } from "../storeHelpers";
 import { launchTestApp, type TestApp } from "../testApp";
+import { saveTestExercises } from "../testExercises";
 import { APP_COMMANDS } from "./commands/appCommands";
 import { EDIT_COMMANDS } from "./commands/editCommands";
+import { PLAN_COMMANDS } from "./commands/planCommands";
+import { REGROUP_COMMANDS } from "./commands/regroupCommands";
 import { SENSOR_COMMANDS } from "./commands/sensorCommands";
 import type { Command, CommandContext, VerifiedState } from "./commands/types";
 import { WORKOUT_COMMANDS } from "./commands/workoutCommands";
 import {
-  assertRecordsMatchModel,
+  assertChangedDraftsAreStored,
   assertStoreMatchesDatabase,
 } from "./invariants";
 import {
   applyExpiry,
-  applyStartChallenge,
   createModel,
-  findLiveWorkout,
+  findActiveWorkout,
   type Model,
 } from "./model";
+import { assertRecordsMatchModel } from "./records";
+import { seedChallenge, seedRotation } from "./seedPrograms";
 import { snapshotModel, snapshotTables } from "./snapshots";
 import { readTables } from "./tables";
+import { readUnloggedSet } from "./unloggedSet";
 
 const COMMANDS = {
   ...WORKOUT_COMMANDS,
+  ...PLAN_COMMANDS,
   ...EDIT_COMMANDS,
+  ...REGROUP_COMMANDS,
   ...SENSOR_COMMANDS,
   ...APP_COMMANDS,
 };
@@ -93,7 +100,7 @@ async function verifyState(
   assert(model, "verifyState requires non-empty candidates.");
   assert.deepEqual(actual, snapshotModel(model));
   assertRecordsMatchModel(tables.records, model);
-  if (!app.isKilled()) await assertStoreMatchesDatabase(app, tables);
+  if (!app.isKilled()) await assertStoreMatchesDatabase(app);
   return { app, model, tables };
 }
 
@@ -102,7 +109,8 @@ function createCommand(
   context: CommandContext,
 ): Command | undefined {
   const needsWorkout =
-    name in WORKOUT_COMMANDS && !findLiveWorkout(context.model);
+    (name in WORKOUT_COMMANDS || name in PLAN_COMMANDS) &&
+    !findActiveWorkout(context.model);
   return COMMANDS[needsWorkout ? "startWorkout" : name](context);
 }
 
@@ -126,16 +134,20 @@ async function runStep(
   { clockDeltaMs, commandNames, seed, fault }: SequenceStep,
 ): Promise<VerifiedState> {
   app.services.clock.advance(clockDeltaMs);
+  const plannedSets = app.select(selectActiveWorkout)?.plan.sets ?? [];
   const model = {
     ...previousModel,
     now: previousModel.now + clockDeltaMs,
     isDisplayedSetConsumed: false,
+    plannedWorkingSetCount: plannedSets.filter(({ kind }) => kind === "working")
+      .length,
   };
   const commands = commandNames.flatMap(
     (name) =>
       createCommand(name, { app, model, tables, random: seeded(seed) }) ?? [],
   );
 
+  const previousDrafts = app.select((state) => state.workout.drafts);
   app.injectFault(fault);
   const results = await Promise.all(
     commands.map((command) => executeCommand(app, command, fault)),
@@ -143,12 +155,13 @@ async function runStep(
   await flushListeners();
   app.injectFault(null);
   const state = await verifyState(app, listCandidateModels(model, results));
+  if (!fault) await assertChangedDraftsAreStored(app, previousDrafts);
   if (fault?.kind !== "kill") return state;
 
   // Prevents an implicit weight event at launch. `reconnectSensor` models that event.
   app.services.dumbbell.stop();
+  applyExpiry(state.model, await readUnloggedSet(app));
   await app.relaunch();
-  applyExpiry(state.model);
   return verifyState(app, [state.model]);
 }
 
@@ -159,18 +172,13 @@ export async function runSequence({
   steps,
 }: Sequence): Promise<Model> {
   const app = await launchTestApp(profile);
+  await saveTestExercises(app);
   const model = createModel(app.services.now());
+  await seedRotation(app);
+  if (initialChallengeDay !== null)
+    await seedChallenge(app, model, initialChallengeDay);
   if (profile.dumbbellModel === "connected")
     await app.dispatch(pairDumbbell(OUR_DUMBBELL));
-  if (initialChallengeDay !== null) {
-    // No sequence is long enough to reach the last days from day 1.
-    await app.dispatch(startChallenge());
-    await app.services.sql.run("UPDATE enrollments SET currentDay = ?", [
-      initialChallengeDay,
-    ]);
-    await app.relaunch();
-    applyStartChallenge(model, initialChallengeDay);
-  }
 
   let state = await verifyState(app, [model]);
   for (const step of steps) state = await runStep(state, step);

@@ -1,13 +1,18 @@
-import { caloriesPerRep } from "../../../src/catalog/exercises";
+import {
+  findBundledMetadata,
+  fromCustomExercise,
+} from "../../../src/catalog/exercises";
+import { localDayAt } from "../../../src/training/dates";
 import type { Workout } from "../../../src/training/types";
 import { groupBy, sumBy } from "../../../src/utils/collections";
-import type { Model, ModelEnrollment, ModelSet, ModelWorkout } from "./model";
+import { HOLD, MACHINE_DIP } from "../testExercises";
+import type { Model, ModelSet, ModelWorkout } from "./model";
 import type { Tables } from "./tables";
 
 // The model and the database are each converted to a snapshot without ids, for comparison.
 
 export interface Snapshot {
-  bodyWeightKg: number | null;
+  bodyWeightsByDay: Record<string, number>;
   workouts: object[];
   enrollments: object[];
 }
@@ -24,44 +29,57 @@ function toTotals(totals: { setCount: number; volumeKg: number }): object {
 function computeTotals(sets: readonly ModelSet[]): object {
   return toTotals({
     setCount: sets.length,
-    volumeKg: sumBy(sets, (set) => set.reps * set.weightKg),
+    volumeKg: sumBy(sets, (set) =>
+      set.exerciseId === MACHINE_DIP.id ? 0 : set.reps * set.weightKg,
+    ),
   });
 }
 
 function pickSetFields(set: Omit<ModelSet, "key">): object {
-  const { exerciseId, reps, weightKg, source, completedAt } = set;
-  return { exerciseId, reps, weightKg, source, completedAt };
+  const { exerciseId, kind, reps, seconds, weightKg, source, completedAt } =
+    set;
+  return { exerciseId, kind, reps, seconds, weightKg, source, completedAt };
 }
 
-function pickWorkoutFields(workout: ModelWorkout | Workout): object {
-  const { state, bodyWeightKg, startedAt, endedAt, updatedAt } = workout;
-  return state === "in_progress"
-    ? { state, bodyWeightKg, startedAt, updatedAt }
-    : { state, bodyWeightKg, startedAt, endedAt };
+/** All custom exercises have the same tempo and calorie factor. */
+function getCaloriesAt70Kg({ exerciseId, reps, seconds }: ModelSet): number {
+  const { secondsPerRep, caloriesPerRepFactor } =
+    findBundledMetadata(exerciseId) ?? fromCustomExercise(HOLD);
+  return (reps + (seconds ?? 0) / secondsPerRep) * caloriesPerRepFactor;
 }
 
-function pickEnrollmentFields(
-  enrollment: Omit<ModelEnrollment, "results">,
+/** Body weight reaches a workout in progress by a write of its own, so it is final only on completion. */
+function pickWorkoutFields(
+  workout:
+    Workout | (ModelWorkout & Pick<Workout, "bodyWeightKg" | "caloriesEst">),
 ): object {
-  const { status, currentDay, lastActiveAt } = enrollment;
-  return status === "active"
-    ? { status, currentDay, lastActiveAt }
-    : { status, currentDay };
+  const { state, bodyWeightKg, startedAt, endedAt, updatedAt } = workout;
+  const caloriesEst = roundSum(workout.caloriesEst);
+  return {
+    in_progress: { state, startedAt, updatedAt },
+    discarded: { state, startedAt, endedAt },
+    completed: { state, startedAt, endedAt, bodyWeightKg, caloriesEst },
+  }[state];
 }
 
-function snapshotModelWorkout(workout: ModelWorkout): object {
-  const { sets, bodyWeightKg } = workout;
+function findBodyWeightKg(model: Model, instant: number): number | null {
+  const entries = Object.entries(model.bodyWeightsByDay).sort();
+  const entry = entries.findLast(([day]) => day <= localDayAt(instant));
+  return (entry ?? entries[0])?.[1] ?? null;
+}
+
+function snapshotModelWorkout(workout: ModelWorkout, model: Model): object {
+  const { sets } = workout;
+  const bodyWeightKg = findBodyWeightKg(model, workout.startedAt);
   const setsByExercise = groupBy(sets, (set) => set.exerciseId);
-  const caloriesAt70Kg = sumBy(
-    sets,
-    (set) => set.reps * caloriesPerRep(set.exerciseId),
-  );
+  const caloriesEst =
+    sumBy(sets, getCaloriesAt70Kg) * ((bodyWeightKg ?? 70) / 70);
   return {
-    ...pickWorkoutFields(workout),
+    ...pickWorkoutFields({ ...workout, bodyWeightKg, caloriesEst }),
     ...computeTotals(sets),
-    challenge: workout.challenge,
+    program: workout.program,
     repCount: sumBy(sets, (set) => set.reps),
-    caloriesEst: roundSum(caloriesAt70Kg * ((bodyWeightKg ?? 70) / 70)),
+    holdSec: sumBy(sets, (set) => set.seconds ?? 0),
     sets: sets.map((set, index) => ({
       ...pickSetFields(set),
       setNo: sets
@@ -82,29 +100,28 @@ function snapshotModelWorkout(workout: ModelWorkout): object {
 
 export function snapshotModel(model: Model): Snapshot {
   return {
-    bodyWeightKg: model.bodyWeightKg,
-    workouts: model.workouts.map(snapshotModelWorkout),
-    enrollments: model.enrollments.map((enrollment) => ({
-      ...pickEnrollmentFields(enrollment),
-      results: enrollment.results.map(({ day, sets }) => ({
-        day,
-        ...computeTotals(sets),
-      })),
-    })),
+    bodyWeightsByDay: model.bodyWeightsByDay,
+    workouts: model.workouts.map((workout) =>
+      snapshotModelWorkout(workout, model),
+    ),
+    enrollments: model.enrollments,
   };
 }
 
 function snapshotStoredWorkout(workout: Workout, tables: Tables): object {
-  const day = workout.challengeDay;
+  const day = workout.programDay;
+  const completesDay = tables.doneDays.some(
+    ({ workoutId }) => workoutId === workout.id,
+  );
   const enrollmentIndex = tables.enrollments.findIndex(
     ({ id }) => id === workout.enrollmentId,
   );
   return {
     ...pickWorkoutFields(workout),
     ...toTotals(workout),
-    challenge: day === null ? null : { enrollmentIndex, day },
+    program: day === null ? null : { enrollmentIndex, day, completesDay },
     repCount: workout.repCount,
-    caloriesEst: roundSum(workout.caloriesEst),
+    holdSec: workout.holdSec,
     sets: tables.sets
       .filter((set) => set.workoutId === workout.id)
       .map((set) => ({ ...pickSetFields(set), setNo: set.setNo })),
@@ -118,15 +135,16 @@ function snapshotStoredWorkout(workout: Workout, tables: Tables): object {
 
 export function snapshotTables(tables: Tables): Snapshot {
   return {
-    bodyWeightKg: tables.profiles[0]?.bodyWeightKg ?? null,
+    bodyWeightsByDay: Object.fromEntries(
+      tables.bodyWeights.map(({ day, weightKg }) => [day, weightKg]),
+    ),
     workouts: tables.workouts.map((workout) =>
       snapshotStoredWorkout(workout, tables),
     ),
-    enrollments: tables.enrollments.map((enrollment) => ({
-      ...pickEnrollmentFields(enrollment),
-      results: tables.results
-        .filter((row) => row.enrollmentId === enrollment.id)
-        .map((row) => ({ day: row.day, ...toTotals(row) })),
+    enrollments: tables.enrollments.map(({ programId, status, resumedAt }) => ({
+      programId,
+      status,
+      resumedAt,
     })),
   };
 }

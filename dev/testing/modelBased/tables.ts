@@ -1,9 +1,8 @@
+import type { BodyWeightEntry } from "../../../src/training/profile/bodyWeight";
+import type { StoredEnrollment } from "../../../src/training/programs/types";
 import type {
-  ChallengeResult,
-  Enrollment,
   LoggedSet,
   PersonalRecord,
-  Profile,
   Workout,
 } from "../../../src/training/types";
 import type { TestApp } from "../testApp";
@@ -17,23 +16,23 @@ interface ExerciseTotalsRow {
 
 /** Workouts, sets and enrollments are in creation order, as in the model. */
 export interface Tables {
-  profiles: Pick<Profile, "bodyWeightKg">[];
+  bodyWeights: BodyWeightEntry[];
   workouts: Workout[];
   sets: LoggedSet[];
   exerciseTotals: ExerciseTotalsRow[];
   records: PersonalRecord[];
-  enrollments: Enrollment[];
-  results: Omit<ChallengeResult, "lifts">[];
+  enrollments: StoredEnrollment[];
+  doneDays: { workoutId: string }[];
 }
 
 export async function readTables({ queryRows }: TestApp): Promise<Tables> {
   return {
-    profiles: await queryRows("SELECT bodyWeightKg FROM profile"),
+    bodyWeights: await queryRows("SELECT * FROM body_weights"),
     workouts: await queryRows("SELECT * FROM workouts ORDER BY rowid"),
     sets: await queryRows("SELECT * FROM sets ORDER BY sequence"),
     exerciseTotals: await queryRows("SELECT * FROM exercise_totals"),
     records: await queryRows("SELECT * FROM records"),
     enrollments: await queryRows("SELECT * FROM enrollments ORDER BY rowid"),
-    results: await queryRows("SELECT * FROM challenge_results ORDER BY day"),
+    doneDays: await queryRows("SELECT workoutId FROM done_days"),
   };
 }

@@ -1,12 +1,21 @@
-import { readChallengeReport } from "../../../src/db/challengeResults";
-import { readHeadlineRecords } from "../../../src/db/reports";
-import { readSets } from "../../../src/db/sets";
+import { readDayWorkouts } from "../../../src/db/programs/results";
+import { readHeadlineRecords } from "../../../src/db/history/reports";
+import { readSets } from "../../../src/db/history/sets";
 import type { Sql } from "../../../src/db/sql";
-import { readWorkouts } from "../../../src/db/workouts";
+import { readWorkouts } from "../../../src/db/history/workouts";
 import type { RootState } from "../../../src/store/types";
-import { selectLiveWorkout } from "../../../src/store/workout/selectors";
+import { selectActiveWorkout } from "../../../src/store/workout/selectors";
+import type { Workout } from "../../../src/training/types";
 
 export const FIXTURES_DIRECTORY = "dev/fixtures/releases";
+
+function omitHealthFields({
+  healthSyncState,
+  healthRecordId,
+  ...workout
+}: Workout): object {
+  return workout;
+}
 
 /** Returns the data that both a database and its backup hold, as the app reads it. */
 export async function readUserData(
@@ -20,13 +29,14 @@ export async function readUserData(
   const sets = await readSets(sql, workoutIds);
   return {
     setup,
-    workouts: workouts.map(
-      ({ healthSyncState, healthRecordId, ...workout }) => workout,
-    ),
+    workouts: workouts.map(omitHealthFields),
     sets,
     records: await readHeadlineRecords(sql),
-    challenge:
-      setup.enrollment && (await readChallengeReport(sql, setup.enrollment.id)),
-    livePlan: selectLiveWorkout(state)?.plan,
+    dayWorkouts: await Promise.all(
+      setup.enrollments.map(async ({ id }) =>
+        (await readDayWorkouts(sql, id)).map(omitHealthFields),
+      ),
+    ),
+    activePlan: selectActiveWorkout(state)?.plan,
   };
 }

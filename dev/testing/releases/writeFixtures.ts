@@ -2,36 +2,40 @@ import assert from "node:assert";
 import { mkdirSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { version } from "../../../package.json";
-import { startChallenge } from "../../../src/store/challenge/thunks";
-import { saveOwnExercise } from "../../../src/store/library/thunks";
-import { noteWorkout } from "../../../src/store/progress/notes";
+import { DEFAULT_EXERCISE_TRAITS } from "../../../src/catalog/exercises";
+import { startProgram } from "../../../src/store/programs/thunks";
+import { saveCustomExercise } from "../../../src/store/library/thunks";
+import { noteWorkout } from "../../../src/store/history/notes";
+import { avoidExercise } from "../../../src/store/profile/avoidedExercises";
 import { pairDumbbell } from "../../../src/store/sensor/thunks";
 import {
   keepSwap,
   saveExerciseNote,
-  saveOwnDial,
+  saveCustomDial,
   saveTemplate,
-} from "../../../src/store/setup/thunks";
+} from "../../../src/store/profile/thunks";
 import {
   pickImport,
   runImport,
   shareBackup,
 } from "../../../src/store/transfer/thunks";
 import { DAY } from "../../../src/training/dates";
-import { trainerItem } from "../../../src/training/templates";
+import { createTemplateItem } from "../../../src/training/templates/templates";
 import { OUR_DUMBBELL } from "../../standIns/dumbbellWorld";
 import { launchTestApp, type TestApp } from "../testApp";
 import { FIXTURES_DIRECTORY, readUserData } from "./userData";
 
 async function customizeSetup({ dispatch }: TestApp): Promise<void> {
-  await dispatch(saveOwnDial("manual_a", "kg", [2, 3, 4, 5, 7, 8]));
+  await dispatch(saveCustomDial("manual_a", "kg", [2, 3, 4, 5, 7, 8]));
   await dispatch(saveExerciseNote("incline-press", "Bench notch 3"));
   await dispatch(keepSwap("shrug", "upright-row"));
+  await dispatch(avoidExercise("shrug"));
   await dispatch(
-    saveOwnExercise({
+    saveCustomExercise({
       id: "own-exercise",
       name: "Überzug",
       muscleGroup: "back",
+      ...DEFAULT_EXERCISE_TRAITS,
       cues: ["Slowly"],
       archived: false,
     }),
@@ -42,19 +46,28 @@ async function customizeSetup({ dispatch }: TestApp): Promise<void> {
       name: "=Pull",
       muscleGroup: "back",
       plannedFrom: null,
-      items: [{ ...trainerItem("own-exercise"), weightKg: 7.5 }],
+      items: [createTemplateItem("own-exercise", 3, 10, 7.5)],
     }),
   );
 }
 
 async function recordHistory(app: TestApp): Promise<void> {
-  app.services.files.offer("hevy.csv", readFileSync("dev/fixtures/hevy.csv"));
-  const importDraft = await app.dispatch(pickImport());
-  assert(importDraft, "pickImport returned no draft for hevy.csv.");
-  await app.dispatch(runImport(importDraft));
+  for (const fileName of ["hevy.csv", "detent.csv"]) {
+    app.services.files.offer(
+      fileName,
+      readFileSync(`dev/fixtures/${fileName}`),
+    );
+    const importDraft = await app.dispatch(pickImport());
+    assert(importDraft, `pickImport returned no draft for ${fileName}.`);
+    await app.dispatch(runImport(importDraft));
+  }
 
-  await app.dispatch(startChallenge());
-  const workoutId = await app.completeWorkout({ kind: "challenge", day: 1 });
+  await app.dispatch(startProgram("challenge"));
+  const workoutId = await app.completeWorkout({
+    kind: "program",
+    programId: "challenge",
+    day: 1,
+  });
   await app.dispatch(noteWorkout(workoutId, "Felt strong"));
 
   app.services.clock.advance(2 * DAY);

@@ -1,5 +1,5 @@
-import type { ExerciseFacts, Level } from "../../../src/catalog/types";
-import type { Lift, PlannedExercise } from "../../../src/training/types";
+import type { ExerciseMetadata, Level } from "../../../src/catalog/types";
+import type { Effort } from "../../../src/training/progression/effort";
 
 export interface SimulatedLifter {
   experience: Level;
@@ -27,23 +27,46 @@ const REPS_LOST_PER_SET = 0.6;
 const LOAD_EXPONENT = 3.5;
 
 /** Returns the body mass that moves with the dumbbell. */
-function getBodyLoadKg({ muscleGroup }: ExerciseFacts): number {
+function getBodyLoadKg({ muscleGroup }: ExerciseMetadata): number {
   if (muscleGroup === "legs") return 15;
   return muscleGroup === "core" ? 8 : 2;
 }
 
-/** Each set stops at `targetReps` or at failure, whichever comes first. */
-export function simulateSets(
-  exercise: ExerciseFacts,
-  { weightKg, targetSets, targetReps }: PlannedExercise,
+function getTenRepMaxLoadKg(
+  exercise: ExerciseMetadata,
   strength: number,
-): Lift[] {
-  const bodyLoadKg = getBodyLoadKg(exercise);
-  const tenRepMaxKg =
-    exercise.startWeightKg * strength + bodyLoadKg * (0.8 + strength / 5);
-  const maxReps = 10 * (tenRepMaxKg / (weightKg + bodyLoadKg)) ** LOAD_EXPONENT;
-  return Array.from({ length: targetSets }, (_, setIndex) => {
-    const repsToFailure = Math.round(maxReps - setIndex * REPS_LOST_PER_SET);
-    return { weightKg, reps: Math.min(targetReps, Math.max(1, repsToFailure)) };
-  });
+): number {
+  return (
+    exercise.startWeightKg * strength +
+    getBodyLoadKg(exercise) * (0.8 + strength / 5)
+  );
+}
+
+export function getRepsToFailure(
+  exercise: ExerciseMetadata,
+  strength: number,
+  weightKg: number,
+  setIndex: number,
+): number {
+  const loadRatio =
+    getTenRepMaxLoadKg(exercise, strength) /
+    (weightKg + getBodyLoadKg(exercise));
+  const reps = 10 * loadRatio ** LOAD_EXPONENT - setIndex * REPS_LOST_PER_SET;
+  return Math.max(1, Math.round(reps));
+}
+
+/** Returns the weight at which a first set of ten leaves two reps in reserve. */
+export function getIdealWeightKg(
+  exercise: ExerciseMetadata,
+  strength: number,
+): number {
+  return (
+    getTenRepMaxLoadKg(exercise, strength) * (10 / 12) ** (1 / LOAD_EXPONENT) -
+    getBodyLoadKg(exercise)
+  );
+}
+
+export function rateEffort(repsInReserve: number): Effort {
+  if (repsInReserve >= 4) return "easy";
+  return repsInReserve >= 1 ? "right" : "hard";
 }

@@ -1,80 +1,85 @@
-import assert from "node:assert/strict";
-import { standardSteps } from "../../../src/catalog/dials";
-import { bundledFacts } from "../../../src/catalog/exercises";
-import { CHALLENGE_DAYS } from "../../../src/catalog/workouts";
-import { DAYS_PER_WEEK } from "../../../src/training/challenge";
-import { DAY, localDayAt } from "../../../src/training/dates";
-import { OUTING_HISTORY_LIMIT } from "../../../src/training/outings";
-import { suggest } from "../../../src/training/progression";
-import { fromCatalogItems } from "../../../src/training/templates";
-import type {
-  DialSteps,
-  Instant,
-  Lift,
-  Outing,
-  PlannedExercise,
-  Profile,
-} from "../../../src/training/types";
-import { stepsFor, toKg } from "../../../src/training/weights";
+import type { DumbbellModel, Units } from "../../../src/catalog/types";
+import { CHALLENGE } from "../../../src/catalog/programs";
+import { DAY } from "../../../src/training/dates";
+import { oneRepMax } from "../../../src/training/history/totals";
+import { SESSION_HISTORY_LIMIT } from "../../../src/training/progression/exerciseSessions";
+import { isLimitUnknown } from "../../../src/training/progression/findWeight";
+import type { ExerciseContext } from "../../../src/training/progression/planExercise";
+import type { KnownLift } from "../../../src/training/progression/types";
+import type { Instant } from "../../../src/training/types";
 import { seeded } from "../../sampleHistory/generate";
+import { getExercise, getStandardDial } from "../catalogFixture";
+import { fitCatalogItems } from "../fittingFixture";
 import { TEST_START } from "../testServices";
-import { simulateSets, type SimulatedLifter } from "./lifters";
+import type { SimulatedLifter } from "./lifters";
+import { simulateSession, type SimulatedSession } from "./simulateSession";
 
-export type Equipment = Pick<Profile, "dumbbellModel" | "units" | "hasBench">;
-
-/** One exercise on one challenge day. */
-export interface SimulationEntry {
-  day: number;
-  steps: DialSteps;
-  suggestion: PlannedExercise;
-  lastTime: Outing | null;
-  sets: Lift[];
+export interface SimulationOptions {
+  dumbbellModel: DumbbellModel;
+  units: Units;
+  hasBench: boolean;
+  ratesEffort: boolean;
+  seed: number;
 }
 
-/** Simulates a lifter who follows every suggestion, on Mondays, Wednesdays and Fridays. */
+/** One exercise on one challenge day. */
+export interface SimulationEntry extends SimulatedSession {
+  day: number;
+  context: ExerciseContext;
+}
+
+/** Simulates the challenge on Mondays, Wednesdays and Fridays. */
 export function simulateChallenge(
   { experience, getStrength }: SimulatedLifter,
-  { dumbbellModel, units, hasBench }: Equipment,
-  seed: number,
+  { dumbbellModel, units, hasBench, ratesEffort, seed }: SimulationOptions,
 ): SimulationEntry[] {
   const random = seeded(seed);
-  const dial = standardSteps(dumbbellModel, units).map((step) =>
-    toKg(step, units),
-  );
-  const historyByExercise = new Map<string, Outing[]>();
-  const recentWorkouts: Instant[] = [];
+  const dial = getStandardDial(dumbbellModel, units);
+  const sessionsByExercise = new Map<string, ExerciseContext["sessions"]>();
+  const knownLifts = new Map<string, KnownLift>();
+  const startTimes: Instant[] = [];
   const entries: SimulationEntry[] = [];
 
-  for (const [index, { day, items }] of CHALLENGE_DAYS.entries()) {
+  for (const [index, { day, items, isEasy }] of CHALLENGE.days.entries()) {
     const elapsedDays =
-      7 * Math.floor(index / DAYS_PER_WEEK) + 2 * (index % DAYS_PER_WEEK);
-    const now = TEST_START + elapsedDays * DAY;
+      7 * Math.floor(index / CHALLENGE.daysPerWeek) +
+      2 * (index % CHALLENGE.daysPerWeek);
     const dailyVariation = 0.98 + 0.04 * random();
     const strength = getStrength(elapsedDays / 7) * dailyVariation;
+    const lifter = {
+      experience,
+      dial,
+      units,
+      knownLifts: [...knownLifts.values()],
+      recentStartTimes: [...startTimes],
+      now: TEST_START + elapsedDays * DAY,
+    };
 
-    for (const item of fromCatalogItems(items, hasBench)) {
-      const exercise = bundledFacts(item.exerciseId);
-      assert(exercise, `Unknown exerciseId "${item.exerciseId}".`);
-      const history = historyByExercise.get(exercise.id) ?? [];
-      const lifter = { experience, dial, recentWorkouts, now };
-      const suggestion = suggest(item, exercise, history, lifter);
-      const sets = simulateSets(exercise, suggestion, strength);
+    for (const item of fitCatalogItems(
+      items,
+      { bench: hasBench ? "adjustable" : "none" },
+      CHALLENGE.days,
+    ).items) {
+      const exercise = getExercise(item.exerciseId);
+      const sessions = sessionsByExercise.get(exercise.id) ?? [];
+      const context = {
+        exercise,
+        sessions,
+        lifter,
+        isEasyDay: isEasy ?? false,
+      };
+      const result = simulateSession(item, context, { strength, ratesEffort });
 
-      const localDay = localDayAt(now);
-      const latest = { startedAt: now, localDay, targets: suggestion, sets };
-      historyByExercise.set(
+      sessionsByExercise.set(
         exercise.id,
-        [latest, ...history].slice(0, OUTING_HISTORY_LIMIT),
+        [result.session, ...sessions].slice(0, SESSION_HISTORY_LIMIT),
       );
-      entries.push({
-        day,
-        steps: stepsFor(exercise, dial),
-        suggestion,
-        lastTime: history[0] ?? null,
-        sets,
-      });
+      const oneRepMaxKg = Math.max(...result.session.sets.map(oneRepMax));
+      const wasEasy = isLimitUnknown(result.session.sets);
+      knownLifts.set(exercise.id, { exercise, oneRepMaxKg, wasEasy });
+      entries.push({ ...result, day, context });
     }
-    recentWorkouts.push(now);
+    startTimes.push(lifter.now);
   }
   return entries;
 }

@@ -13,6 +13,8 @@ import {
 } from "./layout";
 
 const DOT_RADIUS = 4.5;
+/** A denser line marks only its last point. */
+const MAX_DOT_COUNT = 24;
 
 function toDatum({ x, value }: PlacedPoint): { x: number; y: number } {
   return { x, y: value };
@@ -21,19 +23,24 @@ function toDatum({ x, value }: PlacedPoint): { x: number; y: number } {
 interface PlotProps {
   layout: ChartLayout;
   color: string;
+  isPercent?: boolean;
 }
 
 /** The gridlines and the bars or line, for an `Svg`. Memoized, so that a pan gesture does not re-render them. */
 export const Plot = memo(function Plot({
-  layout: { frame, ticks, points, barWidth },
+  layout: { frame, ticks, points, barWidth, currentWeekLeft = 0 },
   color,
+  isPercent,
 }: PlotProps): ReactElement {
   const { colors } = useTheme();
   const format = useFormat();
   const gradientId = useId();
   const layer = { ...frame, standalone: false };
   const data = points.map(toDatum);
-  const dots = omitCrowdedPoints(points, 2.5 * DOT_RADIUS).map(toDatum);
+  const dots =
+    points.length > MAX_DOT_COUNT
+      ? data.slice(-1)
+      : omitCrowdedPoints(points, 2.5 * DOT_RADIUS).map(toDatum);
   return (
     <>
       <VictoryAxis
@@ -41,7 +48,9 @@ export const Plot = memo(function Plot({
         dependentAxis
         crossAxis={false}
         tickValues={ticks}
-        tickFormat={(tick: number) => format.number(tick)}
+        tickFormat={(tick: number) =>
+          isPercent ? format.percent(tick / 100) : format.number(tick)
+        }
         style={{
           axis: { stroke: "none" },
           grid: { stroke: colors.track, strokeDasharray: "3,5" },
@@ -56,10 +65,17 @@ export const Plot = memo(function Plot({
       {barWidth ? (
         <VictoryBar
           {...layer}
-          data={data.filter(({ y }) => y > 0)}
+          data={points
+            .filter(({ value }) => value > 0)
+            .map((point) => ({
+              ...toDatum(point),
+              fill: point.left > currentWeekLeft ? color : colors.faint,
+            }))}
           barWidth={barWidth}
           cornerRadius={{ top: Math.min(4, barWidth / 2) }}
-          style={{ data: { fill: color } }}
+          style={{
+            data: { fill: ({ datum }) => (datum as { fill: string }).fill },
+          }}
         />
       ) : (
         <>

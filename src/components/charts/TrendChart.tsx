@@ -3,17 +3,19 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Svg, { Rect } from "react-native-svg";
+import { useCurrentWeek } from "../../hooks/useCurrentWeek";
 import { useFormat } from "../../hooks/useFormat";
+import { useServices } from "../../hooks/useServices";
 import { useViewLength } from "../../hooks/useViewLength";
 import { space, useTheme } from "../../theme";
 import { daysBetween } from "../../training/dates";
-import type { DayValue } from "../../training/trends";
+import type { DayValue } from "../../training/history/trends";
 import type { LocalDay } from "../../training/types";
 import { Text } from "../Text";
-import { CHART_HEIGHT, layOut, nearestPoint, type Series } from "./layout";
+import { CHART_HEIGHT, layOut, findNearestPoint, type Series } from "./layout";
 import { Plot } from "./Plot";
 
-/** On a longer span, dates need their year. */
+/** On a longer date range, dates need their year. */
 const YEARLESS_DAYS = 300;
 
 export interface Reading {
@@ -42,14 +44,17 @@ export function TrendChart({
   resting,
   aside,
 }: TrendChartProps): ReactElement {
-  const { t } = useTranslation("charts");
+  const { t } = useTranslation(["charts", "recap"]);
   const { colors } = useTheme();
   const format = useFormat();
+  const { haptics } = useServices();
+  const currentWeek = useCurrentWeek();
   const [width, plotProps] = useViewLength("width");
   const [touchedDay, setTouchedDay] = useState<LocalDay | null>(null);
   const layout = useMemo(
-    () => (series.points.length > 0 ? layOut(series, width) : null),
-    [series, width],
+    () =>
+      series.points.length > 0 ? layOut(series, width, currentWeek) : null,
+    [series, width, currentWeek],
   );
 
   const first = layout?.points[0];
@@ -64,7 +69,7 @@ export function TrendChart({
     );
   }
 
-  const { points, barWidth, frame, dates } = layout;
+  const { points, barWidth, frame, dates, currentWeekLeft } = layout;
   const touched = points.find(({ day }) => day === touchedDay);
   const reading = touched ? read(touched) : (resting ?? read(last));
   const highest = points.reduce((most, point) =>
@@ -79,17 +84,24 @@ export function TrendChart({
     return `${value}, ${label}`;
   }
 
+  function dragTo(x: number): void {
+    const { day } = findNearestPoint(points, x);
+    if (day === touchedDay) return;
+    haptics.tick();
+    setTouchedDay(day);
+  }
+
   const touch = Gesture.Race(
     Gesture.Pan()
       .runOnJS(true)
       .activeOffsetX([-6, 6])
       .failOffsetY([-12, 12])
-      .onUpdate(({ x }) => setTouchedDay(nearestPoint(points, x).day)),
+      .onUpdate(({ x }) => dragTo(x)),
     Gesture.Tap()
       .runOnJS(true)
       .maxDistance(10)
       .onStart(({ x }) => {
-        const { day } = nearestPoint(points, x);
+        const { day } = findNearestPoint(points, x);
         setTouchedDay((earlier) => (earlier === day ? null : day));
       }),
   );
@@ -105,7 +117,7 @@ export function TrendChart({
         </View>
         {!touched && aside}
       </View>
-      <GestureDetector gesture={touch} touchAction="pan-y">
+      <GestureDetector gesture={touch}>
         <View
           accessible
           collapsable={false}
@@ -120,6 +132,19 @@ export function TrendChart({
           <View aria-hidden style={styles.plot} {...plotProps}>
             {width > 0 && (
               <Svg width={width} height={CHART_HEIGHT}>
+                {currentWeekLeft !== undefined && (
+                  <Rect
+                    x={currentWeekLeft}
+                    width={
+                      width -
+                      currentWeekLeft -
+                      (barWidth ? frame.padding.right : 0)
+                    }
+                    height={CHART_HEIGHT - frame.padding.bottom}
+                    rx={6}
+                    fill={colors.soft}
+                  />
+                )}
                 {touched && (
                   <Rect
                     x={touched.left - markerWidth / 2}
@@ -129,7 +154,11 @@ export function TrendChart({
                     fill={colors.outline}
                   />
                 )}
-                <Plot layout={layout} color={color} />
+                <Plot
+                  layout={layout}
+                  color={color}
+                  isPercent={series.isPercent}
+                />
               </Svg>
             )}
           </View>
@@ -144,7 +173,9 @@ export function TrendChart({
                 tone="muted"
                 maxFontSizeMultiplier={1.15}
               >
-                {format.day(day, dateStyle)}
+                {day >= currentWeek
+                  ? t("recap:current.week")
+                  : format.day(day, dateStyle)}
               </Text>
             ))}
           </View>

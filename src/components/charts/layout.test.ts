@@ -8,7 +8,7 @@ function getDotValues(values) {
     day: addDays(from, index),
     value,
   }));
-  const layout = layOut({ from, to: "2026-12-31", points }, 300);
+  const layout = layOut({ from, to: "2026-12-31", points }, 300, from);
   return omitCrowdedPoints(layout.points, 10).map(({ value }) => value);
 }
 

@@ -1,16 +1,20 @@
 import { addDays, daysBetween } from "../../training/dates";
-import type { DaySpan, DayValue } from "../../training/trends";
+import type { DateRange, DayValue } from "../../training/history/trends";
 import type { LocalDay } from "../../training/types";
 
 export const CHART_HEIGHT = 190;
 const MOST_GAPS = 4;
+/** The space above and below a line, as a share of its height. */
+const MARGIN_SHARE = 0.1;
 const DIGIT_WIDTH = 6.5;
 
-export interface Series extends DaySpan {
+export interface Series extends DateRange {
   /** In the units that the axis shows. */
   points: readonly DayValue[];
   /** Draws bars, each this many days wide, instead of a line. */
   barDays?: number;
+  /** Whether the values are percentages. */
+  isPercent?: boolean;
 }
 
 /** Round whole numbers that enclose the values, five at most. */
@@ -30,7 +34,7 @@ function roundTicks(low: number, high: number): number[] {
 }
 
 export interface PlacedPoint extends DayValue {
-  /** Days into the span. */
+  /** Days into the date range. */
   x: number;
   /** From the chart's left edge, in points. */
   left: number;
@@ -50,27 +54,33 @@ export interface ChartLayout {
   points: PlacedPoint[];
   /** Undefined for a line. */
   barWidth?: number;
+  /** Where the current week begins, from the left edge. Undefined if the chart ends before it. */
+  currentWeekLeft?: number;
 }
 
 export function layOut(
-  { from, to, points, barDays = 0 }: Series,
+  { from, to, points, barDays = 0, isPercent }: Series,
   width: number,
+  currentWeek: LocalDay,
 ): ChartLayout {
   const values = points.map(({ value }) => value);
-  const isConstant = Math.min(...values) === Math.max(...values);
-  const startsAtZero = barDays > 0 || isConstant;
-  const ticks = startsAtZero
-    ? roundTicks(0, Math.max(...values))
-    : roundTicks(Math.min(...values) * 0.95, Math.max(...values) * 1.05);
+  const [min, max] = [Math.min(...values), Math.max(...values)];
+  const margin = MARGIN_SHARE * (max - min || Math.abs(max));
+  const ticks = barDays
+    ? roundTicks(0, max)
+    : roundTicks(min < 0 ? min : Math.max(0, min - margin), max + margin);
   const top = Math.max(...ticks);
   const padding = {
     top: 8,
     right: 8,
     bottom: 8,
-    left: (String(top).length + 2) * DIGIT_WIDTH,
+    left: (String(top).length + (isPercent ? 4 : 2)) * DIGIT_WIDTH,
   };
   const days = barDays ? points.length * barDays : daysBetween(from, to);
   const dayWidth = (width - padding.left - padding.right) / days;
+  const currentWeekX = barDays
+    ? days - barDays
+    : daysBetween(from, currentWeek) - 0.5;
   const minTick = Math.min(...ticks);
   const unitHeight =
     (CHART_HEIGHT - padding.top - padding.bottom) / (top - minTick);
@@ -93,10 +103,12 @@ export function layOut(
       };
     }),
     barWidth: barDays ? barDays * dayWidth * 0.66 : undefined,
+    currentWeekLeft:
+      currentWeek <= to ? padding.left + currentWeekX * dayWidth : undefined,
   };
 }
 
-export function nearestPoint(
+export function findNearestPoint(
   points: readonly PlacedPoint[],
   left: number,
 ): PlacedPoint {

@@ -6,9 +6,10 @@ import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
-import { thumbnailOf } from "../../catalog/thumbnails";
+import { getThumbnail } from "../../catalog/thumbnails";
 import type { Exercise } from "../../catalog/types";
 import { useServices } from "../../hooks/useServices";
+import type { ClipSource } from "../../services/clips/types";
 import { radius, space, stroke, useTheme } from "../../theme";
 import { runAfterPaint } from "../../utils/runAfterPaint";
 import { Icon } from "../Icon";
@@ -28,7 +29,7 @@ interface ClipStreamProps {
   onRetry: () => void;
 }
 
-/** One attempt to stream a clip, under its thumbnail until there is a frame to show. */
+/** One attempt to play a clip, under its thumbnail until there is a frame to show. */
 export function ClipStream({
   exercise,
   path,
@@ -42,18 +43,23 @@ export function ClipStream({
   const [hasFrame, setHasFrame] = useState(false);
   const [hasTimedOut, setHasTimedOut] = useState(false);
   const [hasError, setHasError] = useState(false);
-  const [hasPlayer, setHasPlayer] = useState(false);
+  const [sources, setSources] = useState<ClipSource[]>([]);
+  const [source, ...fallbackSources] = sources;
+  const hasPlayer = source !== undefined;
   const isUnavailable = hasError || (hasTimedOut && !hasFrame);
   const showsClip = hasFrame && !isUnavailable;
   const state = isUnavailable ? "unavailable" : paused ? "paused" : "playing";
 
   // Creating a player is a synchronous native call, so the thumbnail is drawn first.
   useEffect(() => {
-    if (!inView) return;
+    if (!inView || hasPlayer) return;
     return runAfterPaint(() => {
-      void audio.waitUntilVideoAllowed().then(() => setHasPlayer(true));
+      void audio
+        .waitUntilVideoAllowed()
+        .then(() => clips.findSources(path))
+        .then(setSources);
     });
-  }, [audio, inView]);
+  }, [audio, clips, hasPlayer, inView, path]);
 
   useEffect(() => {
     if (!hasPlayer || !inView) return;
@@ -69,6 +75,11 @@ export function ClipStream({
     if (isUnavailable && !inView) return onRetry;
   }, [inView, isUnavailable, onRetry]);
 
+  function handleErrorChange(isError: boolean): void {
+    if (isError && fallbackSources.length > 0) setSources(fallbackSources);
+    else setHasError(isError);
+  }
+
   return (
     <Touchable
       aria-label={t(`video.${state}`)}
@@ -76,11 +87,12 @@ export function ClipStream({
       style={StyleSheet.absoluteFill}
     >
       <View aria-hidden style={styles.layers}>
-        {hasPlayer && (
+        {source && (
           <LoopingVideo
-            url={clips.urlOf(path)}
+            key={source.uri}
+            source={source}
             shouldPlay={inView && !paused}
-            onErrorChange={setHasError}
+            onErrorChange={handleErrorChange}
             onFirstFrameRender={() => setHasFrame(true)}
             style={styles.clip}
           />
@@ -92,7 +104,7 @@ export function ClipStream({
           >
             <Image
               alt=""
-              source={thumbnailOf(exercise.id)}
+              source={getThumbnail(exercise.id)}
               contentFit="contain"
               style={styles.clip}
             />

@@ -1,4 +1,5 @@
 import Check from "lucide-react-native/icons/check";
+import Dumbbell from "lucide-react-native/icons/dumbbell";
 import PersonStanding from "lucide-react-native/icons/person-standing";
 import UserRound from "lucide-react-native/icons/user-round";
 import Video from "lucide-react-native/icons/video";
@@ -11,15 +12,19 @@ import {
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { ExerciseFilter } from "../../catalog/search";
+import { useAppSelector } from "../../store/hooks";
+import { selectExerciseSearch } from "../../store/library/selectors";
 import { space } from "../../theme";
 import { Chip, ChipRow } from "../Chip";
 import { SearchField } from "../SearchField";
+import { EquipmentFilterChip } from "./EquipmentFilterChip";
 import { MuscleGroupFilter } from "./MuscleGroupChips";
 
 const SWITCHES = [
+  ["onlyFitting", Dumbbell],
   ["hasVideo", Video],
   ["noBench", PersonStanding],
-  ["ownOnly", UserRound],
+  ["customOnly", UserRound],
 ] as const;
 
 interface ExerciseFiltersProps {
@@ -32,12 +37,15 @@ export function ExerciseFilters({
   onChange,
 }: ExerciseFiltersProps): ReactElement {
   const { t } = useTranslation("exercise");
+  const { buildIndex } = useAppSelector(selectExerciseSearch);
   return (
     <View style={styles.filters}>
       <SearchField
         label={t("search")}
         value={query}
         maxLength={80}
+        // The keyboard's animation hides this work.
+        onFocus={buildIndex}
         onChangeText={(typed) => onChange({ ...chosen, query: typed })}
       />
       <FilterChips {...chosen} onChange={onChange} />
@@ -60,6 +68,15 @@ const FilterChips = memo(function FilterChips({
         onChange={(muscleGroup) => choose({ muscleGroup })}
       />
       <ChipRow>
+        <EquipmentFilterChip
+          value={chosen.equipment}
+          onChange={(equipment) =>
+            choose({
+              equipment,
+              noBench: chosen.noBench && equipment !== "bench",
+            })
+          }
+        />
         {SWITCHES.map(([name, icon]) => (
           <Chip
             key={name}

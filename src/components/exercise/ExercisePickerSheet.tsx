@@ -1,19 +1,24 @@
 import Plus from "lucide-react-native/icons/plus";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import type { Exercise } from "../../catalog/types";
 import { useAppSelector } from "../../store/hooks";
-import { selectProfile } from "../../store/setup/selectors";
+import { selectProfile } from "../../store/profile/selectors";
 import { space } from "../../theme";
+import { isRestricted } from "../../training/equipment/restrictions";
 import { AddCard } from "../AddCard";
-import { Sheet } from "../overlays/Sheet";
+import { Sheet, type SheetProps } from "../overlays/Sheet";
 import { ExerciseBrowser } from "./ExerciseBrowser";
 import { NewExerciseSheet } from "./NewExerciseSheet";
+import type { ExerciseSelection } from "./SelectableExerciseRow";
 
-interface ExercisePickerSheetProps {
-  title: string;
-  /** Offers to create an own exercise, which is then passed to `onPick`. */
+interface ExercisePickerSheetProps extends Pick<
+  SheetProps,
+  "title" | "subtitle" | "unsaved" | "footer"
+> {
+  selection?: ExerciseSelection;
+  /** Offers to create a custom exercise, which is then passed to `onPick`. */
   canCreate?: boolean;
   /** The sheet stays open until the parent sets `visible` to false. */
   onPick: (exercise: Exercise) => void;
@@ -31,26 +36,21 @@ export function ExercisePickerSheet({
 
 function OpenExercisePickerSheet({
   canCreate = true,
+  selection,
   onPick,
   children,
   ...sheet
 }: ExercisePickerSheetProps): ReactElement {
   const { t } = useTranslation("library");
-  const { hasBench } = useAppSelector(selectProfile);
+  const onlyFitting = isRestricted(useAppSelector(selectProfile));
   const [newExerciseName, setNewExerciseName] = useState<string | null>(null);
-
-  function openNewExerciseSheet(name: string): void {
-    // On iOS the search field would keep the focus under the nested sheet.
-    Keyboard.dismiss();
-    setNewExerciseName(name);
-  }
 
   function renderCreateCard(query: string): ReactElement {
     return (
       <View style={styles.footer}>
         <AddCard
-          label={t("createOwn")}
-          onPress={() => openNewExerciseSheet(query)}
+          label={t("createCustom")}
+          onPress={() => setNewExerciseName(query)}
         />
       </View>
     );
@@ -59,9 +59,10 @@ function OpenExercisePickerSheet({
   return (
     <Sheet tall padded={false} testID="exercise-picker" {...sheet}>
       <ExerciseBrowser
-        startWith={{ noBench: !hasBench }}
+        startWith={{ onlyFitting }}
         ground="card"
         icon={Plus}
+        selection={selection}
         onPress={onPick}
         renderFooter={canCreate ? renderCreateCard : undefined}
       />

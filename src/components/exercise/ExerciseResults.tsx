@@ -1,60 +1,59 @@
 import SearchX from "lucide-react-native/icons/search-x";
-import { useDeferredValue, useEffect, useRef, type ReactElement } from "react";
+import { useEffect, useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, type ListRenderItemInfo } from "react-native";
 import { NO_FILTER, type ExerciseFilter } from "../../catalog/search";
 import {
-  MUSCLE_GROUPS,
-  type Exercise,
-  type MuscleGroup,
-} from "../../catalog/types";
+  getSectionKey,
+  SECTION_KEYS,
+  type SectionKey,
+} from "../../catalog/sections";
+import type { Exercise } from "../../catalog/types";
+import { useScrollable } from "../../hooks/useScrollable";
 import { useAppSelector } from "../../store/hooks";
 import { selectExerciseSearch } from "../../store/library/selectors";
+import { selectCanDoExercise } from "../../store/profile/equipment";
 import { space, useTheme } from "../../theme";
 import { EmptyState } from "../EmptyState";
 import { SectionHeading } from "../SectionHeading";
 import { ExerciseRow, type ExerciseRowProps } from "./ExerciseRow";
-
-const ITEMS_ABOVE_FOLD = 8;
+import {
+  SelectableExerciseRow,
+  type ExerciseSelection,
+} from "./SelectableExerciseRow";
 
 interface ListHeading {
-  group: MuscleGroup | "results";
+  titleKey: SectionKey | "results";
   exerciseCount: number;
 }
 
 type ListItem = ListHeading | Exercise;
 
 function isHeading(item: ListItem): item is ListHeading {
-  return "group" in item;
+  return "titleKey" in item;
 }
 
 function buildSection(
-  group: ListHeading["group"],
+  titleKey: ListHeading["titleKey"],
   exercises: Exercise[],
 ): ListItem[] {
   if (exercises.length === 0) return [];
-  return [{ group, exerciseCount: exercises.length }, ...exercises];
+  return [{ titleKey, exerciseCount: exercises.length }, ...exercises];
 }
 
-/** Search results keep their ranking in one section. Otherwise each muscle group has one. */
+/** Search results keep their ranking in one section. */
 function buildListItems(exercises: Exercise[], isSearch: boolean): ListItem[] {
   if (isSearch) return buildSection("results", exercises);
-  return MUSCLE_GROUPS.flatMap((group) =>
+  return SECTION_KEYS.flatMap((titleKey) =>
     buildSection(
-      group,
-      exercises.filter(({ muscleGroup }) => muscleGroup === group),
+      titleKey,
+      exercises.filter((exercise) => getSectionKey(exercise) === titleKey),
     ),
   );
 }
 
-/** Index keys let new results update the mounted rows, which is faster than mounting new ones. */
-function getItemKey(_item: ListItem, index: number): string {
-  return String(index);
-}
-
-/** A row below the fold. It shows a new `exercise` in a background render. */
-function DeferredRow({ exercise, ...rest }: ExerciseRowProps): ReactElement {
-  return <ExerciseRow exercise={useDeferredValue(exercise)} {...rest} />;
+function getItemKey(item: ListItem): string {
+  return isHeading(item) ? `heading-${item.titleKey}` : item.id;
 }
 
 export interface ExerciseResultsProps extends Omit<
@@ -65,6 +64,9 @@ export interface ExerciseResultsProps extends Omit<
   onFilter: (filter: ExerciseFilter) => void;
   /** What the list lies on, which its sticky headings must match. */
   ground: "page" | "card";
+  /** Gives each row a checkbox. */
+  selection?: ExerciseSelection;
+  excludedId?: string;
   renderFooter?: (query: string) => ReactElement;
 }
 
@@ -72,6 +74,8 @@ export function ExerciseResults({
   filter,
   onFilter,
   ground,
+  selection,
+  excludedId,
   renderFooter,
   icon,
   onPress,
@@ -79,41 +83,50 @@ export function ExerciseResults({
   const { t } = useTranslation(["exercise", "common"]);
   const backgroundColor = useTheme().colors[ground];
   const search = useAppSelector(selectExerciseSearch);
-  const list = useRef<FlatList<ListItem>>(null);
+  const canDo = useAppSelector(selectCanDoExercise);
+  const { ref: list, ...scrollProps } = useScrollable();
   const previousFilter = useRef(filter);
-  const items = buildListItems(search(filter), filter.query.trim() !== "");
+  const exercises = search(filter).filter(
+    (exercise) =>
+      exercise.id !== excludedId && (!filter.onlyFitting || canDo(exercise)),
+  );
+  const isSearch = filter.query.trim() !== "";
+  const items = buildListItems(exercises, isSearch);
 
   useEffect(() => {
     if (filter === previousFilter.current) return;
     previousFilter.current = filter;
     list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [filter]);
+  }, [filter, list]);
 
-  function renderItem({
-    item,
-    index,
-  }: ListRenderItemInfo<ListItem>): ReactElement {
+  function renderItem({ item }: ListRenderItemInfo<ListItem>): ReactElement {
     if (isHeading(item)) {
-      const { group, exerciseCount } = item;
+      const { titleKey, exerciseCount } = item;
       return (
         <SectionHeading
           title={
-            group === "results"
-              ? t("results")
-              : t(`common:muscleGroup.${group}`)
+            titleKey === "results" ? t("results") : t(`common:${titleKey}`)
           }
           count={exerciseCount}
           style={[styles.heading, { backgroundColor }]}
         />
       );
     }
-    const Row = index < ITEMS_ABOVE_FOLD ? ExerciseRow : DeferredRow;
-    return <Row exercise={item} icon={icon} onPress={onPress} />;
+    return selection ? (
+      <SelectableExerciseRow
+        exercise={item}
+        selection={selection}
+        onPress={onPress}
+      />
+    ) : (
+      <ExerciseRow exercise={item} icon={icon} onPress={onPress} />
+    );
   }
 
   return (
     <FlatList
       ref={list}
+      {...scrollProps}
       data={items}
       keyExtractor={getItemKey}
       renderItem={renderItem}
@@ -122,9 +135,8 @@ export function ExerciseResults({
       )}
       // On Android, clipping would toggle with the presence of sticky headers, which crashes.
       removeClippedSubviews={false}
-      initialNumToRender={ITEMS_ABOVE_FOLD}
-      maxToRenderPerBatch={5}
-      windowSize={5}
+      // Each keystroke replaces the results, so fewer are mounted ahead.
+      windowSize={isSearch ? 3 : 5}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       ListFooterComponent={renderFooter?.(filter.query)}

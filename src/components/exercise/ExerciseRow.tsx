@@ -13,8 +13,8 @@ const MUSCLES_SHOWN = 3;
 
 export interface ExerciseRowProps {
   exercise: Exercise;
-  /** Shows what a tap does. */
-  icon?: IconShape;
+  /** Shows what a tap does. Null leaves room for a control beside the row. */
+  icon?: IconShape | null;
   onPress: (exercise: Exercise) => void;
 }
 
@@ -27,12 +27,18 @@ export const ExerciseRow = memo(function ExerciseRow({
   const muscles = [...exercise.primaryMuscles, ...exercise.secondaryMuscles]
     .slice(0, MUSCLES_SHOWN)
     .map((muscle) => t(`common:muscle.${muscle}`));
-  const kind = t(exercise.bundled ? `common:level.${exercise.level}` : "own");
+  const tags = [
+    t(exercise.bundled ? `common:level.${exercise.level}` : "custom"),
+    ...(exercise.loadType === "bodyweight"
+      ? [t("common:equipment.bodyweight")]
+      : []),
+    ...exercise.equipment.map((item) => t(`common:equipment.${item}`)),
+  ];
   return (
     <Touchable
       testID="exercise-row"
       onPress={() => onPress(exercise)}
-      style={styles.row}
+      style={[styles.row, !icon && styles.openEnded]}
     >
       <ExerciseThumbnail exercise={exercise} size={68} />
       <View style={styles.words}>
@@ -52,10 +58,10 @@ export const ExerciseRow = memo(function ExerciseRow({
           tone="muted"
           maxFontSizeMultiplier={LIMITED_FONT_SCALE}
         >
-          {exercise.needsBench ? `${kind} · ${t("bench")}` : kind}
+          {tags.join(" · ")}
         </Text>
       </View>
-      <Icon icon={icon} tone="faint" size={18} />
+      {icon && <Icon icon={icon} tone="faint" size={18} />}
     </Touchable>
   );
 });
@@ -68,5 +74,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.gutter,
     paddingVertical: 6,
   },
+  openEnded: { paddingRight: 0 },
   words: { flex: 1, gap: space.xxs },
 });

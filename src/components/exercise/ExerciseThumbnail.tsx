@@ -1,10 +1,10 @@
 import { Image } from "expo-image";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { thumbnailOf } from "../../catalog/thumbnails";
+import { getThumbnail } from "../../catalog/thumbnails";
 import type { Exercise } from "../../catalog/types";
 import { useAppSelector } from "../../store/hooks";
-import { selectExerciseOf } from "../../store/setup/selectors";
+import { selectExerciseGetter } from "../../store/profile/selectors";
 import { radius, useTheme } from "../../theme";
 import { fold } from "../../utils/text";
 import { Text } from "../Text";
@@ -16,9 +16,9 @@ interface ExerciseThumbnailProps {
   size: number;
 }
 
-/** Distinguishes own exercises, which have no image. */
+/** Distinguishes custom exercises, which have no image. */
 function Initials({ exercise, size }: ExerciseThumbnailProps): ReactElement {
-  const { name } = useAppSelector(selectExerciseOf)(exercise.id);
+  const { name } = useAppSelector(selectExerciseGetter)(exercise.id);
   const initials = fold(name)
     .split(" ", MAX_INITIALS)
     .map(([initial]) => initial)
@@ -41,7 +41,7 @@ export function ExerciseThumbnail({
   size,
 }: ExerciseThumbnailProps): ReactElement {
   const { colors } = useTheme();
-  const source = thumbnailOf(exercise.id);
+  const source = getThumbnail(exercise.id);
   return (
     <View
       aria-hidden

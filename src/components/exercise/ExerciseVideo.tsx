@@ -6,16 +6,17 @@ import {
   type ReactElement,
 } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
-import { muscleIntensity } from "../../catalog/muscles";
+import { getMuscleIntensity } from "../../catalog/muscles";
 import type { Exercise } from "../../catalog/types";
 import { useServices } from "../../hooks/useServices";
 import { radius, useTheme } from "../../theme";
-import { useIsVisible } from "../Hideable";
 import { ClipStream } from "./ClipStream";
 import { MuscleFigure } from "./MuscleFigure";
 
 interface ExerciseVideoProps {
   exercise: Exercise;
+  /** Pauses the clip and keeps its player, while the parent hides it. */
+  isHidden?: boolean;
   /** Gives it its size, which nothing inside it changes. */
   style?: StyleProp<ViewStyle>;
 }
@@ -23,12 +24,12 @@ interface ExerciseVideoProps {
 /** An exercise's looping clip, or its muscles if it has none. */
 export function ExerciseVideo({
   exercise,
+  isHidden,
   style,
 }: ExerciseVideoProps): ReactElement {
   const { colors, scheme } = useTheme();
   const { device } = useServices();
   const isFocused = useIsFocused();
-  const isVisible = useIsVisible();
   const inForeground = useSyncExternalStore(
     device.onForegroundChange,
     device.isInForeground,
@@ -46,7 +47,7 @@ export function ExerciseVideo({
           key={`${exercise.id} ${path} ${attempt}`}
           exercise={exercise}
           path={path}
-          inView={isFocused && isVisible && inForeground}
+          inView={isFocused && !isHidden && inForeground}
           onRetry={retry}
         />
       ) : (
@@ -66,7 +67,7 @@ function FittedFigure({ exercise }: { exercise: Exercise }): ReactElement {
       style={[StyleSheet.absoluteFill, styles.centred]}
     >
       {side > 0 && (
-        <MuscleFigure intensity={muscleIntensity([exercise])} width={side} />
+        <MuscleFigure intensity={getMuscleIntensity([exercise])} width={side} />
       )}
     </View>
   );

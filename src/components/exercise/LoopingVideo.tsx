@@ -7,6 +7,7 @@ import {
 } from "expo-video";
 import { useEffect, type ReactElement } from "react";
 import { useServices } from "../../hooks/useServices";
+import type { ClipSource } from "../../services/clips/types";
 
 function loopSilently(player: VideoPlayer): void {
   player.loop = true;
@@ -21,35 +22,38 @@ interface LoopingVideoProps extends Pick<
   VideoViewProps,
   "onFirstFrameRender" | "style"
 > {
-  url: string;
+  source: ClipSource;
   shouldPlay: boolean;
   onErrorChange: (hasError: boolean) => void;
 }
 
 export function LoopingVideo({
-  url,
+  source,
   shouldPlay,
   onErrorChange,
   ...viewProps
 }: LoopingVideoProps): ReactElement {
   const { audio } = useServices();
-  const player = useVideoPlayer(url, loopSilently);
-  const { status } = useEvent(player, "statusChange", {
-    status: player.status,
-  });
+  const player = useVideoPlayer(source, loopSilently);
+  // A cached clip can be ready before useEvent subscribes. So the event only
+  // reruns the effects, which read `player.status` themselves.
+  const statusEvent = useEvent(player, "statusChange");
 
-  useEffect(() => onErrorChange(status === "error"), [status, onErrorChange]);
+  useEffect(
+    () => onErrorChange(player.status === "error"),
+    [player, statusEvent, onErrorChange],
+  );
 
   // Pausing is no part of the clean-up, because on unmounting the player is already released.
   useEffect(() => {
-    if (status !== "readyToPlay") return;
+    if (player.status !== "readyToPlay") return;
     if (!shouldPlay) return player.pause();
     player.play();
     return audio.attachVideo({
       pause: () => player.pause(),
       resume: () => player.play(),
     });
-  }, [audio, player, shouldPlay, status]);
+  }, [audio, player, shouldPlay, statusEvent]);
 
   return (
     <VideoView

@@ -1,11 +1,12 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { fromOwnExercise } from "../../catalog/exercises";
+import { fromCustomExercise } from "../../catalog/exercises";
 import type { Exercise } from "../../catalog/types";
 import { useWrite } from "../../hooks/useWrite";
-import { saveOwnExercise } from "../../store/library/thunks";
+import { saveCustomExercise } from "../../store/library/thunks";
 import { Button } from "../Button";
 import { Sheet } from "../overlays/Sheet";
+import { ExerciseTraitFields } from "./ExerciseTraitFields";
 import { NameAndGroupFields } from "./NameAndGroupFields";
 import { useExerciseForm } from "./useExerciseForm";
 
@@ -16,7 +17,7 @@ interface NewExerciseSheetProps {
   onClose: () => void;
 }
 
-/** Creates an own exercise from inside a sheet, which would cover the ExerciseEditor route. */
+/** Creates a custom exercise from inside a sheet, which would cover the ExerciseEditor route. */
 export function NewExerciseSheet({
   initialName,
   onCreate,
@@ -31,9 +32,9 @@ export function NewExerciseSheet({
     const exercise = form.validateValues();
     if (!exercise) return;
     setIsSaving(true);
-    const isSaved = await write(saveOwnExercise(exercise));
+    const isSaved = await write(saveCustomExercise(exercise));
     setIsSaving(false);
-    if (isSaved) onCreate(fromOwnExercise(exercise));
+    if (isSaved) onCreate(fromCustomExercise(exercise));
   }
 
   return (
@@ -51,6 +52,7 @@ export function NewExerciseSheet({
       }
     >
       <NameAndGroupFields form={form} autoFocus={initialName === ""} />
+      <ExerciseTraitFields form={form} />
     </Sheet>
   );
 }

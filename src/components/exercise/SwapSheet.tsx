@@ -1,26 +1,29 @@
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
+import Check from "lucide-react-native/icons/check";
+import Dumbbell from "lucide-react-native/icons/dumbbell";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { alternativesTo } from "../../catalog/alternatives";
+import { findAlternatives } from "../../catalog/alternatives";
 import type { Exercise } from "../../catalog/types";
 import { useAppSelector } from "../../store/hooks";
-import { selectExercises, selectProfile } from "../../store/setup/selectors";
+import { selectCanDoExercise } from "../../store/profile/equipment";
+import { selectExercises } from "../../store/profile/selectors";
 import { space } from "../../theme";
-import { Deferred } from "../Deferred";
+import { Chip } from "../Chip";
 import { EmptyState } from "../EmptyState";
 import { Group } from "../Group";
 import { Sheet } from "../overlays/Sheet";
 import { SwitchRow } from "../Row";
 import { ExerciseRow } from "./ExerciseRow";
 
-const ROWS_ABOVE_FOLD = 8;
-
 interface SwapSheetProps {
   /** The exercise to replace. Null hides the sheet. */
   exercise: Exercise | null;
+  /** What the workout had before any swap. It is offered first, and a saved swap replaces it. */
+  original?: Exercise;
   excludeIds?: readonly string[];
-  /** Offers to make the swap a standing one. */
+  /** Offers to save the swap. */
   canKeep?: boolean;
   /** The sheet stays until its owner hides it. */
   onPick: (exercise: Exercise, keep: boolean) => void;
@@ -37,19 +40,27 @@ export function SwapSheet({ exercise, ...rest }: SwapSheetProps): ReactNode {
 
 function OpenSwapSheet({
   exercise,
-  excludeIds,
+  original = exercise,
+  excludeIds = [],
   canKeep,
   onPick,
   onClose,
 }: SwapSheetProps & { exercise: Exercise }): ReactElement {
-  const { t } = useTranslation("exercise");
+  const { t } = useTranslation(["exercise", "workouts"]);
   const exercises = useAppSelector(selectExercises);
-  const { hasBench } = useAppSelector(selectProfile);
+  const canDo = useAppSelector(selectCanDoExercise);
   const [keep, setKeep] = useState(false);
-  const alternatives = alternativesTo(exercise, exercises, {
-    hasBench,
-    excludeIds,
-  });
+  const [onlyFitting, setOnlyFitting] = useState(true);
+  const isSwapped = original.id !== exercise.id;
+  const others = findAlternatives(exercise, exercises, [
+    ...excludeIds,
+    original.id,
+  ]);
+  const hasUnfitting = !others.every(canDo);
+  const alternatives = [
+    ...(isSwapped && !excludeIds.includes(original.id) ? [original] : []),
+    ...(onlyFitting ? others.filter(canDo) : others),
+  ];
 
   return (
     <Sheet
@@ -62,25 +73,44 @@ function OpenSwapSheet({
         canKeep &&
         alternatives.length > 0 && (
           <Group>
-            <SwitchRow label={t("swap.keep")} value={keep} onChange={setKeep} />
+            <SwitchRow
+              label={t("swap.keep")}
+              hint={
+                isSwapped
+                  ? t("workouts:swaps.insteadOf", { name: original.name })
+                  : undefined
+              }
+              value={keep}
+              onChange={setKeep}
+            />
           </Group>
         )
       }
     >
       <View>
-        {alternatives.map((alternative, index) => (
-          <Deferred key={alternative.id} enabled={index >= ROWS_ABOVE_FOLD}>
-            <ExerciseRow
-              exercise={alternative}
-              icon={ArrowLeftRight}
-              onPress={() => onPick(alternative, keep)}
+        {hasUnfitting && (
+          <View style={styles.filter}>
+            <Chip
+              role="checkbox"
+              label={t("filter.onlyFitting")}
+              icon={onlyFitting ? Check : Dumbbell}
+              selected={onlyFitting}
+              onPress={() => setOnlyFitting(!onlyFitting)}
             />
-          </Deferred>
+          </View>
+        )}
+        {alternatives.map((alternative) => (
+          <ExerciseRow
+            key={alternative.id}
+            exercise={alternative}
+            icon={ArrowLeftRight}
+            onPress={() => onPick(alternative, keep)}
+          />
         ))}
         {alternatives.length === 0 && (
           <EmptyState
             title={t("swap.none")}
-            message={t("swap.noneMessage")}
+            message={t(hasUnfitting ? "swap.noneFits" : "swap.noneMessage")}
             style={styles.empty}
           />
         )}
@@ -89,4 +119,7 @@ function OpenSwapSheet({
   );
 }
 
-const styles = StyleSheet.create({ empty: { marginHorizontal: space.gutter } });
+const styles = StyleSheet.create({
+  filter: { flexDirection: "row", paddingHorizontal: space.gutter },
+  empty: { marginHorizontal: space.gutter },
+});

@@ -4,54 +4,84 @@ import {
   KeyboardAvoidingView,
   Pressable,
   StyleSheet,
-  type StyleProp,
-  type ViewStyle,
+  View,
 } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
+import Animated, {
+  useAnimatedStyle,
+  type DerivedValue,
+} from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { space, useTheme } from "../../theme";
-import { ModalHost } from "./ModalHost";
+import { useAndroidBackButton } from "../../hooks/useAndroidBackButton";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { useTapGuard } from "../../hooks/useTapGuard";
+import { size, space, useTheme } from "../../theme";
 
 interface ModalFrameProps {
   label: string;
-  /** Called for a tap outside, Android's back button and Escape. */
+  /** From 0 when closed to 1 when open. The backdrop fades with it. */
+  progress: DerivedValue<number>;
+  /** Called for a tap outside, Android's back button and VoiceOver's escape gesture. */
   onDismiss: () => void;
-  style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** The dimmed, keyboard-aware container of sheets and dialogs. */
 export function ModalFrame({
   label,
+  progress,
   onDismiss,
-  style,
   children,
 }: ModalFrameProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const tapGuard = useTapGuard();
+  const fade = useAnimatedStyle(() => ({ opacity: progress.get() }));
+  useAnnouncement(label);
+  useAndroidBackButton(() => {
+    onDismiss();
+    return true;
+  });
+
   return (
-    <ModalHost label={label} onRequestClose={onDismiss}>
-      <GestureHandlerRootView
-        style={[styles.fill, { backgroundColor: colors.scrim }]}
-      >
-        <KeyboardAvoidingView
-          behavior="padding"
-          onAccessibilityEscape={onDismiss}
-          style={[styles.fill, { paddingTop: insets.top + space.xl }, style]}
-        >
-          <Pressable
-            role="button"
-            aria-label={t("dismiss")}
-            testID="backdrop"
-            onPress={onDismiss}
-            style={StyleSheet.absoluteFill}
-          />
-          {children}
-        </KeyboardAvoidingView>
-      </GestureHandlerRootView>
-    </ModalHost>
+    <KeyboardAvoidingView
+      role="dialog"
+      aria-modal
+      aria-label={label}
+      behavior="padding"
+      onAccessibilityEscape={onDismiss}
+      style={[styles.fill, { paddingTop: insets.top + space.xl }]}
+    >
+      <Animated.View
+        style={[
+          StyleSheet.absoluteFill,
+          { backgroundColor: colors.scrim },
+          fade,
+        ]}
+      />
+      <Pressable
+        role="button"
+        aria-label={t("dismiss")}
+        testID="backdrop"
+        onPress={() => {
+          tapGuard?.blockScreen();
+          onDismiss();
+        }}
+        style={StyleSheet.absoluteFill}
+      />
+      <View style={styles.content}>{children}</View>
+    </KeyboardAvoidingView>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: {
+    flex: 1,
+    alignSelf: "center",
+    justifyContent: "center",
+    width: "100%",
+    maxWidth: size.content,
+    pointerEvents: "box-none",
+  },
+});

@@ -1,47 +1,68 @@
-import X from "lucide-react-native/icons/x";
-import type { ReactElement, ReactNode } from "react";
+import BottomSheet, {
+  BottomSheetScrollView,
+  useBottomSheetScrollableCreator,
+} from "@gorhom/bottom-sheet";
+import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
-import { GestureDetector } from "react-native-gesture-handler";
-import Animated from "react-native-reanimated";
+import { StyleSheet, View } from "react-native";
+import {
+  Easing,
+  useDerivedValue,
+  useSharedValue,
+} from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { radius, size, space, useTheme } from "../../theme";
-import { IconButton } from "../IconButton";
-import { Text } from "../Text";
-import { useConfirm } from "./context";
-import { Layer } from "./Layer";
+import { useConfirm } from "../../hooks/useConfirm";
+import { ScrollContainerContext } from "../../hooks/useScrollable";
+import { useViewLength } from "../../hooks/useViewLength";
+import { duration, radius, space, useTheme } from "../../theme";
 import { ModalFrame } from "./ModalFrame";
-import { useSheetMotion } from "./useSheetMotion";
+import { Portal, useIsPortalOpen } from "./Portal";
+import { SheetHeader } from "./SheetHeader";
+
+const ENTER = { duration: duration.enter, easing: Easing.out(Easing.cubic) };
+const EXIT = { duration: duration.exit, easing: Easing.out(Easing.quad) };
+/** A drag must be vertical, so that sliders and rows of chips keep their own. */
+const DRAG_SLOP: [number, number] = [-10, 10];
 
 export interface SheetProps {
   /** Its children are mounted only while it shows. */
   visible?: boolean;
   title: string;
   subtitle?: string;
+  /** Must unmount the sheet or turn `visible` off. */
   onClose: () => void;
   /** Makes it ask before it closes. */
   unsaved?: boolean;
-  /** Gives it a fixed height and no scrolling, for a child that is a list. */
+  /** Gives it the full height and no scrolling, for a child that is a `List`. */
   tall?: boolean;
   /** Turn it off to let the children reach the edges. */
   padded?: boolean;
+  /** Turn it off for a child that needs vertical drags. */
+  isDraggable?: boolean;
   footer?: ReactNode;
   testID?: string;
   children: ReactNode;
 }
 
-/** iOS cannot show sibling modals, so a sheet over a sheet must be its child. */
+/** Slides in when it mounts and out when it unmounts. The latest sheet lies on top. */
 export function Sheet({ visible = true, ...rest }: SheetProps): ReactNode {
-  return visible && <OpenSheet {...rest} />;
+  return (
+    visible && (
+      <Portal>
+        <SheetLayer {...rest} />
+      </Portal>
+    )
+  );
 }
 
-function OpenSheet({
+function SheetLayer({
   title,
   subtitle,
   onClose,
   unsaved,
   tall,
   padded = true,
+  isDraggable = true,
   footer,
   testID,
   children,
@@ -50,106 +71,107 @@ function OpenSheet({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const confirm = useConfirm();
+  const isOpen = useIsPortalOpen();
+  const sheetRef = useRef<BottomSheet>(null);
+  const renderScrollComponent = useBottomSheetScrollableCreator();
+  const snapIndex = useSharedValue(-1);
+  const progress = useDerivedValue(() => snapIndex.get() + 1);
 
-  function dismiss(): void {
-    if (!unsaved) return onClose();
-    void confirm({
-      title: t("unsaved.title"),
-      confirmLabel: t("discard"),
-      cancelLabel: t("unsaved.keepEditing"),
-      destructive: true,
-    }).then((agreed) => agreed && onClose());
+  // The library's dynamic sizing would measure only the scroll view, without the header and footer.
+  const [headerHeight, headerProps] = useViewLength("height");
+  const [contentHeight, contentProps] = useViewLength("height");
+  const [footerHeight, footerProps] = useViewLength("height");
+  const [frameHeight, frameProps] = useViewLength("height");
+  // The extra point covers the rounding of the three heights.
+  const fittedHeight = headerHeight + contentHeight + footerHeight + 1;
+  // When the keyboard shrinks the frame, the library ignores a move to position 0.
+  const maxHeight = Math.max(1, frameHeight - 1);
+  const height = tall ? "100%" : Math.min(fittedHeight, maxHeight);
+
+  useEffect(() => {
+    if (!isOpen) sheetRef.current?.forceClose(EXIT);
+  }, [isOpen]);
+
+  async function requestClose(): Promise<void> {
+    if (!isOpen) return;
+    const canClose =
+      !unsaved ||
+      (await confirm({
+        title: t("unsaved.title"),
+        confirmLabel: t("discard"),
+        cancelLabel: t("unsaved.keepEditing"),
+        destructive: true,
+      }));
+    if (canClose) onClose();
+    else sheetRef.current?.expand();
   }
 
-  const { slide, drag } = useSheetMotion(dismiss);
-  const layout = [styles.content, padded && styles.gutters];
-
+  const dismiss = (): void => void requestClose();
+  const contentStyle = [styles.content, padded && styles.gutters];
   return (
-    <ModalFrame label={title} onDismiss={dismiss} style={styles.frame}>
-      <Animated.View
-        testID={testID}
-        style={[
-          styles.sheet,
-          tall && styles.fill,
-          { backgroundColor: colors.card, paddingBottom: insets.bottom },
-          slide,
-        ]}
+    <ModalFrame label={title} progress={progress} onDismiss={dismiss}>
+      <View {...frameProps} style={styles.frame} />
+      <BottomSheet
+        ref={sheetRef}
+        snapPoints={[height]}
+        enableDynamicSizing={false}
+        enablePanDownToClose
+        enableOverDrag={false}
+        // Otherwise the library pads the sheet for an overdrag, and it overflows its container.
+        overDragResistanceFactor={0}
+        enableContentPanningGesture={isDraggable}
+        activeOffsetY={DRAG_SLOP}
+        failOffsetX={DRAG_SLOP}
+        animatedIndex={snapIndex}
+        animationConfigs={ENTER}
+        handleComponent={null}
+        backgroundComponent={null}
+        // By default the whole sheet is one accessibility element, with an English label.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        onClose={dismiss}
+        style={[styles.sheet, { backgroundColor: colors.card }]}
       >
-        <GestureDetector gesture={drag}>
-          <View collapsable={false} style={styles.gutters}>
-            <View
-              style={[styles.handle, { backgroundColor: colors.outline }]}
-            />
-            <View style={styles.header}>
-              <View style={styles.fill}>
-                <Text role="heading" variant="heading">
-                  {title}
-                </Text>
-                {subtitle ? (
-                  <Text variant="bodySmall" tone="muted">
-                    {subtitle}
-                  </Text>
-                ) : null}
-              </View>
-              <IconButton
-                icon={X}
-                label={t("close")}
-                variant="soft"
-                onPress={dismiss}
-              />
-            </View>
+        <View testID={testID} style={styles.fill}>
+          <View {...headerProps}>
+            <SheetHeader title={title} subtitle={subtitle} onClose={dismiss} />
           </View>
-        </GestureDetector>
-        {tall ? (
-          <View style={[layout, styles.fill]}>{children}</View>
-        ) : (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="interactive"
-            alwaysBounceVertical={false}
-            contentContainerStyle={[layout, styles.scrolled]}
-          >
-            {children}
-          </ScrollView>
-        )}
-        {footer ? (
-          <View style={[styles.gutters, styles.footer]}>{footer}</View>
-        ) : null}
-      </Animated.View>
-      <Layer />
+          {tall ? (
+            <ScrollContainerContext
+              value={{ props: { renderScrollComponent } }}
+            >
+              <View style={[contentStyle, styles.fill]}>{children}</View>
+            </ScrollContainerContext>
+          ) : (
+            <BottomSheetScrollView
+              testID="modal-content"
+              keyboardShouldPersistTaps="handled"
+            >
+              <View {...contentProps} style={[contentStyle, styles.scrolled]}>
+                {children}
+              </View>
+            </BottomSheetScrollView>
+          )}
+          <View {...footerProps} style={{ paddingBottom: insets.bottom }}>
+            {footer ? (
+              <View style={[styles.gutters, styles.footer]}>{footer}</View>
+            ) : null}
+          </View>
+        </View>
+      </BottomSheet>
     </ModalFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: {
-    alignItems: "center",
-    justifyContent: "flex-end",
-    overflow: "hidden",
-  },
   fill: { flex: 1 },
+  frame: { flex: 1, pointerEvents: "none" },
   sheet: {
-    width: "100%",
-    maxWidth: size.content,
-    flexShrink: 1,
     borderTopLeftRadius: radius.listCard,
     borderTopRightRadius: radius.listCard,
   },
   gutters: { paddingHorizontal: space.gutter },
-  handle: {
-    alignSelf: "center",
-    width: 40,
-    height: 4,
-    marginTop: space.sm,
-    borderRadius: radius.round,
-  },
-  header: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: space.md,
-    paddingTop: space.sm,
-    paddingBottom: space.md,
-  },
   content: { gap: space.md },
   scrolled: { paddingBottom: space.gutter },
   footer: { gap: space.sm, paddingTop: space.xs, paddingBottom: space.md },

@@ -1,11 +1,23 @@
-import type { ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { radius, size, space, useTheme } from "../../theme";
+import type { ToastOptions } from "../../hooks/useToast";
+import {
+  duration,
+  LIMITED_FONT_SCALE,
+  radius,
+  size,
+  space,
+  useTheme,
+} from "../../theme";
 import { Button } from "../Button";
 import { Text } from "../Text";
-import type { ToastOptions } from "./context";
 
 /** Below the back circle, where it hides no footer and no keyboard hides it. */
 const TOP = 60;
@@ -19,8 +31,19 @@ export function Toast({ message, onUndo, onClose }: ToastProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const progress = useSharedValue(0);
+  useEffect(
+    () => progress.set(withTiming(1, { duration: duration.exit })),
+    [progress],
+  );
+  const slideIn = useAnimatedStyle(() => ({
+    opacity: progress.get(),
+    transform: [{ translateY: (progress.get() - 1) * space.md }],
+  }));
   return (
-    <View style={[styles.container, { top: insets.top + TOP }]}>
+    <Animated.View
+      style={[styles.container, { top: insets.top + TOP }, slideIn]}
+    >
       <View
         role="alert"
         testID="toast"
@@ -34,7 +57,11 @@ export function Toast({ message, onUndo, onClose }: ToastProps): ReactElement {
         ]}
       >
         <View style={styles.message}>
-          <Text variant="bodySmall" tone="onInk">
+          <Text
+            variant="bodySmall"
+            tone="onInk"
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          >
             {message}
           </Text>
         </View>
@@ -42,6 +69,7 @@ export function Toast({ message, onUndo, onClose }: ToastProps): ReactElement {
           <Button
             label={t("undo")}
             size="small"
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
             onPress={() => {
               onClose();
               onUndo();
@@ -49,7 +77,7 @@ export function Toast({ message, onUndo, onClose }: ToastProps): ReactElement {
           />
         )}
       </View>
-    </View>
+    </Animated.View>
   );
 }
 

@@ -2,11 +2,11 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Exercise } from "../../catalog/types";
 import { useAppDispatch, useAppSelector } from "../../store/hooks";
-import { selectExerciseNote } from "../../store/setup/selectors";
-import { saveExerciseNote } from "../../store/setup/thunks";
+import { selectExerciseNote } from "../../store/profile/selectors";
+import { saveExerciseNote } from "../../store/profile/thunks";
 import { MAX_EXERCISE_NOTE_LENGTH } from "../../training/limits";
 import { Button } from "../Button";
-import { useAttempt } from "../overlays/context";
+import { useAttempt } from "../../hooks/useAttempt";
 import { Sheet } from "../overlays/Sheet";
 import { TextField } from "../TextField";
 

@@ -1,49 +1,75 @@
-import { useState, type ReactElement } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { shallowEqual } from "react-redux";
 import { useFormat } from "../../hooks/useFormat";
 import { useAppSelector } from "../../store/hooks";
-import { selectFreeWeightIds } from "../../store/setup/freeWeights";
-import { selectDial, selectExerciseOf } from "../../store/setup/selectors";
-import { exceedsDial, getPlateSteps } from "../../training/freeWeights";
-import { clamp, WEIGHT_KG } from "../../training/limits";
-import type { Lift, LoggedSet } from "../../training/types";
-import { correctedWeight, stepsFor } from "../../training/weights";
+import {
+  selectDial,
+  selectExerciseGetter,
+} from "../../store/profile/selectors";
+import { space } from "../../theme";
+import {
+  constrainActiveCorrection,
+  constrainJournalCorrection,
+  isImplausibleCorrection,
+} from "../../training/equipment/loads";
+import type { LoggedSet, SetResult } from "../../training/types";
 import { Button } from "../Button";
-import { useAttempt } from "../overlays/context";
+import { useAttempt } from "../../hooks/useAttempt";
+import { useConfirm } from "../../hooks/useConfirm";
 import { Sheet } from "../overlays/Sheet";
-import { LiftFields } from "./LiftFields";
+import { EffortChips } from "./EffortChips";
+import { RegroupSheet, type RegroupOptions } from "./RegroupSheet";
+import { SetFields } from "./SetFields";
+import { SetKindControl } from "./SetKindControl";
+
+export type EditedSet = SetResult & Pick<LoggedSet, "kind" | "rpe">;
+
+const CONSTRAINTS = {
+  active: constrainActiveCorrection,
+  journal: constrainJournalCorrection,
+};
 
 interface SetEditorSheetProps {
-  set: Pick<LoggedSet, "exerciseId" | "setNo" | "reps" | "weightKg">;
-  /** The sets of this exercise in the workout. If one exceeds the dial, the weight ignores the dial. */
-  exerciseSets?: readonly Lift[];
+  set: EditedSet & Pick<LoggedSet, "exerciseId" | "setNo">;
+  /** Where the set is, which decides how a typed weight snaps. */
+  scope: keyof typeof CONSTRAINTS;
+  /** The logged weight that snapping starts from, if `set` is new and only prefilled. */
+  loggedKg?: number;
   /** The sheet closes once the write succeeds, and keeps the values if it fails. */
-  onSave: (lift: Lift) => Promise<unknown>;
+  onSave: (values: EditedSet) => Promise<unknown>;
   removal?: { label: string; onPress: () => Promise<unknown> };
+  /** Offers to join, split or move the logged set `setId`. */
+  regrouping?: RegroupOptions & { setId: string };
   onClose: () => void;
+  /** Further actions, below the fields. */
+  children?: ReactNode;
 }
 
 /** Mount it while a set is being edited. */
 export function SetEditorSheet({
-  set,
-  exerciseSets = [],
+  set: { exerciseId, setNo, kind, reps, seconds, weightKg, rpe },
+  scope,
+  loggedKg = weightKg,
   onSave,
   removal,
+  regrouping,
   onClose,
+  children,
 }: SetEditorSheetProps): ReactElement {
-  const { t } = useTranslation(["sets", "common"]);
+  const { t } = useTranslation(["sets", "common", "regroup"]);
   const attempt = useAttempt();
-  const exercise = useAppSelector(selectExerciseOf)(set.exerciseId);
-  const steps = stepsFor(exercise, useAppSelector(selectDial));
-  const { units } = useFormat();
-  const ignoresDial =
-    useAppSelector(selectFreeWeightIds).has(exercise.id) ||
-    exerciseSets.some(({ weightKg }) => exceedsDial(weightKg, steps));
-  const [lift, setLift] = useState<Lift>({
-    reps: set.reps,
-    weightKg: set.weightKg,
-  });
+  const confirm = useConfirm();
+  const format = useFormat();
+  const exercise = useAppSelector(selectExerciseGetter)(exerciseId);
+  const dial = useAppSelector(selectDial);
+  const initialValues: EditedSet = { kind, reps, seconds, weightKg, rpe };
+  const [values, setValues] = useState(initialValues);
   const [isWriting, setIsWriting] = useState(false);
+  const [isRegrouping, setIsRegrouping] = useState(false);
+  const isUnsaved = !shallowEqual(values, initialValues);
+  const loggedSet = regrouping?.sets.find(({ id }) => id === regrouping.setId);
 
   async function closeAfter(write: Promise<unknown>): Promise<void> {
     setIsWriting(true);
@@ -51,43 +77,94 @@ export function SetEditorSheet({
     else setIsWriting(false);
   }
 
+  async function saveValues(): Promise<void> {
+    const needsConfirmation =
+      scope === "journal" &&
+      isImplausibleCorrection(values.weightKg, loggedKg, exercise, dial);
+    const isConfirmed =
+      !needsConfirmation ||
+      (await confirm({
+        title: t("doubled.title", { weight: format.weight(values.weightKg) }),
+        message: t("doubled.message", { weight: format.weight(loggedKg) }),
+        confirmLabel: t("common:save"),
+      }));
+    if (isConfirmed) await closeAfter(onSave(values));
+  }
+
   return (
     <Sheet
-      title={t("editTitle", { number: set.setNo })}
+      title={t("editTitle", { number: setNo })}
       subtitle={exercise.name}
-      unsaved={lift.reps !== set.reps || lift.weightKg !== set.weightKg}
+      unsaved={isUnsaved}
       onClose={onClose}
       footer={
         <Button
           label={t("common:save")}
           disabled={isWriting}
-          onPress={() => void closeAfter(onSave(lift))}
+          onPress={() => void saveValues()}
         />
       }
     >
-      <LiftFields
-        lift={lift}
-        steps={ignoresDial ? getPlateSteps(lift.weightKg, units) : steps}
-        weightHint={
-          ignoresDial && !exercise.bundled ? undefined : t("perDumbbell")
-        }
-        repsHint={exercise.perSide ? t("perSide") : undefined}
+      <SetFields
+        exercise={exercise}
+        result={values}
         snap={(typedKg) =>
-          ignoresDial
-            ? clamp(typedKg, WEIGHT_KG)
-            : correctedWeight(typedKg, set.weightKg, steps)
+          CONSTRAINTS[scope](typedKg, loggedKg, exercise, dial)
         }
-        onChange={(change) => setLift((earlier) => ({ ...earlier, ...change }))}
+        onChange={(result) => setValues({ ...values, ...result })}
       />
-      {removal && (
-        <Button
-          variant="dangerPlain"
-          size="small"
-          label={removal.label}
-          disabled={isWriting}
-          onPress={() => void closeAfter(removal.onPress())}
+      <SetKindControl
+        value={values.kind}
+        onChange={(changedKind) => setValues({ ...values, kind: changedKind })}
+      />
+      {scope === "journal" && (
+        <EffortChips
+          rpe={values.rpe}
+          onChange={(changedRpe) => setValues({ ...values, rpe: changedRpe })}
+        />
+      )}
+      {children}
+      {(regrouping || removal) && (
+        <View style={styles.actions}>
+          {regrouping && (
+            <Button
+              variant="plain"
+              size="small"
+              style={styles.action}
+              label={t("regroup:title")}
+              disabled={isWriting || isUnsaved}
+              onPress={() => setIsRegrouping(true)}
+            />
+          )}
+          {removal && (
+            <Button
+              variant="dangerPlain"
+              size="small"
+              style={styles.action}
+              label={removal.label}
+              disabled={isWriting}
+              onPress={() => void closeAfter(removal.onPress())}
+            />
+          )}
+        </View>
+      )}
+      {isRegrouping && regrouping && loggedSet && (
+        <RegroupSheet
+          set={loggedSet}
+          sets={regrouping.sets}
+          exerciseIds={regrouping.exerciseIds}
+          onPick={(picked) => {
+            setIsRegrouping(false);
+            void closeAfter(regrouping.onRegroup(loggedSet.id, picked));
+          }}
+          onClose={() => setIsRegrouping(false)}
         />
       )}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: "row", flexWrap: "wrap" },
+  action: { flexGrow: 1, paddingHorizontal: space.xs },
+});

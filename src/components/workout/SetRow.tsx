@@ -1,27 +1,45 @@
+import Bluetooth from "lucide-react-native/icons/bluetooth";
 import Pencil from "lucide-react-native/icons/pencil";
 import Star from "lucide-react-native/icons/star";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import type { ExerciseMetadata } from "../../catalog/types";
 import { useFormat } from "../../hooks/useFormat";
 import { space, stroke, useTheme } from "../../theme";
-import type { Lift, LoggedSet } from "../../training/types";
+import { getEffort } from "../../training/progression/effort";
+import type { LoggedSet, SetResult } from "../../training/types";
 import { Badge } from "../Badge";
 import { Icon } from "../Icon";
 import { Text } from "../Text";
 import { Touchable } from "../Touchable";
 
 interface SetRowProps {
-  set: Lift & Pick<LoggedSet, "setNo" | "type" | "source" | "note">;
+  set: SetResult &
+    Pick<LoggedSet, "setNo" | "kind" | "rpe" | "source" | "note">;
+  exercise: Pick<ExerciseMetadata, "loadType">;
   isRecord?: boolean;
   onPress: () => void;
 }
 
 /** One set, as a single line inside its exercise's card. */
-export function SetRow({ set, isRecord, onPress }: SetRowProps): ReactElement {
+export function SetRow({
+  set,
+  exercise,
+  isRecord,
+  onPress,
+}: SetRowProps): ReactElement {
   const { t } = useTranslation("sets");
   const { colors } = useTheme();
   const format = useFormat();
+  const effort = getEffort(set.rpe);
+  const caption = [
+    effort && t(`effort.${effort}`),
+    set.rpe && `RPE ${format.number(set.rpe, 1)}`,
+    set.note,
+  ]
+    .filter(Boolean)
+    .join(" · ");
   return (
     <Touchable
       testID="set-row"
@@ -38,19 +56,19 @@ export function SetRow({ set, isRecord, onPress }: SetRowProps): ReactElement {
       </Text>
       <View style={styles.content}>
         <View style={styles.values}>
-          <Text variant="labelSmall">{format.set(set)}</Text>
+          <Text variant="labelSmall">{format.set(set, exercise.loadType)}</Text>
           {isRecord && <Badge label={t("record")} tone="record" icon={Star} />}
-          {set.type === "warmup" && <Badge label={t("warmup")} />}
+          {set.kind !== "working" && <Badge label={t(`kind.${set.kind}`)} />}
+          {set.source !== "manual" && (
+            <Badge label={t(`source.${set.source}`)} icon={Bluetooth} />
+          )}
         </View>
-        {set.note !== "" && (
+        {caption !== "" && (
           <Text variant="caption" tone="muted">
-            {set.note}
+            {caption}
           </Text>
         )}
       </View>
-      <Text variant="caption" tone="muted">
-        {t(`source.${set.source}`)}
-      </Text>
       <Icon icon={Pencil} tone="faint" size={16} />
     </Touchable>
   );

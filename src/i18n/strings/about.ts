@@ -14,6 +14,13 @@ export const about = defineStrings({
     content:
       "An AI model wrote the exercise texts, programs and translations, and animated the videos. No trainer or translator has reviewed them.",
     licences: "Open-source licenses",
+    errorLog: {
+      share: "Share error log",
+      footnote:
+        "The log lists recent technical errors. It holds no workouts or personal details, and stays on this phone unless you share it.",
+      empty: "No errors have been recorded.",
+      failed: "The log could not be shared. Try again.",
+    },
   },
   fr: {
     title: "À propos de Detent",
@@ -27,6 +34,13 @@ export const about = defineStrings({
     content:
       "Un modèle d’IA a rédigé les textes des exercices, les programmes et les traductions, et a animé les vidéos. Aucun coach ni traducteur ne les a relus.",
     licences: "Licences open source",
+    errorLog: {
+      share: "Partager le rapport d’erreurs",
+      footnote:
+        "Ce rapport liste les erreurs techniques récentes. Il ne contient ni séances ni données personnelles et reste sur ce téléphone, sauf si vous le partagez.",
+      empty: "Aucune erreur n’a été enregistrée.",
+      failed: "Le rapport n’a pas pu être partagé. Réessayez.",
+    },
   },
   de: {
     title: "Über Detent",
@@ -40,6 +54,14 @@ export const about = defineStrings({
     content:
       "Ein KI-Modell hat die Übungstexte, Programme und Übersetzungen geschrieben und die Videos animiert. Sie wurden weder sportfachlich noch sprachlich von Menschen geprüft.",
     licences: "Open-Source-Lizenzen",
+    errorLog: {
+      share: "Fehlerprotokoll teilen",
+      footnote:
+        "Das Protokoll nennt die letzten technischen Fehler. Es enthält keine Trainings oder persönlichen Angaben und bleibt auf diesem Handy, solange du es nicht teilst.",
+      empty: "Es wurden keine Fehler aufgezeichnet.",
+      failed:
+        "Das Protokoll konnte nicht geteilt werden. Versuch es noch einmal.",
+    },
   },
   es: {
     title: "Acerca de Detent",
@@ -53,6 +75,13 @@ export const about = defineStrings({
     content:
       "Un modelo de IA ha escrito los textos de los ejercicios, los programas y las traducciones, y ha animado los vídeos. Ningún entrenador ni traductor los ha revisado.",
     licences: "Licencias de código abierto",
+    errorLog: {
+      share: "Compartir registro de errores",
+      footnote:
+        "El registro recoge los errores técnicos recientes. No contiene entrenamientos ni datos personales y se queda en este móvil salvo que lo compartas.",
+      empty: "No se ha registrado ningún error.",
+      failed: "No se ha podido compartir el registro. Inténtalo de nuevo.",
+    },
   },
   it: {
     title: "Informazioni su Detent",
@@ -66,5 +95,12 @@ export const about = defineStrings({
     content:
       "Un modello di IA ha scritto i testi degli esercizi, i programmi e le traduzioni, e ha animato i video. Nessun allenatore o traduttore li ha revisionati.",
     licences: "Licenze open source",
+    errorLog: {
+      share: "Condividi il registro errori",
+      footnote:
+        "Il registro elenca gli errori tecnici recenti. Non contiene allenamenti né dati personali e resta su questo telefono, a meno che tu non lo condivida.",
+      empty: "Nessun errore registrato.",
+      failed: "Impossibile condividere il registro. Riprova.",
+    },
   },
 });

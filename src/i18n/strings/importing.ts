@@ -4,13 +4,17 @@ export const importing = defineStrings({
   en: {
     intro:
       "Bring your history with you. You’ll see what the file holds before anything is added.",
+    spreadsheet: "Spreadsheet",
     where: {
       title: "Where to get the file",
       Strong: "In its settings, export your workouts.",
       Hevy: "In its settings, export your workouts under “Export & Import”.",
-      FitNotes: "In its settings on Android, choose the spreadsheet export.",
+      FitNotes: "In its settings, choose the spreadsheet or CSV export.",
+      Fitbod: "In its settings, export your workout data.",
+      Spreadsheet:
+        "Save it as CSV UTF-8, with the columns Date, Exercise, Sets, Reps and Weight.",
       footnote:
-        "Detent’s own CSV works too. Workouts that you already have are never added twice.",
+        "Detent’s own CSV works too. Workouts that match one in your journal are skipped, unless you keep both.",
     },
     unit: {
       title: "Pounds or kilograms?",
@@ -18,6 +22,7 @@ export const importing = defineStrings({
     preview: {
       from: "From {{tracker}}",
       title: "Check your import",
+      from_Spreadsheet: "From a spreadsheet",
       known_one:
         "{{count, number}} workout is already in your journal, and won’t be added again.",
       known_other:
@@ -28,24 +33,18 @@ export const importing = defineStrings({
         "Their names don’t say, so they become your own exercises unless you match them.",
       matched: "Matched",
       matchedHint:
-        "Detent logs one dumbbell’s weight. If you logged the pair, tap the exercise to halve its weights.",
+        "Tap an exercise to change its match, or if you counted its weight differently.",
       own: "New exercises of your own",
       ownHint: "They keep their names, and their own records and charts.",
       upTo: "up to {{weight}}",
       halved: "halved",
       action_one: "Import {{count, number}} set",
       action_other: "Import {{count, number}} sets",
-      showAll: "Show all {{total, number}}",
+      partlyHalved: "partly halved",
+      update_one: "Update {{count, number}} workout",
+      update_other: "Update {{count, number}} workouts",
+      showMore: "Show {{more, number}} more",
       leave: "Discard your changes to this import?",
-    },
-    skipped: {
-      title: "Rows that aren’t sets",
-      rest: "Rest timers",
-      timed: "Time or distance, with no reps",
-      noReps: "No reps",
-      notASet: "Notes or totals",
-      rows_one: "Row {{rows}}",
-      rows_other: "Rows {{rows}}",
     },
     match: {
       importAs: "Import as",
@@ -53,11 +52,8 @@ export const importing = defineStrings({
       withDumbbells: "With dumbbells",
       pick: "Choose an exercise",
       muscleGroup: "Muscle group",
-      halve: "Halve the weights",
-      halveHint:
-        "If you logged both dumbbells together: {{pair}} becomes {{single}}.",
     },
-    setType: { drop: "Drop set", failure: "To failure" },
+    toFailure: "To failure",
     working: "Importing…",
     done: {
       overline: "Import complete",
@@ -80,14 +76,17 @@ export const importing = defineStrings({
   fr: {
     intro:
       "Retrouvez votre historique ici. Vous verrez le contenu du fichier avant tout ajout.",
+    spreadsheet: "Tableur",
     where: {
       title: "Où trouver le fichier",
       Strong: "Dans ses réglages, exportez vos séances.",
       Hevy: "Dans ses réglages, exportez vos séances depuis «\u00a0Export et import\u00a0».",
-      FitNotes:
-        "Dans ses réglages sur Android, choisissez l’export pour tableur.",
+      FitNotes: "Dans ses réglages, choisissez l’export pour tableur ou CSV.",
+      Fitbod: "Dans ses réglages, exportez les données de vos séances.",
+      Spreadsheet:
+        "Enregistrez-le en CSV UTF-8, avec les colonnes Date, Exercice, Séries, Répétitions et Poids.",
       footnote:
-        "Le CSV de Detent fonctionne aussi. Les séances déjà présentes ne sont jamais ajoutées deux fois.",
+        "Le CSV de Detent fonctionne aussi. Les séances déjà reconnues dans votre journal sont ignorées, sauf si vous gardez les deux.",
     },
     unit: {
       title: "Livres ou kilogrammes ?",
@@ -95,6 +94,7 @@ export const importing = defineStrings({
     preview: {
       from: "Depuis {{tracker}}",
       title: "Vérifiez l’import",
+      from_Spreadsheet: "Depuis un tableur",
       known_one:
         "{{count, number}} séance est déjà dans votre journal et ne sera pas ajoutée à nouveau.",
       known_other:
@@ -105,7 +105,7 @@ export const importing = defineStrings({
         "Leur nom ne le dit pas : sans association, ils deviennent des exercices personnels.",
       matched: "Associés",
       matchedHint:
-        "Detent note le poids d’un seul haltère. Si vous notiez la paire, touchez l’exercice pour diviser ses poids par deux.",
+        "Touchez un exercice pour changer son association, ou si vous comptiez son poids autrement.",
       own: "Nouveaux exercices personnels",
       ownHint:
         "Ils gardent leur nom, leurs propres records et leurs graphiques.",
@@ -113,17 +113,11 @@ export const importing = defineStrings({
       halved: "divisé par deux",
       action_one: "Importer {{count, number}} série",
       action_other: "Importer {{count, number}} séries",
-      showAll: "Afficher les {{total, number}}",
+      partlyHalved: "en partie divisé par deux",
+      update_one: "Mettre à jour {{count, number}} séance",
+      update_other: "Mettre à jour {{count, number}} séances",
+      showMore: "Afficher {{more, number}} de plus",
       leave: "Abandonner vos modifications de cet import ?",
-    },
-    skipped: {
-      title: "Lignes qui ne sont pas des séries",
-      rest: "Minuteurs de repos",
-      timed: "Durée ou distance, sans répétitions",
-      noReps: "Aucune répétition",
-      notASet: "Notes ou totaux",
-      rows_one: "Ligne {{rows}}",
-      rows_other: "Lignes {{rows}}",
     },
     match: {
       importAs: "Importer comme",
@@ -131,11 +125,8 @@ export const importing = defineStrings({
       withDumbbells: "Avec haltères",
       pick: "Choisir un exercice",
       muscleGroup: "Groupe musculaire",
-      halve: "Diviser les poids par deux",
-      halveHint:
-        "Si vous notiez les deux haltères ensemble : {{pair}} devient {{single}}.",
     },
-    setType: { drop: "Série dégressive", failure: "Jusqu’à l’échec" },
+    toFailure: "Jusqu’à l’échec",
     working: "Import en cours…",
     done: {
       overline: "Import terminé",
@@ -158,14 +149,18 @@ export const importing = defineStrings({
   de: {
     intro:
       "Nimm deinen Verlauf mit. Du siehst, was die Datei enthält, bevor etwas hinzukommt.",
+    spreadsheet: "Tabelle",
     where: {
       title: "So bekommst du die Datei",
       Strong: "Exportiere dort in den Einstellungen deine Trainings.",
       Hevy: "Exportiere deine Trainings dort in den Einstellungen unter „Export & Import“.",
       FitNotes:
-        "Wähle dort unter Android in den Einstellungen den Tabellenexport.",
+        "Wähle dort in den Einstellungen den Tabellen- oder CSV-Export.",
+      Fitbod: "Exportiere dort in den Einstellungen deine Trainingsdaten.",
+      Spreadsheet:
+        "Speichere sie als CSV UTF-8, mit den Spalten Datum, Übung, Sätze, Wiederholungen und Gewicht.",
       footnote:
-        "Auch die CSV von Detent funktioniert. Vorhandene Trainings kommen nie doppelt hinzu.",
+        "Auch die CSV von Detent funktioniert. Trainings, die zu einem im Tagebuch passen, werden übersprungen, außer du behältst beide.",
     },
     unit: {
       title: "Pfund oder Kilogramm?",
@@ -173,6 +168,7 @@ export const importing = defineStrings({
     preview: {
       from: "Aus {{tracker}}",
       title: "Import prüfen",
+      from_Spreadsheet: "Aus einer Tabelle",
       known_one:
         "{{count, number}} Training hast du schon, es kommt nicht noch einmal hinzu.",
       known_other:
@@ -183,24 +179,18 @@ export const importing = defineStrings({
         "Der Name verrät es nicht. Ohne Zuordnung werden daraus eigene Übungen.",
       matched: "Zugeordnet",
       matchedHint:
-        "Detent zählt das Gewicht einer Hantel. Hast du das Paar notiert, tippe auf die Übung und halbiere die Gewichte.",
+        "Tippe auf eine Übung, um die Zuordnung zu ändern oder wenn du ihr Gewicht anders gezählt hast.",
       own: "Neue eigene Übungen",
       ownHint: "Sie behalten ihren Namen und eigene Rekorde und Diagramme.",
       upTo: "bis {{weight}}",
       halved: "halbiert",
       action_one: "{{count, number}} Satz importieren",
       action_other: "{{count, number}} Sätze importieren",
-      showAll: "Alle {{total, number}} anzeigen",
+      partlyHalved: "teils halbiert",
+      update_one: "{{count, number}} Training ergänzen",
+      update_other: "{{count, number}} Trainings ergänzen",
+      showMore: "{{more, number}} mehr anzeigen",
       leave: "Deine Änderungen an diesem Import verwerfen?",
-    },
-    skipped: {
-      title: "Zeilen, die keine Sätze sind",
-      rest: "Pausenzeiten",
-      timed: "Zeit oder Strecke ohne Wiederholungen",
-      noReps: "Keine Wiederholungen",
-      notASet: "Notizen oder Summen",
-      rows_one: "Zeile {{rows}}",
-      rows_other: "Zeilen {{rows}}",
     },
     match: {
       importAs: "Importieren als",
@@ -208,12 +198,9 @@ export const importing = defineStrings({
       withDumbbells: "Mit Kurzhanteln",
       pick: "Übung wählen",
       muscleGroup: "Muskelgruppe",
-      halve: "Gewichte halbieren",
-      halveHint:
-        "Wenn du beide Hanteln zusammen notiert hast: Aus {{pair}} werden {{single}}.",
     },
-    setType: { drop: "Dropsatz", failure: "Bis zum Muskelversagen" },
-    working: "Wird importiert …",
+    toFailure: "Bis zum Muskelversagen",
+    working: "Import läuft …",
     done: {
       overline: "Import abgeschlossen",
       title: "Dein Verlauf ist angekommen.",
@@ -227,7 +214,7 @@ export const importing = defineStrings({
       confirmTitle: "Import rückgängig machen?",
       confirmMessage: "Dabei werden entfernt: {{counts}}.",
       edited: "Auch deine späteren Änderungen hieran gehen verloren:",
-      more: "und {{more, number}} weitere",
+      more: "und {{more, number}} mehr",
       keep: "Behalten",
       undone: "Der Import wurde rückgängig gemacht.",
     },
@@ -235,13 +222,17 @@ export const importing = defineStrings({
   es: {
     intro:
       "Trae tu historial. Verás qué contiene el archivo antes de añadir nada.",
+    spreadsheet: "Hoja de cálculo",
     where: {
       title: "Dónde conseguir el archivo",
       Strong: "En sus ajustes, exporta tus entrenamientos.",
       Hevy: "En sus ajustes, exporta tus entrenamientos desde «Exportar e importar».",
-      FitNotes: "En sus ajustes de Android, elige exportar a hoja de cálculo.",
+      FitNotes: "En sus ajustes, elige exportar a hoja de cálculo o CSV.",
+      Fitbod: "En sus ajustes, exporta tus datos de entrenamiento.",
+      Spreadsheet:
+        "Guárdala como CSV UTF-8, con las columnas Fecha, Ejercicio, Series, Repeticiones y Peso.",
       footnote:
-        "El CSV de Detent también sirve. Los entrenamientos que ya tienes nunca se añaden dos veces.",
+        "El CSV de Detent también sirve. Los entrenamientos que coinciden con uno de tu diario se omiten, salvo que conserves ambos.",
     },
     unit: {
       title: "¿Libras o kilogramos?",
@@ -249,6 +240,7 @@ export const importing = defineStrings({
     preview: {
       from: "Desde {{tracker}}",
       title: "Revisa la importación",
+      from_Spreadsheet: "Desde una hoja de cálculo",
       known_one:
         "{{count, number}} entrenamiento ya está en tu diario y no se añadirá de nuevo.",
       known_other:
@@ -259,24 +251,18 @@ export const importing = defineStrings({
         "Su nombre no lo indica: si no los asocias, serán ejercicios propios.",
       matched: "Asociados",
       matchedHint:
-        "Detent anota el peso de una mancuerna. Si anotabas el par, toca el ejercicio para dividir sus pesos entre dos.",
+        "Toca un ejercicio para cambiar su asociación, o si contabas su peso de otra forma.",
       own: "Nuevos ejercicios propios",
       ownHint: "Conservan su nombre y sus propios récords y gráficos.",
       upTo: "hasta {{weight}}",
       halved: "a la mitad",
       action_one: "Importar {{count, number}} serie",
       action_other: "Importar {{count, number}} series",
-      showAll: "Mostrar los {{total, number}}",
+      partlyHalved: "en parte a la mitad",
+      update_one: "Actualizar {{count, number}} entrenamiento",
+      update_other: "Actualizar {{count, number}} entrenamientos",
+      showMore: "Mostrar {{more, number}} más",
       leave: "¿Descartar tus cambios en esta importación?",
-    },
-    skipped: {
-      title: "Filas que no son series",
-      rest: "Tiempos de descanso",
-      timed: "Tiempo o distancia, sin repeticiones",
-      noReps: "Sin repeticiones",
-      notASet: "Notas o totales",
-      rows_one: "Fila {{rows}}",
-      rows_other: "Filas {{rows}}",
     },
     match: {
       importAs: "Importar como",
@@ -284,11 +270,8 @@ export const importing = defineStrings({
       withDumbbells: "Con mancuernas",
       pick: "Elegir un ejercicio",
       muscleGroup: "Grupo muscular",
-      halve: "Dividir los pesos entre dos",
-      halveHint:
-        "Si anotabas las dos mancuernas juntas: {{pair}} pasa a {{single}}.",
     },
-    setType: { drop: "Serie descendente", failure: "Al fallo" },
+    toFailure: "Al fallo",
     working: "Importando…",
     done: {
       overline: "Importación completada",
@@ -311,14 +294,18 @@ export const importing = defineStrings({
   it: {
     intro:
       "Porta con te il tuo storico. Vedrai cosa contiene il file prima di aggiungere qualcosa.",
+    spreadsheet: "Foglio di calcolo",
     where: {
       title: "Dove trovare il file",
       Strong: "Nelle sue impostazioni, esporta gli allenamenti.",
       Hevy: "Nelle sue impostazioni, esporta gli allenamenti da «Esporta e importa».",
       FitNotes:
-        "Nelle sue impostazioni su Android, scegli l’esportazione in foglio di calcolo.",
+        "Nelle sue impostazioni, scegli l’esportazione in foglio di calcolo o CSV.",
+      Fitbod: "Nelle sue impostazioni, esporta i dati degli allenamenti.",
+      Spreadsheet:
+        "Salvalo come CSV UTF-8, con le colonne Data, Esercizio, Serie, Ripetizioni e Peso.",
       footnote:
-        "Funziona anche il CSV di Detent. Gli allenamenti già presenti non vengono mai aggiunti due volte.",
+        "Funziona anche il CSV di Detent. Gli allenamenti che corrispondono a uno del diario vengono saltati, a meno che tu non li tenga entrambi.",
     },
     unit: {
       title: "Libbre o chilogrammi?",
@@ -326,6 +313,7 @@ export const importing = defineStrings({
     preview: {
       from: "Da {{tracker}}",
       title: "Controlla l’importazione",
+      from_Spreadsheet: "Da un foglio di calcolo",
       known_one:
         "{{count, number}} allenamento è già nel diario e non verrà aggiunto di nuovo.",
       known_other:
@@ -336,24 +324,18 @@ export const importing = defineStrings({
         "Il nome non lo dice: se non li abbini, diventano esercizi personali.",
       matched: "Abbinati",
       matchedHint:
-        "Detent registra il peso di un manubrio. Se segnavi la coppia, tocca l’esercizio per dimezzarne i pesi.",
+        "Tocca un esercizio per cambiarne l’abbinamento, o se ne contavi il peso in un altro modo.",
       own: "Nuovi esercizi personali",
       ownHint: "Mantengono il nome e i propri record e grafici.",
       upTo: "fino a {{weight}}",
       halved: "dimezzato",
       action_one: "Importa {{count, number}} serie",
       action_other: "Importa {{count, number}} serie",
-      showAll: "Mostra tutti ({{total, number}})",
+      partlyHalved: "in parte dimezzato",
+      update_one: "Aggiorna {{count, number}} allenamento",
+      update_other: "Aggiorna {{count, number}} allenamenti",
+      showMore: "Mostra {{more, number}} in più",
       leave: "Scartare le modifiche a questa importazione?",
-    },
-    skipped: {
-      title: "Righe che non sono serie",
-      rest: "Timer di recupero",
-      timed: "Tempo o distanza, senza ripetizioni",
-      noReps: "Nessuna ripetizione",
-      notASet: "Note o totali",
-      rows_one: "Riga {{rows}}",
-      rows_other: "Righe {{rows}}",
     },
     match: {
       importAs: "Importa come",
@@ -361,11 +343,8 @@ export const importing = defineStrings({
       withDumbbells: "Con manubri",
       pick: "Scegli un esercizio",
       muscleGroup: "Gruppo muscolare",
-      halve: "Dimezza i pesi",
-      halveHint:
-        "Se segnavi i due manubri insieme: {{pair}} diventa {{single}}.",
     },
-    setType: { drop: "Serie a scalare", failure: "A cedimento" },
+    toFailure: "A cedimento",
     working: "Importazione…",
     done: {
       overline: "Importazione completata",

@@ -126,7 +126,7 @@ export const onboarding = defineStrings({
     units: {
       title: "¿Libras o kilogramos?",
       subtitle:
-        "Elige la unidad que aparece en tu selector. Puedes cambiarla cuando quieras.",
+        "Elige la unidad que aparece en tu dial. Puedes cambiarla cuando quieras.",
     },
     model: {
       title: "¿Qué mancuernas tienes?",
@@ -134,7 +134,7 @@ export const onboarding = defineStrings({
       differs: "El mío es distinto",
     },
     health: {
-      title: "Cada sesión cuenta",
+      title: "Cada entrenamiento cuenta",
       subtitle:
         "Detent puede añadir tus entrenamientos terminados y sus calorías a {{dashboard}}.",
       privacy: "Detent solo escribe. Nunca lee tus datos de salud.",
@@ -146,7 +146,7 @@ export const onboarding = defineStrings({
     you: {
       title: "Un poco sobre ti",
       subtitle:
-        "Para que tu primera sesión sea a tu medida. Tus respuestas se quedan en este dispositivo.",
+        "Para que tu primer entrenamiento sea a tu medida. Tus respuestas se quedan en este dispositivo.",
       finish: "Terminar",
     },
   },
@@ -163,7 +163,7 @@ export const onboarding = defineStrings({
     units: {
       title: "Libbre o chilogrammi?",
       subtitle:
-        "Scegli l’unità stampata sul tuo selettore. Puoi cambiarla quando vuoi.",
+        "Scegli l’unità stampata sulla tua ghiera. Puoi cambiarla quando vuoi.",
     },
     model: {
       title: "Quali manubri hai?",

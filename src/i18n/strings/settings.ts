@@ -28,7 +28,7 @@ export const settings = defineStrings({
     dial: {
       label: "Dial steps",
       standard: "Standard",
-      own: "Custom",
+      custom: "Custom",
       explanation: "Match the numbers on your dial. Tap a step to remove it.",
       add: "New step ({{units}})",
       count_one: "{{count}} step",
@@ -36,7 +36,7 @@ export const settings = defineStrings({
       remove: "Remove {{weight}}",
       clear: "Clear all",
       reset: "Reset",
-      problem: {
+      error: {
         unreadable: "Enter a weight, such as 7 or 12.5.",
         tooMany: "A dial can have at most {{max}} steps.",
         tooFew: "A dial needs at least {{min}} steps.",
@@ -50,12 +50,12 @@ export const settings = defineStrings({
     },
     voice: {
       label: "Voice coach",
-      hint: "Announces each exercise and its weight",
+      hint: "Announces each set, the dial and records",
     },
     bodyWeight: {
       label: "Body weight",
       field: "Body weight ({{units}})",
-      hint: "Optional. Only used to estimate calories.",
+      hint: "Optional. For your weight log and the calorie estimate.",
       unset: "Not set",
     },
     experience: {
@@ -63,10 +63,6 @@ export const settings = defineStrings({
       beginner: "New to lifting, or back after a long break",
       intermediate: "Six months or more of regular lifting",
       advanced: "Several years of regular lifting",
-    },
-    bench: {
-      label: "I have a bench",
-      hint: "Without one, you get floor and standing versions",
     },
   },
   fr: {
@@ -96,7 +92,7 @@ export const settings = defineStrings({
     dial: {
       label: "Crans de la molette",
       standard: "Standard",
-      own: "Personnalisés",
+      custom: "Personnalisés",
       explanation:
         "Reproduisez les chiffres de votre molette. Touchez un cran pour le retirer.",
       add: "Nouveau cran ({{units}})",
@@ -105,7 +101,7 @@ export const settings = defineStrings({
       remove: "Retirer {{weight}}",
       clear: "Tout effacer",
       reset: "Réinitialiser",
-      problem: {
+      error: {
         unreadable: "Saisissez un poids, par exemple 7 ou 12,5.",
         tooMany: "Une molette a au plus {{max}} crans.",
         tooFew: "Il faut au moins {{min}} crans.",
@@ -119,12 +115,12 @@ export const settings = defineStrings({
     },
     voice: {
       label: "Coach vocal",
-      hint: "Annonce chaque exercice et sa charge",
+      hint: "Annonce chaque série, la molette et les records",
     },
     bodyWeight: {
       label: "Poids corporel",
       field: "Poids corporel ({{units}})",
-      hint: "Facultatif. Sert uniquement à estimer les calories.",
+      hint: "Facultatif. Sert à suivre votre poids et à estimer les calories.",
       unset: "Non indiqué",
     },
     experience: {
@@ -132,10 +128,6 @@ export const settings = defineStrings({
       beginner: "Je débute ou reprends après une longue pause",
       intermediate: "Au moins six mois de pratique régulière",
       advanced: "Plusieurs années de pratique régulière",
-    },
-    bench: {
-      label: "J’ai un banc",
-      hint: "Sans banc, les exercices se font au sol ou debout",
     },
   },
   de: {
@@ -165,7 +157,7 @@ export const settings = defineStrings({
     dial: {
       label: "Gewichtsstufen",
       standard: "Standard",
-      own: "Angepasst",
+      custom: "Angepasst",
       explanation:
         "Übernimm die Zahlen von deinem Drehrad. Tippe auf eine Stufe, um sie zu entfernen.",
       add: "Neue Stufe ({{units}})",
@@ -174,7 +166,7 @@ export const settings = defineStrings({
       remove: "{{weight}} entfernen",
       clear: "Alle entfernen",
       reset: "Zurücksetzen",
-      problem: {
+      error: {
         unreadable: "Gib ein Gewicht ein, zum Beispiel 7 oder 12,5.",
         tooMany: "Es sind höchstens {{max}} Stufen möglich.",
         tooFew: "Es sind mindestens {{min}} Stufen nötig.",
@@ -188,12 +180,12 @@ export const settings = defineStrings({
     },
     voice: {
       label: "Sprachansagen",
-      hint: "Sagt jede Übung mit Gewicht an",
+      hint: "Sagt jeden Satz, das Gewicht und Rekorde an",
     },
     bodyWeight: {
       label: "Körpergewicht",
       field: "Körpergewicht ({{units}})",
-      hint: "Freiwillig. Dient nur der Kalorienschätzung.",
+      hint: "Freiwillig. Für deinen Gewichtsverlauf und die Kalorienschätzung.",
       unset: "Keine Angabe",
     },
     experience: {
@@ -201,10 +193,6 @@ export const settings = defineStrings({
       beginner: "Neu dabei oder zurück nach langer Pause",
       intermediate: "Seit mindestens sechs Monaten regelmäßig dabei",
       advanced: "Seit mehreren Jahren regelmäßig dabei",
-    },
-    bench: {
-      label: "Ich habe eine Bank",
-      hint: "Ohne Bank trainierst du am Boden oder im Stehen",
     },
   },
   es: {
@@ -232,20 +220,19 @@ export const settings = defineStrings({
       run: "{{from}}–{{to}} en pasos de {{by}}",
     },
     dial: {
-      label: "Pesos del selector",
+      label: "Pesos del dial",
       standard: "Estándar",
-      own: "Personalizados",
-      explanation:
-        "Copia los números de tu selector. Toca un peso para quitarlo.",
+      custom: "Personalizados",
+      explanation: "Copia los números de tu dial. Toca un peso para quitarlo.",
       add: "Nuevo peso ({{units}})",
       count_one: "{{count}} peso",
       count_other: "{{count}} pesos",
       remove: "Quitar {{weight}}",
       clear: "Quitar todos",
       reset: "Restablecer",
-      problem: {
+      error: {
         unreadable: "Escribe un peso, por ejemplo 7 o 12,5.",
-        tooMany: "Un selector admite {{max}} pesos como máximo.",
+        tooMany: "Un dial admite {{max}} pesos como máximo.",
         tooFew: "Hacen falta al menos {{min}} pesos.",
       },
     },
@@ -257,12 +244,12 @@ export const settings = defineStrings({
     },
     voice: {
       label: "Entrenador por voz",
-      hint: "Anuncia cada ejercicio y su peso",
+      hint: "Anuncia cada serie, el dial y los récords",
     },
     bodyWeight: {
       label: "Peso corporal",
       field: "Peso corporal ({{units}})",
-      hint: "Opcional. Solo se usa para estimar las calorías.",
+      hint: "Opcional. Sirve para seguir tu peso y estimar las calorías.",
       unset: "Sin indicar",
     },
     experience: {
@@ -270,10 +257,6 @@ export const settings = defineStrings({
       beginner: "Empiezo o vuelvo tras un parón largo",
       intermediate: "Seis meses o más de práctica regular",
       advanced: "Varios años de práctica regular",
-    },
-    bench: {
-      label: "Tengo un banco",
-      hint: "Sin banco, harás variantes en el suelo o de pie",
     },
   },
   it: {
@@ -301,20 +284,20 @@ export const settings = defineStrings({
       run: "{{from}}–{{to}} a scatti di {{by}}",
     },
     dial: {
-      label: "Scatti del selettore",
+      label: "Scatti della ghiera",
       standard: "Standard",
-      own: "Personalizzati",
+      custom: "Personalizzati",
       explanation:
-        "Riporta i numeri del tuo selettore. Tocca uno scatto per rimuoverlo.",
+        "Riporta i numeri della tua ghiera. Tocca uno scatto per rimuoverlo.",
       add: "Nuovo scatto ({{units}})",
       count_one: "{{count}} scatto",
       count_other: "{{count}} scatti",
       remove: "Rimuovi {{weight}}",
       clear: "Rimuovi tutti",
       reset: "Ripristina",
-      problem: {
+      error: {
         unreadable: "Inserisci un peso, ad esempio 7 o 12,5.",
-        tooMany: "Un selettore può avere al massimo {{max}} scatti.",
+        tooMany: "Una ghiera può avere al massimo {{max}} scatti.",
         tooFew: "Servono almeno {{min}} scatti.",
       },
     },
@@ -326,12 +309,12 @@ export const settings = defineStrings({
     },
     voice: {
       label: "Coach vocale",
-      hint: "Annuncia ogni esercizio e il suo peso",
+      hint: "Annuncia ogni serie, la ghiera e i record",
     },
     bodyWeight: {
       label: "Peso corporeo",
       field: "Peso corporeo ({{units}})",
-      hint: "Facoltativo. Serve solo a stimare le calorie.",
+      hint: "Facoltativo. Serve a seguire il peso e a stimare le calorie.",
       unset: "Non indicato",
     },
     experience: {
@@ -339,10 +322,6 @@ export const settings = defineStrings({
       beginner: "Inizio ora o riprendo dopo una lunga pausa",
       intermediate: "Almeno sei mesi di allenamento regolare",
       advanced: "Diversi anni di allenamento regolare",
-    },
-    bench: {
-      label: "Ho una panca",
-      hint: "Senza panca, farai varianti a terra o in piedi",
     },
   },
 });

@@ -12,8 +12,6 @@ export const shell = defineStrings({
       title: "Your journal couldn’t be opened",
       message:
         "Nothing has been changed or deleted. Check that there is free storage, then try again.",
-      secondTab:
-        "Is Detent open in another tab? Close it first: only one tab can use your journal.",
       action: "Try again",
     },
     newer: {
@@ -41,8 +39,6 @@ export const shell = defineStrings({
       title: "Impossible d’ouvrir votre journal",
       message:
         "Rien n’a été modifié ni supprimé. Vérifiez qu’il reste de l’espace libre, puis réessayez.",
-      secondTab:
-        "Detent est ouvert dans un autre onglet ? Fermez-le d’abord : un seul onglet peut utiliser votre journal.",
       action: "Réessayer",
     },
     newer: {
@@ -70,8 +66,6 @@ export const shell = defineStrings({
       title: "Dein Tagebuch lässt sich nicht öffnen",
       message:
         "Es wurde nichts geändert oder gelöscht. Prüfe, ob noch Speicher frei ist, und versuche es erneut.",
-      secondTab:
-        "Ist Detent in einem anderen Tab geöffnet? Schließe ihn zuerst: Nur ein Tab kann dein Tagebuch nutzen.",
       action: "Erneut versuchen",
     },
     newer: {
@@ -99,8 +93,6 @@ export const shell = defineStrings({
       title: "No se ha podido abrir tu diario",
       message:
         "No se ha cambiado ni eliminado nada. Comprueba que queda espacio libre y vuelve a intentarlo.",
-      secondTab:
-        "¿Tienes Detent abierto en otra pestaña? Ciérrala primero: solo una pestaña puede usar tu diario.",
       action: "Reintentar",
     },
     newer: {
@@ -128,8 +120,6 @@ export const shell = defineStrings({
       title: "Impossibile aprire il tuo diario",
       message:
         "Nulla è stato modificato o eliminato. Controlla che ci sia spazio libero, poi riprova.",
-      secondTab:
-        "Detent è aperto in un’altra scheda? Prima chiudila: solo una scheda può usare il tuo diario.",
       action: "Riprova",
     },
     newer: {

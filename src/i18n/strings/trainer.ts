@@ -3,32 +3,43 @@ import { defineStrings } from "../defineStrings";
 export const trainer = defineStrings({
   en: {
     setsAt: "{{sets}} at {{weight}}",
-    setsUnloaded: "{{sets}} at bodyweight",
-    advice: {
+    lastTime: "{{last}} last time: {{reason}}",
+    afterEasyDay: "After an easy day: on from the workout before it",
+    reasons: {
+      finding_weight: "that was easy, so try heavier",
+      add_reps: "add a rep",
+      add_time: "hold a little longer",
+      reps_before_jump: "the next step is big, so more reps first",
+      step_up: "one step up",
+      big_step_up: "one step up, so a lower target",
+      less_assistance: "less assistance",
+      felt_easy: "that was easy, so do more",
+      felt_hard: "that was hard, so stay there",
+      hold: "stay there",
+      step_back: "no gain in three workouts, so ease off and rebuild",
+      too_heavy: "too heavy for now, so go lighter",
+      more_assistance: "take more assistance for now",
+      at_top: "take three seconds to lower, or make it harder",
+      at_top_timed: "that is long enough, so make it harder",
+      at_bottom: "nothing is lighter, so build up from there",
+      after_break: "easing back in after your break",
+      new_rep_target: "matched to today’s targets",
+      nearest_step: "matched to the steps on your dial",
+      found_weight: "matched to how that felt",
+      from_easy_related:
+        "First time: your other lifts felt easy, so this may be light",
       first_time: "First time: a starting weight for your level",
+      from_related: "First time: estimated from your other lifts",
       heavy_start:
-        "First time: your lightest step is heavy here, so fewer reps",
-      step_up: "{{last}} last time: one step up",
-      big_step_up: "{{last}} last time: one big step up, so fewer reps",
-      hold: "{{last}} last time: stay until every set is on target",
-      closing_in: "{{last}} last time: you are closing in, so stay",
-      build_up: "{{last}} last time: stay, and work up to {{reps}} reps",
-      step_back:
-        "Short of the target twice at {{weight}}: go lighter and rebuild",
-      too_heavy: "{{last}} last time: too heavy for now, so go lighter",
-      after_break: "{{last}} before a long gap: ease back in",
-      reps_before_jump:
-        "{{last}} last time: the next step is big, so more reps first",
-      reps_before_retry:
-        "{{last}} last time: more reps before you retry the next step",
-      reps_at_top:
-        "{{last}} last time: your dial is at its top, so reps do the work",
-      new_rep_target: "{{last}} last time: a weight to suit today’s reps",
-      nearest_step: "{{last}} last time: matched to the steps on your dial",
+        "First time: your lightest step is heavy here, so a lower target",
+      first_unloaded: "First time: see how it feels",
+      easy_day: "An easy day: stop with plenty in reserve",
+      mobility: "Move gently, without straining",
       own_weight: "The weight that you set",
       nearest_to_own: "The nearest step to the weight that you chose",
-      planned: "The weight that you planned",
+      planned: "As you planned",
       repeat: "As in the workout that you are repeating",
+      nearest_to_repeat: "The nearest step to that workout’s weight",
     },
     warmUp: {
       title: "Warm up · 3 min",
@@ -41,38 +52,44 @@ export const trainer = defineStrings({
   },
   fr: {
     setsAt: "{{sets}} à {{weight}}",
-    setsUnloaded: "{{sets}} au poids du corps",
-    advice: {
-      first_time: "Première fois : une charge de départ à votre niveau",
-      heavy_start:
-        "Première fois : votre premier cran est lourd ici, donc moins de répétitions",
-      step_up: "{{last}} la dernière fois : un cran de plus",
-      big_step_up:
-        "{{last}} la dernière fois : un grand cran de plus, donc moins de répétitions",
-      hold: "{{last}} la dernière fois : gardez la charge jusqu’à tout réussir",
-      closing_in:
-        "{{last}} la dernière fois : vous approchez du but, gardez la charge",
-      build_up:
-        "{{last}} la dernière fois : même charge, pour arriver à {{reps}} répétitions",
-      step_back:
-        "Objectif manqué deux fois à {{weight}} : allégez pour mieux repartir",
-      too_heavy:
-        "{{last}} la dernière fois : trop lourd pour l’instant, allégez",
-      after_break: "{{last}} avant une longue pause : reprenez en douceur",
+    lastTime: "{{last}} la dernière fois : {{reason}}",
+    afterEasyDay: "Après une séance légère : on repart de celle d’avant",
+    reasons: {
+      finding_weight: "c’était facile, essayez plus lourd",
+      add_reps: "une répétition de plus",
+      add_time: "tenez un peu plus longtemps",
       reps_before_jump:
-        "{{last}} la dernière fois : le cran suivant est grand, d’abord plus de répétitions",
-      reps_before_retry:
-        "{{last}} la dernière fois : plus de répétitions avant de retenter le cran suivant",
-      reps_at_top:
-        "{{last}} la dernière fois : molette au maximum, place aux répétitions",
-      new_rep_target:
-        "{{last}} la dernière fois : une charge adaptée aux répétitions du jour",
-      nearest_step:
-        "{{last}} la dernière fois : adapté aux crans de votre molette",
+        "le cran suivant est grand, d’abord plus de répétitions",
+      step_up: "un cran de plus",
+      big_step_up: "un cran de plus, donc un objectif plus bas",
+      less_assistance: "moins d’assistance",
+      felt_easy: "c’était facile, faites-en plus",
+      felt_hard: "c’était dur, restez-en là",
+      hold: "restez-en là",
+      step_back: "trois séances sans progrès, allégez pour mieux repartir",
+      too_heavy: "trop lourd pour l’instant, allégez",
+      more_assistance: "plus d’assistance pour l’instant",
+      at_top: "descendez en trois secondes, ou corsez l’exercice",
+      at_top_timed: "c’est assez long, corsez l’exercice",
+      at_bottom: "rien de plus léger, progressez à partir de là",
+      after_break: "reprise en douceur après votre pause",
+      new_rep_target: "adapté aux objectifs du jour",
+      nearest_step: "adapté aux crans de votre molette",
+      found_weight: "adapté à votre ressenti",
+      from_easy_related:
+        "Première fois : vos autres exercices étaient faciles, ce sera peut-être léger",
+      first_time: "Première fois : une charge de départ à votre niveau",
+      from_related: "Première fois : estimée d’après vos autres exercices",
+      heavy_start:
+        "Première fois : votre premier cran est lourd ici, donc un objectif plus bas",
+      first_unloaded: "Première fois : écoutez vos sensations",
+      easy_day: "Séance légère : gardez une bonne marge",
+      mobility: "Bougez en douceur, sans forcer",
       own_weight: "La charge que vous avez choisie",
       nearest_to_own: "Le cran le plus proche de la charge choisie",
-      planned: "La charge que vous avez prévue",
+      planned: "Comme vous l’avez prévu",
       repeat: "Comme dans la séance que vous refaites",
+      nearest_to_repeat: "Le cran le plus proche de la charge de cette séance",
     },
     warmUp: {
       title: "Échauffement · 3 min",
@@ -87,35 +104,46 @@ export const trainer = defineStrings({
   },
   de: {
     setsAt: "{{sets}} mit {{weight}}",
-    setsUnloaded: "{{sets}} mit Körpergewicht",
-    advice: {
-      first_time: "Erstes Mal: ein Startgewicht für dein Niveau",
-      heavy_start:
-        "Erstes Mal: Deine leichteste Stufe ist hier schwer, also weniger Wiederholungen",
-      step_up: "Zuletzt {{last}}: eine Stufe höher",
-      big_step_up:
-        "Zuletzt {{last}}: eine große Stufe höher, dafür weniger Wiederholungen",
-      hold: "Zuletzt {{last}}: bleib dabei, bis jeder Satz sitzt",
-      closing_in: "Zuletzt {{last}}: Du kommst näher, bleib dabei",
-      build_up:
-        "Zuletzt {{last}}: bleib dabei und steigere auf {{reps}} Wiederholungen",
-      step_back: "Ziel mit {{weight}} zweimal verfehlt: leichter neu aufbauen",
-      too_heavy: "Zuletzt {{last}}: noch zu schwer, also leichter",
-      after_break: "{{last}} vor einer langen Pause: steig locker wieder ein",
+    lastTime: "Zuletzt {{last}}: {{reason}}",
+    afterEasyDay: "Nach dem leichten Tag: weiter ab dem Training davor",
+    reasons: {
+      finding_weight: "Das war leicht, also schwerer",
+      add_reps: "eine Wiederholung mehr",
+      add_time: "etwas länger halten",
       reps_before_jump:
-        "Zuletzt {{last}}: Die nächste Stufe ist groß, also erst mehr Wiederholungen",
-      reps_before_retry:
-        "Zuletzt {{last}}: erst mehr Wiederholungen, dann wieder die nächste Stufe",
-      reps_at_top:
-        "Zuletzt {{last}}: Das Rad ist am Anschlag, jetzt zählen Wiederholungen",
-      new_rep_target:
-        "Zuletzt {{last}}: ein Gewicht für die heutigen Wiederholungen",
-      nearest_step: "Zuletzt {{last}}: an die Stufen deines Rads angepasst",
+        "Die nächste Stufe ist groß, also erst mehr Wiederholungen",
+      step_up: "eine Stufe höher",
+      big_step_up: "eine Stufe höher, dafür ein kleineres Ziel",
+      less_assistance: "weniger Unterstützung",
+      felt_easy: "Das war leicht, also mehr",
+      felt_hard: "Das war schwer, bleib dabei",
+      hold: "bleib dabei",
+      step_back: "drei Trainings ohne Fortschritt, also leichter neu aufbauen",
+      too_heavy: "noch zu schwer, also leichter",
+      more_assistance: "vorerst mehr Unterstützung",
+      at_top: "drei Sekunden absenken oder die Übung erschweren",
+      at_top_timed: "Das ist lang genug, erschwere die Übung",
+      at_bottom: "Leichter geht es nicht, bau darauf auf",
+      after_break: "sanfter Einstieg nach der Pause",
+      new_rep_target: "an die heutigen Ziele angepasst",
+      nearest_step: "an die Stufen deiner Hantel angepasst",
+      found_weight: "an dein Gefühl dabei angepasst",
+      from_easy_related:
+        "Erstes Mal: Deine anderen Übungen waren leicht, diese vielleicht auch",
+      first_time: "Erstes Mal: ein Startgewicht für dein Niveau",
+      from_related: "Erstes Mal: aus deinen anderen Übungen geschätzt",
+      heavy_start:
+        "Erstes Mal: Deine leichteste Stufe ist hier schwer, also ein kleineres Ziel",
+      first_unloaded: "Erstes Mal: Probier aus, wie es sich anfühlt",
+      easy_day: "Ein leichter Tag: Lass viel Reserve",
+      mobility: "Beweg dich locker, ohne Anstrengung",
       own_weight: "Dein festgelegtes Gewicht",
       nearest_to_own:
         "Die Stufe, die deinem gewählten Gewicht am nächsten liegt",
-      planned: "Dein geplantes Gewicht",
+      planned: "Wie von dir geplant",
       repeat: "Wie im Training, das du wiederholst",
+      nearest_to_repeat:
+        "Die Stufe, die dem damaligen Gewicht am nächsten liegt",
     },
     warmUp: {
       title: "Aufwärmen · 3 Min.",
@@ -132,35 +160,43 @@ export const trainer = defineStrings({
   },
   es: {
     setsAt: "{{sets}} con {{weight}}",
-    setsUnloaded: "{{sets}} con peso corporal",
-    advice: {
+    lastTime: "{{last}} la última vez: {{reason}}",
+    afterEasyDay: "Tras un día suave: seguimos desde el entrenamiento anterior",
+    reasons: {
+      finding_weight: "fue fácil, prueba con más peso",
+      add_reps: "una repetición más",
+      add_time: "aguanta un poco más",
+      reps_before_jump: "el siguiente paso es grande, antes más repeticiones",
+      step_up: "un paso más",
+      big_step_up: "un paso más, con un objetivo más bajo",
+      less_assistance: "menos asistencia",
+      felt_easy: "fue fácil, haz un poco más",
+      felt_hard: "fue duro, quédate ahí",
+      hold: "quédate ahí",
+      step_back: "tres entrenamientos sin avanzar, baja para volver a subir",
+      too_heavy: "aún es demasiado, baja el peso",
+      more_assistance: "más asistencia por ahora",
+      at_top: "baja en tres segundos o hazlo más difícil",
+      at_top_timed: "ya es tiempo suficiente, hazlo más difícil",
+      at_bottom: "no hay nada más ligero, avanza desde ahí",
+      after_break: "vuelta suave tras la pausa",
+      new_rep_target: "ajustado a los objetivos de hoy",
+      nearest_step: "ajustado a los pasos de tu selector",
+      found_weight: "ajustado a cómo te sentiste",
+      from_easy_related:
+        "Primera vez: tus otros ejercicios fueron fáciles, puede quedarse corto",
       first_time: "Primera vez: un peso inicial para tu nivel",
+      from_related: "Primera vez: estimado a partir de tus otros ejercicios",
       heavy_start:
-        "Primera vez: tu peso mínimo es alto aquí, así que menos repeticiones",
-      step_up: "{{last}} la última vez: un paso más",
-      big_step_up:
-        "{{last}} la última vez: un paso grande, con menos repeticiones",
-      hold: "{{last}} la última vez: mantén hasta completar cada serie",
-      closing_in: "{{last}} la última vez: te estás acercando, mantén el peso",
-      build_up:
-        "{{last}} la última vez: mantén y ve subiendo a {{reps}} repeticiones",
-      step_back:
-        "Dos veces sin llegar con {{weight}}: baja para volver a subir",
-      too_heavy: "{{last}} la última vez: aún es demasiado, baja el peso",
-      after_break: "{{last}} antes de una pausa larga: vuelve con calma",
-      reps_before_jump:
-        "{{last}} la última vez: el siguiente paso es grande, antes más repeticiones",
-      reps_before_retry:
-        "{{last}} la última vez: más repeticiones antes de reintentar el siguiente paso",
-      reps_at_top:
-        "{{last}} la última vez: el dial está al máximo, mandan las repeticiones",
-      new_rep_target:
-        "{{last}} la última vez: un peso acorde a las repeticiones de hoy",
-      nearest_step: "{{last}} la última vez: ajustado a los pasos de tu dial",
+        "Primera vez: tu peso mínimo es alto aquí, así que el objetivo baja",
+      first_unloaded: "Primera vez: prueba cómo te sientes",
+      easy_day: "Día suave: para con mucho margen",
+      mobility: "Muévete con suavidad, sin forzar",
       own_weight: "El peso que fijaste",
       nearest_to_own: "El paso más cercano al peso que elegiste",
-      planned: "El peso que planeaste",
+      planned: "Como lo planeaste",
       repeat: "Como en el entrenamiento que repites",
+      nearest_to_repeat: "El paso más cercano al peso de aquel entrenamiento",
     },
     warmUp: {
       title: "Calentamiento · 3 min",
@@ -176,36 +212,44 @@ export const trainer = defineStrings({
   },
   it: {
     setsAt: "{{sets}} con {{weight}}",
-    setsUnloaded: "{{sets}} a corpo libero",
-    advice: {
+    lastTime: "{{last}} l’ultima volta: {{reason}}",
+    afterEasyDay:
+      "Dopo un giorno leggero: si riparte dall’allenamento precedente",
+    reasons: {
+      finding_weight: "era facile, prova più pesante",
+      add_reps: "una ripetizione in più",
+      add_time: "tieni un po’ più a lungo",
+      reps_before_jump: "il prossimo scatto è grande, prima più ripetizioni",
+      step_up: "uno scatto in più",
+      big_step_up: "uno scatto in più, quindi un obiettivo più basso",
+      less_assistance: "meno assistenza",
+      felt_easy: "era facile, fai di più",
+      felt_hard: "era duro, resta qui",
+      hold: "resta qui",
+      step_back: "tre allenamenti senza progressi, scendi per poi risalire",
+      too_heavy: "per ora è troppo, scendi di peso",
+      more_assistance: "più assistenza per ora",
+      at_top: "scendi in tre secondi o rendilo più difficile",
+      at_top_timed: "la durata basta, rendilo più difficile",
+      at_bottom: "non c’è nulla di più leggero, riparti da qui",
+      after_break: "ripresa graduale dopo la pausa",
+      new_rep_target: "adattato agli obiettivi di oggi",
+      nearest_step: "adattato agli scatti del tuo selettore",
+      found_weight: "adattato a come è andata",
+      from_easy_related:
+        "Prima volta: gli altri esercizi erano facili, potrebbe essere leggero",
       first_time: "Prima volta: un peso iniziale per il tuo livello",
+      from_related: "Prima volta: stimato dagli altri tuoi esercizi",
       heavy_start:
-        "Prima volta: il tuo peso minimo qui è alto, quindi meno ripetizioni",
-      step_up: "{{last}} l’ultima volta: uno scatto in più",
-      big_step_up:
-        "{{last}} l’ultima volta: un grande scatto in più, quindi meno ripetizioni",
-      hold: "{{last}} l’ultima volta: resta qui finché non chiudi ogni serie",
-      closing_in: "{{last}} l’ultima volta: ti stai avvicinando, resta qui",
-      build_up:
-        "{{last}} l’ultima volta: resta qui e sali fino a {{reps}} ripetizioni",
-      step_back:
-        "Obiettivo mancato due volte con {{weight}}: scendi per poi risalire",
-      too_heavy: "{{last}} l’ultima volta: per ora è troppo, scendi di peso",
-      after_break: "{{last}} prima di una lunga pausa: riparti con calma",
-      reps_before_jump:
-        "{{last}} l’ultima volta: il prossimo scatto è grande, prima più ripetizioni",
-      reps_before_retry:
-        "{{last}} l’ultima volta: più ripetizioni prima di ritentare il prossimo scatto",
-      reps_at_top:
-        "{{last}} l’ultima volta: la ghiera è al massimo, contano le ripetizioni",
-      new_rep_target:
-        "{{last}} l’ultima volta: un peso adatto alle ripetizioni di oggi",
-      nearest_step:
-        "{{last}} l’ultima volta: adattato agli scatti della tua ghiera",
+        "Prima volta: il tuo peso minimo qui è alto, quindi un obiettivo più basso",
+      first_unloaded: "Prima volta: senti come va",
+      easy_day: "Giorno leggero: fermati con molto margine",
+      mobility: "Muoviti con calma, senza forzare",
       own_weight: "Il peso che hai impostato",
       nearest_to_own: "Lo scatto più vicino al peso che hai scelto",
-      planned: "Il peso che hai pianificato",
+      planned: "Come hai pianificato",
       repeat: "Come nell’allenamento che stai ripetendo",
+      nearest_to_repeat: "Lo scatto più vicino al peso di quell’allenamento",
     },
     warmUp: {
       title: "Riscaldamento · 3 min",

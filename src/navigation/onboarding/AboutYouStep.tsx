@@ -4,12 +4,10 @@ import { LEVELS } from "../../catalog/types";
 import {
   Field,
   FooterTray,
-  Group,
   SegmentedControl,
   TextField,
 } from "../../components";
-import { DEFAULT_PROFILE } from "../../store/setup/selectors";
-import { BenchRow } from "../screens/settings/BenchRow";
+import { DEFAULT_PROFILE } from "../../store/profile/selectors";
 import { useBodyWeightField } from "../screens/settings/useBodyWeightField";
 import { Step, type StepProps } from "./Step";
 
@@ -29,8 +27,8 @@ export function AboutYouStep({
   }
 
   function skip(): void {
-    const { bodyWeightKg, experience, hasBench } = DEFAULT_PROFILE;
-    flow.next({ bodyWeightKg, experience, hasBench });
+    const { bodyWeightKg, experience } = DEFAULT_PROFILE;
+    flow.next({ bodyWeightKg, experience });
   }
 
   return (
@@ -60,9 +58,6 @@ export function AboutYouStep({
           onChange={(experience) => change({ experience })}
         />
       </Field>
-      <Group>
-        <BenchRow profile={profile} change={change} />
-      </Group>
     </Step>
   );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Banner, Card, Group, Icon, Logo, SwitchRow } from "../../components";
 import { useDashboardName } from "../../hooks/useDashboardName";
+import { useServices } from "../../hooks/useServices";
 import type { HealthAccess } from "../../services/health/types";
 import { readHealthAccess } from "../../store/health/thunks";
 import { useAppDispatch, useAppSelector } from "../../store/hooks";
@@ -15,12 +16,16 @@ export function HealthStep({ flow, profile, change }: StepProps): ReactElement {
   const { t } = useTranslation(["onboarding", "health"]);
   const dashboard = useDashboardName();
   const dispatch = useAppDispatch();
+  const { logger } = useServices();
   const isDenied = useAppSelector((state) => state.health.access === "denied");
   const [access, setAccess] = useState<HealthAccess | null>(null);
 
   async function enableSync(): Promise<void> {
     const answer = await dispatch(readHealthAccess("requestPermission")).catch(
-      (): HealthAccess => "unavailable",
+      (error): HealthAccess => {
+        logger.logError("health.requestPermission", error);
+        return "unavailable";
+      },
     );
     setAccess(answer);
     // The profile keeps the choice after a denial, so that Settings shows how to grant access.

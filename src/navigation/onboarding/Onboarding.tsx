@@ -1,27 +1,38 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useState, type ReactElement } from "react";
-import { useAttempt } from "../../components";
+import { useReducedMotion } from "react-native-reanimated";
 import { useServices } from "../../hooks/useServices";
+import { useWrite } from "../../hooks/useWrite";
 import { useLocalePreview } from "../../shell/UserLocale";
-import { useAppDispatch } from "../../store/hooks";
-import { DEFAULT_PROFILE } from "../../store/setup/selectors";
+import { DEFAULT_PROFILE } from "../../store/profile/selectors";
 import {
   completeOnboarding,
   type ProfileAnswers,
-} from "../../store/setup/thunks";
+} from "../../store/profile/thunks";
 import { AboutYouStep } from "./AboutYouStep";
+import { EquipmentStep } from "./EquipmentStep";
 import { HealthStep } from "./HealthStep";
 import { ModelStep } from "./ModelStep";
 import { UnitsStep } from "./UnitsStep";
 import { WelcomeStep } from "./WelcomeStep";
 
-const STEPS = [WelcomeStep, UnitsStep, ModelStep, HealthStep, AboutYouStep];
-const LAST = STEPS.length - 1;
+const STEPS = [
+  WelcomeStep,
+  UnitsStep,
+  ModelStep,
+  EquipmentStep,
+  HealthStep,
+  AboutYouStep,
+];
+const LAST_INDEX = STEPS.length - 1;
+
+/** Each step is a route, so that it slides in and goes back with the system's gesture. */
+const Stack = createNativeStackNavigator<{ Step: { index: number } }>();
 
 export function Onboarding(): ReactElement {
   const { device } = useServices();
-  const dispatch = useAppDispatch();
-  const attempt = useAttempt();
-  const [index, setIndex] = useState(0);
+  const write = useWrite();
+  const animation = useReducedMotion() ? "fade" : "slide_from_right";
   const [profile, setProfile] = useState({
     ...DEFAULT_PROFILE,
     units: device.units,
@@ -31,20 +42,34 @@ export function Onboarding(): ReactElement {
     units: profile.units,
   });
 
-  function next(lastAnswers?: ProfileAnswers): void {
-    if (index < LAST) setIndex(index + 1);
-    else
-      void attempt(
-        dispatch(completeOnboarding({ ...profile, ...lastAnswers })),
-      );
+  function saveProfile(lastAnswers?: ProfileAnswers): void {
+    void write(completeOnboarding({ ...profile, ...lastAnswers }));
   }
 
-  const CurrentStep = STEPS[index] ?? WelcomeStep;
   return (
-    <CurrentStep
-      profile={profile}
-      change={(patch) => setProfile((draft) => ({ ...draft, ...patch }))}
-      flow={{ step: index, total: LAST, next, back: () => setIndex(index - 1) }}
-    />
+    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      <Stack.Screen name="Step" initialParams={{ index: 0 }}>
+        {({ route, navigation }) => {
+          const { index } = route.params;
+          const CurrentStep = STEPS[index] ?? WelcomeStep;
+          return (
+            <CurrentStep
+              profile={profile}
+              change={(patch) =>
+                setProfile((draft) => ({ ...draft, ...patch }))
+              }
+              flow={{
+                step: index,
+                total: LAST_INDEX,
+                next:
+                  index < LAST_INDEX
+                    ? () => navigation.push("Step", { index: index + 1 })
+                    : saveProfile,
+              }}
+            />
+          );
+        }}
+      </Stack.Screen>
+    </Stack.Navigator>
   );
 }

@@ -7,7 +7,7 @@ import {
   Screen,
   type ScreenProps,
 } from "../../components";
-import type { ProfileAnswers } from "../../store/setup/thunks";
+import type { ProfileAnswers } from "../../store/profile/thunks";
 import { space } from "../../theme";
 import type { ProfileEditor } from "../screens/settings/useProfileEditor";
 
@@ -16,7 +16,6 @@ interface Flow {
   total: number;
   /** After the last step it saves the profile, with these answers on top. */
   next: (lastAnswers?: ProfileAnswers) => void;
-  back: () => void;
 }
 
 export interface StepProps extends ProfileEditor {
@@ -25,13 +24,12 @@ export interface StepProps extends ProfileEditor {
 
 /** The frame of a question: progress above, Continue below. */
 export function Step({
-  flow: { step, total, next, back },
+  flow: { step, total, next },
   ...screen
 }: ScreenProps & { flow: Flow }): ReactElement {
   const { t } = useTranslation(["onboarding", "common"]);
   return (
     <Screen
-      back={{ onPress: back }}
       center={
         <ProgressBar
           label={t("progress", { step, total })}

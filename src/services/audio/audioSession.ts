@@ -7,6 +7,7 @@ import type {
 import type * as ExpoSpeech from "expo-speech";
 import type { Language } from "../../catalog/types";
 import { createQueue } from "../../utils/queue";
+import type { Logger } from "../logger/types";
 import type { AudioSession, PausableVideo } from "./types";
 
 export interface SoundPlayer extends Pick<
@@ -24,15 +25,18 @@ export interface AudioLibrary {
   createAudioPlayer(source: AudioSource): SoundPlayer;
 }
 
+export type SpeechLibrary = Pick<typeof ExpoSpeech, "speak" | "stop">;
+
 export interface AudioSessionOptions {
   audio: AudioLibrary;
-  speech: Pick<typeof ExpoSpeech, "speak" | "stop">;
+  speech: SpeechLibrary;
   sounds: Record<"beep" | "silence", AudioSource>;
   /**
    * On iOS expo-video shares the session: a running video undoes the ducking,
    * and keeps the music from coming back afterwards.
    */
-  holdsVideo: boolean;
+  isSharedWithVideo: boolean;
+  logger: Logger;
 }
 
 // iOS refuses to duck unless the sound also plays with the silent switch on.
@@ -54,7 +58,7 @@ function delay(milliseconds: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, milliseconds));
 }
 
-function untilDone(
+function waitUntilDone(
   timeoutMs: number,
   start: (done: () => void) => void,
 ): Promise<void> {
@@ -71,52 +75,72 @@ export function createAudioSession({
   audio,
   speech,
   sounds,
-  holdsVideo,
+  isSharedWithVideo,
+  logger,
 }: AudioSessionOptions): AudioSession {
-  const inTurn = createQueue();
+  const runExclusive = createQueue();
   const videos = new Set<PausableVideo>();
-  let holding = false;
-  let speechRound = 0;
+  let areVideosPaused = false;
+  let hasSetDuckMode = false;
+  let latestSpeechId = 0;
+  let isPlaying = false;
+  let endUtterance: (() => void) | undefined;
 
-  async function holdVideos(): Promise<void> {
-    holding = true;
+  async function pauseVideos(): Promise<void> {
+    areVideosPaused = true;
     for (const video of videos) video.pause();
     await delay(VIDEO_SETTLE_MS);
   }
 
   function resumeVideos(): void {
-    holding = false;
+    areVideosPaused = false;
     for (const video of videos) video.resume();
   }
 
-  async function duckFor(
+  async function beginDucking(): Promise<void> {
+    if (isSharedWithVideo) await pauseVideos();
+    // Android turns the speakerphone on at each mode change. It ducks only while
+    // a sound plays, so there the mode is set once and never restored.
+    else if (hasSetDuckMode) return;
+    await audio.setAudioModeAsync(DUCK);
+    hasSetDuckMode = true;
+  }
+
+  async function restoreMixing(): Promise<void> {
+    if (isSharedWithVideo) await audio.setAudioModeAsync(MIX);
+  }
+
+  async function playWithDucking(
     source: AudioSource,
     sound: (player: SoundPlayer) => Promise<void>,
   ): Promise<void> {
     let player: SoundPlayer | undefined;
+    isPlaying = true;
     try {
-      if (holdsVideo) await holdVideos();
-      await audio.setAudioModeAsync(DUCK);
+      await beginDucking();
       player = audio.createAudioPlayer(source);
       await sound(player);
     } finally {
+      isPlaying = false;
       player?.pause();
       await delay(SESSION_RELEASE_MS);
       player?.remove();
       player?.release();
-      await audio.setAudioModeAsync(MIX).finally(() => {
-        if (holding) resumeVideos();
+      await restoreMixing().finally(() => {
+        if (areVideosPaused) resumeVideos();
       });
     }
   }
 
   /** A sound that cannot play, as during a phone call, is simply missed. */
   function enqueue(task: () => Promise<void>): Promise<void> {
-    return inTurn(task).catch(() => undefined);
+    return runExclusive(task).catch((error) =>
+      logger.logError("audio.play", error),
+    );
   }
 
   function beep(player: SoundPlayer): Promise<void> {
-    return untilDone(BEEP_TIMEOUT_MS, (done) => {
+    return waitUntilDone(BEEP_TIMEOUT_MS, (done) => {
       player.addListener("playbackStatusUpdate", (status) => {
         if (status.didJustFinish) done();
       });
@@ -124,43 +148,55 @@ export function createAudioSession({
     });
   }
 
+  function stopSpeaking(): void {
+    latestSpeechId += 1;
+    // iOS sends no event for an utterance that is stopped before it has started.
+    endUtterance?.();
+    speech.stop().catch((error) => logger.logError("audio.stopSpeech", error));
+  }
+
   function speak(text: string, language: Language): Promise<void> {
-    const round = speechRound;
+    stopSpeaking();
+    const speechId = latestSpeechId;
     return enqueue(async () => {
-      if (round !== speechRound) return;
+      if (speechId !== latestSpeechId) return;
       // Speech takes no audio focus of its own, so looped silence holds it.
-      await duckFor(sounds.silence, async (player) => {
+      await playWithDucking(sounds.silence, async (player) => {
         player.loop = true;
         player.play();
         await delay(MUSIC_FADE_MS);
-        if (round !== speechRound) return;
-        await untilDone(SPEECH_TIMEOUT_MS, (done) =>
+        if (speechId !== latestSpeechId) return;
+        await waitUntilDone(SPEECH_TIMEOUT_MS, (done) => {
+          endUtterance = done;
           speech.speak(text, {
             language,
             onDone: done,
             onStopped: done,
             onError: done,
-          }),
-        );
+          });
+        });
       });
     });
   }
 
-  void enqueue(() => audio.setAudioModeAsync(MIX));
+  void enqueue(restoreMixing);
 
   return {
-    beep: () => enqueue(() => duckFor(sounds.beep, beep)),
+    beep: () => enqueue(() => playWithDucking(sounds.beep, beep)),
     speak,
-    stopSpeaking() {
-      speechRound += 1;
-      speech.stop().catch(() => undefined);
+    speakCount(text, language) {
+      if (isPlaying) return;
+      // The library would queue it behind a count that is still being spoken.
+      stopSpeaking();
+      speech.speak(text, { language });
     },
+    stopSpeaking,
     async waitUntilVideoAllowed() {
-      if (holdsVideo) await enqueue(async () => undefined);
+      if (isSharedWithVideo) await enqueue(async () => undefined);
     },
     attachVideo(video) {
       videos.add(video);
-      if (holding) video.pause();
+      if (areVideosPaused) video.pause();
       return () => void videos.delete(video);
     },
   };

@@ -1,3 +1,4 @@
+import { createMemoryLogger } from "../../../dev/testing/memoryLogger";
 import { createDevice } from "./device";
 
 function createTestDevice({
@@ -5,6 +6,7 @@ function createTestDevice({
   measurementSystem = null,
   firstWeekday = null,
   cache = [],
+  clearVideoCache = async () => undefined,
   accessibility = {},
 } = {}) {
   const settings = { tags, firstWeekday, timeZone: "America/Los_Angeles" };
@@ -21,6 +23,8 @@ function createTestDevice({
     linking: { openSettings: async () => undefined },
     accessibility,
     listCache: () => cache,
+    clearVideoCache,
+    logger: createMemoryLogger(),
     localization: {
       getLocales: () =>
         settings.tags.map((languageTag) => ({
@@ -70,15 +74,41 @@ test("a system prompt over the app is no trip to the background", () => {
   expect(changes).toEqual([false, true]);
 });
 
+test("the inactive state is reported as an interruption", () => {
+  const { device, emitAppStates } = createTestDevice();
+  const changes = [];
+  device.onInterruptionChange((isInterrupted) => changes.push(isInterrupted));
+  emitAppStates("inactive", "active");
+  expect(changes).toEqual([true, false]);
+});
+
 test("a protected entry does not keep the rest of the cache from being cleared", async () => {
-  const exported = { delete: jest.fn() };
+  const exported = { name: "backup.zip", delete: jest.fn() };
   const guarded = {
+    name: "Snapshots",
     delete() {
       throw new Error("Operation not permitted");
     },
   };
   await createTestDevice({ cache: [guarded, exported] }).device.clearCache();
   expect(exported.delete).toHaveBeenCalled();
+});
+
+test("Android's video cache is cleared through its library, not deleted", async () => {
+  const directory = { name: "ExpoVideoCache", delete: jest.fn() };
+  const clearVideoCache = jest.fn();
+  await createTestDevice({
+    cache: [directory],
+    clearVideoCache,
+  }).device.clearCache();
+  expect(directory.delete).not.toHaveBeenCalled();
+  expect(clearVideoCache).toHaveBeenCalled();
+});
+
+test("a bundled font stays in the cache", async () => {
+  const font = { name: "ExponentAsset-0a1b.ttf", delete: jest.fn() };
+  await createTestDevice({ cache: [font] }).device.clearCache();
+  expect(font.delete).not.toHaveBeenCalled();
 });
 
 test("an announcement is queued behind the screen reader's current utterance", () => {

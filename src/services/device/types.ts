@@ -13,10 +13,15 @@ export interface Device {
   isInForeground(): boolean;
   /** Returns a function that stops listening. */
   onForegroundChange(listener: (active: boolean) => void): () => void;
+  /**
+   * Reports true while iOS covers the running app, as with a call or Control Center,
+   * and false once the app is active again. Returns a function that stops listening.
+   */
+  onInterruptionChange(listener: (isInterrupted: boolean) => void): () => void;
   /** Opens the app's page in the system's settings. */
   openSettings(): Promise<void>;
   /** Speaks `message` through VoiceOver or TalkBack, if one is running. */
   announce(message: string): void;
-  /** Removes share images, exports and copies of picked files. */
+  /** Removes share images, exports, copies of picked files and cached streams. */
   clearCache(): Promise<void>;
 }

@@ -3,6 +3,7 @@ import {
   OUR_DUMBBELL,
 } from "../../../dev/standIns/dumbbellWorld";
 import { createBleDouble } from "../../../dev/testing/doubles/ble";
+import { createMemoryLogger } from "../../../dev/testing/memoryLogger";
 import { createBleDumbbellSensor } from "./bleDumbbellSensor";
 import { androidPermission, createIosPermission } from "./permission";
 import { DIAL, REP } from "./profile";
@@ -24,6 +25,7 @@ function setUp(
     createManager,
     permission,
     now: Date.now,
+    logger: createMemoryLogger(),
   });
   const events = [];
   sensor.onEvent((event) => events.push(event));
@@ -113,7 +115,7 @@ test.each([
     sensor.reconnect(id);
     await jest.advanceTimersByTimeAsync(60_000);
     await expect(sensor.connect(id)).rejects.toMatchObject({
-      obstacle: "denied",
+      errorKind: "denied",
     });
     expect(library.requestMultiple).not.toHaveBeenCalled();
     expect(createManager).not.toHaveBeenCalled();
@@ -131,7 +133,7 @@ test("says so when a scan needs location services", async () => {
     listener({ errorCode: 601 }, null);
   await expect(
     sensor.scan(jest.fn(), new AbortController().signal),
-  ).rejects.toMatchObject({ obstacle: "locationOff" });
+  ).rejects.toMatchObject({ errorKind: "locationOff" });
 });
 
 test("backs off to 15 s, and starts afresh after a success", async () => {
@@ -183,7 +185,7 @@ test.each([
   const { sensor, manager, events } = setUp();
   jest.spyOn(manager, method).mockResolvedValue(answer);
   await expect(sensor.connect(id)).rejects.toMatchObject({
-    obstacle: "unsupported",
+    errorKind: "unsupported",
   });
   expect(events).toEqual([]);
   expect(manager.openHandles()).toBe(0);
@@ -222,4 +224,20 @@ test("leaves nothing open, at whatever step it is stopped", async () => {
       0,
     ]);
   }
+});
+
+test("destroy closes the connection and releases the manager", async () => {
+  const { sensor, manager } = setUp();
+  const destroyManager = jest.spyOn(manager, "destroy");
+  await sensor.connect(id);
+  await sensor.destroy();
+  await jest.advanceTimersByTimeAsync(60_000);
+  expect(destroyManager).toHaveBeenCalledTimes(1);
+  expect(manager.openHandles()).toBe(0);
+});
+
+test("destroy creates no manager, which would prompt on iOS", async () => {
+  const { sensor, createManager } = setUp();
+  await sensor.destroy();
+  expect(createManager).not.toHaveBeenCalled();
 });

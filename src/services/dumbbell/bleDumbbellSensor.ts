@@ -1,8 +1,9 @@
 import { SECOND } from "../../training/dates";
-import type { SensorEvent } from "../../training/sensorEvents";
+import type { SensorEvent } from "../../training/sensor/sensorEvents";
 import type { Instant } from "../../training/types";
 import { createEmitter } from "../../utils/emitter";
 import { createQueue } from "../../utils/queue";
+import type { Logger } from "../logger/types";
 import type { Manager } from "./library";
 import { openLink, type Link } from "./link";
 import type { BluetoothPermission } from "./permission";
@@ -13,7 +14,7 @@ import {
   SensorError,
   type Connection,
   type DumbbellSensor,
-  type Obstacle,
+  type SensorErrorKind,
 } from "./types";
 
 const FIRST_WAIT = SECOND / 2;
@@ -23,30 +24,37 @@ interface BleOptions {
   createManager(): Manager;
   permission: BluetoothPermission;
   now(): Instant;
+  logger: Logger;
+}
+
+export interface BleDumbbellSensor extends DumbbellSensor {
+  /** Disconnects and releases the native manager. Never rejects. */
+  destroy(): Promise<void>;
 }
 
 export function createBleDumbbellSensor({
   createManager,
   permission,
   now,
-}: BleOptions): DumbbellSensor {
-  const radio = createRadio(createManager, permission);
+  logger,
+}: BleOptions): BleDumbbellSensor {
+  const radio = createRadio(createManager, permission, logger);
   const events = createEmitter<SensorEvent>();
   const connections = createEmitter<Connection>();
   const batteryLevels = createEmitter<number>();
   // Each starts only when the one before it is cleaned up: the library has one
   // slot for a scan's listener, and a late cancel would cut the next connection.
-  const scanInTurn = createQueue();
-  const connectInTurn = createQueue();
+  const scanExclusively = createQueue();
+  const connectExclusively = createQueue();
 
-  let wanted: { id: string; controller: AbortController } | null = null;
+  let target: { id: string; controller: AbortController } | null = null;
   let link: Link | null = null;
   let endWait: (() => void) | undefined;
   radio.onReady(() => endWait?.());
 
   function letGo(): void {
-    wanted?.controller.abort();
-    wanted = null;
+    target?.controller.abort();
+    target = null;
     link = null;
     endWait?.();
   }
@@ -54,7 +62,7 @@ export function createBleDumbbellSensor({
   function want(id: string): AbortSignal {
     letGo();
     const controller = new AbortController();
-    wanted = { id, controller };
+    target = { id, controller };
     connections.emit({ status: "connecting" });
     return controller.signal;
   }
@@ -64,13 +72,18 @@ export function createBleDumbbellSensor({
     connections.emit({ status: "disconnected" });
   }
 
+  function disconnect(): Promise<void> {
+    giveUp();
+    return connectExclusively(() => undefined);
+  }
+
   /** Resolves when the connection fails or is lost. */
   async function hold(
     id: string,
     signal: AbortSignal,
     onConnected: () => void,
-  ): Promise<Obstacle> {
-    const obstacle = await runScope(signal, async (scope) => {
+  ): Promise<SensorErrorKind> {
+    const errorKind = await runScope(signal, async (scope) => {
       const manager = await radio.acquire(scope);
       const opened = await openLink(scope, {
         manager,
@@ -85,7 +98,7 @@ export function createBleDumbbellSensor({
       onConnected();
     });
     link = null;
-    return obstacle;
+    return errorKind;
   }
 
   function wait(milliseconds: number): Promise<void> {
@@ -101,47 +114,49 @@ export function createBleDumbbellSensor({
   async function heal(
     id: string,
     signal: AbortSignal,
-    cause: Obstacle,
+    cause: SensorErrorKind,
   ): Promise<void> {
-    let obstacle = cause;
+    let errorKind = cause;
     let failures = 0;
     while (!signal.aborted) {
       const waiting = wait(
         Math.min(FIRST_WAIT * 2 ** failures++, LONGEST_WAIT),
       );
-      connections.emit({ status: "reconnecting", obstacle });
+      connections.emit({ status: "reconnecting", errorKind });
       await waiting;
-      obstacle = await hold(id, signal, () => (failures = 0));
+      errorKind = await hold(id, signal, () => (failures = 0));
     }
   }
 
   return {
     requestPermission: radio.requestPermission,
-    scan: (onFound, signal) => scanInTurn(() => scan(radio, onFound, signal)),
+    scan: (onFound, signal) =>
+      scanExclusively(() => scan(radio, onFound, signal)),
     connect: (id) =>
       new Promise((resolve, reject) => {
         const signal = want(id);
-        void connectInTurn(async () => {
+        void connectExclusively(async () => {
           let hasConnected = false;
-          const obstacle = await hold(id, signal, () => {
+          const errorKind = await hold(id, signal, () => {
             hasConnected = true;
             resolve();
           });
-          if (hasConnected) return heal(id, signal, obstacle);
+          if (hasConnected) return heal(id, signal, errorKind);
           if (!signal.aborted) giveUp();
-          reject(new SensorError(obstacle));
+          reject(new SensorError(errorKind));
         });
       }),
     reconnect(id) {
-      if (wanted?.id === id) return endWait?.();
+      if (target?.id === id) return endWait?.();
       const signal = want(id);
-      void connectInTurn(async () =>
+      void connectExclusively(async () =>
         heal(id, signal, await hold(id, signal, () => undefined)),
       );
     },
-    disconnect() {
-      giveUp();
-      return connectInTurn(() => undefined);
+    disconnect,
+    async destroy() {
+      await disconnect();
+      await radio.destroy();
     },
     battery: async () => link?.battery() ?? null,
     onEvent: events.subscribe,

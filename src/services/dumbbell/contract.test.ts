@@ -5,6 +5,7 @@ import {
   OUR_DUMBBELL,
 } from "../../../dev/standIns/dumbbellWorld";
 import { createBleDouble } from "../../../dev/testing/doubles/ble";
+import { createMemoryLogger } from "../../../dev/testing/memoryLogger";
 import { createBleDumbbellSensor } from "./bleDumbbellSensor";
 
 function fake() {
@@ -21,6 +22,7 @@ function real() {
       request: async () => notePermissionRequest(),
     },
     now: Date.now,
+    logger: createMemoryLogger(),
   });
   return { sensor, controls, world };
 }
@@ -72,17 +74,17 @@ describe.each([
   });
 
   test.each(["bluetoothOff", "denied"])(
-    "names the obstacle when it is %s",
-    async (obstacle) => {
+    "reports the error kind when it is %s",
+    async (errorKind) => {
       const { sensor, controls } = setUp();
       const onReady = jest.fn();
       sensor.onBluetoothReady(onReady);
-      controls.setBluetooth(obstacle);
+      controls.setBluetooth(errorKind);
       await expect(
         sensor.scan(jest.fn(), new AbortController().signal),
-      ).rejects.toMatchObject({ obstacle });
+      ).rejects.toMatchObject({ errorKind });
       await expect(sensor.connect(OUR_DUMBBELL.id)).rejects.toMatchObject({
-        obstacle,
+        errorKind,
       });
       controls.setBluetooth("on");
       expect(onReady).toHaveBeenCalledTimes(1);
@@ -94,7 +96,7 @@ describe.each([
     const scan = sensor.scan(jest.fn(), new AbortController().signal);
     await aMinute();
     controls.setBluetooth("bluetoothOff");
-    await expect(scan).rejects.toMatchObject({ obstacle: "bluetoothOff" });
+    await expect(scan).rejects.toMatchObject({ errorKind: "bluetoothOff" });
   });
 
   test("opens with the dial's weight, then reports turns and reps", async () => {
@@ -130,7 +132,7 @@ describe.each([
     const { sensor, controls, events, connection } = setUp();
     controls.setOtherNearby(true);
     await expect(sensor.connect(OTHER_DUMBBELL.id)).rejects.toMatchObject({
-      obstacle: "unsupported",
+      errorKind: "unsupported",
     });
     controls.rep();
     await aMinute();
@@ -143,7 +145,7 @@ describe.each([
     controls.stop();
     const outcome = sensor
       .connect(OUR_DUMBBELL.id)
-      .catch((error) => error.obstacle);
+      .catch((error) => error.errorKind);
     await aMinute();
     expect(await outcome).toBe("unreachable");
     controls.start();
@@ -158,7 +160,7 @@ describe.each([
       await aMinute();
       expect(connection()).toEqual({
         status: "reconnecting",
-        obstacle: "unreachable",
+        errorKind: "unreachable",
       });
       controls.rep();
       controls.start();
@@ -179,7 +181,7 @@ describe.each([
     await aMinute();
     expect(connection()).toEqual({
       status: "reconnecting",
-      obstacle: "bluetoothOff",
+      errorKind: "bluetoothOff",
     });
     controls.setBluetooth("on");
     await jest.advanceTimersByTimeAsync(0);

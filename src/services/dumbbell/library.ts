@@ -1,5 +1,5 @@
 import type * as Ble from "react-native-ble-plx";
-import { SensorError, type Obstacle } from "./types";
+import { SensorError, type SensorErrorKind } from "./types";
 
 export type RadioState = `${Ble.State}`;
 export type BleFailure = Pick<Ble.BleError, "errorCode">;
@@ -26,6 +26,7 @@ export interface Manager {
     options: Ble.ScanOptions | null,
     listener: Listener<Advertisement>,
   ): Promise<void>;
+  destroy: Call<"destroy">;
   stopDeviceScan: Call<"stopDeviceScan">;
   connectToDevice: Call<"connectToDevice">;
   cancelDeviceConnection: Call<"cancelDeviceConnection">;
@@ -62,7 +63,7 @@ export const ERROR_CODES = {
 
 export const LOW_LATENCY_SCAN: Ble.ScanMode.LowLatency = 2;
 
-const OBSTACLES = new Map<unknown, Obstacle>([
+const ERROR_KINDS = new Map<unknown, SensorErrorKind>([
   [ERROR_CODES.BluetoothUnsupported, "noBluetooth"],
   [ERROR_CODES.BluetoothUnauthorized, "denied"],
   [ERROR_CODES.BluetoothPoweredOff, "bluetoothOff"],
@@ -70,11 +71,11 @@ const OBSTACLES = new Map<unknown, Obstacle>([
   [ERROR_CODES.LocationServicesDisabled, "locationOff"],
 ]);
 
-export function errorCodeOf(error: unknown): number | undefined {
+export function getErrorCode(error: unknown): number | undefined {
   return (error as Partial<BleFailure> | undefined)?.errorCode;
 }
 
-export function obstacleOf(error: unknown): Obstacle {
-  if (error instanceof SensorError) return error.obstacle;
-  return OBSTACLES.get(errorCodeOf(error)) ?? "unreachable";
+export function getErrorKind(error: unknown): SensorErrorKind {
+  if (error instanceof SensorError) return error.errorKind;
+  return ERROR_KINDS.get(getErrorCode(error)) ?? "unreachable";
 }

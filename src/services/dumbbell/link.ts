@@ -1,8 +1,8 @@
 import { SECOND } from "../../training/dates";
-import type { SensorEvent } from "../../training/sensorEvents";
+import type { SensorEvent } from "../../training/sensor/sensorEvents";
 import type { Instant } from "../../training/types";
 import { BATTERY_LEVEL, BATTERY_SERVICE, decodeBatteryLevel } from "./battery";
-import { ERROR_CODES, errorCodeOf, type Manager } from "./library";
+import { ERROR_CODES, getErrorCode, type Manager } from "./library";
 import { toPacket } from "./packets";
 import { DIAL, DUMBBELL_SERVICE, REP, type Channel } from "./profile";
 import type { Scope } from "./scope";
@@ -94,7 +94,7 @@ async function connect(
 ): Promise<void> {
   scope.defer(() => manager.cancelDeviceConnection(id));
   await scope.wait(manager.connectToDevice(id)).catch((error: unknown) => {
-    if (errorCodeOf(error) !== ERROR_CODES.DeviceAlreadyConnected) throw error;
+    if (getErrorCode(error) !== ERROR_CODES.DeviceAlreadyConnected) throw error;
   });
   const subscription = manager.onDeviceDisconnected(id, () => scope.end());
   scope.defer(() => subscription.remove());

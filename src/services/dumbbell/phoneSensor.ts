@@ -1,11 +1,14 @@
 import { File, Paths } from "expo-file-system";
 import { PermissionsAndroid, Platform } from "react-native";
 import { BleManager } from "react-native-ble-plx";
-import { createBleDumbbellSensor } from "./bleDumbbellSensor";
+import type { Logger } from "../logger/types";
+import {
+  createBleDumbbellSensor,
+  type BleDumbbellSensor,
+} from "./bleDumbbellSensor";
 import { androidPermission, createIosPermission } from "./permission";
-import type { DumbbellSensor } from "./types";
 
-export function createPhoneDumbbellSensor(): DumbbellSensor {
+export function createPhoneDumbbellSensor(logger: Logger): BleDumbbellSensor {
   return createBleDumbbellSensor({
     createManager: () => new BleManager(),
     permission:
@@ -13,5 +16,6 @@ export function createPhoneDumbbellSensor(): DumbbellSensor {
         ? androidPermission(PermissionsAndroid, Platform.Version)
         : createIosPermission(new File(Paths.cache, "bluetooth-requested")),
     now: Date.now,
+    logger,
   });
 }

@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { toKg } from "../../training/weights";
+import { toKg } from "../../training/equipment/weights";
 import { decodeBatteryLevel } from "./battery";
 import { toPacket } from "./packets";
 import { DIAL, REP } from "./profile";

@@ -1,7 +1,7 @@
 // Everything that depends on the dumbbell's firmware. See docs/dumbbell-profile.md.
-import type { SensorEvent } from "../../training/sensorEvents";
+import type { SensorEvent } from "../../training/sensor/sensorEvents";
 import type { Instant } from "../../training/types";
-import { toKg } from "../../training/weights";
+import { toKg } from "../../training/equipment/weights";
 
 export interface Channel {
   uuid: string;

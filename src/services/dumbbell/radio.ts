@@ -1,18 +1,21 @@
 import { createEmitter } from "../../utils/emitter";
+import type { Logger } from "../logger/types";
 import type { Manager, RadioState } from "./library";
 import type { BluetoothPermission } from "./permission";
 import type { Scope } from "./scope";
-import { SensorError, type Obstacle } from "./types";
+import { SensorError, type SensorErrorKind } from "./types";
 
 export interface Radio {
   requestPermission(): Promise<void>;
   /** Waits for Bluetooth to be on, and fails the scope whenever it is not. */
   acquire(scope: Scope): Promise<Manager>;
   onReady(listener: () => void): () => void;
+  /** Releases the native manager, if one was created. */
+  destroy(): Promise<void>;
 }
 
 // "Unknown" and "Resetting" pass by themselves. iOS stays unknown while it prompts.
-const OBSTACLES: Partial<Record<RadioState, Obstacle>> = {
+const ERROR_KINDS: Partial<Record<RadioState, SensorErrorKind>> = {
   PoweredOff: "bluetoothOff",
   Unauthorized: "denied",
   Unsupported: "noBluetooth",
@@ -21,6 +24,7 @@ const OBSTACLES: Partial<Record<RadioState, Obstacle>> = {
 export function createRadio(
   createManager: () => Manager,
   permission: BluetoothPermission,
+  logger: Logger,
 ): Radio {
   const states = createEmitter<RadioState>();
   let created: Manager | undefined;
@@ -51,7 +55,11 @@ export function createRadio(
   return {
     async requestPermission() {
       // Android rejects if the app has just left the screen, which is a refusal.
-      await permission.request().catch(() => undefined);
+      await permission
+        .request()
+        .catch((error) =>
+          logger.logError("bluetooth.requestPermission", error),
+        );
       await waitForKnownState();
     },
     async acquire(scope) {
@@ -60,8 +68,8 @@ export function createRadio(
       return scope.wait(
         new Promise((resolve) => {
           function follow(state: RadioState): void {
-            const obstacle = OBSTACLES[state];
-            if (obstacle) scope.end(new SensorError(obstacle));
+            const errorKind = ERROR_KINDS[state];
+            if (errorKind) scope.end(new SensorError(errorKind));
             else if (state === "PoweredOn") resolve(manager());
           }
           scope.defer(states.subscribe(follow));
@@ -73,5 +81,12 @@ export function createRadio(
       states.subscribe((state) => {
         if (state === "PoweredOn") listener();
       }),
+    async destroy() {
+      const destroyed = created;
+      created = undefined;
+      await destroyed
+        ?.destroy()
+        .catch((error) => logger.logError("bluetooth.destroy", error));
+    },
   };
 }

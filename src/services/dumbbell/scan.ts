@@ -10,7 +10,7 @@ export async function scan(
   onFound: (dumbbell: NearbyDumbbell) => void,
   signal: AbortSignal,
 ): Promise<void> {
-  const obstacle = await runScope(signal, async (scope) => {
+  const errorKind = await runScope(signal, async (scope) => {
     const manager = await radio.acquire(scope);
     scope.defer(() => manager.stopDeviceScan());
     const options = { scanMode: LOW_LATENCY_SCAN };
@@ -25,5 +25,5 @@ export async function scan(
       }),
     );
   });
-  if (!signal.aborted) throw new SensorError(obstacle);
+  if (!signal.aborted) throw new SensorError(errorKind);
 }

@@ -1,5 +1,5 @@
-import { obstacleOf } from "./library";
-import type { Obstacle } from "./types";
+import { getErrorKind } from "./library";
+import type { SensorErrorKind } from "./types";
 
 /** The life of one scan or one connection, which many things can end at any moment. */
 export interface Scope {
@@ -15,7 +15,7 @@ export interface Scope {
 export async function runScope(
   signal: AbortSignal,
   setUp: (scope: Scope) => Promise<void>,
-): Promise<Obstacle> {
+): Promise<SensorErrorKind> {
   const cleanUps: (() => unknown)[] = [];
   let open = true;
   let reject: (reason: unknown) => void;
@@ -32,14 +32,14 @@ export async function runScope(
     },
     defer: (cleanUp) => void cleanUps.unshift(cleanUp),
   };
-  const obstacle = ending.catch(obstacleOf);
+  const errorKind = ending.catch(getErrorKind);
 
   signal.addEventListener("abort", scope.end);
   scope.defer(() => signal.removeEventListener("abort", scope.end));
   if (signal.aborted) scope.end();
   else await setUp(scope).catch(scope.end);
 
-  await obstacle;
+  await errorKind;
   for (const cleanUp of cleanUps) {
     try {
       await cleanUp();
@@ -47,5 +47,5 @@ export async function runScope(
       // The library refuses to close what the system has closed already.
     }
   }
-  return obstacle;
+  return errorKind;
 }

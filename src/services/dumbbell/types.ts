@@ -1,7 +1,7 @@
-import type { SensorEvent } from "../../training/sensorEvents";
+import type { SensorEvent } from "../../training/sensor/sensorEvents";
 
 /** What stands between the app and a dumbbell. */
-export type Obstacle =
+export type SensorErrorKind =
   | "denied"
   | "bluetoothOff"
   | "locationOff"
@@ -10,8 +10,8 @@ export type Obstacle =
   | "unreachable";
 
 export class SensorError extends Error {
-  constructor(readonly obstacle: Obstacle) {
-    super(`The dumbbell is out of reach: ${obstacle}`);
+  constructor(readonly errorKind: SensorErrorKind) {
+    super(`The dumbbell is out of reach: ${errorKind}`);
   }
 }
 
@@ -24,7 +24,7 @@ export interface NearbyDumbbell {
 
 export type Connection =
   | { status: "disconnected" | "connecting" | "connected" }
-  | { status: "reconnecting"; obstacle: Obstacle };
+  | { status: "reconnecting"; errorKind: SensorErrorKind };
 
 type Unsubscribe = () => void;
 

@@ -9,9 +9,13 @@ function phone(assets) {
     }
     create({ overwrite } = {}) {
       if (disk.has(this.uri) && !overwrite) throw new Error("It exists.");
+      disk.set(this.uri, "");
     }
-    write(text) {
-      disk.set(this.uri, text);
+    write(bytes, { append } = {}) {
+      disk.set(
+        this.uri,
+        (append ? disk.get(this.uri) : "") + Buffer.from(bytes),
+      );
     }
     async bytes() {
       return new TextEncoder().encode(disk.get(this.uri));
@@ -43,8 +47,16 @@ test("cancelling picks nothing", async () => {
 
 test("a second export on one day replaces the first, in the cache", async () => {
   const { files, shared } = phone(null);
-  await files.share({ name: "a.csv", type: "csv", content: "first" });
-  await files.share({ name: "a.csv", type: "csv", content: "second" });
+  await files.share({
+    name: "a.csv",
+    type: "csv",
+    chunks: [Buffer.from("first")],
+  });
+  await files.share({
+    name: "a.csv",
+    type: "csv",
+    chunks: [Buffer.from("sec"), Buffer.from("ond")],
+  });
   expect(shared[1]).toMatchObject({
     uri: "cache/a.csv",
     text: "second",

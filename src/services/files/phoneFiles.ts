@@ -19,10 +19,10 @@ export function createPhoneFiles(
       const copy = new File(asset.uri);
       return { name: asset.name, size: copy.size, bytes: () => copy.bytes() };
     },
-    async share({ name, type, content }) {
+    async share({ name, type, chunks }) {
       const file = new File(Paths.cache, name);
       file.create({ overwrite: true });
-      file.write(content);
+      for (const chunk of chunks) file.write(chunk, { append: true });
       // It isn't deleted here: on Android the receiver may read it later.
       await sharing.shareAsync(file.uri, FILE_TYPES[type]);
     },

@@ -14,8 +14,8 @@ export const FILE_TYPES = {
 export interface OutgoingFile {
   name: string;
   type: keyof typeof FILE_TYPES;
-  /** A string is written as UTF-8. */
-  content: string | Uint8Array<ArrayBuffer>;
+  /** The content in parts, which are never joined in memory. */
+  chunks: readonly Uint8Array[];
 }
 
 export interface Files {

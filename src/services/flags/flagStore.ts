@@ -2,17 +2,23 @@ import type { AsyncStorageStatic } from "@react-native-async-storage/async-stora
 import { LANGUAGES } from "../../catalog/types";
 import type { FlagStore } from "./types";
 
+const PROFILE_KEYS = ["language", "onboarded"];
+const WIPE_PENDING_KEY = "wipePending";
+
 export function createFlagStore(
   storage: Pick<
     AsyncStorageStatic,
-    "multiGet" | "multiSet" | "multiRemove" | "getAllKeys"
+    | "multiGet"
+    | "multiSet"
+    | "multiRemove"
+    | "getItem"
+    | "setItem"
+    | "removeItem"
   >,
 ): FlagStore {
   return {
     async read() {
-      const stored = Object.fromEntries(
-        await storage.multiGet(["language", "onboarded"]),
-      );
+      const stored = Object.fromEntries(await storage.multiGet(PROFILE_KEYS));
       if (!stored.onboarded) return null;
       return {
         language: LANGUAGES.find((code) => code === stored.language) ?? null,
@@ -24,7 +30,11 @@ export function createFlagStore(
         ["language", language ?? "device"],
         ["onboarded", String(onboarded)],
       ]),
-    // On iOS the library's own clear() rejects when nothing was ever stored.
-    clear: async () => storage.multiRemove(await storage.getAllKeys()),
+    clear: () => storage.multiRemove(PROFILE_KEYS),
+    isWipePending: async () => Boolean(await storage.getItem(WIPE_PENDING_KEY)),
+    setWipePending: (isPending) =>
+      isPending
+        ? storage.setItem(WIPE_PENDING_KEY, "true")
+        : storage.removeItem(WIPE_PENDING_KEY),
   };
 }

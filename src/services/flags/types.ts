@@ -6,10 +6,14 @@ export interface Flags {
   onboarded: boolean;
 }
 
-/** A mirror of two Profile facts, readable before the database is open. */
+/** State outside the database: a mirror of two Profile fields, and the wipe's progress. */
 export interface FlagStore {
   /** Null where nothing readable is stored. */
   read(): Promise<Flags | null>;
   write(flags: Flags): Promise<void>;
+  /** Removes what `write` stored. */
   clear(): Promise<void>;
+  /** Whether a wipe has started and not finished. */
+  isWipePending(): Promise<boolean>;
+  setWipePending(isPending: boolean): Promise<void>;
 }

@@ -37,14 +37,14 @@ test.each([
 
 test("writes a strength session and its kilocalories", async () => {
   expect(await sink.saveWorkout(WORKOUT)).toBe("monday");
-  const span = {
+  const timeRange = {
     startTime: "1970-01-01T00:00:00.000Z",
     endTime: "1970-01-01T00:01:00.000Z",
   };
   expect(phone.records).toMatchObject([
-    { ...span, recordType: "ExerciseSession", exerciseType: 70 },
+    { ...timeRange, recordType: "ExerciseSession", exerciseType: 70 },
     {
-      ...span,
+      ...timeRange,
       recordType: "ActiveCaloriesBurned",
       energy: { value: 120, unit: "kilocalories" },
     },

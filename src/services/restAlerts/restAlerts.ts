@@ -10,10 +10,14 @@ export type NotificationLibrary = Pick<
   | "getPermissionsAsync"
   | "requestPermissionsAsync"
   | "scheduleNotificationAsync"
+  | "getAllScheduledNotificationsAsync"
   | "cancelScheduledNotificationAsync"
   | "dismissAllNotificationsAsync"
 > & {
-  AndroidImportance: Pick<typeof Notifications.AndroidImportance, "HIGH">;
+  AndroidImportance: Pick<
+    typeof Notifications.AndroidImportance,
+    "DEFAULT" | "HIGH"
+  >;
   SchedulableTriggerInputTypes: Pick<
     typeof Notifications.SchedulableTriggerInputTypes,
     "DATE"
@@ -27,8 +31,7 @@ export function createRestAlerts(
   library: NotificationLibrary,
   now: () => Instant,
 ): RestAlerts {
-  const inTurn = createQueue();
-  let asked = false;
+  const runExclusive = createQueue();
 
   // In the foreground the app beeps, and a rest ends with one sound only.
   library.setNotificationHandler({
@@ -39,17 +42,6 @@ export function createRestAlerts(
       shouldSetBadge: false,
     }),
   });
-
-  async function isAllowed(): Promise<boolean> {
-    // `canAskAgain` is ignored: Android also reports false after a dismissed prompt.
-    const { granted } = await library.getPermissionsAsync();
-    if (granted || asked) return granted;
-    asked = true;
-    const answer = await library.requestPermissionsAsync({
-      ios: { allowAlert: true, allowSound: true },
-    });
-    return answer.granted;
-  }
 
   async function cancel(): Promise<void> {
     await library.cancelScheduledNotificationAsync(REST);
@@ -63,16 +55,16 @@ export function createRestAlerts(
     channelName,
   }: RestAlert): Promise<void> {
     await cancel();
-    // Android shows its permission prompt only once a channel exists.
+    if (!(await library.getPermissionsAsync()).granted) return;
     await library.setNotificationChannelAsync(REST, {
       name: channelName,
       importance: library.AndroidImportance.HIGH,
     });
-    // The rest may run out while the prompt is open.
-    if (!(await isAllowed()) || at <= now()) return;
+    // iOS rejects a date that has passed.
+    if (at <= now()) return;
     await library.scheduleNotificationAsync({
       identifier: REST,
-      content: { title, body, sound: true },
+      content: { title, body, sound: true, interruptionLevel: "timeSensitive" },
       trigger: {
         type: library.SchedulableTriggerInputTypes.DATE,
         date: at,
@@ -82,7 +74,7 @@ export function createRestAlerts(
   }
 
   return {
-    schedule: (alert) => inTurn(() => schedule(alert)),
-    cancel: () => inTurn(cancel),
+    schedule: (alert) => runExclusive(() => schedule(alert)),
+    cancel: () => runExclusive(cancel),
   };
 }

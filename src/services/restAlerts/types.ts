@@ -10,7 +10,7 @@ export interface RestAlert {
 
 /** The local notification that ends a rest while the app is out of sight. */
 export interface RestAlerts {
-  /** Replaces any earlier alert. The first call asks for permission. */
+  /** Replaces any earlier alert. Does nothing without the permission, which `Reminders` requests. */
   schedule(alert: RestAlert): Promise<void>;
   /** Removes the alert, whether it is still to come or already shown. */
   cancel(): Promise<void>;

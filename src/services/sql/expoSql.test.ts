@@ -1,6 +1,6 @@
 import { connectExpoSql, MAX_CACHED_PARAM_COUNT } from "./expoSql";
 
-let statement, prepareAsync, sql;
+let statement, prepareAsync, closeAsync, sql;
 beforeEach(async () => {
   statement = {
     executeAsync: jest.fn(async (params) => ({
@@ -9,8 +9,9 @@ beforeEach(async () => {
     finalizeAsync: jest.fn(),
   };
   prepareAsync = jest.fn(async () => statement);
+  closeAsync = jest.fn();
   sql = await connectExpoSql({
-    openDatabaseAsync: async () => ({ prepareAsync }),
+    openDatabaseAsync: async () => ({ prepareAsync, closeAsync }),
   });
 });
 
@@ -38,14 +39,10 @@ test("a bulk statement is finalized after one use", async () => {
   expect(statement.finalizeAsync).toHaveBeenCalledTimes(1);
 });
 
-test("prepare compiles a statement without executing it", async () => {
-  await sql.prepare("DELETE FROM sets");
-  expect(prepareAsync).toHaveBeenCalledWith("DELETE FROM sets");
-  expect(statement.executeAsync).not.toHaveBeenCalled();
-});
-
-test("a statement that was prepared in advance is not compiled again", async () => {
-  await sql.prepare("DELETE FROM sets");
+test("close finalizes the cached statements, and then closes the database", async () => {
   await sql.run("DELETE FROM sets");
-  expect(prepareAsync).toHaveBeenCalledTimes(1);
+  await sql.close();
+  expect(statement.finalizeAsync.mock.invocationCallOrder[0]).toBeLessThan(
+    closeAsync.mock.invocationCallOrder[0],
+  );
 });

@@ -1,13 +1,14 @@
 import type * as SQLite from "expo-sqlite";
-import type { Sql, SqlValue } from "../../db/sql";
+import type { ClosableSql, SqlValue } from "../../db/sql";
 
 /** A statement with more parameters is a bulk insert: large, and rarely repeated. */
 export const MAX_CACHED_PARAM_COUNT = 200;
 
 export async function connectExpoSql(
   sqlite: Pick<typeof SQLite, "openDatabaseAsync">,
-): Promise<Sql> {
-  const database = await sqlite.openDatabaseAsync("detent.db");
+  databaseName = "detent.db",
+): Promise<ClosableSql> {
+  const database = await sqlite.openDatabaseAsync(databaseName);
   // Reuse saves two asynchronous native calls per query: prepare and finalize.
   const idleStatements = new Map<string, SQLite.SQLiteStatement>();
 
@@ -44,9 +45,10 @@ export async function connectExpoSql(
       executeStatement<Row, Row[]>(source, params, (result) =>
         result.getAllAsync(),
       ),
-    async prepare(source) {
-      if (!idleStatements.has(source))
-        idleStatements.set(source, await database.prepareAsync(source));
+    async close() {
+      for (const statement of idleStatements.values())
+        await statement.finalizeAsync();
+      await database.closeAsync();
     },
   };
 }

@@ -1,4 +1,4 @@
-import { selectProfile } from "../setup/selectors";
+import { selectProfile } from "../profile/selectors";
 import type { RootState } from "../types";
 
 export type HealthSwitch = "on" | "off" | "denied" | "unavailable";

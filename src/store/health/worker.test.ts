@@ -5,12 +5,12 @@ import {
   logSet,
   startShortWorkout,
 } from "../../../dev/testing/storeHelpers";
-import { readWorkout, updateWorkout } from "../../db/workouts";
+import { readWorkout, updateWorkout } from "../../db/history/workouts";
 import { HOUR, MINUTE } from "../../training/dates";
 import { launchStore } from "../launch";
-import { deleteJournalSet, deleteWorkout } from "../progress/journalThunks";
-import { saveWorkout } from "../workout/lifeThunks";
-import { selectLiveWorkout } from "../workout/selectors";
+import { deleteJournalSet, deleteWorkout } from "../history/journalThunks";
+import { saveWorkout } from "../workout/lifecycleThunks";
+import { selectActiveWorkout } from "../workout/selectors";
 import { selectHealthSwitch } from "./selectors";
 import { setHealthSync } from "./thunks";
 
@@ -32,7 +32,7 @@ async function completeWorkout() {
   await logSet(store);
   services.clock.advance(5 * MINUTE);
   await logSet(store);
-  const { workout, sets } = selectLiveWorkout(store.getState());
+  const { workout, sets } = selectActiveWorkout(store.getState());
   await dispatchAndFlush(saveWorkout());
   return { id: workout.id, sets };
 }

@@ -4,15 +4,16 @@ import {
   settleHealthJob,
   type HealthJob,
   type HealthOutcome,
-} from "../../db/healthQueue";
-import { readWorkout, updateWorkout } from "../../db/workouts";
+} from "../../db/history/healthQueue";
+import { readWorkout, updateWorkout } from "../../db/history/workouts";
 import type { HealthAccess } from "../../services/health/types";
 import type { Workout } from "../../training/types";
 import { createQueue } from "../../utils/queue";
 import { appBackgrounded, appOpened } from "../lifecycle";
 import { isHistoryChange, reads } from "../reads";
-import { selectProfile } from "../setup/selectors";
+import { selectProfile } from "../profile/selectors";
 import type { AppThunk, Listen, RootState } from "../types";
+import { healthWorkQueued } from "./slice";
 import { readHealthAccess } from "./thunks";
 
 const OFF: HealthOutcome = { healthSyncState: "off" };
@@ -60,7 +61,7 @@ function runHealthJob(
     }
     const workout = await db.read((sql) => readWorkout(sql, workoutId));
     if (!workout?.endedAt) return OFF;
-    if (!selectProfile(getState()).healthSync)
+    if (action === "write" && !selectProfile(getState()).healthSync)
       return dispatch(skipWrite(workout));
     const access = await dispatch(resolveAccess(options));
     if (access === "undetermined") return FAILED;
@@ -82,11 +83,14 @@ function runHealthJob(
 
 /** Tries each queued job once. */
 function drainQueue(options: DrainOptions, afterTicket = 0): AppThunk {
-  return async (dispatch, _getState, { db }) => {
+  return async (dispatch, _getState, { db, services }) => {
     const job = await db.read((sql) => readHealthJobAfter(sql, afterTicket));
     if (!job) return;
     const outcome = await dispatch(runHealthJob(job, options)).catch(
-      () => FAILED,
+      (error) => {
+        services.logger.logError(`health.${job.action}`, error);
+        return FAILED;
+      },
     );
     if (outcome) {
       await db.write((sql) => settleHealthJob(sql, job, outcome));
@@ -119,22 +123,19 @@ export function syncHealth(listen: Listen): void {
     predicate: (action, state, previousState) =>
       appOpened(action) ||
       isHistoryChange(action) ||
+      healthWorkQueued.match(action) ||
       hasSyncSettingChanged(state, previousState),
     effect: async (action, { dispatch }) => {
       const canPrompt = isAppOpen && isHistoryChange(action);
       // After a database error the job stays queued for the next run.
-      await enqueue(() => dispatch(drainQueue({ canPrompt }))).catch(
-        () => undefined,
-      );
+      await enqueue(() => dispatch(drainQueue({ canPrompt })));
     },
   });
   listen({
     predicate: (action, state, previousState) =>
       appOpened(action) || hasSyncSettingChanged(state, previousState),
     effect: async (_action, { dispatch }) => {
-      await dispatch(readHealthAccess("checkPermission")).catch(
-        () => undefined,
-      );
+      await dispatch(readHealthAccess("checkPermission"));
     },
   });
 }

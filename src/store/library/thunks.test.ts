@@ -1,26 +1,28 @@
 import { createTestServices } from "../../../dev/testing";
-import { trainerItem } from "../../training/templates";
-import type { OwnExercise } from "../../training/types";
+import { DEFAULT_EXERCISE_TRAITS } from "../../catalog/exercises";
+import { createTemplateItem } from "../../training/templates/templates";
+import type { CustomExercise } from "../../training/types";
 import { launchStore } from "../launch";
-import { selectExerciseOf, selectExercises } from "../setup/selectors";
+import { selectExerciseGetter, selectExercises } from "../profile/selectors";
 import {
   completeOnboarding,
   keepSwap,
   loadSetup,
   saveExerciseNote,
   saveTemplate,
-} from "../setup/thunks";
+} from "../profile/thunks";
 import {
   discardWorkout,
   saveWorkout,
   startWorkout,
-} from "../workout/lifeThunks";
-import { EMPTY_OUTLINE } from "../workout/outline";
-import { selectSetToDo } from "../workout/selectors";
+} from "../workout/lifecycleThunks";
+import { EMPTY_WORKOUT_DRAFT } from "../templates/workoutDraft";
+import { selectCurrentSet } from "../workout/selectors";
 import { completeSet } from "../workout/setThunks";
-import { removeOwnExercise, saveOwnExercise } from "./thunks";
+import { removeCustomExercise, saveCustomExercise } from "./thunks";
 
-const halo: OwnExercise = {
+const halo: CustomExercise = {
+  ...DEFAULT_EXERCISE_TRAITS,
   id: "halo",
   name: "Halo'); --",
   muscleGroup: "shoulders",
@@ -32,14 +34,16 @@ async function withHalo() {
   const services = createTestServices();
   const { dispatch, getState } = await launchStore(services);
   await dispatch(completeOnboarding({}));
-  await dispatch(saveOwnExercise(halo));
+  await dispatch(saveCustomExercise(halo));
   const templates = {
     mixed: ["halo", "shrug", "halo"],
     alone: ["halo", "halo"],
     other: ["squat"],
   };
   for (const [id, exerciseIds] of Object.entries(templates)) {
-    const items = exerciseIds.map((exerciseId) => trainerItem(exerciseId));
+    const items = exerciseIds.map((exerciseId) =>
+      createTemplateItem(exerciseId),
+    );
     await dispatch(
       saveTemplate({
         id,
@@ -60,9 +64,12 @@ async function withHalo() {
     getState,
     start: () =>
       dispatch(
-        startWorkout({ ...EMPTY_OUTLINE, items: [trainerItem("halo")] }),
+        startWorkout({
+          ...EMPTY_WORKOUT_DRAFT,
+          items: [createTemplateItem("halo")],
+        }),
       ),
-    lift: () => dispatch(completeSet(selectSetToDo(getState())?.slot ?? "")),
+    lift: () => dispatch(completeSet(selectCurrentSet(getState()).id)),
     isOffered: () =>
       selectExercises(getState()).some(({ id }) => id === "halo"),
   };
@@ -70,16 +77,16 @@ async function withHalo() {
 
 test("deleting an unused exercise takes it out of templates, notes and swaps, and nothing else", async () => {
   const { dispatch, getState } = await withHalo();
-  await dispatch(removeOwnExercise("halo"));
-  const { ownExercises, templates, exerciseNotes, standingSwaps } =
+  await dispatch(removeCustomExercise("halo"));
+  const { customExercises, templates, exerciseNotes, savedSwaps } =
     getState().setup;
-  expect(ownExercises).toEqual([]);
+  expect(customExercises).toEqual([]);
   expect(templates.map(({ id, items }) => [id, items])).toEqual([
-    ["mixed", [trainerItem("shrug")]],
-    ["other", [trainerItem("squat")]],
+    ["mixed", [createTemplateItem("shrug")]],
+    ["other", [createTemplateItem("squat")]],
   ]);
   expect(exerciseNotes).toEqual({ squat: "Heels raised" });
-  expect(standingSwaps).toEqual({ squat: "goblet-squat" });
+  expect(savedSwaps).toEqual({ squat: "goblet-squat" });
 });
 
 test("one with history is archived, keeps its name, and can be brought back", async () => {
@@ -89,25 +96,27 @@ test("one with history is archived, keeps its name, and can be brought back", as
   await dispatch(saveWorkout());
   const { templates, exerciseNotes } = getState().setup;
 
-  await dispatch(removeOwnExercise("halo"));
+  await dispatch(removeCustomExercise("halo"));
   expect(isOffered()).toBe(false);
-  expect(selectExerciseOf(getState())("halo")).toMatchObject({
+  expect(selectExerciseGetter(getState())("halo")).toMatchObject({
     name: halo.name,
     cues: halo.cues,
   });
   expect(getState().setup).toMatchObject({ templates, exerciseNotes });
-  expect(getState().setup.standingSwaps).toEqual({ squat: "goblet-squat" });
+  expect(getState().setup.savedSwaps).toEqual({ squat: "goblet-squat" });
 
-  await dispatch(saveOwnExercise(halo));
+  await dispatch(saveCustomExercise(halo));
   expect(isOffered()).toBe(true);
 });
 
 test("one that the workout in progress has yet to reach is archived", async () => {
   const { dispatch, getState, start } = await withHalo();
   await start();
-  await dispatch(removeOwnExercise("halo"));
-  expect(getState().setup.ownExercises).toEqual([{ ...halo, archived: true }]);
-  expect(selectSetToDo(getState())?.exercise.name).toBe(halo.name);
+  await dispatch(removeCustomExercise("halo"));
+  expect(getState().setup.customExercises).toEqual([
+    { ...halo, archived: true },
+  ]);
+  expect(selectCurrentSet(getState())?.exercise.name).toBe(halo.name);
 });
 
 test("a discarded workout is no history", async () => {
@@ -115,17 +124,17 @@ test("a discarded workout is no history", async () => {
   await start();
   await lift();
   await dispatch(discardWorkout());
-  await dispatch(removeOwnExercise("halo"));
-  expect(getState().setup.ownExercises).toEqual([]);
+  await dispatch(removeCustomExercise("halo"));
+  expect(getState().setup.customExercises).toEqual([]);
 });
 
 test("a deletion that fails at its last step changes nothing", async () => {
   const { services, dispatch, getState } = await withHalo();
   const before = getState().setup;
   await services.sql.exec(
-    "CREATE TRIGGER refuse BEFORE DELETE ON own_exercises BEGIN SELECT RAISE(ABORT, 'disk full'); END",
+    "CREATE TRIGGER refuse BEFORE DELETE ON custom_exercises BEGIN SELECT RAISE(ABORT, 'disk full'); END",
   );
-  await expect(dispatch(removeOwnExercise("halo"))).rejects.toThrow(
+  await expect(dispatch(removeCustomExercise("halo"))).rejects.toThrow(
     "disk full",
   );
   await dispatch(loadSetup());

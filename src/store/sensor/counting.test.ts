@@ -3,8 +3,15 @@ import {
   launchPairedApp,
   startPairedWorkout,
 } from "../../../dev/testing/sensorApp";
-import { skipRest } from "../workout/planThunks";
-import { completeSet, enterValues } from "../workout/setThunks";
+import {
+  saveTestExercises,
+  TEST_EXERCISES,
+} from "../../../dev/testing/testExercises";
+import { createRange } from "../../training/templates/ranges";
+import { createTemplateItem } from "../../training/templates/templates";
+import { skipRest } from "../workout/restThunks";
+import { completeSet } from "../workout/setThunks";
+import { enterValues } from "../workout/draftThunks";
 
 describe("an active set", () => {
   test("starts at 0 reps and the weight dialled before the workout", async () => {
@@ -29,10 +36,10 @@ describe("an active set", () => {
   test("is logged once by a double tap", async () => {
     const app = await startPairedWorkout();
     await app.performReps(8);
-    const { slot } = app.getSetToDo();
+    const { id } = app.getCurrentSet();
     await Promise.all([
-      app.dispatch(completeSet(slot)),
-      app.dispatch(completeSet(slot)),
+      app.dispatch(completeSet(id)),
+      app.dispatch(completeSet(id)),
     ]);
     expect(await app.readStoredSets()).toHaveLength(1);
   });
@@ -85,10 +92,10 @@ describe("an active set", () => {
 
   test("keeps the Player's selector results identical across a rep", async () => {
     const app = await startPairedWorkout();
-    const [workout, set] = [app.getLiveWorkout(), app.getSetToDo()];
+    const [workout, set] = [app.getActiveWorkout(), app.getCurrentSet()];
     await app.performReps(1);
-    expect(app.getLiveWorkout()).toBe(workout);
-    expect(app.getSetToDo()).toBe(set);
+    expect(app.getActiveWorkout()).toBe(workout);
+    expect(app.getCurrentSet()).toBe(set);
   });
 
   test.each([
@@ -130,6 +137,20 @@ describe("a correction", () => {
     expect(app.getEntry().reps).toBe(7);
   });
 
+  test.each([
+    [5, 12],
+    [12, 12],
+    [14, 14],
+  ])(
+    "to 12 before the first rep is the total, so %i sensed reps give %i",
+    async (sensedCount, expectedReps) => {
+      const app = await startPairedWorkout();
+      await app.dispatch(enterValues({ reps: 12 }));
+      await app.liftReps(sensedCount);
+      expect(app.getEntry().reps).toBe(expectedReps);
+    },
+  );
+
   test("back to the sensor's value restores the source", async () => {
     const app = await startPairedWorkout();
     await app.performReps(8);
@@ -148,15 +169,30 @@ describe("a correction", () => {
   });
 });
 
-describe("a bodyweight set", () => {
+describe("a dumbbell exercise at a weight of 0", () => {
   const MANUAL_SET = { reps: 10, weightKg: 0, source: "manual" };
+  const STEP_UPS = [createItem("step-up", 3, 0)];
 
-  test("ignores sensor events when it is planned", async () => {
-    const app = await startPairedWorkout([createItem("squat", 3, 0)]);
-    await app.performReps(4);
+  test("stays unloaded after two sensed reps", async () => {
+    const app = await startPairedWorkout(STEP_UPS);
+    await app.liftReps(2);
     await app.setDial(15);
     await app.completeSet();
     expect(await app.readStoredSets()).toEqual([MANUAL_SET]);
+  });
+
+  test("takes the dial's weight with the third sensed rep", async () => {
+    const app = await startPairedWorkout(STEP_UPS);
+    await app.liftReps(3);
+    expect(app.getEntry()).toEqual({ reps: 2, weightKg: 10, source: "sensor" });
+  });
+
+  test("takes the dial's weight instead of the step that a tap on + gave it", async () => {
+    const app = await startPairedWorkout(STEP_UPS);
+    await app.dispatch(enterValues({ weightKg: 2.5 }));
+    await app.liftReps(20);
+    await app.completeSet();
+    expect(app.describeSets()).toEqual(["step-up 10 × 10"]);
   });
 
   test("ignores sensor events once the user enters a weight of 0", async () => {
@@ -168,3 +204,19 @@ describe("a bodyweight set", () => {
     expect(await app.readStoredSets()).toEqual([MANUAL_SET]);
   });
 });
+
+test.each(TEST_EXERCISES)(
+  "a set of $metric with the load type $loadType ignores the sensor",
+  async ({ id, metric }) => {
+    const app = await launchPairedApp();
+    await saveTestExercises(app);
+    await app.startWorkout([
+      createTemplateItem(id, 3, createRange(metric, 10), 10),
+    ]);
+    const expectedValues = { ...app.getEntry(), source: "manual" };
+    await app.performReps(4);
+    await app.setDial(15);
+    await app.completeSet();
+    expect(await app.readStoredSets()).toEqual([expectedValues]);
+  },
+);

@@ -1,6 +1,6 @@
 import { startPairedWorkout } from "../../../dev/testing/sensorApp";
 import { SECOND } from "../../training/dates";
-import { skipRest } from "../workout/planThunks";
+import { skipRest } from "../workout/restThunks";
 
 describe("event age", () => {
   test.each([
@@ -24,10 +24,10 @@ describe("event age", () => {
     const app = await startPairedWorkout();
     await app.setDial(15);
     app.services.clock.advance(-3600 * SECOND);
-    await app.performReps(2);
+    await app.performReps(3);
     await app.setDial(20);
     expect(await app.readStoredSets()).toMatchObject([
-      { reps: 2, weightKg: 15 },
+      { reps: 3, weightKg: 15 },
     ]);
   });
 });

@@ -1,13 +1,22 @@
 import { isAnyOf } from "@reduxjs/toolkit";
-import { writeTally } from "../../db/sensorTally";
-import { isStale } from "../../training/sensorEvents";
+import { isStale } from "../../training/sensor/sensorEvents";
 import { appForegrounded, appLaunched } from "../lifecycle";
 import type { Listen } from "../types";
-import { workoutClosed, workoutStarted } from "../workout/slice";
-import { catchUpWithSensor } from "./backlog";
-import { selectConnectionStatus, selectPairedDevice } from "./selectors";
-import { arrived, connectionChanged } from "./slice";
-import { checkOnDumbbell, noteDumbbellSeen, refreshBattery } from "./thunks";
+import {
+  restEnded,
+  restSkipped,
+  workoutClosed,
+  workoutStarted,
+} from "../workout/slice";
+import { flushBacklog } from "./backlog";
+import {
+  selectConnectionStatus,
+  selectIsPlayerFocused,
+  selectIsSensorActive,
+  selectPairedDevice,
+} from "./selectors";
+import { connectionChanged, inputQueued } from "./slice";
+import { refreshConnection, markDumbbellSeen, refreshBattery } from "./thunks";
 
 export function followDumbbell(listen: Listen): void {
   listen({
@@ -15,17 +24,20 @@ export function followDumbbell(listen: Listen): void {
     effect: (_action, { dispatch, getState, extra: { services } }) => {
       const { dumbbell } = services;
       dumbbell.onEvent((event) => {
-        if (!isStale(event, services.now())) dispatch(arrived(event));
+        if (isStale(event, services.now())) return;
+        const isPlayerInFront =
+          selectIsPlayerFocused(getState()) && services.device.isInForeground();
+        dispatch(inputQueued({ ...event, isPlayerInFront }));
       });
       dumbbell.onBatteryChange(
-        (percent) => void dispatch(noteDumbbellSeen(percent)),
+        (percent) => void dispatch(markDumbbellSeen(percent)),
       );
       dumbbell.onConnectionChange((connection) => {
         if (selectConnectionStatus(getState()) === "connected")
-          void dispatch(noteDumbbellSeen(null));
+          void dispatch(markDumbbellSeen(null));
         dispatch(connectionChanged(connection));
         if (connection.status === "connected") void dispatch(refreshBattery());
-        else dispatch(arrived({ type: "gap" }));
+        else dispatch(inputQueued({ type: "disconnected" }));
       });
       // Any earlier, and loading the pairing would connect with nobody listening.
       followPairing(listen);
@@ -34,14 +46,24 @@ export function followDumbbell(listen: Listen): void {
 
   listen({
     matcher: isAnyOf(appLaunched, appForegrounded, workoutStarted),
-    effect: (_action, { dispatch }) => dispatch(checkOnDumbbell()),
+    effect: (_action, { dispatch }) => dispatch(refreshConnection()),
   });
 
   listen({
-    matcher: isAnyOf(arrived, workoutClosed),
-    // The Player shows a failure, and the next arrival tries again.
-    effect: (_action, { dispatch }) =>
-      dispatch(catchUpWithSensor()).catch(() => undefined),
+    matcher: isAnyOf(restEnded, restSkipped),
+    effect: (_action, { dispatch, getState, extra: { services } }) => {
+      if (selectIsSensorActive(getState()))
+        dispatch(inputQueued({ type: "restEnded", ts: services.now() }));
+    },
+  });
+
+  listen({
+    matcher: isAnyOf(inputQueued, workoutClosed),
+    // The Player shows a failure, and the next input tries again.
+    effect: (_action, { dispatch, extra: { services } }) =>
+      dispatch(flushBacklog()).catch((error) =>
+        services.logger.logError("sensor.processEvents", error),
+      ),
   });
 }
 
@@ -52,34 +74,7 @@ function followPairing(listen: Listen): void {
       selectPairedDevice(state)?.id !== selectPairedDevice(before)?.id,
     effect: (_action, { dispatch, getState, extra: { services } }) =>
       selectPairedDevice(getState())
-        ? dispatch(checkOnDumbbell())
+        ? dispatch(refreshConnection())
         : services.dumbbell.disconnect(),
-  });
-}
-
-/**
- * Writes the tally in the background. At most one write is queued, so a burst
- * of reps does not delay Complete Set. The next change repairs a failed write.
- */
-export function storeTally(listen: Listen): void {
-  let isWriteQueued = false;
-  listen({
-    predicate: (_action, state, previousState) =>
-      state.workout.tally !== previousState.workout.tally,
-    effect: async (_action, { getState, extra: { db } }) => {
-      if (isWriteQueued) return;
-      isWriteQueued = true;
-      try {
-        await db.write((sql) => {
-          isWriteQueued = false;
-          const { tally, undoneKg } = getState().workout;
-          // After a relaunch, an undone set's values would count as entered reps.
-          return writeTally(sql, undoneKg === null ? tally : null);
-        });
-      } catch {
-        // If BEGIN fails, the callback above does not run.
-        isWriteQueued = false;
-      }
-    },
   });
 }

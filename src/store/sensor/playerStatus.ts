@@ -1,88 +1,126 @@
-import { isBodyweight, isUntouched } from "../../training/tally";
-import { isSameWeight, snapToDial } from "../../training/weights";
+import { constrainWeight } from "../../training/equipment/loads";
+import { isSameWeight } from "../../training/equipment/weights";
+import {
+  isUnloaded,
+  isUntouched,
+  usesSensor,
+} from "../../training/sensor/sensedDraft";
+import type { SensedDraft } from "../../training/workout/draft/types";
+import {
+  getLatestPlannedSet,
+  getPlannedSet,
+} from "../../training/workout/plan";
+import { selectDial } from "../profile/selectors";
 import type { RootState } from "../types";
 import {
-  selectCountingTally,
-  selectEntry,
-  selectLiveWorkout,
+  selectActiveWorkout,
+  selectCurrentSet,
+  selectDraft,
   selectRestDeadline,
-  selectRestReps,
-  selectSetToDo,
-  selectTally,
+  selectSensedDraft,
+  selectSetValues,
+  type UpcomingSet,
 } from "../workout/selectors";
 import {
   selectConnectionStatus,
   selectHasSensor,
-  selectIsSensorStuck,
-  selectLiveDialKg,
+  selectIsConnectionLost,
+  selectIsSensorActive,
+  selectHasSensorWriteFailed,
   selectPairedDevice,
 } from "./selectors";
 
-/** The states of an active set while the dumbbell is connected. */
-export type LiveSetStatus =
+/** The states of an active set that the connected dumbbell counts, or is ready to count. */
+export type SensedSetStatus =
   | "ready"
   | "dialMismatch"
   | "counting"
   | "corrected"
+  | "totalEntered"
+  | "setOver"
   | "loggedByDial"
   | "noReps"
-  | "bodyweight";
+  | "mayMissReps"
+  | "awaitingRep";
 
 export type PlayerSensorStatus =
-  | LiveSetStatus
+  | SensedSetStatus
   | "hidden"
   | "unpaired"
   | "connecting"
   | "notConnected"
   | "connectionLost"
   | "writeFailed"
-  | "repsDuringRest";
+  | "manualSet"
+  | "bodyweight"
+  | "optionalLoad"
+  | "trialOffered";
 
 /**
- * The weight to advise for the current set. Between two sets of one exercise a
- * weight change is the user's choice, so the last sensed `dialKg` replaces
- * `plannedKg`, also while the connection is lost.
+ * The weight to advise for the current set. Between two sets planned at one
+ * weight, a weight change is the user's choice, so the last sensed `dialKg`
+ * replaces the prefilled weight, also while the connection is lost. A weight
+ * that the trainer has changed, as after a rating, is advised all the same.
  */
 export function selectTargetWeightKg(state: RootState): number {
-  const set = selectSetToDo(state);
-  if (!set) return 0;
-  const tally = selectTally(state);
-  const previousSet = selectLiveWorkout(state)?.sets.at(-1);
-  const isSameExercise = previousSet?.planItemId === set.item.id;
-  return tally && !isBodyweight(tally) && isSameExercise
-    ? tally.dialKg
-    : set.plannedKg;
+  const activeWorkout = selectActiveWorkout(state);
+  const set = selectCurrentSet(state);
+  if (!activeWorkout || !set) return 0;
+  const draft = selectSensedDraft(state);
+  if (!draft || isUnloaded(draft)) return set.weightKg;
+  const previous = getLatestPlannedSet(activeWorkout);
+  const planned = getPlannedSet(activeWorkout.plan, set.id);
+  const keepsWeight =
+    previous?.itemId === set.itemId && previous.weightKg === planned?.weightKg;
+  const liftedKg = constrainWeight(
+    activeWorkout.sets.at(-1)?.weightKg ?? 0,
+    set.exercise,
+    selectDial(state),
+  );
+  const isChangedByTrainer = !isSameWeight(liftedKg, set.weightKg);
+  return keepsWeight && !isChangedByTrainer ? draft.dialKg : set.weightKg;
 }
 
-function selectLiveSetStatus(state: RootState): LiveSetStatus {
-  const set = selectSetToDo(state);
-  const tally = selectCountingTally(state);
-  if (!set || !tally) return "bodyweight";
-
-  const isCorrected = selectEntry(state)?.source === "sensor_edited";
-  if (!isUntouched(tally)) return isCorrected ? "corrected" : "counting";
-  if (tally.splitFrom !== null) return "loggedByDial";
-  if (state.workout.isEmptySetRejected) return "noReps";
+function selectSensedSetStatus(
+  state: RootState,
+  set: UpcomingSet,
+  draft: SensedDraft,
+): PlayerSensorStatus {
+  if (isUnloaded(draft)) return "bodyweight";
+  if (draft.mayMissReps) return "mayMissReps";
+  const values = selectSetValues(state);
+  const isCorrected = values?.source === "sensor_edited";
+  if (isCorrected && values.reps === draft.enteredReps) return "totalEntered";
+  if (state.sensor.memory.run?.pendingCount) return "setOver";
+  if (draft.trial) return "trialOffered";
+  if (!isUntouched(draft)) return isCorrected ? "corrected" : "counting";
+  if (draft.splitFromId !== null) return "loggedByDial";
+  if (draft.wasRejected) return "noReps";
   if (isCorrected) return "corrected";
-  const targetKg = snapToDial(selectTargetWeightKg(state), set.steps);
-  const isDialAtTarget =
-    targetKg === 0 ||
-    isSameWeight(snapToDial(tally.dialKg, set.steps), targetKg);
-  return isDialAtTarget ? "ready" : "dialMismatch";
+  const [targetKg = 0, dialKg = 0] = [
+    selectTargetWeightKg(state),
+    draft.dialKg,
+  ].map((kg) => constrainWeight(kg, set.exercise, selectDial(state)));
+  return targetKg === 0 || isSameWeight(dialKg, targetKg)
+    ? "ready"
+    : "dialMismatch";
 }
 
 /** Returns a string, so that a rep that leaves the status unchanged causes no render. */
 export function selectPlayerSensorStatus(state: RootState): PlayerSensorStatus {
   if (!selectHasSensor(state)) return "hidden";
-  if (selectIsSensorStuck(state)) return "writeFailed";
-  if (selectSetToDo(state)?.isFreeWeight) return "hidden";
-  if (selectRestReps(state) > 0) return "repsDuringRest";
-  if (selectConnectionStatus(state) === "reconnecting")
-    return state.sensor.isAwaitingConnection
-      ? "notConnected"
-      : "connectionLost";
+  if (selectHasSensorWriteFailed(state)) return "writeFailed";
+  if (selectIsConnectionLost(state)) return "connectionLost";
+  const set = selectCurrentSet(state);
+  if (!set || !usesSensor(set)) return "hidden";
+  if (selectConnectionStatus(state) === "reconnecting") return "notConnected";
   if (selectRestDeadline(state) !== null) return "hidden";
   if (!selectPairedDevice(state)) return "unpaired";
-  if (selectLiveDialKg(state) === null) return "connecting";
-  return selectLiveSetStatus(state);
+  if (!selectIsSensorActive(state)) return "connecting";
+
+  const draft = selectDraft(state);
+  if (draft?.mode === "sensed") return selectSensedSetStatus(state, set, draft);
+  if (draft?.mode !== "manual" || draft.origin === "offlineEntry")
+    return "manualSet";
+  return set.weightKg === 0 ? "optionalLoad" : "awaitingRep";
 }

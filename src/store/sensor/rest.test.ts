@@ -1,8 +1,8 @@
 import { createItem } from "../../../dev/testing";
 import { startPairedWorkout } from "../../../dev/testing/sensorApp";
+import EXERCISES from "../../catalog/data/exercises.json";
 import { SECOND } from "../../training/dates";
-import { checkRest, skipRest } from "../workout/planThunks";
-import { startSetNow } from "./thunks";
+import { checkRest, skipRest } from "../workout/restThunks";
 
 async function startRest() {
   const app = await startPairedWorkout();
@@ -11,50 +11,126 @@ async function startRest() {
   return app;
 }
 
-test("reps during rest raise the offer instead of counting", async () => {
-  const app = await startRest();
-  await app.performReps(3);
-  expect(app.getEntry().reps).toBe(0);
-  expect(app.getSensorStatus()).toBe("repsDuringRest");
+describe("a new run during rest", () => {
+  async function liftInRest(repCount, startSec = 20) {
+    const app = await startRest();
+    await app.waitSeconds(startSec);
+    await app.liftReps(repCount, 2);
+    return app;
+  }
+
+  test("does not end the rest with two reps", async () => {
+    const app = await liftInRest(2);
+    expect(app.isResting()).toBe(true);
+  });
+
+  test("ends the rest with its third rep, and counts whole", async () => {
+    const app = await liftInRest(3);
+    expect(app.isResting()).toBe(false);
+    expect(app.getEntry()).toEqual({ reps: 3, weightKg: 10, source: "sensor" });
+  });
+
+  test("counts whole if it begins 5 s before the rest ends", async () => {
+    const app = await liftInRest(10, 55);
+    expect(app.getEntry().reps).toBe(10);
+  });
+
+  test.each([2, 4])(
+    "counts whole if Skip rest follows its first %i reps",
+    async (repCount) => {
+      const app = await liftInRest(repCount);
+      await app.dispatch(skipRest());
+      await app.liftReps(10 - repCount);
+      expect(app.getEntry().reps).toBe(10);
+    },
+  );
+
+  test("is shown as soon as the rest ends", async () => {
+    const app = await liftInRest(2, 55);
+    await app.waitSeconds(1);
+    expect(app.getEntry().reps).toBe(2);
+  });
+
+  test("keeps a rep that arrives while Skip rest is being written", async () => {
+    const app = await liftInRest(1);
+    await Promise.all([app.dispatch(skipRest()), app.performReps(1)]);
+    expect(app.getEntry().reps).toBe(2);
+  });
+
+  test("is discarded if it stops before the rest ends", async () => {
+    const app = await liftInRest(2);
+    await app.waitSeconds(40);
+    await app.liftReps(1);
+    expect(app.getEntry().reps).toBe(1);
+  });
+
+  test("is ended by a weight change", async () => {
+    const app = await liftInRest(2);
+    await app.setDial(15);
+    await app.liftReps(2);
+    expect(app.isResting()).toBe(true);
+  });
+
+  test("does not hide a lost connection", async () => {
+    const app = await liftInRest(2);
+    await app.dropConnection();
+    expect(app.getSensorStatus()).toBe("connectionLost");
+  });
+
+  test.each([
+    [8, false],
+    [8.5, true],
+  ])(
+    "of reps %d s apart leaves the rest running: %s",
+    async (repSec, expected) => {
+      const app = await liftInRest(0);
+      await app.liftReps(3, repSec);
+      expect(app.isResting()).toBe(expected);
+    },
+  );
 });
 
-test("accepting the offer ends the rest and counts its reps", async () => {
-  const app = await startRest();
-  await app.performReps(3);
-  await app.dispatch(startSetNow());
+test("a run of a slow exercise allows twice its planned rep time", async () => {
+  const { id, secondsPerRep } = EXERCISES.find(
+    (exercise) =>
+      exercise.secondsPerRep > 4 &&
+      exercise.loadType === "dumbbell" &&
+      exercise.metric === "reps",
+  );
+  const app = await startPairedWorkout([createItem(id)]);
+  await app.performReps(20);
+  await app.completeSet();
+  await app.waitSeconds(5);
+  await app.liftReps(3, 2 * secondsPerRep);
   expect(app.isResting()).toBe(false);
-  expect(app.getEntry()).toEqual({ reps: 3, weightKg: 10, source: "sensor" });
 });
 
-test("accepting the offer twice counts its reps once", async () => {
-  const app = await startRest();
-  await app.performReps(3);
-  await Promise.all([app.dispatch(startSetNow()), app.dispatch(startSetNow())]);
-  expect(app.getEntry().reps).toBe(3);
+describe("a run that continues from the set just logged", () => {
+  test("does not end the rest", async () => {
+    const app = await startRest();
+    await app.liftReps(4);
+    expect(app.isResting()).toBe(true);
+  });
+
+  test("is not counted by Skip rest", async () => {
+    const app = await startRest();
+    await app.liftReps(3);
+    await app.dispatch(skipRest());
+    await app.liftReps(1);
+    expect(app.getEntry().reps).toBe(1);
+  });
 });
 
-test("a rep that arrives while the acceptance is being written counts", async () => {
-  const app = await startRest();
-  await app.performReps(3);
-  await Promise.all([app.dispatch(startSetNow()), app.performReps(1)]);
-  expect(app.getEntry().reps).toBe(4);
-});
-
-test("Skip rest discards the reps performed during rest", async () => {
-  const app = await startRest();
-  await app.performReps(3);
-  await app.dispatch(skipRest());
-  await app.performReps(1);
-  expect(app.getEntry().reps).toBe(1);
-});
-
-test("an expired rest discards the reps performed during it", async () => {
-  const app = await startRest();
-  await app.performReps(3);
-  app.services.clock.advance(60 * SECOND);
-  await app.dispatch(checkRest());
-  expect(app.getEntry().reps).toBe(0);
-  expect(app.getSensorStatus()).toBe("ready");
+test("a run does not end the rest before a bodyweight set", async () => {
+  const app = await startPairedWorkout([
+    createItem("floor-press", 1),
+    createItem("push-up", 1, 0),
+  ]);
+  await app.liftReps(10);
+  await app.completeSet();
+  await app.waitSeconds(20);
+  await app.liftReps(5);
+  expect(app.isResting()).toBe(true);
 });
 
 test("a rep after the deadline counts before the rest timer fires", async () => {
@@ -73,18 +149,11 @@ test("a weight change during rest sets the next set's weight", async () => {
   expect(app.getEntry()).toEqual({ reps: 0, weightKg: 15, source: "sensor" });
 });
 
-test("a weight change during rest withdraws the offer and logs nothing", async () => {
+test("a duplicate of the previous set's last rep is not counted", async () => {
   const app = await startRest();
-  await app.performReps(3);
-  await app.setDial(15);
-  expect(app.getSensorStatus()).toBe("hidden");
-  expect(await app.readStoredSets()).toHaveLength(1);
-});
-
-test("a duplicate of the previous set's last rep raises no offer", async () => {
-  const app = await startRest();
+  await app.dispatch(skipRest());
   await app.emitRepEvents([8]);
-  expect(app.getSensorStatus()).toBe("hidden");
+  expect(app.getEntry().reps).toBe(0);
 });
 
 test("a weight chosen between two sets of an exercise is not a mismatch", async () => {
@@ -98,7 +167,7 @@ test("the notification names a weight chosen between two sets of an exercise", a
   const app = await startRest();
   await app.setDial(15);
   expect(app.services.scheduledAlert().body).toBe(
-    "Floor Press, set 2 of 3: 10 × 15 kg",
+    "Floor Press, set 2 of 3: 8 × 15 kg",
   );
 });
 

@@ -1,6 +1,9 @@
-import type { PairedDevice } from "../../db/pairedDevice";
-import type { Connection, Obstacle } from "../../services/dumbbell/types";
-import { selectProfile } from "../setup/selectors";
+import type { PairedDevice } from "../../db/profile/pairedDevice";
+import type {
+  Connection,
+  SensorErrorKind,
+} from "../../services/dumbbell/types";
+import { selectProfile } from "../profile/selectors";
 import type { RootState } from "../types";
 
 const LOW_BATTERY_PCT = 20;
@@ -18,21 +21,39 @@ export function selectConnectionStatus(state: RootState): Connection["status"] {
   return state.sensor.connection.status;
 }
 
-export function selectConnectionObstacle(state: RootState): Obstacle | null {
+export function selectConnectionErrorKind(
+  state: RootState,
+): SensorErrorKind | null {
   const { connection } = state.sensor;
-  return connection.status === "reconnecting" ? connection.obstacle : null;
+  return connection.status === "reconnecting" ? connection.errorKind : null;
 }
 
-/** Null unless the sensor is live. */
-export function selectLiveDialKg(state: RootState): number | null {
-  return state.sensor.readings.dialKg;
+/** Null unless the sensor is active. */
+export function selectSensedDialKg(state: RootState): number | null {
+  return state.sensor.memory.dialKg;
+}
+
+export function selectIsSensorActive(state: RootState): boolean {
+  return selectSensedDialKg(state) !== null;
+}
+
+export function selectIsPlayerFocused(state: RootState): boolean {
+  return state.sensor.isPlayerFocused;
+}
+
+/** False for a dumbbell that has not connected since the workout started. */
+export function selectIsConnectionLost(state: RootState): boolean {
+  return (
+    selectConnectionStatus(state) === "reconnecting" &&
+    !state.sensor.isAwaitingConnection
+  );
 }
 
 export function selectIsBatteryLow(state: RootState): boolean {
   return (selectPairedDevice(state)?.batteryPct ?? 100) <= LOW_BATTERY_PCT;
 }
 
-/** A turn of the dial ended a set that could not be written. */
-export function selectIsSensorStuck(state: RootState): boolean {
-  return state.sensor.isStuck;
+/** A command of the sensor's state machine could not be written. */
+export function selectHasSensorWriteFailed(state: RootState): boolean {
+  return state.sensor.hasWriteFailed;
 }

@@ -1,51 +1,33 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { Connection } from "../../services/dumbbell/types";
-import type { RepCounter, SensorEvent } from "../../training/sensorEvents";
-import type { Instant } from "../../training/types";
+import { INITIAL_SENSOR_MEMORY } from "../../training/sensor/machine";
+import type { SensorInput, SensorMemory } from "../../training/sensor/types";
 import { workoutStarted } from "../workout/slice";
 
-/** A gap in the connection queues with the events, since their order matters. */
-export type Arrival = SensorEvent | { type: "gap" };
-
-/** The dumbbell, as the arrivals applied so far describe it. */
-export interface Readings {
-  /** Null whenever the sensor is not live. */
-  dialKg: number | null;
-  /** The timestamp of the latest weight event. */
-  dialReadAt: Instant;
-  /** The timestamp of the latest weight event that changed `dialKg`. */
-  turnedAt: Instant;
-  repCounter: RepCounter | null;
-  /** No rep has come since the last gap. */
-  isAfterGap: boolean;
-}
-
-interface SensorState {
+interface SensorSliceState {
   connection: Connection;
   /** The workout started without a connection, and none has been made since. */
   isAwaitingConnection: boolean;
-  readings: Readings;
-  /** Each stays here until it is applied, so that a failed write loses none. */
-  backlog: Arrival[];
-  isStuck: boolean;
-  /** While true, arrivals update `readings` but add no reps and log no set. */
-  isCountingPaused: boolean;
+  isPlayerFocused: boolean;
+  memory: SensorMemory;
+  /** Each input stays here until it is consumed, so that a failed write loses none. */
+  backlog: SensorInput[];
+  hasWriteFailed: boolean;
 }
 
-const initialState: SensorState = {
+const initialState: SensorSliceState = {
   connection: { status: "disconnected" },
   isAwaitingConnection: false,
-  readings: {
-    dialKg: null,
-    dialReadAt: 0,
-    turnedAt: 0,
-    repCounter: null,
-    isAfterGap: false,
-  },
+  isPlayerFocused: false,
+  memory: INITIAL_SENSOR_MEMORY,
   backlog: [],
-  isStuck: false,
-  isCountingPaused: false,
+  hasWriteFailed: false,
 };
+
+interface MachineStep {
+  memory: SensorMemory;
+  isInputConsumed: boolean;
+}
 
 export const sensorSlice = createSlice({
   name: "sensor",
@@ -55,35 +37,34 @@ export const sensorSlice = createSlice({
       state.connection = payload;
       if (payload.status === "connected") state.isAwaitingConnection = false;
     },
-    arrived(state, { payload }: PayloadAction<Arrival>) {
+    playerFocusChanged(state, { payload }: PayloadAction<boolean>) {
+      state.isPlayerFocused = payload;
+    },
+    inputQueued(state, { payload }: PayloadAction<SensorInput>) {
       state.backlog.push(payload);
     },
-    arrivalApplied(state, { payload }: PayloadAction<Partial<Readings>>) {
-      state.backlog.shift();
-      state.isStuck = false;
-      Object.assign(state.readings, payload);
+    machineStepped(state, { payload }: PayloadAction<MachineStep>) {
+      state.memory = payload.memory;
+      state.hasWriteFailed = false;
+      if (payload.isInputConsumed) state.backlog.shift();
     },
-    backlogStuck(state) {
-      state.isStuck = true;
-    },
-    countingPaused(state) {
-      state.isCountingPaused = true;
-    },
-    countingResumed(state) {
-      state.isCountingPaused = false;
+    writeFailed(state) {
+      state.hasWriteFailed = true;
     },
   },
   extraReducers: (builder) =>
     builder.addCase(workoutStarted, (state) => {
       state.isAwaitingConnection = state.connection.status !== "connected";
+      state.memory.turnedAt = 0;
+      state.memory.run = null;
+      state.memory.lastCountedRep = null;
     }),
 });
 
 export const {
   connectionChanged,
-  arrived,
-  arrivalApplied,
-  backlogStuck,
-  countingPaused,
-  countingResumed,
+  playerFocusChanged,
+  inputQueued,
+  machineStepped,
+  writeFailed,
 } = sensorSlice.actions;

@@ -2,17 +2,14 @@ import {
   deletePairedDevice,
   markDeviceSeen,
   writePairedDevice,
-} from "../../db/pairedDevice";
+} from "../../db/profile/pairedDevice";
 import type { NearbyDumbbell } from "../../services/dumbbell/types";
-import { withoutRest } from "../../training/rest";
-import { withReps } from "../../training/tally";
-import { changeSetup } from "../setup/thunks";
+import type { SensorInput } from "../../training/sensor/types";
+import { changeSetup } from "../profile/thunks";
 import type { AppThunk } from "../types";
-import { storePlan } from "../workout/planThunks";
-import { selectRestReps, selectTally } from "../workout/selectors";
-import { tallyChanged } from "../workout/slice";
-import { step } from "../workout/step";
+import { flushBacklog } from "./backlog";
 import { selectHasSensor, selectPairedDevice } from "./selectors";
+import { inputQueued } from "./slice";
 
 /** Rejects with a `SensorError` if the dumbbell cannot be connected. */
 export function pairDumbbell({ id, name }: NearbyDumbbell): AppThunk {
@@ -37,25 +34,25 @@ export function forgetDumbbell(): AppThunk {
 }
 
 /** It never rejects: the next sighting tries again. */
-export function noteDumbbellSeen(batteryPct: number | null): AppThunk {
+export function markDumbbellSeen(batteryPct: number | null): AppThunk {
   return (dispatch, _getState, { services }) =>
     dispatch(
       changeSetup("pairedDevice", (sql) =>
         markDeviceSeen(sql, services.now(), batteryPct),
       ),
-    ).catch(() => undefined);
+    ).catch((error) => services.logger.logError("sensor.markSeen", error));
 }
 
 /** A dumbbell need not notify its battery level, so it is asked now and then. */
 export function refreshBattery(): AppThunk {
   return async (dispatch, _getState, { services }) => {
     const batteryPct = await services.dumbbell.battery();
-    if (batteryPct !== null) await dispatch(noteDumbbellSeen(batteryPct));
+    if (batteryPct !== null) await dispatch(markDumbbellSeen(batteryPct));
   };
 }
 
 /** Tries the paired dumbbell at once, however long the wait had grown. */
-export function checkOnDumbbell(): AppThunk {
+export function refreshConnection(): AppThunk {
   return async (dispatch, getState, { services }) => {
     const device = selectPairedDevice(getState());
     if (!device) return;
@@ -64,14 +61,20 @@ export function checkOnDumbbell(): AppThunk {
   };
 }
 
-/** Ends the rest, and counts the reps done during it. */
-export function startSetNow(): AppThunk {
-  return step(async (context) => {
-    const tally = selectTally(context.state);
-    const reps = selectRestReps(context.state);
-    return [
-      await storePlan(context, withoutRest(context.live.plan)),
-      tallyChanged(tally && withReps(tally, reps)),
-    ];
-  });
+function submitInput(input: SensorInput): AppThunk {
+  return (dispatch) => {
+    dispatch(inputQueued(input));
+    return dispatch(flushBacklog());
+  };
+}
+
+/** Logs the current set if `selectSensedSetEnd` says that it is over. Its rest runs from its last rep. */
+export function logSetIfOver(): AppThunk {
+  return (dispatch, _getState, { services }) =>
+    dispatch(submitInput({ type: "stillnessChecked", ts: services.now() }));
+}
+
+/** Logs the one or two reps that the Player offers, as an additional set. */
+export function logTrial(): AppThunk {
+  return submitInput({ type: "trialAccepted" });
 }

@@ -1,5 +1,6 @@
 import { startPairedWorkout } from "../../../dev/testing/sensorApp";
-import { enterValues, undoLiveSet } from "../workout/setThunks";
+import { undoSet } from "../workout/setThunks";
+import { enterValues } from "../workout/draftThunks";
 
 let app;
 beforeEach(async () => {
@@ -8,30 +9,29 @@ beforeEach(async () => {
 });
 
 function undoLastSet() {
-  return app.dispatch(undoLiveSet(app.getLiveWorkout().sets.at(-1).id));
+  return app.dispatch(undoSet(app.getActiveWorkout().sets.at(-1).id));
 }
 
-test("an undone set continues at the same weight", async () => {
+test("the first sensed rep after an undo starts the count again", async () => {
   await app.completeSet();
   await undoLastSet();
-  await app.performReps(2);
-  expect(app.getEntry()).toMatchObject({ reps: 10, weightKg: 10 });
+  await app.liftReps(10);
+  expect(app.getEntry()).toEqual({ reps: 10, weightKg: 10, source: "sensor" });
 });
 
-test("a continued set is logged by a weight change", async () => {
+test("an undone set keeps its values until a rep is sensed, wherever the dial is", async () => {
+  await app.setDial(15);
+  await undoLastSet();
+  expect(app.getEntry()).toMatchObject({ reps: 8, weightKg: 10 });
+  expect(app.getSensorStatus()).toBe("awaitingRep");
+});
+
+test("an undone set's sensed weight does not snap", async () => {
+  await app.setDial(13.6);
+  await app.liftReps(8);
   await app.completeSet();
   await undoLastSet();
-  await app.performReps(2);
-  await app.setDial(15);
-  expect(await app.readStoredSets()).toMatchObject([
-    { reps: 10, weightKg: 10 },
-  ]);
-});
-
-test("undoing a set of another weight starts the count at 0", async () => {
-  await app.setDial(15);
-  await undoLastSet();
-  expect(app.getEntry()).toEqual({ reps: 0, weightKg: 15, source: "sensor" });
+  expect(app.getEntry().weightKg).toBe(13.6);
 });
 
 test("a weight change after an undo does not log the set again", async () => {
@@ -45,13 +45,14 @@ test("a weight change after an undo does not log the set again", async () => {
   ]);
 });
 
-test("reconnecting at another weight after an undo starts the count at 0", async () => {
+test("a set undone without a connection is counted again after reconnecting", async () => {
   await app.completeSet();
   await app.dropConnection();
   await undoLastSet();
   await app.setDial(15);
   await app.restoreConnection();
-  expect(app.getEntry()).toEqual({ reps: 0, weightKg: 15, source: "sensor" });
+  await app.liftReps(1);
+  expect(app.getEntry()).toEqual({ reps: 1, weightKg: 15, source: "sensor" });
 });
 
 test("an undone set keeps an entered weight that differs from the dial", async () => {

@@ -1,4 +1,4 @@
-import { readPastImports, type PastImport } from "../../db/imports";
+import { readPastImports, type PastImport } from "../../db/history/imports";
 import { reading, reads } from "../reads";
 
 export const { usePastImportsQuery } = reads.injectEndpoints({

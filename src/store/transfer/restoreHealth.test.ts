@@ -8,9 +8,10 @@ import {
 import { createHealthConnectSink } from "../../services/health/healthConnectSink";
 import { createBackup } from "../../transfer/backup/createBackup";
 import { parseBackup } from "../../transfer/backup/parseBackup";
+import { ignoreProgress } from "../../transfer/progress";
 import { launchStore } from "../launch";
-import { selectIsOnboarded } from "../setup/selectors";
-import { saveWorkout } from "../workout/lifeThunks";
+import { selectIsOnboarded } from "../profile/selectors";
+import { saveWorkout } from "../workout/lifecycleThunks";
 import { restore } from "./thunks";
 
 let healthConnect, store;
@@ -23,8 +24,8 @@ beforeEach(async () => {
 
 async function restoreProfile(profile) {
   const { services } = await launchTestApp(profile);
-  const json = await createBackup(services.sql, services.now());
-  await store.dispatch(restore(parseBackup(json)));
+  const document = await createBackup(services.sql, services.now());
+  await store.dispatch(restore(await parseBackup(document, ignoreProgress)));
 }
 
 test("the first workout after a restore reaches Health Connect", async () => {

@@ -3,7 +3,7 @@ import {
   deleteImport,
   readImportContents,
   type ImportContents,
-} from "../../db/imports";
+} from "../../db/history/deleteImport";
 import type { Sql } from "../../db/sql";
 import { localDayAt } from "../../training/dates";
 import {
@@ -16,28 +16,34 @@ import {
 } from "../../transfer/backup/compareBackup";
 import { createBackup } from "../../transfer/backup/createBackup";
 import { BACKUP_FORMAT } from "../../transfer/backup/format";
-import type { Backup } from "../../transfer/backup/parseBackup";
+import {
+  assertRestorable,
+  parseBackup,
+  type Backup,
+} from "../../transfer/backup/parseBackup";
 import { restoreBackup } from "../../transfer/backup/restoreBackup";
+import { upgradeBackup } from "../../transfer/backup/upgradeBackup";
 import { exportCsv } from "../../transfer/csv/exportCsv";
 import { parseLog } from "../../transfer/csv/parseLog";
-import {
-  draftImport,
-  type ImportDraft,
-  type ImportPlan,
-} from "../../transfer/import/plan";
+import { draftImport } from "../../transfer/import/draft";
+import type { ImportDraft, ImportPlan } from "../../transfer/import/types";
 import { writeImport } from "../../transfer/import/writeImport";
-import { decodeText, pickFile } from "../../transfer/pickFile";
-import type { OnProgress } from "../../transfer/storeSets";
+import { pickFile } from "../../transfer/pickFile";
+import {
+  ignoreProgress,
+  scaleProgress,
+  type OnProgress,
+} from "../../transfer/progress";
 import { requestHealthAccess } from "../health/thunks";
 import { reloadFromDatabase } from "../reload";
 import {
-  selectExerciseOf,
+  selectExerciseGetter,
   selectLanguage,
   selectProfile,
   selectUnits,
-} from "../setup/selectors";
+} from "../profile/selectors";
 import type { AppThunk } from "../types";
-import { closeExpiredWorkout } from "../workout/lifeThunks";
+import { closeExpiredWorkout } from "../workout/lifecycleThunks";
 
 export interface PickedBackup extends BackupComparison {
   fileName: string;
@@ -48,48 +54,77 @@ export interface PickedBackup extends BackupComparison {
 function rewrite<Result>(
   write: (sql: Sql) => Promise<Result>,
 ): AppThunk<Result> {
-  return async (dispatch, _getState, { db, inTurn }) => {
-    const result = await inTurn(() => db.write(write));
+  return async (dispatch, _getState, { db, runExclusive }) => {
+    const result = await runExclusive(() => db.write(write));
+    await db.checkpoint();
     await dispatch(reloadFromDatabase());
     return result;
   };
 }
 
-export function shareBackup(): AppThunk {
+export function shareBackup(onProgress: OnProgress = ignoreProgress): AppThunk {
   return async (_dispatch, _getState, { db, services }) => {
     const now = services.now();
-    const json = await db.read((sql) => createBackup(sql, now));
-    const { type, content } = encodeBackupFile(json);
+    const document = await db.read((sql) =>
+      createBackup(sql, now, scaleProgress(onProgress, 0, 0.7)),
+    );
+    await assertRestorable(document, scaleProgress(onProgress, 0.7, 0.85));
+    const { type, chunks } = await encodeBackupFile(
+      document,
+      scaleProgress(onProgress, 0.85, 1),
+    );
+    await onProgress(1);
     const name = `${BACKUP_FORMAT}-${localDayAt(now)}.${type}`;
-    await services.files.share({ name, type, content });
+    await services.files.share({ name, type, chunks });
   };
 }
 
 /** Resolves to false if there is no set to export. */
-export function shareCsv(decimalComma: boolean): AppThunk<boolean> {
+export function shareCsv(
+  decimalComma: boolean,
+  onProgress: OnProgress = ignoreProgress,
+): AppThunk<boolean> {
   return async (_dispatch, getState, { db, services }) => {
     const state = getState();
-    const text = await db.read((sql) =>
-      exportCsv(sql, {
-        language: selectLanguage(state),
-        units: selectUnits(state),
-        exerciseOf: selectExerciseOf(state),
-        decimalComma,
-      }),
+    const chunks = await db.read((sql) =>
+      exportCsv(
+        sql,
+        {
+          language: selectLanguage(state),
+          units: selectUnits(state),
+          getExercise: selectExerciseGetter(state),
+          decimalComma,
+        },
+        onProgress,
+      ),
     );
-    if (text === null) return false;
+    if (chunks === null) return false;
     const name = `detent-sets-${localDayAt(services.now())}.csv`;
-    await services.files.share({ name, type: "csv", content: text });
+    await services.files.share({ name, type: "csv", chunks });
     return true;
   };
 }
 
 /** Resolves to null if the user cancels. */
-export function pickBackup(): AppThunk<PickedBackup | null> {
+export function pickBackup(
+  onProgress: OnProgress = ignoreProgress,
+): AppThunk<PickedBackup | null> {
   return async (_dispatch, _getState, { db, services }) => {
     const file = await pickFile(services.files);
     if (!file) return null;
-    const backup = decodeBackupFile(file.bytes);
+    const decoded = await decodeBackupFile(
+      file.bytes,
+      scaleProgress(onProgress, 0, 0.2),
+    );
+    const upgraded = await upgradeBackup(
+      decoded,
+      services.connectScratchSql,
+      scaleProgress(onProgress, 0.2, 0.6),
+    );
+    const backup = await parseBackup(
+      upgraded,
+      scaleProgress(onProgress, 0.6, 1),
+    );
     const comparison = await db.read((sql) => compareBackup(sql, backup));
     return { ...comparison, fileName: file.name, backup };
   };
@@ -98,33 +133,43 @@ export function pickBackup(): AppThunk<PickedBackup | null> {
 /** Resolves to the language of the restored profile. */
 export function restore(
   backup: Backup,
-  onProgress?: OnProgress,
+  onProgress: OnProgress = ignoreProgress,
 ): AppThunk<Language> {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { services }) => {
     await dispatch(rewrite((sql) => restoreBackup(sql, backup, onProgress)));
     // A backup carries no permission, and Health Connect reports one never requested as denied.
     if (selectProfile(getState()).healthSync)
       await dispatch(requestHealthAccess());
     // The backup may contain an expired workout. A failure is retried at the next launch.
-    await dispatch(closeExpiredWorkout()).catch(() => undefined);
+    await dispatch(closeExpiredWorkout()).catch((error) =>
+      services.logger.logError("workout.closeExpired", error),
+    );
     return selectLanguage(getState());
   };
 }
 
 /** Resolves to null if the user cancels. */
-export function pickImport(): AppThunk<ImportDraft | null> {
+export function pickImport(
+  onProgress: OnProgress = ignoreProgress,
+): AppThunk<ImportDraft | null> {
   return async (_dispatch, getState, { db, services }) => {
     const file = await pickFile(services.files);
     if (!file) return null;
-    const log = parseLog(decodeText(file.bytes));
-    const language = selectLanguage(getState());
-    return db.read((sql) => draftImport(sql, file.name, log, language));
+    const parsedFile = {
+      fileName: file.name,
+      log: await parseLog(file.bytes, scaleProgress(onProgress, 0, 0.7)),
+      language: selectLanguage(getState()),
+      today: localDayAt(services.now()),
+    };
+    return db.read((sql) =>
+      draftImport(sql, parsedFile, scaleProgress(onProgress, 0.7, 1)),
+    );
   };
 }
 
 export function runImport(
   draft: ImportDraft,
-  onProgress?: OnProgress,
+  onProgress: OnProgress = ignoreProgress,
 ): AppThunk<ImportPlan> {
   return (dispatch, _getState, { services }) =>
     dispatch(rewrite((sql) => writeImport(sql, draft, services, onProgress)));

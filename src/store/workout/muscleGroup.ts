@@ -1,8 +1,8 @@
 import type { MuscleGroup } from "../../catalog/types";
-import { commonGroup } from "../../training/pastWorkouts";
-import { wasStartedEmpty } from "../../training/plan";
+import { getCommonGroup } from "../../training/history/pastWorkouts";
+import { wasStartedEmpty } from "../../training/workout/plan";
 import type { Workout } from "../../training/types";
-import { selectExerciseOf } from "../setup/selectors";
+import { selectExerciseGetter } from "../profile/selectors";
 import type { RootState } from "../types";
 
 /** A workout that was started empty takes the common group of `entries`, its sets or plan items. */
@@ -12,8 +12,8 @@ export function selectMuscleGroup(
   entries: readonly { exerciseId: string }[],
 ): MuscleGroup {
   if (!wasStartedEmpty(workout)) return workout.muscleGroup;
-  const exerciseOf = selectExerciseOf(state);
-  return commonGroup(
-    entries.map(({ exerciseId }) => exerciseOf(exerciseId).muscleGroup),
+  const getExercise = selectExerciseGetter(state);
+  return getCommonGroup(
+    entries.map(({ exerciseId }) => getExercise(exerciseId).muscleGroup),
   );
 }

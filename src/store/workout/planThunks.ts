@@ -1,137 +1,193 @@
 import type { UnknownAction } from "@reduxjs/toolkit";
-import type { Database } from "../../db/database";
-import { updatePlan } from "../../db/plans";
-import { updateWorkout } from "../../db/workouts";
+import { findCatalogDay } from "../../catalog/programs";
+import { updateWorkout } from "../../db/history/workouts";
+import { updatePlan } from "../../db/workout/plans";
 import {
-  currentSet,
-  withExerciseAdded,
-  withExerciseSkipped,
+  createDefaultItem,
+  swapItemExercise,
+} from "../../training/templates/templates";
+import type {
+  ActiveWorkout,
+  Plan,
+  SetKind,
+  Workout,
+} from "../../training/types";
+import {
+  withItemMoved,
+  withItemPaired,
+  withItemUnpaired,
+  type Direction,
+} from "../../training/workout/arrangement";
+import {
+  getCurrentPlannedSet,
+  getItem,
+  getOpenSets,
+  hasOpenSets,
+} from "../../training/workout/plan";
+import {
+  withExercisesAdded,
   withJumpTo,
   withSetAdded,
-  withSetSkipped,
-  withSwap,
-} from "../../training/plan";
+  withSetChanged,
+  withSetsRestored,
+  withSetsSkipped,
+} from "../../training/workout/planEdits";
+import { getWeightForKind } from "../../training/workout/prefill";
 import {
-  withoutRest,
-  withRestLength,
-  withRestResumed,
-  withRestSettled,
-} from "../../training/rest";
-import { trainerItem } from "../../training/templates";
-import type { Instant, LiveWorkout, Plan, Workout } from "../../training/types";
+  withExercisesReplanned,
+  type ReplanOptions,
+} from "../../training/workout/replan";
+import { withRestReconciled } from "../../training/workout/rest";
+import {
+  getSwapExclusions,
+  getSwapTemplate,
+  withSwap,
+} from "../../training/workout/swap";
+import { selectExerciseGetter } from "../profile/selectors";
 import type { AppThunk } from "../types";
 import { selectMuscleGroup } from "./muscleGroup";
-import { selectLiveWorkout } from "./selectors";
-import { planChanged, restEnded } from "./slice";
-import { step, type Step } from "./step";
+import { selectAdaptationContextGetter } from "./selectors";
+import { planChanged } from "./slice";
 import { readTrainer } from "./trainer";
+import {
+  getRestContext,
+  runTransaction,
+  type Transaction,
+} from "./transaction";
 
 export async function storePlan(
-  { sql, live, now }: Step,
+  { sql, activeWorkout, now }: Transaction,
   plan: Plan,
   workoutPatch: Partial<Workout> = {},
 ): Promise<UnknownAction> {
   const patch = { ...workoutPatch, updatedAt: now };
-  await updatePlan(sql, live, plan);
-  await updateWorkout(sql, live.workout.id, patch);
-  return planChanged({ ...live, workout: { ...live.workout, ...patch }, plan });
+  const workout = { ...activeWorkout.workout, ...patch };
+  await updatePlan(sql, workout.id, activeWorkout.plan, plan);
+  await updateWorkout(sql, workout.id, patch);
+  return planChanged({ activeWorkout: { ...activeWorkout, workout, plan } });
 }
 
-function changePlan(change: (step: Step) => Plan | Promise<Plan>): AppThunk {
-  return step(async (context) => {
-    const plan = await change(context);
-    return plan === context.live.plan ? [] : [await storePlan(context, plan)];
+/** Stores the plan that `edit` returns, with the rest and the muscle group that follow from it. */
+function editPlan(
+  edit: (
+    activeWorkout: ActiveWorkout,
+    transaction: Transaction,
+  ) => Plan | Promise<Plan>,
+): AppThunk {
+  return runTransaction(async (transaction) => {
+    const { activeWorkout, state } = transaction;
+    const edited = await edit(activeWorkout, transaction);
+    if (edited === activeWorkout.plan) return [];
+    const restContext = getRestContext(transaction);
+    const plan = withRestReconciled(activeWorkout, edited, restContext);
+    const muscleGroup = selectMuscleGroup(
+      state,
+      activeWorkout.workout,
+      plan.items,
+    );
+    return [await storePlan(transaction, plan, { muscleGroup })];
   });
 }
 
-export function skipSet(slot: string): AppThunk {
-  return changePlan(({ live }) => {
-    const current = currentSet(live);
-    return current?.slot === slot
-      ? withSetSkipped(live, current.item.id)
-      : live.plan;
-  });
+/** A no-op unless `plannedSetId` is the current set, so that a double tap skips one. */
+export function skipSet(plannedSetId: number): AppThunk {
+  return editPlan((progress) =>
+    getCurrentPlannedSet(progress)?.id === plannedSetId
+      ? withSetsSkipped(progress.plan, [plannedSetId])
+      : progress.plan,
+  );
+}
+
+export function restoreSet(plannedSetId: number): AppThunk {
+  return editPlan((progress) => withSetsRestored(progress, [plannedSetId]));
 }
 
 export function skipExercise(itemId: number): AppThunk {
-  return changePlan(({ live }) => withExerciseSkipped(live, itemId));
+  return editPlan((progress) =>
+    withSetsSkipped(
+      progress.plan,
+      getOpenSets(progress, itemId).map(({ id }) => id),
+    ),
+  );
 }
 
 export function jumpToExercise(itemId: number): AppThunk {
-  return changePlan(({ live, now }) =>
-    withRestResumed(live, withJumpTo(live, itemId), now),
-  );
+  return editPlan((progress) => withJumpTo(progress, itemId));
 }
 
 export function addSet(itemId: number): AppThunk {
-  return changePlan(({ live, now }) =>
-    withRestResumed(live, withSetAdded(live, itemId), now),
-  );
+  return editPlan((progress) => withSetAdded(progress, itemId));
 }
 
-export function addExercise(exerciseId: string): AppThunk {
-  return step(async (context) => {
-    const { sql, live, state, now } = context;
-    const planItem = await readTrainer(sql, state, [exerciseId], now);
-    const exercise = planItem(trainerItem(exerciseId));
-    const plan = withRestResumed(live, withExerciseAdded(live, exercise), now);
-    const muscleGroup = selectMuscleGroup(state, live.workout, plan.items);
-    return [await storePlan(context, plan, { muscleGroup })];
+export function moveExercise(itemId: number, direction: Direction): AppThunk {
+  return editPlan((progress) => withItemMoved(progress, itemId, direction));
+}
+
+export function pairExercise(itemId: number): AppThunk {
+  return editPlan((progress) => withItemPaired(progress, itemId));
+}
+
+export function unpairExercise(itemId: number): AppThunk {
+  return editPlan((progress) => withItemUnpaired(progress, itemId));
+}
+
+/** For an open set, which gets a weight that suits `kind`. */
+export function changeSetKind(plannedSetId: number, kind: SetKind): AppThunk {
+  return editPlan((progress, { state }) => {
+    const set = getOpenSets(progress).find(({ id }) => id === plannedSetId);
+    const item = set && getItem(progress.plan, set.itemId);
+    if (!set || !item || set.kind === kind) return progress.plan;
+    const context = selectAdaptationContextGetter(state)(item);
+    const weightKg = getWeightForKind(progress, set, kind, context);
+    return withSetChanged(progress, set.id, { kind, weightKg });
   });
 }
 
-/** A no-op if `exerciseId` is already in the plan, so that a double tap swaps once. */
+/** An exercise that joins an easy day is easy too. */
+function readWorkoutTrainer(
+  { sql, state, now, activeWorkout: { workout } }: Transaction,
+  exerciseIds: readonly string[],
+): ReturnType<typeof readTrainer> {
+  const day = findCatalogDay(workout.programId, workout.programDay);
+  return readTrainer(sql, state, exerciseIds, now, { isEasyDay: day?.isEasy });
+}
+
+export function addExercises(exerciseIds: readonly string[]): AppThunk {
+  return editPlan(async (progress, transaction) => {
+    const suggest = await readWorkoutTrainer(transaction, exerciseIds);
+    const getExercise = selectExerciseGetter(transaction.state);
+    const exercises = exerciseIds
+      .map((id) => createDefaultItem(getExercise(id)))
+      .map((item) => suggest(item));
+    return withExercisesAdded(progress, exercises);
+  });
+}
+
 export function swapExercise(itemId: number, exerciseId: string): AppThunk {
-  return changePlan(async ({ sql, live, state, now }) => {
-    const item = live.plan.items.find(({ id }) => id === itemId);
-    const isPlanned = live.plan.items.some(
-      (other) => other.exerciseId === exerciseId,
+  return editPlan(async (progress, transaction) => {
+    const item = getItem(progress.plan, itemId);
+    if (
+      !item ||
+      !hasOpenSets(progress, itemId) ||
+      getSwapExclusions(progress, item).includes(exerciseId)
+    )
+      return progress.plan;
+    const suggest = await readWorkoutTrainer(transaction, [exerciseId]);
+    const template = swapItemExercise(
+      getSwapTemplate(progress, item),
+      selectExerciseGetter(transaction.state)(exerciseId),
     );
-    if (!item || isPlanned) return live.plan;
-    const plan = await readTrainer(sql, state, [exerciseId], now);
-    return withSwap(
-      live,
-      itemId,
-      plan(trainerItem(exerciseId, item.targetSets, item.baseReps)),
-    );
+    return withSwap(progress, item, suggest(template));
   });
 }
 
-export function setRestLength(seconds: number): AppThunk {
-  return changePlan(({ live, now }) => withRestLength(live.plan, seconds, now));
-}
-
-export function skipRest(): AppThunk {
-  return changePlan(({ live }) => withoutRest(live.plan));
-}
-
-/**
- * Returns the plan with its rest deadline adjusted to `now`. A deadline moved by a
- * clock change is also stored, since each relaunch would otherwise restart the rest.
- */
-export async function adjustRestToClock(
-  db: Database,
-  live: LiveWorkout,
-  now: Instant,
-): Promise<Plan> {
-  const plan = withRestSettled(live.plan, now);
-  if (plan !== live.plan && plan.restDeadline !== null) {
-    // A failed write must block neither the launch nor the countdown.
-    await db.write((sql) => updatePlan(sql, live, plan)).catch(() => undefined);
-  }
-  return plan;
-}
-
-/** Ends the rest if its deadline has passed. That needs no database write. */
-export function checkRest(): AppThunk {
-  return (dispatch, getState, { db, services, inTurn }) =>
-    inTurn(async () => {
-      const live = selectLiveWorkout(getState());
-      if (!live || live.plan.restDeadline === null) return;
-      const now = services.now();
-      const plan = await adjustRestToClock(db, live, now);
-      if (plan.restDeadline === null)
-        dispatch(restEnded({ lateMs: now - live.plan.restDeadline }));
-      else if (plan !== live.plan) dispatch(planChanged({ ...live, plan }));
-    });
+/** For exercises whose history has changed since they were planned. */
+export function replanExercises(
+  exerciseIds: readonly string[],
+  options: ReplanOptions,
+): AppThunk {
+  return editPlan(async (progress, transaction) => {
+    const suggest = await readWorkoutTrainer(transaction, exerciseIds);
+    return withExercisesReplanned(progress, exerciseIds, suggest, options);
+  });
 }

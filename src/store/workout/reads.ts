@@ -1,11 +1,16 @@
-import { readLatestOutings } from "../../db/outings";
-import type { Outing } from "../../training/types";
+import { readLatestExerciseSessions } from "../../db/history/exerciseSessions";
+import type { ExerciseSession, Instant } from "../../training/types";
 import { reading, reads } from "../reads";
 
-export const { useLatestOutingsQuery } = reads.injectEndpoints({
+export const { useLatestExerciseSessionsQuery } = reads.injectEndpoints({
   endpoints: (build) => ({
-    latestOutings: build.query<Record<string, Outing[]>, string[]>({
-      queryFn: reading(readLatestOutings),
+    latestExerciseSessions: build.query<
+      Record<string, ExerciseSession[]>,
+      { exerciseIds: string[]; before: Instant }
+    >({
+      queryFn: reading((sql, { exerciseIds, before }) =>
+        readLatestExerciseSessions(sql, exerciseIds, before),
+      ),
       providesTags: ["History"],
     }),
   }),

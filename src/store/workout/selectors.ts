@@ -1,134 +1,195 @@
 import { createSelector } from "@reduxjs/toolkit";
 import type { Exercise } from "../../catalog/types";
-import {
-  currentSet,
-  withSetSkipped,
-  type CurrentSet,
-} from "../../training/plan";
-import {
-  isBodyweight,
-  newTally,
-  sensedValues,
-  unsensedValues,
-  withEntered,
-  type Tally,
-} from "../../training/tally";
+import type { AdaptationContext } from "../../training/progression/adaptSets";
+import { isUnloaded } from "../../training/sensor/sensedDraft";
 import type {
-  DialSteps,
+  ActiveWorkout,
   Instant,
-  Lift,
-  LiveWorkout,
   NewRecord,
+  PlanItem,
+  PlannedSet,
+  Rest,
   SetValues,
 } from "../../training/types";
-import { constrainWeight, stepsFor } from "../../training/weights";
-import { selectLiveDialKg } from "../sensor/selectors";
-import { selectFreeWeightIds } from "../setup/freeWeights";
-import { selectDial, selectExerciseOf } from "../setup/selectors";
+import {
+  createDraft,
+  getDraftValues,
+  reduceDraft,
+} from "../../training/workout/draft/setDraft";
+import type { RunningTimer } from "../../training/workout/draft/timed";
+import type {
+  SensedDraft,
+  SetDraft,
+  SetTimer,
+} from "../../training/workout/draft/types";
+import {
+  getItem,
+  getLatestPlannedSet,
+  getOpenSets,
+} from "../../training/workout/plan";
+import { getPrefilledSet } from "../../training/workout/prefill";
+import {
+  getSetOrdinal,
+  getSupersetRound,
+  hasRestBetween,
+  type Ordinal,
+} from "../../training/workout/setPosition";
+import {
+  selectDial,
+  selectExerciseGetter,
+  selectUnits,
+} from "../profile/selectors";
+import { selectSensedDialKg } from "../sensor/selectors";
 import type { RootState } from "../types";
 
-export interface SetToDo extends CurrentSet {
+/** An open set, with its prefilled target and weight. */
+export interface UpcomingSet extends PlannedSet, Ordinal {
+  item: PlanItem;
   exercise: Exercise;
-  /** The exercise is not done with the dumbbell, so neither snapping nor the sensor applies. */
-  isFreeWeight: boolean;
-  /** The weights that this exercise allows on the user's dial. */
-  steps: DialSteps;
-  plannedKg: number;
+  round: Ordinal | null;
+  /** It directly follows another set: it is a drop set, later in a superset round, or after a rest of 0 s. */
+  startsWithoutRest: boolean;
+  isLastOfItem: boolean;
+  isLastOfWorkout: boolean;
 }
 
-export function selectLiveWorkout(state: RootState): LiveWorkout | null {
-  return state.workout.live;
+export function selectActiveWorkout(state: RootState): ActiveWorkout | null {
+  return state.workout.activeWorkout;
 }
 
-export function selectHasLiveWorkout(state: RootState): boolean {
-  return state.workout.live !== null;
+export function selectHasActiveWorkout(state: RootState): boolean {
+  return selectActiveWorkout(state) !== null;
+}
+
+export function selectRest(state: RootState): Rest | null {
+  return selectActiveWorkout(state)?.plan.rest ?? null;
 }
 
 export function selectRestDeadline(state: RootState): Instant | null {
-  return state.workout.live?.plan.restDeadline ?? null;
+  return selectRest(state)?.deadline ?? null;
 }
 
-const selectSetToDoOf = createSelector(
-  [selectExerciseOf, selectDial, selectFreeWeightIds],
-  (exerciseOf, dial, freeWeightIds) =>
-    (live: LiveWorkout): SetToDo | null => {
-      const set = currentSet(live);
-      if (!set) return null;
-      const exercise = exerciseOf(set.item.exerciseId);
-      const steps = stepsFor(exercise, dial);
-      const isFreeWeight = freeWeightIds.has(exercise.id);
-      // Snapped on use, since the units or the model may have changed since planning.
-      const plannedKg = constrainWeight(set.item.weightKg, steps, isFreeWeight);
-      return { ...set, exercise, isFreeWeight, steps, plannedKg };
-    },
-);
-
-/** The set being done, or during rest the one that comes next. */
-export const selectSetToDo: (state: RootState) => SetToDo | null =
+export const selectAdaptationContextGetter: (
+  state: RootState,
+) => (item: PlanItem) => AdaptationContext & { exercise: Exercise } =
   createSelector(
-    [selectLiveWorkout, selectSetToDoOf],
-    (live, getSetToDo) => live && getSetToDo(live),
+    [selectExerciseGetter, selectDial, selectUnits],
+    (getExercise, dial, units) =>
+      ({ exerciseId, reasonCode }: PlanItem) => ({
+        exercise: getExercise(exerciseId),
+        dial,
+        units,
+        reasonCode,
+      }),
   );
 
-/** The set after the one of `selectSetToDo`. */
-export const selectFollowingSet: (state: RootState) => SetToDo | null =
-  createSelector(
-    [selectLiveWorkout, selectSetToDo, selectSetToDoOf],
-    (live, set, getSetToDo) =>
-      live &&
-      set &&
-      getSetToDo({ ...live, plan: withSetSkipped(live, set.item.id) }),
-  );
-
-function selectEntered(state: RootState): Partial<Lift> {
-  return state.workout.entered;
-}
-
-/** The sensor's part in the current set, which outlasts a lost connection. */
-export const selectTally: (state: RootState) => Tally | null = createSelector(
-  [
-    selectSetToDo,
-    (state: RootState) => state.workout.tally,
-    selectEntered,
-    selectLiveDialKg,
-  ],
-  (set, stored, entered, dialKg) => {
-    if (stored) return stored;
-    if (!set || set.isFreeWeight || dialKg === null) return null;
-    if ((entered.weightKg ?? set.plannedKg) === 0) return null;
-    return withEntered(newTally(set.slot, dialKg), entered, set.exercise);
+/** Returns a function that describes the open set `plannedSetId`, or gives null for any other. */
+export const selectUpcomingSetGetter: (
+  state: RootState,
+) => (plannedSetId: number | undefined) => UpcomingSet | null = createSelector(
+  [selectActiveWorkout, selectAdaptationContextGetter],
+  (activeWorkout, getContext) => (plannedSetId: number | undefined) => {
+    if (!activeWorkout) return null;
+    const { plan } = activeWorkout;
+    const openSets = getOpenSets(activeWorkout);
+    const set = openSets.find(({ id }) => id === plannedSetId);
+    const item = set && getItem(plan, set.itemId);
+    if (!set || !item) return null;
+    const context = getContext(item);
+    const previous =
+      openSets[openSets.indexOf(set) - 1] ?? getLatestPlannedSet(activeWorkout);
+    return {
+      ...getPrefilledSet(activeWorkout, set, context),
+      ...getSetOrdinal(plan, set),
+      item,
+      exercise: context.exercise,
+      round: getSupersetRound(plan, set),
+      startsWithoutRest:
+        previous !== undefined &&
+        (previous.restSec === 0 || !hasRestBetween(plan, previous, set)),
+      isLastOfItem: set === getOpenSets(activeWorkout, item.id).at(-1),
+      isLastOfWorkout: set === openSets.at(-1),
+    };
   },
 );
 
-/** The tally, for as long as the sensor is counting into it. */
-export function selectCountingTally(state: RootState): Tally | null {
-  const tally = selectTally(state);
-  return tally && !isBodyweight(tally) && selectLiveDialKg(state) !== null
-    ? tally
+function createUpcomingSetSelector(
+  index: number,
+): (state: RootState) => UpcomingSet | null {
+  return createSelector(
+    [selectActiveWorkout, selectUpcomingSetGetter],
+    (activeWorkout, getUpcomingSet) =>
+      activeWorkout && getUpcomingSet(getOpenSets(activeWorkout)[index]?.id),
+  );
+}
+
+/** The set being done, or during a rest the one that comes next. */
+export const selectCurrentSet = createUpcomingSetSelector(0);
+
+/** The set after the one of `selectCurrentSet`. */
+export const selectFollowingSet = createUpcomingSetSelector(1);
+
+/** The current set's draft, at the dial's reading while the sensor is live. */
+export const selectDraft: (state: RootState) => SetDraft | null =
+  createSelector(
+    [
+      selectCurrentSet,
+      (state: RootState) => state.workout.drafts,
+      selectSensedDialKg,
+    ],
+    (set, drafts, dialKg) => {
+      if (!set) return null;
+      const draft = drafts[set.id] ?? createDraft(set.target);
+      return dialKg === null
+        ? draft
+        : reduceDraft(draft, { type: "dialRead", dialKg }, set);
+    },
+  );
+
+/** The sensor's part in the current set, which outlasts a lost connection. */
+export function selectSensedDraft(state: RootState): SensedDraft | null {
+  const draft = selectDraft(state);
+  return draft?.mode === "sensed" ? draft : null;
+}
+
+/** The sensed draft, for as long as the sensor is counting into it. */
+export function selectCountingDraft(state: RootState): SensedDraft | null {
+  const draft = selectSensedDraft(state);
+  return draft && !isUnloaded(draft) && selectSensedDialKg(state) !== null
+    ? draft
     : null;
 }
 
-export function selectRestReps(state: RootState): number {
-  return state.workout.restReps;
+/** Null unless the current set is timed. */
+export function selectSetTimer(state: RootState): SetTimer | null {
+  const draft = selectDraft(state);
+  return draft?.mode === "timed" ? draft.timer : null;
 }
 
-/** What Complete Set would log now. */
-export const selectEntry: (state: RootState) => SetValues | null =
+/** The values in the Player's fields. */
+export const selectSetValues: (state: RootState) => SetValues | null =
   createSelector(
-    [selectSetToDo, selectEntered, selectTally, selectCountingTally],
-    (set, entered, tally, counting): SetValues | null => {
-      if (!set) return null;
-      const { exercise, item, isFreeWeight, steps, plannedKg } = set;
-      if (counting) return sensedValues(counting, exercise);
-      if (tally) return unsensedValues(tally, exercise, item.targetReps, steps);
+    [selectCurrentSet, selectDraft, selectDial, selectSensedDialKg],
+    (set, draft, dial, dialKg) =>
+      set && draft && getDraftValues(draft, set, dial, dialKg !== null),
+  );
+
+export interface TargetedTimer extends RunningTimer {
+  targetSec: number;
+  /** Null unless the exercise is one-sided. */
+  side: "first" | "second" | null;
+}
+
+export const selectRunningTimer: (state: RootState) => TargetedTimer | null =
+  createSelector(
+    [selectCurrentSet, selectSetTimer, selectSetValues],
+    (set, timer, values): TargetedTimer | null => {
+      if (!set || timer?.status !== "running") return null;
+      const side = timer.firstSideSec === null ? "first" : "second";
       return {
-        reps: entered.reps ?? item.targetReps,
-        weightKg: constrainWeight(
-          entered.weightKg ?? plannedKg,
-          steps,
-          isFreeWeight,
-        ),
-        source: "manual",
+        ...timer,
+        targetSec: values?.seconds ?? 0,
+        side: set.exercise.perSide ? side : null,
       };
     },
   );

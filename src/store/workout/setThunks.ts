@@ -1,144 +1,139 @@
 import type { UnknownAction } from "@reduxjs/toolkit";
-import { changeWorkoutSets } from "../../db/changeSets";
-import { updatePlan } from "../../db/plans";
-import { storeLatestSetRecords } from "../../db/records";
-import { withCorrection } from "../../training/corrections";
-import { afterSet, withExtraSetDropped } from "../../training/plan";
-import { withoutRest, withRestStarted } from "../../training/rest";
-import { isUntouched, withEntered } from "../../training/tally";
-import type { Lift, LoggedSet } from "../../training/types";
-import { applyBacklog } from "../sensor/backlog";
-import { selectLiveDialKg } from "../sensor/selectors";
-import { selectFreeWeightIds } from "../setup/freeWeights";
-import type { AppThunk, RootState } from "../types";
-import { storePlan } from "./planThunks";
-import { selectEntry, selectSetToDo, selectTally } from "./selectors";
+import { changeWorkoutSets } from "../../db/history/changeSets";
+import { storeLatestSetRecords } from "../../db/history/records";
+import { updatePlan } from "../../db/workout/plans";
+import { isUntouched } from "../../training/sensor/sensedDraft";
+import { continueAtItem } from "../../training/workout/arrangement";
 import {
-  dialRead,
-  emptySetRejected,
-  setCorrected,
-  setLogged,
-  setUndone,
-  tallyChanged,
-  valueEntered,
-} from "./slice";
-import { commit, prepareStep, step, type Step } from "./step";
+  withCorrection,
+  type SetCorrection,
+} from "../../training/workout/corrections";
+import {
+  createDraft,
+  createUndoneDraft,
+} from "../../training/workout/draft/setDraft";
+import { getElapsedSec } from "../../training/workout/draft/timed";
+import { getPlannedSet } from "../../training/workout/plan";
+import { withSetChanged } from "../../training/workout/planEdits";
+import { withoutRest, withRestStarted } from "../../training/workout/rest";
+import { selectExerciseGetter } from "../profile/selectors";
+import { applyBacklog } from "../sensor/backlog";
+import type { AppThunk } from "../types";
+import { controlTimer, reduceCurrentDraft } from "./draftThunks";
+import { storePlan } from "./planThunks";
+import {
+  selectCurrentSet,
+  selectSensedDraft,
+  selectRunningTimer,
+  selectSetValues,
+} from "./selectors";
+import { draftsChanged, setCorrected, setLogged, setUndone } from "./slice";
+import {
+  commitTransaction,
+  getRestContext,
+  runTransaction,
+  type Transaction,
+} from "./transaction";
 import { writeSet } from "./writeSet";
 
-/** Takes a change in the Player's fields. On a sensed set it is a correction. */
-export function enterValues(values: Partial<Lift>): AppThunk {
-  return async (dispatch, getState) => {
-    const set = selectSetToDo(getState());
-    const tally = selectTally(getState());
-    dispatch(
-      set && tally
-        ? tallyChanged(withEntered(tally, values, set.exercise))
-        : valueEntered(values),
-    );
-  };
-}
-
 async function writeCompletion(
-  context: Step,
-  slot: string,
+  transaction: Transaction,
+  plannedSetId: number,
 ): Promise<UnknownAction[]> {
-  const { live, state, now } = context;
-  const set = selectSetToDo(state);
-  const entry = selectEntry(state);
-  const tally = selectTally(state);
+  const { activeWorkout, state } = transaction;
+  const set = selectCurrentSet(state);
+  const values = selectSetValues(state);
+  const sensed = selectSensedDraft(state);
+  const isCurrent = plannedSetId === set?.id;
   // The screen may not yet show the set that a weight change started.
-  const isCurrentSlot = slot === set?.slot || slot === tally?.splitFrom;
-  if (!set || !entry || !isCurrentSlot) return [];
+  if (!set || !values || !(isCurrent || plannedSetId === sensed?.splitFromId))
+    return [];
 
-  const hasPrefilledReps = entry.reps > 0 && slot === set.slot;
-  if (!tally || !isUntouched(tally) || hasPrefilledReps)
-    return [setLogged(await writeSet(context, set, entry, "rest"))];
-  if (tally.splitFrom === null)
-    return live.plan.restDeadline === null ? [emptySetRejected()] : [];
+  if (!sensed || !isUntouched(sensed) || (isCurrent && values.reps > 0))
+    return [setLogged(await writeSet(transaction, set, values, "rest"))];
+  if (sensed.splitFromId === null) {
+    const drafts = reduceCurrentDraft(state, { type: "completionRejected" });
+    return activeWorkout.plan.rest ? [] : [draftsChanged(drafts)];
+  }
 
-  // A weight change already logged the set at `splitFrom`, so only the rest starts.
-  const plan = tally.isExtra
-    ? withExtraSetDropped(live, set.item.id)
-    : live.plan;
+  // A weight change already logged set `splitFromId`, so only the rest starts.
+  const restContext = getRestContext(transaction);
   return [
-    await storePlan(context, withRestStarted(plan, now)),
-    tallyChanged(null),
+    draftsChanged({ [set.id]: createDraft(set.target) }),
+    await storePlan(transaction, withRestStarted(activeWorkout, restContext)),
   ];
 }
 
-/** Logs what the Player's fields hold, unless the workout has moved past `slot`. */
-export function completeSet(slot: string): AppThunk {
-  return (dispatch, _getState, { inTurn }) =>
-    inTurn(async () => {
+/** Logs what the Player shows, unless the workout has moved past `plannedSetId` or its timer is counting in. */
+export function completeSet(plannedSetId: number): AppThunk {
+  return (dispatch, getState, { services, runExclusive }) =>
+    runExclusive(async () => {
+      const timer = selectRunningTimer(getState());
+      if (timer) {
+        if (getElapsedSec(timer, services.now()) < 1) return;
+        // Stopped first, so that a failed write keeps the time for another try.
+        await dispatch(controlTimer("timerStopped"));
+      }
       await dispatch(applyBacklog());
-      await dispatch(commit((context) => writeCompletion(context, slot)));
+      await dispatch(
+        commitTransaction((transaction) =>
+          writeCompletion(transaction, plannedSetId),
+        ),
+      );
     });
 }
 
-export function prepareSetWrite(slot: string): AppThunk {
-  return prepareStep(async (context) => {
-    const set = selectSetToDo(context.state);
-    if (set?.slot !== slot) return [];
-    const values = {
-      reps: set.item.targetReps,
-      weightKg: set.plannedKg,
-      source: "manual",
-    } as const;
-    return [setLogged(await writeSet(context, set, values, "rest"))];
-  });
-}
-
-export function correctLiveSet(setId: string, lift: Lift): AppThunk {
-  return step(async ({ sql, live, now }) => {
-    const set = live.sets.find(({ id }) => id === setId);
+export function correctSet(setId: string, correction: SetCorrection): AppThunk {
+  return runTransaction(async ({ sql, activeWorkout, state, now }) => {
+    const set = activeWorkout.sets.find(({ id }) => id === setId);
     if (!set) return [];
-    const { workoutId, planItemId } = set;
+    const { workoutId, plannedSetId } = set;
+    const corrected = withCorrection(set, correction);
     const stored = await changeWorkoutSets(
       sql,
-      { workoutId, put: [withCorrection(set, lift)] },
+      { workoutId, put: [corrected] },
       now,
     );
 
-    // The weight that carries over is the one that was really used last.
-    const isLatest =
-      set === live.sets.findLast((other) => other.planItemId === planItemId);
     const plan =
-      isLatest && planItemId !== null
-        ? afterSet(live, planItemId, lift.weightKg)
-        : live.plan;
-    await updatePlan(sql, live, plan);
+      plannedSetId === null || corrected.kind === set.kind
+        ? activeWorkout.plan
+        : withSetChanged(activeWorkout, plannedSetId, { kind: corrected.kind });
+    await updatePlan(sql, workoutId, activeWorkout.plan, plan);
 
-    const records = await storeLatestSetRecords(sql, stored);
-    return [setCorrected({ live: { ...stored, plan }, records })];
+    const records = await storeLatestSetRecords(
+      sql,
+      stored,
+      selectExerciseGetter(state),
+    );
+    return [setCorrected({ activeWorkout: { ...stored, plan }, records })];
   });
 }
 
-/** Returns the dial's weight during `set`, or null if the set did not use the dial. */
-function selectDialKgOfSet(state: RootState, set: LoggedSet): number | null {
-  if (set.weightKg === 0 || selectFreeWeightIds(state).has(set.exerciseId))
-    return null;
-  // An entered weight can differ from the dial's.
-  return set.source === "sensor"
-    ? set.weightKg
-    : (selectLiveDialKg(state) ?? set.weightKg);
-}
-
-/** Deletes a set and returns to it. The fields get its values, unless the dial is at another weight. */
-export function undoLiveSet(setId: string): AppThunk {
-  return step(async ({ sql, live, state, now }) => {
-    const set = live.sets.find(({ id }) => id === setId);
-    if (!set) return [];
+/** Deletes a set and returns to it. The fields get its values. */
+export function undoSet(setId: string): AppThunk {
+  return runTransaction(async ({ sql, activeWorkout, now }) => {
+    const set = activeWorkout.sets.find(({ id }) => id === setId);
+    const planned = getPlannedSet(activeWorkout.plan, set?.plannedSetId);
+    if (!set || !planned) return [];
+    const { workoutId } = set;
     const stored = await changeWorkoutSets(
       sql,
-      { workoutId: set.workoutId, remove: [setId] },
+      { workoutId, remove: [setId] },
       now,
     );
-    const plan = withoutRest({ ...live.plan, currentItemId: set.planItemId });
-    await updatePlan(sql, live, plan);
+    const plan = withoutRest(
+      continueAtItem({ ...activeWorkout, ...stored }, planned.itemId),
+    );
+    await updatePlan(sql, workoutId, activeWorkout.plan, plan);
 
-    const undoneKg = selectDialKgOfSet(state, set);
-    const undone = setUndone({ live: { ...stored, plan }, set, undoneKg });
-    const dialKg = selectLiveDialKg(state);
-    return dialKg === null ? [undone] : [undone, dialRead(dialKg)];
+    const draft = createUndoneDraft(set);
+    return [
+      setUndone({
+        activeWorkout: { ...stored, plan },
+        drafts: { [planned.id]: draft },
+        records: [],
+      }),
+    ];
   });
 }

@@ -1,68 +1,110 @@
-import { readLatestOutings } from "../../db/outings";
+import { EXERCISE_METADATA } from "../../catalog/exercises";
+import {
+  readLatestExerciseSessions,
+  readLatestOneRepMaxes,
+} from "../../db/history/exerciseSessions";
+import { readUncheckedLifts } from "../../db/history/importedWeights";
+import { readStartTimesSince } from "../../db/history/workouts";
 import type { Sql } from "../../db/sql";
-import { readStartTimesSince } from "../../db/workouts";
-import { EXERCISE_BREAK } from "../../training/breaks";
 import { localDayAt } from "../../training/dates";
-import { getPlateSteps } from "../../training/freeWeights";
-import { evaluateOuting } from "../../training/outings";
-import { suggest, type Lifter } from "../../training/progression";
+import { EXERCISE_BREAK } from "../../training/progression/breaks";
+import { getEffort } from "../../training/progression/effort";
+import { KNOWN_LIFT_MAX_AGE } from "../../training/progression/firstSets";
+import { planExercise } from "../../training/progression/planExercise";
+import type { KnownLift, Lifter } from "../../training/progression/types";
 import type {
-  DialSteps,
+  ExerciseSession,
   Instant,
-  Outing,
   PlannedExercise,
   TemplateItem,
 } from "../../training/types";
-import { selectFreeWeightIds } from "../setup/freeWeights";
 import {
   selectDial,
-  selectExerciseOf,
+  selectExerciseGetter,
   selectProfile,
-  selectUnits,
-} from "../setup/selectors";
+} from "../profile/selectors";
+import { selectSuspectedPairSums } from "../repairs/selectors";
 import type { RootState } from "../types";
 
-/** A suggestion, with the outing that its reason speaks of. */
-export interface Suggested extends PlannedExercise {
-  lastTime: Outing | null;
+export interface Suggestion extends PlannedExercise {
+  /** The session that the reason quotes. */
+  lastSession: ExerciseSession | null;
 }
 
-/** Reads the history of `exerciseIds`, and returns a function that plans an item of one of them. */
+async function readKnownLifts(
+  sql: Sql,
+  state: RootState,
+  now: Instant,
+  excludedIds: readonly string[],
+): Promise<KnownLift[]> {
+  const getExercise = selectExerciseGetter(state);
+  const rows = await readLatestOneRepMaxes(
+    sql,
+    EXERCISE_METADATA.map(({ id }) => id).filter(
+      (id) => !excludedIds.includes(id),
+    ),
+    now - KNOWN_LIFT_MAX_AGE,
+    now,
+  );
+  return rows.map(({ exerciseId, oneRepMaxKg, maxRpe }) => ({
+    exercise: getExercise(exerciseId),
+    oneRepMaxKg,
+    wasEasy: getEffort(maxRpe) === "easy",
+  }));
+}
+
+/** Without a history, `planExercise` would take relative weights as they are. */
+function removeRelativeWeights(item: TemplateItem): TemplateItem {
+  if (item.weightMode !== "relative") return item;
+  return {
+    ...item,
+    sets: item.sets.map((set) => ({ ...set, weightKg: null })),
+  };
+}
+
+/** Reads the history of `exerciseIds` up to `now`, and returns a function that plans an item of one of them. */
 export async function readTrainer(
   sql: Sql,
   state: RootState,
   exerciseIds: readonly string[],
   now: Instant,
-): Promise<(item: TemplateItem) => Suggested> {
-  const [outings, recentWorkouts] = await Promise.all([
-    readLatestOutings(sql, exerciseIds, { heaviestItemOnly: true }),
+  { isEasyDay = false }: { isEasyDay?: boolean } = {},
+): Promise<(item: TemplateItem) => Suggestion> {
+  const [sessionsById, startTimes, uncheckedLifts] = await Promise.all([
+    readLatestExerciseSessions(sql, exerciseIds, now, {
+      heaviestItemOnly: true,
+    }),
     readStartTimesSince(sql, localDayAt(now - EXERCISE_BREAK)),
+    readUncheckedLifts(sql, localDayAt(now)),
   ]);
-  const exerciseOf = selectExerciseOf(state);
-  const { experience } = selectProfile(state);
-  const freeWeightIds = selectFreeWeightIds(state);
-
-  function getSteps(item: TemplateItem, lastTime: Outing | null): DialSteps {
-    if (!freeWeightIds.has(item.exerciseId)) return selectDial(state);
-    const baseKg =
-      item.weightKg ?? (lastTime && evaluateOuting(lastTime).weightKg);
-    return baseKg === null
-      ? selectDial(state)
-      : getPlateSteps(baseKg, selectUnits(state));
-  }
+  // Weights that may be twice what was lifted count for nothing until the user has answered.
+  const suspectedIds = selectSuspectedPairSums(state, uncheckedLifts).map(
+    (lift) => lift.exerciseId,
+  );
+  for (const id of suspectedIds) delete sessionsById[id];
+  const hasNewExercise = exerciseIds.some((id) => !sessionsById[id]);
+  const { experience, units } = selectProfile(state);
+  const lifter: Lifter = {
+    dial: selectDial(state),
+    units,
+    experience,
+    knownLifts: hasNewExercise
+      ? await readKnownLifts(sql, state, now, suspectedIds)
+      : [],
+    recentStartTimes: startTimes.filter((startedAt) => startedAt <= now),
+    now,
+  };
+  const getExercise = selectExerciseGetter(state);
 
   return (item) => {
-    const history = outings[item.exerciseId] ?? [];
-    const lastTime = history[0] ?? null;
-    const lifter: Lifter = {
-      dial: getSteps(item, lastTime),
-      experience,
-      recentWorkouts,
-      now,
-    };
+    const sessions = sessionsById[item.exerciseId] ?? [];
+    const exercise = getExercise(item.exerciseId);
+    const plannedItem = suspectedIds.includes(item.exerciseId)
+      ? removeRelativeWeights(item)
+      : item;
     return {
-      ...suggest(item, exerciseOf(item.exerciseId), history, lifter),
-      lastTime,
+      ...planExercise(plannedItem, { exercise, sessions, lifter, isEasyDay }),
+      lastSession: sessions[0] ?? null,
     };
   };
 }

@@ -1,9 +1,9 @@
 import { createItem, launchTestApp } from "../../../dev/testing";
-import { trainerItem } from "../../training/templates";
-import { toKg } from "../../training/weights";
-import { editJournalSet } from "../progress/journalThunks";
-import { updateProfile } from "../setup/thunks";
-import { selectEntry } from "./selectors";
+import { createTemplateItem } from "../../training/templates/templates";
+import { toKg } from "../../training/equipment/weights";
+import { editJournalSet } from "../history/journalThunks";
+import { updateProfile } from "../profile/thunks";
+import { selectSetValues } from "./selectors";
 
 const lbToKg = (weightLb) => toKg(weightLb, "lb");
 
@@ -36,19 +36,19 @@ describe("a logged weight", () => {
   });
 
   test("is snapped if the entered value is off the dial", async () => {
-    await app.startWorkout([trainerItem("bench-press")]);
+    await app.startWorkout([createTemplateItem("bench-press")]);
     await app.logSet({ weightKg: lbToKg(28) });
     expect((await readOnlySet()).weightKg).toBe(lbToKg(30));
   });
 
   test("may be 0 for an exercise that allows bodyweight", async () => {
-    await app.startWorkout([trainerItem("split-squat")]);
+    await app.startWorkout([createTemplateItem("split-squat")]);
     await app.logSet({ weightKg: 0 });
     expect((await readOnlySet()).weightKg).toBe(0);
   });
 
   test("is at least the lightest step for a loaded exercise", async () => {
-    await app.startWorkout([trainerItem("bench-press")]);
+    await app.startWorkout([createTemplateItem("bench-press")]);
     await app.logSet({ weightKg: 0 });
     expect((await readOnlySet()).weightKg).toBe(lbToKg(5));
   });
@@ -99,6 +99,6 @@ test.each([
   async (patch, expectedKg) => {
     await app.startWorkout([createItem("bench-press", 3, lbToKg(22.5))]);
     await app.dispatch(updateProfile(patch));
-    expect(app.select(selectEntry).weightKg).toBe(expectedKg);
+    expect(app.select(selectSetValues).weightKg).toBe(expectedKg);
   },
 );

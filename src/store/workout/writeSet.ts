@@ -1,52 +1,70 @@
-import { appendLiveSet } from "../../db/changeSets";
-import { updatePlan } from "../../db/plans";
-import { afterSet, withSetAdded, type CurrentSet } from "../../training/plan";
-import { withoutRest, withRestStarted } from "../../training/rest";
-import type { SetValues } from "../../training/types";
-import { nextSequence } from "../../training/workoutLife";
+import { appendActiveSet } from "../../db/history/changeSets";
+import { updatePlan } from "../../db/workout/plans";
+import type { Instant, NewSet, SetValues } from "../../training/types";
+import { getNextSequence } from "../../training/workout/lifecycle";
+import { hasOpenSets } from "../../training/workout/plan";
+import { withSetAdded } from "../../training/workout/planEdits";
+import { withoutRest, withRestStarted } from "../../training/workout/rest";
+import type { UpcomingSet } from "./selectors";
 import type { SetLogged } from "./slice";
-import type { Step } from "./step";
+import { getRestContext, type Transaction } from "./transaction";
 
 /**
- * Logs the current set. With `then` as "continue", the same exercise's next set
- * starts at once, an extra one if need be.
+ * Logs `currentSet` as finished at `endedAt`, from which its rest runs. With `then`
+ * as "continue", the next set starts at once: an extra one if none is left.
  */
 export async function writeSet(
-  { sql, live, now, newId }: Step,
-  current: CurrentSet,
+  transaction: Transaction,
+  currentSet: UpcomingSet,
   values: SetValues,
   then: "rest" | "continue",
+  endedAt: Instant = transaction.now,
 ): Promise<SetLogged> {
-  const { item } = current;
-  const { startedAt } = live.workout;
-
-  const newSet = {
+  const { sql, activeWorkout, now, newId } = transaction;
+  const { workout, sets } = activeWorkout;
+  const { item } = currentSet;
+  // `endedAt` is in the future after the clock was set back.
+  const finishedAt = Math.min(endedAt, now);
+  const newSet: NewSet = {
     ...values,
     id: newId(),
     exerciseId: item.exerciseId,
-    planItemId: item.id,
-    sequence: nextSequence(live.sets),
-    type: "working",
+    plannedSetId: currentSet.id,
+    sequence: getNextSequence(sets),
+    kind: currentSet.kind,
+    rpe: null,
+    supersetId: item.supersetId,
     note: "",
     // A clock set back must not put a set before the ones that it followed.
-    completedAt: Math.max(now, live.sets.at(-1)?.completedAt ?? startedAt),
-  } as const;
-  const { records, ...stored } = await appendLiveSet(sql, live, newSet, now);
-
-  const needsExtraSet = then === "continue" && current.number === current.count;
-  const moved = afterSet(
-    {
-      plan: needsExtraSet ? withSetAdded(live, item.id) : live.plan,
-      sets: stored.sets,
-    },
-    item.id,
-    values.weightKg,
+    completedAt: Math.max(
+      finishedAt,
+      sets.at(-1)?.completedAt ?? workout.startedAt,
+    ),
+  };
+  const { records, ...stored } = await appendActiveSet(
+    sql,
+    activeWorkout,
+    newSet,
+    now,
   );
+
+  const progress = { ...activeWorkout, ...stored };
   const plan =
-    then === "rest" ? withRestStarted(moved, now) : withoutRest(moved);
-  await updatePlan(sql, live, plan);
+    then === "rest"
+      ? withRestStarted(progress, getRestContext(transaction), finishedAt)
+      : withoutRest(
+          hasOpenSets(progress)
+            ? progress.plan
+            : withSetAdded(progress, item.id),
+        );
+  await updatePlan(sql, workout.id, activeWorkout.plan, plan);
 
   const set = stored.sets.at(-1);
-  if (!set) throw new Error("The set was not stored.");
-  return { live: { ...stored, plan }, set, records };
+  if (!set) throw new Error(`Set ${newSet.id} was not stored.`);
+  return {
+    activeWorkout: { ...stored, plan },
+    set,
+    records,
+    startedWithoutRest: currentSet.startsWithoutRest,
+  };
 }

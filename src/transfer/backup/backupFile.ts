@@ -1,76 +1,60 @@
-import { unzipSync, zipSync, type UnzipFileInfo } from "fflate";
 import type { OutgoingFile } from "../../services/files/types";
-import { MAX_FILE_BYTES, MAX_UNZIPPED_BYTES, MAX_UNZIPPED_MB } from "../limits";
-import { decodeText } from "../pickFile";
-import { TransferError } from "../problems";
-import { BACKUP_FORMAT } from "./format";
-import { parseBackup, type Backup } from "./parseBackup";
-
-const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
-const ZIP_ENTRY_NAME = `${BACKUP_FORMAT}.json`;
-/** `mtime` is fixed because `zipSync` throws if the clock is outside 1980–2099. */
-const ZIP_OPTIONS = { level: 1, mtime: Date.UTC(2000, 0) } as const;
+import { sumBy } from "../../utils/collections";
+import { MAX_FILE_BYTES, MAX_UNZIPPED_BYTES } from "../limits";
+import { TransferError } from "../errors";
+import { ignoreProgress, type OnProgress } from "../progress";
+import { readOpening, sliceBytes } from "../text";
+import {
+  parseDocument,
+  serializeDocument,
+  type BackupDocument,
+} from "./document";
+import { looksLikeBackup } from "./format";
+import { createJsonSplitter } from "./splitJson";
+import { isZip, unzipBackup, zipBackup } from "./zip";
 
 interface SizeLimits {
   maxFileBytes?: number;
   maxUnzippedBytes?: number;
 }
 
-function assertRestorable(json: string): void {
-  try {
-    parseBackup(json);
-  } catch (error) {
-    if (error instanceof TransferError && "location" in error.problem) {
-      throw new TransferError({ ...error.problem, code: "damagedData" });
-    }
-    throw error;
-  }
+function countBytes(chunks: readonly Uint8Array[]): number {
+  return sumBy(chunks, ({ length }) => length);
 }
 
 /**
- * Returns `json` as a file that Restore accepts, zipped if it exceeds
- * `maxFileBytes`. Throws a `TransferError` if there is no such file.
+ * Returns `document` as a file of a size that Restore accepts, zipped if it
+ * exceeds `maxFileBytes`. Throws a `TransferError` if there is no such file.
  */
-export function encodeBackupFile(
-  json: string,
+export async function encodeBackupFile(
+  document: BackupDocument,
+  onProgress: OnProgress,
   {
     maxFileBytes = MAX_FILE_BYTES,
     maxUnzippedBytes = MAX_UNZIPPED_BYTES,
   }: SizeLimits = {},
-): Omit<OutgoingFile, "name"> {
-  assertRestorable(json);
-  const bytes = new TextEncoder().encode(json);
-  if (bytes.length <= maxFileBytes) return { type: "json", content: json };
-  if (bytes.length <= maxUnzippedBytes) {
-    const zip = zipSync({ [ZIP_ENTRY_NAME]: bytes }, ZIP_OPTIONS);
-    if (zip.length <= maxFileBytes) return { type: "zip", content: zip };
+): Promise<Omit<OutgoingFile, "name">> {
+  const json = serializeDocument(document);
+  if (countBytes(json) <= maxFileBytes) return { type: "json", chunks: json };
+  if (countBytes(json) <= maxUnzippedBytes) {
+    const zip = await zipBackup(json, onProgress);
+    if (countBytes(zip) <= maxFileBytes) return { type: "zip", chunks: zip };
   }
   throw new TransferError({ code: "tooMuchData" });
 }
 
-/** Runs before an entry is inflated, so an oversized one allocates no memory. */
-function filterZipEntry({ name, originalSize }: UnzipFileInfo): boolean {
-  if (name !== ZIP_ENTRY_NAME) return false;
-  if (originalSize > MAX_UNZIPPED_BYTES) {
-    throw new TransferError({ code: "tooLarge", limitMb: MAX_UNZIPPED_MB });
-  }
-  return true;
-}
-
-function unzipBackup(zip: Uint8Array): Uint8Array {
-  let bytes: Uint8Array | undefined;
-  try {
-    bytes = unzipSync(zip, { filter: filterZipEntry })[ZIP_ENTRY_NAME];
-  } catch (error) {
-    if (error instanceof TransferError) throw error;
-    throw new TransferError({ code: "unreadableBackup" });
-  }
-  if (!bytes) throw new TransferError({ code: "notBackup" });
-  return bytes;
-}
-
 /** Reads a plain or zipped backup, or throws a `TransferError`. */
-export function decodeBackupFile(bytes: Uint8Array): Backup {
-  const isZip = ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte);
-  return parseBackup(decodeText(isZip ? unzipBackup(bytes) : bytes));
+export async function decodeBackupFile(
+  file: Uint8Array,
+  onProgress: OnProgress = ignoreProgress,
+): Promise<BackupDocument> {
+  if (!isZip(file) && !looksLikeBackup(readOpening(file)))
+    throw new TransferError({ code: "notBackup" });
+  const chunks = isZip(file) ? unzipBackup(file) : sliceBytes(file);
+  const splitter = createJsonSplitter();
+  for (const { bytes, share } of chunks) {
+    splitter.push(bytes);
+    await onProgress(share);
+  }
+  return parseDocument(splitter.finish());
 }

@@ -1,16 +1,21 @@
 import type { Sql } from "../../db/sql";
 import type { LocalDay } from "../../training/types";
 import { groupBy } from "../../utils/collections";
-import { readTableRows } from "./createBackup";
-import type { Backup } from "./parseBackup";
-import type { Tables } from "./tables";
+import {
+  SMALL_TABLES,
+  WORKOUT_SUMMARY_COLUMNS,
+  type Backup,
+  type LoadedTables,
+} from "./parseBackup";
+import { getColumnNames, type TableName } from "./tables";
 
 export const DATA_CATEGORIES = [
   "workouts",
   "templates",
-  "ownExercises",
+  "customExercises",
   "exerciseNotes",
-  "challengeDays",
+  "programDays",
+  "bodyWeights",
 ] as const;
 export type DataCategory = (typeof DATA_CATEGORIES)[number];
 
@@ -19,44 +24,40 @@ export interface BackupComparison {
   held: Record<DataCategory, number>;
   /** The number of stored items that are missing from the backup or differ in it. */
   lost: Record<DataCategory, number>;
-  setCount: number;
-  exerciseCount: number;
   /** The days of the backup's workouts, oldest first. */
   days: LocalDay[];
 }
 
-type ComparedTables = Pick<
-  Tables,
-  | "workouts"
-  | "templates"
-  | "template_items"
-  | "own_exercises"
-  | "exercise_notes"
-  | "challenge_results"
->;
-
-async function readComparedTables(sql: Sql): Promise<ComparedTables> {
-  return {
-    workouts: await readTableRows(sql, "workouts"),
-    templates: await readTableRows(sql, "templates"),
-    template_items: await readTableRows(sql, "template_items"),
-    own_exercises: await readTableRows(sql, "own_exercises"),
-    exercise_notes: await readTableRows(sql, "exercise_notes"),
-    challenge_results: await readTableRows(sql, "challenge_results"),
+async function readLoadedTables(sql: Sql): Promise<LoadedTables> {
+  const tables: Partial<Record<TableName, unknown[]>> = {
+    workouts: await sql.all(
+      `SELECT ${WORKOUT_SUMMARY_COLUMNS.join()} FROM workouts`,
+    ),
   };
+  // NOT INDEXED keeps the storage order, which a backup has too.
+  for (const table of SMALL_TABLES) {
+    tables[table] = await sql.all(
+      `SELECT ${getColumnNames(table).join()} FROM ${table} NOT INDEXED`,
+    );
+  }
+  return tables as LoadedTables;
 }
 
-function excludeDiscarded(workouts: Tables["workouts"]): Tables["workouts"] {
+function excludeDiscarded(
+  workouts: LoadedTables["workouts"],
+): LoadedTables["workouts"] {
   return workouts.filter(({ state }) => state !== "discarded");
 }
 
 /** Returns one string per item, which changes whenever the user changes that item. */
-function getFingerprints(
-  tables: ComparedTables,
-): Record<DataCategory, string[]> {
+function getFingerprints(tables: LoadedTables): Record<DataCategory, string[]> {
   const itemsByTemplateId = groupBy(
     tables.template_items,
     (item) => item.templateId,
+  );
+  const setsByTemplateId = groupBy(
+    tables.template_sets,
+    (set) => set.templateId,
   );
   return {
     workouts: excludeDiscarded(tables.workouts).map(
@@ -64,11 +65,18 @@ function getFingerprints(
         JSON.stringify([id, state, updatedAt, editedAt]),
     ),
     templates: tables.templates.map(({ id, name, muscleGroup }) =>
-      JSON.stringify([id, name, muscleGroup, itemsByTemplateId.get(id)]),
+      JSON.stringify([
+        id,
+        name,
+        muscleGroup,
+        itemsByTemplateId.get(id),
+        setsByTemplateId.get(id),
+      ]),
     ),
-    ownExercises: tables.own_exercises.map((row) => JSON.stringify(row)),
+    customExercises: tables.custom_exercises.map((row) => JSON.stringify(row)),
     exerciseNotes: tables.exercise_notes.map((row) => JSON.stringify(row)),
-    challengeDays: tables.challenge_results.map(({ enrollmentId, day }) =>
+    bodyWeights: tables.body_weights.map((row) => JSON.stringify(row)),
+    programDays: tables.done_days.map(({ enrollmentId, day }) =>
       JSON.stringify([enrollmentId, day]),
     ),
   };
@@ -79,7 +87,7 @@ export async function compareBackup(
   { tables }: Backup,
 ): Promise<BackupComparison> {
   const backupFingerprints = getFingerprints(tables);
-  const storedFingerprints = getFingerprints(await readComparedTables(sql));
+  const storedFingerprints = getFingerprints(await readLoadedTables(sql));
 
   const held = {} as Record<DataCategory, number>;
   const lost = {} as Record<DataCategory, number>;
@@ -93,8 +101,6 @@ export async function compareBackup(
   return {
     held,
     lost,
-    setCount: tables.sets.length,
-    exerciseCount: new Set(tables.sets.map((set) => set.exerciseId)).size,
     days: excludeDiscarded(tables.workouts)
       .map(({ localDay }) => localDay)
       .sort(),

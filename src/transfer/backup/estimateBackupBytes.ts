@@ -1,5 +1,5 @@
 import type { Sql } from "../../db/sql";
-import { columnsOf, TABLE_NAMES } from "./tables";
+import { getColumnNames, TABLE_NAMES } from "./tables";
 
 /**
  * Returns the UTF-8 size of the rows that `createBackup` would write, without
@@ -8,7 +8,7 @@ import { columnsOf, TABLE_NAMES } from "./tables";
 export async function estimateBackupBytes(sql: Sql): Promise<number> {
   let totalBytes = 0;
   for (const table of TABLE_NAMES) {
-    const rowJson = `json_array(${columnsOf(table).join()}) || ','`;
+    const rowJson = `json_array(${getColumnNames(table).join()}) || ','`;
     const [row] = await sql.all<{ byteCount: number | null }>(
       `SELECT sum(length(CAST(${rowJson} AS BLOB))) AS byteCount FROM ${table}`,
     );

@@ -1,6 +1,6 @@
 export const BACKUP_FORMAT = "detent-backup";
-/** Raise it when a table or column changes, and keep reading the older files. */
-export const BACKUP_VERSION = 1;
+/** Equals the version of the database whose tables a backup holds. */
+export const BACKUP_VERSION = 2;
 
 /** True of a backup that is cut short or mistyped too. */
 export function looksLikeBackup(text: string): boolean {

@@ -1,8 +1,13 @@
-import { z } from "zod";
-import { bundledFacts } from "../../catalog/exercises";
-import type { Instant } from "../../training/types";
-import { TransferError } from "../problems";
-import { BACKUP_FORMAT, BACKUP_VERSION, looksLikeBackup } from "./format";
+import type { z } from "zod";
+import { findBundledMetadata } from "../../catalog/exercises";
+import { findCatalogProgram } from "../../catalog/programs";
+import { isInProgress } from "../../training/programs/enrollment";
+import { sumBy } from "../../utils/collections";
+import { MAX_FILE_ROW_COUNT, MAX_HISTORY_BYTES } from "../limits";
+import { TransferError } from "../errors";
+import type { OnProgress } from "../progress";
+import { createDamageError, type BackupDocument } from "./document";
+import { createTableVisitor, type VisitTable } from "./rowBatches";
 import {
   instant,
   TABLE_NAMES,
@@ -11,67 +16,43 @@ import {
   type Tables,
 } from "./tables";
 
+/** The tables that the checks and the preview need whole. None has a row per set. */
+export const SMALL_TABLES = [
+  "profile",
+  "custom_exercises",
+  "exercise_notes",
+  "templates",
+  "template_items",
+  "template_sets",
+  "enrollments",
+  "done_days",
+  "body_weights",
+] as const satisfies TableName[];
+
+export const WORKOUT_SUMMARY_COLUMNS = [
+  "id",
+  "state",
+  "updatedAt",
+  "editedAt",
+  "localDay",
+] as const;
+
+export interface LoadedTables extends Pick<
+  Tables,
+  (typeof SMALL_TABLES)[number]
+> {
+  workouts: Pick<
+    Tables["workouts"][number],
+    (typeof WORKOUT_SUMMARY_COLUMNS)[number]
+  >[];
+}
+
+/** A backup of the current version whose every value has been checked. */
 export interface Backup {
-  createdAt: Instant;
-  tables: Tables;
-}
-
-const LABEL = z.object({
-  format: z.literal(BACKUP_FORMAT),
-  version: z.int().min(1),
-});
-
-const STORED_TABLE = z.object({
-  columns: z.array(z.string()),
-  rows: z.array(z.unknown()),
-});
-
-const CONTENTS = z.object({
-  createdAt: instant,
-  tables: z.record(z.string(), STORED_TABLE),
-});
-
-/** Formats `path` as `sets 12 reps`, with rows counted from 1. */
-function createDamageError(...path: PropertyKey[]): TransferError {
-  const location = path
-    .map((step) => (typeof step === "number" ? step + 1 : String(step)))
-    .join(" ");
-  return new TransferError({ code: "damagedBackup", location });
-}
-
-function checked<Value>(
-  schema: z.ZodType<Value>,
-  value: unknown,
-  ...path: PropertyKey[]
-): Value {
-  const result = schema.safeParse(value);
-  if (result.success) return result.data;
-  throw createDamageError(...path, ...(result.error.issues[0]?.path ?? []));
-}
-
-function readJson(text: string): unknown {
-  if (!looksLikeBackup(text)) throw new TransferError({ code: "notBackup" });
-  try {
-    return JSON.parse(text);
-  } catch {
-    throw new TransferError({ code: "unreadableBackup" });
-  }
-}
-
-function readRows(
-  table: TableName,
-  stored: z.infer<typeof STORED_TABLE> | undefined,
-): unknown[] {
-  if (!stored) throw createDamageError(table);
-  const { columns, rows } = stored;
-  return rows.map((values, index) => {
-    if (!Array.isArray(values) || values.length !== columns.length) {
-      throw createDamageError(table, index);
-    }
-    const row: Record<string, unknown> = {};
-    columns.forEach((column, at) => (row[column] = values[at]));
-    return checked<unknown>(TABLES[table], row, table, index);
-  });
+  document: BackupDocument;
+  tables: LoadedTables;
+  setCount: number;
+  exerciseCount: number;
 }
 
 function checkEach<Row>(
@@ -88,63 +69,135 @@ function checkEach<Row>(
  * Checks the invariants that the schema's constraints do not enforce. An unknown
  * `exerciseId` is valid: it may come from the catalog of a later release.
  */
-function checkInvariants(tables: Tables): void {
-  const { profile, workouts, sets, enrollments, plan_positions } = tables;
+function checkInvariants(tables: LoadedTables): void {
+  const { profile, workouts, enrollments } = tables;
   if (profile.length !== 1) throw createDamageError("profile");
 
   checkEach(
-    "own_exercises",
+    "custom_exercises",
     "id",
-    tables.own_exercises,
-    ({ id }) => !bundledFacts(id),
+    tables.custom_exercises,
+    ({ id }) => !findBundledMetadata(id),
   );
 
-  const setIds = new Map<string, Set<string>>();
+  const workoutIds = new Set<string>();
   checkEach(
     "workouts",
     "id",
     workouts,
-    ({ id }) => !setIds.has(id) && setIds.set(id, new Set()),
+    ({ id }) => !workoutIds.has(id) && workoutIds.add(id),
   );
-  for (const { id, state } of workouts) {
-    if (state === "discarded") setIds.delete(id);
-  }
-  checkEach("sets", "workoutId", sets, (set) => setIds.has(set.workoutId));
-  checkEach("sets", "id", sets, ({ workoutId, id }) => {
-    const taken = setIds.get(workoutId);
-    return !taken?.has(id) && taken?.add(id);
-  });
 
-  // Either would be out of sight, and yet stop the user from starting another.
-  checkEach(
-    "workouts",
-    "state",
-    workouts,
-    ({ id, state }) =>
-      state !== "in_progress" || plan_positions[0]?.workoutId === id,
-  );
+  // A program's earlier enrollment would be hidden, and yet block a new one.
   checkEach(
     "enrollments",
     "status",
     enrollments,
-    ({ status }, index) =>
-      status !== "active" || index === enrollments.length - 1,
+    (enrollment) =>
+      !isInProgress(enrollment) ||
+      enrollment ===
+        enrollments.findLast(
+          ({ programId }) => programId === enrollment.programId,
+        ),
   );
+  checkEach("done_days", "day", tables.done_days, ({ enrollmentId, day }) => {
+    const enrollment = enrollments.find(({ id }) => id === enrollmentId);
+    const program = enrollment && findCatalogProgram(enrollment.programId);
+    return !program || day <= program.days.length;
+  });
 }
 
-/** Checks every value, or throws a `TransferError` that names the first bad one. */
-export function parseBackup(text: string): Backup {
-  const json = readJson(text);
-  if (checked(LABEL, json).version > BACKUP_VERSION) {
-    throw new TransferError({ code: "newerBackup" });
+async function loadTables(
+  document: BackupDocument,
+  visitTable: VisitTable,
+): Promise<LoadedTables> {
+  const tables: Partial<Record<TableName, unknown[]>> = {};
+  let rowCount = 0;
+  async function loadTable(
+    table: TableName,
+    columns?: readonly string[],
+  ): Promise<void> {
+    const batches: unknown[][] = [];
+    await visitTable<z.ZodObject>(table, TABLES[table], (batch) => {
+      const rows = batch.getRows(columns);
+      batches.push(rows);
+      rowCount += rows.length;
+      if (rowCount > MAX_FILE_ROW_COUNT) throw createDamageError(table);
+    });
+    tables[table] = batches.flat();
   }
-  const contents = checked(CONTENTS, json);
-  const tables = Object.fromEntries(
-    TABLE_NAMES.map((table) => [
-      table,
-      readRows(table, contents.tables[table]),
-    ]),
-  ) as Tables;
+
+  const smallBatches = SMALL_TABLES.flatMap(
+    (table) => document.tables.get(table)?.batches ?? [],
+  );
+  if (sumBy(smallBatches, ({ length }) => length) > MAX_HISTORY_BYTES)
+    throw createDamageError("tables");
+  for (const table of SMALL_TABLES) await loadTable(table);
+  await loadTable("workouts", WORKOUT_SUMMARY_COLUMNS);
+  return tables as LoadedTables;
+}
+
+/** A backup lists each workout's sets together, so only one workout's ids are held at a time. */
+async function checkSets(
+  visitTable: VisitTable,
+  workouts: LoadedTables["workouts"],
+): Promise<Pick<Backup, "setCount" | "exerciseCount">> {
+  const workoutIds = new Set(
+    workouts.filter(({ state }) => state !== "discarded").map(({ id }) => id),
+  );
+  const exerciseIds = new Set<string>();
+  let current = { workoutId: "", setIds: new Set<string>() };
+  let setCount = 0;
+  await visitTable("sets", TABLES.sets, (batch) => {
+    for (const { workoutId, id, exerciseId } of batch.getRows([
+      "workoutId",
+      "id",
+      "exerciseId",
+    ])) {
+      if (workoutId !== current.workoutId) {
+        if (!workoutIds.has(workoutId))
+          throw createDamageError("sets", setCount, "workoutId");
+        current = { workoutId, setIds: new Set() };
+      }
+      if (current.setIds.has(id))
+        throw createDamageError("sets", setCount, "id");
+      current.setIds.add(id);
+      exerciseIds.add(exerciseId);
+      setCount++;
+    }
+  });
+  return { setCount, exerciseCount: exerciseIds.size };
+}
+
+/** Checks every value of `document`, which must have the current version. A `TransferError` names a bad one. */
+export async function parseBackup(
+  document: BackupDocument,
+  onProgress: OnProgress,
+): Promise<Backup> {
+  const visitTable = createTableVisitor(document, onProgress);
+  const tables = await loadTables(document, visitTable);
   checkInvariants(tables);
-  return { createdAt: contents.createdAt, tables };
+  const counts = await checkSets(visitTable, tables.workouts);
+  for (const table of TABLE_NAMES) {
+    if (table !== "sets" && !(table in tables))
+      await visitTable(table, TABLES[table]);
+  }
+  return { document, tables, ...counts };
+}
+
+/** Throws a `TransferError` if Restore would refuse a value of `document`. */
+export async function assertRestorable(
+  document: BackupDocument,
+  onProgress: OnProgress,
+): Promise<void> {
+  try {
+    if (!instant.safeParse(document.createdAt).success)
+      throw createDamageError("createdAt");
+    await parseBackup(document, onProgress);
+  } catch (error) {
+    if (error instanceof TransferError && "location" in error.details) {
+      throw new TransferError({ ...error.details, code: "damagedData" });
+    }
+    throw error;
+  }
 }

@@ -1,58 +1,45 @@
 import { DAY, HOUR, MINUTE, SECOND } from "../../training/dates";
-import { FILE_INSTANT, within } from "../limits";
-import { cellError, type Cell } from "../problems";
-import { memoize } from "../../utils/memoize";
+import type { Range } from "../../training/limits";
 import { fold } from "../../utils/text";
-import type { Row } from "./table";
+import { UTC_OFFSET_MIN, within } from "../limits";
+import { createCellError, type Cell } from "../errors";
+import { DATE_FILLER, readMonth } from "./months";
 import type { WallTime } from "./types";
 
-/** English, French, German, Spanish, Italian and Portuguese, folded. */
-const MONTH_NAMES = [
-  "january janvier januar janner enero gennaio janeiro",
-  "february fevrier februar febrero febbraio fevereiro",
-  "march mars marz mrz marzo marco",
-  "april avril abril aprile",
-  "may mai mayo maggio maio",
-  "june juin juni junio giugno junho",
-  "july juillet juli julio luglio julho",
-  "august aout agosto",
-  "september septembre septiembre settembre setembro",
-  "october octobre oktober octubre ottobre outubro",
-  "november novembre noviembre novembro",
-  "december decembre dezember diciembre dicembre dezembro",
-].map((names) => names.split(" "));
+export interface FileDate {
+  wallTime: WallTime;
+  /** Null unless the date ends in a time zone. */
+  utcOffsetMin: number | null;
+}
 
-const LONGEST_DATE = 60;
-const TIME = /t?(\d{1,2}):(\d\d)(?::(\d\d)(?:\.\d+)?)? ?(?:([ap])\.? ?m\.?)?$/;
-const YEAR_FIRST = /^(\d{4}) (\d{1,2}) (\d{1,2})$/;
+const MAX_DATE_LENGTH = 60;
+const TIME =
+  /(\d{1,2}):(\d\d)(?::(\d\d)(?:\.\d+)?)? ?(?:([ap])\.? ?m\.?)? ?(z|utc|gmt)?(?:([+-])(\d\d):?(\d\d)?)?$/;
+const YEAR_FIRST = /^(\d{4})[年년]? ?(\d{1,2})(?:[月월] ?| )(\d{1,2})[日일]?$/;
 const YEAR_LAST = /^(\d{1,2})([./-]) ?(\d{1,2})\2 ?(\d{4}|\d\d)\b/;
-const DAY_THEN_NAME = /^(\d{1,2}) ([a-z]{3,}) (\d{4}|\d\d)$/;
-const NAME_THEN_DAY = /^([a-z]{3,}) (\d{1,2}) (\d{4})$/;
-const JOINING_WORDS = / (de|at|a|as|las|um|alle)\b/g;
+// Both may open with a weekday.
+const DAY_THEN_NAME = /^(?:\D+ )?(\d{1,2}) (\d*[^\d ]+) (\d{4}|\d\d)$/;
+const NAME_THEN_DAY = /^(?:\D+ )?(\d*[^\d ]+) (\d{1,2}) (\d{4})$/;
 const SERIAL = /^\d{5}([.,]\d+)?$/;
 const SERIAL_EPOCH = Date.UTC(1899, 11, 30);
+/** As in POSIX, two-digit years from this one on are in the 20th century. */
+const CENTURY_PIVOT = 69;
 /** A day with no clock time starts at noon, which no clock change skips. */
-const NOON = 12 * HOUR;
+export const NOON = 12 * HOUR;
 
 type Order = "dayFirst" | "monthFirst";
 type Figure = string | number | undefined;
 
-/** From 1, or 0 where the word starts no month's name or those of several. */
-const monthNamed = memoize((word: string) => {
-  const months = MONTH_NAMES.flatMap((names, index) =>
-    names.some((name) => name.startsWith(word)) ? [index + 1] : [],
-  );
-  return months.length === 1 ? Number(months[0]) : 0;
-});
-
-function midnightOf(year: Figure, month: Figure, day: Figure): number {
-  const fullYear = Number(year) + (String(year).length === 2 ? 2000 : 0);
-  const date = new Date(Date.UTC(fullYear, Number(month) - 1, Number(day)));
+function getMidnight(year: Figure, month: Figure, day: Figure): number {
+  const century = Number(year) < CENTURY_PIVOT ? 2000 : 1900;
+  const fullYear = Number(year) + (String(year).length === 2 ? century : 0);
+  const date = new Date(0);
+  date.setUTCFullYear(fullYear, Number(month) - 1, Number(day));
   // Date would roll 31 February over into March.
   return date.getUTCMonth() + 1 === Number(month) ? date.getTime() : NaN;
 }
 
-function sinceMidnight(time: RegExpExecArray): number {
+function getTimeOfDay(time: RegExpExecArray): number {
   const [hour = 0, minute = 0, second = 0] = time
     .slice(1, 4)
     .map((figure) => Number(figure ?? 0));
@@ -62,17 +49,24 @@ function sinceMidnight(time: RegExpExecArray): number {
   return hours * HOUR + minute * MINUTE + second * SECOND;
 }
 
-function fromSerial(text: string): WallTime {
+function getUtcOffsetMin(time: RegExpExecArray): number | null {
+  const [utcName, sign, hours, minutes = 0] = time.slice(5);
+  if (!sign) return utcName ? 0 : null;
+  const offsetMin = Number(hours) * 60 + Number(minutes);
+  return sign === "-" ? 0 - offsetMin : offsetMin;
+}
+
+function readSerial(text: string): WallTime {
   const days = Number(text.replace(",", "."));
   const elapsed = Math.round((days * DAY) / SECOND) * SECOND;
   return SERIAL_EPOCH + elapsed + (Number.isInteger(days) ? NOON : 0);
 }
 
 /** One date such as 31/01/2024 settles the order for the whole file. */
-function orderOf(rows: readonly Row[]): Order | null {
+function findOrder(dateTexts: readonly string[]): Order | null {
   const orders = new Set<Order>();
-  for (const row of rows) {
-    const [, first, mark, second] = YEAR_LAST.exec(row.text("date")) ?? [];
+  for (const text of dateTexts) {
+    const [, first, mark, second] = YEAR_LAST.exec(text) ?? [];
     if (Number(second) > 12) orders.add("monthFirst");
     else if (Number(first) > 12 || mark === ".") orders.add("dayFirst");
   }
@@ -80,44 +74,61 @@ function orderOf(rows: readonly Row[]): Order | null {
 }
 
 function readSpelledDay(text: string): number {
-  const words = fold(text).replace(JOINING_WORDS, "");
-  let parts = YEAR_FIRST.exec(words);
-  if (parts) return midnightOf(parts[1], parts[2], parts[3]);
+  const words = fold(text).replace(DATE_FILLER, "");
+  // Folding decomposes Hangul.
+  let parts = YEAR_FIRST.exec(words.normalize("NFC"));
+  if (parts) return getMidnight(parts[1], parts[2], parts[3]);
   parts = DAY_THEN_NAME.exec(words);
-  if (parts) return midnightOf(parts[3], monthNamed(parts[2] ?? ""), parts[1]);
+  if (parts) return getMidnight(parts[3], readMonth(parts[2] ?? ""), parts[1]);
   parts = NAME_THEN_DAY.exec(words);
-  if (parts) return midnightOf(parts[3], monthNamed(parts[1] ?? ""), parts[2]);
+  if (parts) return getMidnight(parts[3], readMonth(parts[1] ?? ""), parts[2]);
   return NaN;
 }
 
-export function dateReader(rows: readonly Row[]): (cell: Cell) => WallTime {
+/** Returns a reader for the dates of one file, all of which are in `dateTexts`. */
+export function createDateReader(
+  dateTexts: readonly string[],
+  range: Range,
+): (cell: Cell) => FileDate {
   let order: Order | null | undefined;
 
   function readDay(text: string, cell: Cell): number {
     const [all, first, , second, year] = YEAR_LAST.exec(text) ?? [];
     if (!all || fold(text.slice(all.length))) return readSpelledDay(text);
-    if (order === undefined) order = orderOf(rows);
+    if (order === undefined) order = findOrder(dateTexts);
     if (!order && Number(first) !== Number(second)) {
-      throw cellError("ambiguousDate", cell);
+      throw createCellError("ambiguousDate", cell);
     }
     return order === "monthFirst"
-      ? midnightOf(year, first, second)
-      : midnightOf(year, second, first);
+      ? getMidnight(year, first, second)
+      : getMidnight(year, second, first);
   }
 
-  function read(cell: Cell): number {
-    if (cell.value.length > LONGEST_DATE) return NaN;
-    const text = cell.value.normalize("NFKC").toLowerCase();
-    if (SERIAL.test(text)) return fromSerial(text);
+  function readDate(cell: Cell): FileDate {
+    const text = cell.value
+      .normalize("NFKC")
+      .toLowerCase()
+      .replace(/(\d)t(\d)/, "$1 $2");
+    if (SERIAL.test(text))
+      return { wallTime: readSerial(text), utcOffsetMin: null };
     const time = TIME.exec(text);
     const midnight = readDay(text.slice(0, time?.index), cell);
-    return midnight + (time ? sinceMidnight(time) : NOON);
+    return {
+      wallTime: midnight + (time ? getTimeOfDay(time) : NOON),
+      utcOffsetMin: time && getUtcOffsetMin(time),
+    };
   }
 
   return (cell) => {
-    const wallTime = within(read(cell), FILE_INSTANT);
-    if (wallTime === null) throw cellError("badDate", cell);
-    return wallTime;
+    const date = cell.value.length <= MAX_DATE_LENGTH && readDate(cell);
+    if (
+      !date ||
+      within(date.wallTime, range) === null ||
+      within(date.utcOffsetMin ?? 0, UTC_OFFSET_MIN) === null
+    ) {
+      throw createCellError("badDate", cell);
+    }
+    return date;
   };
 }
 

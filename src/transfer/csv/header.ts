@@ -1,13 +1,13 @@
 import type { Units } from "../../catalog/types";
-import { TransferError } from "../problems";
-import { fold } from "../../utils/text";
+import { TransferError } from "../errors";
+import { fold, normalizeName } from "../../utils/text";
 import type { Tracker } from "./types";
-import { unitsNamed } from "./weights";
+import { findUnits } from "./units";
 
 /** Every dialect's titles for each column, folded. */
 const TITLES = {
-  date: ["date", "datum", "fecha", "data", "start time"],
-  end: ["end time"],
+  date: ["date", "datum", "fecha", "data", "start time", "starttime"],
+  end: ["end time", "endtime"],
   duration: [
     "duration",
     "duration sec",
@@ -42,8 +42,13 @@ const TITLES = {
     "nom de l exercice",
     "nombre del ejercicio",
     "nome dell esercizio",
+    "exercice",
+    "ubung",
+    "ejercicio",
+    "esercizio",
   ],
-  category: ["category"],
+  equipment: ["equipment"],
+  category: ["category", "categories"],
   setOrder: [
     "set order",
     "reihenfolge festlegen",
@@ -51,14 +56,28 @@ const TITLES = {
     "orden de la serie",
     "ordine della serie",
   ],
-  setType: ["set type"],
-  weight: ["weight", "gewicht", "poids", "peso"],
-  units: ["weight unit"],
-  reps: ["reps", "rep", "wiederh", "repeticiones", "ripetizioni"],
+  setNumber: ["set", "set index", "set number", "satz", "serie"],
+  setCount: ["sets", "series", "satze"],
+  setType: ["set type", "status"],
+  isWarmUp: ["iswarmup"],
+  weight: ["weight", "gewicht", "poids", "charge", "peso", "carico"],
+  units: ["weight unit", "unit"],
+  reps: [
+    "reps",
+    "rep",
+    "repetitions",
+    "wiederh",
+    "wiederholungen",
+    "wdh",
+    "repeticiones",
+    "ripetizioni",
+  ],
   rpe: ["rpe"],
+  repsInReserve: ["rir"],
   distance: [
     "distance",
     "distance km",
+    "distance m",
     "distance meters",
     "distance miles",
     "km",
@@ -70,6 +89,7 @@ const TITLES = {
   seconds: [
     "seconds",
     "duration seconds",
+    "duration s",
     "time",
     "sekunden",
     "secondes",
@@ -77,6 +97,10 @@ const TITLES = {
     "secondi",
   ],
   note: ["notes", "exercise notes", "comment", "notizen", "notas", "note"],
+  supersetId: ["superset id"],
+  loadType: ["load type"],
+  dumbbells: ["dumbbells"],
+  perSide: ["per side"],
   source: ["set source"],
   workoutCategory: ["workout category"],
   utcOffset: ["utc offset min"],
@@ -111,14 +135,20 @@ const STRONG_LAYOUTS: Column[][] = [
 ];
 const ITALIAN_DATE_TITLE = "data";
 
+/** These name the workout only where no other column does: Strong's "Workout #" folds to "workout". */
+const FALLBACK_WORKOUT_TITLES = ["name", "workout"];
+/** These hold nothing that the other columns lack. */
+const REDUNDANT_TITLES = ["", "workout", "distance unit", "kind", "multiplier"];
+
 const REQUIRED = ["date", "exercise", "weight", "reps"] as const;
 const FEWEST_KNOWN_TITLES = 4;
 
 export interface Header {
   tracker: Tracker;
   at: Partial<Record<Column, number>>;
-  /** The unit that the weight column's title names. */
-  units: Units | null;
+  /** `units` is the unit that the column's title names. */
+  weightColumns: { index: number; units: Units | null }[];
+  unknownColumns: { index: number; title: string }[];
   /** Counts the untitled cells that a spreadsheet pads a row with. */
   width: number;
   titledWidth: number;
@@ -129,7 +159,7 @@ function unitsInTitle(title: string): Units | null {
   const words = title
     .split(" ")
     .filter((word) => !TITLES.weight.includes(word));
-  return unitsNamed(words.join(" "));
+  return findUnits(words.join(" "));
 }
 
 /**
@@ -148,39 +178,61 @@ function findItalianLayout(titles: readonly string[]): Column[] | undefined {
   );
 }
 
-function trackerOf(titles: string[], at: Header["at"]): Tracker | null {
+function findTracker(titles: string[], at: Header["at"]): Tracker | null {
   if (!("exercise" in at || "reps" in at)) return null;
   if ("workoutId" in at && "sourceKey" in at) return "Detent";
   if (titles.includes("exercise title") || titles.includes("set index")) {
     return "Hevy";
   }
+  if ("isWarmUp" in at) return "equipment" in at ? "FitNotes" : "Fitbod";
+  if ("setCount" in at) return "Spreadsheet";
   if ("setOrder" in at || ("workout" in at && "seconds" in at)) return "Strong";
-  return "category" in at ? "FitNotes" : null;
+  return "category" in at ? "FitNotes" : "Spreadsheet";
 }
 
-/** Returns null if `cells` is not the header row of a supported tracker. */
+function findColumns(titles: readonly string[]): (Column | undefined)[] {
+  const italianLayout = findItalianLayout(titles);
+  const columns = titles.map((title, index): Column | undefined => {
+    if (unitsInTitle(title)) return "weight";
+    // Beside the date, "Time" is a time of day, not the length of a set.
+    if (title === "time" && TITLES.date.includes(titles[index - 1] ?? ""))
+      return undefined;
+    // In Italian, "serie" is the plural too.
+    if (title === "serie" && titles.includes("esercizio")) return "setCount";
+    return COLUMN_BY_TITLE.get(title) ?? italianLayout?.[index];
+  });
+  const fallbackIndex = titles.findIndex((title) =>
+    FALLBACK_WORKOUT_TITLES.includes(title),
+  );
+  if (fallbackIndex >= 0 && !columns.includes("workout"))
+    columns[fallbackIndex] = "workout";
+  return columns;
+}
+
+/** Returns null if `cells` is not the header row of a supported file. */
 export function readHeader(cells: readonly string[]): Header | null {
   const titles = cells.map(fold);
-  const italianLayout = findItalianLayout(titles);
+  const columns = findColumns(titles);
   const at: Header["at"] = {};
-  let units: Units | null = null;
+  const weightColumns: Header["weightColumns"] = [];
+  const unknownColumns: Header["unknownColumns"] = [];
   let repeated: string | undefined;
 
   for (const [index, title] of titles.entries()) {
-    const titleUnits = unitsInTitle(title);
-    const column = titleUnits
-      ? "weight"
-      : (COLUMN_BY_TITLE.get(title) ?? italianLayout?.[index]);
-    if (!column) continue;
-    if (!(column in at)) {
-      at[column] = index;
-      units ??= titleUnits;
-    } else if (titles.indexOf(title) < index) {
-      repeated = cells[index];
+    const column = columns[index];
+    if (column && titles.indexOf(title) < index) repeated = cells[index];
+    if (column) at[column] ??= index;
+    if (column === "weight") {
+      weightColumns.push({ index, units: unitsInTitle(title) });
+    } else if (
+      !(column && at[column] === index) &&
+      !REDUNDANT_TITLES.includes(title)
+    ) {
+      unknownColumns.push({ index, title: normalizeName(cells[index] ?? "") });
     }
   }
 
-  const tracker = trackerOf(titles, at);
+  const tracker = findTracker(titles, at);
   if (!tracker || Object.keys(at).length < FEWEST_KNOWN_TITLES) return null;
   const missing = REQUIRED.find((column) => !(column in at));
   if (missing) {
@@ -190,5 +242,12 @@ export function readHeader(cells: readonly string[]): Header | null {
     throw new TransferError({ code: "repeatedColumn", value: repeated });
   }
   const titledWidth = titles.findLastIndex(Boolean) + 1;
-  return { tracker, at, units, width: cells.length, titledWidth };
+  return {
+    tracker,
+    at,
+    weightColumns,
+    unknownColumns,
+    width: cells.length,
+    titledWidth,
+  };
 }

@@ -1,55 +1,110 @@
-import Papa from "papaparse";
+import type { Units } from "../../catalog/types";
 import { looksLikeBackup } from "../backup/format";
-import { TransferError, type Cell } from "../problems";
+import { TransferError, type Cell } from "../errors";
+import { readOpening } from "../text";
+import { unguardText } from "./formulas";
 import { readHeader, type Column, type Header } from "./header";
+import { isBlankOrZero } from "./numbers";
+import { parseRecords, readRecordChunks } from "./records";
 
 const DELIMITERS = [",", ";", "\t"];
 /** How far down a title or export details may push the header. */
-const HEADER_WITHIN = { rows: 30, characters: 20_000 };
+const MAX_HEADER_ROW = 30;
+/** A spreadsheet translates "true" when it saves. */
+const TRUE = /^(1|true|vrai|wahr|verdadero|vero)$/i;
 
 export class Row {
   readonly number: number;
+  readonly header: Header;
+  /** Counts the repeated headers above the row, as in exports that were joined. */
+  readonly sectionIndex: number;
   private readonly cells: readonly string[];
-  private readonly at: Header["at"];
 
-  constructor(number: number, cells: readonly string[], { at }: Header) {
+  constructor(
+    number: number,
+    cells: readonly string[],
+    header: Header,
+    sectionIndex: number,
+  ) {
     this.number = number;
     this.cells = cells;
-    this.at = at;
+    this.header = header;
+    this.sectionIndex = sectionIndex;
+  }
+
+  private getTextAt(index: number | undefined): string {
+    return index === undefined ? "" : (this.cells[index]?.trim() ?? "");
   }
 
   /** Empty where the file lacks the column. */
   text(column: Column): string {
-    const index = this.at[column];
-    return index === undefined ? "" : (this.cells[index]?.trim() ?? "");
+    return this.getTextAt(this.header.at[column]);
   }
 
   cell(column: Column): Cell {
     return { row: this.number, value: this.text(column) };
   }
+
+  readFlag(column: Column): boolean {
+    return TRUE.test(this.text(column));
+  }
+
+  /** Returns the cell in NFC, without NUL characters or the tracker's escapes. */
+  readFreeText(column: Column): string {
+    const cell = this.text(column);
+    if (cell === "") return cell;
+    const text = cell.normalize("NFC").replaceAll("\0", "");
+    return this.header.tracker === "Detent"
+      ? unguardText(text)
+      : text.replaceAll("\\n", "\n");
+  }
+
+  /** Only Detent's ids mean anything here. */
+  readId(column: Column): string | null {
+    return (
+      (this.header.tracker === "Detent" && this.readFreeText(column)) || null
+    );
+  }
+
+  /** Of several weight columns, returns the first that is filled in. */
+  getWeightCell(): { text: string; titleUnits: Units | null } {
+    const { weightColumns } = this.header;
+    const column =
+      weightColumns.find(
+        ({ index }) => !isBlankOrZero(this.getTextAt(index)),
+      ) ?? weightColumns[0];
+    return {
+      text: this.getTextAt(column?.index),
+      titleUnits: column?.units ?? null,
+    };
+  }
+
+  /** Returns the titles of the unknown columns that hold a value in this row. */
+  getIgnoredTitles(): string[] {
+    return this.header.unknownColumns
+      .filter(({ index }) => !isBlankOrZero(this.getTextAt(index)))
+      .map(({ title }) => title);
+  }
 }
 
-export interface Table {
+export interface TableLayout {
   header: Header;
+  headerRowNumber: number;
   delimiter: string;
-  rows: Row[];
 }
 
-function findHeader(text: string): Omit<Table, "rows"> & { index: number } {
-  const opening = text.slice(0, HEADER_WITHIN.characters);
+export function findHeader(bytes: Uint8Array): TableLayout {
+  const opening = readOpening(bytes);
   for (const delimiter of DELIMITERS) {
-    const { data } = Papa.parse<string[]>(opening, {
-      delimiter,
-      newline: "\n",
-      preview: HEADER_WITHIN.rows,
-    });
-    for (const [index, cells] of data.entries()) {
+    const records: string[][] = [];
+    parseRecords(opening, delimiter, ({ data }) => records.push(data));
+    for (const [index, cells] of records.slice(0, MAX_HEADER_ROW).entries()) {
       const header = readHeader(cells);
-      if (header) return { header, delimiter, index };
+      if (header) return { header, headerRowNumber: index + 1, delimiter };
     }
   }
   throw new TransferError({
-    code: looksLikeBackup(text) ? "backupNotCsv" : "foreignFile",
+    code: looksLikeBackup(opening) ? "backupNotCsv" : "foreignFile",
   });
 }
 
@@ -66,6 +121,8 @@ function rejoinFitNotes(cells: string[], header: Header): string[] {
   const { exercise = 0, weight = 0, note } = header.at;
   // If a column was added after the comment, either cell of a shifted row could be the comment.
   if (note !== undefined && note < header.titledWidth - 1) return cells;
+  // The layout with an equipment column quotes its cells.
+  if ("equipment" in header.at) return cells;
   const surplusCount = cells.length - header.titledWidth;
   const shift = cells.slice(weight).findIndex((cell) => !isWord(cell));
   if (shift > 0 && shift <= surplusCount) {
@@ -79,30 +136,42 @@ function rejoinFitNotes(cells: string[], header: Header): string[] {
   return cells;
 }
 
-/** Finds the header and gives the rows below it that hold anything. */
-export function readTable(fileText: string): Table {
-  const text = fileText.replace(/\r\n?/g, "\n");
-  const { header, delimiter, index: headerIndex } = findHeader(text);
-  const { data, errors } = Papa.parse<string[]>(text, {
-    delimiter,
-    newline: "\n",
-  });
-  // A stray quote swallows the rows after it, which would lose their sets.
-  if (errors[0]) {
-    const row = (errors[0].row ?? 0) + 1;
-    throw new TransferError({ code: "brokenQuotes", row });
-  }
+/** Yields the rows below the header that hold anything, a chunk of the file at a time. */
+export function* readRowChunks(
+  bytes: Uint8Array,
+  layout: TableLayout,
+): Generator<{ rows: Row[]; share: number }> {
+  let { header } = layout;
+  let sectionIndex = 0;
+  let previousDate = "";
+  for (const { records, share } of readRecordChunks(bytes, layout.delimiter)) {
+    const rows: Row[] = [];
+    for (const { rowNumber, cells: written } of records) {
+      if (rowNumber <= layout.headerRowNumber) continue;
+      const nextHeader = written.some((cell) => /\d/.test(cell))
+        ? null
+        : readHeader(written);
+      if (nextHeader?.tracker === header.tracker) {
+        header = nextHeader;
+        sectionIndex++;
+        continue;
+      }
+      if (nextHeader)
+        throw new TransferError({ code: "mixedTrackers", row: rowNumber });
 
-  const rows: Row[] = [];
-  data.forEach((read, index) => {
-    if (index <= headerIndex || !read.some((cell) => cell.trim())) return;
-    const shifted =
-      header.tracker === "FitNotes" && read.length > header.titledWidth;
-    const cells = shifted ? rejoinFitNotes(read, header) : read;
-    if (cells.length > header.width) {
-      throw new TransferError({ code: "surplusCells", row: index + 1 });
+      const isShifted =
+        header.tracker === "FitNotes" && written.length > header.titledWidth;
+      const cells = isShifted ? rejoinFitNotes(written, header) : written;
+      if (cells.length > header.width)
+        throw new TransferError({ code: "surplusCells", row: rowNumber });
+      const { date = 0, exercise = 0 } = header.at;
+      // By hand, a date is often written on its day's first row only.
+      if (header.tracker === "Spreadsheet") {
+        previousDate = cells[date]?.trim() || previousDate;
+        if (cells[exercise]?.trim()) cells[date] = previousDate;
+      }
+      rows.push(new Row(rowNumber, cells, header, sectionIndex));
     }
-    rows.push(new Row(index + 1, cells, header));
-  });
-  return { header, delimiter, rows };
+    yield { rows, share };
+  }
 }

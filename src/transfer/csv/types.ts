@@ -1,7 +1,9 @@
+import type { ExerciseTraits } from "../../catalog/exercises";
 import type { Units } from "../../catalog/types";
-import type { NewSet } from "../../training/types";
+import type { NewSet, SetKind } from "../../training/types";
 
-export type Tracker = "Strong" | "Hevy" | "FitNotes" | "Detent";
+export type Tracker =
+  "Strong" | "Hevy" | "FitNotes" | "Fitbod" | "Detent" | "Spreadsheet";
 
 /** What a clock on the wall showed, in milliseconds, counted as if it were UTC. */
 export type WallTime = number;
@@ -14,19 +16,30 @@ export interface FileExercise {
   category: string;
   /** Only Detent's CSV has ids. */
   id: string | null;
+  /** Null if the file does not say how the exercise is loaded. */
+  statedTraits: Omit<ExerciseTraits, "metric"> | null;
 }
 
-/** `drop` and `failure` are stored as working sets, with a label in the note. */
-export type FileSetType = NewSet["type"] | "drop" | "failure";
+export type FileSetType = SetKind | "failure";
 
-export interface FileSet extends Pick<NewSet, "reps" | "source" | "note"> {
+export interface FileWeight {
+  /** Negative for assistance, in some trackers. */
+  value: number;
+  /** Null where the file doesn't say. */
+  units: Units | null;
+}
+
+export interface FileSet extends Pick<
+  NewSet,
+  "reps" | "seconds" | "supersetId" | "source" | "note"
+> {
   exercise: FileExercise;
   type: FileSetType;
   /** Rating of perceived exertion. */
   rpe: number | null;
-  weight: number;
-  /** Null where the file doesn't say. */
-  units: Units | null;
+  weight: FileWeight;
+  /** The time of a set that has reps too. */
+  noteSeconds: number | null;
 }
 
 export interface FileWorkout {
@@ -34,7 +47,7 @@ export interface FileWorkout {
   /** The tracker and the start. Null for a workout first logged in Detent. */
   sourceKey: string | null;
   start: WallTime;
-  utcOffsetMin: number | null;
+  utcOffsetMin: number;
   durationSec: number | null;
   name: string;
   category: string;
@@ -42,8 +55,30 @@ export interface FileWorkout {
   sets: FileSet[];
 }
 
-export const SKIP_REASONS = ["rest", "timed", "noReps", "notASet"] as const;
+/** Why a row is left out. */
+const SKIP_REASONS = [
+  "rest",
+  "distance",
+  "noReps",
+  "notASet",
+  "repeated",
+] as const;
 export type SkipReason = (typeof SKIP_REASONS)[number];
+
+/** The last two concern rows that are imported, less one value. */
+export const REPORT_REASONS = [
+  ...SKIP_REASONS,
+  "unknownType",
+  "unusedValue",
+] as const;
+export type ReportReason = (typeof REPORT_REASONS)[number];
+
+export interface RowReport {
+  count: number;
+  firstRows: number[];
+}
+
+export type ReportRow = (reason: ReportReason, rowNumber: number) => void;
 
 /** A tracker's export, read but not yet matched to the catalog. */
 export interface TrainingLog {
@@ -51,6 +86,7 @@ export interface TrainingLog {
   /** Oldest first. Each has at least one set. */
   workouts: FileWorkout[];
   needsUnits: boolean;
-  /** The numbers of the rows that are not sets. */
-  skipped: Record<SkipReason, number[]>;
+  rowReports: Partial<Record<ReportReason, RowReport>>;
+  /** The titles of the unknown columns that hold values. */
+  ignoredColumns: string[];
 }

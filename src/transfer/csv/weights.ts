@@ -1,74 +1,86 @@
 import type { Units } from "../../catalog/types";
-import { toKg } from "../../training/weights";
-import { FILE_WEIGHT_KG, within } from "../limits";
-import { cellError } from "../problems";
+import { toKg } from "../../training/equipment/weights";
 import { memoize } from "../../utils/memoize";
 import { fold } from "../../utils/text";
+import { FILE_WEIGHT_KG, within } from "../limits";
+import { createCellError, type Cell } from "../errors";
 import { readAsThousands, readNumber } from "./numbers";
-import type { Row, Table } from "./table";
-import type { FileSet } from "./types";
+import type { Row } from "./table";
+import type { FileWeight } from "./types";
+import { findUnits } from "./units";
 
-type Weight = Pick<FileSet, "weight" | "units">;
+export interface WeightReader {
+  /** Equal cells share one object. */
+  readWeight(row: Row): FileWeight;
+  /** Call after the last row. Settles weights such as `1,250` in place, by the file's other weights. */
+  resolveAmbiguousWeights(): void;
+}
+
+interface AmbiguousWeight {
+  weight: FileWeight;
+  thousands: number;
+  cell: Cell;
+}
 
 const UNIT_SUFFIX = /(kgs?|lbs?)$/i;
 
-export function unitsNamed(folded: string): Units | null {
-  if (/^(kgs?|kilos?|kilograms?)$/.test(folded)) return "kg";
-  return /^(lbs?|pounds?)$/.test(folded) ? "lb" : null;
-}
+export function createWeightReader(delimiter: string): WeightReader {
+  const readUnits = memoize((text: string) => findUnits(fold(text)));
+  const getWeightsByText = memoize<Units | null, Map<string, FileWeight>>(
+    () => new Map(),
+  );
+  const decimalMarks = new Set<string>();
+  const ambiguousWeights: AmbiguousWeight[] = [];
 
-function withoutUnit(text: string): string {
-  return text.replace(UNIT_SUFFIX, "").trim();
-}
-
-/** `1,250` could be a leg press, but `22.046` is no weight unless it is a decimal. */
-function plausibleThousands(figure: string): number | null {
-  return within(readAsThousands(figure), FILE_WEIGHT_KG);
-}
-
-/** The decimal mark, if the weights that leave no doubt agree on one. */
-function decimalMarkOf({ rows, delimiter }: Table): string | null {
-  const marks = new Set<string>();
-  for (const row of rows) {
-    const figure = withoutUnit(row.text("weight"));
+  function parseWeight(cell: Cell, columnUnits: Units | null): FileWeight {
+    const figure = cell.value.replace(UNIT_SUFFIX, "").trim();
+    const units = readUnits(cell.value.slice(figure.length)) ?? columnUnits;
+    const value = figure === "" ? 0 : readNumber(figure);
+    if (
+      value === null ||
+      within(toKg(value, units ?? "kg"), FILE_WEIGHT_KG) === null
+    ) {
+      throw createCellError("badWeight", cell);
+    }
+    const weight = { value, units };
+    // `1,250` could be a leg press, but `22.046` is no weight unless it is a decimal.
+    const thousands = within(readAsThousands(figure), FILE_WEIGHT_KG);
     const mark = /([.,])\d+$/.exec(figure)?.[1];
-    if (mark && plausibleThousands(figure) === null) marks.add(mark);
+    if (thousands !== null) ambiguousWeights.push({ weight, thousands, cell });
+    else if (mark) decimalMarks.add(mark);
+    return weight;
   }
-  if (marks.size === 0 && delimiter === ",") {
+
+  function findDecimalMark(): string | null {
+    if (decimalMarks.size > 0 || delimiter !== ",")
+      return decimalMarks.size === 1 ? [...decimalMarks].join() : null;
     // Points among commas are how every tracker writes its decimals.
-    return rows.some((row) => row.text("weight").includes(",")) ? null : ".";
+    return ambiguousWeights.some(({ cell }) => cell.value.includes(","))
+      ? null
+      : ".";
   }
-  return marks.size === 1 ? [...marks].join() : null;
-}
 
-export function createWeightReader(table: Table): (row: Row) => Weight {
-  let decimalMark: string | null | undefined;
-  const unitsIn = memoize((text: string) => unitsNamed(fold(text)));
-
-  const readCell = memoize((text: string) => {
-    const figure = withoutUnit(text);
-    const units = unitsIn(text.slice(figure.length));
-    if (figure === "") return { weight: 0, units };
-    const thousands = plausibleThousands(figure);
-    if (thousands !== null) {
-      decimalMark ??= decimalMarkOf(table);
-      if (!decimalMark) return "ambiguousWeight";
-      if (!figure.includes(decimalMark)) return { weight: thousands, units };
-    }
-    const weight = readNumber(figure);
-    return weight === null ? "badWeight" : { weight, units };
-  });
-
-  return (row) => {
-    const read = readCell(row.text("weight"));
-    if (typeof read === "string") throw cellError(read, row.cell("weight"));
-    const stated = row.text("units");
-    const rowUnits = stated ? unitsIn(stated) : table.header.units;
-    if (stated && !rowUnits) throw cellError("badUnit", row.cell("units"));
-    const units = read.units ?? rowUnits;
-    if (within(toKg(read.weight, units ?? "kg"), FILE_WEIGHT_KG) === null) {
-      throw cellError("badWeight", row.cell("weight"));
-    }
-    return { weight: read.weight, units };
+  return {
+    readWeight(row) {
+      const { text, titleUnits } = row.getWeightCell();
+      const statedUnits = row.text("units");
+      const units = statedUnits ? readUnits(statedUnits) : titleUnits;
+      if (statedUnits && !units)
+        throw createCellError("badUnit", row.cell("units"));
+      const weightsByText = getWeightsByText(units);
+      let weight = weightsByText.get(text);
+      if (!weight) {
+        weight = parseWeight({ row: row.number, value: text }, units);
+        weightsByText.set(text, weight);
+      }
+      return weight;
+    },
+    resolveAmbiguousWeights() {
+      const decimalMark = findDecimalMark();
+      for (const { weight, thousands, cell } of ambiguousWeights) {
+        if (!decimalMark) throw createCellError("ambiguousWeight", cell);
+        if (!cell.value.includes(decimalMark)) weight.value = thousands;
+      }
+    },
   };
 }

@@ -1,116 +1,131 @@
-import type { Language, Units } from "../../catalog/types";
-import type { Sql } from "../../db/sql";
-import { localDayAt } from "../../training/dates";
-import type { LocalDay, LoggedSet } from "../../training/types";
-import { toKg } from "../../training/weights";
-import { groupBy } from "../../utils/collections";
-import type { FileSet, FileWorkout, TrainingLog } from "../csv/types";
-import { TransferError } from "../problems";
-import { firstChoices, type Choice } from "./choices";
-import { readKnown, type Known, type KnownWorkout } from "./known";
+import { addDays, localDayAt } from "../../training/dates";
+import { sumBy } from "../../utils/collections";
+import { memoize } from "../../utils/memoize";
+import { TransferError } from "../errors";
+import { findAdditions, matchWorkouts } from "./duplicates";
+import { getLoggedKg, getPairRule, isHalvedOn, mayBePairSum } from "./pairs";
+import type {
+  Choice,
+  ConvertedWorkout,
+  Duplicate,
+  ExercisePreview,
+  ImportDraft,
+  ImportPlan,
+  PlannedSet,
+  PlannedWorkout,
+} from "./types";
 
-/** An import that has written nothing yet. */
-export interface ImportDraft {
-  fileName: string;
-  log: TrainingLog;
-  known: Known;
-  choices: Choice[];
-  /** The user's answer, for weights that have no unit in the file. */
-  units: Units | null;
-  /** The language of the labels that the import adds to set notes. */
-  language: Language;
+function convertWorkouts(draft: ImportDraft): ConvertedWorkout[] {
+  const choices = new Map(draft.choices.map((each) => [each.exercise, each]));
+  const getRule = memoize((choice: Choice) => getPairRule(choice, draft));
+  return draft.log.workouts.map((workout) => {
+    const day = localDayAt(workout.start, 0);
+    const fileSets = workout.sets.map((read): PlannedSet => {
+      const choice = choices.get(read.exercise) as Choice;
+      const loggedKg = getLoggedKg(read, draft);
+      // A negative weight is assistance, which only an assisted exercise stores.
+      const addedKg = read.weight.value < 0 ? 0 : loggedKg;
+      const weightKg = isHalvedOn(getRule(choice), day) ? addedKg / 2 : addedKg;
+      return { read, choice, loggedKg, weightKg };
+    });
+    return { read: workout, day, fileSets };
+  });
 }
 
-export interface PlannedSet {
-  read: FileSet;
-  choice: Choice;
-  weightKg: number;
+/** Returns the exercises of `setLists`, the most used first. */
+function previewExercises(
+  setLists: readonly PlannedSet[][],
+  draft: ImportDraft,
+): ExercisePreview[] {
+  const previews = new Map<Choice, ExercisePreview>();
+  for (const { choice, weightKg } of setLists.flat()) {
+    const preview = previews.get(choice) ?? {
+      choice,
+      pairRule: getPairRule(choice, draft),
+      setCount: 0,
+      heaviestKg: 0,
+    };
+    preview.setCount++;
+    preview.heaviestKg = Math.max(preview.heaviestKg, weightKg);
+    previews.set(choice, preview);
+  }
+  return [...previews.values()].sort((a, b) => b.setCount - a.setCount);
 }
 
-export interface PlannedWorkout {
-  read: FileWorkout;
-  sets: PlannedSet[];
-  /** The stored workout that these sets join, if it isn't a new one. */
-  joins: KnownWorkout | undefined;
-}
+/** Sorts `fileWorkouts` into those to write, those to ask about and those already known. */
+function resolveDuplicates(
+  fileWorkouts: readonly ConvertedWorkout[],
+  draft: ImportDraft,
+): Pick<ImportPlan, "workouts" | "duplicates" | "knownCount"> {
+  const matches = matchWorkouts(fileWorkouts, draft);
+  const workouts: PlannedWorkout[] = [];
+  const duplicates: Duplicate[] = [];
+  let knownCount = 0;
 
-export interface ExercisePreview {
-  choice: Choice;
-  setCount: number;
-  heaviestKg: number;
-}
+  for (const workout of fileWorkouts) {
+    const match = matches.get(workout);
+    if (!match) {
+      workouts.push({ ...workout, sets: workout.fileSets, target: null });
+      continue;
+    }
+    const { stored, hasSameSource, hasSameSets } = match;
+    const additions = findAdditions(match);
+    const isListed = additions.hasConflict || !hasSameSource;
+    const resolution =
+      (isListed && draft.resolutions.get(workout.read)) || "skip";
+    if (isListed)
+      duplicates.push({ ...workout, stored, hasSameSets, resolution });
 
-/** Only what is new. The preview shows it, and the import writes it. */
-export interface ImportPlan {
-  workouts: PlannedWorkout[];
-  /** The most used first. */
-  exercises: ExercisePreview[];
-  setCount: number;
-  days: LocalDay[];
-  knownCount: number;
-}
-
-export async function draftImport(
-  sql: Sql,
-  fileName: string,
-  log: TrainingLog,
-  language: Language,
-): Promise<ImportDraft> {
-  const known = await readKnown(sql, log);
-  const choices = await firstChoices(sql, log);
-  return { fileName, log, known, choices, units: null, language };
-}
-
-/** The sets past each exercise's stored ones. None if the two no longer line up. */
-function setsBeyond(
-  stored: readonly LoggedSet[] | null,
-  sets: readonly PlannedSet[],
-): PlannedSet[] {
-  if (!stored) return [];
-  const unseen = groupBy<LoggedSet, string | null>(
-    stored,
-    (set) => set.exerciseId,
-  );
-  const beyond = sets.filter(
-    (set) => !unseen.get(set.choice.exerciseId)?.pop(),
-  );
-  return stored.length + beyond.length === sets.length ? beyond : [];
+    const target = { id: stored.id, isReplaced: resolution === "replace" };
+    if (resolution !== "skip") {
+      const sets = workout.fileSets;
+      workouts.push({
+        ...workout,
+        sets,
+        target: target.isReplaced ? target : null,
+      });
+    } else if (additions.sets.length > 0 || additions.hasDetails) {
+      workouts.push({ ...workout, sets: additions.sets, target });
+    } else if (!isListed) {
+      knownCount++;
+    }
+  }
+  return { workouts, duplicates, knownCount };
 }
 
 export function planImport(draft: ImportDraft): ImportPlan {
-  const { log, known, choices, units } = draft;
-  if (log.needsUnits && !units) throw new TransferError({ code: "unitNeeded" });
-  const choiceFor = new Map(choices.map((each) => [each.exercise, each]));
+  if (draft.log.needsUnits && !draft.units)
+    throw new TransferError({ code: "unitNeeded" });
+  const fileWorkouts = convertWorkouts(draft);
+  // In another time zone it may be tomorrow already.
+  const latestDay = addDays(draft.today, 1);
+  const { workouts, duplicates, knownCount } = resolveDuplicates(
+    fileWorkouts.filter(({ day }) => draft.includesFuture || day <= latestDay),
+    draft,
+  );
 
-  function planSet(read: FileSet): PlannedSet {
-    const choice = choiceFor.get(read.exercise) as Choice;
-    // Assistance is logged below zero, and counts as bodyweight.
-    const kg = toKg(Math.max(0, read.weight), read.units ?? units ?? "kg");
-    return { read, choice, weightKg: choice.halved ? kg / 2 : kg };
-  }
-
-  const workouts = log.workouts
-    .map((read) => {
-      const joins = known.get(read);
-      const sets = read.sets.map(planSet);
-      return { read, joins, sets: joins ? setsBeyond(joins.sets, sets) : sets };
-    })
-    .filter(({ sets }) => sets.length > 0);
-
-  const allSets = workouts.flatMap(({ sets }) => sets);
-  const exercises = [...groupBy(allSets, (set) => set.choice)]
-    .map(([choice, sets]) => ({
-      choice,
-      setCount: sets.length,
-      heaviestKg: sets.reduce((most, set) => Math.max(most, set.weightKg), 0),
-    }))
-    .sort((a, b) => b.setCount - a.setCount);
-
+  const writtenSets = workouts.map(({ sets }) => sets);
+  const exercises = previewExercises(writtenSets, draft);
+  // The answer also decides whether a duplicate's sets differ.
+  const duplicateSets = duplicates.map(({ fileSets }) => fileSets);
+  const pairPreviews = [
+    ...exercises,
+    ...previewExercises(duplicateSets, draft),
+  ].filter(
+    ({ choice, heaviestKg }) => heaviestKg > 0 && mayBePairSum(choice, draft),
+  );
+  // An exercise with a rule of its own would not follow the answer.
+  const pairPreview = pairPreviews.find(({ choice }) => !choice.pairRule);
   return {
     workouts,
     exercises,
-    setCount: allSets.length,
-    days: workouts.map(({ read }) => localDayAt(read.start, 0)),
-    knownCount: log.workouts.length - workouts.length,
+    setCount: sumBy(writtenSets, ({ length }) => length),
+    days: workouts.map(({ day }) => day),
+    knownCount,
+    duplicates,
+    futureDays: fileWorkouts
+      .map(({ day }) => day)
+      .filter((day) => day > latestDay),
+    pairExercise: pairPreview?.choice.exercise ?? null,
   };
 }

@@ -1,159 +1,213 @@
-import { bundledFacts } from "../../catalog/exercises";
-import type { MuscleGroup } from "../../catalog/types";
-import type { SetChange } from "../../db/changeSets";
-import { importedSetId, insertImportBatch } from "../../db/imports";
-import { writeOwnExercises } from "../../db/ownExercises";
-import { readProfile } from "../../db/profile";
-import type { Sql } from "../../db/sql";
-import { insertWorkouts, readTotalSetCount } from "../../db/workouts";
-import type { Services } from "../../services/types";
-import { getUtcOffsetAtLocalTime, MINUTE, SECOND } from "../../training/dates";
-import type { NewSet, Workout } from "../../training/types";
-import { newWorkout, nextSequence } from "../../training/workoutLife";
-import { groupBy } from "../../utils/collections";
-import { estimateBackupBytes } from "../backup/estimateBackupBytes";
-import { MAX_HISTORY_BYTES, MAX_HISTORY_MB, MAX_SET_COUNT } from "../limits";
-import { muscleGroupNamed } from "../matching/guessMuscleGroup";
-import { TransferError, type Problem } from "../problems";
-import { storeSets, type OnProgress } from "../storeSets";
-import type { Choice } from "./choices";
-import { readKnown } from "./known";
+import { createSetWriter, type SetChange } from "../../db/history/changeSets";
+import { readExerciseMetadata } from "../../db/history/exerciseMetadata";
+import { getImportedSetId, insertImportBatch } from "../../db/history/imports";
+import { insertImportVersions } from "../../db/history/importVersions";
+import { readSets } from "../../db/history/sets";
 import {
-  planImport,
-  type ImportDraft,
-  type ImportPlan,
-  type PlannedWorkout,
-} from "./plan";
-import { buildSetNote } from "./setNote";
+  insertWorkouts,
+  readTotalSetCount,
+  readWorkouts,
+} from "../../db/history/workouts";
+import { inChunks, type Sql } from "../../db/sql";
+import type { Services } from "../../services/types";
+import type { NewSet, Workout } from "../../training/types";
+import { groupBy, sumBy } from "../../utils/collections";
+import { estimateBackupBytes } from "../backup/estimateBackupBytes";
+import { HISTORY_FULL, MAX_HISTORY_BYTES, MAX_SET_COUNT } from "../limits";
+import { TransferError } from "../errors";
+import { ignoreProgress, scaleProgress, type OnProgress } from "../progress";
+import { readCandidates } from "./candidates";
+import { createExercises } from "./createExercises";
+import { planImport } from "./plan";
+import { getSetDetails } from "./setDetails";
+import { claimSourceKey } from "./sourceKeys";
+import type { Choice, ImportDraft, ImportPlan, PlannedWorkout } from "./types";
+import { createImportedWorkout, mergeSets } from "./workoutRows";
 
-const HISTORY_FULL: Problem = {
-  code: "historyFull",
-  maxSetCount: MAX_SET_COUNT,
-  limitMb: MAX_HISTORY_MB,
-};
+const WORKOUTS_PER_CHUNK = 100;
+/** No imported set takes less in a backup, without its note. */
+const MIN_SET_BYTES = 140;
 
-/** The group that more than half of the sets train. */
-function mainMuscleGroup({ sets }: PlannedWorkout): MuscleGroup {
-  const groups = groupBy(
-    sets,
-    ({ choice }) =>
-      (bundledFacts(choice.exerciseId ?? "") ?? choice).muscleGroup,
-  );
-  const main = [...groups].find(([, some]) => some.length * 2 > sets.length);
-  return main?.[0] ?? "full_body";
+interface Batch {
+  id: string;
+  draft: ImportDraft;
+  plan: ImportPlan;
+  getExerciseId: (choice: Choice) => string;
+  newId: () => string;
 }
 
-function workoutFields(
-  planned: PlannedWorkout,
-): Pick<Workout, "startedAt"> & Partial<Workout> {
-  const { start, durationSec, name, note, category, sourceKey } = planned.read;
-  // Other trackers write no time zone, so the phone's stands in.
-  const utcOffsetMin = Math.round(
-    planned.read.utcOffsetMin ?? getUtcOffsetAtLocalTime(start),
+/** The factory gives each workout an id and a source key that are not taken, as those of a kept duplicate are. */
+async function createWorkoutFactory(
+  sql: Sql,
+  batch: Batch,
+): Promise<(planned: PlannedWorkout) => Workout> {
+  const stored = await sql.all<Pick<Workout, "id" | "sourceKey">>(
+    "SELECT id, sourceKey FROM workouts",
   );
-  const startedAt = start - utcOffsetMin * MINUTE;
-  return {
-    state: "completed",
-    name: name || null,
-    muscleGroup: muscleGroupNamed(category) ?? mainMuscleGroup(planned),
-    startedAt,
-    endedAt: startedAt + Math.round(durationSec ?? 1) * SECOND,
-    utcOffsetMin,
-    note,
-    sourceKey,
+  const takenIds = new Set(stored.map(({ id }) => id));
+  const takenKeys = new Set(stored.map(({ sourceKey }) => sourceKey));
+  return (planned) => {
+    const { id, sourceKey } = planned.read;
+    return createImportedWorkout(planned, {
+      id: id && !takenIds.has(id) ? id : batch.newId(),
+      sourceKey: sourceKey && claimSourceKey(sourceKey, takenKeys),
+      importBatchId: batch.id,
+    });
   };
 }
 
+async function createSetFactory(
+  sql: Sql,
+  { id: batchId, draft, plan, getExerciseId }: Batch,
+): Promise<(planned: PlannedWorkout, workout: Workout) => NewSet[]> {
+  const getExercise = await readExerciseMetadata(
+    sql,
+    plan.exercises.map(({ choice }) => getExerciseId(choice)),
+  );
+  let setCount = 0;
+  return ({ sets }, workout) =>
+    sets.map((set, index) => {
+      const exerciseId = getExerciseId(set.choice);
+      const { loadType } = getExercise(exerciseId);
+      return {
+        id: getImportedSetId(batchId, setCount++),
+        exerciseId,
+        plannedSetId: null,
+        sequence: index + 1,
+        reps: set.read.reps,
+        seconds: set.read.seconds,
+        supersetId: set.read.supersetId,
+        source: set.read.source,
+        completedAt: workout.startedAt,
+        ...getSetDetails(set, sets[index - 1]?.read, loadType, draft),
+      };
+    });
+}
+
+async function writeWorkouts(
+  sql: Sql,
+  batch: Batch,
+  onProgress: OnProgress,
+): Promise<void> {
+  const createWorkout = await createWorkoutFactory(sql, batch);
+  const createSets = await createSetFactory(sql, batch);
+  const writer = createSetWriter(sql, { cause: "transfer" });
+  let writtenCount = 0;
+
+  for (const chunk of inChunks(batch.plan.workouts, WORKOUTS_PER_CHUNK)) {
+    const targetIds = chunk.flatMap(({ target }) => target?.id ?? []);
+    const targets = groupBy(await readWorkouts(sql, targetIds), ({ id }) => id);
+    const targetSets = groupBy(
+      await readSets(sql, targetIds),
+      ({ workoutId }) => workoutId,
+    );
+    const writes = chunk.map((planned) => {
+      const target = planned.target && targets.get(planned.target.id)?.[0];
+      const workout = target ?? createWorkout(planned);
+      return { planned, workout, sets: createSets(planned, workout) };
+    });
+
+    await insertWorkouts(
+      sql,
+      writes.flatMap(({ planned, workout }) => (planned.target ? [] : workout)),
+    );
+    await insertImportVersions(
+      sql,
+      batch.id,
+      writes.map(({ planned, workout, sets }) => ({
+        workoutId: workout.id,
+        wallStart: planned.read.start,
+        isReplacement: planned.target?.isReplaced ?? false,
+        sets,
+      })),
+    );
+    await writer.writeChunk(
+      writes.map(({ planned, workout, sets }): SetChange => {
+        const workoutId = workout.id;
+        const stored = { workout, sets: targetSets.get(workoutId) ?? [] };
+        return planned.target?.isReplaced === false
+          ? { workoutId, stored, put: mergeSets(stored.sets, sets, planned) }
+          : { workoutId, stored, put: sets, remove: "all" };
+      }),
+    );
+    writtenCount += chunk.length;
+    await onProgress(writtenCount / batch.plan.workouts.length);
+  }
+  await writer.refreshRecords();
+}
+
+/** Returns by how many sets `plan` grows the journal. */
+function getAddedSetCount({ setCount, duplicates }: ImportPlan): number {
+  return duplicates
+    .filter(({ resolution }) => resolution === "replace")
+    .reduce((count, { stored }) => count - stored.currentSets.length, setCount);
+}
+
+/** Returns a lower bound for what `plan` adds to a backup, so that a file far too large is refused unwritten. */
+function getMinAddedBytes({ workouts }: ImportPlan): number {
+  return sumBy(workouts, ({ sets }) => {
+    const notes = new Set(sets.map(({ read }) => read.note));
+    return (
+      sets.length * MIN_SET_BYTES + sumBy([...notes], ({ length }) => length)
+    );
+  });
+}
+
 /**
- * Writes the new sets of `draft` and returns their plan. The caller's
- * transaction must roll back if this throws.
+ * Writes what is new in `draft` and returns its plan. The caller's transaction
+ * must roll back if this throws.
  */
 export async function writeImport(
   sql: Sql,
   draft: ImportDraft,
-  services: Pick<Services, "now" | "newId">,
-  onProgress?: OnProgress,
+  { now, newId }: Pick<Services, "now" | "newId">,
+  onProgress: OnProgress = ignoreProgress,
 ): Promise<ImportPlan> {
+  await onProgress(0);
   // Read again, so that a second tap finds the first one's workouts.
-  const plan = planImport({ ...draft, known: await readKnown(sql, draft.log) });
-  if (plan.setCount === 0) return plan;
-  if ((await readTotalSetCount(sql)) + plan.setCount > MAX_SET_COUNT) {
-    throw new TransferError(HISTORY_FULL);
-  }
-
-  const batchId = services.newId();
-  const choices = plan.exercises.map(({ choice }) => choice);
-  const ids = new Map(
-    choices.map((choice) => [choice, choice.exerciseId ?? services.newId()]),
-  );
-  const idOf = (choice: Choice): string => ids.get(choice) as string;
-  const unmatched = choices.filter((choice) => choice.exerciseId === null);
-
-  await writeOwnExercises(
+  const candidates = await readCandidates(
     sql,
-    unmatched.map((choice) => ({
-      id: idOf(choice),
-      name: choice.exercise.name,
-      muscleGroup: choice.muscleGroup,
-      cues: [],
-      archived: false,
-    })),
+    draft.log,
+    scaleProgress(onProgress, 0, 0.05),
   );
+  const plan = planImport({ ...draft, candidates });
+  if (plan.workouts.length === 0) return plan;
+  if (
+    (await readTotalSetCount(sql)) + getAddedSetCount(plan) > MAX_SET_COUNT ||
+    getMinAddedBytes(plan) > MAX_HISTORY_BYTES
+  )
+    throw new TransferError(HISTORY_FULL);
+
+  const id = newId();
+  const createdIds = await createExercises(sql, plan, newId);
+  const getExerciseId = (choice: Choice): string =>
+    choice.exerciseId ?? (createdIds.get(choice) as string);
   await insertImportBatch(
     sql,
     {
-      id: batchId,
+      id,
       tracker: draft.log.tracker,
       fileName: draft.fileName,
-      importedAt: services.now(),
+      importedAt: now(),
+      isPairSum: draft.pairRule && Number(draft.pairRule.halved),
     },
-    choices.map((choice) => ({
+    plan.exercises.map(({ choice, pairRule }) => ({
       nameKey: choice.exercise.key,
-      matchedId: idOf(choice),
-      halved: Number(choice.halved),
+      matchedId: getExerciseId(choice),
+      importedId: getExerciseId(choice),
+      halved: Number(pairRule.halved),
+      changedOn: pairRule.changedOn,
     })),
-    unmatched.map(idOf),
+    [...createdIds.values()],
   );
-
-  const bodyWeightKg = (await readProfile(sql))?.bodyWeightKg ?? null;
-  const workouts: Workout[] = [];
-  function addWorkout(planned: PlannedWorkout): Workout {
-    const workout = newWorkout({
-      ...workoutFields(planned),
-      id: planned.read.id ?? services.newId(),
-      importBatchId: batchId,
-      bodyWeightKg,
-    });
-    workouts.push(workout);
-    return workout;
-  }
-
-  let setCount = 0;
-  const changes = plan.workouts.map((planned): SetChange => {
-    const { id, startedAt } = planned.joins ?? addWorkout(planned);
-    const firstSequence = nextSequence(planned.joins?.sets ?? []);
-    const put = planned.sets.map(
-      ({ read, choice, weightKg }, index): NewSet => ({
-        id: importedSetId(batchId, setCount++),
-        exerciseId: idOf(choice),
-        planItemId: null,
-        sequence: firstSequence + index,
-        reps: read.reps,
-        weightKg,
-        source: read.source,
-        type: read.type === "warmup" ? "warmup" : "working",
-        note: buildSetNote(read, planned.sets[index - 1]?.read, draft),
-        completedAt: startedAt,
-      }),
-    );
-    return { workoutId: id, put };
-  });
-
-  await insertWorkouts(sql, workouts);
-  await storeSets(sql, changes, onProgress);
+  await writeWorkouts(
+    sql,
+    { id, draft, plan, getExerciseId, newId },
+    scaleProgress(onProgress, 0.05, 0.95),
+  );
   // Imported notes and names have no length limit, so the set count does not bound the size.
-  if ((await estimateBackupBytes(sql)) > MAX_HISTORY_BYTES) {
+  if ((await estimateBackupBytes(sql)) > MAX_HISTORY_BYTES)
     throw new TransferError(HISTORY_FULL);
-  }
+  await onProgress(1);
   return plan;
 }

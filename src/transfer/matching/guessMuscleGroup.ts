@@ -1,4 +1,4 @@
-import { bundledFacts } from "../../catalog/exercises";
+import { findBundledMetadata } from "../../catalog/exercises";
 import { MUSCLE_GROUPS, type MuscleGroup } from "../../catalog/types";
 import { fold } from "../../utils/text";
 import { matchCatalog } from "./matchCatalog";
@@ -30,7 +30,9 @@ const HINTS: readonly (readonly [MuscleGroup, RegExp])[] = [
   ],
 ];
 
-export function muscleGroupNamed(category: string): MuscleGroup | undefined {
+export function findMuscleGroupByName(
+  category: string,
+): MuscleGroup | undefined {
   return MUSCLE_GROUPS.find((group) => group === category.toLowerCase());
 }
 
@@ -42,8 +44,8 @@ function hintIn(text: string): MuscleGroup | undefined {
 /** A first guess for an exercise outside the catalog. The preview can change it. */
 export function guessMuscleGroup(name: string, category: string): MuscleGroup {
   return (
-    muscleGroupNamed(category) ??
-    bundledFacts(matchCatalog(name)?.exerciseId ?? "")?.muscleGroup ??
+    findMuscleGroupByName(category) ??
+    findBundledMetadata(matchCatalog(name)?.exerciseId ?? "")?.muscleGroup ??
     hintIn(category) ??
     hintIn(name) ??
     "full_body"

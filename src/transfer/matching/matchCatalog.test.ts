@@ -1,7 +1,7 @@
-import { bundledExercises, bundledFacts } from "../../catalog/exercises";
+import { bundledExercises, findBundledMetadata } from "../../catalog/exercises";
+import { ALIASES } from "../../catalog/names";
 import { guessMuscleGroup } from "./guessMuscleGroup";
 import { matchCatalog } from "./matchCatalog";
-import otherNames from "./otherNames.json";
 
 test.each([
   ["en", "Dumbbell"],
@@ -26,9 +26,13 @@ test("every English catalog name matches in the plural", () => {
   expect(unmatched.map(({ name }) => name)).toEqual([]);
 });
 
-test("every other name leads to its exercise in the catalog", () => {
-  for (const [id, names] of Object.entries(otherNames)) {
-    expect(bundledFacts(id)?.id).toBe(id);
+test("every exercise has an alias", () => {
+  expect(bundledExercises("en").filter(({ id }) => !ALIASES[id])).toEqual([]);
+});
+
+test("every alias leads to its exercise in the catalog", () => {
+  for (const [id, names] of Object.entries(ALIASES)) {
+    expect(findBundledMetadata(id)?.id).toBe(id);
     for (const name of names) expect(matchCatalog(name).exerciseId).toBe(id);
   }
 });
@@ -49,23 +53,47 @@ test.each([
   ["Reverse Grip Concentration Curl (Dumbbell)", "reverse-concentration-curl"],
   ["Decline Chest Fly (Dumbbell)", "decline-fly"],
   ["Step-up", "step-up"],
+  ["Kurzhantelrudern", "one-arm-row"],
+  ["Dumbbell Stiff Legged Deadlift", "stiff-leg-deadlift"],
+  ["Pull Up", "pull-up"],
+  ["Pull Up (Weighted)", "pull-up"],
+  ["Decline Pushups", "decline-push-up"],
+  ["Squat (Bodyweight)", "bodyweight-squat"],
+  ["Farmers Carries", "farmers-carry"],
+  ["Chest Dips", "dip"],
 ])("%s is %s", (name, exerciseId) => {
   expect(matchCatalog(name)).toEqual({ exerciseId, certain: true });
 });
 
-test.each(["Barbell", "Cable", "Band", "Smith Machine", "Langhantel", "Polea"])(
-  "nothing done with a %s matches",
-  (equipment) => {
-    const matches = bundledExercises("en").filter(({ name }) =>
-      matchCatalog(`${name} (${equipment})`),
-    );
-    expect(matches).toEqual([]);
-  },
+test.each([
+  "Barbell",
+  "Cable",
+  "Band",
+  "Smith Machine",
+  "Machine",
+  "Assisted",
+  "Langhantel",
+  "Polea",
+])("no name with (%s) matches", (equipment) => {
+  const matches = bundledExercises("en").filter(({ name }) =>
+    matchCatalog(`${name} (${equipment})`),
+  );
+  expect(matches).toEqual([]);
+});
+
+test.each([
+  "Squat",
+  "Incline Bench Press",
+  "Triceps Extension",
+  "Bankdrücken",
+  "Glute Kickback",
+])("a bare %s is left to the user", (name) =>
+  expect(matchCatalog(name).certain).toBe(false),
 );
 
-test.each(["Squat", "Incline Bench Press", "Triceps Extension", "Bankdrücken"])(
-  "a bare %s is left to the user",
-  (name) => expect(matchCatalog(name).certain).toBe(false),
+test.each(["Seated Row", "Hip Abduction", "Lat Pulldown", "Assisted Chinups"])(
+  "%s matches nothing",
+  (name) => expect(matchCatalog(name)).toBeNull(),
 );
 
 test.each([

@@ -1,10 +1,16 @@
-import { bundledExercises } from "../../catalog/exercises";
-import { LANGUAGES } from "../../catalog/types";
+import {
+  EXERCISE_METADATA,
+  findBundledMetadata,
+  getBundledNames,
+} from "../../catalog/exercises";
+import { ALIASES, DUMBBELL_WORDS, getCanonicalWord } from "../../catalog/names";
 import { fold } from "../../utils/text";
-import otherNames from "./otherNames.json";
 
-const DUMBBELL =
-  /\b(dumb?bells?|db|halteres?|halter|mancuernas?|manubrio?)\b|\bkurzhanteln?/g;
+/** German also joins the word to the movement: "Kurzhantelrudern". */
+const DUMBBELL = new RegExp(
+  `\\b(${DUMBBELL_WORDS.join("|")})\\b|\\bkurzhantel`,
+  "g",
+);
 const FILLER =
   /\b((each|per) (side|arm|leg|hand)|with|avec|aux?|mit|con|com|de|en|a|l)\b/g;
 
@@ -24,7 +30,10 @@ const DUMBBELL_BY_DEFAULT = new Set(
   side-plank-hip-lift single-leg-calf-raise single-leg-hip-thrust
   single-leg-romanian-deadlift split-stance-row squeeze-press step-up
   superman-pull svend-press tate-press toe-reach v-up waiter-curl walking-lunge
-  weighted-crunch weighted-sit-up windmill zottman-curl`.split(/\s+/),
+  weighted-crunch weighted-sit-up windmill zottman-curl chair-supported-row
+  curl-to-press farmers-carry incline-hammer-curl one-arm-floor-fly
+  one-arm-hammer-curl one-arm-squat-to-press scaption split-stance-kickback
+  suitcase-carry suitcase-march`.split(/\s+/),
 );
 
 /** The same goes for these names, though not for their exercises' other names. */
@@ -35,16 +44,17 @@ const DUMBBELL_NAMES = [
   "Triceps Kickback",
 ];
 
+/** Bodyweight exercises whose bare name is as often a machine's or a cable's. */
+const ALSO_ON_MACHINE = new Set(["glute-kickback", "standing-hip-abduction"]);
+
 /** Returns the same key for a name in any word order, singular or plural. */
 function getMatchKey(name: string): string {
   return fold(name)
     .replace(DUMBBELL, " ")
     .replace(FILLER, " ")
-    .replace(/\bsingle\b/, "one")
-    .replace(/\bsitting\b/, "seated")
-    .replace(/\bflies\b/, "fly")
+    .replace(/\b(push|press|pull|chin|sit|step)(ups?)\b/, "$1 $2")
     .split(" ")
-    .map((word) => word.replace(/[es]+$/, ""))
+    .map((word) => getCanonicalWord(word).replace(/[es]+$/, ""))
     .filter(Boolean)
     .sort()
     .join(" ");
@@ -53,15 +63,19 @@ function getMatchKey(name: string): string {
 let idsByMatchKey: Map<string, string> | undefined;
 
 function indexNames(): Map<string, string> {
-  const index = new Map<string, string>();
-  // English comes last, so that it wins where two languages share a name.
-  for (const { id, name } of LANGUAGES.toReversed().flatMap(bundledExercises)) {
-    index.set(getMatchKey(name), id);
-  }
-  for (const [id, names] of Object.entries(otherNames)) {
-    for (const name of names) index.set(getMatchKey(name), id);
-  }
-  return index;
+  return new Map(
+    EXERCISE_METADATA.flatMap(({ id }) =>
+      [...getBundledNames(id), ...(ALIASES[id] ?? [])].map(
+        (name) => [getMatchKey(name), id] as const,
+      ),
+    ),
+  );
+}
+
+function isEquipmentImplied(exerciseId: string): boolean {
+  return findBundledMetadata(exerciseId)?.loadType === "bodyweight"
+    ? !ALSO_ON_MACHINE.has(exerciseId)
+    : DUMBBELL_BY_DEFAULT.has(exerciseId);
 }
 
 export interface CatalogMatch {
@@ -70,7 +84,7 @@ export interface CatalogMatch {
   certain: boolean;
 }
 
-/** Every word must fit, so "cable" or "barbell" in a name rules a match out. */
+/** Every word must fit, so "assisted", "cable" or "barbell" in a name rules a match out. */
 export function matchCatalog(name: string): CatalogMatch | null {
   idsByMatchKey ??= indexNames();
   const matchKey = getMatchKey(name);
@@ -78,7 +92,7 @@ export function matchCatalog(name: string): CatalogMatch | null {
   if (!exerciseId) return null;
   const certain =
     fold(name).search(DUMBBELL) >= 0 ||
-    DUMBBELL_BY_DEFAULT.has(exerciseId) ||
+    isEquipmentImplied(exerciseId) ||
     DUMBBELL_NAMES.some((known) => getMatchKey(known) === matchKey);
   return { exerciseId, certain };
 }

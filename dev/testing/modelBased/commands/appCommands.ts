@@ -1,41 +1,51 @@
 import { DUMBBELL_MODELS, UNITS } from "../../../../src/catalog/types";
 import {
-  leaveChallenge,
-  restartChallenge,
-  resumeChallenge,
-  startChallenge,
-} from "../../../../src/store/challenge/thunks";
-import { updateProfile } from "../../../../src/store/setup/thunks";
+  leaveProgram,
+  restartProgram,
+  startProgram,
+} from "../../../../src/store/programs/thunks";
 import {
-  applyExpiry,
-  applyLeaveChallenge,
-  applyResumeChallenge,
-  applyStartChallenge,
-} from "../model";
+  deleteBodyWeight,
+  saveBodyWeight,
+} from "../../../../src/store/profile/bodyWeight";
+import { localDayAt } from "../../../../src/training/dates";
+import { updateProfile } from "../../../../src/store/profile/thunks";
+import { applyExpiry } from "../model";
+import { selectUnloggedSet } from "../unloggedSet";
+import {
+  applyLeaveProgram,
+  applyStartProgram,
+  PROGRAM_IDS,
+} from "../programModel";
 import { pickRandom } from "./randomValues";
 import type { CommandFactory } from "./types";
 
 /** Enrollment, profile and lifecycle commands, which are available at any time. */
 export const APP_COMMANDS = {
-  startChallenge: () => ({
-    thunk: startChallenge(),
-    updateModel: applyStartChallenge,
-  }),
-  resumeChallenge: () => ({
-    thunk: resumeChallenge(),
-    updateModel: applyResumeChallenge,
-  }),
-  leaveChallenge: () => ({
-    thunk: leaveChallenge(),
-    updateModel: applyLeaveChallenge,
-  }),
-  restartChallenge: () => ({
-    thunk: restartChallenge(),
-    updateModel(model) {
-      applyLeaveChallenge(model);
-      applyStartChallenge(model);
-    },
-  }),
+  startProgram({ random }) {
+    const programId = pickRandom(PROGRAM_IDS, random);
+    return {
+      thunk: startProgram(programId),
+      updateModel: (model) => applyStartProgram(model, programId),
+    };
+  },
+  leaveProgram({ random }) {
+    const programId = pickRandom(PROGRAM_IDS, random);
+    return {
+      thunk: leaveProgram(programId),
+      updateModel: (model) => applyLeaveProgram(model, programId),
+    };
+  },
+  restartProgram({ random }) {
+    const programId = pickRandom(PROGRAM_IDS, random);
+    return {
+      thunk: restartProgram(programId),
+      updateModel(model) {
+        applyLeaveProgram(model, programId);
+        applyStartProgram(model, programId);
+      },
+    };
+  },
 
   changeUnits: ({ random }) => ({
     thunk: updateProfile({ units: pickRandom(UNITS, random) }),
@@ -48,19 +58,26 @@ export const APP_COMMANDS = {
       return dispatch(updateProfile({ dumbbellModel }));
     },
   }),
-  changeBodyWeight({ random }) {
-    const bodyWeightKg = pickRandom([null, 56, 91], random);
+  changeBodyWeight({ app, random }) {
+    const weightKg = pickRandom([null, 56, 91], random);
+    const day = localDayAt(app.services.now());
     return {
-      thunk: updateProfile({ bodyWeightKg }),
+      thunk: weightKg
+        ? saveBodyWeight({ day, weightKg })
+        : deleteBodyWeight(day),
       updateModel(model) {
-        model.bodyWeightKg = bodyWeightKg;
+        if (weightKg) model.bodyWeightsByDay[day] = weightKg;
+        else delete model.bodyWeightsByDay[day];
       },
     };
   },
 
-  suspendAndResume: ({ app }) => ({
-    thunk: () => app.suspendAndResume(0),
-    updateModel: applyExpiry,
-    swallowsErrors: true,
-  }),
+  suspendAndResume({ app }) {
+    const unlogged = app.select(selectUnloggedSet);
+    return {
+      thunk: () => app.suspendAndResume(0),
+      updateModel: (model) => applyExpiry(model, unlogged),
+      swallowsErrors: true,
+    };
+  },
 } satisfies Record<string, CommandFactory>;

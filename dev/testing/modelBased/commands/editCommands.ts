@@ -4,14 +4,11 @@ import {
   deleteJournalSet,
   deleteWorkout,
   editJournalSet,
-} from "../../../../src/store/progress/journalThunks";
-import {
-  correctLiveSet,
-  undoLiveSet,
-} from "../../../../src/store/workout/setThunks";
+} from "../../../../src/store/history/journalThunks";
+import { correctSet, undoSet } from "../../../../src/store/workout/setThunks";
 import {
   applySetEdit,
-  correctSet,
+  correctModelSet,
   type Model,
   type ModelLift,
   type ModelWorkout,
@@ -23,12 +20,13 @@ import type { Command, CommandFactory, Random } from "./types";
 /** One logged set, by its keys in the model and its ids in the database. */
 interface SetReference extends WorkoutReference {
   setKey: number;
+  exerciseId: string;
   workoutId: string;
   setId: string;
 }
 
 /** Returns a factory that targets a random set of a workout in `workoutState`. */
-function targetRandomSet(
+export function targetRandomSet(
   workoutState: ModelWorkout["state"],
   createCommand: (target: SetReference, random: Random) => Command,
 ): CommandFactory {
@@ -49,6 +47,7 @@ function targetRandomSet(
         workoutKey: workout.key,
         workoutState,
         setKey: set.key,
+        exerciseId: set.exerciseId,
         workoutId,
         setId,
       },
@@ -64,36 +63,36 @@ function applyCorrection(
 ): void {
   applySetEdit(model, target, ({ sets }) =>
     sets.map((set) =>
-      set.key === target.setKey ? correctSet(set, lift) : set,
+      set.key === target.setKey ? correctModelSet(set, lift) : set,
     ),
   );
 }
 
 export const EDIT_COMMANDS = {
-  correctLiveSet: targetRandomSet("in_progress", (target, random) => {
-    const lift = createRandomLift(random);
+  correctSet: targetRandomSet("in_progress", (target, random) => {
+    const lift = createRandomLift(target.exerciseId, random);
     return {
-      thunk: correctLiveSet(target.setId, lift),
+      thunk: correctSet(target.setId, lift),
       updateModel: (model) => applyCorrection(model, target, lift),
     };
   }),
-  undoLiveSet: targetRandomSet("in_progress", (target) => ({
-    thunk: undoLiveSet(target.setId),
+  undoSet: targetRandomSet("in_progress", (target) => ({
+    thunk: undoSet(target.setId),
     updateModel: (model) =>
       applySetEdit(model, target, ({ sets }) =>
         sets.filter(({ key }) => key !== target.setKey),
       ),
   })),
   editJournalSet: targetRandomSet("completed", (target, random) => {
-    const lift = createRandomLift(random);
+    const lift = createRandomLift(target.exerciseId, random);
     return {
       thunk: editJournalSet(target.workoutId, target.setId, lift),
       updateModel: (model) => applyCorrection(model, target, lift),
     };
   }),
   addJournalSet: targetRandomSet("completed", (target, random) => {
-    const lift = createRandomLift(random);
     const exerciseId = pickRandom(EXERCISE_IDS, random);
+    const lift = createRandomLift(exerciseId, random);
     return {
       thunk: addJournalSet(target.workoutId, exerciseId, lift),
       updateModel: (model) =>

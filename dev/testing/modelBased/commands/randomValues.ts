@@ -1,17 +1,20 @@
 import assert from "node:assert/strict";
-import type { Lift } from "../../../../src/training/types";
-import { toKg } from "../../../../src/training/weights";
+import { SET_KINDS } from "../../../../src/training/types";
+import { toKg } from "../../../../src/training/equipment/weights";
+import { TEST_EXERCISES } from "../../testExercises";
+import type { ModelLift } from "../model";
 import type { Random } from "./types";
 
-/** A short list, so that sets compete for records. It includes one-sided and bodyweight exercises. */
+/** A short list, so that sets compete for records. It covers every metric and load type. */
 export const EXERCISE_IDS = [
-  "goblet-squat",
   "bench-press",
   "one-arm-row",
   "split-squat",
+  ...TEST_EXERCISES.map(({ id }) => id),
 ];
 
-export const REP_COUNTS = [0, 1, 8, 10, 10, 12, 100];
+/** Reps or seconds. */
+export const AMOUNTS = [0, 1, 8, 10, 10, 12, 100];
 
 /** Chosen to produce ties: 10 × 10 lb equals 8 × 12.5 lb, and 11.34 kg equals 25 lb. */
 const WEIGHTS_KG = [
@@ -29,9 +32,18 @@ export function pickRandom<Item>(items: readonly Item[], random: Random): Item {
   return item;
 }
 
-export function createRandomLift(random: Random): Lift {
+export function createRandomLift(
+  exerciseId: string,
+  random: Random,
+): ModelLift {
+  const isTimed = TEST_EXERCISES.some(
+    ({ id, metric }) => id === exerciseId && metric === "duration",
+  );
+  const amount = pickRandom(AMOUNTS, random);
   return {
-    reps: pickRandom(REP_COUNTS, random),
+    reps: isTimed ? 0 : amount,
+    seconds: isTimed ? amount : null,
     weightKg: pickRandom(WEIGHTS_KG, random),
+    kind: pickRandom([...SET_KINDS, "working"], random),
   };
 }

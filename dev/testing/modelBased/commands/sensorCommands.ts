@@ -1,78 +1,125 @@
-import assert from "node:assert/strict";
-import { catchUpWithSensor } from "../../../../src/store/sensor/backlog";
-import { selectPairedDevice } from "../../../../src/store/sensor/selectors";
-import { startSetNow } from "../../../../src/store/sensor/thunks";
-import type { AppThunk } from "../../../../src/store/types";
+// The pure state machine predicts these commands' writes, so they check that the
+// store commits its decisions exactly once, also under faults. The simulated
+// lifter checks the decisions themselves.
+import { flushBacklog } from "../../../../src/store/sensor/backlog";
 import {
-  selectCountingTally,
-  selectEntry,
-  selectRestReps,
-  selectTally,
-} from "../../../../src/store/workout/selectors";
+  selectSensorContext,
+  selectSensorState,
+} from "../../../../src/store/sensor/machineSelectors";
+import {
+  selectIsSensorActive,
+  selectPairedDevice,
+} from "../../../../src/store/sensor/selectors";
+import { playerFocusChanged } from "../../../../src/store/sensor/slice";
+import { logSetIfOver, logTrial } from "../../../../src/store/sensor/thunks";
+import type { AppThunk } from "../../../../src/store/types";
+import { stepSensor } from "../../../../src/training/sensor/machine";
+import { getCountedDraft } from "../../../../src/training/sensor/sensedDraft";
+import type { SensorInput } from "../../../../src/training/sensor/types";
 import { flushListeners } from "../../storeHelpers";
 import type { TestApp } from "../../testApp";
-import { applyLiveWrite, applyLogSet, getWeightKey } from "../model";
+import { applyActiveWrite, applyLogSet } from "../model";
 import { pickRandom } from "./randomValues";
 import type { Command, CommandFactory } from "./types";
 
-/** The dumbbell reconnects if necessary and reports `weightKg`. A change after any rep logs the set. */
-function createWeightEventCommand(
+/** Returns the first write that `inputs` cause, and how many of them lead up to it. */
+function predictWrite(
+  app: TestApp,
+  inputs: readonly SensorInput[],
+): Pick<Command, "updateModel"> & { inputCount: number } {
+  const context = app.select(selectSensorContext);
+  let state = app.select(selectSensorState);
+  for (const [index, input] of inputs.entries()) {
+    const transition = stepSensor(state, input, context, app.services.now());
+    const { command } = transition;
+    state = transition.state;
+    if (!command) continue;
+
+    const inputCount = index + 1;
+    if (!("values" in command) || !context.set)
+      return { inputCount, updateModel: applyActiveWrite };
+    const { kind, exercise } = context.set;
+    const set = { ...command.values, kind, exerciseId: exercise.id };
+    const endedAt = command.type === "logSet" ? command.lastRepAt : undefined;
+    return {
+      inputCount,
+      updateModel: (model) => applyLogSet(model, set, endedAt),
+    };
+  }
+  return { inputCount: inputs.length };
+}
+
+/** One input could then log a set or end the rest, and log that set too, which is beyond `predictWrite`. */
+function hasUpcomingCountedSet(app: TestApp): boolean {
+  const { set, rest } = app.select(selectSensorContext);
+  return Object.entries(app.select(({ workout }) => workout.drafts)).some(
+    ([id, draft]) =>
+      (rest !== null || Number(id) !== set?.id) && getCountedDraft(draft),
+  );
+}
+
+/** Each dispatch of `sendInput` must cause the next of `inputs`. */
+function createSensorCommand(
+  app: TestApp,
+  inputs: readonly SensorInput[],
+  sendInput: AppThunk,
+): Command | undefined {
+  if (!app.select(selectPairedDevice) || hasUpcomingCountedSet(app))
+    return undefined;
+  const { inputCount, ...prediction } = predictWrite(app, inputs);
+  const thunk: AppThunk = async (dispatch) => {
+    dispatch(playerFocusChanged(true));
+    for (let index = 0; index < inputCount; index++) await dispatch(sendInput);
+    await flushListeners();
+    // Retries a failed write, as a tap on the Player's failure notice does.
+    await dispatch(flushBacklog());
+  };
+  return { thunk, ...prediction };
+}
+
+/** The dumbbell reconnects if necessary, and reports `weightKg`. */
+function createWeightCommand(
   app: TestApp,
   weightKg: number,
 ): Command | undefined {
-  if (!app.select(selectPairedDevice)) return undefined;
-  const thunk: AppThunk = async (dispatch) => {
-    app.services.dumbbell.dial(weightKg);
-    app.services.dumbbell.start();
-    await flushListeners();
-    // Retries a failed write, as the Player's "Try again" button does.
-    await dispatch(catchUpWithSensor());
-  };
-
-  const tally = app.select(selectTally);
-  const entry = app.select(selectEntry);
-  if (!tally || !entry) return { thunk };
-  // These are the target, an undone set's reps, or reps entered before the dumbbell connected.
-  const hasOnlyPrefilledReps =
-    tally.counted === 0 &&
-    (tally.repOffset === null ||
-      app.select(({ workout }) => workout.entered.reps !== undefined));
-  const endsSet =
-    !hasOnlyPrefilledReps &&
-    entry.reps > 0 &&
-    entry.weightKg > 0 &&
-    getWeightKey(weightKg) !== getWeightKey(entry.weightKg) &&
-    getWeightKey(weightKg) !== getWeightKey(tally.dialKg);
-  if (!endsSet) return { thunk };
-  const exerciseId = app.getSetToDo().exercise.id;
-  return {
-    thunk,
-    updateModel: (model) => applyLogSet(model, { ...entry, exerciseId }),
-  };
-}
-
-function countSensedReps(app: TestApp): number {
-  return (app.select(selectTally)?.counted ?? 0) + app.select(selectRestReps);
+  const { dumbbell, now } = app.services;
+  const isUnchanged = dumbbell.world.get().weightKg === weightKg;
+  if (isUnchanged && app.select(selectIsSensorActive)) return undefined;
+  const input = { weightKg, ts: now(), isPlayerInFront: true };
+  return createSensorCommand(app, [{ type: "weight", ...input }], async () => {
+    dumbbell.dial(weightKg);
+    dumbbell.start();
+  });
 }
 
 export const SENSOR_COMMANDS = {
   turnDial: ({ app, random }) =>
-    createWeightEventCommand(app, pickRandom([10, 11.34, 15], random)),
+    createWeightCommand(app, pickRandom([10, 11.34, 15], random)),
   reconnectSensor: ({ app }) =>
-    createWeightEventCommand(app, app.services.dumbbell.world.get().weightKg),
+    createWeightCommand(app, app.services.dumbbell.world.get().weightKg),
   disconnectSensor: ({ app }) => ({
     thunk: async () => app.services.dumbbell.stop(),
   }),
-  emitReps: ({ app, random }) => ({
-    async thunk() {
-      const repCount = pickRandom([1, 5, 8], random);
-      const isCounting = app.select(selectCountingTally) !== null;
-      const expectedCount = countSensedReps(app) + (isCounting ? repCount : 0);
-      for (let index = 0; index < repCount; index++)
-        app.services.dumbbell.rep();
-      await flushListeners();
-      assert.equal(countSensedReps(app), expectedCount);
-    },
-  }),
-  startSetNow: () => ({ thunk: startSetNow(), updateModel: applyLiveWrite }),
+  emitReps({ app, model, random }) {
+    if (!app.select(selectIsSensorActive)) return undefined;
+    const inputs = Array.from(
+      { length: pickRandom([1, 5, 8], random) },
+      (): SensorInput => ({
+        type: "rep",
+        ts: model.now,
+        isPlayerInFront: true,
+      }),
+    );
+    return createSensorCommand(app, inputs, async () =>
+      app.services.dumbbell.rep(),
+    );
+  },
+  logSetIfOver: ({ app, model }) =>
+    createSensorCommand(
+      app,
+      [{ type: "stillnessChecked", ts: model.now }],
+      logSetIfOver(),
+    ),
+  logTrial: ({ app }) =>
+    createSensorCommand(app, [{ type: "trialAccepted" }], logTrial()),
 } satisfies Record<string, CommandFactory>;

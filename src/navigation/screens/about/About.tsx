@@ -17,6 +17,7 @@ import {
   Text,
 } from "../../../components";
 import { space } from "../../../theme";
+import { ErrorLogGroup } from "./ErrorLogGroup";
 
 const NOTES = [
   { topic: "safety", icon: ShieldCheck },
@@ -55,6 +56,7 @@ export function About(): ReactElement {
           onPress={() => navigation.navigate("Licences")}
         />
       </Group>
+      <ErrorLogGroup />
     </Screen>
   );
 }

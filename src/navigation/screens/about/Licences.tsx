@@ -16,9 +16,7 @@ export function Licences(): ReactElement {
             key={entry.name}
             label={entry.name}
             hint={entry.licence}
-            onPress={
-              licences.texts[entry.text] ? () => setOpened(entry) : undefined
-            }
+            onPress={() => setOpened(entry)}
           />
         ))}
       </Group>

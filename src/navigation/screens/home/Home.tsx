@@ -1,26 +1,32 @@
-import { useNavigation } from "@react-navigation/native";
-import ClipboardList from "lucide-react-native/icons/clipboard-list";
-import Trophy from "lucide-react-native/icons/trophy";
-import type { ReactElement, ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { IconButton, Screen, SectionHeading } from "../../../components";
-import { useDeferredWhileCovered } from "../../../hooks/useDeferredWhileCovered";
+import { StyleSheet } from "react-native";
+import { Screen, SectionHeading } from "../../../components";
+import { selectPendingPlans } from "../../../store/home/selectors";
 import { useAppSelector } from "../../../store/hooks";
-import { selectOwnTemplates } from "../../../store/setup/selectors";
+import { selectCustomTemplates } from "../../../store/profile/selectors";
+import { selectDueDay } from "../../../store/programs/selectors";
+import {
+  selectActiveWorkout,
+  selectHasActiveWorkout,
+} from "../../../store/workout/selectors";
 import { space } from "../../../theme";
-import { isPendingPlan } from "../../../training/planNext";
 import type { Template } from "../../../training/types";
 import { WorkoutCard } from "../muscleGroups/WorkoutCard";
 import { PairingPrompt } from "../pairing/PairingPrompt";
+import { RecapOffer } from "../recap/RecapOffer";
+import { NotificationOffer } from "../schedule/NotificationOffer";
 import { LastWorkoutCard } from "../summary/LastWorkoutCard";
-import { WeekAndStreak } from "../summary/WeekAndStreak";
-import { Hero } from "./Hero";
+import { ActiveWorkoutCard } from "./ActiveWorkoutCard";
+import { HomeHeader } from "./HomeHeader";
+import { Links } from "./Links";
 import { Tiles } from "./Tiles";
+import { Today } from "./Today";
+import { WeekStrip } from "./WeekStrip";
 
-const OWN_WORKOUTS_SHOWN = 3;
+const MAX_CUSTOM_WORKOUT_COUNT = 3;
 
-function Shelf({
+function TemplateSection({
   title,
   templates,
 }: {
@@ -45,35 +51,49 @@ function Shelf({
 
 export function Home(): ReactElement {
   const { t } = useTranslation("home");
-  const navigation = useNavigation();
-  const own = useDeferredWhileCovered(useAppSelector(selectOwnTemplates));
+  const customTemplates = useAppSelector(selectCustomTemplates);
+  const pendingPlans = useAppSelector(selectPendingPlans);
+  const dueDay = useAppSelector(selectDueDay);
+  const hasActiveWorkout = useAppSelector(selectHasActiveWorkout);
+  const activeTemplateId = useAppSelector(
+    (state) => selectActiveWorkout(state)?.workout.templateId,
+  );
+  // Declining lasts until the plans are next read, as after a saved workout.
+  const [declinedPlans, setDeclinedPlans] = useState<Template[]>();
+  const leadsWithPlan =
+    !hasActiveWorkout && !dueDay && declinedPlans !== pendingPlans;
+  const leadingPlan = leadsWithPlan ? pendingPlans[0] : undefined;
+
   return (
     <Screen testID="home" contentStyle={styles.content}>
-      <View style={styles.top}>
-        <View style={styles.fill}>
-          <WeekAndStreak />
-        </View>
-        <IconButton
-          icon={Trophy}
-          label={t("records")}
-          onPress={() => navigation.navigate("Records")}
+      <HomeHeader />
+      <WeekStrip />
+      {hasActiveWorkout ? (
+        <ActiveWorkoutCard />
+      ) : (
+        <Today
+          dueDay={dueDay}
+          plan={leadingPlan}
+          onDeclinePlan={() => setDeclinedPlans(pendingPlans)}
         />
-        <IconButton
-          icon={ClipboardList}
-          label={t("myWorkouts")}
-          onPress={() => navigation.navigate("MyWorkouts")}
-        />
-      </View>
-      <Hero />
+      )}
       <PairingPrompt />
+      <RecapOffer />
       <Tiles />
-      <Shelf title={t("planned")} templates={own.filter(isPendingPlan)} />
+      <Links />
+      <TemplateSection
+        title={t("planned")}
+        templates={pendingPlans.filter(
+          (plan) => plan !== leadingPlan && plan.id !== activeTemplateId,
+        )}
+      />
       <LastWorkoutCard />
-      <Shelf
+      <NotificationOffer />
+      <TemplateSection
         title={t("myWorkouts")}
-        templates={own
+        templates={customTemplates
           .filter(({ plannedFrom }) => !plannedFrom)
-          .slice(0, OWN_WORKOUTS_SHOWN)}
+          .slice(0, MAX_CUSTOM_WORKOUT_COUNT)}
       />
     </Screen>
   );
@@ -81,7 +101,5 @@ export function Home(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { gap: space.md },
-  top: { flexDirection: "row", alignItems: "center", gap: space.sm },
-  fill: { flex: 1 },
   heading: { marginTop: space.sm },
 });

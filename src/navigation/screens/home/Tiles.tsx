@@ -3,22 +3,23 @@ import Flag from "lucide-react-native/icons/flag";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { CHALLENGE } from "../../../catalog/programs";
 import { Card, Icon, Text } from "../../../components";
 import { ExerciseThumbnail } from "../../../components/exercise/ExerciseThumbnail";
+import { useFormat } from "../../../hooks/useFormat";
 import { useAppSelector } from "../../../store/hooks";
+import { selectEnrollment } from "../../../store/programs/selectors";
 import {
-  selectEnrollment,
-  selectExerciseOf,
+  selectExerciseGetter,
   selectTemplates,
-} from "../../../store/setup/selectors";
+} from "../../../store/profile/selectors";
 import {
   LIMITED_FONT_SCALE,
   MINIMAL_FONT_SCALE,
   radius,
   space,
 } from "../../../theme";
-import { CHALLENGE_LENGTH, daysDone } from "../../../training/challenge";
-import { ChallengeDial } from "../challenge/ChallengeDial";
+import { ProgramDial } from "../programs/ProgramDial";
 
 const PICTURE_SIZE = 68;
 const PICTURED_EXERCISE = "biceps-curl";
@@ -58,14 +59,16 @@ function Tile({ title, detail, onPress, children }: TileProps): ReactElement {
 }
 
 export function Tiles(): ReactElement {
-  const { t } = useTranslation(["common", "workouts", "challenge"]);
+  const { t } = useTranslation(["common", "workouts", "programs"]);
   const navigation = useNavigation();
-  const exerciseOf = useAppSelector(selectExerciseOf);
+  const getExercise = useAppSelector(selectExerciseGetter);
   const templates = useAppSelector(selectTemplates);
-  const enrollment = useAppSelector(selectEnrollment);
-  const done = daysDone(enrollment);
-  const isActive = enrollment?.status === "active";
-  const hasBegun = isActive || done > 0;
+  const { language } = useFormat();
+  const enrollment = useAppSelector((state) =>
+    selectEnrollment(state, CHALLENGE.id),
+  );
+  const done = enrollment?.doneDays.length;
+  const dayCount = CHALLENGE.days.length;
   return (
     <View style={styles.tiles}>
       <Tile
@@ -74,28 +77,34 @@ export function Tiles(): ReactElement {
         onPress={() => navigation.navigate("MuscleGroups")}
       >
         <ExerciseThumbnail
-          exercise={exerciseOf(PICTURED_EXERCISE)}
+          exercise={getExercise(PICTURED_EXERCISE)}
           size={PICTURE_SIZE}
         />
       </Tile>
       <Tile
-        title={t("challenge:title")}
+        title={CHALLENGE.name[language]}
         detail={
-          hasBegun
-            ? t("challenge:daysDone", { done, total: CHALLENGE_LENGTH })
-            : t("workoutCount", { count: CHALLENGE_LENGTH })
+          enrollment
+            ? t("programs:daysDone", { done, total: dayCount })
+            : t("workoutCount", { count: dayCount })
         }
-        onPress={() => navigation.navigate("Challenge")}
+        onPress={() =>
+          navigation.navigate("Program", { programId: CHALLENGE.id })
+        }
       >
-        <ChallengeDial size={PICTURE_SIZE} daysDone={done} isActive>
-          {hasBegun ? (
+        <ProgramDial
+          size={PICTURE_SIZE}
+          dayCount={dayCount}
+          enrollment={enrollment}
+        >
+          {done ? (
             <Text variant="heading" maxFontSizeMultiplier={1}>
               {done}
             </Text>
           ) : (
             <Icon icon={Flag} bold />
           )}
-        </ChallengeDial>
+        </ProgramDial>
       </Tile>
     </View>
   );

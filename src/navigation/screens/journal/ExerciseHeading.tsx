@@ -9,20 +9,33 @@ import { ExerciseNoteSheet } from "../../../components/workout/ExerciseNoteSheet
 import { useAppSelector } from "../../../store/hooks";
 import {
   selectExerciseNote,
-  selectExerciseOf,
-} from "../../../store/setup/selectors";
+  selectExerciseGetter,
+} from "../../../store/profile/selectors";
 import { LIMITED_FONT_SCALE, space } from "../../../theme";
+
+interface ExerciseHeadingProps {
+  exerciseId: string;
+  /** The other exercises of its superset. */
+  partnerIds: readonly string[];
+}
 
 export function ExerciseHeading({
   exerciseId,
-}: {
-  exerciseId: string;
-}): ReactElement {
+  partnerIds,
+}: ExerciseHeadingProps): ReactElement {
   const { t } = useTranslation(["journal", "sets"]);
   const navigation = useNavigation();
-  const exercise = useAppSelector(selectExerciseOf)(exerciseId);
+  const getExercise = useAppSelector(selectExerciseGetter);
+  const exercise = getExercise(exerciseId);
   const note = useAppSelector((state) => selectExerciseNote(state, exerciseId));
   const [isNoting, setIsNoting] = useState(false);
+  const partnerNames = partnerIds.map((id) => getExercise(id).name).join(", ");
+  const captions = [
+    partnerNames && t("sets:supersetWith", { exercises: partnerNames }),
+    exercise.perSide &&
+      t(exercise.metric === "reps" ? "sets:repsPerSide" : "sets:timePerSide"),
+    note,
+  ].filter(Boolean);
   return (
     <View style={[styles.line, styles.heading]}>
       <Touchable
@@ -34,16 +47,11 @@ export function ExerciseHeading({
           <Text variant="label" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
             {exercise.name}
           </Text>
-          {exercise.perSide && (
-            <Text variant="caption" tone="muted">
-              {t("sets:repsPerSide")}
+          {captions.map((caption, index) => (
+            <Text key={index} variant="caption" tone="muted">
+              {caption}
             </Text>
-          )}
-          {note !== "" && (
-            <Text variant="caption" tone="muted">
-              {note}
-            </Text>
-          )}
+          ))}
         </View>
       </Touchable>
       <IconButton

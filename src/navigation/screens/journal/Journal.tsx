@@ -4,20 +4,15 @@ import Plus from "lucide-react-native/icons/plus";
 import Trophy from "lucide-react-native/icons/trophy";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import {
-  Deferred,
   EmptyState,
   Group,
   IconButton,
   Screen,
-  ScreenTitle,
   SegmentedControl,
 } from "../../../components";
-import { useJournalSpanQuery } from "../../../store/progress/reads";
-import { space } from "../../../theme";
+import { useJournalDateRangeQuery } from "../../../store/history/reads";
 import { Progress } from "../progress/Progress";
-import { ProgressPrefetch } from "../progress/ProgressPrefetch";
 import { ReadFailure } from "../progress/ReadFailure";
 import { ImportRow } from "../transfer/ImportRow";
 import { WorkoutList } from "./WorkoutList";
@@ -27,7 +22,7 @@ const VIEWS = ["workouts", "progress"] as const;
 export function Journal(): ReactElement {
   const { t } = useTranslation(["journal", "records", "summary", "shell"]);
   const navigation = useNavigation();
-  const read = useJournalSpanQuery();
+  const read = useJournalDateRangeQuery();
   const [view, setView] = useState<(typeof VIEWS)[number]>("workouts");
   const trained = read.data;
 
@@ -65,48 +60,35 @@ export function Journal(): ReactElement {
   }
 
   const header = (
-    <View style={styles.header}>
-      <ScreenTitle
-        title={title}
-        actions={
-          <>
-            <IconButton
-              icon={Trophy}
-              label={t("records:title")}
-              onPress={() => navigation.navigate("Records")}
-            />
-            {logButton}
-          </>
-        }
-      />
-      <SegmentedControl
-        label={t("view.label")}
-        options={VIEWS.map((value) => ({ value, label: t(`view.${value}`) }))}
-        value={view}
-        onChange={setView}
-      />
-    </View>
+    <SegmentedControl
+      label={t("view.label")}
+      options={VIEWS.map((value) => ({ value, label: t(`view.${value}`) }))}
+      value={view}
+      onChange={setView}
+    />
   );
   return (
     <Screen
       testID="journal"
       scroll={false}
       padded={false}
-      contentStyle={styles.screen}
+      title={title}
+      actions={
+        <>
+          <IconButton
+            icon={Trophy}
+            label={t("records:title")}
+            onPress={() => navigation.navigate("Records")}
+          />
+          {logButton}
+        </>
+      }
     >
       {view === "workouts" ? (
         <WorkoutList header={header} latestDay={trained.to} />
       ) : (
         <Progress header={header} trained={trained} />
       )}
-      <Deferred>
-        <ProgressPrefetch trained={trained} />
-      </Deferred>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  screen: { paddingTop: 0 },
-  header: { gap: space.md, paddingTop: space.lg },
-});

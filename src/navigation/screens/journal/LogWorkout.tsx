@@ -1,72 +1,92 @@
 import type { StaticScreenProps } from "@react-navigation/native";
-import CalendarDays from "lucide-react-native/icons/calendar-days";
 import ListPlus from "lucide-react-native/icons/list-plus";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import {
   AddCard,
   Button,
-  Card,
-  CountStepper,
-  Group,
-  Row,
   Screen,
   useAttempt,
+  useUndoToast,
 } from "../../../components";
-import { useFormat } from "../../../hooks/useFormat";
 import { useLeaveGuard } from "../../../hooks/useLeaveGuard";
 import { useServices } from "../../../hooks/useServices";
 import { useToday } from "../../../hooks/useToday";
 import { useWrite } from "../../../hooks/useWrite";
 import { useAppDispatch } from "../../../store/hooks";
-import { draftTemplateSets } from "../../../store/progress/draftSets";
-import { logPastWorkout } from "../../../store/progress/journalThunks";
-import { radius, space } from "../../../theme";
+import { draftTemplateSets } from "../../../store/history/draftSets";
+import { logPastWorkout } from "../../../store/history/journalThunks";
 import { addDays } from "../../../training/dates";
+import type { TypedSet } from "../../../training/history/pastWorkouts";
 import {
-  BY_HAND,
-  DURATION_MIN,
-  type TypedSet,
-} from "../../../training/pastWorkouts";
+  completeWhen,
+  getTiming,
+  type EnteredWhen,
+  type When,
+} from "../../../training/history/timing";
 import type { Template } from "../../../training/types";
-import { DateSheet } from "./DateSheet";
 import { SetsEditor } from "./SetsEditor";
-import { StartHourRow } from "./StartHourRow";
 import { TemplateSheet } from "./TemplateSheet";
+import { useTimingError } from "./useTimingError";
+import { WhenFields } from "./WhenFields";
 
 /** Enters a workout after the fact. Nothing is stored until Save. */
 export function LogWorkout({
   route,
 }: StaticScreenProps<{ day?: string }>): ReactElement {
   const { t } = useTranslation(["journal", "common"]);
-  const format = useFormat();
   const services = useServices();
   const dispatch = useAppDispatch();
   const attempt = useAttempt();
   const write = useWrite();
-  const yesterday = addDays(useToday(), -1);
-  const [when, setWhen] = useState({
-    day: route.params.day ?? yesterday,
-    hour: 18,
-    minutes: 45,
+  const showUndoToast = useUndoToast();
+  const today = useToday();
+  const [openedAt] = useState(services.now);
+  const [enteredWhen, setEnteredWhen] = useState<EnteredWhen>({
+    day: route.params.day ?? addDays(today, -1),
   });
   const [template, setTemplate] = useState<Template>();
   const [sets, setSets] = useState<TypedSet[]>([]);
-  const [sheet, setSheet] = useState<"date" | "template" | null>(null);
+  const [filledSets, setFilledSets] = useState<TypedSet[]>();
+  const [isPickingTemplate, setIsPickingTemplate] = useState(false);
   const [isSaving, setIsSaving] = useState(false);
   const leave = useLeaveGuard(sets.length > 0);
+  const when = completeWhen(enteredWhen, openedAt);
+  const timing = getTiming(when);
+  const timingError = useTimingError(timing);
 
-  async function fillFrom(chosen: Template): Promise<void> {
-    setSets(await dispatch(draftTemplateSets(chosen)));
+  async function fillFromTemplate(
+    chosen: Template,
+    chosenWhen: When,
+  ): Promise<void> {
+    const { startedAt } = getTiming(chosenWhen);
+    const draftedSets = await dispatch(draftTemplateSets(chosen, startedAt));
+    setSets(draftedSets);
+    setFilledSets(draftedSets);
     setTemplate(chosen);
-    setSheet(null);
+    setIsPickingTemplate(false);
+  }
+
+  /** Sets that the user has not changed follow the date. */
+  function changeWhen(change: Partial<When>): void {
+    const changedWhen = { ...enteredWhen, ...change };
+    setEnteredWhen(changedWhen);
+    if (template && sets === filledSets && change.minutes === undefined)
+      void attempt(
+        fillFromTemplate(template, completeWhen(changedWhen, openedAt)),
+      );
   }
 
   function deleteSet(setId: string): void {
-    const remainingSets = sets.filter((set) => set.id !== setId);
-    setSets(remainingSets);
-    if (remainingSets.length === 0) setTemplate(undefined);
+    const index = sets.findIndex((set) => set.id === setId);
+    const deletedSet = sets[index];
+    if (!deletedSet) return;
+    setSets(sets.toSpliced(index, 1));
+    if (sets.length === 1) setTemplate(undefined);
+    showUndoToast(t("setDeleted"), () => {
+      setSets((current) => current.toSpliced(index, 0, deletedSet));
+      setTemplate((current) => current ?? template);
+    });
   }
 
   async function save(): Promise<void> {
@@ -84,42 +104,31 @@ export function LogWorkout({
       footer={
         <Button
           label={t("common:save")}
-          disabled={sets.length === 0 || isSaving}
+          disabled={sets.length === 0 || timingError !== null || isSaving}
           onPress={() => void save()}
         />
       }
     >
-      <Group>
-        <Row
-          icon={CalendarDays}
-          label={t("date")}
-          value={format.day(when.day, "full")}
-          onPress={() => setSheet("date")}
-        />
-        <StartHourRow
-          value={when.hour}
-          onChange={(hour) => setWhen({ ...when, hour })}
-        />
-      </Group>
-      <Card style={styles.duration}>
-        <CountStepper
-          label={t("past.minutes")}
-          range={DURATION_MIN}
-          value={when.minutes}
-          onChange={(minutes) => setWhen({ ...when, minutes })}
-        />
-      </Card>
+      <WhenFields when={when} error={timingError} onChange={changeWhen} />
       {sets.length === 0 && (
         <AddCard
           icon={ListPlus}
           label={t("past.fromTemplate")}
-          onPress={() => setSheet("template")}
+          onPress={() => setIsPickingTemplate(true)}
         />
       )}
       <SetsEditor
-        sets={sets.map((set) => ({ ...set, ...BY_HAND }))}
+        startedAt={timing.startedAt}
+        sets={sets.map((set) => ({
+          ...set,
+          source: "manual" as const,
+          note: "",
+        }))}
         onAdd={(exerciseId, lift) =>
-          setSets([...sets, { ...lift, exerciseId, id: services.newId() }])
+          setSets([
+            ...sets,
+            { ...lift, exerciseId, id: services.newId(), supersetId: null },
+          ])
         }
         onEdit={({ id }, lift) =>
           setSets(
@@ -128,23 +137,12 @@ export function LogWorkout({
         }
         onDelete={({ id }) => deleteSet(id)}
       />
-      {sheet === "date" && (
-        <DateSheet
-          day={when.day}
-          onPick={(day) => setWhen({ ...when, day })}
-          onClose={() => setSheet(null)}
-        />
-      )}
-      {sheet === "template" && (
+      {isPickingTemplate && (
         <TemplateSheet
-          onPick={(chosen) => void attempt(fillFrom(chosen))}
-          onClose={() => setSheet(null)}
+          onPick={(chosen) => void attempt(fillFromTemplate(chosen, when))}
+          onClose={() => setIsPickingTemplate(false)}
         />
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  duration: { paddingVertical: space.sm, borderRadius: radius.tray },
-});

@@ -4,35 +4,47 @@ import TrendingUp from "lucide-react-native/icons/trending-up";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Button, useAttempt } from "../../../components";
-import type { WorkoutWithSets } from "../../../db/storedTotals";
-import { useWorkoutName } from "../../../hooks/useWorkoutName";
+import { Button, useAttempt, useConfirm } from "../../../components";
+import type { WorkoutWithSets } from "../../../db/history/storedTotals";
 import { useAppDispatch } from "../../../store/hooks";
-import { planNext, type NextPlan } from "../../../store/progress/planNext";
+import { saveTemplate } from "../../../store/profile/thunks";
+import {
+  buildNextPlan,
+  type NextPlan,
+} from "../../../store/templates/planNext";
 import { space } from "../../../theme";
 import { PlanNextSheet } from "./PlanNextSheet";
 
 /** The two ways to do a saved workout again: a step heavier, or unchanged. */
 export function NextSteps({ workout, sets }: WorkoutWithSets): ReactElement {
-  const { t } = useTranslation("journal");
+  const { t } = useTranslation(["journal", "workouts"]);
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const attempt = useAttempt();
-  const nameOf = useWorkoutName();
+  const confirm = useConfirm();
   const [plan, setPlan] = useState<NextPlan | null>(null);
+
+  async function planNext(): Promise<void> {
+    const nextPlan = await dispatch(buildNextPlan({ workout, sets }));
+    const isConfirmed =
+      !nextPlan.replacesPendingPlan ||
+      (await confirm({
+        title: t("workouts:replacePlan.title"),
+        message: t("workouts:replacePlan.message"),
+        confirmLabel: t("workouts:replacePlan.action"),
+      }));
+    if (!isConfirmed) return;
+    await dispatch(saveTemplate(nextPlan.template));
+    setPlan(nextPlan);
+  }
+
   return (
     <View style={styles.line}>
       <Button
         size="small"
         icon={TrendingUp}
         label={t("plan.action")}
-        onPress={() =>
-          void attempt(
-            dispatch(planNext({ workout, sets }, nameOf(workout))).then(
-              setPlan,
-            ),
-          )
-        }
+        onPress={() => void attempt(planNext())}
         style={styles.button}
       />
       <Button

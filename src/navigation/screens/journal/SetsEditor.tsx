@@ -6,25 +6,36 @@ import {
   AddCard,
   Button,
   Card,
-  Deferred,
   Divider,
+  SwipeToDelete,
   useAttempt,
 } from "../../../components";
 import { ExercisePickerSheet } from "../../../components/exercise";
+import type { RegroupOptions } from "../../../components/workout/RegroupSheet";
 import { SetEditorSheet } from "../../../components/workout/SetEditorSheet";
 import { SetRow } from "../../../components/workout/SetRow";
-import { useAppDispatch } from "../../../store/hooks";
-import { draftSets } from "../../../store/progress/draftSets";
+import { useAppDispatch, useAppSelector } from "../../../store/hooks";
+import { draftSets } from "../../../store/history/draftSets";
+import {
+  selectDial,
+  selectExerciseGetter,
+} from "../../../store/profile/selectors";
 import { space } from "../../../theme";
-import type { TypedSet } from "../../../training/pastWorkouts";
-import { trainerItem } from "../../../training/templates";
-import type { Lift, LoggedSet } from "../../../training/types";
+import { constrainWeight } from "../../../training/equipment/loads";
+import { findSupersetPartners } from "../../../training/history/supersets";
+import type {
+  SetDetails,
+  TypedSet,
+} from "../../../training/history/pastWorkouts";
+import {
+  createDefaultItem,
+  getMainSets,
+} from "../../../training/templates/templates";
+import type { Instant, LoggedSet } from "../../../training/types";
 import { groupBy } from "../../../utils/collections";
 import { ExerciseHeading } from "./ExerciseHeading";
 
-const CARDS_ABOVE_FOLD = 1;
-
-type ShownSet = TypedSet & Pick<LoggedSet, "type" | "source" | "note">;
+type ShownSet = TypedSet & Pick<LoggedSet, "source" | "note">;
 
 interface NumberedSetRowProps<Entry> {
   set: Entry;
@@ -40,10 +51,12 @@ function NumberedSetRow<Entry extends ShownSet>({
   isRecord,
   onEdit,
 }: NumberedSetRowProps<Entry>): ReactElement {
+  const exercise = useAppSelector(selectExerciseGetter)(set.exerciseId);
   const numberedSet = { ...set, setNo };
   return (
     <SetRow
       set={numberedSet}
+      exercise={exercise}
       isRecord={isRecord}
       onPress={() => onEdit(numberedSet)}
     />
@@ -51,24 +64,32 @@ function NumberedSetRow<Entry extends ShownSet>({
 }
 
 interface SetsEditorProps<Entry> {
+  /** An added exercise starts with what was last lifted before this. */
+  startedAt: Instant;
   sets: readonly Entry[];
   recordSetIds?: readonly string[];
-  onAdd: (exerciseId: string, lift: Lift) => unknown;
-  onEdit: (set: Entry, lift: Lift) => unknown;
+  onAdd: (exerciseId: string, values: SetDetails) => unknown;
+  onEdit: (set: Entry, values: SetDetails) => unknown;
   onDelete: (set: Entry) => unknown;
+  /** For sets that are stored. */
+  regrouping?: RegroupOptions;
 }
 
 /** A workout's sets by exercise. Where a callback returns a promise, its sheet waits for it. */
 export function SetsEditor<Entry extends ShownSet>({
+  startedAt,
   sets,
   recordSetIds,
   onAdd,
   onEdit,
   onDelete,
+  regrouping,
 }: SetsEditorProps<Entry>): ReactElement {
   const { t } = useTranslation("journal");
   const dispatch = useAppDispatch();
   const attempt = useAttempt();
+  const getExercise = useAppSelector(selectExerciseGetter);
+  const dial = useAppSelector(selectDial);
   const [editing, setEditing] = useState<(Entry & { setNo: number }) | null>(
     null,
   );
@@ -78,21 +99,30 @@ export function SetsEditor<Entry extends ShownSet>({
   const byExercise = groupBy(sets, (set) => set.exerciseId);
 
   async function startAdding(exerciseId: string): Promise<void> {
-    const defaultSets =
+    const defaultSets: readonly TypedSet[] =
       byExercise.get(exerciseId) ??
-      (await dispatch(draftSets([trainerItem(exerciseId, 1)])));
-    setAdding(defaultSets.at(-1));
+      (await dispatch(
+        draftSets([createDefaultItem(getExercise(exerciseId))], startedAt),
+      ));
+    setAdding(getMainSets(defaultSets).at(-1));
   }
 
   const addSheet = adding && (
     <SetEditorSheet
       set={{
         ...adding,
+        weightKg: constrainWeight(
+          adding.weightKg,
+          getExercise(adding.exerciseId),
+          dial,
+        ),
+        rpe: null,
         setNo: (byExercise.get(adding.exerciseId)?.length ?? 0) + 1,
       }}
-      exerciseSets={byExercise.get(adding.exerciseId)}
-      onSave={async (lift) => {
-        await onAdd(adding.exerciseId, lift);
+      scope="journal"
+      loggedKg={adding.weightKg}
+      onSave={async (values) => {
+        await onAdd(adding.exerciseId, values);
         setAdding(undefined);
         setIsPicking(false);
       }}
@@ -102,33 +132,36 @@ export function SetsEditor<Entry extends ShownSet>({
 
   return (
     <View style={styles.exercises}>
-      {[...byExercise].map(([exerciseId, ofExercise], cardIndex) => (
-        <Deferred key={exerciseId} enabled={cardIndex >= CARDS_ABOVE_FOLD}>
-          <Card testID="exercise-sets" padded={false}>
-            <ExerciseHeading exerciseId={exerciseId} />
-            {ofExercise.map((set, index) => (
+      {[...byExercise].map(([exerciseId, exerciseSets]) => (
+        <Card key={exerciseId} testID="exercise-sets" padded={false}>
+          <ExerciseHeading
+            exerciseId={exerciseId}
+            partnerIds={findSupersetPartners(sets, exerciseId)}
+          />
+          {exerciseSets.map((set, index) => (
+            <SwipeToDelete
+              key={set.id}
+              onDelete={() => attempt(Promise.resolve(onDelete(set)))}
+            >
               <NumberedSetRow
-                key={set.id}
                 set={set}
                 setNo={index + 1}
                 isRecord={recordSetIds?.includes(set.id)}
                 onEdit={setEditing}
               />
-            ))}
-            <Divider />
-            <Button
-              variant="plain"
-              size="small"
-              icon={Plus}
-              label={t("addSet")}
-              onPress={() => void attempt(startAdding(exerciseId))}
-            />
-          </Card>
-        </Deferred>
+            </SwipeToDelete>
+          ))}
+          <Divider />
+          <Button
+            variant="plain"
+            size="small"
+            icon={Plus}
+            label={t("addSet")}
+            onPress={() => void attempt(startAdding(exerciseId))}
+          />
+        </Card>
       ))}
-      <Deferred enabled={byExercise.size > CARDS_ABOVE_FOLD}>
-        <AddCard label={t("addExercise")} onPress={() => setIsPicking(true)} />
-      </Deferred>
+      <AddCard label={t("addExercise")} onPress={() => setIsPicking(true)} />
       <ExercisePickerSheet
         visible={isPicking}
         title={t("addExercise")}
@@ -141,12 +174,13 @@ export function SetsEditor<Entry extends ShownSet>({
       {editing && (
         <SetEditorSheet
           set={editing}
-          exerciseSets={byExercise.get(editing.exerciseId)}
-          onSave={async (lift) => await onEdit(editing, lift)}
+          scope="journal"
+          onSave={async (values) => await onEdit(editing, values)}
           removal={{
             label: t("deleteSet"),
             onPress: async () => await onDelete(editing),
           }}
+          regrouping={regrouping && { ...regrouping, setId: editing.id }}
           onClose={() => setEditing(null)}
         />
       )}

@@ -3,21 +3,19 @@ import {
   useNavigation,
   type StaticScreenProps,
 } from "@react-navigation/native";
-import CalendarDays from "lucide-react-native/icons/calendar-days";
+import Pencil from "lucide-react-native/icons/pencil";
 import Share from "lucide-react-native/icons/share";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import {
   Button,
-  Deferred,
   EmptyState,
   IconButton,
   Screen,
   useConfirm,
   useToast,
 } from "../../../components";
-import { HealthSyncNote } from "../../../components/HealthSyncNote";
-import type { WorkoutReport } from "../../../db/reports";
+import type { WorkoutReport } from "../../../db/history/reports";
 import { useFormat } from "../../../hooks/useFormat";
 import { useWorkoutName } from "../../../hooks/useWorkoutName";
 import { useWrite } from "../../../hooks/useWrite";
@@ -27,20 +25,21 @@ import {
   deleteJournalSet,
   deleteWorkout,
   editJournalSet,
-  moveWorkout,
+  regroupJournalSet,
   restoreJournalSet,
-} from "../../../store/progress/journalThunks";
-import { noteWorkout } from "../../../store/progress/notes";
-import { useWorkoutReportQuery } from "../../../store/progress/reads";
-import { knownDurationSec } from "../../../training/pastWorkouts";
+} from "../../../store/history/journalThunks";
+import { useWorkoutReportQuery } from "../../../store/history/reads";
+import { getKnownDurationSec } from "../../../training/history/pastWorkouts";
 import type { LoggedSet } from "../../../training/types";
+import { useWorkoutDayLabel } from "../programs/useWorkoutDayLabel";
 import { ReadFailure } from "../progress/ReadFailure";
 import { NewRecords } from "../records/NewRecords";
 import { ShareRecordSheet } from "../records/ShareRecordSheet";
-import { WorkoutNote } from "../summary/WorkoutNote";
 import { WorkoutOverview } from "../summary/WorkoutOverview";
-import { DateSheet } from "./DateSheet";
+import { DetailsSheet } from "./DetailsSheet";
+import { HealthSyncNote } from "./HealthSyncNote";
 import { NextSteps } from "./NextSteps";
+import { SavedWorkoutNote } from "./SavedWorkoutNote";
 import { SetsEditor } from "./SetsEditor";
 
 export function WorkoutDetail({
@@ -72,12 +71,13 @@ function SavedWorkout({
   const write = useWrite();
   const confirm = useConfirm();
   const toast = useToast();
-  const nameOf = useWorkoutName();
-  const [sheet, setSheet] = useState<"date" | "share" | null>(null);
-  const { id, localDay, challengeDay } = workout;
+  const getWorkoutName = useWorkoutName();
+  const [sheet, setSheet] = useState<"details" | "share" | null>(null);
+  const { id, localDay } = workout;
+  const dayLabel = useWorkoutDayLabel(workout);
   const date = format.day(localDay, "full");
   // An import without a duration, such as one from FitNotes, has only a placeholder start time.
-  const hasStartTime = knownDurationSec(workout) !== null;
+  const hasStartTime = getKnownDurationSec(workout) !== null;
 
   async function askToDelete(message: string): Promise<void> {
     const agreed = await confirm({
@@ -105,16 +105,14 @@ function SavedWorkout({
           ? `${date} · ${format.time(workout.startedAt, workout.utcOffsetMin)}`
           : date
       }
-      title={nameOf(workout)}
-      subtitle={
-        challengeDay ? t("challengeDay", { day: challengeDay }) : undefined
-      }
+      title={getWorkoutName(workout)}
+      subtitle={dayLabel}
       actions={
         <>
           <IconButton
-            icon={CalendarDays}
-            label={t("changeDate")}
-            onPress={() => setSheet("date")}
+            icon={Pencil}
+            label={t("editDetails")}
+            onPress={() => setSheet("details")}
           />
           <IconButton
             icon={Share}
@@ -128,6 +126,7 @@ function SavedWorkout({
       <WorkoutOverview workout={workout} sets={sets} />
       <NextSteps workout={workout} sets={sets} />
       <SetsEditor
+        startedAt={workout.startedAt}
         sets={sets}
         recordSetIds={newRecords.map((record) => record.setId)}
         onAdd={(exerciseId, lift) =>
@@ -135,27 +134,24 @@ function SavedWorkout({
         }
         onEdit={(set, lift) => dispatch(editJournalSet(id, set.id, lift))}
         onDelete={deleteSet}
+        regrouping={{
+          sets,
+          exerciseIds: sets.map(({ exerciseId }) => exerciseId),
+          onRegroup: (setId, regrouping) =>
+            dispatch(regroupJournalSet(id, setId, regrouping)),
+        }}
       />
-      <Deferred>
-        <WorkoutNote
-          stored={workout.note}
-          save={(note) => noteWorkout(id, note)}
-        />
-        <NewRecords records={newRecords} />
-        <HealthSyncNote state={workout.healthSyncState} />
-        <Button
-          variant="dangerPlain"
-          size="small"
-          label={t("deleteWorkout")}
-          onPress={() => void askToDelete(t("deleteMessage"))}
-        />
-      </Deferred>
-      {sheet === "date" && (
-        <DateSheet
-          day={localDay}
-          onPick={(day) => void write(moveWorkout(id, day))}
-          onClose={() => setSheet(null)}
-        />
+      <SavedWorkoutNote workout={workout} />
+      <NewRecords records={newRecords} />
+      <HealthSyncNote workout={workout} />
+      <Button
+        variant="dangerPlain"
+        size="small"
+        label={t("deleteWorkout")}
+        onPress={() => void askToDelete(t("deleteMessage"))}
+      />
+      {sheet === "details" && (
+        <DetailsSheet workout={workout} onClose={() => setSheet(null)} />
       )}
       {sheet === "share" && (
         <ShareRecordSheet records={toShare} onClose={() => setSheet(null)} />

@@ -1,18 +1,33 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, StyleSheet, View } from "react-native";
-import { Button, EmptyState, SectionHeading } from "../../../components";
-import type { JournalEntry } from "../../../db/journal";
+import { StyleSheet, View } from "react-native";
+import {
+  Button,
+  EmptyState,
+  List,
+  SearchField,
+  SectionHeading,
+} from "../../../components";
+import type { JournalEntry } from "../../../db/history/journal";
 import { useFormat } from "../../../hooks/useFormat";
+import { useServices } from "../../../hooks/useServices";
 import { useToday } from "../../../hooks/useToday";
-import { useJournalInfiniteQuery } from "../../../store/progress/reads";
+import { useJournalInfiniteQuery } from "../../../store/history/reads";
 import { size, space } from "../../../theme";
-import { getInitialMonth, type DaySpan } from "../../../training/trends";
+import {
+  getCalendarRange,
+  getInitialDay,
+} from "../../../training/history/calendar";
 import type { LocalDay } from "../../../training/types";
 import { ReadFailure } from "../progress/ReadFailure";
+import { useProfileEditor } from "../settings/useProfileEditor";
 import { SavedWorkoutCard } from "../summary/SavedWorkoutCard";
-import { MonthCalendar } from "./MonthCalendar";
+import { Calendar } from "./Calendar";
+import { useJournalSearch } from "./useJournalSearch";
+
+/** About one screen of cards, each of which reads its records. */
+const BATCH_SIZE = 4;
 
 function renderEntry({ item }: { item: JournalEntry }): ReactElement {
   return (
@@ -28,7 +43,7 @@ interface WorkoutListProps {
   latestDay: LocalDay;
 }
 
-/** The calendar, then the workouts of the selected day or of the displayed month and earlier. */
+/** The workouts that match the search, or those of the selected day, or those up to the calendar's last day. */
 export function WorkoutList({
   header,
   latestDay,
@@ -37,31 +52,64 @@ export function WorkoutList({
   const format = useFormat();
   const navigation = useNavigation();
   const today = useToday();
-  const [chosenMonth, setMonth] = useState<DaySpan | null>(null);
-  const [day, setDay] = useState<LocalDay | null>(null);
-  const month = chosenMonth ?? getInitialMonth(today, latestDay);
-  const hidesLaterWorkouts = month.to < latestDay && month.to < today;
+  const { weekStart } = useServices().device;
+  const { profile, change } = useProfileEditor();
+  const [chosenDay, setChosenDay] = useState<LocalDay | null>(null);
+  const [selectedDay, setSelectedDay] = useState<LocalDay | null>(null);
+  const [query, setQuery] = useState("");
+  const [isSearchFocused, setIsSearchFocused] = useState(false);
+  const { matches, ...searchRead } = useJournalSearch(query, isSearchFocused);
 
-  const upToMonth = hidesLaterWorkouts ? { to: month.to } : {};
+  const { isCalendarFolded } = profile;
+  const unit = isCalendarFolded ? "week" : "month";
+  const shownDay = chosenDay ?? getInitialDay(today, latestDay);
+  const lastDay = getCalendarRange(shownDay, unit, weekStart).to;
+  const hidesLaterWorkouts = lastDay < latestDay && lastDay < today;
+  const upToLastDay = hidesLaterWorkouts ? { to: lastDay } : {};
+  const dateRange = selectedDay
+    ? { from: selectedDay, to: selectedDay }
+    : upToLastDay;
   const { data, isError, refetch, hasNextPage, fetchNextPage } =
-    useJournalInfiniteQuery(day ? { from: day, to: day } : upToMonth);
+    useJournalInfiniteQuery(matches ? { matches } : dateRange);
   const entries = data?.pages.flat();
-  const monthTitle = hidesLaterWorkouts
-    ? t("upTo", { month: format.day(month.from, "monthYear") })
-    : t("latest");
 
-  function showMonth(shown: DaySpan | null): void {
-    setMonth(shown);
-    setDay(null);
+  function getTitle(): string {
+    if (matches) return t("search.results");
+    if (selectedDay) return format.day(selectedDay, "long");
+    const date = format.day(lastDay, isCalendarFolded ? "medium" : "monthYear");
+    return hidesLaterWorkouts ? t("upTo", { date }) : t("latest");
   }
 
+  function showDay(day: LocalDay | null): void {
+    setChosenDay(day);
+    setSelectedDay(null);
+  }
+
+  function toggleDay(day: LocalDay): void {
+    setChosenDay(day);
+    setSelectedDay((current) => (day === current ? null : day));
+  }
+
+  const emptyState = matches ? (
+    <EmptyState title={t("search.empty")} message={t("search.emptyHint")} />
+  ) : (
+    <EmptyState
+      title={t(selectedDay ? "restDay" : "nothingEarlier")}
+      action={{
+        label: t("past.title"),
+        variant: "outlined",
+        onPress: () =>
+          navigation.navigate("LogWorkout", { day: selectedDay ?? lastDay }),
+      }}
+    />
+  );
+
   return (
-    <FlatList
-      keyboardShouldPersistTaps="handled"
+    <List
       data={entries}
       renderItem={renderEntry}
-      initialNumToRender={2}
-      maxToRenderPerBatch={3}
+      initialNumToRender={BATCH_SIZE}
+      maxToRenderPerBatch={BATCH_SIZE}
       windowSize={5}
       onEndReached={() => {
         if (hasNextPage) void fetchNextPage();
@@ -71,44 +119,43 @@ export function WorkoutList({
       ListHeaderComponent={
         <View style={styles.header}>
           {header}
-          <MonthCalendar
-            month={month}
-            onMonth={showMonth}
-            selected={day}
-            onSelect={(tapped) =>
-              setDay((selected) => (tapped === selected ? null : tapped))
-            }
+          <SearchField
+            testID="journal-search"
+            label={t("search.label")}
+            value={query}
+            onChangeText={setQuery}
+            onFocus={() => setIsSearchFocused(true)}
+            onBlur={() => setIsSearchFocused(false)}
           />
-          <ReadFailure of={{ isError, refetch }} />
-          <SectionHeading
-            title={day ? format.day(day, "long") : monthTitle}
-            style={styles.heading}
-          >
-            {(day !== null || hidesLaterWorkouts) && (
+          {!matches && (
+            <Calendar
+              shownDay={shownDay}
+              unit={unit}
+              selected={selectedDay}
+              onShow={showDay}
+              onToggleUnit={() =>
+                void change({ isCalendarFolded: !isCalendarFolded })
+              }
+              onSelect={toggleDay}
+            />
+          )}
+          <ReadFailure
+            of={searchRead.isError ? searchRead : { isError, refetch }}
+          />
+          <SectionHeading title={getTitle()} style={styles.heading}>
+            {!matches && (selectedDay !== null || hidesLaterWorkouts) && (
               <Button
                 variant="plain"
                 size="small"
                 label={t("showAll")}
-                onPress={() => showMonth(null)}
+                onPress={() => showDay(null)}
                 style={styles.showAll}
               />
             )}
           </SectionHeading>
         </View>
       }
-      ListEmptyComponent={
-        entries && (
-          <EmptyState
-            title={t(day ? "restDay" : "nothingEarlier")}
-            action={{
-              label: t("past.title"),
-              variant: "outlined",
-              onPress: () =>
-                navigation.navigate("LogWorkout", { day: day ?? month.to }),
-            }}
-          />
-        )
-      }
+      ListEmptyComponent={entries && emptyState}
     />
   );
 }

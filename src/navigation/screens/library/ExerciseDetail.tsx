@@ -14,19 +14,23 @@ import {
   type ScrollView,
 } from "react-native";
 import { Banner, Card, IconButton, Screen } from "../../../components";
-import { ExerciseVideo } from "../../../components/exercise";
+import { ExerciseCautions, ExerciseVideo } from "../../../components/exercise";
 import { useWrite } from "../../../hooks/useWrite";
 import { useAppSelector } from "../../../store/hooks";
-import { selectOwnExercise } from "../../../store/library/selectors";
-import { saveOwnExercise } from "../../../store/library/thunks";
-import { selectExerciseOf } from "../../../store/setup/selectors";
+import { selectCustomExercise } from "../../../store/library/selectors";
+import { saveCustomExercise } from "../../../store/library/thunks";
+import { selectExerciseGetter } from "../../../store/profile/selectors";
 import { space } from "../../../theme";
+import { AvoidedNotice } from "../effort/AvoidedNotice";
 import { ExerciseProgress } from "../progress/ExerciseProgress";
 import { Section } from "../progress/Section";
 import { ExerciseRecords } from "../records/ExerciseRecords";
-import { ExerciseFactBadges } from "./ExerciseFactBadges";
+import { RepairRows } from "../repairs/RepairRows";
+import { AddToWorkoutButton } from "./AddToWorkoutButton";
+import { ExerciseMetadataBadges } from "./ExerciseMetadataBadges";
 import { ExerciseNoteRow } from "./ExerciseNoteRow";
 import { ExerciseTitle } from "./ExerciseTitle";
+import { ExerciseVariations } from "./ExerciseVariations";
 import { MusclesWorked } from "./MusclesWorked";
 import { RemoveExerciseButton } from "./RemoveExerciseButton";
 import { Technique } from "./Technique";
@@ -44,12 +48,15 @@ export function ExerciseDetail({
   const scroller = useRef<ScrollView>(null);
   const progressTop = useRef(0);
   const { height } = useWindowDimensions();
-  const exercise = useAppSelector(selectExerciseOf)(exerciseId);
-  const own = useAppSelector((state) => selectOwnExercise(state, exerciseId));
+  const exercise = useAppSelector(selectExerciseGetter)(exerciseId);
+  const customExercise = useAppSelector((state) =>
+    selectCustomExercise(state, exerciseId),
+  );
 
   return (
     <Screen
       testID="exercise-detail"
+      barTitle={exercise.name}
       scrollRef={scroller}
       actions={
         <>
@@ -60,7 +67,7 @@ export function ExerciseDetail({
               scroller.current?.scrollTo({ y: progressTop.current })
             }
           />
-          {own && (
+          {customExercise && (
             <IconButton
               icon={Pencil}
               label={t("editor.edit")}
@@ -74,14 +81,17 @@ export function ExerciseDetail({
     >
       <View style={styles.top}>
         <ExerciseTitle exercise={exercise} />
-        {own?.archived && (
+        <AvoidedNotice exerciseId={exerciseId} />
+        {customExercise?.archived && (
           <Banner
             icon={Archive}
             message={t("archived.notice")}
             action={{
               label: t("archived.restore"),
               onPress: () =>
-                void write(saveOwnExercise({ ...own, archived: false })),
+                void write(
+                  saveCustomExercise({ ...customExercise, archived: false }),
+                ),
             }}
           />
         )}
@@ -91,7 +101,11 @@ export function ExerciseDetail({
             style={{ height: Math.round(height * VIDEO_SHARE_OF_HEIGHT) }}
           />
         </Card>
-        {exercise.bundled && <ExerciseFactBadges exercise={exercise} />}
+        {exercise.bundled && <ExerciseMetadataBadges exercise={exercise} />}
+        {!customExercise?.archived && (
+          <AddToWorkoutButton exercise={exercise} />
+        )}
+        <ExerciseCautions exercise={exercise} />
       </View>
       {exercise.cues.length > 0 && (
         <Section title={t("technique")}>
@@ -99,6 +113,7 @@ export function ExerciseDetail({
         </Section>
       )}
       <ExerciseNoteRow exercise={exercise} />
+      <ExerciseVariations exercise={exercise} />
       {exercise.bundled && (
         <Section title={t("muscles.title")}>
           <MusclesWorked exercise={exercise} />
@@ -113,7 +128,10 @@ export function ExerciseDetail({
           <ExerciseRecords exerciseId={exerciseId} />
         </ExerciseProgress>
       </View>
-      {own && !own.archived && <RemoveExerciseButton exercise={own} />}
+      <RepairRows exercise={exercise} />
+      {customExercise && !customExercise.archived && (
+        <RemoveExerciseButton exercise={customExercise} />
+      )}
     </Screen>
   );
 }

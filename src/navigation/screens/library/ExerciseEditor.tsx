@@ -3,13 +3,14 @@ import { useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScrollView } from "react-native";
 import { Button, Screen, TextField, useToast } from "../../../components";
+import { ExerciseTraitFields } from "../../../components/exercise/ExerciseTraitFields";
 import { NameAndGroupFields } from "../../../components/exercise/NameAndGroupFields";
 import { useExerciseForm } from "../../../components/exercise/useExerciseForm";
 import { useLeaveGuard } from "../../../hooks/useLeaveGuard";
 import { useWrite } from "../../../hooks/useWrite";
 import { useAppSelector } from "../../../store/hooks";
-import { selectOwnExercise } from "../../../store/library/selectors";
-import { saveOwnExercise } from "../../../store/library/thunks";
+import { selectCustomExercise } from "../../../store/library/selectors";
+import { saveCustomExercise } from "../../../store/library/thunks";
 
 export function ExerciseEditor({
   route,
@@ -21,7 +22,7 @@ export function ExerciseEditor({
   const toast = useToast();
   const scrollRef = useRef<ScrollView>(null);
   const savedExercise = useAppSelector((state) =>
-    selectOwnExercise(state, route.params?.exerciseId),
+    selectCustomExercise(state, route.params?.exerciseId),
   );
   const form = useExerciseForm({
     savedExercise,
@@ -37,7 +38,7 @@ export function ExerciseEditor({
   async function saveExercise(): Promise<void> {
     const exercise = form.validateValues();
     if (!exercise) return scrollToFirstError();
-    if (!(await write(saveOwnExercise(exercise)))) return;
+    if (!(await write(saveCustomExercise(exercise)))) return;
     if (!savedExercise) toast(t("editor.added"));
     leaveScreen();
   }
@@ -51,6 +52,7 @@ export function ExerciseEditor({
       }
     >
       <NameAndGroupFields form={form} autoFocus={!savedExercise} />
+      <ExerciseTraitFields form={form} />
       <TextField
         label={t("editor.cues")}
         hint={t("editor.cuesHint")}

@@ -16,17 +16,17 @@ import { ExerciseBrowser } from "../../../components/exercise/ExerciseBrowser";
 import { ExerciseRow } from "../../../components/exercise/ExerciseRow";
 import { useAppSelector } from "../../../store/hooks";
 import {
-  selectExerciseOf,
-  selectOwnExercises,
-} from "../../../store/setup/selectors";
+  selectExerciseGetter,
+  selectCustomExercises,
+} from "../../../store/profile/selectors";
 import { space } from "../../../theme";
 
 export function ExerciseLibrary(): ReactElement {
   const { t } = useTranslation("library");
   const navigation = useNavigation();
-  const exerciseOf = useAppSelector(selectExerciseOf);
-  const archived = useAppSelector(selectOwnExercises).filter(
-    (own) => own.archived,
+  const getExercise = useAppSelector(selectExerciseGetter);
+  const archived = useAppSelector(selectCustomExercises).filter(
+    (customExercise) => customExercise.archived,
   );
   const [showsArchive, setShowsArchive] = useState(false);
 
@@ -59,7 +59,7 @@ export function ExerciseLibrary(): ReactElement {
         renderFooter={(query) => (
           <View style={styles.footer}>
             <AddCard
-              label={t("createOwn")}
+              label={t("createCustom")}
               onPress={() => createExercise(query)}
             />
             {archived.length > 0 && (
@@ -83,7 +83,7 @@ export function ExerciseLibrary(): ReactElement {
       >
         <View>
           {archived.map(({ id }) => (
-            <ExerciseRow key={id} exercise={exerciseOf(id)} onPress={open} />
+            <ExerciseRow key={id} exercise={getExercise(id)} onPress={open} />
           ))}
         </View>
       </Sheet>

@@ -5,7 +5,7 @@ import type { Exercise } from "../../../catalog/types";
 import { Group, Row } from "../../../components";
 import { ExerciseNoteSheet } from "../../../components/workout/ExerciseNoteSheet";
 import { useAppSelector } from "../../../store/hooks";
-import { selectExerciseNote } from "../../../store/setup/selectors";
+import { selectExerciseNote } from "../../../store/profile/selectors";
 
 export function ExerciseNoteRow({
   exercise,

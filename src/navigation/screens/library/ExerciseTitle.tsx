@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { getSectionKey } from "../../../catalog/sections";
 import type { Exercise } from "../../../catalog/types";
 import { Text } from "../../../components";
 import { space } from "../../../theme";
@@ -14,7 +15,7 @@ export function ExerciseTitle({
   return (
     <View style={styles.title}>
       <Text variant="overline" tone="muted">
-        {t(`muscleGroup.${exercise.muscleGroup}`)}
+        {t(getSectionKey(exercise))}
       </Text>
       <Text role="heading" variant="cardTitle">
         {exercise.name}

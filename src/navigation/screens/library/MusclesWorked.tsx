@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { muscleIntensity } from "../../../catalog/muscles";
-import type { ExerciseFacts, Muscle } from "../../../catalog/types";
+import { getMuscleIntensity } from "../../../catalog/muscles";
+import type { ExerciseMetadata, Muscle } from "../../../catalog/types";
 import { Card, Text } from "../../../components";
 import { MuscleFigure } from "../../../components/exercise";
 import { radius, space, useTheme } from "../../../theme";
@@ -10,13 +10,13 @@ import { radius, space, useTheme } from "../../../theme";
 export function MusclesWorked({
   exercise,
 }: {
-  exercise: ExerciseFacts;
+  exercise: ExerciseMetadata;
 }): ReactElement {
   const { t } = useTranslation("library");
   const { colors } = useTheme();
   return (
     <Card style={styles.card}>
-      <MuscleFigure intensity={muscleIntensity([exercise])} width={250} />
+      <MuscleFigure intensity={getMuscleIntensity([exercise])} width={250} />
       <View style={styles.legends}>
         <Legend
           title={t("muscles.primary")}

@@ -3,21 +3,24 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, useAttempt, useConfirm } from "../../../components";
 import { useAppDispatch, useAppSelector } from "../../../store/hooks";
-import { checkHistory, removeOwnExercise } from "../../../store/library/thunks";
-import { selectOwnTemplates } from "../../../store/setup/selectors";
-import type { OwnExercise } from "../../../training/types";
+import {
+  checkHistory,
+  removeCustomExercise,
+} from "../../../store/library/thunks";
+import { selectCustomTemplates } from "../../../store/profile/selectors";
+import type { CustomExercise } from "../../../training/types";
 
 export function RemoveExerciseButton({
   exercise: { id, name },
 }: {
-  exercise: OwnExercise;
+  exercise: CustomExercise;
 }): ReactElement {
   const { t } = useTranslation(["library", "common"]);
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const attempt = useAttempt();
   const confirm = useConfirm();
-  const workouts = useAppSelector(selectOwnTemplates)
+  const workouts = useAppSelector(selectCustomTemplates)
     .filter(({ items }) => items.some((item) => item.exerciseId === id))
     .map((template) => template.name)
     .join(", ");
@@ -38,7 +41,7 @@ export function RemoveExerciseButton({
           destructive: true,
         };
     if (!(await confirm(question))) return;
-    await dispatch(removeOwnExercise(id));
+    await dispatch(removeCustomExercise(id));
     navigation.goBack();
   }
 

@@ -3,17 +3,16 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { needsBench } from "../../../catalog/equipment";
 import { Badge, Card, Icon, Text } from "../../../components";
 import { ExerciseThumbnail } from "../../../components/exercise/ExerciseThumbnail";
+import { PlanBadge } from "../../../components/workout/PlanBadge";
 import { useAppSelector } from "../../../store/hooks";
-import {
-  selectExerciseOf,
-  selectMinutesOf,
-  selectUsableSwaps,
-} from "../../../store/setup/selectors";
+import { selectExerciseGetter } from "../../../store/profile/selectors";
+import { selectTemplateItemsGetter } from "../../../store/templates/fitting";
 import { radius, space } from "../../../theme";
-import { applyStandingSwaps } from "../../../training/templates";
 import type { Template } from "../../../training/types";
+import { useTemplateSummary } from "../customWorkouts/useTemplateSummary";
 
 const THUMBNAILS_SHOWN = 5;
 
@@ -26,19 +25,13 @@ export function WorkoutCard({
 }): ReactElement {
   const { t } = useTranslation(["common", "workouts"]);
   const navigation = useNavigation();
-  const exerciseOf = useAppSelector(selectExerciseOf);
-  const minutesOf = useAppSelector(selectMinutesOf);
-  const items = applyStandingSwaps(
-    template.items,
-    useAppSelector(selectUsableSwaps),
-  );
-  const exercises = items.map((item) => exerciseOf(item.exerciseId));
-  const facts = [
-    t("minutes", { minutes: minutesOf(items) }),
-    t("exerciseCount", { count: items.length }),
-    ...(exercises.some((exercise) => exercise.needsBench)
-      ? [t("workouts:needsBench")]
-      : []),
+  const getExercise = useAppSelector(selectExerciseGetter);
+  const items = useAppSelector(selectTemplateItemsGetter)(template);
+  const exercises = items.map((item) => getExercise(item.exerciseId));
+  const summary = useTemplateSummary(items);
+  const details = [
+    summary,
+    ...(exercises.some(needsBench) ? [t("workouts:needsBench")] : []),
   ];
   return (
     <Card
@@ -54,16 +47,12 @@ export function WorkoutCard({
         <View style={styles.words}>
           <Text variant="heading">{template.name}</Text>
           <Text variant="caption" tone="muted">
-            {facts.join(" · ")}
+            {details.join(" · ")}
           </Text>
         </View>
-        {template.source === "user" && (
-          <Badge
-            tone={template.plannedFrom ? "live" : "ink"}
-            label={t(
-              template.plannedFrom ? "workouts:planned" : "workouts:own",
-            )}
-          />
+        <PlanBadge template={template} />
+        {template.source === "user" && !template.plannedFrom && (
+          <Badge label={t("workouts:custom")} />
         )}
         <Icon icon={ChevronRight} tone="faint" />
       </View>

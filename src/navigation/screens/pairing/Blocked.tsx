@@ -5,7 +5,7 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../../components";
 import { useServices } from "../../../hooks/useServices";
-import type { Obstacle } from "../../../services/dumbbell/types";
+import type { SensorErrorKind } from "../../../services/dumbbell/types";
 import { PairingFrame } from "./PairingFrame";
 
 const ICONS = {
@@ -15,36 +15,36 @@ const ICONS = {
   noBluetooth: BluetoothOff,
 };
 
-type PhoneObstacle = keyof typeof ICONS;
+type PhoneErrorKind = keyof typeof ICONS;
 
 /** The others lie with one dumbbell, not with the phone. */
-export function isPhoneObstacle(
-  obstacle: Obstacle | null,
-): obstacle is PhoneObstacle {
-  return obstacle !== null && obstacle in ICONS;
+export function isPhoneErrorKind(
+  errorKind: SensorErrorKind | null,
+): errorKind is PhoneErrorKind {
+  return errorKind !== null && errorKind in ICONS;
 }
 
 interface BlockedProps {
-  obstacle: PhoneObstacle;
+  errorKind: PhoneErrorKind;
   onRetry: () => void;
   children?: ReactNode;
 }
 
 export function Blocked({
-  obstacle,
+  errorKind,
   onRetry,
   children,
 }: BlockedProps): ReactElement {
-  const { t } = useTranslation(["sensorObstacles", "common"]);
+  const { t } = useTranslation(["sensorErrors", "common"]);
   const { device } = useServices();
-  const isDenied = obstacle === "denied";
+  const isDenied = errorKind === "denied";
   return (
     <PairingFrame
-      beacon={{ state: "idle", icon: ICONS[obstacle] }}
-      heading={t(`${obstacle}.heading`)}
-      message={t(`${obstacle}.message`)}
+      beacon={{ state: "idle", icon: ICONS[errorKind] }}
+      heading={t(`${errorKind}.heading`)}
+      message={t(`${errorKind}.message`)}
       footer={
-        obstacle !== "noBluetooth" && (
+        errorKind !== "noBluetooth" && (
           <>
             {isDenied && (
               <Button

@@ -9,14 +9,14 @@ import {
   Stat,
   Text,
 } from "../../../components";
-import type { PairedDevice } from "../../../db/pairedDevice";
+import type { PairedDevice } from "../../../db/profile/pairedDevice";
 import { useFormat } from "../../../hooks/useFormat";
 import { useToday } from "../../../hooks/useToday";
 import { useAppSelector } from "../../../store/hooks";
 import {
   selectConnectionStatus,
   selectIsBatteryLow,
-  selectLiveDialKg,
+  selectSensedDialKg,
 } from "../../../store/sensor/selectors";
 import { space } from "../../../theme";
 import { localDayAt } from "../../../training/dates";
@@ -30,7 +30,7 @@ export function DeviceCard({
   const format = useFormat();
   const today = useToday();
   const status = useAppSelector(selectConnectionStatus);
-  const dialKg = useAppSelector(selectLiveDialKg);
+  const dialKg = useAppSelector(selectSensedDialKg);
   const isBatteryLow = useAppSelector(selectIsBatteryLow);
   const isConnected = status === "connected";
   const lastDay = localDayAt(lastSeenAt);

@@ -8,11 +8,15 @@ import { PairingFrame } from "./PairingFrame";
 
 /** It touches no Bluetooth, so the owner of a manual model is never prompted. */
 export function ManualModel(): ReactElement {
-  const { t } = useTranslation("pairing");
+  const { t } = useTranslation(["pairing", "dials"]);
   const { profile, change } = useProfileEditor();
   const connectedName = modelName("connected");
+  const ownedName =
+    profile.dumbbellModel === "other"
+      ? t("dials:otherInSentence")
+      : modelName(profile.dumbbellModel);
   const names = {
-    model: preventLineBreaks(modelName(profile.dumbbellModel)),
+    model: preventLineBreaks(ownedName),
     connected: preventLineBreaks(connectedName),
   };
   return (

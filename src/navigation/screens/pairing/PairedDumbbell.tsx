@@ -12,16 +12,19 @@ import {
   useAttempt,
   useConfirm,
 } from "../../../components";
-import type { PairedDevice } from "../../../db/pairedDevice";
+import type { PairedDevice } from "../../../db/profile/pairedDevice";
 import { useServices } from "../../../hooks/useServices";
 import { useAppDispatch, useAppSelector } from "../../../store/hooks";
 import {
-  selectConnectionObstacle,
+  selectConnectionErrorKind,
   selectConnectionStatus,
   selectIsBatteryLow,
 } from "../../../store/sensor/selectors";
-import { checkOnDumbbell, forgetDumbbell } from "../../../store/sensor/thunks";
-import { Blocked, isPhoneObstacle } from "./Blocked";
+import {
+  refreshConnection,
+  forgetDumbbell,
+} from "../../../store/sensor/thunks";
+import { Blocked, isPhoneErrorKind } from "./Blocked";
 import { DeviceCard } from "./DeviceCard";
 import { PairingFrame } from "./PairingFrame";
 
@@ -37,12 +40,12 @@ export function PairedDumbbell({
   const confirm = useConfirm();
   const { dumbbell } = useServices();
   const isConnected = useAppSelector(selectConnectionStatus) === "connected";
-  const obstacle = useAppSelector(selectConnectionObstacle);
+  const errorKind = useAppSelector(selectConnectionErrorKind);
   const isBatteryLow = useAppSelector(selectIsBatteryLow);
 
   // The system can take a permission back, and only this screen may ask again.
   const retry = useCallback(() => {
-    void dumbbell.requestPermission().then(() => dispatch(checkOnDumbbell()));
+    void dumbbell.requestPermission().then(() => dispatch(refreshConnection()));
   }, [dispatch, dumbbell]);
   useEffect(retry, [retry]);
 
@@ -72,9 +75,9 @@ export function PairedDumbbell({
     </>
   );
 
-  if (isPhoneObstacle(obstacle)) {
+  if (isPhoneErrorKind(errorKind)) {
     return (
-      <Blocked obstacle={obstacle} onRetry={retry}>
+      <Blocked errorKind={errorKind} onRetry={retry}>
         {details}
       </Blocked>
     );

@@ -10,16 +10,16 @@ import {
 } from "../../../services/dumbbell/types";
 import { useAppDispatch } from "../../../store/hooks";
 import { pairDumbbell } from "../../../store/sensor/thunks";
-import { Blocked, isPhoneObstacle } from "./Blocked";
+import { Blocked, isPhoneErrorKind } from "./Blocked";
 import { DeviceRow } from "./DeviceRow";
 import { PairingFrame } from "./PairingFrame";
 import { useScan } from "./useScan";
 
 export function Search(): ReactElement {
-  const { t } = useTranslation(["pairing", "sensorObstacles"]);
+  const { t } = useTranslation(["pairing", "sensorErrors"]);
   const dispatch = useAppDispatch();
   const attempt = useAttempt();
-  const { isScanning, found, obstacle, restartScan, stopScan } = useScan();
+  const { isScanning, found, errorKind, restartScan, stopScan } = useScan();
   const [connectingId, setConnectingId] = useState<string | null>(null);
   const [connectError, setConnectError] = useState<SensorError | null>(null);
 
@@ -31,7 +31,8 @@ export function Search(): ReactElement {
     await attempt(
       dispatch(pairDumbbell(dumbbell)).catch((error: unknown) => {
         if (!(error instanceof SensorError)) throw error;
-        setConnectError(error);
+        if (isPhoneErrorKind(error.errorKind)) stopScan(error.errorKind);
+        else setConnectError(error);
       }),
     );
     setConnectingId(null);
@@ -42,8 +43,8 @@ export function Search(): ReactElement {
     restartScan();
   }
 
-  if (isPhoneObstacle(obstacle))
-    return <Blocked obstacle={obstacle} onRetry={retryScan} />;
+  if (isPhoneErrorKind(errorKind))
+    return <Blocked errorKind={errorKind} onRetry={retryScan} />;
 
   const isBusy = isScanning || connectingId !== null;
   const emptyStage = isScanning ? "scanning" : "noneFound";
@@ -62,8 +63,8 @@ export function Search(): ReactElement {
             <Banner
               tone="danger"
               icon={CircleAlert}
-              title={t(`sensorObstacles:${connectError.obstacle}.heading`)}
-              message={t(`sensorObstacles:${connectError.obstacle}.message`)}
+              title={t(`sensorErrors:${connectError.errorKind}.heading`)}
+              message={t(`sensorErrors:${connectError.errorKind}.message`)}
             />
           )}
           {!isBusy && (

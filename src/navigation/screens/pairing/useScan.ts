@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 import { useServices } from "../../../hooks/useServices";
 import type {
   NearbyDumbbell,
-  Obstacle,
+  SensorErrorKind,
   SensorError,
 } from "../../../services/dumbbell/types";
 import { SECOND } from "../../../training/dates";
@@ -12,15 +12,16 @@ const SCAN_TIMEOUT_MS = 12 * SECOND;
 
 type ScanState =
   | { status: "scanning"; canPrompt: boolean }
-  | { status: "stopped"; obstacle: Obstacle | null };
+  | { status: "stopped"; errorKind: SensorErrorKind | null };
 
 interface Scan {
   isScanning: boolean;
   /** In discovery order, so that rows keep their positions. */
   found: NearbyDumbbell[];
-  obstacle: Obstacle | null;
+  errorKind: SensorErrorKind | null;
   restartScan(): void;
-  stopScan(): void;
+  /** With an `errorKind`, the scan restarts once that may have cleared. */
+  stopScan(errorKind?: SensorErrorKind): void;
 }
 
 function upsertDumbbell(
@@ -39,7 +40,7 @@ export function useScan(): Scan {
     canPrompt: true,
   });
   const [found, setFound] = useState<NearbyDumbbell[]>([]);
-  const obstacle = state.status === "stopped" ? state.obstacle : null;
+  const errorKind = state.status === "stopped" ? state.errorKind : null;
 
   useEffect(() => {
     if (state.status !== "scanning") return;
@@ -47,9 +48,9 @@ export function useScan(): Scan {
     const controller = new AbortController();
     let timer: ReturnType<typeof setTimeout> | undefined;
 
-    function finishScan(cause: Obstacle | null): void {
+    function finishScan(cause: SensorErrorKind | null): void {
       if (!controller.signal.aborted)
-        setState({ status: "stopped", obstacle: cause });
+        setState({ status: "stopped", errorKind: cause });
     }
 
     async function runScan(): Promise<void> {
@@ -61,7 +62,7 @@ export function useScan(): Scan {
       );
     }
 
-    runScan().catch((error: SensorError) => finishScan(error.obstacle));
+    runScan().catch((error: SensorError) => finishScan(error.errorKind));
     return () => {
       clearTimeout(timer);
       controller.abort();
@@ -74,20 +75,21 @@ export function useScan(): Scan {
   }
 
   useEffect(() => {
-    if (obstacle === null) return;
+    if (errorKind === null) return;
     // Android's permission prompt backgrounds the app, so prompting here would loop.
     const subscriptions = [
       dumbbell.onBluetoothReady(() => startScan(false)),
       device.onForegroundChange((active) => active && startScan(false)),
     ];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
-  }, [device, dumbbell, obstacle]);
+  }, [device, dumbbell, errorKind]);
 
   return {
     isScanning: state.status === "scanning",
     found,
-    obstacle,
+    errorKind,
     restartScan: () => startScan(true),
-    stopScan: () => setState({ status: "stopped", obstacle: null }),
+    stopScan: (cause) =>
+      setState({ status: "stopped", errorKind: cause ?? null }),
   };
 }

@@ -2,9 +2,9 @@ import Plus from "lucide-react-native/icons/plus";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, type ButtonProps } from "../../../components";
-import { ExercisePickerSheet } from "../../../components/exercise/ExercisePickerSheet";
+import { MultiExercisePickerSheet } from "../../../components/exercise/MultiExercisePickerSheet";
 import { useWrite } from "../../../hooks/useWrite";
-import { addExercise } from "../../../store/workout/planThunks";
+import { addExercises } from "../../../store/workout/planThunks";
 
 export function AddExercise({
   variant = "outlined",
@@ -20,15 +20,16 @@ export function AddExercise({
         label={t("addExercise")}
         onPress={() => setIsPicking(true)}
       />
-      <ExercisePickerSheet
-        visible={isPicking}
-        title={t("addExercise")}
-        onPick={({ id }) => {
-          setIsPicking(false);
-          void write(addExercise(id));
-        }}
-        onClose={() => setIsPicking(false)}
-      />
+      {isPicking && (
+        <MultiExercisePickerSheet
+          title={t("addExercise")}
+          onPick={(exercises) => {
+            setIsPicking(false);
+            void write(addExercises(exercises.map(({ id }) => id)));
+          }}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
     </>
   );
 }

@@ -1,17 +1,20 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "react-redux";
 import { Button, useConfirm, type ButtonProps } from "../../../components";
 import { useWrite } from "../../../hooks/useWrite";
 import { useAppDispatch } from "../../../store/hooks";
-import { loadWorkoutReport } from "../../../store/progress/reads";
+import { loadWorkoutReport } from "../../../store/history/reads";
 import type { RootState } from "../../../store/types";
-import { discardWorkoutIfEmpty } from "../../../store/workout/lifeThunks";
-import { skipRest } from "../../../store/workout/planThunks";
+import { controlTimer } from "../../../store/workout/draftThunks";
+import { discardWorkoutIfEmpty } from "../../../store/workout/lifecycleThunks";
+import { skipRest } from "../../../store/workout/restThunks";
 import {
-  selectLiveWorkout,
-  selectTally,
+  selectActiveWorkout,
+  selectSensedDraft,
 } from "../../../store/workout/selectors";
+import { LIMITED_FONT_SCALE } from "../../../theme";
+import { usePauseFollowAlong } from "./followAlong/hooks";
 import { useOpenSummary } from "./useOpenSummary";
 
 export function EndButton({ style }: Pick<ButtonProps, "style">): ReactElement {
@@ -21,21 +24,23 @@ export function EndButton({ style }: Pick<ButtonProps, "style">): ReactElement {
   const openSummary = useOpenSummary();
   const confirm = useConfirm();
   const write = useWrite();
+  const [isEnding, setIsEnding] = useState(false);
+  usePauseFollowAlong(isEnding);
 
   async function skipRestAndOpenSummary(): Promise<void> {
-    const live = selectLiveWorkout(store.getState());
-    if (!live) return;
-    if (live.plan.restDeadline === null || (await write(skipRest())))
-      await openSummary(live.workout.id);
+    const activeWorkout = selectActiveWorkout(store.getState());
+    if (!activeWorkout) return;
+    if (activeWorkout.plan.rest === null || (await write(skipRest())))
+      await openSummary(activeWorkout.workout.id);
   }
 
   async function endWorkout(): Promise<void> {
-    const live = selectLiveWorkout(store.getState());
-    if (!live) return;
-    const hasSets = live.sets.length > 0;
+    const activeWorkout = selectActiveWorkout(store.getState());
+    if (!activeWorkout) return;
+    const hasSets = activeWorkout.sets.length > 0;
     // The Summary's data loads while the user reads the question.
-    void dispatch(loadWorkoutReport(live.workout.id));
-    const hasUnloggedReps = Boolean(selectTally(store.getState())?.counted);
+    void dispatch(loadWorkoutReport(activeWorkout.workout.id));
+    const hasUnloggedReps = Boolean(selectSensedDraft(store.getState())?.count);
     const message = t(hasSets ? "endMessage" : "endEmptyMessage");
     const agreed = await confirm({
       title: t("endTitle"),
@@ -45,6 +50,7 @@ export function EndButton({ style }: Pick<ButtonProps, "style">): ReactElement {
       destructive: !hasSets,
     });
     if (!agreed) return;
+    await dispatch(controlTimer("timerStopped"));
     // The sensor can log a first set while the question is open.
     if (!hasSets && !(await write(discardWorkoutIfEmpty()))) return;
     await skipRestAndOpenSummary();
@@ -54,9 +60,13 @@ export function EndButton({ style }: Pick<ButtonProps, "style">): ReactElement {
     <Button
       variant="dangerPlain"
       size="small"
+      maxFontSizeMultiplier={LIMITED_FONT_SCALE}
       label={t("end")}
       style={style}
-      onPress={() => void endWorkout()}
+      onPress={() => {
+        setIsEnding(true);
+        void endWorkout().finally(() => setIsEnding(false));
+      }}
     />
   );
 }

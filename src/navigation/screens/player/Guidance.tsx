@@ -1,14 +1,14 @@
 import Info from "lucide-react-native/icons/info";
 import StickyNote from "lucide-react-native/icons/sticky-note";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { Exercise } from "../../../catalog/types";
 import { Card, Icon, Text, Touchable } from "../../../components";
+import { CompactExerciseCautions } from "../../../components/exercise/ExerciseCautions";
 import { ExerciseVideo } from "../../../components/exercise/ExerciseVideo";
-import { useStateWhileVisible } from "../../../hooks/useStateWhileVisible";
 import { useAppSelector } from "../../../store/hooks";
-import { selectExerciseNote } from "../../../store/setup/selectors";
+import { selectExerciseNote } from "../../../store/profile/selectors";
 import { MAX_FONT_SCALE, radius, space, useTheme } from "../../../theme";
 import { HowToSheet } from "./HowToSheet";
 import type { PlayerLayout } from "./usePlayerLayout";
@@ -16,16 +16,22 @@ import type { PlayerLayout } from "./usePlayerLayout";
 const MAX_CUES_BELOW_CLIP = 3;
 /** Above this scale "zusammenführen" is wider than the cue column of a 360-point screen. */
 const MAX_FONT_SCALE_BESIDE_CLIP = 1.35;
+const THREE_LINE_CUE_HEIGHT = 59;
 
 interface GuidanceProps {
   exercise: Exercise;
   layout: PlayerLayout;
+  /** It stays mounted during a rest, so that one video player serves all sets of the exercise. */
+  isHidden: boolean;
+  isClipOnly: boolean;
 }
 
 /** The clip and as many cues as fit. It fills the Player's remaining height. */
 export function Guidance({
   exercise,
   layout: { isTall, cueVariant },
+  isHidden,
+  isClipOnly,
 }: GuidanceProps): ReactElement {
   const { t } = useTranslation("player");
   const { colors } = useTheme();
@@ -33,26 +39,44 @@ export function Guidance({
   const note = useAppSelector((state) =>
     selectExerciseNote(state, exercise.id),
   );
-  const [showsAll, setShowsAll] = useStateWhileVisible<boolean>(false);
+  const [showsAll, setShowsAll] = useState(false);
+  const { fontScale } = useWindowDimensions();
+  const minHeight = THREE_LINE_CUE_HEIGHT * Math.min(fontScale, maxFontScale);
+  const isSideBySide = !isTall && !isClipOnly;
 
   return (
-    <Card padded={false} style={[styles.card, !isTall && styles.sideBySide]}>
-      <View style={isTall ? styles.pictureAbove : styles.pictureBeside}>
+    <Card
+      padded={false}
+      style={[styles.card, isSideBySide && styles.sideBySide]}
+    >
+      <View
+        style={
+          isSideBySide
+            ? [styles.pictureBeside, { minHeight }]
+            : styles.pictureAbove
+        }
+      >
         <ExerciseVideo
           key={exercise.id}
           exercise={exercise}
+          isHidden={isHidden}
           style={StyleSheet.absoluteFill}
         />
       </View>
       <Touchable
         testID="cues"
         accessibilityHint={t("howTo")}
-        style={!isTall && styles.fill}
+        style={[isSideBySide && styles.fill, isClipOnly && styles.hidden]}
         onPress={() => setShowsAll(true)}
       >
         <View
           style={[styles.cues, isTall ? styles.cuesBelow : styles.cuesBeside]}
         >
+          {exercise.cautions.length > 0 && (
+            <View style={styles.cautions}>
+              <CompactExerciseCautions exercise={exercise} />
+            </View>
+          )}
           {note !== "" && (
             <View style={styles.cue}>
               <Icon icon={StickyNote} tone="record" size={14} />
@@ -110,10 +134,10 @@ export function Guidance({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   card: { flexGrow: 1 },
+  hidden: { display: "none" },
   sideBySide: { flexDirection: "row" },
   pictureAbove: { flexGrow: 1, minHeight: 96 },
-  // `minHeight` fits a three-line cue at MAX_FONT_SCALE_BESIDE_CLIP.
-  pictureBeside: { width: "44%", minHeight: 78 },
+  pictureBeside: { width: "44%" },
   cues: { rowGap: space.xs },
   cuesBelow: { paddingLeft: space.md, paddingBottom: space.md },
   // A cue that does not fit wraps into a second column, out of sight, rather than being cut in half.
@@ -127,6 +151,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     overflow: "hidden",
   },
+  cautions: { width: "100%", paddingRight: space.sm },
   cue: {
     width: "100%",
     flexDirection: "row",

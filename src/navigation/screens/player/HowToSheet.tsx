@@ -3,6 +3,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Exercise } from "../../../catalog/types";
 import { Button, Sheet } from "../../../components";
+import { ExerciseCautions } from "../../../components/exercise/ExerciseCautions";
 import { ExerciseNoteSheet } from "../../../components/workout/ExerciseNoteSheet";
 import { Technique } from "../library/Technique";
 
@@ -33,6 +34,7 @@ export function HowToSheet({
         />
       }
     >
+      <ExerciseCautions exercise={exercise} />
       <Technique exercise={exercise} />
       {isNoting && (
         <ExerciseNoteSheet

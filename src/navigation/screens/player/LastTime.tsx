@@ -5,39 +5,38 @@ import { Text } from "../../../components";
 import { useFormat } from "../../../hooks/useFormat";
 import { useAppSelector } from "../../../store/hooks";
 import { selectTargetWeightKg } from "../../../store/sensor/playerStatus";
-import { useLatestOutingsQuery } from "../../../store/workout/reads";
-import type { SetToDo } from "../../../store/workout/selectors";
-import type { LiveWorkout } from "../../../training/types";
+import { useLatestExerciseSessionsQuery } from "../../../store/workout/reads";
+import type { UpcomingSet } from "../../../store/workout/selectors";
+import { createSetResult } from "../../../training/measures";
+import type { ActiveWorkout } from "../../../training/types";
 
 /** The matching set from last time or, where there is none, today's target. */
 export function LastTime({
-  live,
+  activeWorkout,
   set,
 }: {
-  live: LiveWorkout;
-  set: SetToDo;
+  activeWorkout: ActiveWorkout;
+  set: UpcomingSet;
 }): ReactNode {
-  const { t } = useTranslation(["player", "common"]);
+  const { t } = useTranslation("player");
   const format = useFormat();
   const targetKg = useAppSelector(selectTargetWeightKg);
-  const { currentData: outings } = useLatestOutingsQuery(
-    live.plan.items.map((item) => item.exerciseId),
-  );
-  const matching = outings?.[set.exercise.id]?.[0]?.sets[set.number - 1];
-  const lift = matching ?? {
-    reps: set.item.targetReps,
-    weightKg: targetKg,
-  };
+  const { currentData: sessions } = useLatestExerciseSessionsQuery({
+    exerciseIds: activeWorkout.plan.items.map((item) => item.exerciseId),
+    before: activeWorkout.workout.startedAt,
+  });
+  const lastSession = sessions?.[set.exercise.id]?.[0];
+  const matching =
+    set.kind === "working" ? lastSession?.sets[set.number - 1] : undefined;
+  const lift = matching ?? createSetResult(set.target, targetKg);
   return (
-    outings && (
+    sessions && (
       <View testID="last-time">
         <Text variant="caption" tone="muted">
           {t(matching ? "lastTime" : "target")}
         </Text>
         <Text variant="labelSmall">
-          {lift.weightKg === 0
-            ? t("common:repCount", { count: lift.reps })
-            : format.set(lift)}
+          {format.set(lift, set.exercise.loadType)}
         </Text>
       </View>
     )

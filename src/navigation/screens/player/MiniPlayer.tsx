@@ -7,24 +7,43 @@ import { Card, Icon, Text } from "../../../components";
 import { useWorkoutName } from "../../../hooks/useWorkoutName";
 import { useAppSelector } from "../../../store/hooks";
 import {
-  selectLiveWorkout,
-  selectSetToDo,
+  selectActiveWorkout,
+  selectCurrentSet,
+  selectRunningTimer,
 } from "../../../store/workout/selectors";
-import { LIMITED_FONT_SCALE, radius, size, space } from "../../../theme";
-import { RestCountdown, Stopwatch, useRestWatch } from "./clocks";
+import { LIMITED_FONT_SCALE, size, space } from "../../../theme";
+import type { ActiveWorkout } from "../../../training/types";
+import { RestCountdown, SetCountdown, Stopwatch } from "./clocks";
+import { useSetLabel } from "./useSetLabel";
+import { useWorkoutWatch } from "./useWorkoutWatch";
+
+function CapsuleClock({
+  activeWorkout,
+}: {
+  activeWorkout: ActiveWorkout;
+}): ReactNode {
+  const timer = useAppSelector(selectRunningTimer);
+  const { rest } = activeWorkout.plan;
+  if (rest) return <RestCountdown rest={rest} variant="stat" tone="onInk" />;
+  if (timer) return <SetCountdown timer={timer} variant="stat" tone="onInk" />;
+  return (
+    <Stopwatch activeWorkout={activeWorkout} variant="label" tone="onInk" />
+  );
+}
 
 function Capsule(): ReactNode {
   const { t } = useTranslation(["player", "common"]);
   const navigation = useNavigation();
-  const nameOf = useWorkoutName();
-  const live = useAppSelector(selectLiveWorkout);
-  const set = useAppSelector(selectSetToDo);
-  if (!live) return null;
+  const getWorkoutName = useWorkoutName();
+  const getSetLabel = useSetLabel();
+  const activeWorkout = useAppSelector(selectActiveWorkout);
+  const set = useAppSelector(selectCurrentSet);
+  if (!activeWorkout) return null;
 
-  const isResting = live.plan.restDeadline !== null;
+  const isResting = activeWorkout.plan.rest !== null;
   const position = set
-    ? t("setOf", { number: set.number, total: set.count })
-    : t("common:setCount", { count: live.sets.length });
+    ? getSetLabel(set)
+    : t("common:setCount", { count: activeWorkout.sets.length });
   return (
     <View style={styles.dock}>
       <Card
@@ -40,7 +59,7 @@ function Capsule(): ReactNode {
             numberOfLines={1}
             maxFontSizeMultiplier={LIMITED_FONT_SCALE}
           >
-            {set?.exercise.name ?? nameOf(live.workout)}
+            {set?.exercise.name ?? getWorkoutName(activeWorkout.workout)}
           </Text>
           <Text
             variant="caption"
@@ -51,15 +70,7 @@ function Capsule(): ReactNode {
             {isResting ? `${t("rest")} · ${position}` : position}
           </Text>
         </View>
-        {isResting ? (
-          <RestCountdown plan={live.plan} variant="stat" tone="onInk" />
-        ) : (
-          <Stopwatch
-            since={live.workout.startedAt}
-            variant="label"
-            tone="onInk"
-          />
-        )}
+        <CapsuleClock activeWorkout={activeWorkout} />
         <Icon icon={ChevronUp} tone="onInk" />
       </Card>
     </View>
@@ -67,9 +78,9 @@ function Capsule(): ReactNode {
 }
 
 /** Stands above the tabs, which stay mounted under every other screen. */
-export function MiniPlayer(): ReactNode {
-  useRestWatch();
-  return useIsFocused() && <Capsule />;
+export function MiniPlayer({ isHidden }: { isHidden: boolean }): ReactNode {
+  useWorkoutWatch();
+  return useIsFocused() && !isHidden && <Capsule />;
 }
 
 const styles = StyleSheet.create({
@@ -87,7 +98,7 @@ const styles = StyleSheet.create({
     minHeight: 60,
     paddingVertical: space.xs,
     paddingLeft: space.xl,
-    borderRadius: radius.round,
+    borderRadius: 30,
   },
   words: { flex: 1 },
 });

@@ -1,72 +1,60 @@
-import { useIsFocused } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ListOrdered from "lucide-react-native/icons/list-ordered";
-import { useEffect, useRef, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { IconButton, Screen } from "../../../components";
+import { IconButton, Screen, SwipeDownToDismiss } from "../../../components";
 import { useAppSelector } from "../../../store/hooks";
-import {
-  selectHasLiveWorkout,
-  selectLiveWorkout,
-} from "../../../store/workout/selectors";
-import { isPlanComplete } from "../../../training/plan";
+import { selectHasActiveWorkout } from "../../../store/workout/selectors";
+import { PairQuestionDialog } from "../repairs/PairQuestionDialog";
+import { useFollowAlongClock, usePauseFollowAlong } from "./followAlong/hooks";
 import { OverviewSheet } from "./OverviewSheet";
 import { PlayerBody } from "./PlayerBody";
 import { PlayerFooter } from "./PlayerFooter";
-import { useOpenSummary } from "./useOpenSummary";
+import { useReportFocus } from "./useReportFocus";
+import { useSummaryAfterFinalSet } from "./useSummaryAfterFinalSet";
 import { VoiceCoachButton } from "./VoiceCoachButton";
 import { WorkoutProgress } from "./WorkoutProgress";
-
-/** Opens the Summary once after the final set, so that the user can come back to add a set. */
-function useSummaryAfterFinalSet(): void {
-  const openSummary = useOpenSummary();
-  const isFocused = useIsFocused();
-  const hasOpened = useRef(false);
-  const finishedWorkoutId = useAppSelector((state) => {
-    const live = selectLiveWorkout(state);
-    return live && isPlanComplete(live) ? live.workout.id : null;
-  });
-  useEffect(() => {
-    if (finishedWorkoutId === null) hasOpened.current = false;
-    else if (isFocused && !hasOpened.current) {
-      hasOpened.current = true;
-      void openSummary(finishedWorkoutId);
-    }
-  }, [finishedWorkoutId, isFocused, openSummary]);
-}
 
 /** Each part subscribes to the workout itself, so a set does not re-render this frame. */
 export function Player(): ReactElement {
   const { t } = useTranslation("player");
-  const hasLiveWorkout = useAppSelector(selectHasLiveWorkout);
+  const navigation = useNavigation();
+  const hasActiveWorkout = useAppSelector(selectHasActiveWorkout);
   const [showsOverview, setShowsOverview] = useState(false);
+  useReportFocus();
+  useFollowAlongClock();
+  usePauseFollowAlong(showsOverview);
   useSummaryAfterFinalSet();
-  if (!hasLiveWorkout) return <Screen back={false} />;
+  if (!hasActiveWorkout) return <Screen back={false} />;
 
   return (
-    <Screen
-      testID="player"
-      back={{ icon: ChevronDown, label: t("minimize") }}
-      center={<WorkoutProgress />}
-      actions={
-        <>
-          <VoiceCoachButton />
-          <IconButton
-            icon={ListOrdered}
-            label={t("overview")}
-            onPress={() => setShowsOverview(true)}
-          />
-        </>
-      }
-      contentStyle={styles.content}
-      footer={<PlayerFooter />}
-    >
-      <PlayerBody />
-      {showsOverview && (
-        <OverviewSheet onClose={() => setShowsOverview(false)} />
-      )}
-    </Screen>
+    <SwipeDownToDismiss onDismiss={() => navigation.goBack()}>
+      <Screen
+        testID="player"
+        back={{ icon: ChevronDown, label: t("minimize") }}
+        center={<WorkoutProgress />}
+        actions={
+          <>
+            <VoiceCoachButton />
+            <IconButton
+              icon={ListOrdered}
+              label={t("overview")}
+              onPress={() => setShowsOverview(true)}
+            />
+          </>
+        }
+        contentStyle={styles.content}
+        footer={<PlayerFooter onOptions={() => setShowsOverview(true)} />}
+      >
+        <PlayerBody />
+        {showsOverview && (
+          <OverviewSheet onClose={() => setShowsOverview(false)} />
+        )}
+        <PairQuestionDialog />
+      </Screen>
+    </SwipeDownToDismiss>
   );
 }
 

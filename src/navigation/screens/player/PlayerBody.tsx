@@ -1,86 +1,131 @@
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Deferred, Hideable } from "../../../components";
+import { FadeIn, FadeOut } from "../../../components/Fade";
+import {
+  selectFollowAlongStatus,
+  selectIsHandsFree,
+} from "../../../store/followAlong/selectors";
 import { useAppSelector } from "../../../store/hooks";
 import {
-  selectFollowingSet,
-  selectLiveWorkout,
-  selectSetToDo,
+  selectActiveWorkout,
+  selectCurrentSet,
+  selectFreshRecord,
 } from "../../../store/workout/selectors";
 import { space } from "../../../theme";
-import { lastWorkedItem } from "../../../training/plan";
 import type { LoggedSet } from "../../../training/types";
+import { getItem, getLatestPlannedSet } from "../../../training/workout/plan";
+import { getSetsToRate } from "../../../training/workout/setsToRate";
+import { useEffortPrompt } from "../effort/useEffortPrompt";
+import { ActiveSetEditor } from "./ActiveSetEditor";
 import { DoneSets } from "./DoneSets";
+import { HandsFreeCount } from "./followAlong/HandsFreeCount";
+import { usePauseFollowAlong } from "./followAlong/hooks";
+import { PauseOverlay } from "./followAlong/PauseButton";
+import { EarlierProvisionalSets } from "./followAlong/ProvisionalSets";
 import { Guidance } from "./Guidance";
 import { LastTime } from "./LastTime";
-import { LiveSetEditor } from "./LiveSetEditor";
 import { NothingLeft } from "./NothingLeft";
 import { RestView } from "./RestView";
 import { SensorStatus } from "./SensorStatus";
 import { SetEntry } from "./SetEntry";
 import { SetHeading } from "./SetHeading";
-import { UpNext } from "./UpNext";
 import { usePlayerLayout } from "./usePlayerLayout";
 
-/** The views of a set and of its rest both stay mounted, so Complete Set only swaps them. */
 export function PlayerBody(): ReactNode {
-  const live = useAppSelector(selectLiveWorkout);
-  const set = useAppSelector(selectSetToDo);
-  const followingSet = useAppSelector(selectFollowingSet);
+  const activeWorkout = useAppSelector(selectActiveWorkout);
+  const set = useAppSelector(selectCurrentSet);
+  const status = useAppSelector(selectFollowAlongStatus);
+  const isHandsFree = useAppSelector(selectIsHandsFree);
   // Held here, so that a rest running out does not close the editor.
   const [edited, setEdited] = useState<LoggedSet | null>(null);
+  const record = useAppSelector(selectFreshRecord);
+  // A record that was set before the Player reopened has had its celebration.
+  const [initialRecord] = useState(record);
   const layout = usePlayerLayout();
-  if (!live) return null;
+  const { question, painSheet } = useEffortPrompt(
+    activeWorkout ? getSetsToRate(activeWorkout) : [],
+  );
+  usePauseFollowAlong(edited !== null || painSheet !== null);
+  if (!activeWorkout) return null;
 
-  const isResting = live.plan.restDeadline !== null;
-  const activeSet = isResting ? null : set;
-  const setAfterRest = isResting ? set : followingSet;
-  const doneSetsItem = activeSet?.item ?? lastWorkedItem(live);
+  const { plan } = activeWorkout;
+  const isBetweenSets = plan.rest !== null || status === "waiting";
+  const activeSet = isBetweenSets ? null : set;
+  const shownSet = activeSet ?? getLatestPlannedSet(activeWorkout);
+  const doneSetsItem = shownSet && getItem(plan, shownSet.itemId);
   return (
-    <View style={[styles.column, !activeSet && styles.doneSetsFirst]}>
-      {set ? (
-        <View style={styles.column}>
-          <Hideable isVisible={isResting} style={styles.column}>
-            <RestView plan={live.plan} />
-          </Hideable>
-          <Hideable isVisible={!isResting} style={styles.column}>
-            <SetHeading plan={live.plan} set={set} />
-            <Guidance exercise={set.exercise} layout={layout} />
-          </Hideable>
-          <SensorStatus />
-          <SetEntry set={set} isVisible={!isResting} />
-          <Hideable isVisible={isResting}>
-            {setAfterRest && (
-              <UpNext
-                next={setAfterRest}
-                previous={activeSet?.item ?? live.sets.at(-1)}
-              />
-            )}
-          </Hideable>
-        </View>
-      ) : (
-        <NothingLeft hasSets={live.sets.length > 0} />
+    <View style={styles.column}>
+      <FadeOut isHidden={!activeSet}>
+        {activeSet && (
+          <SetHeading
+            activeWorkout={activeWorkout}
+            set={activeSet}
+            canSwap={!isHandsFree}
+          />
+        )}
+      </FadeOut>
+      {set && (
+        <FadeOut isHidden={isBetweenSets} style={styles.column}>
+          <Guidance
+            exercise={set.exercise}
+            layout={layout}
+            isHidden={isBetweenSets}
+            isClipOnly={isHandsFree}
+          />
+        </FadeOut>
       )}
-      {doneSetsItem && (
-        <DoneSets
-          live={live}
-          item={doneSetsItem}
-          leading={
-            activeSet && (
-              <Deferred enabled={live.sets.length === 0}>
-                <LastTime live={live} set={activeSet} />
-              </Deferred>
-            )
-          }
+      {isBetweenSets && (
+        <FadeIn style={styles.column}>
+          <RestView
+            activeWorkout={activeWorkout}
+            next={set}
+            effortQuestion={question}
+            record={record}
+            celebratesRecord={record !== initialRecord}
+          />
+        </FadeIn>
+      )}
+      {!set && !isBetweenSets && (
+        <NothingLeft hasSets={activeWorkout.sets.length > 0} />
+      )}
+      {set && <SensorStatus />}
+      <FadeOut isHidden={!activeSet} style={styles.entry}>
+        {activeSet &&
+          (isHandsFree ? (
+            <HandsFreeCount set={activeSet} />
+          ) : (
+            <SetEntry set={activeSet} />
+          ))}
+      </FadeOut>
+      {status === "waiting" && (
+        <EarlierProvisionalSets
+          activeWorkout={activeWorkout}
           onEdit={setEdited}
         />
       )}
-      {edited && <LiveSetEditor set={edited} onClose={() => setEdited(null)} />}
+      {doneSetsItem && !isHandsFree && (
+        <DoneSets
+          activeWorkout={activeWorkout}
+          item={doneSetsItem}
+          leading={
+            activeSet && (
+              <LastTime activeWorkout={activeWorkout} set={activeSet} />
+            )
+          }
+          correctsLastSet={isBetweenSets && status !== "off"}
+          onEdit={setEdited}
+        />
+      )}
+      {isHandsFree && <PauseOverlay />}
+      {painSheet}
+      {edited && (
+        <ActiveSetEditor set={edited} onClose={() => setEdited(null)} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   column: { flexGrow: 1, gap: space.sm },
-  doneSetsFirst: { flexDirection: "column-reverse" },
+  entry: { gap: space.sm },
 });

@@ -1,37 +1,53 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { CircularProgress } from "react-native-circular-progress";
+import { Easing, StyleSheet, View } from "react-native";
+import { AnimatedCircularProgress } from "react-native-circular-progress";
+import { useReducedMotion } from "react-native-reanimated";
 import { Text } from "../../../components";
 import { useFormat } from "../../../hooks/useFormat";
 import { useViewLength } from "../../../hooks/useViewLength";
 import { space, useTheme } from "../../../theme";
-import type { Plan } from "../../../training/types";
+import { SECOND } from "../../../training/dates";
+import type { Rest } from "../../../training/types";
 import { useRestSecondsLeft } from "./clocks";
 
 const MAX_DIAMETER = 290;
 /** Below this diameter the countdown stands beside the ring, where it can stay large. */
-const MIN_ENCLOSING_DIAMETER = 170;
-const SMALL_DIAMETER = 72;
+const MIN_ENCLOSING_DIAMETER = 188;
+const SMALL_DIAMETER = 52;
+
+/** Between the rest length's buttons on a 360-point screen. */
+const MAX_FLANKED_DIAMETER = 208;
+
+interface RestRingProps {
+  rest: Rest;
+  /** It stands in a row, between two buttons. */
+  isFlanked?: boolean;
+}
 
 /** Fills the Player's remaining height. */
-export function RestRing({ plan }: { plan: Plan }): ReactElement {
+export function RestRing({ rest, isFlanked }: RestRingProps): ReactElement {
   const { t } = useTranslation("player");
   const { colors } = useTheme();
   const format = useFormat();
-  const secondsLeft = useRestSecondsLeft(plan);
-  // Before the rest starts, the hidden ring is drawn as it will first appear.
-  const seconds = plan.restDeadline === null ? plan.restSec : secondsLeft;
+  const seconds = useRestSecondsLeft(rest);
+  const prefersReducedMotion = useReducedMotion();
   const [height, containerProps] = useViewLength("height");
-  // The height is 0 while the ring is pre-rendered for the first rest.
-  const fittedDiameter =
-    height === 0 ? MAX_DIAMETER : Math.min(MAX_DIAMETER, height - space.sm);
+  const fittedDiameter = Math.min(
+    isFlanked ? MAX_FLANKED_DIAMETER : MAX_DIAMETER,
+    height - space.sm,
+  );
   const isEnclosing = fittedDiameter >= MIN_ENCLOSING_DIAMETER;
   const diameter = isEnclosing ? fittedDiameter : SMALL_DIAMETER;
 
   const countdown = (
     <View style={isEnclosing && styles.enclosed}>
-      <Text variant="overline" tone="muted" maxFontSizeMultiplier={1}>
+      <Text
+        variant="overline"
+        tone="muted"
+        maxFontSizeMultiplier={1}
+        style={!isEnclosing && styles.tightLabel}
+      >
         {t("rest")}
       </Text>
       <Text
@@ -53,19 +69,26 @@ export function RestRing({ plan }: { plan: Plan }): ReactElement {
   );
 
   return (
-    <View style={styles.container} {...containerProps}>
+    <View
+      style={[styles.container, isFlanked && styles.flanked]}
+      {...containerProps}
+    >
       <View style={[StyleSheet.absoluteFill, styles.row]}>
-        <CircularProgress
+        <AnimatedCircularProgress
           size={diameter}
           width={Math.max(8, Math.round(diameter / 24))}
-          fill={(100 * seconds) / plan.restSec}
+          // Each second it sweeps to where it must be when that second ends.
+          prefill={(100 * seconds) / rest.lengthSec}
+          fill={(100 * Math.max(0, seconds - 1)) / rest.lengthSec}
+          duration={prefersReducedMotion ? 0 : SECOND}
+          easing={Easing.linear}
           rotation={0}
           lineCap="round"
           tintColor={colors.ink}
           backgroundColor={colors.divider}
         >
           {() => isEnclosing && countdown}
-        </CircularProgress>
+        </AnimatedCircularProgress>
         {!isEnclosing && countdown}
       </View>
     </View>
@@ -73,7 +96,9 @@ export function RestRing({ plan }: { plan: Plan }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, minHeight: 80 },
+  container: { flexGrow: 1, minHeight: 68 },
+  flanked: { flex: 1, alignSelf: "stretch" },
+  tightLabel: { marginBottom: -space.sm, marginTop: space.xs },
   row: {
     flexDirection: "row",
     alignItems: "center",

@@ -2,19 +2,18 @@ import Bluetooth from "lucide-react-native/icons/bluetooth";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { Badge, useIsVisible } from "../../../components";
+import { Badge } from "../../../components";
 import { useFormat } from "../../../hooks/useFormat";
 import { useAppSelector } from "../../../store/hooks";
-import { selectLiveDialKg } from "../../../store/sensor/selectors";
+import { selectSensedDialKg } from "../../../store/sensor/selectors";
 import { space } from "../../../theme";
 
 /** Shows the connected dumbbell's current weight during rest. */
 export function SensorDialBadge(): ReactNode {
   const { t } = useTranslation("sensorStatus");
   const format = useFormat();
-  const dialKg = useAppSelector(selectLiveDialKg);
-  const isVisible = useIsVisible();
-  if (dialKg === null || !isVisible) return null;
+  const dialKg = useAppSelector(selectSensedDialKg);
+  if (dialKg === null) return null;
 
   const weight = format.weight(dialKg);
   return (

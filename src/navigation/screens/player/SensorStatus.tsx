@@ -3,37 +3,49 @@ import BluetoothConnected from "lucide-react-native/icons/bluetooth-connected";
 import BluetoothOff from "lucide-react-native/icons/bluetooth-off";
 import BluetoothSearching from "lucide-react-native/icons/bluetooth-searching";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
+import Pencil from "lucide-react-native/icons/pencil";
 import PersonStanding from "lucide-react-native/icons/person-standing";
-import Play from "lucide-react-native/icons/play";
+import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { MountGuard } from "../../../components";
 import { useFormat } from "../../../hooks/useFormat";
 import { useWrite } from "../../../hooks/useWrite";
 import { useAppSelector } from "../../../store/hooks";
-import { catchUpWithSensor } from "../../../store/sensor/backlog";
+import { flushBacklog } from "../../../store/sensor/backlog";
 import {
   selectPlayerSensorStatus,
-  type LiveSetStatus,
+  type SensedSetStatus,
 } from "../../../store/sensor/playerStatus";
-import { selectConnectionObstacle } from "../../../store/sensor/selectors";
-import { startSetNow } from "../../../store/sensor/thunks";
-import { selectSetToDo } from "../../../store/workout/selectors";
-import { isPhoneObstacle } from "../pairing/Blocked";
+import {
+  selectConnectionErrorKind,
+  selectIsConnectionLost,
+} from "../../../store/sensor/selectors";
+import { logTrial } from "../../../store/sensor/thunks";
+import {
+  selectCurrentSet,
+  selectSensedDraft,
+} from "../../../store/workout/selectors";
+import { isPhoneErrorKind } from "../pairing/Blocked";
 import { PairingLink } from "./PairingLink";
 import { SensorBar, type SensorBarProps } from "./SensorBar";
 
-function LiveSetBar({ status }: { status: LiveSetStatus }): ReactElement {
+function SensedSetBar({ status }: { status: SensedSetStatus }): ReactElement {
   const { t } = useTranslation(["sensorStatus", "sets"]);
   const format = useFormat();
   const plannedKg = useAppSelector(
-    (state) => selectSetToDo(state)?.plannedKg ?? 0,
+    (state) => selectCurrentSet(state)?.weightKg ?? 0,
   );
-  const source = status === "corrected" ? "sensor_edited" : "sensor";
+  const source =
+    status === "corrected" || status === "totalEntered"
+      ? "sensor_edited"
+      : "sensor";
+  const isWarning = status === "noReps" || status === "mayMissReps";
   return (
     <PairingLink
-      tone={status === "noReps" ? "danger" : "live"}
-      isAlert={status === "noReps"}
+      tone={isWarning ? "danger" : "live"}
+      isAlert={isWarning}
       icon={BluetoothConnected}
       title={t(`sets:source.${source}`)}
       titleTestID="sensor-badge"
@@ -42,58 +54,97 @@ function LiveSetBar({ status }: { status: LiveSetStatus }): ReactElement {
   );
 }
 
-function ConnectionBanner({ isLost }: { isLost: boolean }): ReactElement {
-  const { t } = useTranslation(["sensorStatus", "sensorObstacles"]);
-  const obstacle = useAppSelector(selectConnectionObstacle);
+function ConnectionBanner(): ReactElement {
+  const { t } = useTranslation(["sensorStatus", "sensorErrors"]);
+  const errorKind = useAppSelector(selectConnectionErrorKind);
+  const isLost = useAppSelector(selectIsConnectionLost);
+  const isMidSet = useAppSelector((state) =>
+    Boolean(selectSensedDraft(state)?.count),
+  );
 
-  function getBarProps(): SensorBarProps {
-    if (isPhoneObstacle(obstacle)) {
-      return {
-        tone: "danger",
-        icon: BluetoothOff,
-        title: t(`sensorObstacles:${obstacle}.heading`),
-        message: t("manualEntry"),
-      };
-    }
-    if (isLost) {
-      return {
-        tone: "danger",
-        icon: BluetoothOff,
-        title: t("connectionLost.title"),
-        message: t("manualEntry"),
-      };
-    }
-    return {
-      tone: "ink",
-      icon: BluetoothSearching,
-      title: t("notConnected"),
-      message: t("manualEntry"),
-    };
+  function getBarProps(): Omit<SensorBarProps, "message"> {
+    const failure = { tone: "danger", icon: BluetoothOff } as const;
+    if (isPhoneErrorKind(errorKind))
+      return { ...failure, title: t(`sensorErrors:${errorKind}.heading`) };
+    return isLost
+      ? { ...failure, title: t("connectionLost.title") }
+      : { tone: "ink", icon: BluetoothSearching, title: t("notConnected") };
   }
 
   // `announceConnectionLoss` speaks a loss, with throttling.
   return (
     <View testID="connection-banner" role="alert">
-      <PairingLink isAlert={!isLost} {...getBarProps()} />
+      <PairingLink
+        isAlert={!isLost}
+        message={t(isMidSet ? "connectionLost.midSet" : "manualEntry")}
+        {...getBarProps()}
+      />
     </View>
   );
 }
 
+function WriteFailure(): ReactElement {
+  const { t } = useTranslation("sensorStatus");
+  const write = useWrite();
+  const isLost = useAppSelector(selectIsConnectionLost);
+  return (
+    <>
+      {isLost && <ConnectionBanner />}
+      <SensorBar
+        isAlert
+        tone="danger"
+        icon={CircleAlert}
+        title={t("writeFailed.title")}
+        message={t("writeFailed.message")}
+        onPress={() => void write(flushBacklog())}
+      />
+    </>
+  );
+}
+
+function TrialOffer(): ReactNode {
+  const { t } = useTranslation("sensorStatus");
+  const format = useFormat();
+  const write = useWrite();
+  const trial = useAppSelector((state) => selectSensedDraft(state)?.trial);
+  if (!trial) return null;
+  return (
+    <MountGuard>
+      <SensorBar
+        isAlert
+        testID="trial-offer"
+        tone="ink"
+        icon={Plus}
+        title={t("trial.title", { lift: format.set(trial, "dumbbell") })}
+        message={t("trial.message")}
+        onPress={() => void write(logTrial())}
+      />
+    </MountGuard>
+  );
+}
+
+const NOTICE_ICONS = {
+  unpaired: Bluetooth,
+  manualSet: Pencil,
+  optionalLoad: PersonStanding,
+};
+
 /** The Player's sensor row. It renders nothing for a manual model. */
 export function SensorStatus(): ReactNode {
   const { t } = useTranslation(["sensorStatus", "pairing", "common"]);
-  const write = useWrite();
   const status = useAppSelector(selectPlayerSensorStatus);
   switch (status) {
     case "hidden":
       return null;
     case "unpaired":
+    case "manualSet":
+    case "optionalLoad":
       return (
         <PairingLink
           tone="ink"
-          icon={Bluetooth}
-          title={t("unpaired.title")}
-          message={t("unpaired.message")}
+          icon={NOTICE_ICONS[status]}
+          title={t(`${status}.title`)}
+          message={t(`${status}.message`)}
         />
       );
     case "connecting":
@@ -116,30 +167,12 @@ export function SensorStatus(): ReactNode {
       );
     case "notConnected":
     case "connectionLost":
-      return <ConnectionBanner isLost={status === "connectionLost"} />;
+      return <ConnectionBanner />;
     case "writeFailed":
-      return (
-        <SensorBar
-          isAlert
-          tone="danger"
-          icon={CircleAlert}
-          title={t("writeFailed.title")}
-          message={t("writeFailed.message")}
-          onPress={() => void write(catchUpWithSensor())}
-        />
-      );
-    case "repsDuringRest":
-      return (
-        <SensorBar
-          isAlert
-          tone="onInk"
-          icon={Play}
-          title={t("repsDuringRest.title")}
-          message={t("repsDuringRest.message")}
-          onPress={() => void write(startSetNow())}
-        />
-      );
+      return <WriteFailure />;
+    case "trialOffered":
+      return <TrialOffer />;
     default:
-      return <LiveSetBar status={status} />;
+      return <SensedSetBar status={status} />;
   }
 }

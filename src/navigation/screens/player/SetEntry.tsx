@@ -1,80 +1,68 @@
-import type { ReactElement } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Hideable, RepsStepper, WeightStepper } from "../../../components";
-import { LiftCard } from "../../../components/workout/LiftFields";
+import { MeasureStepper } from "../../../components/workout/MeasureStepper";
+import { SetFieldsCard } from "../../../components/workout/SetFields";
+import { WeightStepper } from "../../../components/workout/WeightStepper";
 import { useAppDispatch, useAppSelector } from "../../../store/hooks";
+import { enterValues } from "../../../store/workout/draftThunks";
 import {
-  selectCountingTally,
-  selectEntry,
-  type SetToDo,
+  selectCountingDraft,
+  selectRunningTimer,
+  selectSetValues,
+  type UpcomingSet,
 } from "../../../store/workout/selectors";
-import { enterValues } from "../../../store/workout/setThunks";
+import { getAmount, getMeasure } from "../../../training/measures";
+import { DialNotice, InterruptionNotice } from "./SetNotices";
+import { SetTimerCard } from "./SetTimerCard";
 
 /** A sensor count starts at 0, so the hint then shows the target. */
-function useRepsHint({ exercise, item }: SetToDo): string | undefined {
-  const { t } = useTranslation(["sensorStatus", "sets"]);
-  const sensedCount = useAppSelector(
-    (state) => selectCountingTally(state)?.counted,
-  );
-  const target = item.targetReps;
-  if (sensedCount === undefined)
-    return exercise.perSide ? t("sets:perSide") : undefined;
+function useSensorHint({ exercise, target }: UpcomingSet): string | null {
+  const { t } = useTranslation("sensorStatus");
+  const total = useAppSelector((state) => selectCountingDraft(state)?.count);
+  if (total === undefined) return null;
   return exercise.perSide
-    ? t("repsHint.perSide", { target, total: sensedCount })
-    : t("repsHint.bothSides", { target });
+    ? t("repsHint.perSide", { target: getAmount(target), total })
+    : t("repsHint.bothSides", { target: getAmount(target) });
 }
 
-interface FieldProps {
-  set: SetToDo;
-  value: number;
-}
-
-function RepsField({ set, value }: FieldProps): ReactElement {
+function DraftFields({ set }: { set: UpcomingSet }): ReactNode {
   const dispatch = useAppDispatch();
-  const hint = useRepsHint(set);
+  const values = useAppSelector(selectSetValues);
+  const hint = useSensorHint(set);
+  if (!values) return null;
   return (
-    <RepsStepper
-      size="large"
-      inputKey={set.slot}
-      value={value}
-      hint={hint}
-      onChange={(reps) => void dispatch(enterValues({ reps }))}
+    <SetFieldsCard
+      measureField={
+        <MeasureStepper
+          size="large"
+          inputKey={String(set.id)}
+          exercise={set.exercise}
+          value={getMeasure(values)}
+          onChange={(measure) => void dispatch(enterValues(measure))}
+          {...(hint !== null && { hint })}
+        />
+      }
+      weightField={
+        <WeightStepper
+          size="large"
+          inputKey={String(set.id)}
+          exercise={set.exercise}
+          value={values.weightKg}
+          onChange={(weightKg) => void dispatch(enterValues({ weightKg }))}
+        />
+      }
     />
   );
 }
 
-function WeightField({ set, value }: FieldProps): ReactElement {
-  const { t } = useTranslation("sets");
-  const dispatch = useAppDispatch();
-  const { isFreeWeight, steps } = set;
+export function SetEntry({ set }: { set: UpcomingSet }): ReactNode {
+  const timer = useAppSelector(selectRunningTimer);
+  if (timer) return <SetTimerCard timer={timer} />;
   return (
-    <WeightStepper
-      size="large"
-      inputKey={set.slot}
-      value={value}
-      steps={steps}
-      isFreeWeight={isFreeWeight}
-      hint={t("perDumbbell")}
-      onChange={(weightKg) => void dispatch(enterValues({ weightKg }))}
-    />
-  );
-}
-
-interface SetEntryProps {
-  set: SetToDo;
-  isVisible: boolean;
-}
-
-export function SetEntry({ set, isVisible }: SetEntryProps): ReactElement {
-  // Selected outside `Hideable`, so that hidden fields update in the background.
-  const reps = useAppSelector((state) => selectEntry(state)?.reps ?? 0);
-  const weightKg = useAppSelector((state) => selectEntry(state)?.weightKg ?? 0);
-  return (
-    <Hideable isVisible={isVisible}>
-      <LiftCard
-        repsField={<RepsField set={set} value={reps} />}
-        weightField={<WeightField set={set} value={weightKg} />}
-      />
-    </Hideable>
+    <>
+      <DialNotice set={set} />
+      <InterruptionNotice />
+      <DraftFields set={set} />
+    </>
   );
 }

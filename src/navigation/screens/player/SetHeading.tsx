@@ -1,30 +1,35 @@
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
 import Flag from "lucide-react-native/icons/flag";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Badge, IconButton, Text } from "../../../components";
-import { useStateWhileVisible } from "../../../hooks/useStateWhileVisible";
-import type { SetToDo } from "../../../store/workout/selectors";
+import type { UpcomingSet } from "../../../store/workout/selectors";
 import { space } from "../../../theme";
-import type { Plan } from "../../../training/types";
-import { LiveSwapSheet } from "./LiveSwapSheet";
+import type { ActiveWorkout } from "../../../training/types";
+import { RecordHint } from "../records/RecordHint";
+import { ActiveSwapSheet } from "./ActiveSwapSheet";
+import { FollowingSetNotice } from "./SetNotices";
+import { useSetLabel } from "./useSetLabel";
 
 /** A longer name is set smaller, to leave the picture its room. */
 const LONG_NAME = 18;
 
 export function SetHeading({
-  plan,
+  activeWorkout,
   set,
+  canSwap,
 }: {
-  plan: Plan;
-  set: SetToDo;
+  activeWorkout: ActiveWorkout;
+  set: UpcomingSet;
+  canSwap: boolean;
 }): ReactElement {
   const { t } = useTranslation("player");
-  const [isSwapping, setIsSwapping] = useStateWhileVisible<boolean>(false);
-  const { exercise, number, count } = set;
+  const [isSwapping, setIsSwapping] = useState(false);
+  const getSetLabel = useSetLabel();
+  const { exercise } = set;
   return (
-    <>
+    <View>
       <View style={styles.line}>
         <View style={styles.words}>
           <Text
@@ -36,30 +41,39 @@ export function SetHeading({
           </Text>
           <View style={[styles.line, styles.position]}>
             <Text variant="heading" tone="muted">
-              {t("setOf", { number, total: count })}
+              {getSetLabel(set)}
             </Text>
-            {number === count && (
-              <Badge
-                icon={Flag}
-                label={t(set.isLastOfWorkout ? "finalSet" : "lastSet")}
-              />
-            )}
+            <RecordHint
+              set={set}
+              fallback={
+                set.isLastOfItem &&
+                set.kind !== "warmup" && (
+                  <Badge
+                    icon={Flag}
+                    label={t(set.isLastOfWorkout ? "finalSet" : "lastSet")}
+                  />
+                )
+              }
+            />
           </View>
         </View>
-        <IconButton
-          icon={ArrowLeftRight}
-          label={t("swapExercise", { name: exercise.name })}
-          onPress={() => setIsSwapping(true)}
-        />
+        {canSwap && (
+          <IconButton
+            icon={ArrowLeftRight}
+            label={t("swapExercise", { name: exercise.name })}
+            onPress={() => setIsSwapping(true)}
+          />
+        )}
       </View>
+      <FollowingSetNotice set={set} />
       {isSwapping && (
-        <LiveSwapSheet
-          plan={plan}
+        <ActiveSwapSheet
+          activeWorkout={activeWorkout}
           item={set.item}
           onClose={() => setIsSwapping(false)}
         />
       )}
-    </>
+    </View>
   );
 }
 

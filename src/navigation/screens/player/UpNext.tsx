@@ -1,157 +1,136 @@
-import Check from "lucide-react-native/icons/check";
-import RotateCw from "lucide-react-native/icons/rotate-cw";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Card, Icon, Text } from "../../../components";
+import { Card, Text } from "../../../components";
 import { ExerciseThumbnail } from "../../../components/exercise/ExerciseThumbnail";
 import { ExerciseVideo } from "../../../components/exercise/ExerciseVideo";
 import { useFormat } from "../../../hooks/useFormat";
 import { useAppSelector } from "../../../store/hooks";
-import {
-  selectPlayerSensorStatus,
-  selectTargetWeightKg,
-} from "../../../store/sensor/playerStatus";
-import { selectLiveDialKg } from "../../../store/sensor/selectors";
-import type { SetToDo } from "../../../store/workout/selectors";
-import {
-  LIMITED_FONT_SCALE,
-  MINIMAL_FONT_SCALE,
-  space,
-  useTheme,
-} from "../../../theme";
+import { selectTargetWeightKg } from "../../../store/sensor/playerStatus";
+import { selectDialAdvice } from "../../../store/workout/dialAdvice";
+import type { UpcomingSet } from "../../../store/workout/selectors";
+import { LIMITED_FONT_SCALE, MINIMAL_FONT_SCALE, space } from "../../../theme";
+import { createSetResult } from "../../../training/measures";
 import type { LoggedSet } from "../../../training/types";
-import { isSameWeight } from "../../../training/weights";
-import { preventLineBreaks } from "../../../utils/text";
-import { SensorDialBadge } from "./SensorDialBadge";
+import { DialAdvice, DialTurn } from "./DialAdvice";
 import { usePlayerLayout } from "./usePlayerLayout";
+import { useSetLabel } from "./useSetLabel";
 
-function DialAdvice({
-  toKg,
-  fromKg,
-}: {
-  toKg: number;
-  fromKg: number;
-}): ReactElement {
-  const { t } = useTranslation("player");
-  const { colors } = useTheme();
-  const weight = preventLineBreaks(useFormat().weight(toKg));
-  const turnVariant = usePlayerLayout().isTall ? "heading" : "label";
-  const mustTurn = toKg > 0 && !isSameWeight(toKg, fromKg);
-  return (
-    <View style={[styles.dial, { backgroundColor: colors.soft }]}>
-      <Icon
-        icon={mustTurn ? RotateCw : Check}
-        tone={mustTurn ? "ink" : "muted"}
-        size={17}
-        bold
-      />
-      <Text
-        variant={mustTurn ? turnVariant : "row"}
-        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-        tone={mustTurn ? "ink" : "muted"}
-        style={styles.words}
-      >
-        {toKg === 0
-          ? t("noDumbbell")
-          : t(mustTurn ? "turnDial" : "keepDial", { weight })}
-      </Text>
-      {toKg > 0 && <SensorDialBadge />}
-    </View>
-  );
-}
+/** Below the dial on a short screen. The set's how-to sheet has the whole text. */
+const MAX_SETUP_LINES = 4;
 
 interface UpNextProps {
-  next: SetToDo;
-  previous: Pick<LoggedSet, "exerciseId" | "weightKg"> | undefined;
+  next: UpcomingSet;
+  previous: Pick<LoggedSet, "exerciseId"> | undefined;
 }
 
-/** Before a new exercise it shows the clip and the set-up too. */
+/** Leads with the dial when the weight changes. Before a new exercise it shows the clip and the setup too. */
 export function UpNext({ next, previous }: UpNextProps): ReactElement {
   const { t } = useTranslation(["player", "sets"]);
   const format = useFormat();
-  const liveDialKg = useAppSelector(selectLiveDialKg);
-  // The sensor row and the setup text do not both fit on a 640-point screen.
-  const hasSensorRow = useAppSelector(selectPlayerSensorStatus) !== "hidden";
-  const { isTall } = usePlayerLayout();
+  const getSetLabel = useSetLabel();
+  const { isTall, fitsSetupWithDial } = usePlayerLayout();
   const targetKg = useAppSelector(selectTargetWeightKg);
-  const { exercise, item } = next;
+  const mustTurn = useAppSelector(selectDialAdvice) === "turnDial";
+  const { exercise, target } = next;
   const isNewExercise = previous?.exerciseId !== exercise.id;
+  const showsSetup =
+    isNewExercise && exercise.setup !== "" && (fitsSetupWithDial || !mustTurn);
+  const sides = exercise.perSide ? ` ${t("sets:perSide")}` : "";
+
+  const name = (
+    <Text
+      role="heading"
+      variant={isTall ? "heading" : "label"}
+      maxFontSizeMultiplier={MINIMAL_FONT_SCALE}
+      style={styles.name}
+    >
+      {exercise.name}
+    </Text>
+  );
+
   return (
     <Card testID="up-next" padded={false}>
-      <View style={styles.body}>
-        {isNewExercise ? (
-          <ExerciseVideo
-            key={exercise.id}
-            exercise={exercise}
-            style={styles.clip}
-          />
-        ) : (
-          <ExerciseThumbnail exercise={exercise} size={64} />
-        )}
-        <View style={styles.words}>
-          <Text
-            variant="caption"
-            tone="muted"
-            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-          >
-            {t("upNext")} ·{" "}
-            {t("setOf", { number: next.number, total: next.count })}
-          </Text>
-          <Text
-            role="heading"
-            variant="label"
-            maxFontSizeMultiplier={
-              isNewExercise ? MINIMAL_FONT_SCALE : LIMITED_FONT_SCALE
+      {mustTurn ? (
+        <View style={styles.padded}>
+          <View style={styles.heading}>
+            {name}
+            <Text
+              variant={isTall ? "row" : "caption"}
+              tone="muted"
+              maxFontSizeMultiplier={MINIMAL_FONT_SCALE}
+            >
+              {(!isNewExercise || next.round) && `${getSetLabel(next)} · `}
+              {format.measure(target) + sides}
+            </Text>
+          </View>
+          <DialTurn
+            clip={
+              <ExerciseVideo
+                key={exercise.id}
+                exercise={exercise}
+                style={styles.fill}
+              />
             }
-          >
-            {exercise.name}
-          </Text>
-          <Text
-            variant={isTall ? "row" : "bodySmall"}
-            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-          >
-            {format.set({ reps: item.targetReps, weightKg: targetKg })}
-            {exercise.perSide && ` · ${t("sets:perSide")}`}
-          </Text>
+          />
         </View>
-      </View>
-      {isNewExercise && (isTall || !hasSensorRow) && exercise.setup !== "" && (
+      ) : (
+        <View style={[styles.padded, styles.row]}>
+          {isNewExercise ? (
+            <ExerciseVideo
+              key={exercise.id}
+              exercise={exercise}
+              style={styles.clip}
+            />
+          ) : (
+            <ExerciseThumbnail exercise={exercise} size={64} />
+          )}
+          <View style={styles.fill}>
+            <Text
+              variant="caption"
+              tone="muted"
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+            >
+              {t("upNext")} · {getSetLabel(next)}
+            </Text>
+            {name}
+            <Text variant="figure" maxFontSizeMultiplier={1}>
+              {format.set(createSetResult(target, targetKg), exercise.loadType)}
+              <Text variant="caption" tone="muted">
+                {sides}
+              </Text>
+            </Text>
+          </View>
+        </View>
+      )}
+      {showsSetup && (
         <Text
-          variant={isTall ? "body" : "caption"}
+          variant={isTall ? "bodySmall" : "caption"}
           tone="muted"
           maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          numberOfLines={mustTurn && !isTall ? MAX_SETUP_LINES : undefined}
           style={styles.setup}
         >
           {exercise.setup}
         </Text>
       )}
-      {!next.isFreeWeight && (
-        <DialAdvice
-          toKg={targetKg}
-          fromKg={liveDialKg ?? previous?.weightKg ?? 0}
-        />
-      )}
+      <DialAdvice />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  body: {
+  padded: { paddingHorizontal: space.md, paddingVertical: space.sm },
+  row: { flexDirection: "row", alignItems: "center", gap: space.md },
+  heading: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
-    gap: space.md,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
+    justifyContent: "space-between",
+    columnGap: space.sm,
   },
-  clip: { width: 92, height: 92 },
-  words: { flex: 1 },
-  setup: { paddingHorizontal: space.lg, paddingBottom: space.sm },
-  dial: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingVertical: 10,
-  },
+  name: { flexShrink: 1 },
+  clip: { width: 80, height: 80 },
+  fill: { flex: 1 },
+  setup: { paddingHorizontal: space.md, paddingBottom: space.sm },
 });

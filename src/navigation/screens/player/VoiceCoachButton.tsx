@@ -4,22 +4,22 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { IconButton } from "../../../components";
 import { useWrite } from "../../../hooks/useWrite";
+import { selectIsVoiceOn } from "../../../store/feedback/selectors";
+import { setVoiceOn } from "../../../store/feedback/voiceCoach";
 import { useAppSelector } from "../../../store/hooks";
-import { selectProfile } from "../../../store/setup/selectors";
-import { updateProfile } from "../../../store/setup/thunks";
 
 export function VoiceCoachButton(): ReactElement {
   const { t } = useTranslation("player");
   const write = useWrite();
-  const { voiceCoach } = useAppSelector(selectProfile);
+  const isOn = useAppSelector(selectIsVoiceOn);
   return (
     <IconButton
       role="switch"
-      aria-checked={voiceCoach}
-      icon={voiceCoach ? Volume2 : VolumeOff}
-      variant={voiceCoach ? "primary" : "card"}
+      aria-checked={isOn}
+      icon={isOn ? Volume2 : VolumeOff}
+      variant={isOn ? "primary" : "card"}
       label={t("voiceCoach")}
-      onPress={() => void write(updateProfile({ voiceCoach: !voiceCoach }))}
+      onPress={() => void write(setVoiceOn(!isOn))}
     />
   );
 }

@@ -1,26 +1,28 @@
-import { useEffect, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { Text, type TextProps } from "../../../components";
 import { useClock } from "../../../hooks/useClock";
 import { useFormat } from "../../../hooks/useFormat";
-import { useAppDispatch, useAppSelector } from "../../../store/hooks";
-import { checkRest } from "../../../store/workout/planThunks";
-import { selectRestDeadline } from "../../../store/workout/selectors";
+import type { TargetedTimer } from "../../../store/workout/selectors";
 import { SECOND } from "../../../training/dates";
-import { restLeftMs } from "../../../training/rest";
-import type { Instant, Plan } from "../../../training/types";
+import type { ActiveWorkout, Rest } from "../../../training/types";
+import { getElapsedSec } from "../../../training/workout/draft/timed";
+import { getActiveMs } from "../../../training/workout/lifecycle";
+import { getRestLeftMs } from "../../../training/workout/rest";
 
-const TICK_MS = 200;
+export const TICK_MS = 200;
 
-/** It ticks by itself, so that the screen around it does not render each second. */
+// Each clock ticks by itself, so that the screen around it does not render each second.
+
+/** Shows the duration that the workout would have if a set were logged now. */
 export function Stopwatch({
-  since,
+  activeWorkout: { workout, sets },
   ...text
-}: TextProps & { since: Instant }): ReactElement {
+}: TextProps & { activeWorkout: ActiveWorkout }): ReactElement {
   const format = useFormat();
-  const seconds = useClock(
-    (now) => Math.floor((now - since) / SECOND),
-    TICK_MS,
-  );
+  const seconds = useClock((now) => {
+    const times = [...sets, { completedAt: now }];
+    return Math.floor(getActiveMs(workout.startedAt, times) / SECOND);
+  }, TICK_MS);
   return (
     <Text role="timer" tabular {...text}>
       {format.clock(seconds)}
@@ -28,16 +30,19 @@ export function Stopwatch({
   );
 }
 
-export function useRestSecondsLeft(plan: Plan): number {
-  return useClock((now) => Math.ceil(restLeftMs(plan, now) / SECOND), TICK_MS);
+export function useRestSecondsLeft(rest: Rest): number {
+  return useClock(
+    (now) => Math.ceil(getRestLeftMs(rest, now) / SECOND),
+    TICK_MS,
+  );
 }
 
 export function RestCountdown({
-  plan,
+  rest,
   ...text
-}: TextProps & { plan: Plan }): ReactElement {
+}: TextProps & { rest: Rest }): ReactElement {
   const format = useFormat();
-  const seconds = useRestSecondsLeft(plan);
+  const seconds = useRestSecondsLeft(rest);
   return (
     <Text role="timer" tabular {...text}>
       {format.clock(seconds)}
@@ -45,13 +50,23 @@ export function RestCountdown({
   );
 }
 
-/** Ends each rest at its deadline, whichever screen is showing. Mounted once. */
-export function useRestWatch(): void {
-  const dispatch = useAppDispatch();
-  const isResting = useAppSelector(selectRestDeadline) !== null;
-  useEffect(() => {
-    if (!isResting) return;
-    const timer = setInterval(() => void dispatch(checkRest()), TICK_MS);
-    return () => clearInterval(timer);
-  }, [dispatch, isResting]);
+export function useElapsedSec(timer: TargetedTimer): number {
+  return useClock((now) => getElapsedSec(timer, now), TICK_MS);
+}
+
+/** The count-in (3), then the time left (0:25), then the time beyond the target (+0:04). */
+export function SetCountdown({
+  timer,
+  ...text
+}: TextProps & { timer: TargetedTimer }): ReactElement {
+  const format = useFormat();
+  const elapsedSec = useElapsedSec(timer);
+  const leftSec = timer.targetSec - elapsedSec;
+  return (
+    <Text role="timer" tabular {...text}>
+      {elapsedSec < 0
+        ? format.number(-elapsedSec)
+        : `${leftSec < 0 ? "+" : ""}${format.clock(Math.abs(leftSec))}`}
+    </Text>
+  );
 }

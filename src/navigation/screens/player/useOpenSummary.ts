@@ -1,6 +1,6 @@
 import { useNavigation, type NavigationProp } from "@react-navigation/native";
 import { useAppDispatch } from "../../../store/hooks";
-import { loadWorkoutReport } from "../../../store/progress/reads";
+import { loadWorkoutReport } from "../../../store/history/reads";
 
 /** The report loads first, so that the Summary renders once, with its records. */
 export function useOpenSummary(): (workoutId: string) => Promise<void> {

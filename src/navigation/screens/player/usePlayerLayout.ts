@@ -7,15 +7,16 @@ import { size, space, type TextVariant } from "../../../theme";
 export interface PlayerLayout {
   /** Gives the clip a row of its own, and enlarges the text of the rest view. */
   isTall: boolean;
+  fitsSetupWithDial: boolean;
+  fitsSliderWithQuestion: boolean;
   cueVariant: TextVariant;
 }
 
-const LAYOUTS: (PlayerLayout & { minHeight: number })[] = [
-  { minHeight: 820, isTall: true, cueVariant: "cueLarge" },
-  { minHeight: 740, isTall: true, cueVariant: "row" },
-  { minHeight: 700, isTall: false, cueVariant: "row" },
-];
-const SHORTEST_LAYOUT: PlayerLayout = { isTall: false, cueVariant: "cueSmall" };
+function getCueVariant(availableHeight: number): TextVariant {
+  if (availableHeight >= 820) return "cueLarge";
+  return availableHeight >= 740 ? "row" : "cueSmall";
+}
+
 const SENSOR_ROW_HEIGHT = size.target + space.sm;
 
 /** Chooses a layout for the height left after the safe-area insets, the sensor row and the font scale. */
@@ -28,8 +29,10 @@ export function usePlayerLayout(): PlayerLayout {
   const reservedHeight =
     insets.top + insets.bottom + (hasSensorRow ? SENSOR_ROW_HEIGHT : 0);
   const availableHeight = (height - reservedHeight) / Math.max(1, fontScale);
-  return (
-    LAYOUTS.find(({ minHeight }) => availableHeight >= minHeight) ??
-    SHORTEST_LAYOUT
-  );
+  return {
+    isTall: availableHeight >= 700,
+    fitsSetupWithDial: availableHeight >= 640,
+    fitsSliderWithQuestion: availableHeight >= 740,
+    cueVariant: getCueVariant(availableHeight),
+  };
 }

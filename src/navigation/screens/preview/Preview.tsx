@@ -2,60 +2,50 @@ import type { StaticScreenProps } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { challengeDay } from "../../../catalog/workouts";
-import {
-  Button,
-  Card,
-  Deferred,
-  Divider,
-  EmptyState,
-  Screen,
-  Stat,
-} from "../../../components";
-import { SwapSheet } from "../../../components/exercise/SwapSheet";
-import { useFormat } from "../../../hooks/useFormat";
+import { Button, EmptyState, Screen, Stat } from "../../../components";
 import { useWorkoutName } from "../../../hooks/useWorkoutName";
-import { useWrite } from "../../../hooks/useWrite";
-import { startChallenge } from "../../../store/challenge/thunks";
+import { selectDayNote } from "../../../store/programs/days";
+import { selectDayState } from "../../../store/programs/selectors";
 import { useAppSelector } from "../../../store/hooks";
-import {
-  selectEnrollment,
-  selectExerciseOf,
-  selectMinutesOf,
-} from "../../../store/setup/selectors";
-import { keepSwap } from "../../../store/setup/thunks";
+import { getAllSuggestions } from "../../../store/templates/preparedWorkout";
 import { space } from "../../../theme";
-import { dayState } from "../../../training/challenge";
-import { allowsStandingSwap } from "../../../training/templates";
+import { releaseWeights } from "../../../training/templates/templates";
 import type { WorkoutSource } from "../../../training/types";
 import { sumBy } from "../../../utils/collections";
-import { DayNotice } from "../challenge/DayNotice";
-import { useDayOverline } from "../challenge/useDayOverline";
+import { DayNotice } from "../programs/DayNotice";
+import { LockedDayFooter } from "../programs/LockedDayFooter";
+import { useDayOverline } from "../programs/useDayOverline";
+import { PairQuestionCard } from "../repairs/PairQuestionCard";
+import { FitNotice } from "./FitNotice";
+import { GuidedWarmUp } from "./GuidedWarmUp";
+import { PlateAdvice } from "./PlateAdvice";
 import { PreviewActions } from "./PreviewActions";
-import { PreviewRow } from "./PreviewRow";
+import { PreviewList } from "./PreviewList";
+import { PreviewOptions } from "./PreviewOptions";
+import { PreviewSwapSheet } from "./PreviewSwapSheet";
 import { useBeginWorkout } from "./useBeginWorkout";
 import { usePreview } from "./usePreview";
 import { WarmUp } from "./WarmUp";
 
-const ROWS_ABOVE_FOLD = 4;
-
 export function Preview({
   route,
 }: StaticScreenProps<{ source: WorkoutSource }>): ReactElement {
-  const { t } = useTranslation(["common", "workouts", "challenge"]);
-  const write = useWrite();
-  const nameOf = useWorkoutName();
-  const overlineOf = useDayOverline();
-  const { language } = useFormat();
-  const exerciseOf = useAppSelector(selectExerciseOf);
-  const minutesOf = useAppSelector(selectMinutesOf);
-  const enrollment = useAppSelector(selectEnrollment);
-  const { shown, ownTemplate, swap } = usePreview(route.params.source);
+  const { t } = useTranslation(["common", "workouts", "fitting"]);
+  const getWorkoutName = useWorkoutName();
+  const getDayOverline = useDayOverline();
+  const { source } = route.params;
+  const programDay = source.kind === "program" ? source : null;
+  const isLocked = useAppSelector(
+    (state) => programDay && selectDayState(state, programDay) === "locked",
+  );
+  const { shown, customTemplate, fit, swapItem } = usePreview(source);
+  const note = useAppSelector(
+    (state) =>
+      programDay &&
+      selectDayNote(state, programDay, fit.isFitted ? fit.changes : []),
+  );
   const { begin, conflictDialog } = useBeginWorkout();
-  const [swapping, setSwapping] = useState<{
-    index: number;
-    exerciseId: string;
-  } | null>(null);
+  const [swapIndex, setSwapIndex] = useState<number | null>(null);
 
   if (!shown)
     return (
@@ -63,92 +53,82 @@ export function Preview({
         {shown === null && <EmptyState title={t("workouts:gone")} />}
       </Screen>
     );
-  const { outline, suggestions } = shown;
-  const { challengeDay: day, muscleGroup, items } = outline;
-  const isLocked = day !== null && dayState(enrollment, day) === "locked";
-  const name = nameOf(outline);
-
-  async function pickSwap(replacementId: string, keep: boolean): Promise<void> {
-    if (!swapping) return;
-    if (keep && !(await write(keepSwap(swapping.exerciseId, replacementId))))
-      return;
-    swap(swapping.index, replacementId);
-    setSwapping(null);
-  }
+  const { draft, warmUpMoves, exercises, minutes } = shown;
+  const { muscleGroup, items } = draft;
+  const name = getWorkoutName(draft);
+  const isUnsuitable = items.length === 0 && fit.changes.length > 0;
 
   return (
     <Screen
       title={name}
       overline={
-        day === null ? t(`muscleGroup.${muscleGroup}`) : overlineOf(day)
+        programDay
+          ? getDayOverline(programDay)
+          : t(`muscleGroup.${muscleGroup}`)
       }
-      subtitle={day === null ? undefined : challengeDay(day).note[language]}
+      subtitle={note ?? undefined}
       actions={
         <PreviewActions
-          draft={{ name, muscleGroup, items }}
-          ownTemplate={ownTemplate}
+          draft={{ name, muscleGroup, items: items.map(releaseWeights) }}
+          customTemplate={customTemplate}
         />
       }
       footer={
-        isLocked ? (
-          <>
-            <DayNotice day={day} />
-            {day === 1 && (
-              <Button
-                label={t("challenge:start")}
-                onPress={() => void write(startChallenge())}
-              />
-            )}
-          </>
+        programDay && isLocked ? (
+          <LockedDayFooter {...programDay} />
         ) : (
           <Button
             label={t("start")}
-            onPress={() => begin(outline, suggestions)}
+            disabled={isUnsuitable}
+            onPress={() => begin(draft, getAllSuggestions(shown))}
           />
         )
       }
     >
       <View style={styles.stats}>
-        <Stat
-          label={t("duration")}
-          value={t("minutes", { minutes: minutesOf(items) })}
-        />
+        <Stat label={t("duration")} value={t("minutes", { minutes })} />
         <Stat label={t("workouts:exercises")} value={String(items.length)} />
         <Stat
           label={t("sets")}
-          value={String(sumBy(items, (item) => item.targetSets))}
+          value={String(sumBy(exercises, ({ sets }) => sets.length))}
         />
       </View>
-      {day !== null && !isLocked && <DayNotice day={day} />}
-      {suggestions[0] && (
+      {programDay && <DayNotice {...programDay} />}
+      <PairQuestionCard exerciseIds={items.map((item) => item.exerciseId)} />
+      <FitNotice fit={fit} />
+      {isUnsuitable && (
+        <EmptyState
+          title={t("fitting:empty.title")}
+          message={t("fitting:empty.message")}
+        />
+      )}
+      <PlateAdvice />
+      {exercises[0] && (
         <>
-          <WarmUp
-            muscleGroup={muscleGroup}
-            firstWeightKg={suggestions[0].weightKg}
+          <PreviewList
+            suggestions={exercises}
+            onSwap={setSwapIndex}
+            onReplace={swapItem}
           />
-          <Card padded={false}>
-            {suggestions.map((suggestion, index) => (
-              <Deferred key={index} enabled={index >= ROWS_ABOVE_FOLD}>
-                {index > 0 && <Divider inset={84} />}
-                <PreviewRow
-                  exercise={exerciseOf(suggestion.exerciseId)}
-                  suggestion={suggestion}
-                  onSwap={() =>
-                    setSwapping({ index, exerciseId: suggestion.exerciseId })
-                  }
-                />
-              </Deferred>
-            ))}
-          </Card>
+          {warmUpMoves.length > 0 ? (
+            <GuidedWarmUp moves={warmUpMoves} />
+          ) : (
+            <WarmUp muscleGroup={muscleGroup} firstExercise={exercises[0]} />
+          )}
+          <PreviewOptions
+            fit={fit}
+            supersetMinutesSaved={shown.supersetMinutesSaved}
+          />
         </>
       )}
-      <SwapSheet
-        canKeep={allowsStandingSwap(suggestions[swapping?.index ?? 0]?.advice)}
-        exercise={swapping && exerciseOf(swapping.exerciseId)}
-        excludeIds={items.map((item) => item.exerciseId)}
-        onPick={({ id }, keep) => void pickSwap(id, keep)}
-        onClose={() => setSwapping(null)}
-      />
+      {swapIndex !== null && (
+        <PreviewSwapSheet
+          draft={draft}
+          itemIndex={swapIndex}
+          onSwap={(replacement) => swapItem(swapIndex, replacement)}
+          onClose={() => setSwapIndex(null)}
+        />
+      )}
       {conflictDialog}
     </Screen>
   );

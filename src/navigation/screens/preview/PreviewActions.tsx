@@ -6,19 +6,19 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { IconButton } from "../../../components";
 import type { Template } from "../../../training/types";
-import { useDeleteTemplate } from "../ownWorkouts/useDeleteTemplate";
+import { useDeleteTemplate } from "../customWorkouts/useDeleteTemplate";
 
 interface PreviewActionsProps {
   /** The workout as the Preview now shows it, swaps included. */
   draft: Pick<Template, "name" | "muscleGroup" | "items">;
-  ownTemplate: Template | undefined;
+  customTemplate: Template | undefined;
 }
 
 export function PreviewActions({
   draft,
-  ownTemplate,
+  customTemplate,
 }: PreviewActionsProps): ReactElement {
-  const { t } = useTranslation("workouts");
+  const { t } = useTranslation(["customWorkouts", "workouts"]);
   const navigation = useNavigation();
   const deleteTemplate = useDeleteTemplate();
 
@@ -28,19 +28,19 @@ export function PreviewActions({
 
   return (
     <>
-      {ownTemplate && (
+      {customTemplate && (
         <>
           <IconButton
             icon={Trash}
             label={t("delete")}
-            onPress={() => void deleteAndGoBack(ownTemplate)}
+            onPress={() => void deleteAndGoBack(customTemplate)}
           />
           <IconButton
             icon={Pencil}
             label={t("edit")}
             onPress={() =>
               navigation.navigate("TemplateEditor", {
-                templateId: ownTemplate.id,
+                templateId: customTemplate.id,
               })
             }
           />
@@ -48,7 +48,7 @@ export function PreviewActions({
       )}
       <IconButton
         icon={BookmarkPlus}
-        label={t("saveAsOwn")}
+        label={t("workouts:saveAsCustom")}
         onPress={() => navigation.navigate("TemplateEditor", { draft })}
       />
     </>

@@ -7,25 +7,38 @@ import type { Exercise } from "../../../catalog/types";
 import { IconButton, Text, Touchable } from "../../../components";
 import { ExerciseThumbnail } from "../../../components/exercise/ExerciseThumbnail";
 import { useFormat } from "../../../hooks/useFormat";
-import { reasonFor } from "../../../i18n/reason";
-import type { Suggested } from "../../../store/workout/trainer";
+import { formatPlannedSets } from "../../../i18n/plannedSets";
+import type { Suggestion } from "../../../store/workout/trainer";
 import { LIMITED_FONT_SCALE, space } from "../../../theme";
+import { getAmount } from "../../../training/measures";
 
 interface PreviewRowProps {
   exercise: Exercise;
-  suggestion: Suggested;
+  suggestion: Suggestion;
+  /** Null where the list states it for all rows. */
+  reason: string | null;
   onSwap: () => void;
 }
 
 export function PreviewRow({
   exercise,
   suggestion,
+  reason,
   onSwap,
 }: PreviewRowProps): ReactElement {
   const { t } = useTranslation(["player", "sets"]);
   const navigation = useNavigation();
   const format = useFormat();
-  const { targetSets, targetReps, weightKg, advice } = suggestion;
+  const { sets, restSec, reasonCode } = suggestion;
+  // The row shows today's targets, as the Player will, in place of the ranges.
+  const targetSets = sets.map(({ kind, target, weightKg }) => {
+    const amount = getAmount(target);
+    return {
+      kind,
+      weightKg,
+      range: { metric: target.metric, min: amount, max: amount },
+    };
+  });
   return (
     <View testID="preview-row" style={styles.row}>
       <Touchable
@@ -39,17 +52,20 @@ export function PreviewRow({
           <Text variant="labelSmall" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
             {exercise.name}
           </Text>
-          <Text variant="bodySmall">
-            {targetSets} × {targetReps}
-            {exercise.perSide && ` ${t("sets:perSide")}`} ·{" "}
-            {format.weight(weightKg)}
+          <Text variant="bodySmall" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+            {formatPlannedSets(targetSets, exercise, format).join("\n")}
+            {restSec !== null &&
+              ` · ${t("sets:rest", { length: format.clock(restSec) })}`}
           </Text>
-          <Text
-            variant="caption"
-            tone={advice === "step_up" ? "live" : "muted"}
-          >
-            {reasonFor(suggestion, suggestion.lastTime, format)}
-          </Text>
+          {reason !== null && (
+            <Text
+              variant="caption"
+              tone={reasonCode === "step_up" ? "live" : "muted"}
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+            >
+              {reason}
+            </Text>
+          )}
         </View>
       </Touchable>
       <IconButton

@@ -1,74 +1,91 @@
-import { useEffect, useState } from "react";
-import { usePreparedWrite } from "../../../hooks/usePreparedWrite";
+import { useEffect, useMemo, useState } from "react";
+import type { Exercise } from "../../../catalog/types";
 import { useToday } from "../../../hooks/useToday";
 import { useAppDispatch, useAppSelector } from "../../../store/hooks";
-import { useJournalSpanQuery } from "../../../store/progress/reads";
+import { useJournalDateRangeQuery } from "../../../store/history/reads";
+import { selectCustomTemplates } from "../../../store/profile/selectors";
+import { selectFitContext } from "../../../store/templates/fitting";
 import {
-  selectExerciseOf,
-  selectOwnTemplates,
-} from "../../../store/setup/selectors";
-import { prepareStart } from "../../../store/workout/lifeThunks";
+  loadPreparedWorkout,
+  type PreparedWorkout,
+} from "../../../store/templates/preparedWorkout";
 import {
-  loadOutline,
-  loadSuggestions,
-  type Outline,
-} from "../../../store/workout/outline";
-import type { Suggested } from "../../../store/workout/trainer";
-import { swapped } from "../../../training/templates";
+  loadWorkoutDraft,
+  type WorkoutDraft,
+} from "../../../store/templates/workoutDraft";
+import {
+  getItemKey,
+  swapDraftItems,
+  type Replacements,
+} from "../../../training/templates/savedSwaps";
 import type { Template, WorkoutSource } from "../../../training/types";
+import { usePreviewFit, type PreviewFit } from "./usePreviewFit";
 
-interface Shown {
-  outline: Outline;
-  suggestions: Suggested[];
+interface Shown extends PreparedWorkout {
+  draft: WorkoutDraft;
 }
 
 interface PreviewState {
   /** Undefined while it loads, and null if the source is gone. */
   shown: Shown | null | undefined;
-  ownTemplate: Template | undefined;
-  swap: (index: number, exerciseId: string) => void;
+  customTemplate: Template | undefined;
+  fit: PreviewFit;
+  swapItem: (index: number, replacement: Exercise) => void;
 }
 
 export function usePreview(source: WorkoutSource): PreviewState {
   const dispatch = useAppDispatch();
-  const ownTemplate = useAppSelector(selectOwnTemplates).find(
+  const customTemplate = useAppSelector(selectCustomTemplates).find(
     ({ id }) => source.kind === "template" && id === source.templateId,
   );
   const today = useToday();
-  const exerciseOf = useAppSelector(selectExerciseOf);
+  const fitContext = useAppSelector(selectFitContext);
   // This query runs again after every change to the history.
-  const { requestId: historyRequestId } = useJournalSpanQuery();
-  const [outline, setOutline] = useState<Outline | null>();
+  const { requestId: historyRequestId } = useJournalDateRangeQuery();
+  const [loadedDraft, setLoadedDraft] = useState<WorkoutDraft | null>();
+  const [swaps, setSwaps] = useState<Replacements>({});
+  const fit = usePreviewFit(loadedDraft);
+  const draft = useMemo(
+    () =>
+      loadedDraft && {
+        ...loadedDraft,
+        items: swapDraftItems(fit.items ?? [], swaps),
+      },
+    [loadedDraft, fit.items, swaps],
+  );
   const [shown, setShown] = useState<Shown>();
   const [failure, setFailure] = useState<unknown>();
   // The recovery screen says what to do about a database that cannot be read.
   if (failure) throw failure;
 
-  // Reloading drops the swaps, and saving any template gives `ownTemplate` a new identity.
-  const ownTemplateJson = JSON.stringify(ownTemplate);
+  // Reloading drops the swaps, and saving any template gives `customTemplate` a new identity.
+  const customTemplateJson = JSON.stringify(customTemplate);
+  // A repeat copies its weights from the history.
+  const repeatRequestId = source.kind === "repeat" ? historyRequestId : null;
   useEffect(() => {
-    dispatch(loadOutline(source)).then(setOutline).catch(setFailure);
-  }, [dispatch, source, ownTemplateJson]);
-
-  // Start uses these suggestions, so they follow the date, the history and the exercises.
-  useEffect(() => {
-    if (!outline) return;
-    dispatch(loadSuggestions(outline))
-      .then((suggestions) => setShown({ outline, suggestions }))
+    dispatch(loadWorkoutDraft(source))
+      .then((loaded) => {
+        setLoadedDraft(loaded);
+        setSwaps({});
+      })
       .catch(setFailure);
-  }, [dispatch, outline, today, historyRequestId, exerciseOf]);
+  }, [dispatch, source, customTemplateJson, repeatRequestId]);
 
-  usePreparedWrite(
-    shown ? prepareStart(shown.outline, shown.suggestions) : null,
-  );
+  // Start uses these suggestions, so they follow the date, the history, the profile and the exercises.
+  useEffect(() => {
+    if (!draft) return;
+    dispatch(loadPreparedWorkout(draft))
+      .then((prepared) => setShown({ draft, ...prepared }))
+      .catch(setFailure);
+  }, [dispatch, draft, today, historyRequestId, fitContext]);
 
-  function swap(swappedIndex: number, exerciseId: string): void {
-    if (!outline) return;
-    const items = outline.items.map((item, index) =>
-      index === swappedIndex ? swapped(item, exerciseId) : item,
-    );
-    setOutline({ ...outline, items });
+  function swapItem(index: number, replacement: Exercise): void {
+    if (shown)
+      setSwaps({
+        ...swaps,
+        [getItemKey(shown.draft.items, index)]: replacement,
+      });
   }
 
-  return { shown: outline && shown, ownTemplate, swap };
+  return { shown: draft && shown, customTemplate, fit, swapItem };
 }

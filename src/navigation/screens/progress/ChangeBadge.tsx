@@ -6,21 +6,24 @@ import { Badge } from "../../../components";
 
 interface ChangeBadgeProps {
   by: number;
+  isImprovement?: boolean;
   /** Writes the size of the change, which it is given without its sign. */
   write: (amount: number) => string;
 }
 
 /** A gain is green. A loss is only grey: a lighter day is no fault. */
-export function ChangeBadge({ by, write }: ChangeBadgeProps): ReactElement {
-  return by > 0 ? (
+export function ChangeBadge({
+  by,
+  isImprovement = by > 0,
+  write,
+}: ChangeBadgeProps): ReactElement {
+  return (
     <Badge
-      tone="live"
-      icon={TrendingUp}
-      label={`+${write(by)}`}
+      tone={isImprovement ? "live" : undefined}
+      icon={by > 0 ? TrendingUp : TrendingDown}
+      label={`${by > 0 ? "+" : "−"}${write(Math.abs(by))}`}
       style={styles.badge}
     />
-  ) : (
-    <Badge icon={TrendingDown} label={`−${write(-by)}`} style={styles.badge} />
   );
 }
 

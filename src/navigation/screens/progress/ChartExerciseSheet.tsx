@@ -1,12 +1,17 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList } from "react-native";
-import { matchesName } from "../../../catalog/search";
-import { EmptyState, SearchField, Sheet, TickRow } from "../../../components";
+import {
+  EmptyState,
+  List,
+  SearchField,
+  Sheet,
+  TickRow,
+} from "../../../components";
 import { useFormat } from "../../../hooks/useFormat";
 import { useAppSelector } from "../../../store/hooks";
-import { selectExerciseOf } from "../../../store/setup/selectors";
-import type { ExerciseActivity } from "../../../training/balance";
+import { selectRowSearch } from "../../../store/library/selectors";
+import { selectExerciseGetter } from "../../../store/profile/selectors";
+import type { ExerciseActivity } from "../../../training/history/balance";
 import type { LocalDay } from "../../../training/types";
 
 interface ChartExerciseSheetProps {
@@ -25,15 +30,16 @@ export function ChartExerciseSheet({
 }: ChartExerciseSheetProps): ReactElement {
   const { t } = useTranslation(["charts", "exercise"]);
   const format = useFormat();
-  const getExercise = useAppSelector(selectExerciseOf);
+  const getExercise = useAppSelector(selectExerciseGetter);
+  const searchRows = useAppSelector(selectRowSearch);
   const [query, setQuery] = useState("");
 
-  /** Marks own exercises, since an imported one can have a bundled one's name. */
+  /** Marks custom exercises, since an imported one can have a bundled one's name. */
   function formatHint(exerciseId: string, lastDay: LocalDay): string {
     const day = format.day(lastDay);
     return getExercise(exerciseId).bundled
       ? day
-      : `${t("exercise:own")} · ${day}`;
+      : `${t("exercise:custom")} · ${day}`;
   }
 
   return (
@@ -43,10 +49,8 @@ export function ChartExerciseSheet({
         value={query}
         onChangeText={setQuery}
       />
-      <FlatList
-        data={activity.filter(({ exerciseId }) =>
-          matchesName(getExercise(exerciseId).name, query),
-        )}
+      <List
+        data={searchRows(activity, query)}
         keyExtractor={({ exerciseId }) => exerciseId}
         renderItem={({ item: { exerciseId, lastDay } }) => (
           <TickRow
@@ -60,7 +64,6 @@ export function ChartExerciseSheet({
           />
         )}
         windowSize={5}
-        keyboardShouldPersistTaps="handled"
         ListEmptyComponent={
           <EmptyState
             title={t("exercise:noMatch.title")}

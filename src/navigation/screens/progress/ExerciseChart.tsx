@@ -3,51 +3,50 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Chip, ChipRow, Text } from "../../../components";
 import { TrendChart } from "../../../components/charts/TrendChart";
-import type { DatedRecord } from "../../../db/reports";
 import { useFormat } from "../../../hooks/useFormat";
 import {
   useExerciseRecordsQuery,
   useExerciseTrendQuery,
-} from "../../../store/progress/reads";
+} from "../../../store/history/reads";
+import { useAppSelector } from "../../../store/hooks";
+import { selectExerciseGetter } from "../../../store/profile/selectors";
 import { space, useTheme } from "../../../theme";
-import type { DaySpan, Metric } from "../../../training/trends";
-import { fromKg, toKg } from "../../../training/weights";
+import {
+  getChartMetrics,
+  type ChartMetric,
+  type DateRange,
+} from "../../../training/history/trends";
+import { fromKg, toKg } from "../../../training/equipment/weights";
 import { ChangeBadge } from "./ChangeBadge";
 import { ReadFailure } from "./ReadFailure";
 
 /** Anything less would be written as 0. */
 const SMALLEST_CHANGE = 0.05;
 
-/** Reps are charted for an exercise that was done unloaded, where weight says nothing. */
-function metricsFor(records: readonly DatedRecord[]): [Metric, ...Metric[]] {
-  const unloaded = records.filter(({ weightKey }) => weightKey === 0).length;
-  if (unloaded === 0) return ["weight", "oneRepMax", "volume"];
-  return unloaded === records.length
-    ? ["reps"]
-    : ["weight", "oneRepMax", "volume", "reps"];
-}
-
 interface ExerciseChartProps {
   exerciseId: string;
-  span: DaySpan;
+  dateRange: DateRange;
 }
 
 export function ExerciseChart({
   exerciseId,
-  span,
+  dateRange,
 }: ExerciseChartProps): ReactElement {
-  const { t } = useTranslation(["charts", "common"]);
+  const { t } = useTranslation("charts");
   const { colors } = useTheme();
   const format = useFormat();
-  const [chosen, setChosen] = useState<Metric>("weight");
-  const metrics = metricsFor(useExerciseRecordsQuery(exerciseId).data ?? []);
-  const metric = metrics.includes(chosen) ? chosen : metrics[0];
-  const read = useExerciseTrendQuery({ exerciseId, metric, ...span });
+  const { loadType } = useAppSelector(selectExerciseGetter)(exerciseId);
+  const [chosen, setChosen] = useState<ChartMetric>();
+  const records = useExerciseRecordsQuery(exerciseId).data ?? [];
+  const metrics = getChartMetrics(records, loadType);
+  const metric =
+    metrics.find((each) => each === chosen) ?? metrics[0] ?? "weight";
+  const read = useExerciseTrendQuery({ exerciseId, metric, ...dateRange });
 
   const trend = read.data;
   const series = useMemo(
     () =>
-      trend && trend.metric !== "reps"
+      trend && trend.metric !== "reps" && trend.metric !== "seconds"
         ? {
             ...trend,
             points: trend.points.map(({ day, value }) => ({
@@ -60,10 +59,18 @@ export function ExerciseChart({
   );
 
   function write(value: number): string {
-    if (series?.metric === "reps")
-      return t("common:repCount", { count: value });
-    const kg = toKg(value, format.units);
-    return series?.metric === "weight" ? format.weight(kg) : format.volume(kg);
+    const valueKg = toKg(value, format.units);
+    switch (series?.metric) {
+      case "reps":
+        return format.measure({ metric: "reps", reps: value });
+      case "seconds":
+        return format.measure({ metric: "duration", seconds: value });
+      case "weight":
+      case "assistance":
+        return format.weight(valueKg);
+      default:
+        return format.volume(valueKg);
+    }
   }
 
   const change =
@@ -92,7 +99,13 @@ export function ExerciseChart({
           })}
           aside={
             Math.abs(change) >= SMALLEST_CHANGE && (
-              <ChangeBadge by={change} write={write} />
+              <ChangeBadge
+                by={change}
+                isImprovement={
+                  series.metric === "assistance" ? change < 0 : change > 0
+                }
+                write={write}
+              />
             )
           }
         />

@@ -1,24 +1,22 @@
 import ChartLine from "lucide-react-native/icons/chart-line";
-import { useState, type ReactElement, type ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Card, EmptyState, Group, Row } from "../../../components";
 import { useFormat } from "../../../hooks/useFormat";
 import { useToday } from "../../../hooks/useToday";
-import { useExerciseSpanQuery } from "../../../store/progress/reads";
-import { useLatestOutingsQuery } from "../../../store/workout/reads";
+import { useExerciseDateRangeQuery } from "../../../store/history/reads";
+import { useAppSelector } from "../../../store/hooks";
+import { selectExerciseGetter } from "../../../store/profile/selectors";
+import { useLatestExerciseSessionsQuery } from "../../../store/workout/reads";
 import { space } from "../../../theme";
-import {
-  getChartSpan,
-  openingRange,
-  type ChartRange,
-} from "../../../training/trends";
+import { addDays } from "../../../training/dates";
 import { ExerciseChart } from "./ExerciseChart";
 import { ExerciseTiles } from "./ExerciseTiles";
 import { RangeControl } from "./RangeControl";
 import { ReadFailure } from "./ReadFailure";
 import { Section } from "./Section";
-import { formatSets } from "./formatSets";
+import { useChartRange } from "./useChartRange";
 
 interface ExerciseProgressProps {
   exerciseId: string;
@@ -32,17 +30,23 @@ export function ExerciseProgress({
 }: ExerciseProgressProps): ReactElement {
   const { t } = useTranslation("charts");
   const format = useFormat();
+  const { loadType } = useAppSelector(selectExerciseGetter)(exerciseId);
   const today = useToday();
-  const [chosenRange, setRange] = useState<ChartRange>();
-  const read = useExerciseSpanQuery(exerciseId);
-  const outings = useLatestOutingsQuery([exerciseId]).data?.[exerciseId];
-  const trainedSpan = read.data;
+  const read = useExerciseDateRangeQuery(exerciseId);
+  // An instant after today in every time zone, which is stable between renders.
+  const before = Date.parse(addDays(today, 2));
+  const sessions = useLatestExerciseSessionsQuery({
+    exerciseIds: [exerciseId],
+    before,
+  }).data?.[exerciseId];
+  const trainedRange = read.data;
+  const chartRange = useChartRange(trainedRange);
 
-  if (!trainedSpan) {
+  if (!trainedRange) {
     return (
       <Section title={t("yourProgress")}>
         <ReadFailure of={read} />
-        {trainedSpan === null && (
+        {trainedRange === null && (
           <EmptyState
             icon={ChartLine}
             title={t("noHistory")}
@@ -53,25 +57,24 @@ export function ExerciseProgress({
     );
   }
 
-  const range = chosenRange ?? openingRange(today, trainedSpan);
-  const span = getChartSpan(range, today, trainedSpan);
+  const { dateRange } = chartRange;
   return (
     <View testID="exercise-progress" style={styles.column}>
       <Section title={t("yourProgress")}>
-        <RangeControl value={range} onChange={setRange} />
-        <ExerciseTiles exerciseId={exerciseId} span={span} />
+        <RangeControl {...chartRange} />
+        <ExerciseTiles exerciseId={exerciseId} dateRange={dateRange} />
         <Card style={styles.chart}>
-          <ExerciseChart exerciseId={exerciseId} span={span} />
+          <ExerciseChart exerciseId={exerciseId} dateRange={dateRange} />
         </Card>
       </Section>
       {children}
-      {outings && (
+      {sessions && (
         <Section title={t("latestSets")}>
           <Group>
-            {outings.map(({ localDay, sets }, index) => (
+            {sessions.map(({ localDay, sets }, index) => (
               <Row
                 key={index}
-                label={formatSets(sets, format)}
+                label={format.sets(sets, loadType)}
                 hint={format.day(localDay, "full")}
               />
             ))}

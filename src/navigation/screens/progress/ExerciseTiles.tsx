@@ -3,43 +3,66 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Card, Stat } from "../../../components";
 import { useFormat } from "../../../hooks/useFormat";
-import { useExerciseOverviewQuery } from "../../../store/progress/reads";
+import { useExerciseOverviewQuery } from "../../../store/history/reads";
+import { useAppSelector } from "../../../store/hooks";
+import { selectExerciseGetter } from "../../../store/profile/selectors";
 import { radius, space } from "../../../theme";
-import type { DaySpan } from "../../../training/trends";
+import type { DateRange } from "../../../training/history/trends";
 import { ReadFailure } from "./ReadFailure";
 
 interface ExerciseTilesProps {
   exerciseId: string;
-  span: DaySpan;
+  dateRange: DateRange;
 }
 
-/** The exercise's best values and workout count within `span`. */
+/** The exercise's best values and workout count within `dateRange`. */
 export function ExerciseTiles({
   exerciseId,
-  span,
+  dateRange,
 }: ExerciseTilesProps): ReactElement {
   const { t } = useTranslation("charts");
   const format = useFormat();
-  const read = useExerciseOverviewQuery({ exerciseId, ...span });
+  const { loadType } = useAppSelector(selectExerciseGetter)(exerciseId);
+  const read = useExerciseOverviewQuery({ exerciseId, ...dateRange });
   if (!read.data) return <ReadFailure of={read} />;
 
-  const { bestWeightKg, bestOneRepMaxKg, bestReps, workoutCount } = read.data;
+  const {
+    bestWeightKg,
+    leastWeightKg,
+    bestOneRepMaxKg,
+    bestReps,
+    bestSeconds,
+    workoutCount,
+  } = read.data;
   const unit = format.units;
-  const bests =
-    bestWeightKg > 0
-      ? [
-          {
-            label: t("heaviest"),
-            value: format.weightValue(bestWeightKg),
-            unit,
-          },
-          {
-            label: t("metric.oneRepMax"),
-            value: format.volumeValue(bestOneRepMaxKg),
-            unit,
-          },
-        ]
-      : [{ label: t("metric.reps"), value: format.number(bestReps) }];
+  const bests: { label: string; value: string; unit?: string }[] = [];
+  if (loadType === "assisted") {
+    bests.push({
+      label: t("metric.assistance"),
+      value: format.weightValue(leastWeightKg),
+      unit,
+    });
+  } else if (bestWeightKg > 0) {
+    bests.push({
+      label: t("heaviest"),
+      value: format.weightValue(bestWeightKg),
+      unit,
+    });
+  }
+  if (bestOneRepMaxKg > 0) {
+    bests.push({
+      label: t("metric.oneRepMax"),
+      value: format.volumeValue(bestOneRepMaxKg),
+      unit,
+    });
+  } else if (bestSeconds > 0) {
+    bests.push({
+      label: t("metric.seconds"),
+      value: format.amount({ metric: "duration", seconds: bestSeconds }),
+    });
+  } else {
+    bests.push({ label: t("metric.reps"), value: format.number(bestReps) });
+  }
   return (
     <View style={styles.tiles}>
       {[

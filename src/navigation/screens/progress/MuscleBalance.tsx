@@ -1,119 +1,147 @@
-import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Card, Group, Row, Text } from "../../../components";
-import { MuscleFigure } from "../../../components/exercise";
+import { Card, Chip, ChipRow, Text } from "../../../components";
 import { useFormat } from "../../../hooks/useFormat";
+import { useServices } from "../../../hooks/useServices";
 import { useToday } from "../../../hooks/useToday";
+import { useExerciseActivityQuery } from "../../../store/history/reads";
 import { useAppSelector } from "../../../store/hooks";
-import { selectExerciseOf } from "../../../store/setup/selectors";
+import { selectExerciseGetter } from "../../../store/profile/selectors";
 import { radius, space, useTheme } from "../../../theme";
 import {
-  REGION_MUSCLES,
-  regionLoads,
+  countRegionSets,
+  WEEKLY_SET_GUIDE,
   type ExerciseActivity,
-} from "../../../training/balance";
-import { addDays } from "../../../training/dates";
+  type RegionSetCount,
+} from "../../../training/history/balance";
+import { getPeriodRange } from "../../../training/history/recap";
+import {
+  countElapsedWeeks,
+  getWeekBars,
+  type DateRange,
+} from "../../../training/history/trends";
 import type { LocalDay } from "../../../training/types";
+import { ReadFailure } from "./ReadFailure";
+import { RegionFigure } from "./RegionFigure";
 import { Section } from "./Section";
 
-/** A longer gap is shown as a date instead of a number of days. */
-const MAX_RELATIVE_DAYS = 60;
+const SEGMENTS = Array.from({ length: WEEKLY_SET_GUIDE }, (_, index) => index);
+
+/** One segment for each set of the guide. */
+function RegionBar({ region, setCount }: RegionSetCount): ReactElement {
+  const { t } = useTranslation(["balance", "common"]);
+  const { colors } = useTheme();
+  const format = useFormat();
+  const filledCount = Math.round(setCount);
+  const meetsGuide = filledCount >= WEEKLY_SET_GUIDE;
+  const fillColor = meetsGuide ? colors.musclePrimary : colors.muscleSecondary;
+  return (
+    <View accessible testID={`sets-${region}`} style={styles.region}>
+      <View style={styles.line}>
+        <Text variant="labelSmall">{t(`common:muscleGroup.${region}`)}</Text>
+        <Text variant="caption" tone={meetsGuide ? "ink" : "muted"}>
+          {t("ofGuide", {
+            sets: format.number(setCount, 1),
+            guide: WEEKLY_SET_GUIDE,
+          })}
+        </Text>
+      </View>
+      <View style={styles.segments}>
+        {SEGMENTS.map((index) => (
+          <View
+            key={index}
+            style={[
+              styles.segment,
+              {
+                backgroundColor: index < filledCount ? fillColor : colors.soft,
+              },
+            ]}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
 
 interface MuscleBalanceProps {
+  /** Within `dateRange`. */
   activity: readonly ExerciseActivity[];
+  dateRange: DateRange;
   /** The day of the journal's first workout. */
   firstDay: LocalDay;
 }
 
+/** Sets per muscle group against the weekly guide, in this week or on average. */
 export function MuscleBalance({
   activity,
+  dateRange,
   firstDay,
 }: MuscleBalanceProps): ReactElement {
-  const { t } = useTranslation(["charts", "common"]);
-  const { colors } = useTheme();
-  const format = useFormat();
-  const navigation = useNavigation();
+  const { t } = useTranslation(["balance", "charts", "recap"]);
+  const { weekStart } = useServices().device;
+  const getExercise = useAppSelector(selectExerciseGetter);
   const today = useToday();
-  const getExercise = useAppSelector(selectExerciseOf);
-  const loads = regionLoads(activity, getExercise, { firstDay, today });
-  const maxSetCount = Math.max(1, ...loads.map(({ setCount }) => setCount));
-  const intensity = Object.fromEntries(
-    loads.flatMap(({ region, setCount }) =>
-      REGION_MUSCLES[region].map((muscle) => [muscle, setCount / maxSetCount]),
-    ),
+  const weekQuery = useExerciseActivityQuery(
+    getPeriodRange("week", today, weekStart),
   );
-  const neglected = loads.filter((load) => load.neglected);
-
-  function formatLastTrained(daysSince: number | null): string {
-    if (daysSince === null) return t("never");
-    return daysSince > MAX_RELATIVE_DAYS
-      ? t("lastTrainedOn", { day: format.day(addDays(today, -daysSince)) })
-      : t("daysAgo", { count: daysSince });
-  }
+  const weekActivity = weekQuery.data ?? [];
+  const [choseWeek, setChoseWeek] = useState<boolean>();
+  const showsWeek =
+    choseWeek ?? weekActivity.some(({ setCount }) => setCount > 0);
+  const weekCount = countElapsedWeeks(
+    getWeekBars(dateRange, weekStart),
+    firstDay,
+    today,
+  );
+  const setCounts = showsWeek
+    ? countRegionSets(weekActivity, getExercise)
+    : countRegionSets(activity, getExercise, weekCount);
 
   return (
-    <>
-      <Section title={t("setsPerGroup")}>
-        <Card testID="muscle-balance" style={styles.card}>
-          <View style={styles.figure}>
-            <MuscleFigure intensity={intensity} width={250} />
-          </View>
-          {loads.map(({ region, setCount }) => (
-            <View key={region} style={styles.load}>
-              <View accessible style={styles.line}>
-                <Text variant="labelSmall">
-                  {t(`common:muscleGroup.${region}`)}
-                </Text>
-                <Text variant="caption" tone="muted">
-                  {format.number(setCount)}
-                </Text>
-              </View>
-              <View style={[styles.bar, { backgroundColor: colors.soft }]}>
-                <View
-                  style={[
-                    styles.bar,
-                    {
-                      width: `${(100 * setCount) / maxSetCount}%`,
-                      backgroundColor: colors.musclePrimary,
-                    },
-                  ]}
-                />
-              </View>
-            </View>
-          ))}
-        </Card>
-      </Section>
-      {neglected.length > 0 && (
-        <Section title={t("neglected")}>
-          <Group>
-            {neglected.map(({ region, daysSince }) => (
-              <Row
-                key={region}
-                testID="neglected-group"
-                label={t(`common:muscleGroup.${region}`)}
-                hint={formatLastTrained(daysSince)}
-                onPress={() =>
-                  navigation.navigate("MuscleGroups", { group: region })
-                }
-              />
-            ))}
-          </Group>
-        </Section>
-      )}
-    </>
+    <Section title={t("title")}>
+      <ReadFailure of={weekQuery} />
+      <Card testID="muscle-balance" style={styles.card}>
+        <ChipRow wrap>
+          <Chip
+            label={t("recap:current.week")}
+            selected={showsWeek}
+            onPress={() => setChoseWeek(true)}
+          />
+          <Chip
+            label={t("charts:weeklyAverage")}
+            selected={!showsWeek}
+            onPress={() => setChoseWeek(false)}
+          />
+        </ChipRow>
+        <RegionFigure
+          setCounts={setCounts}
+          fullSetCount={WEEKLY_SET_GUIDE}
+          width={210}
+        />
+        {setCounts.map((entry) => (
+          <RegionBar key={entry.region} {...entry} />
+        ))}
+        <Text variant="caption" tone="muted">
+          {t("guide", { guide: WEEKLY_SET_GUIDE })}
+        </Text>
+      </Card>
+    </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.md, paddingHorizontal: space.gutter },
-  figure: { alignItems: "center" },
-  bar: { height: 6, borderRadius: radius.round },
-  load: { gap: space.xs },
+  card: {
+    gap: space.md,
+    paddingTop: space.md,
+    paddingHorizontal: space.gutter,
+  },
+  region: { gap: space.xs },
   line: {
     flexDirection: "row",
     alignItems: "baseline",
     justifyContent: "space-between",
   },
+  segments: { flexDirection: "row", gap: 3 },
+  segment: { flex: 1, height: 8, borderRadius: radius.round },
 });

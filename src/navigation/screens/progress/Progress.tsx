@@ -1,53 +1,72 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { Deferred } from "../../../components";
-import { useToday } from "../../../hooks/useToday";
-import { useExerciseActivityQuery } from "../../../store/progress/reads";
+import { Group } from "../../../components";
+import { useScrollable } from "../../../hooks/useScrollable";
+import { useStrengthTrendQuery } from "../../../store/history/progressReads";
+import { useExerciseActivityQuery } from "../../../store/history/reads";
 import { space, useTheme } from "../../../theme";
-import {
-  getChartSpan,
-  openingRange,
-  type ChartRange,
-  type DaySpan,
-} from "../../../training/trends";
+import type { DateRange } from "../../../training/history/trends";
+import { BodyWeightRow } from "../bodyWeight/BodyWeightRow";
+import { RecapLinks } from "../recap/RecapLinks";
+import { BehindRegions } from "./BehindRegions";
+import { LiftList } from "./LiftList";
 import { MuscleBalance } from "./MuscleBalance";
 import { RangeControl } from "./RangeControl";
 import { ReadFailure } from "./ReadFailure";
 import { StrengthChart } from "./StrengthChart";
+import { StrengthOverview } from "./StrengthOverview";
+import { useChartRange } from "./useChartRange";
 import { VolumeChart } from "./VolumeChart";
 
 interface ProgressProps {
   /** Scrolls away above the charts. */
   header: ReactElement;
   /** From the journal's first workout to its latest. */
-  trained: DaySpan;
+  trained: DateRange;
 }
 
 export function Progress({ header, trained }: ProgressProps): ReactElement {
   const { colors } = useTheme();
-  const today = useToday();
-  const [range, setRange] = useState<ChartRange>(openingRange(today, trained));
-  const span = getChartSpan(range, today, trained);
-  const read = useExerciseActivityQuery(span);
+  const scrollProps = useScrollable<ScrollView>();
+  const chartRange = useChartRange(trained);
+  const { dateRange } = chartRange;
+  const strengthQuery = useStrengthTrendQuery(dateRange);
+  const activityQuery = useExerciseActivityQuery(dateRange);
+  const strength = strengthQuery.data;
+  const activity = activityQuery.data;
 
   return (
     <ScrollView
+      {...scrollProps}
       stickyHeaderIndices={[1]}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >
       {header}
       <View style={[styles.range, { backgroundColor: colors.page }]}>
-        <RangeControl value={range} onChange={setRange} />
+        <RangeControl {...chartRange} />
       </View>
       <View style={styles.charts}>
-        <VolumeChart span={span} firstDay={trained.from} />
-        <ReadFailure of={read} />
-        {read.data && (
-          <Deferred>
-            <StrengthChart activity={read.data} span={span} />
-            <MuscleBalance activity={read.data} firstDay={trained.from} />
-          </Deferred>
+        <ReadFailure
+          of={strengthQuery.isError ? strengthQuery : activityQuery}
+        />
+        {strength && <StrengthOverview trend={strength} />}
+        {strength && activity && (
+          <>
+            <LiftList lifts={strength.lifts} activity={activity} />
+            <RecapLinks latestDay={trained.to} />
+            <VolumeChart dateRange={dateRange} firstDay={trained.from} />
+            <StrengthChart activity={activity} dateRange={dateRange} />
+            <MuscleBalance
+              activity={activity}
+              dateRange={dateRange}
+              firstDay={trained.from}
+            />
+            <BehindRegions />
+            <Group>
+              <BodyWeightRow />
+            </Group>
+          </>
         )}
       </View>
     </ScrollView>
@@ -56,6 +75,6 @@ export function Progress({ header, trained }: ProgressProps): ReactElement {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.gutter, paddingBottom: space.xl },
-  range: { paddingVertical: space.sm },
-  charts: { gap: space.gutter, paddingTop: space.sm },
+  range: { paddingTop: space.xs },
+  charts: { gap: space.xl, paddingTop: space.md },
 });

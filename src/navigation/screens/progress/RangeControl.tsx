@@ -1,23 +1,67 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { SegmentedControl } from "../../../components";
-import { CHART_RANGES, type ChartRange } from "../../../training/trends";
+import { StyleSheet, View } from "react-native";
+import { Text, Touchable } from "../../../components";
+import { useFormat } from "../../../hooks/useFormat";
+import { MINIMAL_FONT_SCALE, radius, useTheme } from "../../../theme";
+import { CHART_RANGES } from "../../../training/history/trends";
+import type { ChartRangeState } from "./useChartRange";
 
-interface RangeControlProps {
-  value: ChartRange;
-  onChange: (range: ChartRange) => void;
-}
-
-export function RangeControl(props: RangeControlProps): ReactElement {
+/** Chooses the period of every figure below it, and names its first day. */
+export function RangeControl({
+  range,
+  dateRange,
+  setRange,
+}: ChartRangeState): ReactElement {
   const { t } = useTranslation("charts");
+  const { colors } = useTheme();
+  const format = useFormat();
+  const dayStyle = range === "1y" || range === "all" ? "medium" : "short";
   return (
-    <SegmentedControl
-      label={t("range.label")}
-      options={CHART_RANGES.map((value) => ({
-        value,
-        label: t(`range.${value}`),
-      }))}
-      {...props}
-    />
+    <View style={styles.line}>
+      <Text
+        variant="caption"
+        tone="muted"
+        maxFontSizeMultiplier={MINIMAL_FONT_SCALE}
+        style={styles.since}
+      >
+        {t("since", { day: format.day(dateRange.from, dayStyle) })}
+      </Text>
+      <View role="radiogroup" aria-label={t("range.label")} style={styles.line}>
+        {CHART_RANGES.map((option) => (
+          <Touchable
+            key={option}
+            role="radio"
+            aria-checked={option === range}
+            onPress={() => setRange(option)}
+            style={styles.target}
+          >
+            <View
+              collapsable={false}
+              style={[
+                styles.pill,
+                option === range && { backgroundColor: colors.track },
+              ]}
+            >
+              <Text
+                variant="captionStrong"
+                tone={option === range ? "ink" : "muted"}
+                align="center"
+                maxFontSizeMultiplier={MINIMAL_FONT_SCALE}
+              >
+                {t(`range.${option}`)}
+              </Text>
+            </View>
+          </Touchable>
+        ))}
+      </View>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { flexDirection: "row", alignItems: "center" },
+  since: { flex: 1 },
+  target: { justifyContent: "center" },
+  pill: { padding: 6, borderRadius: radius.round },
+});

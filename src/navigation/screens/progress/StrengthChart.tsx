@@ -5,32 +5,36 @@ import { StyleSheet } from "react-native";
 import { Card, Divider, Icon, Text, Touchable } from "../../../components";
 import { ExerciseThumbnail } from "../../../components/exercise";
 import { useAppSelector } from "../../../store/hooks";
-import { selectExerciseOf } from "../../../store/setup/selectors";
+import { selectExerciseGetter } from "../../../store/profile/selectors";
 import { LIMITED_FONT_SCALE, space } from "../../../theme";
-import type { ExerciseActivity } from "../../../training/balance";
-import type { DaySpan } from "../../../training/trends";
+import {
+  findMainLift,
+  type ExerciseActivity,
+} from "../../../training/history/balance";
+import type { DateRange } from "../../../training/history/trends";
 import { ChartExerciseSheet } from "./ChartExerciseSheet";
 import { ExerciseChart } from "./ExerciseChart";
 import { Section } from "./Section";
 
 interface StrengthChartProps {
   activity: readonly ExerciseActivity[];
-  span: DaySpan;
+  dateRange: DateRange;
 }
 
 /** The chart of one exercise, chosen from those in the journal. */
 export function StrengthChart({
   activity,
-  span,
+  dateRange,
 }: StrengthChartProps): ReactNode {
   const { t } = useTranslation("charts");
-  const exerciseOf = useAppSelector(selectExerciseOf);
+  const getExercise = useAppSelector(selectExerciseGetter);
   const [chosenId, setChosenId] = useState<string>();
   const [isChoosing, setIsChoosing] = useState(false);
   const shown =
-    activity.find(({ exerciseId }) => exerciseId === chosenId) ?? activity[0];
+    activity.find(({ exerciseId }) => exerciseId === chosenId) ??
+    findMainLift(activity, getExercise);
   if (!shown) return null;
-  const exercise = exerciseOf(shown.exerciseId);
+  const exercise = getExercise(shown.exerciseId);
 
   return (
     <Section title={t("strength")}>
@@ -52,7 +56,7 @@ export function StrengthChart({
           <Icon icon={ChevronsUpDown} tone="muted" size={18} />
         </Touchable>
         <Divider />
-        <ExerciseChart exerciseId={exercise.id} span={span} />
+        <ExerciseChart exerciseId={exercise.id} dateRange={dateRange} />
       </Card>
       {isChoosing && (
         <ChartExerciseSheet

@@ -1,33 +1,53 @@
 import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import type { Units } from "../../../catalog/types";
 import { Badge, Card } from "../../../components";
 import { TrendChart } from "../../../components/charts/TrendChart";
 import { useFormat } from "../../../hooks/useFormat";
 import { useServices } from "../../../hooks/useServices";
-import { useVolumeTrendQuery } from "../../../store/progress/reads";
+import { useToday } from "../../../hooks/useToday";
+import { useVolumeTrendQuery } from "../../../store/history/reads";
 import { space, useTheme } from "../../../theme";
-import { weekBarsOf, weeksSince, type DaySpan } from "../../../training/trends";
+import {
+  countElapsedWeeks,
+  getWeekBars,
+  type DateRange,
+  type WorkMetric,
+} from "../../../training/history/trends";
 import type { LocalDay } from "../../../training/types";
-import { fromKg, toKg } from "../../../training/weights";
+import { toKg } from "../../../training/equipment/weights";
 import { ReadFailure } from "./ReadFailure";
 import { Section } from "./Section";
+import { formatWork } from "./wording";
+
+const TITLE_KEYS = {
+  volumeKg: "volumePerWeek",
+  repCount: "repsPerWeek",
+  holdSec: "holdPerWeek",
+} as const;
+
+/** Returns how much of `metric` one unit of the axis stands for. Hold time is drawn in minutes. */
+function getAxisUnit(metric: WorkMetric, units: Units): number {
+  return { volumeKg: toKg(1, units), repCount: 1, holdSec: 60 }[metric];
+}
 
 interface VolumeChartProps {
-  span: DaySpan;
+  dateRange: DateRange;
   /** The day of the journal's first workout. */
   firstDay: LocalDay;
 }
 
 export function VolumeChart({
-  span,
+  dateRange,
   firstDay,
 }: VolumeChartProps): ReactElement {
   const { t } = useTranslation(["charts", "common"]);
   const { colors } = useTheme();
   const format = useFormat();
+  const today = useToday();
   const read = useVolumeTrendQuery(
-    weekBarsOf(span, useServices().device.weekStart),
+    getWeekBars(dateRange, useServices().device.weekStart),
   );
   const trend = read.data;
   const series = useMemo(
@@ -39,20 +59,21 @@ export function VolumeChart({
         points: (trend.workoutCount > 0 ? trend.bars : []).map(
           ({ day, value }) => ({
             day,
-            value: fromKg(value, format.units),
+            value: value / getAxisUnit(trend.metric, format.units),
           }),
         ),
       },
     [trend, format.units],
   );
 
+  const title = t(TITLE_KEYS[trend?.metric ?? "volumeKg"]);
   return (
-    <Section title={t("volumePerWeek")}>
+    <Section title={title}>
       <ReadFailure of={read} />
       {trend && series && (
         <Card style={styles.card}>
           <TrendChart
-            title={t("volumePerWeek")}
+            title={title}
             series={series}
             color={colors.ink}
             read={({ day, value }) => ({
@@ -63,12 +84,18 @@ export function VolumeChart({
                       day: format.day(day),
                     })
                   : t("weekOf", { day: format.day(day) }),
-              value: format.volume(toKg(value, format.units)),
+              value: formatWork(
+                trend.metric,
+                value * getAxisUnit(trend.metric, format.units),
+                format,
+              ),
             })}
             resting={{
               label: t("weeklyAverage"),
-              value: format.volume(
-                trend.volumeKg / weeksSince(firstDay, trend),
+              value: formatWork(
+                trend.metric,
+                trend.total / countElapsedWeeks(trend, firstDay, today),
+                format,
               ),
             }}
             aside={

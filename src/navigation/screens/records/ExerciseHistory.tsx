@@ -1,9 +1,9 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { Deferred, Screen } from "../../../components";
+import { Screen } from "../../../components";
 import { useAppSelector } from "../../../store/hooks";
-import { useExerciseRecordsQuery } from "../../../store/progress/reads";
-import { selectExerciseOf } from "../../../store/setup/selectors";
+import { useExerciseRecordsQuery } from "../../../store/history/reads";
+import { selectExerciseGetter } from "../../../store/profile/selectors";
 import { ExerciseTitle } from "../library/ExerciseTitle";
 import { ExerciseProgress } from "../progress/ExerciseProgress";
 import { ExerciseRecords } from "./ExerciseRecords";
@@ -12,17 +12,15 @@ import { ExerciseRecords } from "./ExerciseRecords";
 export function ExerciseHistory({
   route,
 }: StaticScreenProps<{ exerciseId: string }>): ReactElement {
-  const exercise = useAppSelector(selectExerciseOf)(route.params.exerciseId);
+  const exercise = useAppSelector(selectExerciseGetter)(
+    route.params.exerciseId,
+  );
   const hasLoadedRecords = !useExerciseRecordsQuery(exercise.id).isLoading;
   return (
     <Screen testID="exercise-history">
       <ExerciseTitle exercise={exercise} />
       <ExerciseRecords exerciseId={exercise.id} />
-      {hasLoadedRecords && (
-        <Deferred>
-          <ExerciseProgress exerciseId={exercise.id} />
-        </Deferred>
-      )}
+      {hasLoadedRecords && <ExerciseProgress exerciseId={exercise.id} />}
     </Screen>
   );
 }

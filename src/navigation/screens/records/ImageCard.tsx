@@ -1,16 +1,22 @@
 import type { ReactElement, Ref } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Svg, { Line } from "react-native-svg";
+import type { LoadType } from "../../../catalog/types";
 import { Text } from "../../../components";
-import type { DatedRecord } from "../../../db/reports";
+import type { DatedRecord } from "../../../db/history/reports";
 import { useFormat } from "../../../hooks/useFormat";
+import type { Format } from "../../../i18n/format";
 import { useAppSelector } from "../../../store/hooks";
-import { selectExerciseOf } from "../../../store/setup/selectors";
+import { selectExerciseGetter } from "../../../store/profile/selectors";
 import { space, useTheme } from "../../../theme";
+import { isKeptPerWeight } from "../../../training/history/records";
+import { truncateText } from "../../../utils/text";
 import { RecordStar } from "./RecordStar";
+import { formatRecordValue } from "./recordWords";
 
 const WIDTH = 216;
+/** What fits on four lines. */
+const MAX_NAME_LENGTH = 56;
 const DIAL_SIZE = 120;
 const NOTCHES = Array.from({ length: 36 }, (_, notch) => notch * 10);
 
@@ -40,6 +46,20 @@ function Dial(): ReactElement {
   );
 }
 
+function formatCardLines(
+  record: DatedRecord,
+  loadType: LoadType,
+  format: Format,
+): [value: string, detail?: string] {
+  const value = formatRecordValue(record, loadType, format);
+  // On its own, a large volume would read as the weight lifted.
+  if (record.kind === "max_volume")
+    return [format.set(record, loadType), `= ${value}`];
+  return isKeptPerWeight(record.kind)
+    ? [value, format.load(record.weightKg, loadType)]
+    : [value];
+}
+
 interface ImageCardProps {
   record: DatedRecord;
   ref: Ref<View>;
@@ -47,22 +67,12 @@ interface ImageCardProps {
 
 /** It is a picture, so its text ignores the system's text size. */
 export function ImageCard({ record, ref }: ImageCardProps): ReactElement {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const format = useFormat();
-  const { name } = useAppSelector(selectExerciseOf)(record.exerciseId);
-  const { value, detail } = {
-    max_weight: { value: format.weight(record.value), detail: null },
-    // On its own, a large volume would read as the weight lifted.
-    max_volume: {
-      value: format.set(record),
-      detail: `= ${format.volume(record.value)}`,
-    },
-    max_reps_at_weight: {
-      value: t("repCount", { count: record.reps }),
-      detail: format.weight(record.weightKg),
-    },
-  }[record.kind];
+  const { name, loadType } = useAppSelector(selectExerciseGetter)(
+    record.exerciseId,
+  );
+  const [value, detail] = formatCardLines(record, loadType, format);
   const fontSize = Math.min(48, (1.55 * WIDTH) / value.length);
   const fixed = { align: "center", maxFontSizeMultiplier: 1 } as const;
 
@@ -74,13 +84,8 @@ export function ImageCard({ record, ref }: ImageCardProps): ReactElement {
       style={[styles.card, styles.centred, { backgroundColor: colors.page }]}
     >
       <Dial />
-      <Text
-        {...fixed}
-        variant="headlineSmall"
-        numberOfLines={3}
-        style={styles.name}
-      >
-        {name}
+      <Text {...fixed} variant="headlineSmall" style={styles.name}>
+        {truncateText(name, MAX_NAME_LENGTH)}
       </Text>
       <View>
         <Text

@@ -1,17 +1,20 @@
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { Exercise } from "../../../catalog/types";
 import { Card, Text } from "../../../components";
 import { ExerciseThumbnail } from "../../../components/exercise";
-import type { DatedRecord } from "../../../db/reports";
+import type { DatedRecord } from "../../../db/history/reports";
 import { useFormat } from "../../../hooks/useFormat";
+import { useAppSelector } from "../../../store/hooks";
+import { selectDial } from "../../../store/profile/selectors";
 import { LIMITED_FONT_SCALE, space } from "../../../theme";
 import { RecordStar } from "./RecordStar";
+import { formatRecordValue } from "./recordWords";
+import { SmallDial } from "./SmallDial";
 
 interface RecordCardProps {
   exercise: Exercise;
-  /** The heaviest weight, or the most reps if `exercise` was never loaded. */
+  /** The headline record of `exercise`. */
   record: DatedRecord;
   onPress: (exercise: Exercise) => void;
 }
@@ -21,8 +24,8 @@ export const RecordCard = memo(function RecordCard({
   record,
   onPress,
 }: RecordCardProps): ReactElement {
-  const { t } = useTranslation();
   const format = useFormat();
+  const dial = useAppSelector(selectDial);
   return (
     <Card
       testID="record-row"
@@ -37,15 +40,16 @@ export const RecordCard = memo(function RecordCard({
         <View style={styles.valueRow}>
           <RecordStar size={15} />
           <Text variant="heading" style={styles.value}>
-            {record.kind === "max_weight"
-              ? format.weight(record.value)
-              : t("repCount", { count: record.reps })}
+            {formatRecordValue(record, exercise.loadType, format)}
           </Text>
           <Text variant="caption" tone="muted">
             {format.day(record.localDay)}
           </Text>
         </View>
       </View>
+      {exercise.loadType === "dumbbell" && (
+        <SmallDial dial={dial} heaviestKg={record.weightKg} />
+      )}
     </Card>
   );
 });
@@ -56,7 +60,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: space.md,
     padding: space.md,
-    paddingRight: space.lg,
     marginBottom: space.sm,
   },
   details: { flex: 1, gap: space.xxs },
@@ -66,5 +69,5 @@ const styles = StyleSheet.create({
     alignItems: "center",
     columnGap: 6,
   },
-  value: { flexGrow: 1 },
+  value: { marginRight: space.xxs },
 });

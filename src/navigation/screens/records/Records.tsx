@@ -2,19 +2,20 @@ import { useNavigation } from "@react-navigation/native";
 import Trophy from "lucide-react-native/icons/trophy";
 import { useCallback, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, StyleSheet, View } from "react-native";
-import { matchesName } from "../../../catalog/search";
+import { StyleSheet, View } from "react-native";
 import type { Exercise, MuscleGroup } from "../../../catalog/types";
 import {
   EmptyState,
+  List,
   Screen,
   ScreenTitle,
   SearchField,
 } from "../../../components";
 import { MuscleGroupFilter } from "../../../components/exercise/MuscleGroupChips";
 import { useAppSelector } from "../../../store/hooks";
-import { useHeadlineRecordsQuery } from "../../../store/progress/reads";
-import { selectExerciseOf } from "../../../store/setup/selectors";
+import { useHeadlineRecordsQuery } from "../../../store/history/reads";
+import { selectRowSearch } from "../../../store/library/selectors";
+import { selectExerciseGetter } from "../../../store/profile/selectors";
 import { space } from "../../../theme";
 import { ReadFailure } from "../progress/ReadFailure";
 import { RecordCard } from "./RecordCard";
@@ -22,14 +23,16 @@ import { RecordCard } from "./RecordCard";
 export function Records(): ReactElement {
   const { t } = useTranslation(["records", "exercise", "journal"]);
   const navigation = useNavigation();
-  const getExercise = useAppSelector(selectExerciseOf);
+  const getExercise = useAppSelector(selectExerciseGetter);
+  const searchRows = useAppSelector(selectRowSearch);
   const read = useHeadlineRecordsQuery();
   const [query, setQuery] = useState("");
   const [group, setGroup] = useState<MuscleGroup | null>(null);
-  const rows = read.data
-    ?.map((record) => ({ record, exercise: getExercise(record.exerciseId) }))
-    .filter(({ exercise }) => !group || exercise.muscleGroup === group)
-    .filter(({ exercise }) => matchesName(exercise.name, query));
+  const rows =
+    read.data &&
+    searchRows(read.data, query)
+      .map((record) => ({ record, exercise: getExercise(record.exerciseId) }))
+      .filter(({ exercise }) => !group || exercise.muscleGroup === group);
 
   const openHistory = useCallback(
     ({ id }: Exercise) =>
@@ -62,16 +65,14 @@ export function Records(): ReactElement {
   );
 
   return (
-    <Screen scroll={false} padded={false}>
-      <FlatList
+    <Screen barTitle={t("title")} scroll={false} padded={false}>
+      <List
         data={rows}
         keyExtractor={({ exercise }) => exercise.id}
         renderItem={({ item }) => (
           <RecordCard {...item} onPress={openHistory} />
         )}
-        initialNumToRender={7}
         windowSize={5}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <View style={styles.header}>

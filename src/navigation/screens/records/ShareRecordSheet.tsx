@@ -9,7 +9,7 @@ import {
   SegmentedControl,
   Sheet,
 } from "../../../components";
-import type { DatedRecord } from "../../../db/reports";
+import type { DatedRecord } from "../../../db/history/reports";
 import {
   radius,
   space,

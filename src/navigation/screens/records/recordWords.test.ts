@@ -5,8 +5,8 @@ import {
 } from "../../../../dev/testing/journalFixture";
 import { setTimeZone } from "../../../../dev/testing/timeZone";
 import { createFormat } from "../../../i18n/format";
-import { selectExerciseOf } from "../../../store/setup/selectors";
-import { textCard } from "./recordWords";
+import { selectExerciseGetter } from "../../../store/profile/selectors";
+import { formatRecord, formatTextCard } from "./recordWords";
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -21,12 +21,12 @@ test.each<[string, TestSet, string]>([
     const journal = await createJournalFixture();
     await journal.logSavedWorkout([createSet(10, 20), createSet(10, 10)]);
     const { toShare } = await journal.readReport(
-      await journal.logLiveWorkout([set]),
+      await journal.logActiveWorkout([set]),
     );
 
-    const text = textCard(
+    const text = formatTextCard(
       toShare,
-      journal.select(selectExerciseOf),
+      journal.select(selectExerciseGetter),
       createFormat("en", "kg"),
     );
 
@@ -35,3 +35,13 @@ test.each<[string, TestSet, string]>([
     );
   },
 );
+
+test("a bodyweight record is shared as its reps", async () => {
+  const journal = await createJournalFixture();
+  const { toShare } = await journal.readReport(
+    await journal.enterWorkout("2026-01-02", [createSet(25, 0, "push-up")]),
+  );
+  expect(formatRecord(toShare[0], "bodyweight", createFormat("en", "kg"))).toBe(
+    "25 reps",
+  );
+});

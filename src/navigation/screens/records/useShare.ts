@@ -2,12 +2,12 @@ import type { RefObject } from "react";
 import { useTranslation } from "react-i18next";
 import type { View } from "react-native";
 import { useToast } from "../../../components";
-import type { DatedRecord } from "../../../db/reports";
+import type { DatedRecord } from "../../../db/history/reports";
 import { useFormat } from "../../../hooks/useFormat";
 import { useServices } from "../../../hooks/useServices";
 import { useAppSelector } from "../../../store/hooks";
-import { selectExerciseOf } from "../../../store/setup/selectors";
-import { textCard } from "./recordWords";
+import { selectExerciseGetter } from "../../../store/profile/selectors";
+import { formatTextCard } from "./recordWords";
 
 interface Share {
   text(records: readonly DatedRecord[]): void;
@@ -16,15 +16,18 @@ interface Share {
 
 export function useShare(): Share {
   const { t } = useTranslation("records");
-  const { sharing } = useServices();
+  const { sharing, logger } = useServices();
   const toast = useToast();
   const format = useFormat();
-  const exerciseOf = useAppSelector(selectExerciseOf);
-  const report = (): void => toast(t("shareFailed"));
+  const getExercise = useAppSelector(selectExerciseGetter);
+  function report(error: unknown): void {
+    logger.logError("record.share", error);
+    toast(t("shareFailed"));
+  }
   return {
     text: (records) =>
       void sharing
-        .shareText(textCard(records, exerciseOf, format))
+        .shareText(formatTextCard(records, getExercise, format))
         .catch(report),
     image: (card) => void sharing.shareImage(card).catch(report),
   };

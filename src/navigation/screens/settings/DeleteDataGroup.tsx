@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Group, Row, useConfirm, useToast } from "../../../components";
 import { useDashboardName } from "../../../hooks/useDashboardName";
+import { useServices } from "../../../hooks/useServices";
 import { useAppDispatch } from "../../../store/hooks";
 import { deleteAllData } from "../../../store/wipe";
 
@@ -11,6 +12,7 @@ export function DeleteDataGroup(): ReactElement {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const toast = useToast();
+  const { logger } = useServices();
 
   async function askAndDelete(): Promise<void> {
     const agreed = await confirm({
@@ -19,7 +21,11 @@ export function DeleteDataGroup(): ReactElement {
       confirmLabel: t("confirm"),
       destructive: true,
     });
-    if (agreed) await dispatch(deleteAllData()).catch(() => toast(t("failed")));
+    if (!agreed) return;
+    await dispatch(deleteAllData()).catch((error) => {
+      logger.logError("wipe", error);
+      toast(t("failed"));
+    });
   }
 
   return (

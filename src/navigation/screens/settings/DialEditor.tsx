@@ -1,8 +1,9 @@
+import Ruler from "lucide-react-native/icons/ruler";
 import X from "lucide-react-native/icons/x";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { modelName, standardSteps } from "../../../catalog/dials";
+import { getStandardSteps } from "../../../catalog/dials";
 import type { DumbbellModel, Units } from "../../../catalog/types";
 import {
   Button,
@@ -16,17 +17,19 @@ import {
   useAttempt,
 } from "../../../components";
 import { useFormat } from "../../../hooks/useFormat";
+import { useModelName } from "../../../hooks/useModelName";
 import { useAppDispatch, useAppSelector } from "../../../store/hooks";
-import { selectModelSteps } from "../../../store/setup/selectors";
-import { saveOwnDial } from "../../../store/setup/thunks";
+import { selectModelSteps } from "../../../store/profile/selectors";
+import { saveCustomDial } from "../../../store/profile/thunks";
 import { space } from "../../../theme";
 import {
   addTypedSteps,
   areSameSteps,
   STEP_COUNT,
   STEP_WEIGHT,
-  type StepProblem,
-} from "../../../training/ownDial";
+  type StepErrorCode,
+} from "../../../training/equipment/customDial";
+import { DialBuilder } from "./DialBuilder";
 import { DialRuler } from "./DialRuler";
 
 interface DialEditorProps {
@@ -40,48 +43,52 @@ export function DialEditor({
   units,
   onClose,
 }: DialEditorProps): ReactElement {
-  const { t } = useTranslation(["settings", "common"]);
+  const { t } = useTranslation(["settings", "common", "dials"]);
   const format = useFormat();
   const dispatch = useAppDispatch();
   const attempt = useAttempt();
-  const standard = standardSteps(model, units);
+  const modelName = useModelName(model);
+  const standard = getStandardSteps(model, units);
   const saved = useAppSelector((state) =>
     selectModelSteps(state, model, units),
   );
   const [steps, setSteps] = useState(saved);
+  const [isBuilding, setIsBuilding] = useState(false);
   const [typed, setTyped] = useState("");
-  const [problem, setProblem] = useState<StepProblem | "tooFew" | null>(null);
+  const [errorCode, setErrorCode] = useState<StepErrorCode | "tooFew" | null>(
+    null,
+  );
 
   function updateForm(nextSteps: number[], nextTyped = typed): void {
     setSteps(nextSteps);
     setTyped(nextTyped);
-    setProblem(null);
+    setErrorCode(null);
   }
 
   function addSteps(): void {
     const result = addTypedSteps(steps, typed, units);
-    if (typeof result === "string") setProblem(result);
+    if (typeof result === "string") setErrorCode(result);
     else updateForm(result, "");
   }
 
   async function saveSteps(): Promise<void> {
     // A weight that is still in the field is meant to be on the dial too.
     const result = addTypedSteps(steps, typed, units);
-    if (typeof result === "string") return setProblem(result);
-    if (result.length < STEP_COUNT.min) return setProblem("tooFew");
-    const own = areSameSteps(result, standard) ? null : result;
-    if (await attempt(dispatch(saveOwnDial(model, units, own)))) onClose();
+    if (typeof result === "string") return setErrorCode(result);
+    if (result.length < STEP_COUNT.min) return setErrorCode("tooFew");
+    if (await attempt(dispatch(saveCustomDial(model, units, result))))
+      onClose();
   }
 
   const error =
-    problem === "outOfRange"
+    errorCode === "outOfRange"
       ? t("outOfRange", { ...STEP_WEIGHT[units], units })
-      : problem && t(`dial.problem.${problem}`, { ...STEP_COUNT });
+      : errorCode && t(`dial.error.${errorCode}`, { ...STEP_COUNT });
 
   return (
     <Sheet
       title={t("dial.label")}
-      subtitle={modelName(model)}
+      subtitle={modelName}
       unsaved={typed !== "" || !areSameSteps(steps, saved)}
       onClose={onClose}
       footer={
@@ -146,6 +153,23 @@ export function DialEditor({
         </ChipRow>
       </View>
       <DialRuler steps={steps} tone="muted" />
+      <Button
+        label={t("dials:builder.title")}
+        icon={Ruler}
+        variant="outlined"
+        size="medium"
+        onPress={() => setIsBuilding(true)}
+      />
+      {isBuilding && (
+        <DialBuilder
+          units={units}
+          onBuild={(builtSteps) => {
+            setIsBuilding(false);
+            updateForm(builtSteps);
+          }}
+          onClose={() => setIsBuilding(false)}
+        />
+      )}
     </Sheet>
   );
 }

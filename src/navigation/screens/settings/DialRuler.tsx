@@ -14,11 +14,11 @@ interface DialRulerProps {
 export function DialRuler({ steps, tone }: DialRulerProps): ReactElement {
   const backgroundColor = toneColor(useTheme().colors, tone);
   const lightest = Math.min(...steps);
-  const span = Math.max(...steps) - lightest || 1;
+  const weightRange = Math.max(...steps) - lightest || 1;
   return (
     <View style={styles.ruler}>
       {steps.map((step) => {
-        const share = (step - lightest) / span;
+        const share = (step - lightest) / weightRange;
         return (
           <View
             key={step}

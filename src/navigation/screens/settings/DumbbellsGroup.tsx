@@ -2,13 +2,14 @@ import CircleGauge from "lucide-react-native/icons/circle-gauge";
 import Dumbbell from "lucide-react-native/icons/dumbbell";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { modelName, standardSteps } from "../../../catalog/dials";
 import { Group, Sheet } from "../../../components";
+import { useModelName } from "../../../hooks/useModelName";
 import { useAppSelector } from "../../../store/hooks";
-import { selectModelSteps } from "../../../store/setup/selectors";
-import { areSameSteps } from "../../../training/ownDial";
+import { selectModelSteps } from "../../../store/profile/selectors";
+import { isCatalogDial } from "../../../training/equipment/customDial";
 import { PairingRow } from "../pairing/PairingRow";
 import { DialEditor } from "./DialEditor";
+import { EquipmentRow } from "./EquipmentRow";
 import { ModelCards } from "./ModelCards";
 import { SheetRow } from "./SheetRow";
 import { useProfileEditor } from "./useProfileEditor";
@@ -18,18 +19,12 @@ export function DumbbellsGroup(): ReactElement {
   const { profile, change } = useProfileEditor();
   const { dumbbellModel: model, units } = profile;
   const isStandard = useAppSelector((state) =>
-    areSameSteps(
-      selectModelSteps(state, model, units),
-      standardSteps(model, units),
-    ),
+    isCatalogDial(selectModelSteps(state, model, units), model, units),
   );
+  const modelName = useModelName(model);
   return (
     <Group title={t("groups.dumbbells")}>
-      <SheetRow
-        label={t("model.label")}
-        icon={Dumbbell}
-        value={modelName(model)}
-      >
+      <SheetRow label={t("model.label")} icon={Dumbbell} value={modelName}>
         {(close) => (
           <Sheet title={t("model.label")} onClose={close}>
             <ModelCards
@@ -45,11 +40,12 @@ export function DumbbellsGroup(): ReactElement {
       <SheetRow
         label={t("dial.label")}
         icon={CircleGauge}
-        value={t(isStandard ? "dial.standard" : "dial.own")}
+        value={t(isStandard ? "dial.standard" : "dial.custom")}
       >
         {(close) => <DialEditor model={model} units={units} onClose={close} />}
       </SheetRow>
       <PairingRow />
+      <EquipmentRow profile={profile} change={change} />
     </Group>
   );
 }

@@ -17,11 +17,15 @@ export function HealthSyncGroup(): ReactElement {
   const attempt = useAttempt();
   const position = useAppSelector(selectHealthSwitch);
   const isBlocked = position === "denied" || position === "unavailable";
+  const blockedHint =
+    position === "denied"
+      ? "denied"
+      : (`unavailable.${health.dashboard}` as const);
 
   return (
     <Group
       title={t("title")}
-      footnote={t(`hint.${isBlocked ? position : "purpose"}`, { dashboard })}
+      footnote={t(`hint.${isBlocked ? blockedHint : "purpose"}`, { dashboard })}
     >
       <SwitchRow
         label={t("sync")}

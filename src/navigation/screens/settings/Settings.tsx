@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Deferred, Screen } from "../../../components";
+import { Screen } from "../../../components";
 import { YourDataGroup } from "../transfer/YourDataGroup";
 import { AboutAppGroup } from "./AboutAppGroup";
 import { AboutYouGroup } from "./AboutYouGroup";
@@ -8,7 +8,9 @@ import { DeleteDataGroup } from "./DeleteDataGroup";
 import { DumbbellsGroup } from "./DumbbellsGroup";
 import { GeneralGroup } from "./GeneralGroup";
 import { HealthSyncGroup } from "./HealthSyncGroup";
+import { RemindersGroup } from "./RemindersGroup";
 import { TrainingGroup } from "./TrainingGroup";
+import { VideosGroup } from "./VideosGroup";
 
 export function Settings(): ReactElement {
   const { t } = useTranslation("settings");
@@ -17,13 +19,13 @@ export function Settings(): ReactElement {
       <GeneralGroup />
       <DumbbellsGroup />
       <TrainingGroup />
-      <Deferred>
-        <AboutYouGroup />
-        <HealthSyncGroup />
-        <YourDataGroup />
-        <AboutAppGroup />
-        <DeleteDataGroup />
-      </Deferred>
+      <RemindersGroup />
+      <AboutYouGroup />
+      <HealthSyncGroup />
+      <VideosGroup />
+      <YourDataGroup />
+      <AboutAppGroup />
+      <DeleteDataGroup />
     </Screen>
   );
 }

@@ -10,10 +10,9 @@ import {
   SwitchRow,
 } from "../../../components";
 import { useFormat } from "../../../hooks/useFormat";
-import { MyWorkoutsRow } from "../ownWorkouts/MyWorkoutsRow";
 import { ExactAlarmRow } from "./ExactAlarmRow";
 import { SheetRow } from "./SheetRow";
-import { StandingSwapsRow } from "./StandingSwaps";
+import { SavedSwapsRow } from "./SavedSwaps";
 import { useProfileEditor } from "./useProfileEditor";
 
 export function TrainingGroup(): ReactElement {
@@ -50,8 +49,7 @@ export function TrainingGroup(): ReactElement {
         value={profile.voiceCoach}
         onChange={(voiceCoach) => void change({ voiceCoach })}
       />
-      <MyWorkoutsRow />
-      <StandingSwapsRow />
+      <SavedSwapsRow />
     </Group>
   );
 }

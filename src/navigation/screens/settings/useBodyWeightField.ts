@@ -2,7 +2,10 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { TextFieldProps } from "../../../components";
 import { useFormat } from "../../../hooks/useFormat";
-import { BODY_WEIGHT, readBodyWeight } from "../../../training/bodyWeight";
+import {
+  BODY_WEIGHT,
+  readBodyWeight,
+} from "../../../training/profile/bodyWeight";
 
 interface BodyWeightField {
   field: TextFieldProps;

@@ -1,10 +1,10 @@
 import { useAttempt } from "../../../components";
 import { useAppDispatch, useAppSelector } from "../../../store/hooks";
-import { selectProfile } from "../../../store/setup/selectors";
+import { selectProfile } from "../../../store/profile/selectors";
 import {
   updateProfile,
   type ProfileAnswers,
-} from "../../../store/setup/thunks";
+} from "../../../store/profile/thunks";
 import type { Profile } from "../../../training/types";
 
 /** The saved profile in Settings, or the draft of one in onboarding. */

@@ -1,98 +1,140 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import type { Exercise } from "../../../catalog/types";
 import { Badge, Card, Divider, Text } from "../../../components";
 import { ExerciseThumbnail } from "../../../components/exercise";
 import { useFormat } from "../../../hooks/useFormat";
 import { useAppSelector } from "../../../store/hooks";
-import { selectExerciseOf } from "../../../store/setup/selectors";
+import { selectExerciseGetter } from "../../../store/profile/selectors";
 import { LIMITED_FONT_SCALE, space } from "../../../theme";
-import { changeSince } from "../../../training/comparison";
-import type { Lift, LoggedSet, Outing } from "../../../training/types";
+import { compareSets, type Change } from "../../../training/history/comparison";
+import type {
+  ExerciseSession,
+  LoggedSet,
+  SetKind,
+  SetResult,
+} from "../../../training/types";
 import { groupBy } from "../../../utils/collections";
 import { ChangeBadge } from "../progress/ChangeBadge";
 import { Section } from "../progress/Section";
-import { formatSets } from "../progress/formatSets";
 
-interface VerdictProps {
-  last: readonly Lift[] | undefined;
-  now: readonly Lift[];
-}
-
-function Verdict({ last, now }: VerdictProps): ReactElement {
-  const { t } = useTranslation(["summary", "common"]);
+function ChangeVerdict({ change }: { change: Change }): ReactElement {
+  const { t } = useTranslation("summary");
   const format = useFormat();
-  const change = last && changeSince(last, now);
-  if (!change?.by) return <Badge label={t(change ? "same" : "firstTime")} />;
+  if (change.difference === 0) return <Badge label={t("same")} />;
+  const formatters: Record<Change["quantity"], (value: number) => string> = {
+    weight: format.weight,
+    reps: (reps) => format.measure({ metric: "reps", reps }),
+    seconds: (seconds) => format.measure({ metric: "duration", seconds }),
+  };
   return (
     <ChangeBadge
-      by={change.by}
-      write={
-        change.of === "weight"
-          ? format.weight
-          : (count) => t("common:repCount", { count })
-      }
+      by={change.difference}
+      isImprovement={change.isImprovement}
+      write={formatters[change.quantity]}
     />
+  );
+}
+
+interface ExerciseComparisonProps {
+  exercise: Exercise;
+  sets: readonly LoggedSet[];
+  /** The working sets of the previous session, if there was one. */
+  previousSets: readonly SetResult[] | undefined;
+}
+
+function ExerciseComparison({
+  exercise,
+  sets,
+  previousSets,
+}: ExerciseComparisonProps): ReactElement {
+  const { t } = useTranslation(["summary", "sets"]);
+  const format = useFormat();
+  const { loadType } = exercise;
+  const setsByKind = groupBy(sets, (set) => set.kind);
+  const workingSets = setsByKind.get("working");
+
+  function renderCaption(kind: SetKind): ReactNode {
+    const kindSets = setsByKind.get(kind);
+    return (
+      kindSets && (
+        <Text variant="caption" tone="muted">
+          {t("labeledSets", {
+            label: t(`sets:kind.${kind}`),
+            sets: format.sets(kindSets, loadType),
+          })}
+        </Text>
+      )
+    );
+  }
+
+  return (
+    <View accessible testID="exercise-comparison" style={styles.row}>
+      <ExerciseThumbnail exercise={exercise} size={48} />
+      <View style={styles.details}>
+        <Text variant="label" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+          {exercise.name}
+        </Text>
+        {exercise.perSide && (
+          <Text variant="caption" tone="muted">
+            {exercise.metric === "reps"
+              ? t("sets:repsPerSide")
+              : t("sets:timePerSide")}
+          </Text>
+        )}
+        {renderCaption("warmup")}
+        {workingSets && (
+          <View style={styles.line}>
+            <Text variant="bodySmall" style={styles.sets}>
+              {format.sets(workingSets, loadType)}
+            </Text>
+            {previousSets ? (
+              <ChangeVerdict
+                change={compareSets(previousSets, workingSets, loadType)}
+              />
+            ) : (
+              <Badge label={t("firstTime")} />
+            )}
+          </View>
+        )}
+        {renderCaption("drop")}
+        {previousSets && (
+          <Text variant="caption" tone="muted">
+            {t("lastTime", { sets: format.sets(previousSets, loadType) })}
+          </Text>
+        )}
+      </View>
+    </View>
   );
 }
 
 interface AgainstLastTimeProps {
   sets: readonly LoggedSet[];
-  /** Each exercise's outings before this workout, the latest first. */
-  earlier: Record<string, Outing[]>;
+  /** Each exercise's sessions before this workout, the latest first. */
+  earlier: Record<string, ExerciseSession[]>;
 }
 
 export function AgainstLastTime({
   sets,
   earlier,
 }: AgainstLastTimeProps): ReactElement {
-  const { t } = useTranslation(["summary", "sets"]);
-  const format = useFormat();
-  const exerciseOf = useAppSelector(selectExerciseOf);
+  const { t } = useTranslation("summary");
+  const getExercise = useAppSelector(selectExerciseGetter);
   return (
     <Section title={t("againstLast")}>
       <Card padded={false}>
         {[...groupBy(sets, (set) => set.exerciseId)].map(
-          ([exerciseId, now], index) => {
-            const last = earlier[exerciseId]?.[0]?.sets;
-            const { name, perSide } = exerciseOf(exerciseId);
-            return (
-              <View key={exerciseId}>
-                {index > 0 && <Divider inset={space.md} />}
-                <View
-                  accessible
-                  testID="exercise-comparison"
-                  style={styles.row}
-                >
-                  <ExerciseThumbnail exercise={{ id: exerciseId }} size={48} />
-                  <View style={styles.details}>
-                    <Text
-                      variant="label"
-                      maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-                    >
-                      {name}
-                    </Text>
-                    {perSide && (
-                      <Text variant="caption" tone="muted">
-                        {t("sets:repsPerSide")}
-                      </Text>
-                    )}
-                    <View style={styles.line}>
-                      <Text variant="bodySmall" style={styles.sets}>
-                        {formatSets(now, format)}
-                      </Text>
-                      <Verdict last={last} now={now} />
-                    </View>
-                    {last && (
-                      <Text variant="caption" tone="muted">
-                        {t("lastTime", { sets: formatSets(last, format) })}
-                      </Text>
-                    )}
-                  </View>
-                </View>
-              </View>
-            );
-          },
+          ([exerciseId, exerciseSets], index) => (
+            <View key={exerciseId}>
+              {index > 0 && <Divider inset={space.md} />}
+              <ExerciseComparison
+                exercise={getExercise(exerciseId)}
+                sets={exerciseSets}
+                previousSets={earlier[exerciseId]?.[0]?.sets}
+              />
+            </View>
+          ),
         )}
       </Card>
     </Section>
@@ -107,6 +149,12 @@ const styles = StyleSheet.create({
     padding: space.md,
   },
   details: { flex: 1, gap: space.xxs },
-  line: { flexDirection: "row", alignItems: "center", gap: space.sm },
-  sets: { flex: 1 },
+  line: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: space.sm,
+    rowGap: space.xxs,
+  },
+  sets: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,20 +1,19 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "../../../components";
-import { useJournalInfiniteQuery } from "../../../store/progress/reads";
+import { useLatestWorkoutQuery } from "../../../store/history/reads";
 import { ReadFailure } from "../progress/ReadFailure";
 import { Section } from "../progress/Section";
 import { SavedWorkoutCard } from "./SavedWorkoutCard";
 
 export function LastWorkoutCard(): ReactElement {
   const { t } = useTranslation("summary");
-  // The Journal shares this query, so it opens with its first page cached.
-  const read = useJournalInfiniteQuery({});
-  const lastWorkout = read.data?.pages[0]?.[0];
+  const read = useLatestWorkoutQuery();
+  const lastWorkout = read.data;
   return (
     <Section title={t("lastWorkout")}>
       <ReadFailure of={read} />
-      {read.data && !lastWorkout && (
+      {lastWorkout === null && (
         <EmptyState title={t("noWorkouts")} message={t("noWorkoutsHint")} />
       )}
       {lastWorkout && (

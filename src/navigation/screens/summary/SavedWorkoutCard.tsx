@@ -5,23 +5,25 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Badge, Card, Text } from "../../../components";
 import { ExerciseThumbnail } from "../../../components/exercise";
-import type { JournalEntry } from "../../../db/journal";
+import type { JournalEntry } from "../../../db/history/journal";
 import { useFormat } from "../../../hooks/useFormat";
 import { useWorkoutName } from "../../../hooks/useWorkoutName";
 import { useAppDispatch, useAppSelector } from "../../../store/hooks";
 import {
   loadWorkoutReport,
   useNewRecordCountQuery,
-} from "../../../store/progress/reads";
-import { selectExerciseOf } from "../../../store/setup/selectors";
+} from "../../../store/history/reads";
+import { selectExerciseGetter } from "../../../store/profile/selectors";
 import { LIMITED_FONT_SCALE, radius, space } from "../../../theme";
 import { WorkoutStats } from "./WorkoutStats";
 
 function RecordCountBadge({ workoutId }: { workoutId: string }): ReactNode {
   const { t } = useTranslation("records");
   // A covered list would otherwise refetch one count per row after every edit.
-  const { data: count = 0 } = useNewRecordCountQuery(workoutId, {
+  const { count } = useNewRecordCountQuery(workoutId, {
     skip: !useIsFocused(),
+    // A change of the query's status alone then causes no render.
+    selectFromResult: ({ data }) => ({ count: data ?? 0 }),
   });
   return (
     count > 0 && (
@@ -44,7 +46,7 @@ export const SavedWorkoutCard = memo(function SavedWorkoutCard({
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const getWorkoutName = useWorkoutName();
-  const getExercise = useAppSelector(selectExerciseOf);
+  const getExercise = useAppSelector(selectExerciseGetter);
   const exercises = workout.exerciseIds.map((id) => getExercise(id));
 
   return (

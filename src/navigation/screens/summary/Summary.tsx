@@ -1,3 +1,4 @@
+import Check from "lucide-react-native/icons/check";
 import ImageIcon from "lucide-react-native/icons/image";
 import Share from "lucide-react-native/icons/share";
 import { useState, type ReactElement, type ReactNode } from "react";
@@ -5,76 +6,71 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import {
   Button,
+  Celebration,
   FooterTray,
   Group,
+  Icon,
+  IconButton,
   Screen,
   SwitchRow,
   Text,
   useConfirm,
 } from "../../../components";
-import { usePreparedWrite } from "../../../hooks/usePreparedWrite";
 import { useWorkoutName } from "../../../hooks/useWorkoutName";
 import { useWrite } from "../../../hooks/useWrite";
 import { useAppSelector } from "../../../store/hooks";
-import { useWorkoutReportQuery } from "../../../store/progress/reads";
-import { selectEnrollment } from "../../../store/setup/selectors";
+import { useWorkoutReportQuery } from "../../../store/history/reads";
+import { selectCanKeepDayOpen } from "../../../store/programs/selectors";
 import {
   discardWorkout,
-  noteLiveWorkout,
-  prepareSave,
+  noteActiveWorkout,
   saveWorkout,
-} from "../../../store/workout/lifeThunks";
-import { useLatestOutingsQuery } from "../../../store/workout/reads";
-import {
-  selectHasLiveWorkout,
-  selectLiveWorkout,
-} from "../../../store/workout/selectors";
-import { space } from "../../../theme";
-import { dayState } from "../../../training/challenge";
-import type { LiveWorkout } from "../../../training/types";
-import { endOf } from "../../../training/workoutLife";
+} from "../../../store/workout/lifecycleThunks";
+import { useLatestExerciseSessionsQuery } from "../../../store/workout/reads";
+import { selectActiveWorkout } from "../../../store/workout/selectors";
+import { radius, space, useTheme } from "../../../theme";
+import type { ActiveWorkout } from "../../../training/types";
+import { getEndTime } from "../../../training/workout/lifecycle";
+import { wasEndedEarly } from "../../../training/workout/plan";
+import { getSetsToRate } from "../../../training/workout/setsToRate";
+import { useEffortPrompt } from "../effort/useEffortPrompt";
+import { ProvisionalSets } from "../player/followAlong/ProvisionalSets";
 import { ReadFailure } from "../progress/ReadFailure";
 import { NewRecords } from "../records/NewRecords";
 import { ShareRecordSheet } from "../records/ShareRecordSheet";
 import { useShare } from "../records/useShare";
 import { AgainstLastTime } from "./AgainstLastTime";
 import { useLastPresent } from "./useLastPresent";
-import { usePauseRepCounting } from "./usePauseRepCounting";
 import { WorkoutNote } from "./WorkoutNote";
 import { WorkoutOverview } from "./WorkoutOverview";
 
 export function Summary(): ReactNode {
-  const live = useLastPresent(useAppSelector(selectLiveWorkout));
-  return live && <LiveSummary {...live} />;
+  const activeWorkout = useLastPresent(useAppSelector(selectActiveWorkout));
+  return activeWorkout && <WorkoutSummary {...activeWorkout} />;
 }
 
-function LiveSummary({ workout, plan, sets }: LiveWorkout): ReactElement {
+function WorkoutSummary({ workout, plan, sets }: ActiveWorkout): ReactElement {
   const { t } = useTranslation(["summary", "records", "common"]);
+  const { colors } = useTheme();
   const write = useWrite();
   const confirm = useConfirm();
   const share = useShare();
-  const nameOf = useWorkoutName();
-  const enrollment = useAppSelector(selectEnrollment);
+  const getWorkoutName = useWorkoutName();
+  const canKeepDayOpen = useAppSelector(selectCanKeepDayOpen);
   const read = useWorkoutReportQuery(workout.id);
   const report = useLastPresent(read.data);
-  // After Save the latest outings would be this workout's own.
-  const isClosed = !useAppSelector(selectHasLiveWorkout);
-  const outingsRead = useLatestOutingsQuery(
-    plan.items.map((item) => item.exerciseId),
-    { skip: isClosed },
-  );
+  const sessionsRead = useLatestExerciseSessionsQuery({
+    exerciseIds: plan.items.map((item) => item.exerciseId),
+    before: workout.startedAt,
+  });
   const [keepDayOpen, setKeepDayOpen] = useState(false);
   const [showsCard, setShowsCard] = useState(false);
-  usePauseRepCounting();
-  usePreparedWrite(prepareSave());
+  const { question, painSheet } = useEffortPrompt(
+    getSetsToRate({ plan, sets }, { isWorkoutOver: true }),
+  );
 
   const toShare = report?.toShare ?? [];
-  const endedEarly = plan.currentItemId !== null;
-  const canKeepDayOpen =
-    endedEarly &&
-    workout.challengeDay !== null &&
-    workout.enrollmentId === enrollment?.id &&
-    dayState(enrollment, workout.challengeDay) === "available";
+  const endedEarly = wasEndedEarly({ plan, sets });
 
   async function discard(): Promise<void> {
     const agreed = await confirm({
@@ -91,14 +87,20 @@ function LiveSummary({ workout, plan, sets }: LiveWorkout): ReactElement {
       testID="summary"
       back={{ label: t("backToWorkout") }}
       actions={
-        <Button
-          variant="soft"
-          size="small"
-          icon={ImageIcon}
-          label={t("records:imageCard")}
-          disabled={toShare.length === 0}
-          onPress={() => setShowsCard(true)}
-        />
+        <>
+          <Button
+            variant="dangerPlain"
+            size="small"
+            label={t("common:discard")}
+            onPress={() => void discard()}
+          />
+          <IconButton
+            icon={ImageIcon}
+            label={t("records:imageCard")}
+            disabled={toShare.length === 0}
+            onPress={() => setShowsCard(true)}
+          />
+        </>
       }
       footer={
         <FooterTray
@@ -110,47 +112,52 @@ function LiveSummary({ workout, plan, sets }: LiveWorkout): ReactElement {
           }}
           primary={{
             label: t("common:save"),
-            onPress: () => void write(saveWorkout({ keepDayOpen })),
+            onPress: () =>
+              void write(saveWorkout({ keepDayOpen, confirmsPacedSets: true })),
           }}
         />
       }
     >
-      <View style={styles.heading}>
-        <Text variant="overline" tone="muted">
-          {t(endedEarly ? "endedEarly" : "complete")}
-        </Text>
-        <Text role="heading" variant="headline">
-          {t("headline")}
-        </Text>
-        <Text tone="muted">{nameOf(workout)}</Text>
+      <View style={styles.header}>
+        <View style={styles.heading}>
+          <Text variant="overline" tone="muted">
+            {t(endedEarly ? "endedEarly" : "complete")}
+          </Text>
+          <Text role="heading" variant="headline">
+            {t("headline")}
+          </Text>
+          <Text tone="muted">{getWorkoutName(workout)}</Text>
+        </View>
+        <Celebration distance={64}>
+          <View style={[styles.medal, { backgroundColor: colors.ink }]}>
+            <Icon icon={Check} tone="onInk" size={26} bold />
+          </View>
+        </Celebration>
       </View>
 
       <WorkoutOverview
-        workout={{ ...workout, endedAt: endOf(workout, sets) }}
+        workout={{ ...workout, endedAt: getEndTime(workout, sets) }}
         sets={sets}
       />
+      <ProvisionalSets />
       {canKeepDayOpen && (
         <Group>
           <SwitchRow
             label={t("keepDayOpen")}
-            hint={t("keepDayOpenHint", { day: workout.challengeDay })}
+            hint={t("keepDayOpenHint", { day: workout.programDay })}
             value={keepDayOpen}
             onChange={setKeepDayOpen}
           />
         </Group>
       )}
-      <ReadFailure of={read.isError ? read : outingsRead} />
+      <ReadFailure of={read.isError ? read : sessionsRead} />
       {report && <NewRecords records={report.newRecords} />}
-      {outingsRead.data && sets.length > 0 && (
-        <AgainstLastTime sets={sets} earlier={outingsRead.data} />
+      {question}
+      {painSheet}
+      {sessionsRead.data && sets.length > 0 && (
+        <AgainstLastTime sets={sets} earlier={sessionsRead.data} />
       )}
-      <WorkoutNote stored={workout.note} save={noteLiveWorkout} />
-      <Button
-        variant="dangerPlain"
-        size="small"
-        label={t("common:discard")}
-        onPress={() => void discard()}
-      />
+      <WorkoutNote stored={workout.note} save={noteActiveWorkout} />
 
       {showsCard && (
         <ShareRecordSheet
@@ -162,4 +169,8 @@ function LiveSummary({ workout, plan, sets }: LiveWorkout): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ heading: { gap: space.xs } });
+const styles = StyleSheet.create({
+  header: { flexDirection: "row", alignItems: "center", gap: space.sm },
+  heading: { flex: 1, gap: space.xs },
+  medal: { margin: space.xs, padding: space.md, borderRadius: radius.round },
+});

@@ -1,12 +1,12 @@
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { muscleIntensity } from "../../../catalog/muscles";
+import { getMuscleIntensity } from "../../../catalog/muscles";
 import { Card, Text } from "../../../components";
 import { MuscleFigure } from "../../../components/exercise";
 import { useAppSelector } from "../../../store/hooks";
-import { selectExerciseOf } from "../../../store/setup/selectors";
-import type { WorkoutWithSets } from "../../../db/storedTotals";
+import { selectExerciseGetter } from "../../../store/profile/selectors";
+import type { WorkoutWithSets } from "../../../db/history/storedTotals";
 import { LIMITED_FONT_SCALE } from "../../../theme";
 import { WorkoutStats } from "./WorkoutStats";
 
@@ -19,7 +19,7 @@ const MusclesWorked = memo(function MusclesWorked({
   sets,
 }: Pick<WorkoutWithSets, "sets">): ReactElement {
   const { t } = useTranslation();
-  const getExercise = useAppSelector(selectExerciseOf);
+  const getExercise = useAppSelector(selectExerciseGetter);
   const exercises = sets.map((set) => getExercise(set.exerciseId));
   const primaryMuscles = new Set(
     exercises.flatMap((exercise) => exercise.primaryMuscles),
@@ -34,7 +34,7 @@ const MusclesWorked = memo(function MusclesWorked({
   return (
     <View style={styles.muscles}>
       <MuscleFigure
-        intensity={muscleIntensity(exercises)}
+        intensity={getMuscleIntensity(exercises)}
         width={FIGURE_WIDTH}
       />
       <Text

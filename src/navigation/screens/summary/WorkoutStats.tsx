@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Stat } from "../../../components";
 import { useFormat } from "../../../hooks/useFormat";
 import { space } from "../../../theme";
-import { knownDurationSec } from "../../../training/pastWorkouts";
+import { getKnownDurationSec } from "../../../training/history/pastWorkouts";
 import type { Workout } from "../../../training/types";
 
 interface WorkoutStatsProps {
@@ -18,24 +18,38 @@ export function WorkoutStats({
   workout,
   short,
 }: WorkoutStatsProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(["summary", "common"]);
   const format = useFormat();
-  const seconds = knownDurationSec(workout);
+  const seconds = getKnownDurationSec(workout);
+  const { volumeKg, setCount, repCount, holdSec, caloriesEst } = workout;
+  // The short form has room for one measure of work.
+  const showsReps = repCount > 0 && (!short || volumeKg === 0);
+  const showsHoldTime = holdSec > 0 && volumeKg === 0 && (!short || !showsReps);
   return (
     <View style={short ? styles.row : styles.column}>
       {seconds !== null && (
-        <Stat label={t("duration")} value={format.duration(seconds)} />
+        <Stat label={t("common:duration")} value={format.duration(seconds)} />
       )}
-      <Stat
-        label={t("volume")}
-        value={format.volumeValue(workout.volumeKg)}
-        unit={format.units}
-      />
-      <Stat label={t("sets")} value={format.number(workout.setCount)} />
+      {volumeKg > 0 && (
+        <Stat
+          label={t("common:volume")}
+          value={format.volumeValue(volumeKg)}
+          unit={format.units}
+        />
+      )}
+      {showsHoldTime && (
+        <Stat label={t("holdTime")} value={format.clock(holdSec)} />
+      )}
+      <View style={styles.row}>
+        <Stat label={t("common:sets")} value={format.number(setCount)} />
+        {showsReps && (
+          <Stat label={t("common:reps")} value={format.number(repCount)} />
+        )}
+      </View>
       {!short && (
         <Stat
-          label={t("calories")}
-          value={format.number(workout.caloriesEst)}
+          label={t("common:calories")}
+          value={format.number(caloriesEst)}
           unit="kcal"
         />
       )}

@@ -47,7 +47,9 @@ export function BackupPreview({
   return (
     <Screen
       title={t("restore.backupFrom", {
-        day: preventLineBreaks(format.day(localDayAt(backup.createdAt))),
+        day: preventLineBreaks(
+          format.day(localDayAt(backup.document.createdAt)),
+        ),
       })}
       subtitle={replaces ? t("restore.replaces") : undefined}
       back={{ onPress: onBack }}
@@ -71,8 +73,8 @@ export function BackupPreview({
       <FileSummary
         fileName={picked.fileName}
         days={picked.days}
-        setCount={picked.setCount}
-        exerciseCount={picked.exerciseCount}
+        setCount={backup.setCount}
+        exerciseCount={backup.exerciseCount}
       />
       <Group>
         {DATA_CATEGORIES.filter((category) => category !== "workouts").map(

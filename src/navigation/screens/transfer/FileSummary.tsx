@@ -23,7 +23,7 @@ export function FileSummary({
 }: FileSummaryProps): ReactElement {
   const { t } = useTranslation(["yourData", "common"]);
   const format = useFormat();
-  const span = [...new Set([...days.slice(0, 1), ...days.slice(-1)])]
+  const dateRange = [...new Set([...days.slice(0, 1), ...days.slice(-1)])]
     .map((day) => format.day(day))
     .join(" – ");
   return (
@@ -34,9 +34,9 @@ export function FileSummary({
           <Text variant="labelSmall" numberOfLines={2}>
             {fileName}
           </Text>
-          {span ? (
+          {dateRange ? (
             <Text variant="caption" tone="muted">
-              {span}
+              {dateRange}
             </Text>
           ) : null}
         </View>

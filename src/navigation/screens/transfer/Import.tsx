@@ -1,8 +1,13 @@
-import { useState, type ReactElement } from "react";
+import { useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppDispatch } from "../../../store/hooks";
 import { pickImport, runImport } from "../../../store/transfer/thunks";
-import type { ImportDraft, ImportPlan } from "../../../transfer/import/plan";
+import {
+  applyAnswers,
+  getAnswers,
+  type SavedAnswers,
+} from "../../../transfer/import/draft";
+import type { ImportDraft, ImportPlan } from "../../../transfer/import/types";
 import { ImportDone } from "./ImportDone";
 import { ImportPreview } from "./ImportPreview";
 import { ImportStart } from "./ImportStart";
@@ -12,24 +17,39 @@ import { Working } from "./Working";
 
 /** The steps are one route, since a file's contents don't belong in route params. */
 export function Import(): ReactElement {
-  const { t } = useTranslation("importing");
+  const { t } = useTranslation(["importing", "yourData"]);
   const dispatch = useAppDispatch();
   const task = useTransferTask();
   const [draft, setDraft] = useState<ImportDraft | null>(null);
+  // Kept here, because the preview unmounts while an import runs.
+  const [isEdited, setIsEdited] = useState(false);
   const [imported, setImported] = useState<ImportPlan | null>(null);
+  // After a refusal the user corrects the file and picks it again.
+  const attemptedAnswers = useRef<SavedAnswers | null>(null);
 
-  if (!draft) {
+  function chooseFile(): void {
+    task.run(async (onProgress) => {
+      const picked = await dispatch(pickImport(onProgress));
+      setIsEdited(false);
+      setDraft(picked && applyAnswers(picked, attemptedAnswers.current));
+    });
+  }
+
+  function importDraft(answered: ImportDraft): void {
+    attemptedAnswers.current = getAnswers(answered);
+    task.run(async (onProgress) => {
+      setImported(await dispatch(runImport(answered, onProgress)));
+    });
+  }
+
+  if (draft && imported)
+    return <ImportDone fileName={draft.fileName} plan={imported} />;
+  if (task.progress !== null) {
     return (
-      <ImportStart
-        task={task}
-        onChoose={() => task.run(() => dispatch(pickImport()).then(setDraft))}
-      />
+      <Working title={t(draft ? "working" : "yourData:reading")} task={task} />
     );
   }
-  if (imported) return <ImportDone fileName={draft.fileName} plan={imported} />;
-  if (task.progress !== null) {
-    return <Working title={t("working")} progress={task.progress} />;
-  }
+  if (!draft) return <ImportStart task={task} onChoose={chooseFile} />;
   if (draft.log.needsUnits && !draft.units) {
     return (
       <UnitQuestion
@@ -42,14 +62,14 @@ export function Import(): ReactElement {
   return (
     <ImportPreview
       draft={draft}
+      isEdited={isEdited}
       task={task}
-      onChange={setDraft}
-      onImport={() =>
-        task.run(async (onProgress) => {
-          onProgress(0);
-          setImported(await dispatch(runImport(draft, onProgress)));
-        })
-      }
+      onChange={(answers) => {
+        if (answers.choices || answers.resolutions) setIsEdited(true);
+        setDraft({ ...draft, ...answers });
+      }}
+      onClose={() => setDraft(null)}
+      onImport={() => importDraft(draft)}
     />
   );
 }

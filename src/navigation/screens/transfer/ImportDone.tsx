@@ -4,7 +4,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button, Screen, Text } from "../../../components";
 import { space } from "../../../theme";
-import type { ImportPlan } from "../../../transfer/import/plan";
+import type { ImportPlan } from "../../../transfer/import/types";
+import { FoundRoutinesRow } from "../routines/FoundRoutinesRow";
+import { useRoutineOffers } from "../routines/useRoutineOffers";
 import { FileSummary } from "./FileSummary";
 
 interface ImportDoneProps {
@@ -13,28 +15,40 @@ interface ImportDoneProps {
 }
 
 export function ImportDone({ fileName, plan }: ImportDoneProps): ReactElement {
-  const { t } = useTranslation("importing");
+  const { t } = useTranslation(["importing", "routines"]);
   const navigation = useNavigation();
+  const { offers = [] } = useRoutineOffers();
+  const hasRoutines = offers.length > 0;
   return (
     <Screen
       footer={
-        <Button
-          label={t("done.openJournal")}
-          onPress={() =>
-            navigation.navigate("Tabs", { screen: "Journal" }, { pop: true })
-          }
-        />
+        <>
+          {hasRoutines && (
+            <Button
+              label={t("routines:open")}
+              onPress={() => navigation.navigate("Routines")}
+            />
+          )}
+          <Button
+            variant={hasRoutines ? "plain" : "primary"}
+            label={t("done.openJournal")}
+            onPress={() =>
+              navigation.navigate("Tabs", { screen: "Journal" }, { pop: true })
+            }
+          />
+        </>
       }
     >
       <View style={styles.words}>
         <Text variant="overline" tone="muted">
           {t("done.overline")}
         </Text>
-        <Text role="heading" variant="headline">
+        <Text role="heading" variant="headlineSmall">
           {t("done.title")}
         </Text>
         <Text tone="muted">{t("done.message")}</Text>
       </View>
+      <FoundRoutinesRow />
       <FileSummary
         fileName={fileName}
         days={plan.days}

@@ -1,11 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Group, Row, Screen } from "../../../components";
+import { FoundRoutinesRow } from "../routines/FoundRoutinesRow";
 import { PastImports } from "./PastImports";
 import { TaskFooter } from "./TaskFooter";
 import type { TransferTask } from "./useTransferTask";
 
-const OTHER_TRACKERS = ["Strong", "Hevy", "FitNotes"] as const;
+const OTHER_TRACKERS = ["Strong", "Hevy", "FitNotes", "Fitbod"] as const;
 
 interface ImportStartProps {
   task: TransferTask;
@@ -29,11 +30,13 @@ export function ImportStart({
         />
       }
     >
+      <FoundRoutinesRow />
       <PastImports task={task} />
       <Group title={t("where.title")} footnote={t("where.footnote")}>
         {OTHER_TRACKERS.map((tracker) => (
           <Row key={tracker} label={tracker} hint={t(`where.${tracker}`)} />
         ))}
+        <Row label={t("spreadsheet")} hint={t("where.Spreadsheet")} />
       </Group>
     </Screen>
   );

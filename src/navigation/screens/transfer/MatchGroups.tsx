@@ -1,15 +1,15 @@
-import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Group, Icon, Row } from "../../../components";
 import { ExerciseThumbnail } from "../../../components/exercise";
 import { useFormat } from "../../../hooks/useFormat";
 import { useAppSelector } from "../../../store/hooks";
-import { selectExerciseOf } from "../../../store/setup/selectors";
-import type { ExercisePreview } from "../../../transfer/import/plan";
+import { selectExerciseGetter } from "../../../store/profile/selectors";
+import type { ExercisePreview } from "../../../transfer/import/types";
 import { groupBy } from "../../../utils/collections";
 import { preventLineBreaks } from "../../../utils/text";
+import { ExpandableRows } from "./ExpandableRows";
 
 const KINDS = ["unsure", "matched", "own"] as const;
 type Kind = (typeof KINDS)[number];
@@ -22,7 +22,7 @@ interface MatchGroupsProps {
   onOpen: (key: string) => void;
 }
 
-function kindOf({ choice }: ExercisePreview): Kind {
+function getMatchKind({ choice }: ExercisePreview): Kind {
   if (choice.exerciseId) return "matched";
   return choice.unsure ? "unsure" : "own";
 }
@@ -34,12 +34,11 @@ function MatchGroup({
 }: MatchGroupsProps & { kind: Kind }): ReactElement {
   const { t } = useTranslation(["importing", "common"]);
   const format = useFormat();
-  const exerciseOf = useAppSelector(selectExerciseOf);
-  const [showsAll, setShowsAll] = useState(false);
-  const shown = showsAll ? exercises : exercises.slice(0, SHOWN_AT_FIRST);
+  const getExercise = useAppSelector(selectExerciseGetter);
 
   function formatHint({
     choice,
+    pairRule,
     setCount,
     heaviestKg,
   }: ExercisePreview): string {
@@ -50,44 +49,46 @@ function MatchGroup({
         t("preview.upTo", {
           weight: preventLineBreaks(format.weight(heaviestKg)),
         }),
-      choice.halved && t("preview.halved"),
+      pairRule.changedOn
+        ? t("preview.partlyHalved")
+        : pairRule.halved && t("preview.halved"),
     ]
       .filter(Boolean)
       .join(" · ");
     return choice.exerciseId
-      ? `→ ${exerciseOf(choice.exerciseId).name}\n${facts}`
+      ? `→ ${getExercise(choice.exerciseId).name}\n${facts}`
       : facts;
   }
 
   return (
     <Group title={t(`preview.${kind}`)} footnote={t(`preview.${kind}Hint`)}>
-      {shown.map((preview) => {
-        const { exercise, exerciseId } = preview.choice;
-        return (
-          <Row
-            key={exercise.key}
-            testID={`import-${kind}`}
-            label={exercise.name}
-            hint={formatHint(preview)}
-            trailing={
-              exerciseId && (
-                <>
-                  <ExerciseThumbnail exercise={{ id: exerciseId }} size={52} />
-                  <Icon icon={ChevronRight} tone="faint" size={18} />
-                </>
-              )
-            }
-            onPress={() => onOpen(exercise.key)}
-          />
-        );
-      })}
-      {shown.length < exercises.length && (
-        <Row
-          label={t("preview.showAll", { total: exercises.length })}
-          trailing={<Icon icon={ChevronDown} tone="faint" size={18} />}
-          onPress={() => setShowsAll(true)}
-        />
-      )}
+      <ExpandableRows
+        items={exercises}
+        initialCount={SHOWN_AT_FIRST}
+        renderRow={(preview) => {
+          const { exercise, exerciseId } = preview.choice;
+          return (
+            <Row
+              key={exercise.key}
+              testID={`import-${kind}`}
+              label={exercise.name}
+              hint={formatHint(preview)}
+              trailing={
+                exerciseId && (
+                  <>
+                    <ExerciseThumbnail
+                      exercise={{ id: exerciseId }}
+                      size={52}
+                    />
+                    <Icon icon={ChevronRight} tone="faint" size={18} />
+                  </>
+                )
+              }
+              onPress={() => onOpen(exercise.key)}
+            />
+          );
+        }}
+      />
     </Group>
   );
 }
@@ -96,7 +97,7 @@ export function MatchGroups({
   exercises,
   onOpen,
 }: MatchGroupsProps): ReactElement {
-  const groups = groupBy(exercises, kindOf);
+  const groups = groupBy(exercises, getMatchKind);
   return (
     <>
       {KINDS.map((kind) => {

@@ -8,39 +8,46 @@ import {
   Row,
   SectionHeading,
   Sheet,
-  SwitchRow,
   TickRow,
 } from "../../../components";
 import { ExercisePickerSheet } from "../../../components/exercise";
 import { MuscleGroupChips } from "../../../components/exercise/MuscleGroupChips";
-import { useFormat } from "../../../hooks/useFormat";
 import { useAppSelector } from "../../../store/hooks";
-import { selectExerciseOf } from "../../../store/setup/selectors";
-import type { Choice } from "../../../transfer/import/choices";
-import type { ExercisePreview } from "../../../transfer/import/plan";
+import { selectExerciseGetter } from "../../../store/profile/selectors";
+import type {
+  Choice,
+  ExercisePreview,
+  ImportDraft,
+} from "../../../transfer/import/types";
+import { findNamedLoadType } from "../../../training/equipment/namedEquipment";
 import { space } from "../../../theme";
-import { preventLineBreaks } from "../../../utils/text";
+import { PairQuestion } from "./PairQuestion";
 
 interface MatchSheetProps {
+  draft: ImportDraft;
   preview: ExercisePreview;
   onChange: (choice: Choice) => void;
   onClose: () => void;
 }
 
 export function MatchSheet({
-  preview: { choice, setCount, heaviestKg },
+  draft,
+  preview: { choice, pairRule, setCount },
   onChange,
   onClose,
 }: MatchSheetProps): ReactElement {
   const { t } = useTranslation(["importing", "common"]);
-  const format = useFormat();
-  const exerciseOf = useAppSelector(selectExerciseOf);
+  const getExercise = useAppSelector(selectExerciseGetter);
   const [openedWithId] = useState(choice.exerciseId);
   const [isPicking, setIsPicking] = useState(false);
   const offeredIds = [
     ...new Set([openedWithId, choice.suggestedId, choice.exerciseId]),
   ].filter((id) => id !== null);
-  const loggedKg = choice.halved ? heaviestKg * 2 : heaviestKg;
+  const loadType = choice.exerciseId
+    ? getExercise(choice.exerciseId).loadType
+    : findNamedLoadType(choice.exercise.name);
+  const canHalve =
+    (loadType ?? "dumbbell") === "dumbbell" || choice.pairRule !== null;
 
   function importAs(exerciseId: string | null): void {
     onChange({ ...choice, exerciseId, unsure: false });
@@ -56,7 +63,7 @@ export function MatchSheet({
     >
       <Group title={t("match.importAs")}>
         {offeredIds.map((id) => {
-          const { name, bundled } = exerciseOf(id);
+          const { name, bundled } = getExercise(id);
           return (
             <TickRow
               key={id}
@@ -85,18 +92,13 @@ export function MatchSheet({
           </ChipRow>
         </View>
       )}
-      {loggedKg > 0 && (
-        <Group>
-          <SwitchRow
-            label={t("match.halve")}
-            hint={t("match.halveHint", {
-              pair: preventLineBreaks(format.weight(loggedKg)),
-              single: preventLineBreaks(format.weight(loggedKg / 2)),
-            })}
-            value={choice.halved}
-            onChange={(halved) => onChange({ ...choice, halved })}
-          />
-        </Group>
+      {canHalve && (
+        <PairQuestion
+          draft={draft}
+          exercise={choice.exercise}
+          rule={pairRule}
+          onChange={(rule) => onChange({ ...choice, pairRule: rule })}
+        />
       )}
       <ExercisePickerSheet
         canCreate={false}

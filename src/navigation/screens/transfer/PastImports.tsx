@@ -8,7 +8,7 @@ import {
   useConfirm,
   useToast,
 } from "../../../components";
-import type { ImportContents } from "../../../db/imports";
+import type { ImportContents } from "../../../db/history/deleteImport";
 import { useFormat } from "../../../hooks/useFormat";
 import { useAppDispatch } from "../../../store/hooks";
 import { usePastImportsQuery } from "../../../store/transfer/reads";
@@ -85,7 +85,7 @@ export function PastImports({
         <Row
           key={id}
           testID="past-import"
-          label={`${tracker} · ${t("common:workoutCount", { count: workoutCount })}`}
+          label={`${tracker === "Spreadsheet" ? t("spreadsheet") : tracker} · ${t("common:workoutCount", { count: workoutCount })}`}
           hint={`${format.day(localDayAt(importedAt))}\n${fileName}`}
           trailing={
             <IconButton

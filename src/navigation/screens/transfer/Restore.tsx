@@ -14,26 +14,26 @@ import {
 } from "../../../components";
 import { translator } from "../../../i18n";
 import { useAppDispatch, useAppSelector } from "../../../store/hooks";
-import { selectIsOnboarded } from "../../../store/setup/selectors";
+import { selectIsOnboarded } from "../../../store/profile/selectors";
 import {
   pickBackup,
   restore,
   type PickedBackup,
 } from "../../../store/transfer/thunks";
-import { selectHasLiveWorkout } from "../../../store/workout/selectors";
+import { selectHasActiveWorkout } from "../../../store/workout/selectors";
 import { BackupPreview } from "./BackupPreview";
 import { TaskFooter } from "./TaskFooter";
 import { useTransferTask } from "./useTransferTask";
 import { Working } from "./Working";
 
 export function Restore(): ReactElement {
-  const { t } = useTranslation(["yourData", "fileProblems"]);
+  const { t } = useTranslation(["yourData", "fileErrors"]);
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const toast = useToast();
   const task = useTransferTask();
-  const isTraining = useAppSelector(selectHasLiveWorkout);
+  const isTraining = useAppSelector(selectHasActiveWorkout);
   const replaces = useAppSelector(selectIsOnboarded);
   const [picked, setPicked] = useState<PickedBackup | null>(null);
 
@@ -49,7 +49,6 @@ export function Restore(): ReactElement {
   function runRestore({ backup }: PickedBackup): void {
     task.run(async (onProgress) => {
       if (replaces && !(await confirmReplacement())) return;
-      onProgress(0);
       const language = await dispatch(restore(backup, onProgress));
       toast(translator(language, "yourData")("restore.done"));
       // From onboarding, the navigator moves on by itself once there is a profile.
@@ -58,7 +57,9 @@ export function Restore(): ReactElement {
   }
 
   if (task.progress !== null) {
-    return <Working title={t("restore.working")} progress={task.progress} />;
+    return (
+      <Working title={t(picked ? "restore.working" : "reading")} task={task} />
+    );
   }
   if (picked) {
     return (
@@ -80,7 +81,11 @@ export function Restore(): ReactElement {
           task={task}
           label={t("chooseFile")}
           disabled={isTraining}
-          onPress={() => task.run(() => dispatch(pickBackup()).then(setPicked))}
+          onPress={() =>
+            task.run((onProgress) =>
+              dispatch(pickBackup(onProgress)).then(setPicked),
+            )
+          }
         />
       }
     >
@@ -88,7 +93,7 @@ export function Restore(): ReactElement {
         <Banner
           tone="record"
           icon={Dumbbell}
-          message={t("fileProblems:workoutRunning")}
+          message={t("fileErrors:workoutRunning")}
         />
       )}
       <Group>

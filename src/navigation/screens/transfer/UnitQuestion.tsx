@@ -5,6 +5,7 @@ import { UNITS, type Units } from "../../../catalog/types";
 import { Button, OptionCard, Screen } from "../../../components";
 import { useFormat } from "../../../hooks/useFormat";
 import { space } from "../../../theme";
+import { getMeasure } from "../../../training/measures";
 import type { FileSet, TrainingLog } from "../../../transfer/csv/types";
 
 interface UnitQuestionProps {
@@ -13,8 +14,8 @@ interface UnitQuestionProps {
   onAnswer: (units: Units) => void;
 }
 
-function lacksUnit({ units, weight }: FileSet): boolean {
-  return units === null && weight > 0;
+function lacksUnit({ weight }: FileSet): boolean {
+  return weight.units === null && weight.value > 0;
 }
 
 /** Nothing is preselected: a wrong answer would skew every record. */
@@ -25,7 +26,7 @@ export function UnitQuestion({
 }: UnitQuestionProps): ReactElement {
   const { t } = useTranslation([
     "importing",
-    "fileProblems",
+    "fileErrors",
     "settings",
     "common",
   ]);
@@ -37,9 +38,12 @@ export function UnitQuestion({
 
   return (
     <Screen
-      overline={t("preview.from", { tracker: log.tracker })}
+      overline={t("preview.from", {
+        tracker: log.tracker,
+        context: log.tracker,
+      })}
       title={t("unit.title")}
-      subtitle={t("fileProblems:unitNeeded")}
+      subtitle={t("fileErrors:unitNeeded")}
       back={{ onPress: onBack }}
       footer={
         <Button
@@ -60,7 +64,7 @@ export function UnitQuestion({
             label={t(`settings:units.${units}`)}
             hint={
               example &&
-              `${example.exercise.name} · ${example.reps} × ${format.number(example.weight, 2)} ${units}`
+              `${example.exercise.name} · ${format.amount(getMeasure(example))} × ${format.number(example.weight.value, 2)} ${units}`
             }
             selected={answer === units}
             onPress={() => setAnswer(units)}

@@ -9,56 +9,44 @@ import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
 import {
   Banner,
+  Dialog,
   Group,
   Icon,
+  ProgressBar,
   Row,
-  useAttempt,
   useToast,
 } from "../../../components";
 import { useFormat } from "../../../hooks/useFormat";
 import { useAppDispatch } from "../../../store/hooks";
 import { shareBackup, shareCsv } from "../../../store/transfer/thunks";
 import { useTheme } from "../../../theme";
-import { problemMessage } from "../../../transfer/problemMessage";
-import { TransferError, type Problem } from "../../../transfer/problems";
 import { ImportRow } from "./ImportRow";
+import { useTransferTask } from "./useTransferTask";
 
 type Export = "backup" | "csv";
 
 export function YourDataGroup(): ReactElement {
-  const { t } = useTranslation("yourData");
+  const { t } = useTranslation(["yourData", "common"]);
   const { colors } = useTheme();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const format = useFormat();
-  const attempt = useAttempt();
   const toast = useToast();
-  const [busyWith, setBusyWith] = useState<Export | null>(null);
-  const [backupProblem, setBackupProblem] = useState<Problem | null>(null);
+  const task = useTransferTask();
+  const [lastExport, setLastExport] = useState<Export>("backup");
 
-  async function exportBackup(): Promise<void> {
-    setBackupProblem(null);
-    try {
-      await dispatch(shareBackup());
-    } catch (error) {
-      if (!(error instanceof TransferError)) throw error;
-      setBackupProblem(error.problem);
-    }
-  }
-
-  async function exportCsv(): Promise<void> {
-    const decimalComma = format.number(0.5, 1).includes(",");
-    if (!(await dispatch(shareCsv(decimalComma)))) toast(t("nothingToExport"));
-  }
-
-  async function shareFile(kind: Export): Promise<void> {
-    setBusyWith(kind);
-    await attempt(kind === "csv" ? exportCsv() : exportBackup());
-    setBusyWith(null);
+  function shareFile(kind: Export): void {
+    setLastExport(kind);
+    task.run(async (onProgress) => {
+      if (kind === "backup") return dispatch(shareBackup(onProgress));
+      const decimalComma = format.number(0.5, 1).includes(",");
+      if (!(await dispatch(shareCsv(decimalComma, onProgress))))
+        toast(t("nothingToExport"));
+    });
   }
 
   function trailing(kind: Export): ReactElement {
-    return busyWith === kind ? (
+    return task.busy && lastExport === kind ? (
       <ActivityIndicator aria-hidden color={colors.ink} />
     ) : (
       <Icon icon={Share} tone="faint" size={18} />
@@ -67,13 +55,28 @@ export function YourDataGroup(): ReactElement {
 
   return (
     <>
-      {backupProblem && (
+      {task.failure ? (
         <Banner
           tone="danger"
           icon={CircleAlert}
-          title={t("backupFailed")}
-          message={problemMessage(backupProblem, format.language)}
+          title={lastExport === "backup" ? t("backupFailed") : undefined}
+          message={task.failure}
         />
+      ) : null}
+      {task.progress !== null && task.progress < 1 && (
+        <Dialog
+          title={t("preparing")}
+          actions={[
+            {
+              variant: "soft",
+              label: t("common:cancel"),
+              onPress: task.cancel,
+            },
+          ]}
+          onClose={task.cancel}
+        >
+          <ProgressBar label={t("preparing")} value={task.progress} />
+        </Dialog>
       )}
       <Group title={t("title")} footnote={t("footnote")}>
         <Row
@@ -81,8 +84,8 @@ export function YourDataGroup(): ReactElement {
           label={t("backUp")}
           hint={t("backUpHint")}
           trailing={trailing("backup")}
-          disabled={busyWith !== null}
-          onPress={() => void shareFile("backup")}
+          disabled={task.busy}
+          onPress={() => shareFile("backup")}
         />
         <Row
           icon={ArchiveRestore}
@@ -94,8 +97,8 @@ export function YourDataGroup(): ReactElement {
           label={t("exportCsv")}
           hint={t("exportHint")}
           trailing={trailing("csv")}
-          disabled={busyWith !== null}
-          onPress={() => void shareFile("csv")}
+          disabled={task.busy}
+          onPress={() => shareFile("csv")}
         />
         <ImportRow />
       </Group>

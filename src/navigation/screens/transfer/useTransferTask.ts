@@ -1,47 +1,63 @@
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../../hooks/useFormat";
-import { problemMessage } from "../../../transfer/problemMessage";
-import { TransferError } from "../../../transfer/problems";
-import type { OnProgress } from "../../../transfer/storeSets";
+import { useServices } from "../../../hooks/useServices";
+import { formatTransferError } from "../../../transfer/formatTransferError";
+import { TransferError } from "../../../transfer/errors";
+import {
+  CancelledError,
+  createProgressReporter,
+  type OnProgress,
+} from "../../../transfer/progress";
 
 export interface TransferTask {
   busy: boolean;
-  /** Null unless the running work reports how far it is. */
+  /** Null until the work has run long enough to need a progress bar. */
   progress: number | null;
   /** Why the last work failed, in the user's words. */
   failure: string | null;
   run: (work: (onProgress: OnProgress) => Promise<void>) => void;
+  /** Stops the work at its next call of `onProgress`. */
+  cancel: () => void;
 }
 
 /** Runs one piece of file work at a time. */
 export function useTransferTask(): TransferTask {
   const { t } = useTranslation();
   const { language } = useFormat();
-  const running = useRef(false);
+  const { logger } = useServices();
+  const controller = useRef<AbortController | null>(null);
   const [busy, setBusy] = useState(false);
   const [progress, setProgress] = useState<number | null>(null);
   const [failure, setFailure] = useState<string | null>(null);
 
   function run(work: (onProgress: OnProgress) => Promise<void>): void {
-    if (running.current) return;
-    running.current = true;
+    if (controller.current) return;
+    controller.current = new AbortController();
     setBusy(true);
     setFailure(null);
-    work(setProgress)
-      .catch((error: unknown) =>
+    work(createProgressReporter(controller.current.signal, setProgress))
+      .catch((error: unknown) => {
+        if (error instanceof CancelledError) return;
+        logger.logError("transfer", error);
         setFailure(
           error instanceof TransferError
-            ? problemMessage(error.problem, language)
+            ? formatTransferError(error.details, language)
             : t("saveFailed"),
-        ),
-      )
+        );
+      })
       .finally(() => {
-        running.current = false;
+        controller.current = null;
         setBusy(false);
         setProgress(null);
       });
   }
 
-  return { busy, progress, failure, run };
+  return {
+    busy,
+    progress,
+    failure,
+    run,
+    cancel: () => controller.current?.abort(),
+  };
 }

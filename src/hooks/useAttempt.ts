@@ -1,0 +1,24 @@
+import { useCallback } from "react";
+import { useTranslation } from "react-i18next";
+import { useServices } from "./useServices";
+import { useToast } from "./useToast";
+
+/** Awaits a write. If it fails, tells the user and resolves to false. */
+export function useAttempt(): (write: Promise<unknown>) => Promise<boolean> {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const { logger } = useServices();
+  return useCallback(
+    async (write) => {
+      try {
+        await write;
+        return true;
+      } catch (error) {
+        logger.logError("write", error);
+        toast(t("saveFailed"));
+        return false;
+      }
+    },
+    [t, toast, logger],
+  );
+}

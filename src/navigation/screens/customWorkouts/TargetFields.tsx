@@ -1,0 +1,57 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import type { Exercise } from "../../../catalog/types";
+import { MeasureStepper } from "../../../components/workout/MeasureStepper";
+import { WeightStepper } from "../../../components/workout/WeightStepper";
+import { createMeasure, getAmount } from "../../../training/measures";
+import { shiftRange, TARGET_LIMITS } from "../../../training/templates/ranges";
+import type { TemplateSet, WeightMode } from "../../../training/types";
+
+interface TargetFieldsProps {
+  exercise: Exercise;
+  set: TemplateSet;
+  weightMode: WeightMode;
+  onChange: (patch: Partial<TemplateSet>) => void;
+}
+
+/** The two ends of a set's range and, unless the trainer suggests it, its weight. */
+export function TargetFields({
+  exercise,
+  set: { range, weightKg },
+  weightMode,
+  onChange,
+}: TargetFieldsProps): ReactElement {
+  const { t } = useTranslation("customWorkouts");
+  const limits = TARGET_LIMITS[range.metric];
+  return (
+    <>
+      <MeasureStepper
+        exercise={exercise}
+        limits={limits}
+        value={createMeasure(range.metric, range.min)}
+        onChange={(min) =>
+          onChange({ range: shiftRange(range, getAmount(min)) })
+        }
+      />
+      <MeasureStepper
+        exercise={exercise}
+        label={t("range.label")}
+        hint={t("range.hint")}
+        decreaseLabel={t("range.narrow")}
+        increaseLabel={t("range.widen")}
+        limits={{ ...limits, min: range.min }}
+        value={createMeasure(range.metric, range.max)}
+        onChange={(max) =>
+          onChange({ range: { ...range, max: getAmount(max) } })
+        }
+      />
+      {weightMode !== "relative" && weightKg !== null && (
+        <WeightStepper
+          exercise={exercise}
+          value={weightKg}
+          onChange={(changedKg) => onChange({ weightKg: changedKg })}
+        />
+      )}
+    </>
+  );
+}

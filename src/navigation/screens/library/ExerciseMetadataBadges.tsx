@@ -1,0 +1,44 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import type { ExerciseMetadata } from "../../../catalog/types";
+import { Badge } from "../../../components";
+
+export function ExerciseMetadataBadges({
+  exercise,
+}: {
+  exercise: ExerciseMetadata;
+}): ReactElement {
+  const { t } = useTranslation(["library", "common"]);
+  const { dumbbells, perSide } = exercise;
+  const isTimed = exercise.metric === "duration";
+
+  function getLoadLabel(): string {
+    if (dumbbells === 0) return t("common:equipment.bodyweight");
+    if (exercise.allowsOneDumbbell) return t("facts.oneOrTwoDumbbells");
+    return t("facts.dumbbells", { count: dumbbells });
+  }
+
+  return (
+    <View style={styles.badges}>
+      <Badge label={t(`common:level.${exercise.level}`)} />
+      <Badge label={getLoadLabel()} />
+      {dumbbells > 0 && exercise.allowsBodyweight && (
+        <Badge label={t("facts.unloaded")} />
+      )}
+      {exercise.equipment.map((item) => (
+        <Badge key={item} label={t(`common:equipment.${item}`)} />
+      ))}
+      {exercise.isOnFloor && <Badge label={t("facts.onFloor")} />}
+      {isTimed && (
+        <Badge label={t(perSide ? "facts.timedPerSide" : "facts.timed")} />
+      )}
+      {!isTimed && perSide && <Badge label={t("facts.perSide")} />}
+      {exercise.alternatesSides && <Badge label={t("facts.alternating")} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badges: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
+});

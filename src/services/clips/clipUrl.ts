@@ -1,0 +1,3 @@
+export function joinClipUrl(baseUrl: string, path: string): string {
+  return `${baseUrl.replace(/\/+$/, "")}/${path}`;
+}

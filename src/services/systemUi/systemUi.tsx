@@ -1,0 +1,62 @@
+import DateTimePicker from "@react-native-community/datetimepicker";
+import { useCallback, useEffect, useRef, type ReactElement } from "react";
+import { Alert, Platform, Switch } from "react-native";
+import type { Confirmation, SystemPickerProps, SystemUi } from "./types";
+
+const IOS_DISPLAYS = { date: "inline", time: "spinner" } as const;
+
+function confirm({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  destructive,
+}: Confirmation): Promise<boolean> {
+  return new Promise((resolve) =>
+    Alert.alert(
+      title,
+      message,
+      [
+        { text: cancelLabel, style: "cancel", onPress: () => resolve(false) },
+        {
+          text: confirmLabel,
+          style: destructive ? "destructive" : "default",
+          onPress: () => resolve(true),
+        },
+      ],
+      { cancelable: true, onDismiss: () => resolve(false) },
+    ),
+  );
+}
+
+function Picker({
+  onChange,
+  onDismiss,
+  ...rest
+}: SystemPickerProps): ReactElement {
+  // Android resets its open dialog to `value` whenever a callback's identity changes.
+  const callbacksRef = useRef({ onChange, onDismiss });
+  useEffect(() => {
+    callbacksRef.current = { onChange, onDismiss };
+  });
+  const handleValueChange = useCallback(
+    (_event: unknown, value: Date) => callbacksRef.current.onChange(value),
+    [],
+  );
+  const handleDismiss = useCallback(() => callbacksRef.current.onDismiss(), []);
+  return (
+    <DateTimePicker
+      display={Platform.OS === "ios" ? IOS_DISPLAYS[rest.mode] : "default"}
+      onValueChange={handleValueChange}
+      onDismiss={handleDismiss}
+      {...rest}
+    />
+  );
+}
+
+export const systemUi: SystemUi = {
+  confirm,
+  Switch,
+  Picker,
+  pickerPresentation: Platform.OS === "android" ? "dialog" : "inline",
+};

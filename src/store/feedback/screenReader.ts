@@ -1,0 +1,41 @@
+import { translator } from "../../i18n";
+import { selectExerciseGetter } from "../profile/selectors";
+import type { Listen } from "../types";
+import { restEnded, setLogged } from "../workout/slice";
+import { selectFormat, selectNextSetText } from "./selectors";
+
+/** Announces the workout events that do not move the screen reader's focus. */
+export function announceWorkoutEvents(listen: Listen): void {
+  listen({
+    actionCreator: restEnded,
+    effect: (_action, { getState, extra: { services } }) => {
+      const nextSetText = selectNextSetText(getState());
+      if (nextSetText === null || !services.device.isInForeground()) return;
+      const t = translator(selectFormat(getState()).language, "cues");
+      services.device.announce(`${t("restOver")}. ${nextSetText}`);
+    },
+  });
+
+  listen({
+    actionCreator: setLogged,
+    effect: (
+      { payload: { activeWorkout, set, records } },
+      { getState, extra: { services } },
+    ) => {
+      const format = selectFormat(getState());
+      const t = translator(format.language, "player");
+      const { loadType } = selectExerciseGetter(getState())(set.exerciseId);
+      const lift = format.set(set, loadType);
+      const result = t(records.length > 0 ? "newRecord" : "setLogged", {
+        lift,
+      });
+      const { rest } = activeWorkout.plan;
+      const next = rest
+        ? translator(format.language, "common")("restLength.spoken", {
+            seconds: rest.lengthSec,
+          })
+        : selectNextSetText(getState());
+      services.device.announce(next ? `${result}. ${next}` : result);
+    },
+  });
+}

@@ -1,0 +1,165 @@
+import { createItem } from "../../../dev/testing";
+import { withFollowAlongControls } from "../../../dev/testing/followAlongApp";
+import { launchPairedApp } from "../../../dev/testing/sensorApp";
+import { SECOND } from "../../training/dates";
+import { createTemplateItem } from "../../training/templates/templates";
+import { getLoggingCountdownSec } from "../../training/workout/followAlong";
+import { updateProfile } from "../profile/thunks";
+import { selectSensedSetEnd } from "../sensor/setEnd";
+import { selectDialAdvice } from "../workout/dialAdvice";
+import { enterValues } from "../workout/draftThunks";
+import { rateSet } from "../workout/effortThunks";
+import { discardWorkout } from "../workout/lifecycleThunks";
+import { selectRestDeadline } from "../workout/selectors";
+import { selectProvisionalSets } from "./selectors";
+
+let app;
+beforeEach(async () => {
+  app = withFollowAlongControls(await launchPairedApp());
+  await app.dispatch(updateProfile({ followAlong: true }));
+  await app.startWorkout([createItem("floor-press")]);
+});
+
+function getCountdownSec() {
+  return getLoggingCountdownSec(
+    app.select(selectSensedSetEnd),
+    app.services.now(),
+  );
+}
+
+test("with the sensor live, nothing is paced", async () => {
+  await app.runSeconds(120);
+  expect(app.getStatus()).toBe("sensing");
+  expect(app.describeSets()).toEqual([]);
+});
+
+test("sensed reps are counted aloud", async () => {
+  await app.liftReps(3);
+  expect(app.getSpeech("count")).toEqual(["1", "2", "3"]);
+});
+
+test("a sensed set logs itself, and its rest runs from the last rep", async () => {
+  await app.liftReps(11);
+  const lastRepAt = app.services.now();
+  await app.runSeconds(20);
+  expect(await app.readStoredSets()).toEqual([
+    { reps: 11, weightKg: 10, source: "sensor" },
+  ]);
+  expect(app.select(selectRestDeadline)).toBe(lastRepAt + 60 * SECOND);
+  expect(app.select(selectProvisionalSets)).toEqual([]);
+});
+
+test("a rep cancels the countdown", async () => {
+  await app.liftReps(10);
+  await app.runSeconds(15);
+  expect(getCountdownSec()).toBe(5);
+  await app.performReps(1);
+  expect(getCountdownSec()).toBeNull();
+});
+
+test("a tap cancels the countdown", async () => {
+  await app.liftReps(10);
+  await app.runSeconds(15);
+  app.pause();
+  await app.runSeconds(60);
+  expect(app.describeSets()).toEqual([]);
+});
+
+test("a rep after that tap lets the set log itself again", async () => {
+  await app.liftReps(10);
+  app.pause();
+  await app.liftReps(2);
+  await app.runSeconds(20);
+  expect(app.describeSets()).toEqual(["floor-press 12 × 10"]);
+});
+
+test("without a connection, the set is paced", async () => {
+  await app.dropConnection();
+  await app.runUntilStatus("resting");
+  expect(app.select(selectProvisionalSets)).toMatchObject([{ reps: 10 }]);
+});
+
+test("a dumbbell that connects during the count-in takes the set over", async () => {
+  await app.dropConnection();
+  await app.runSeconds(2);
+  await app.restoreConnection();
+  expect(app.getStatus()).toBe("sensing");
+});
+
+test("a dumbbell that connects in mid-set adds nothing to the paced reps", async () => {
+  await app.dropConnection();
+  await app.runUntilBeat(4);
+  await app.restoreConnection();
+  await app.performReps(6);
+  await app.runUntilStatus("resting");
+  expect(await app.readStoredSets()).toEqual([
+    { reps: 10, weightKg: 10, source: "manual" },
+  ]);
+});
+
+test("a rating that raises the weight asks for a turn of the connected dial", async () => {
+  await app.dispatch(discardWorkout());
+  await app.startWorkout([createTemplateItem("floor-press")]);
+  await app.liftReps(10);
+  await app.runUntilStatus("resting");
+  await app.dispatch(rateSet(app.getActiveWorkout().sets[0].id, "easy"));
+  expect(app.select(selectDialAdvice)).toBe("turnDial");
+});
+
+test("a rating after a lost connection gives the paced set the advised weight", async () => {
+  await app.dispatch(discardWorkout());
+  await app.startWorkout([createTemplateItem("floor-press")]);
+  await app.liftReps(10);
+  await app.runUntilStatus("resting");
+  await app.dropConnection();
+  await app.dispatch(rateSet(app.getActiveWorkout().sets[0].id, "easy"));
+  expect(app.getEntry().weightKg).toBeGreaterThan(10);
+});
+
+describe("a connection lost in mid-set", () => {
+  beforeEach(async () => {
+    await app.liftReps(6);
+    await app.dropConnection();
+  });
+
+  test("returns the set to its fields", () => {
+    expect(app.getStatus()).toBe("paused");
+    expect(app.getEntry()).toMatchObject({ reps: 6 });
+  });
+
+  test("is spoken with what to do", () => {
+    expect(app.getSpeech("speak").at(-1)).toBe(
+      "Connection lost. Check the reps after this set.",
+    );
+  });
+
+  test("keeps the set from logging itself while the user corrects it", async () => {
+    await app.restoreConnection();
+    await app.liftReps(2);
+    await app.runSeconds(60);
+    await app.dispatch(enterValues({ reps: 9 }));
+    await app.runSeconds(5);
+    expect(app.describeSets()).toEqual([]);
+  });
+});
+
+test("a rep that ends a pause is not followed by the set's announcement", async () => {
+  await app.liftReps(4);
+  app.pause();
+  await app.liftReps(1);
+  expect(app.getSpeech("speak")).toHaveLength(1);
+});
+
+test("the first rep ends the set's announcement", async () => {
+  app.services.effects.length = 0;
+  await app.liftReps(1);
+  expect(app.services.effects).toContain("stop speaking");
+});
+
+test("the end of a sensed workout is announced", async () => {
+  for (let index = 0; index < 3; index++) {
+    await app.liftReps(10);
+    await app.runSeconds(60);
+  }
+  expect(app.getSpeech("speak").at(-1)).toContain("That was the last set.");
+});
