@@ -9,12 +9,18 @@ export default defineConfig({
   testDir: "e2e",
   testMatch: "*.spec.ts",
   fullyParallel: true,
-  workers: runningServer ? 1 : 2,
+  workers: "100%",
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
   timeout: 180_000,
   expect: { timeout: 20_000 },
+  projects: [
+    { name: "screens", testIgnore: "tour/**" },
+    { name: "tour", testDir: "e2e/tour" },
+  ],
   use: {
+    // One renderer for a worker's tests compiles the bundle once. support/test.ts resets its state.
+    reuseContext: true,
     baseURL,
     viewport: { width: 390, height: 844 },
     locale: "en-US",
@@ -23,8 +29,12 @@ export default defineConfig({
     screenshot: "only-on-failure",
     launchOptions: {
       executablePath: findChromium(),
-      // A phone plays sound without waiting for a first tap.
-      args: ["--autoplay-policy=no-user-gesture-required"],
+      args: [
+        // A phone plays sound without waiting for a first tap.
+        "--autoplay-policy=no-user-gesture-required",
+        // Without a display, the GPU is emulated at a higher cost than software compositing.
+        "--disable-gpu",
+      ],
     },
   },
   webServer: runningServer

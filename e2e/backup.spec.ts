@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import { readFileSync } from "node:fs";
 import { expect, openApp, restartApp, test } from "./support";
 import {
   chooseFile,
@@ -40,7 +41,15 @@ test("a restore names what will be lost, then replaces everything", async ({
 test("a backup with a broken foreign key is refused", async ({ page }) => {
   await openApp(page, { lang: "en" });
   const backup = JSON.parse((await downloadBackup(page)).text);
-  backup.tables.import_matches.rows.push(["unknown batch", "a", "squat", 0]);
+  backup.tables.import_matches.rows.push([
+    "unknown batch",
+    "a",
+    "squat",
+    "squat",
+    0,
+    null,
+    0,
+  ]);
 
   await getButton(page, "Restore a backup").click();
   await chooseFile(page, JSON.stringify(backup));
@@ -85,6 +94,19 @@ test("onboarding restores another phone's backup, in that phone's language", asy
   await restartApp(page);
   await getTab(page, "Tagebuch").click();
   await expect(page.getByTestId("journal-row").first()).toBeVisible();
+});
+
+test("a backup of release 1.2.0 is restored", async ({ page }) => {
+  await openApp(page);
+  await getButton(page, "Restore a backup").click();
+  await chooseFile(page, readFileSync("dev/fixtures/version1/resting.json"));
+  await expect(page.getByTestId("file-summary")).toContainText("Sets29");
+  await getButton(page, "Restore").click();
+
+  await getTab(page, "Journal").click();
+  await expect(page.getByTestId("journal-row").first()).toContainText(
+    "Floor Press, Floor Fly",
+  );
 });
 
 test("the CSV export uses semicolons where decimals take a comma", async ({

@@ -76,7 +76,7 @@ test("a day ended early can be kept open", async ({ page }) => {
   await expect(getButton(page, "Start day 1")).toBeVisible();
 });
 
-test("starting an unfinished day again leaves its result to the new workout", async ({
+test("a day kept open in the conflict dialog is completed by the new workout", async ({
   page,
 }) => {
   await startCurrentDay(page);
@@ -86,6 +86,7 @@ test("starting an unfinished day again leaves its result to the new workout", as
   await page.getByTestId("challenge-day-1").click();
   await getButton(page, "Start").click();
   await getButton(page, "Finish it and start this one").click();
+  await getButton(page, "Keep this day open").click();
 
   await logSet(page, { reps: 10, weight: 30 });
   await endWorkout(page);
@@ -130,6 +131,9 @@ for (const [choice, expectedDay] of [
     await completeCurrentDay(page);
     await page.clock.setSystemTime(START_TIME + 15 * DAY_MS);
     await restartApp(page);
+    await expect(
+      page.getByText("Days since your last challenge workout"),
+    ).toBeVisible();
     await getButton(page, choice).click();
     await expect(page.getByText("Welcome back")).toBeHidden();
     await expect(getButton(page, `Start day ${expectedDay}`)).toBeVisible();
@@ -144,7 +148,7 @@ test("a lapse at day 1 offers to leave instead of restarting", async ({
   await expect(getButton(page, "Resume at day 1")).toBeVisible();
   await expect(getButton(page, "Restart from day 1")).toBeHidden();
   await getButton(page, "Leave challenge").click();
-  await expect(page.getByTestId("challenge-today")).toBeHidden();
+  await expect(getButton(page, "Take the challenge")).toBeVisible();
 });
 
 test("the Preview of day 1 can start the challenge", async ({ page }) => {
@@ -176,5 +180,5 @@ test("playing every set of all 18 days completes the challenge", async ({
   await getButton(page, "Start again").click();
   await expectDayState(page, 1, "available");
   await getButton(page, /^See your results/).click();
-  await expect(page.getByText("Day 1 and day 18")).toBeVisible();
+  await expect(page.getByText("Before and after")).toBeVisible();
 });

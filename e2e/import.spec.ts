@@ -22,6 +22,8 @@ test.describe("the preview of a Strong file with no unit", () => {
     await expect(getButton(page, "Continue")).toBeDisabled();
     await getRadio(page, /^Kilograms/).click();
     await getButton(page, "Continue").click();
+    await expect(getButton(page, "Import 8 sets")).toBeDisabled();
+    await getRadio(page, /^One dumbbell/).click();
   });
 
   test("shows what the import then adds to the journal", async ({ page }) => {
@@ -30,7 +32,7 @@ test.describe("the preview of a Strong file with no unit", () => {
     );
     await expect(page.getByTestId("skipped-rows")).toHaveText([
       /Rest timers.*Row 4/,
-      /Time or distance.*Row 8/,
+      /A distance.*Row 8/,
     ]);
     await expect(page.getByTestId("import-own")).toContainText([
       "Hammer Curl (Cable)",
@@ -51,7 +53,7 @@ test.describe("the preview of a Strong file with no unit", () => {
     await getButton(page, "Done").click();
 
     await getButton(page, /^Hammer Curl \(Dumbbell\)/).click();
-    await getSwitch(page, /^Halve the weights/).click();
+    await getRadio(page, /^Both together/).click();
     await getButton(page, "Done").click();
 
     await getButton(page, /^Hammer Curl \(Cable\)/).click();
@@ -91,6 +93,58 @@ test.describe("the preview of a Strong file with no unit", () => {
     await expect(page.getByText("Import complete")).toBeVisible();
     await expect(page.getByTestId("file-summary")).toContainText("Sets8");
   });
+});
+
+const createBenchLog = (...rows: string[]) =>
+  [
+    "Date,Weight (kg),Reps,Exercise",
+    ...rows.map((row) => `${row},10,Dumbbell Bench Press`),
+  ].join("\n");
+
+test("weights can be a pair's sum from a date on", async ({ page }) => {
+  await getButton(page, /^Import workouts/).click();
+  await chooseFile(page, createBenchLog("2025-11-03,20", "2026-01-03,40"));
+  await getRadio(page, /^Both together/).click();
+  await getSwitch(page, /^I used to log one dumbbell/).click();
+  await expect(getButton(page, /^Date of the change/)).toContainText("Jan 3");
+  await confirmImport(page);
+
+  const { text } = await downloadFile(page, /^Export CSV/);
+  expect(text.match(/,10,20,kg/g)).toHaveLength(2);
+});
+
+test("a corrected workout is offered in the file's version", async ({
+  page,
+}) => {
+  await importFile(page, createBenchLog("2026-01-03,125"));
+  await getButton(page, /^Import workouts/).click();
+  await chooseFile(page, createBenchLog("2026-01-03,12.5"));
+  await page.getByTestId("import-duplicate").click();
+  await getRadio(page, "Use the file’s version").click();
+  await getButton(page, "Done").click();
+  await confirmImport(page);
+
+  const { text } = await downloadFile(page, /^Export CSV/);
+  expect(text.match(/[\d.]+,kg/g)).toEqual(["12.5,kg"]);
+});
+
+test("a long import can be canceled, and adds nothing", async ({ page }) => {
+  const rows = Array.from(
+    { length: 10_000 },
+    (_, index) =>
+      `${new Date(index * 86_400_000).toISOString().slice(0, 10)},20`,
+  );
+  await getButton(page, /^Import workouts/).click();
+  await chooseFile(page, createBenchLog(...rows));
+  await getRadio(page, /^One dumbbell/).click();
+  await getButton(page, "Import 10,000 sets").click();
+  await getButton(page, "Cancel").click();
+
+  await expect(getButton(page, "Import 10,000 sets")).toBeEnabled();
+  await getButton(page, "Back").click();
+  await getButton(page, "Back").click();
+  await getButton(page, /^Export CSV/).click();
+  await expect(page.getByText("nothing to export")).toBeVisible();
 });
 
 test("the screen is not busy while undo awaits confirmation", async ({

@@ -2,6 +2,7 @@ import { expect, openApp, test } from "./support";
 import { importFile } from "./support/files";
 import { findExercise } from "./support/library";
 import { getButton, getRadio, getTab, getTextbox } from "./support/locators";
+import { logSet } from "./support/workout";
 
 const GYM_LOG = `Date,Exercise,Category,Weight (kgs),Reps,Distance,Distance Unit,Time
 2020-07-27,Barbell Squat,Legs,70,10,,,
@@ -26,9 +27,9 @@ test.describe("the charts", () => {
   test.beforeEach(({ page }) => getRadio(page, "Progress").click());
 
   test("exclude the years since from the weekly average", async ({ page }) => {
-    await expect(page.getByTestId("chart-reading").first()).toContainText(
-      "1,000 kg",
-    );
+    await expect(
+      page.getByTestId("chart-reading").filter({ hasText: "Weekly average" }),
+    ).toContainText("1,000 kg");
   });
 
   test("show a long gap as a date", async ({ page }) => {
@@ -76,6 +77,7 @@ test.describe("a workout that is heavier than the dial", () => {
     await heavySet.click();
     await getTextbox(page, "Weight").fill("8080");
     await getButton(page, "Save").click();
+    await page.getByTestId("confirm").click();
 
     await expect(heavySet).toContainText("5 × 5,000 kg");
   });
@@ -84,6 +86,8 @@ test.describe("a workout that is heavier than the dial", () => {
     await getButton(page, "Repeat").click();
     await getButton(page, "Start").click();
     const weightField = getTextbox(page, "Weight");
+    await expect(weightField).toHaveValue("20");
+    await logSet(page);
     await expect(weightField).toHaveValue("80");
     await weightField.fill("101");
     await weightField.blur();

@@ -5,7 +5,7 @@ import {
   openLatestWorkout,
   saveFloorPress,
 } from "./support/progress";
-import { playToSummary, saveWorkout } from "./support/workout";
+import { logSet, playToSummary, saveWorkout } from "./support/workout";
 
 test.beforeEach(async ({ page }) => {
   await page.clock.install({ time: CLOCK_START });
@@ -28,14 +28,16 @@ test("a past workout is logged from a template at a chosen time", async ({
   await getTab(page, "Journal").click();
   await getButton(page, "Log a past workout").click();
   await getButton(page, /^Start time/).click();
-  await getRadio(page, /^7:00\sAM/).click();
+  await getRadio(page, /^7\sAM/).click();
+  await getRadio(page, "10").click();
+  await getButton(page, "Done").click();
   await getButton(page, "Fill in from a workout").click();
   await getButton(page, /^Chest Express/).click();
   await getButton(page, "Save").click();
 
   await page.getByTestId("journal-row").click();
   await expect(page.getByTestId("workout-detail")).toContainText(
-    /Oct 5, 2026 · 7:00\sAM.*Chest Express.*45\smin/,
+    /Oct 5, 2026 · 7:10\sAM.*Chest Express.*45\smin/,
   );
   await expect(page.getByTestId("set-row")).toHaveCount(8);
 });
@@ -115,14 +117,48 @@ test.describe("a saved workout of 10 × 15 kg and 10 × 20 kg", () => {
   });
 
   test("a corrected date moves it in the calendar", async ({ page }) => {
-    await getButton(page, "Change date").click();
-    await getRadio(page.getByTestId("date-sheet"), "October 2, 2026").click();
+    await getButton(page, "Edit name and time").click();
+    await getButton(page, /^Date/).click();
+    await getRadio(page.getByTestId("date-picker"), "October 2, 2026").click();
+    await getButton(page, "Done").click();
+    await getButton(page, "Save").click();
     await getButton(page, "Back").click();
 
     await getRadio(page, "October 6, 2026").click();
     await expect(page.getByText("Nothing logged on this day")).toBeVisible();
     await getRadio(page, "October 2, 2026, 1 workout").click();
     await expect(page.getByTestId("journal-row")).toContainText("Oct 2, 2026");
+  });
+
+  test("search finds it by a corrected name, despite a typo", async ({
+    page,
+  }) => {
+    await getButton(page, "Edit name and time").click();
+    await getTextbox(page, "Name").fill("Garage session");
+    await getTextbox(page, "Duration (min)").fill("1");
+    await page.clock.fastForward("02:00");
+    await getButton(page, "Save").click();
+    await getButton(page, "Back").click();
+
+    await page.getByTestId("journal-search").fill("squat");
+    await expect(page.getByText("No workout matches")).toBeVisible();
+    await page.getByTestId("journal-search").fill("garrage");
+    await expect(page.getByTestId("journal-row")).toContainText(
+      /Garage session.*1\smin/,
+    );
+  });
+
+  test("the folded calendar shows one week, also after a restart", async ({
+    page,
+  }) => {
+    const days = page.getByTestId("calendar").getByRole("radio");
+    await getButton(page, "Back").click();
+    await getButton(page, "Show one week").click();
+    await expect(days).toHaveCount(7);
+
+    await restartApp(page);
+    await getTab(page, "Journal").click();
+    await expect(days).toHaveCount(7);
   });
 
   test("a workout note survives a restart", async ({ page }) => {
@@ -157,9 +193,11 @@ test.describe("a saved workout of 10 × 15 kg and 10 × 20 kg", () => {
     await getButton(page, "Back").click();
 
     await getTab(page, "Home").click();
-    await page.getByTestId("home-workout").click();
+    await page.getByTestId("today-start").click();
     await getButton(page, "Start").click();
 
+    await expect(getTextbox(page, "Weight")).toHaveValue("17.5");
+    await logSet(page);
     await expect(getTextbox(page, "Weight")).toHaveValue("22.5");
   });
 
@@ -168,13 +206,14 @@ test.describe("a saved workout of 10 × 15 kg and 10 × 20 kg", () => {
     await getButton(page, "Done").click();
     await getButton(page, "Back").click();
     await getTab(page, "Home").click();
-    await page.getByTestId("home-workout").click();
+    await page.getByTestId("today-start").click();
     await getButton(page, "Start").click();
     await playToSummary(page);
     await saveWorkout(page);
 
-    await expect(page.getByTestId("last-workout")).toContainText("450 kg");
-    await expect(page.getByTestId("home-workout")).toHaveCount(0);
+    // 10 × 17.5 kg and 10 × 22.5 kg.
+    await expect(page.getByTestId("last-workout")).toContainText("400 kg");
+    await expect(page.getByTestId("home")).not.toContainText(/planned/i);
   });
 
   test("Delete plan removes the plan from Home", async ({ page }) => {
@@ -184,6 +223,6 @@ test.describe("a saved workout of 10 × 15 kg and 10 × 20 kg", () => {
     await getTab(page, "Home").click();
 
     await expect(page.getByTestId("last-workout")).toBeVisible();
-    await expect(page.getByTestId("home-workout")).toHaveCount(0);
+    await expect(page.getByTestId("home")).not.toContainText(/planned/i);
   });
 });

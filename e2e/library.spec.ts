@@ -56,14 +56,46 @@ test("filters narrow the list, and an empty one leads back to all", async ({
   await getRadio(page, "Chest").click();
   await page.getByRole("checkbox", { name: "No bench" }).click();
   await expect(page.getByTestId("exercise-row")).toHaveCount(
-    facts.filter((entry) => entry.muscleGroup === "chest" && !entry.needsBench)
-      .length,
+    facts.filter(
+      (entry) =>
+        entry.muscleGroup === "chest" &&
+        !entry.equipment.some((item) => item.endsWith("Bench")),
+    ).length,
   );
   await expect(page.getByText("Bench Press")).toBeHidden();
 
   await page.getByRole("checkbox", { name: "Mine" }).click();
   await getButton(page, "Show all exercises").click();
   await expect(page.getByText("Bench Press")).toBeInViewport();
+});
+
+test("the equipment filter narrows the list", async ({ page }) => {
+  await openApp(page, { lang: "en" });
+  await getTab(page, "Exercises").click();
+  await getButton(page, "Equipment").click();
+  await getRadio(page, "Pull-up bar").click();
+  await expect(page.getByTestId("exercise-row")).toHaveCount(
+    facts.filter(({ equipment }) => equipment.includes("pullUpBar")).length,
+  );
+});
+
+test("a variation opens on its own page, and Back returns", async ({
+  page,
+}) => {
+  await openApp(page, { lang: "en" });
+  await openExercise(page, "Push-Up");
+  await getButton(page, /^Easier/).click();
+  await expect(getHeading(page, "Knee Push-Up")).toBeVisible();
+  await getButton(page, "Back").click();
+  await expect(getButton(page, /^Harder.*Decline Push-Up/)).toBeVisible();
+});
+
+test("a lift over the face shows its caution", async ({ page }) => {
+  await openApp(page, { lang: "en" });
+  await openExercise(page, "Skull Crusher");
+  await expect(page.getByRole("note")).toContainText(
+    "check the plates are locked",
+  );
 });
 
 test("a search made far down the list shows its best match", async ({

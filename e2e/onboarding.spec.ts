@@ -10,7 +10,7 @@ import {
 } from "./support/locators";
 import { failNextWrite } from "./support/storage";
 
-const STEPS = ["units", "model", "health", "you"];
+const STEPS = ["units", "model", "equipment", "health", "you"];
 
 async function openStep(page, step) {
   await openApp(page);
@@ -30,12 +30,15 @@ test("every answer is saved, and survives a restart", async ({ page }) => {
   await advanceSteps(page);
   await getRadio(page, /Selector 90/).click();
   await advanceSteps(page);
+  await getRadio(page, "One dumbbell").click();
+  await getRadio(page, "None").click();
+  await getRadio(page, "20").click();
+  await advanceSteps(page);
   await getSwitch(page, "Health sync").click();
   await expect(getSwitch(page, "Health sync")).toBeChecked();
   await advanceSteps(page);
   await getTextbox(page, "Body weight (kg)").fill("72,5");
   await getRadio(page, "Advanced").click();
-  await getSwitch(page, /I have a bench/).click();
   await getButton(page, "Finish").click();
   await expect(getTab(page, "Home")).toHaveAttribute("aria-selected", "true");
 
@@ -45,12 +48,12 @@ test("every answer is saved, and survives a restart", async ({ page }) => {
     "Units Kilograms (kg)",
     "Language Follow the device",
     "Dumbbell model Selector 90",
+    "My equipment One dumbbell · No bench · 20 min",
     "Body weight 72.5 kg",
     "Experience Advanced",
   ]) {
     await expect(getButton(page, row)).toBeVisible();
   }
-  await expect(getSwitch(page, /I have a bench/)).not.toBeChecked();
   await expect(getSwitch(page, /Health sync/)).toBeChecked();
 });
 
@@ -81,10 +84,37 @@ test("a dial that differs is entered on the model step", async ({ page }) => {
   await expect(getRadio(page, /Selector 52/)).toContainText(
     "4–16 lb in 4 lb steps; 25 lb",
   );
-  await advanceSteps(page, 2);
+  await advanceSteps(page, 3);
   await getButton(page, "Skip").click();
   await getTab(page, "Settings").click();
   await expect(getButton(page, "Dial steps Custom")).toBeVisible();
+});
+
+test("a 24 kg edition is chosen by its numbers", async ({ page }) => {
+  await openStep(page, "units");
+  await getRadio(page, "Kilograms (kg)").click();
+  await advanceSteps(page);
+  await expect(getRadio(page, /even steps/)).toBeChecked();
+  await getRadio(page, /with halves/).click();
+  await expect(getRadio(page, /Selector 52/)).toContainText(
+    "20.5 · 22.5 · 24 kg",
+  );
+});
+
+test("another dumbbell is built from a range and an add-on", async ({
+  page,
+}) => {
+  await openStep(page, "model");
+  await getRadio(page, /Another dumbbell/).click();
+  await getButton(page, /^Build from a range/).click();
+  await getTextbox(page, "From (lb)").fill("5");
+  await getTextbox(page, "To (lb)").fill("15");
+  await getTextbox(page, "By (lb)").fill("5");
+  await getTextbox(page, "Add-on weight (lb)").fill("2.5");
+  await getButton(page, "Use these steps").click();
+  await expect(getRadio(page, /Another dumbbell/)).toContainText(
+    "5–17.5 lb in 2.5 lb steps",
+  );
 });
 
 test("a refused health permission leaves the switch off, with no dialog", async ({
@@ -137,9 +167,9 @@ test("a body weight keeps its meaning when the user goes back to change units", 
 }) => {
   await openStep(page, "you");
   await getTextbox(page, "Body weight (lb)").fill("180");
-  for (let step = 0; step < 3; step++) await getButton(page, "Back").click();
+  for (let step = 0; step < 4; step++) await getButton(page, "Back").click();
   await getRadio(page, "Kilograms (kg)").click();
-  await advanceSteps(page, 3);
+  await advanceSteps(page, 4);
   await expect(getTextbox(page, "Body weight (kg)")).toHaveValue("81.6");
 });
 

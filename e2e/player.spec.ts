@@ -54,12 +54,12 @@ test.describe("in the Player", () => {
     }
   });
 
-  test("the next set keeps the weight used and returns to the target reps", async ({
+  test("the next set follows the weight and reps just lifted", async ({
     page,
   }) => {
     await logSet(page, { reps: 8, weight: 35 });
     await expect(getTextbox(page, "Weight")).toHaveValue("35");
-    await expect(getTextbox(page, "Reps")).toHaveValue("10");
+    await expect(getTextbox(page, "Reps")).toHaveValue("8");
   });
 
   test("a logged set can be corrected", async ({ page }) => {

@@ -28,8 +28,7 @@ function findNameWithLongestSetup(language: string): string {
 function measureOverflow(page: Page) {
   return page
     .getByTestId("player")
-    .locator("div[tabindex='0']:not([role])")
-    .first()
+    .getByTestId("screen-content")
     .evaluate(({ scrollHeight, clientHeight }) => scrollHeight - clientHeight);
 }
 

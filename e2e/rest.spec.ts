@@ -64,6 +64,28 @@ test("the rest before a new exercise shows its clip and the dial setting", async
   await expect(upNext).toContainText(/Floor Fly.*Turn the dial to \d/);
 });
 
+test("a new weight is drawn on the dial, at least 56 points high", async ({
+  page,
+}) => {
+  await completeSet(page, { weight: 20 });
+  await page.getByTestId("effort-easy").click();
+  await expect(page.getByTestId("dial-drawing").getByText("25")).toHaveCSS(
+    "font-size",
+    "56px",
+  );
+});
+
+test("a short screen keeps the rest adjustable beside the effort question", async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await page.clock.setFixedTime(Date.now());
+  await completeSet(page);
+  await getButton(page, "15 seconds more").click();
+  await expect(page.getByTestId("rest-left")).toHaveText("1:15");
+  await expect(page.getByTestId("effort-hard")).toBeInViewport({ ratio: 1 });
+});
+
 test("a record is marked as it happens", async ({ page }) => {
   await logSet(page, { weight: 20 });
   await completeSet(page, { weight: 22.5 });
@@ -79,14 +101,14 @@ test.describe("after a workout with every set at target", () => {
     await saveWorkout(page);
   });
 
-  test("the Preview suggests one step up and gives the reason", async ({
+  test("the Preview suggests one more rep and gives the reason", async ({
     page,
   }) => {
     await openPreview(page);
     const firstRow = page.getByTestId("preview-row").first();
-    await expect(firstRow).toContainText("3 × 10 · 22.5 lb");
+    await expect(firstRow).toContainText("3 × 11 · 20 lb");
     await expect(firstRow).toContainText(
-      "3 × 10 at 20 lb last time: one step up",
+      "3 × 10 at 20 lb last time: add a rep",
     );
   });
 

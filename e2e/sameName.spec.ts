@@ -6,7 +6,7 @@ const BENCH_PRESS_LOG = `Date,Exercise,Category,Weight (kgs),Reps,Distance,Dista
 2020-08-03,Bench Press,Chest,80,5,,,
 2020-07-27,Dumbbell Bench Press,Chest,20,10,,,`;
 
-test("the chart's exercise list distinguishes an own exercise from a bundled one of the same name", async ({
+test("the chart's exercise list distinguishes a custom exercise from a bundled one of the same name", async ({
   page,
 }) => {
   await openApp(page, { units: "kg", lang: "en" });

@@ -103,16 +103,63 @@ test("a rep adds to a typed correction while the field has focus", async ({
   );
 });
 
-test("reps during rest raise an offer that starts the set", async ({
+test("a new run during rest ends the rest and counts whole", async ({
   page,
 }) => {
+  await page.clock.install();
   await startPairedWorkout(page);
   await performReps(page, 8);
   await completeSet(page);
-  await performReps(page, 2);
-  await getButton(page, /^Start the set now/).click();
+  await page.clock.fastForward(20_000);
+  await performReps(page, 3);
 
-  await expect(getTextbox(page, "Reps")).toHaveValue("2");
+  await expect(getTextbox(page, "Reps")).toHaveValue("3");
+});
+
+test("a workout without a tap reaches the Summary once no drop set follows", async ({
+  page,
+}) => {
+  await page.clock.install();
+  await startPairedWorkout(page);
+  for (let index = 0; index < 9; index++) {
+    await page.clock.fastForward(60_000);
+    await performReps(page, 10 + index);
+    await expect(getTextbox(page, "Reps")).toHaveValue(String(10 + index));
+  }
+  await setDial(page, 5);
+  await expect(getButton(page, /^Finish/)).toBeVisible();
+  await page.clock.fastForward(15_000);
+
+  await expect(page.getByTestId("summary")).toBeVisible();
+});
+
+test("two reps before a weight change are logged only on request", async ({
+  page,
+}) => {
+  await startPairedWorkout(page);
+  await performReps(page, 2);
+  await setDial(page, 15);
+  await expect(getTextbox(page, "Reps")).toHaveValue("0");
+  await expect(page.getByTestId("done-set")).toHaveCount(0);
+  await page.getByTestId("trial-offer").click();
+
+  await expect(page.getByTestId("done-set")).toHaveAccessibleName(
+    /2\s×\s10\skg/,
+  );
+});
+
+test("the dumbbell logs nothing while the Player is minimized", async ({
+  page,
+}) => {
+  await startPairedWorkout(page);
+  await getButton(page, "Minimize").click();
+  await expect(page.getByTestId("player")).toBeHidden();
+  await performReps(page, 5);
+  await setDial(page, 15);
+  await page.getByTestId("resume-workout").click();
+
+  await expect(getTextbox(page, "Reps")).toHaveValue("0");
+  await expect(page.getByTestId("done-set")).toHaveCount(0);
 });
 
 test("the live weight is shown during rest", async ({ page }) => {

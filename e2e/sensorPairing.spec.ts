@@ -51,6 +51,24 @@ test("the scan starts when Bluetooth is turned on", async ({ page }) => {
   await expect(page.getByTestId("device-row")).toBeVisible();
 });
 
+test("the scan restarts when Bluetooth returns after a failed connection", async ({
+  page,
+}) => {
+  await page.clock.install();
+  await openApp(page, { model: "connected" });
+  await openPairing(page);
+  await expect(page.getByTestId("device-row")).toBeVisible();
+  await page.clock.fastForward(12_000);
+  await expect(getButton(page, "Scan again")).toBeVisible();
+  await setBluetooth(page, "bluetoothOff");
+  await page.getByTestId("device-row").click();
+  await expect(getHeading(page, "Bluetooth is off")).toBeVisible();
+
+  await setBluetooth(page, "on");
+  await expect(page.getByTestId("device-row")).toBeVisible();
+  await expect(page.getByText("Bluetooth is off")).toBeHidden();
+});
+
 test("a denied permission is explained, with a link to settings", async ({
   page,
 }) => {

@@ -1,4 +1,5 @@
 import { expect, openApp, restartApp, test } from "./support";
+import { dragElement } from "./support/gestures";
 import {
   getButton,
   getHeading,
@@ -19,25 +20,18 @@ async function selectOption(page, row, option) {
   await getRadio(page, option).click();
 }
 
-async function dragElement(page, target, deltaX, deltaY) {
-  await target.hover();
-  const { x, y, width, height } = await target.boundingBox();
-  await page.mouse.down();
-  await page.mouse.move(x + width / 2 + deltaX, y + height / 2 + deltaY, {
-    steps: 10,
-  });
-  await page.mouse.up();
-}
-
 test("changes show at once and survive a restart", async ({ page }) => {
   await getButton(page, /^Body weight/).click();
+  await getButton(page, "Log weight").click();
   await getTextbox(page, "Body weight (lb)").fill("180");
   await getButton(page, "Save").click();
+  await getButton(page, "Back").click();
   await selectOption(page, /^Units/, "Kilograms (kg)");
   await selectOption(page, /^Dumbbell model/, /Selector 52/);
   await selectOption(page, /^Experience/, /Advanced/);
   await getSwitch(page, /Voice coach/).click();
-  await getSwitch(page, /I have a bench/).click();
+  await selectOption(page, /^My equipment/, "None");
+  await getButton(page, "Done").click();
   await selectOption(page, /^Language/, "Deutsch");
   await expect(getHeading(page, "Einstellungen")).toBeVisible();
 
@@ -51,7 +45,7 @@ test("changes show at once and survive a restart", async ({ page }) => {
     await expect(getButton(page, row)).toBeVisible();
   }
   await expect(getSwitch(page, /Sprachansagen/)).toBeChecked();
-  await expect(getSwitch(page, /Ich habe eine Bank/)).not.toBeChecked();
+  await expect(getButton(page, /^Meine Ausrüstung/)).toContainText("Ohne Bank");
 
   await selectOption(page, /^Sprache/, /Systemsprache/);
   await expect(getHeading(page, "Settings")).toBeVisible();
@@ -81,7 +75,7 @@ test("a failed save is shown, and the setting stays as it was", async ({
 test("a sheet closes by a drag, a tap outside or Escape", async ({ page }) => {
   const sheet = page.getByRole("dialog");
   for (const dismiss of [
-    () => dragElement(page, getHeading(sheet, "Language"), 0, 150),
+    () => dragElement(page, getHeading(sheet, "Language"), 0, 260),
     () => page.mouse.click(100, 40),
     () => page.keyboard.press("Escape"),
   ]) {
@@ -136,9 +130,7 @@ test.describe("the dial editor", () => {
     await getButton(page, "Remove 90 lb").click();
     await failNextWrite(page);
     await getButton(page, "Save").click();
-    await expect(page.getByRole("dialog").getByRole("alert")).toContainText(
-      "couldn’t be saved",
-    );
+    await expect(page.getByRole("alert")).toContainText("couldn’t be saved");
     await expect(getHeading(page, "16 steps")).toBeVisible();
   });
 

@@ -1,7 +1,12 @@
 import { expect, openApp, test } from "./support";
 import { getButton, getTextbox } from "./support/locators";
 import { CLOCK_START, logFloorPress, saveFloorPress } from "./support/progress";
-import { saveWorkout } from "./support/workout";
+import {
+  endWorkout,
+  logSet,
+  saveWorkout,
+  startWorkout,
+} from "./support/workout";
 
 test.beforeEach(async ({ page }) => {
   await page.clock.install({ time: CLOCK_START });
@@ -25,7 +30,7 @@ test("the Summary shows totals and muscles worked", async ({ page }) => {
   await logFloorPress(page, [20]);
 
   const totals = page.getByTestId("workout-totals");
-  await expect(totals).toContainText(/Volume200\skgSets1Calories9\skcal/);
+  await expect(totals).toContainText(/Volume200\skgSets1Reps10Calories9\skcal/);
   await expect(totals.getByRole("img", { name: /Chest/ })).toBeVisible();
 });
 
@@ -37,6 +42,36 @@ test("the Summary compares an exercise with its last workout", async ({
 
   await expect(page.getByTestId("exercise-comparison")).toContainText(
     /−5\skg.*Last time: 10\s×\s20\skg/,
+  );
+});
+
+test("the Summary lists sets in the order in which they were done", async ({
+  page,
+}) => {
+  await startWorkout(page);
+  await logSet(page, { reps: 7, weight: 20 });
+  await logSet(page, { reps: 8, weight: 15 });
+  await logSet(page, { reps: 5, weight: 20 });
+  await endWorkout(page);
+
+  await expect(page.getByTestId("exercise-comparison")).toContainText(
+    "7 × 20 kg · 8 × 15 kg · 5 × 20 kg",
+  );
+});
+
+test("one set of 0 reps with the rest skipped ends early, and counts for no week", async ({
+  page,
+}) => {
+  await startWorkout(page);
+  await logSet(page, { reps: 0 });
+  for (let skipCount = 0; skipCount < 7; skipCount++)
+    await getButton(page, "Skip").click();
+
+  await expect(page.getByTestId("summary")).toContainText("Ended early");
+  await saveWorkout(page);
+  await expect(page.getByTestId("last-workout")).toBeVisible();
+  await expect(page.getByTestId("home")).not.toContainText(
+    "1 workout this week",
   );
 });
 
@@ -70,7 +105,7 @@ test("Home shows the saved workout and the streak", async ({ page }) => {
   await saveFloorPress(page, [20, 22.5]);
 
   await expect(page.getByTestId("last-workout")).toContainText(
-    /Oct 6, 2026.*2 records.*Chest Express.*425\skg/,
+    /Oct 6, 2026.*1 record.*Chest Express.*425\skg/,
   );
   await expect(page.getByTestId("week-and-streak")).toHaveText(
     "1week in a row1 workout this week",

@@ -18,7 +18,7 @@ test("the wipe restarts onboarding, which leads to an empty Home", async ({
 }) => {
   await getButton(page, "Delete everything").click();
   await getButton(page, "Get started").click();
-  for (let stepIndex = 0; stepIndex < 3; stepIndex++) {
+  for (let stepIndex = 0; stepIndex < 4; stepIndex++) {
     await getButton(page, "Continue").click();
   }
   await getButton(page, "Finish").click();

@@ -64,9 +64,11 @@ test("a press that ends after Complete Set is hidden logs no second set", async 
   page,
 }) => {
   await startWorkout(page);
-  await completeSet(page);
+  await getButton(page, "Complete Set").hover();
+  await page.mouse.down();
+  await getButton(page, "Complete Set").dispatchEvent("click");
   await expect(page.getByTestId("done-set")).toHaveCount(1);
-  await page.getByText("Complete Set").dispatchEvent("click");
+  await page.mouse.up();
   await skipRest(page);
   await expect(page.getByText("Set 2 of 3", { exact: true })).toBeVisible();
 });

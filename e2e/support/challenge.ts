@@ -11,6 +11,6 @@ export async function startChallenge(page: Page) {
 
 /** Navigates from Home to the first set of the current challenge day. */
 export async function startCurrentDay(page: Page) {
-  await page.getByTestId("challenge-today").click();
+  await page.getByTestId("today-start").click();
   await getButton(page, "Start").click();
 }

@@ -1,8 +1,10 @@
 import { expect, type Page } from "@playwright/test";
 import { readFileSync } from "node:fs";
-import { getButton } from "./locators";
+import { getButton, getRadio } from "./locators";
 
-export function readFixture(tracker: "strong" | "hevy" | "fitnotes") {
+export function readFixture(
+  tracker: "strong" | "hevy" | "fitnotes" | "detent",
+) {
   return readFileSync(`dev/fixtures/${tracker}.csv`, "utf8");
 }
 
@@ -40,9 +42,16 @@ export async function importFile(page: Page, content: string) {
   await confirmImport(page);
 }
 
+/** Answers "One dumbbell" if the import preview waits for that answer. */
+export async function answerPairQuestion(page: Page) {
+  if (await getButton(page, /^Import [\d,]+ sets?/).isDisabled())
+    await getRadio(page, /^One dumbbell/).click();
+}
+
 /** Goes from the import preview back to Settings. */
 export async function confirmImport(page: Page) {
-  await getButton(page, /^Import \d+ sets/).click();
+  await answerPairQuestion(page);
+  await getButton(page, /^Import \d+ sets?/).click();
   await expect(page.getByText("Import complete")).toBeVisible();
   await getButton(page, "Back").click();
 }

@@ -80,8 +80,18 @@ export function readLayoutTrees(properties: string[]): LayoutNode[] {
       ...document.querySelectorAll("#root > :first-child, [aria-modal]"),
     ].flatMap(readNodes),
   );
-  withCssRule("* { transform: none !important }", () => {
-    for (const root of roots) measureNode(root, elementsByNode.get(root));
-  });
+  // A phone holds a sticky header in place with a transform, outside of layout.
+  for (const element of elementsByNode.values()) {
+    element.toggleAttribute(
+      "data-sticky",
+      getComputedStyle(element).position === "sticky",
+    );
+  }
+  withCssRule(
+    "* { transform: none !important } [data-sticky] { position: relative !important }",
+    () => {
+      for (const root of roots) measureNode(root, elementsByNode.get(root));
+    },
+  );
   return roots;
 }

@@ -21,7 +21,7 @@ export async function openExercise(page: Page, name: string) {
 }
 
 export async function openMyWorkouts(page: Page) {
-  await getTab(page, "Settings").click();
+  await getTab(page, "Home").click();
   await getButton(page, "My workouts").click();
 }
 

@@ -14,6 +14,32 @@ export async function failNextWrite(page: Page) {
   });
 }
 
+/** Keeps every later transaction pending at COMMIT. */
+export async function stallWrites(page: Page) {
+  await page.evaluate(() => {
+    const postMessage = Worker.prototype.postMessage;
+    Worker.prototype.postMessage = function (message) {
+      if (message.data?.source !== "COMMIT") postMessage.call(this, message);
+    };
+  });
+}
+
+/**
+ * Delays every database call, so that a transfer of any size shows the progress
+ * bar named `label`. Once that bar is shown, every call stays pending.
+ */
+export async function stallAtProgressBar(page: Page, label: string) {
+  await page.evaluate((value) => {
+    const DELAY_MS = 20;
+    const selector = `[role=progressbar][aria-label="${value}"]`;
+    const postMessage = Worker.prototype.postMessage;
+    Worker.prototype.postMessage = function (message) {
+      if (document.querySelector(selector)) return;
+      setTimeout(() => postMessage.call(this, message), DELAY_MS);
+    };
+  }, label);
+}
+
 /** Makes every statement that is compiled from now on fail, as it would on a damaged file. */
 export async function failNewStatements(page: Page) {
   await page.evaluate(() => {
@@ -38,21 +64,25 @@ export async function failDatabaseOpen(page: Page) {
   });
 }
 
-/** Sets the database's user_version at the next launch, before the app reads it. */
-export async function setDatabaseVersion(page: Page, version: number) {
+/** Runs `script` at the next launch, before the app reads the database. */
+export async function runSqlAtNextLaunch(page: Page, script: string) {
   await page.evaluate(
-    (value) => sessionStorage.setItem("userVersion", value),
-    String(version),
+    (value) => sessionStorage.setItem("launchSql", value),
+    script,
   );
   await page.addInitScript(() => {
-    const userVersion = sessionStorage.getItem("userVersion");
-    if (userVersion === null) return;
-    sessionStorage.removeItem("userVersion");
+    const launchSql = sessionStorage.getItem("launchSql");
+    if (launchSql === null) return;
+    sessionStorage.removeItem("launchSql");
     const postMessage = Worker.prototype.postMessage;
     Worker.prototype.postMessage = function (message) {
       if (message.data?.source?.includes("PRAGMA journal_mode"))
-        message.data.source += `PRAGMA user_version = ${userVersion};`;
+        message.data.source += launchSql;
       postMessage.call(this, message);
     };
   });
+}
+
+export function setDatabaseVersion(page: Page, version: number) {
+  return runSqlAtNextLaunch(page, `PRAGMA user_version = ${version};`);
 }

@@ -1,5 +1,7 @@
 import { test as base, expect } from "@playwright/test";
+import { SKIP_PRELOAD_KEY } from "../../dev/browser/storageKeys";
 import { removeWhatHermesLacks } from "./hermes";
+import { resetInstallation } from "./resetInstallation";
 
 // Only React's development build says these, about libraries' SVG props.
 const DOM_PROP_WARNINGS = [
@@ -12,9 +14,24 @@ const DOM_PROP_WARNINGS = [
 export const test = base.extend<{
   /** Lets through a console error that the test provokes on purpose. */
   allowConsoleError: (pattern: RegExp) => void;
+  /** Whether the page fetches every thumbnail at launch, which only an offline test needs. */
+  preloadsThumbnails: boolean;
 }>({
+  preloadsThumbnails: [false, { option: true }],
+
+  page: async ({ page, preloadsThumbnails }, run) => {
+    await resetInstallation(page);
+    if (!preloadsThumbnails)
+      await page.evaluate(
+        (key) => sessionStorage.setItem(key, "true"),
+        SKIP_PRELOAD_KEY,
+      );
+    await run(page);
+  },
+
   allowConsoleError: [
-    async ({ context }, run) => {
+    async ({ page }, run) => {
+      const context = page.context();
       const allowed = [...DOM_PROP_WARNINGS];
       const errors: string[] = [];
       await context.addInitScript(removeWhatHermesLacks);

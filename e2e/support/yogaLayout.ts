@@ -125,8 +125,18 @@ function findFrameDifferences(
   );
 }
 
+/** react-native-sortables gives a cell's content a web-only `flex: 1`, which affects layout until the cell is measured and made absolute. */
+function waitForSortableLayout(page: Page) {
+  const unmeasuredCells = page
+    .getByTestId("screen-content")
+    .locator('[style*="position: relative"]')
+    .filter({ has: page.getByTestId("drag-handle"), visible: true });
+  return expect(unmeasuredCells).toHaveCount(0);
+}
+
 /** Lays the page's styles out with Yoga, as a phone does, and fails where a frame differs. */
 export async function expectSameLayoutInYoga(page: Page) {
+  await waitForSortableLayout(page);
   const yoga = await import("yoga-layout");
   const config = yoga.default.Config.create();
   // React Native's default.

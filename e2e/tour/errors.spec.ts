@@ -75,11 +75,11 @@ test("a sensor set that cannot be stored", async ({
   );
 });
 
-for (const [health, hint] of [
-  ["deny", "denied"],
-  ["missing", "unavailable"],
+for (const [health, status, hintKey] of [
+  ["deny", "denied", "health:hint.denied"],
+  ["missing", "unavailable", "health:hint.unavailable.appleHealth"],
 ] as const) {
-  test(`a health dashboard that is ${hint}`, async ({
+  test(`a health dashboard that is ${status}`, async ({
     page,
     language,
     translate,
@@ -89,10 +89,8 @@ for (const [health, hint] of [
     await openApp(page, { lang: language, health });
     await openTab("Settings");
     const dashboard = translate("health:dashboard.appleHealth");
-    const message = page.getByText(
-      translate(`health:hint.${hint}`, { dashboard }),
-    );
-    await inspectScreen(`settings-health-${hint}`, message, {
+    const message = page.getByText(translate(hintKey, { dashboard }));
+    await inspectScreen(`settings-health-${status}`, message, {
       scrollTarget: message,
     });
   });
@@ -129,5 +127,5 @@ test("Restore during a workout", async ({
   await clickButton("player:minimize");
   await openTab("Settings");
   await clickButton("yourData:restore.title");
-  await inspectScreen("restore-during-workout", "fileProblems:workoutRunning");
+  await inspectScreen("restore-during-workout", "fileErrors:workoutRunning");
 });

@@ -1,6 +1,6 @@
 import { openApp } from "../support";
 import { pickExercise } from "../support/library";
-import { getTextbox } from "../support/locators";
+import { getRadio, getTextbox } from "../support/locators";
 import { test } from "./fixture";
 
 const LONG_EXERCISE_NAME =
@@ -22,6 +22,9 @@ test("the Exercise Library", async ({
 }) => {
   await openTab("Exercises");
   await inspectScreen("library", page.getByTestId("exercise-row"));
+  await clickButton("exercise:filter.equipment");
+  await inspectScreen("library-equipment", "equipment.pullUpBar");
+  await page.getByRole("radio", { name: translate("all") }).click();
   await page.getByRole("textbox").fill("zzz");
   await inspectScreen("library-no-match", "exercise:noMatch.title");
   await page.getByRole("textbox").fill("bench press");
@@ -37,6 +40,35 @@ test("the Exercise Library", async ({
   await inspectScreen("exercise-progress", chart, { scrollTarget: chart });
 });
 
+test("an exercise with a caution and variations", async ({
+  page,
+  openTab,
+  translate,
+  inspectScreen,
+}) => {
+  await openTab("Exercises");
+  await page.getByRole("textbox").fill("dead bug");
+  await page.getByTestId("exercise-row").first().click();
+  const caution = page.getByRole("note");
+  await inspectScreen("exercise-caution", caution, { scrollTarget: caution });
+  const harder = page.getByRole("button", {
+    name: translate("library:variations.harder"),
+  });
+  await inspectScreen("exercise-variations", harder, { scrollTarget: harder });
+});
+
+test("an exercise note", async ({
+  page,
+  clickButton,
+  openTab,
+  inspectScreen,
+}) => {
+  await openTab("Exercises");
+  await page.getByTestId("exercise-row").first().click();
+  await clickButton("library:note.add");
+  await inspectScreen("exercise-note", "sets:noteHint");
+});
+
 test("an own exercise", async ({
   page,
   translate,
@@ -50,7 +82,7 @@ test("an own exercise", async ({
   await clickButton("save");
   await inspectScreen("exercise-editor-error", "library:nameError.missing");
   await getTextbox(page, translate("library:name")).fill(LONG_EXERCISE_NAME);
-  await page.getByRole("radio").last().click();
+  await getRadio(page, translate("muscleGroup.full_body")).click();
   await clickButton("save");
   await getTextbox(page, translate("exercise:search")).fill(LONG_EXERCISE_NAME);
   await pickExercise(page, LONG_EXERCISE_NAME);
@@ -60,20 +92,20 @@ test("an own exercise", async ({
 
 test("an own workout", async ({ page, clickButton, inspectScreen }) => {
   await clickButton("home:myWorkouts");
-  await inspectScreen("own-workouts-empty", "ownWorkouts:empty.title");
-  await clickButton("ownWorkouts:empty.action");
+  await inspectScreen("own-workouts-empty", "customWorkouts:empty.title");
+  await clickButton("customWorkouts:empty.action");
   await page.getByRole("textbox").fill("Push A");
-  await clickButton("ownWorkouts:addExercise");
+  await clickButton("customWorkouts:addExercise");
   await inspectScreen("exercise-picker", page.getByTestId("exercise-row"));
   await page.getByTestId("exercise-row").first().click();
   await inspectScreen("workout-editor", page.getByTestId("template-item"));
   await page.getByTestId("template-item").click();
-  await inspectScreen("workout-editor-item", "ownWorkouts:letTrainer");
+  await inspectScreen("workout-editor-item", "customWorkouts:letTrainer");
   await clickButton("close");
   await clickButton("save");
   await page.getByTestId("toast").waitFor();
   await page.clock.fastForward(TOAST_DURATION_MS);
   await inspectScreen("own-workouts", page.getByTestId("own-workout"));
-  await clickButton("ownWorkouts:options", { name: "Push A" });
-  await inspectScreen("own-workout-menu", "ownWorkouts:duplicate");
+  await clickButton("customWorkouts:options", { name: "Push A" });
+  await inspectScreen("own-workout-menu", "customWorkouts:duplicate");
 });

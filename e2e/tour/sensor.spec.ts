@@ -1,5 +1,10 @@
 import { openApp } from "../support";
-import { performReps, setDial, stopDumbbell } from "../support/dumbbell";
+import {
+  performReps,
+  setDial,
+  startDumbbell,
+  stopDumbbell,
+} from "../support/dumbbell";
 import { test } from "./fixture";
 
 const SCAN_TIMEOUT_MS = 12_000;
@@ -31,7 +36,7 @@ test("pairing failures", async ({
 
   await page.evaluate(() => window.standIns.dumbbell.setBluetooth("denied"));
   await page.getByTestId("open-pairing").click();
-  await inspectScreen("pairing-denied", "sensorObstacles:denied.heading");
+  await inspectScreen("pairing-denied", "sensorErrors:denied.heading");
 
   await page.evaluate(() =>
     window.standIns.dumbbell.setBluetooth("bluetoothOff"),
@@ -39,7 +44,7 @@ test("pairing failures", async ({
   await clickButton("tryAgain");
   await inspectScreen(
     "pairing-bluetooth-off",
-    "sensorObstacles:bluetoothOff.heading",
+    "sensorErrors:bluetoothOff.heading",
   );
 
   await page.evaluate(() => window.standIns.dumbbell.setBluetooth("on"));
@@ -52,7 +57,7 @@ test("pairing failures", async ({
   await page.getByTestId("device-row").click();
   await inspectScreen(
     "pairing-unsupported",
-    "sensorObstacles:unsupported.heading",
+    "sensorErrors:unsupported.heading",
   );
 });
 
@@ -116,13 +121,6 @@ test("a connected workout", async ({
   await inspectScreen("player-sensor", "sensorStatus:live.counting");
 
   await clickButton("player:completeSet");
-  await page.getByTestId("skip-rest").waitFor();
-  await performReps(page, 2);
-  await inspectScreen(
-    "player-sensor-rest-reps",
-    "sensorStatus:repsDuringRest.title",
-  );
-
   await page.getByTestId("skip-rest").click();
   const weightField = page.getByRole("textbox", { name: translate("weight") });
   await weightField.fill("0");
@@ -146,5 +144,23 @@ test("a connected workout", async ({
   await inspectScreen(
     "player-sensor-lost",
     page.getByTestId("connection-banner"),
+  );
+
+  await startDumbbell(page);
+  await performReps(page, 2);
+  await inspectScreen(
+    "player-sensor-missing-reps",
+    "sensorStatus:live.mayMissReps",
+  );
+
+  await setDial(page, 15);
+  await inspectScreen("player-sensor-trial", page.getByTestId("trial-offer"));
+
+  await stopDumbbell(page);
+  await clickButton("stepper.repMore");
+  await startDumbbell(page);
+  await inspectScreen(
+    "player-sensor-manual-set",
+    "sensorStatus:manualSet.title",
   );
 });

@@ -7,8 +7,13 @@ test("onboarding", async ({ page, clickButton, inspectScreen }) => {
   await openApp(page);
   await inspectScreen("onboarding-welcome", "onboarding:welcome.title");
   await clickButton("onboarding:welcome.start");
-  for (const step of ["units", "model", "health"]) {
-    await inspectScreen(`onboarding-${step}`, `onboarding:${step}.title`);
+  for (const [step, title] of [
+    ["units", "onboarding:units.title"],
+    ["model", "onboarding:model.title"],
+    ["equipment", "equipment:question"],
+    ["health", "onboarding:health.title"],
+  ]) {
+    await inspectScreen(`onboarding-${step}`, title);
     await clickButton("continue");
   }
   await inspectScreen("onboarding-about-you", "onboarding:you.title");
@@ -28,7 +33,7 @@ test("settings", async ({
   await openApp(page, { lang: language });
   await openTab("Settings");
   await inspectScreen("settings", "settings:groups.general");
-  for (const setting of ["language", "model", "dial", "rest", "bodyWeight"]) {
+  for (const setting of ["language", "model", "dial", "rest", "experience"]) {
     await clickButton(`settings:${setting}.label`);
     await inspectScreen(`settings-${setting}`, page.getByRole("dialog"));
     await clickButton("close");
@@ -41,6 +46,33 @@ test("settings", async ({
   });
   await clickButton("workouts:swaps.title");
   await inspectScreen("settings-swaps-empty", "workouts:swaps.emptyTitle");
+});
+
+test("video downloads", async ({
+  page,
+  language,
+  translate,
+  clickButton,
+  openTab,
+  inspectScreen,
+}) => {
+  const options = {
+    scrollTarget: page.getByText(translate("videos:footnote")),
+  };
+  // The download stalls after its first few clips.
+  await page.route(/clips\/dark\/[^ab]/, () => undefined);
+  await openApp(page, { lang: language });
+  await openTab("Settings");
+  await clickButton("videos:download");
+  await inspectScreen(
+    "settings-videos-downloading",
+    "videos:downloading",
+    options,
+  );
+  await clickButton("videos:cancel");
+  await page.evaluate(() => window.standIns.airplaneMode.set(true));
+  await clickButton("videos:resume");
+  await inspectScreen("settings-videos-failed", "videos:failed", options);
 });
 
 test("about", async ({

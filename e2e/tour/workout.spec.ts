@@ -85,7 +85,7 @@ test.describe("during a workout", () => {
     await inspectScreen("player-overview", page.getByTestId("overview"));
     await clickButton("close");
     await clickButton("player:minimize");
-    await inspectScreen("home-in-progress", page.getByTestId("mini-player"));
+    await inspectScreen("home-in-progress", page.getByTestId("resume-workout"));
   });
 
   test("errors", async ({

@@ -29,7 +29,7 @@ test.beforeEach(async ({ page }) => {
   await getButton(page, "New exercise").click();
 });
 
-test("an own exercise shows its muscles in place of a video, and can be edited", async ({
+test("a custom exercise shows its muscles in place of a video, and can be edited", async ({
   page,
 }) => {
   await saveHalo(page);
@@ -79,7 +79,7 @@ test("the form names what is wrong, and asks before losing what was typed", asyn
   await expect(page.getByText("No exercises found")).toBeVisible();
 });
 
-test.describe("an own exercise in an own workout", () => {
+test.describe("a custom exercise in a custom workout", () => {
   test.beforeEach(async ({ page }) => {
     await saveHalo(page);
     await openMyWorkouts(page);

@@ -63,7 +63,7 @@ test.beforeEach(async ({ page }) => {
   await openMyWorkouts(page);
 });
 
-test("an own workout keeps its targets and weight, and plays with them", async ({
+test("a custom workout keeps its targets and weight, and plays with them", async ({
   page,
 }) => {
   await draftWorkout(page, "Monday", ["Bench Press", "Chest Fly"]);
@@ -149,7 +149,9 @@ test("workouts are copied, reordered and deleted", async ({ page }) => {
     await saveTemplate(page);
   }
 
-  await dragFirstBelowSecond(page, "own-workout", ["Second", "First", "Third"]);
+  await getButton(page, "Reorder").click();
+  await dragFirstBelowSecond(page, "reorder-row", ["Second", "First", "Third"]);
+  await getButton(page, "Back").click();
   await chooseMenuAction(page, "First", "Move down");
   await expect(page.getByText("Position 3 of 3")).toBeVisible();
   await restartApp(page);
@@ -161,7 +163,7 @@ test("workouts are copied, reordered and deleted", async ({ page }) => {
   await expectOrder(page, "own-workout", ["Second", "First"]);
 });
 
-test("a changed Preview is saved as an own workout", async ({ page }) => {
+test("a changed Preview is saved as a custom workout", async ({ page }) => {
   await getButton(page, "Back").click();
   await getTab(page, "Home").click();
   await openPreview(page);
