@@ -34,7 +34,7 @@ test.describe("the preview of a Strong file with no unit", () => {
       /Rest timers.*Row 4/,
       /A distance.*Row 8/,
     ]);
-    await expect(page.getByTestId("import-own")).toContainText([
+    await expect(page.getByTestId("import-custom")).toContainText([
       "Hammer Curl (Cable)",
       "Garage special",
     ]);

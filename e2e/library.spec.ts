@@ -1,4 +1,4 @@
-import facts from "../src/catalog/data/exercises.json";
+import exercises from "../src/catalog/data/exercises.json";
 import de from "../src/catalog/data/text/de.json";
 import { expect, openApp, restartApp, test } from "./support";
 import { openExercise, pickExercise } from "./support/library";
@@ -56,7 +56,7 @@ test("filters narrow the list, and an empty one leads back to all", async ({
   await getRadio(page, "Chest").click();
   await page.getByRole("checkbox", { name: "No bench" }).click();
   await expect(page.getByTestId("exercise-row")).toHaveCount(
-    facts.filter(
+    exercises.filter(
       (entry) =>
         entry.muscleGroup === "chest" &&
         !entry.equipment.some((item) => item.endsWith("Bench")),
@@ -75,7 +75,7 @@ test("the equipment filter narrows the list", async ({ page }) => {
   await getButton(page, "Equipment").click();
   await getRadio(page, "Pull-up bar").click();
   await expect(page.getByTestId("exercise-row")).toHaveCount(
-    facts.filter(({ equipment }) => equipment.includes("pullUpBar")).length,
+    exercises.filter(({ equipment }) => equipment.includes("pullUpBar")).length,
   );
 });
 

@@ -9,13 +9,13 @@ test.beforeEach(async ({ page }) => {
 });
 
 test("only the first Preview advises checking the plates", async ({ page }) => {
-  const advice = page.getByText("Check that the plates are locked");
-  await expect(advice).toBeVisible();
+  const notice = page.getByText("Check that the plates are locked");
+  await expect(notice).toBeVisible();
   await getButton(page, "Back").click();
   await restartApp(page);
   await openPreview(page);
   await expect(getButton(page, "Start")).toBeVisible();
-  await expect(advice).toBeHidden();
+  await expect(notice).toBeHidden();
 });
 
 test("a reason that the exercises share appears once", async ({ page }) => {

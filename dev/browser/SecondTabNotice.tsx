@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 import { StyleSheet, Text } from "react-native";
 import { PANEL_COLORS } from "../panel/colors";
 import { useObserved } from "../panel/parts";
-import { observable } from "../standIns/observable";
+import { createObservable } from "../standIns/observable";
 
-export const isDatabaseLocked = observable(false);
+export const isDatabaseLocked = createObservable(false);
 
 /** A browser lets one tab at a time open the database file. */
 export function SecondTabNotice(): ReactNode {

@@ -1,3 +1,3 @@
-import { observable } from "../standIns/observable";
+import { createObservable } from "../standIns/observable";
 
-export const panelOpen = observable(false);
+export const panelOpen = createObservable(false);

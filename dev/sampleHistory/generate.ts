@@ -1,6 +1,6 @@
 import type { BuiltInWorkout } from "../../src/catalog/types";
 import { BUILT_IN_WORKOUTS } from "../../src/catalog/workouts";
-import { addDays, localDayAt, MINUTE, SECOND } from "../../src/training/dates";
+import { addDays, toLocalDay, MINUTE, SECOND } from "../../src/training/dates";
 import { getTiming } from "../../src/training/history/timing";
 import type {
   DialSteps,
@@ -50,12 +50,12 @@ export function seeded(seed: number): Random {
 }
 
 /** Gains come fast in the first months and slow down over the years, with good and bad seasons. */
-function strengthAfter(days: number): number {
+function getStrengthFactor(days: number): number {
   return 1 + 0.45 * Math.log1p(days / 45) + 0.07 * Math.sin(days / 60);
 }
 
 /** Three or four workouts a week with the odd holiday, and closer together where ten years would not hold them. */
-function trainingDays(count: number, random: Random): number[] {
+function generateTrainingDays(count: number, random: Random): number[] {
   let day = 0;
   const days = Array.from({ length: count }, (_, index) => {
     if (index > 0) day += random() < 0.02 ? 14 : 1 + Math.floor(random() * 3);
@@ -87,7 +87,7 @@ function planWorkouts(setCount: number): SamplePlan[] {
 }
 
 /** Exactly `setCount` sets, oldest first. The same seed gives the same history. */
-export function sampleHistory({
+export function generateSampleHistory({
   setCount,
   seed = 1,
   now,
@@ -96,8 +96,8 @@ export function sampleHistory({
 }: SampleOptions): SampleWorkout[] {
   const random = seeded(seed);
   const templates = planWorkouts(setCount);
-  const days = trainingDays(templates.length, random);
-  const firstDay = addDays(localDayAt(now), -1 - (days.at(-1) ?? 0));
+  const days = generateTrainingDays(templates.length, random);
+  const firstDay = addDays(toLocalDay(now), -1 - (days.at(-1) ?? 0));
   // The oldest workout drops the surplus, so that the latest one is complete.
   const surplusSetCount = countSets(templates) - setCount;
 
@@ -109,7 +109,12 @@ export function sampleHistory({
     const startedAt = timing.startedAt + Math.floor(random() * 50) * MINUTE;
 
     let completedAt = startedAt;
-    const sets = createSets(template.items, strengthAfter(day), dial, random)
+    const sets = createSets(
+      template.items,
+      getStrengthFactor(day),
+      dial,
+      random,
+    )
       .slice(index === 0 ? surplusSetCount : 0)
       .map((set, position): NewSet => {
         completedAt += Math.round(95 + 50 * random()) * SECOND;

@@ -7,7 +7,7 @@ import type { Services } from "../../src/services/types";
 import { DEFAULT_PROFILE } from "../../src/store/profile/selectors";
 import { toKg } from "../../src/training/equipment/weights";
 import { createBodyWeights } from "./createBodyWeights";
-import { sampleHistory, type SampleOptions } from "./generate";
+import { generateSampleHistory, type SampleOptions } from "./generate";
 
 /** Adds a made-up history on the profile's dial, through the app's own write path. */
 export async function writeSampleHistory(
@@ -16,7 +16,7 @@ export async function writeSampleHistory(
   size: Pick<SampleOptions, "setCount" | "seed">,
 ): Promise<void> {
   const { dumbbellModel, units } = (await readProfile(sql)) ?? DEFAULT_PROFILE;
-  const history = sampleHistory({
+  const history = generateSampleHistory({
     ...size,
     now: services.now(),
     dial: getStandardSteps(dumbbellModel, units).map((step) =>

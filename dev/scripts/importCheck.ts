@@ -4,7 +4,7 @@ import { basename, resolve } from "node:path";
 import { parseArgs } from "node:util";
 import { UNITS } from "../../src/catalog/types";
 import { openDatabase } from "../../src/db/database";
-import { localDayAt } from "../../src/training/dates";
+import { toLocalDay } from "../../src/training/dates";
 import { parseLog } from "../../src/transfer/csv/parseLog";
 import { draftImport } from "../../src/transfer/import/draft";
 import { writeImport } from "../../src/transfer/import/writeImport";
@@ -43,7 +43,7 @@ async function check(): Promise<unknown> {
       fileName: name,
       log,
       language: "en",
-      today: localDayAt(Date.now()),
+      today: toLocalDay(Date.now()),
     }),
   );
   const plan = await db.write((sql) =>

@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { oneRepMax } from "../../src/training/history/totals";
+import { estimateOneRepMax } from "../../src/training/history/totals";
 import { getAmount } from "../../src/training/measures";
 import { adaptRemainingSets } from "../../src/training/progression/adaptSets";
 import { SESSION_HISTORY_LIMIT } from "../../src/training/progression/exerciseSessions";
@@ -54,7 +54,7 @@ function getKnownLifts(history: HistoryEntry[], now: number): KnownLift[] {
     .filter(({ date }) => now - Date.parse(date) <= KNOWN_LIFT_MAX_AGE)
     .map(({ exerciseId, sets }) => ({
       exercise: getExercise(exerciseId),
-      oneRepMaxKg: Math.max(...sets.map(toSessionSet).map(oneRepMax)),
+      oneRepMaxKg: Math.max(...sets.map(toSessionSet).map(estimateOneRepMax)),
       wasEasy: false,
     }));
 }

@@ -15,7 +15,7 @@ import {
   type DumbbellControls,
   type DumbbellWorld,
 } from "./dumbbellWorld";
-import { observable, type Observable } from "./observable";
+import { createObservable, type Observable } from "./observable";
 
 export interface FakeDumbbellSensor extends DumbbellSensor, DumbbellControls {
   world: Observable<DumbbellWorld>;
@@ -30,7 +30,7 @@ export function createFakeDumbbellSensor(
 ): FakeDumbbellSensor {
   const { world, controls, notePermissionRequest } = createDumbbellWorld();
   const events = createEmitter<SensorEvent>();
-  const connection = observable<Connection>({ status: "disconnected" });
+  const connection = createObservable<Connection>({ status: "disconnected" });
   let targetId: string | null = null;
 
   function isConnected(): boolean {

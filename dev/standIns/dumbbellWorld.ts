@@ -1,5 +1,5 @@
 import type { NearbyDumbbell } from "../../src/services/dumbbell/types";
-import { observable, type Observable } from "./observable";
+import { createObservable, type Observable } from "./observable";
 
 export const OUR_DUMBBELL: NearbyDumbbell = {
   id: "C4:7E:21:90:4F:2A",
@@ -40,7 +40,7 @@ export function createDumbbellWorld(): {
   controls: DumbbellControls;
   notePermissionRequest(): void;
 } {
-  const world = observable<DumbbellWorld>({
+  const world = createObservable<DumbbellWorld>({
     bluetooth: "on",
     awake: true,
     weightKg: 10,

@@ -3,7 +3,7 @@ import type {
   HealthSink,
   HealthWorkout,
 } from "../../src/services/health/types";
-import { observable, type Observable } from "./observable";
+import { createObservable, type Observable } from "./observable";
 
 export const HEALTH_ANSWERS = ["grant", "deny", "fail", "missing"] as const;
 export type HealthAnswer = (typeof HEALTH_ANSWERS)[number];
@@ -22,7 +22,7 @@ export interface MemoryHealthSink extends HealthSink {
 }
 
 export function createMemoryHealthSink(): MemoryHealthSink {
-  const state = observable<HealthDashboard>({
+  const state = createObservable<HealthDashboard>({
     answer: "grant",
     asked: false,
     workouts: [],

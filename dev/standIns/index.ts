@@ -1,7 +1,7 @@
 import { createFakeDumbbellSensor } from "./dumbbell";
 import { createMemoryHealthSink } from "./health";
 import { createStandInMusic } from "./music";
-import { observable } from "./observable";
+import { createObservable } from "./observable";
 import { createMemoryReminders } from "./reminders";
 import { createMemoryRestAlerts } from "./restAlerts";
 import { createStandInShareSheet } from "./shareSheet";
@@ -16,10 +16,10 @@ export const standIns = {
   restAlerts: createMemoryRestAlerts(),
   reminders: createMemoryReminders(),
   shareSheet: createStandInShareSheet(),
-  lastAnnouncement: observable<string | null>(null),
-  hapticTickCount: observable(0),
-  airplaneMode: observable(false),
-  fontScale: observable(1),
+  lastAnnouncement: createObservable<string | null>(null),
+  hapticTickCount: createObservable(0),
+  airplaneMode: createObservable(false),
+  fontScale: createObservable(1),
 };
 
 declare global {

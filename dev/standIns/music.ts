@@ -1,6 +1,6 @@
 import type { InterruptionMode } from "expo-audio";
 import type { AudioLibrary } from "../../src/services/audio/audioSession";
-import { observable, type Observable } from "./observable";
+import { createObservable, type Observable } from "./observable";
 
 export type MusicState = "playing" | "ducked" | "stopped";
 
@@ -20,7 +20,7 @@ const UNDER_A_SOUND: Record<InterruptionMode, MusicState> = {
 
 /** Another app's music. Once stopped, it waits for its user to press play. */
 export function createStandInMusic(): StandInMusic {
-  const state = observable<MusicState>("playing");
+  const state = createObservable<MusicState>("playing");
   const history = [state.get()];
   state.subscribe((next) => history.push(next));
   let mode: InterruptionMode = "doNotMix";

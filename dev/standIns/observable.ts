@@ -6,7 +6,7 @@ export interface Observable<Value> extends Pick<Emitter<Value>, "subscribe"> {
   set(value: Value): void;
 }
 
-export function observable<Value>(initial: Value): Observable<Value> {
+export function createObservable<Value>(initial: Value): Observable<Value> {
   let current = initial;
   const { emit, subscribe } = createEmitter<Value>();
   return {

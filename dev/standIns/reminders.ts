@@ -3,7 +3,7 @@ import type {
   ReminderKind,
   Reminders,
 } from "../../src/services/reminders/types";
-import { observable, type Observable } from "./observable";
+import { createObservable, type Observable } from "./observable";
 
 type ScheduledReminders = Record<ReminderKind, Reminder | null>;
 
@@ -16,13 +16,13 @@ export interface MemoryReminders extends Reminders {
 }
 
 export function createMemoryReminders(): MemoryReminders {
-  const scheduled = observable<ScheduledReminders>({
+  const scheduled = createObservable<ScheduledReminders>({
     training: null,
     unsaved: null,
   });
-  const isAllowed = observable(false);
-  const grantsPermission = observable(true);
-  const promptCount = observable(0);
+  const isAllowed = createObservable(false);
+  const grantsPermission = createObservable(true);
+  const promptCount = createObservable(0);
   return {
     scheduled,
     isAllowed,

@@ -2,14 +2,14 @@ import type {
   RestAlert,
   RestAlerts,
 } from "../../src/services/restAlerts/types";
-import { observable, type Observable } from "./observable";
+import { createObservable, type Observable } from "./observable";
 
 export interface MemoryRestAlerts extends RestAlerts {
   scheduled: Observable<RestAlert | null>;
 }
 
 export function createMemoryRestAlerts(): MemoryRestAlerts {
-  const scheduled = observable<RestAlert | null>(null);
+  const scheduled = createObservable<RestAlert | null>(null);
   return {
     scheduled,
     schedule: async (alert) => scheduled.set(alert),

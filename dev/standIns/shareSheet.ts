@@ -1,6 +1,6 @@
 import { captureRef } from "react-native-view-shot";
 import type { Sharing } from "../../src/services/sharing/types";
-import { observable, type Observable } from "./observable";
+import { createObservable, type Observable } from "./observable";
 
 export type SharedItem =
   { kind: "text"; text: string } | { kind: "image"; dataUri: string };
@@ -10,7 +10,7 @@ export interface StandInShareSheet extends Sharing {
 }
 
 export function createStandInShareSheet(): StandInShareSheet {
-  const shown = observable<SharedItem | null>(null);
+  const shown = createObservable<SharedItem | null>(null);
   return {
     shown,
     shareText: async (text) => shown.set({ kind: "text", text }),

@@ -1,5 +1,5 @@
 import type { SpeechLibrary } from "../../src/services/audio/audioSession";
-import { observable, type Observable } from "./observable";
+import { createObservable, type Observable } from "./observable";
 
 export interface SpeechRecorder {
   /** Every text that the app has spoken, oldest first. */
@@ -9,7 +9,7 @@ export interface SpeechRecorder {
 }
 
 export function createSpeechRecorder(): SpeechRecorder {
-  const transcript = observable<string[]>([]);
+  const transcript = createObservable<string[]>([]);
   return {
     transcript,
     listenTo: (speech) => ({

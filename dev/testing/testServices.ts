@@ -11,7 +11,7 @@ import {
   createMemoryHealthSink,
   type MemoryHealthSink,
 } from "../standIns/health";
-import { observable } from "../standIns/observable";
+import { createObservable } from "../standIns/observable";
 import {
   createMemoryReminders,
   type MemoryReminders,
@@ -47,8 +47,8 @@ export function createTestServices<Overrides extends Partial<Services>>(
   overrides?: Overrides,
 ): TestServices & Overrides {
   const sql = createMemorySql();
-  const foreground = observable(true);
-  const interrupted = observable(false);
+  const foreground = createObservable(true);
+  const interrupted = createObservable(false);
   const effects: string[] = [];
   let now = TEST_START;
   let idCount = 0;

@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { DAY, localDayAt } from "../../src/training/dates";
+import { DAY, toLocalDay } from "../../src/training/dates";
 import { fromKg, toKg } from "../../src/training/equipment/weights";
 import { getAmount } from "../../src/training/measures";
 import type { Lifter } from "../../src/training/progression/types";
@@ -58,7 +58,7 @@ export function createSession(
   const startedAt = TEST_START - daysAgo * DAY;
   return {
     startedAt,
-    localDay: localDayAt(startedAt),
+    localDay: toLocalDay(startedAt),
     reasonCode: null,
     sets: parseSets(sets),
     ...fields,

@@ -50,6 +50,6 @@ export async function doubleTap(
     { intervalMs, xFraction },
   );
   expect(isGuarded).toBe(!isRepeatable);
-  // Gives an unwanted second action time to show.
+  // Gives an unintended second action time to show.
   await target.page().waitForTimeout(300);
 }

@@ -2,7 +2,7 @@ import editions from "./data/dialEditions.json";
 import models from "./data/models.json";
 import type { DumbbellModel, NamedModel, Units } from "./types";
 
-export function modelName(model: NamedModel): string {
+export function getModelName(model: NamedModel): string {
   return models[model].name;
 }
 

@@ -47,7 +47,7 @@ export function findBundledMetadata(id: string): ExerciseMetadata | undefined {
   return METADATA_BY_ID.get(id);
 }
 
-export function bundledExercises(language: Language): Exercise[] {
+export function getBundledExercises(language: Language): Exercise[] {
   return EXERCISE_METADATA.map((entry) => ({
     ...entry,
     ...(TEXTS[language][entry.id] as ExerciseText),

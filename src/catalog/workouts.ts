@@ -12,7 +12,7 @@ interface Named {
 }
 
 /** A workout's own name, or the catalog's for it. Undefined if it has neither. */
-export function workoutName(
+export function getBundledWorkoutName(
   workout: Named,
   language: Language,
 ): string | undefined {

@@ -4,7 +4,7 @@ import {
   LIMITED_FONT_SCALE,
   radius,
   space,
-  toneFill,
+  getToneFill,
   useTheme,
   type TintedTone,
 } from "../theme";
@@ -30,7 +30,11 @@ export function Badge({
   const { colors } = useTheme();
   return (
     <View
-      style={[styles.badge, { backgroundColor: toneFill(colors, tone) }, style]}
+      style={[
+        styles.badge,
+        { backgroundColor: getToneFill(colors, tone) },
+        style,
+      ]}
       {...rest}
     >
       {dot && <View style={[styles.dot, { backgroundColor: colors[tone] }]} />}

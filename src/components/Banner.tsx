@@ -11,7 +11,7 @@ import {
   radius,
   size,
   space,
-  toneFill,
+  getToneFill,
   useTheme,
   type TintedTone,
 } from "../theme";
@@ -57,7 +57,7 @@ export function Banner({
       role={isAlert ? "alert" : "status"}
       style={[
         styles.banner,
-        { backgroundColor: toneFill(colors, tone) },
+        { backgroundColor: getToneFill(colors, tone) },
         style,
       ]}
       {...rest}

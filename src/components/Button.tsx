@@ -4,7 +4,7 @@ import {
   radius,
   space,
   stroke,
-  toneColor,
+  getToneColor,
   useTheme,
   type Colors,
   type Tone,
@@ -69,7 +69,7 @@ export function Button({
       {...rest}
     >
       {busy && (
-        <ActivityIndicator aria-hidden color={toneColor(colors, tone)} />
+        <ActivityIndicator aria-hidden color={getToneColor(colors, tone)} />
       )}
       {icon && !busy && <Icon icon={icon} tone={tone} size={iconSize} bold />}
       <Text

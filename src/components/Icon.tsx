@@ -1,6 +1,6 @@
 import type { ComponentType, ReactElement } from "react";
 import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
-import { toneColor, useTheme, type Tone } from "../theme";
+import { getToneColor, useTheme, type Tone } from "../theme";
 
 export interface ShapeProps {
   size: number;
@@ -28,7 +28,7 @@ export function Icon({
   filled,
   bold,
 }: IconProps): ReactElement {
-  const color = toneColor(useTheme().colors, tone);
+  const color = getToneColor(useTheme().colors, tone);
   return (
     <Shape
       aria-hidden

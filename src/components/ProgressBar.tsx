@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
-import { radius, toneColor, useTheme, type Tone } from "../theme";
+import { radius, getToneColor, useTheme, type Tone } from "../theme";
 import { clamp } from "../training/limits";
 
 interface ProgressBarProps extends ViewProps {
@@ -18,7 +18,7 @@ export function ProgressBar({
   style,
   ...rest
 }: ProgressBarProps): ReactElement {
-  const backgroundColor = toneColor(useTheme().colors, tone);
+  const backgroundColor = getToneColor(useTheme().colors, tone);
   const percent = clamp(Math.round(value * 100), { min: 0, max: 100 });
   return (
     <View

@@ -10,7 +10,7 @@ import {
   getMaxFontScale,
   scaleTextMetrics,
   tabularFigures,
-  toneColor,
+  getToneColor,
   typography,
   useTheme,
   type TextVariant,
@@ -39,7 +39,7 @@ export function Text({
   const textStyle: TextProps["style"] = [
     variantStyles[variant],
     tabular && tabularFigures,
-    { color: toneColor(colors, tone), textAlign: align },
+    { color: getToneColor(colors, tone), textAlign: align },
     style,
   ];
 

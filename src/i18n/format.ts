@@ -3,7 +3,7 @@ import { MINUTE, getUtcOffset } from "../training/dates";
 import type { Instant, LocalDay } from "../training/types";
 import { fromKg, isSameWeight } from "../training/equipment/weights";
 import { memoize } from "../utils/memoize";
-import { translator } from "./index";
+import { getTranslator } from "./index";
 import { createSetFormat, type SetFormat } from "./setFormat";
 
 const DATE_STYLES = {
@@ -89,7 +89,7 @@ export function createFormat(
   uses24HourClock: boolean | null = null,
 ): Format {
   const hourCycle = uses24HourClock ? "h23" : "h12";
-  const t = translator(language, "common");
+  const t = getTranslator(language, "common");
   // Intl formatters are expensive to construct.
   const numbers = memoize(
     (maximumFractionDigits: number) =>

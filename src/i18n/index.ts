@@ -13,7 +13,7 @@ declare module "i18next" {
   }
 }
 
-function stringsIn(language: Language): ResourceLanguage {
+function getStrings(language: Language): ResourceLanguage {
   return Object.fromEntries(
     Object.entries(areas).map(([area, strings]) => [area, strings[language]]),
   );
@@ -23,7 +23,7 @@ export const i18n = createInstance();
 
 void i18n.init({
   resources: Object.fromEntries(
-    LANGUAGES.map((language) => [language, stringsIn(language)]),
+    LANGUAGES.map((language) => [language, getStrings(language)]),
   ),
   lng: "en",
   fallbackLng: "en",
@@ -33,7 +33,7 @@ void i18n.init({
 });
 
 /** Translates outside React, as store listeners must. */
-export function translator<Name extends Area>(
+export function getTranslator<Name extends Area>(
   language: Language,
   area: Name,
 ): TFunction<Name> {

@@ -3,7 +3,7 @@ import { hasUniformWeight } from "../training/templates/templates";
 import { SET_KINDS, type TemplateSet } from "../training/types";
 import { preventLineBreaks } from "../utils/text";
 import type { Format } from "./format";
-import { translator } from "./index";
+import { getTranslator } from "./index";
 
 type ExerciseWording = Pick<ExerciseMetadata, "loadType" | "perSide">;
 
@@ -13,7 +13,9 @@ function formatSetsOfKind(
   { loadType, perSide }: ExerciseWording,
   format: Format,
 ): string {
-  const sides = perSide ? [translator(format.language, "sets")("perSide")] : [];
+  const sides = perSide
+    ? [getTranslator(format.language, "sets")("perSide")]
+    : [];
   const targets = sets.map(({ range }) => format.range(range));
   const loads = sets.map(({ weightKg }) =>
     weightKg === null ? [] : [format.load(weightKg, loadType)],
@@ -37,7 +39,7 @@ export function formatPlannedSets(
   exercise: ExerciseWording,
   format: Format,
 ): string[] {
-  const t = translator(format.language, "sets");
+  const t = getTranslator(format.language, "sets");
   return SET_KINDS.flatMap((kind) => {
     const kindSets = sets.filter((set) => set.kind === kind);
     if (kindSets.length === 0) return [];

@@ -9,7 +9,7 @@ import {
 } from "../training/progression/reasonCodes";
 import type { ExerciseSession } from "../training/types";
 import type { Format } from "./format";
-import { translator } from "./index";
+import { getTranslator } from "./index";
 
 /** Words the sets at the working weight: "3 × 10 at 20 lb", or "10 / 9 / 8 at 20 lb". */
 function formatWorkingSets(
@@ -17,7 +17,7 @@ function formatWorkingSets(
   exercise: Pick<ExerciseMetadata, "loadType">,
   format: Format,
 ): string {
-  const t = translator(format.language, "trainer");
+  const t = getTranslator(format.language, "trainer");
   const { weightKg } = getSessionLoad(session, {
     direction: getDirection(exercise),
   });
@@ -51,7 +51,7 @@ export function formatReason(
   exercise: Pick<ExerciseMetadata, "loadType" | "metric">,
   format: Format,
 ): string {
-  const t = translator(format.language, "trainer");
+  const t = getTranslator(format.language, "trainer");
   const reason = t(`reasons.${getReasonKey(reasonCode, exercise)}`);
   if (!lastSession || !followsLastSession(reasonCode)) return reason;
   // The plan builds on the session before an easy day, which is not "last time".

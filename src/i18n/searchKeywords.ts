@@ -4,15 +4,15 @@ import type { Keywords } from "../catalog/search";
 import { getSectionKey } from "../catalog/sections";
 import type { ExerciseMetadata, Language, Muscle } from "../catalog/types";
 import { memoize } from "../utils/memoize";
-import { translator } from "./index";
+import { getTranslator } from "./index";
 
 /** Returns a getter of an exercise's search keywords, in `language` and in English. */
 export function createKeywordGetter(
   language: Language,
 ): (exercise: ExerciseMetadata) => Keywords {
   const translators = [
-    translator(language, "common"),
-    translator("en", "common"),
+    getTranslator(language, "common"),
+    getTranslator("en", "common"),
   ];
   const getLabels = memoize((key: ParseKeys<"common">) =>
     translators.map((t) => t(key)),

@@ -3,7 +3,7 @@ import { isSameWeight } from "../training/equipment/weights";
 import { createMeasure, getMeasure } from "../training/measures";
 import type { Measure, SetResult, TargetRange } from "../training/types";
 import { preventLineBreaks } from "../utils/text";
-import { translator } from "./index";
+import { getTranslator } from "./index";
 
 /** From this length on, a timed set is written in minutes and seconds. */
 const MIN_CLOCK_SEC = 120;
@@ -53,7 +53,7 @@ export function createSetFormat(
   language: Language,
   { number, weight, clock }: ValueFormat,
 ): SetFormat {
-  const t = translator(language, "common");
+  const t = getTranslator(language, "common");
 
   function formatLoad(weightKg: number, loadType: LoadType): string {
     const text = weight(weightKg);

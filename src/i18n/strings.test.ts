@@ -1,5 +1,5 @@
 import { LANGUAGES, LEVELS, MUSCLE_GROUPS, MUSCLES } from "../catalog/types";
-import { translator } from "./index";
+import { getTranslator } from "./index";
 import * as areas from "./strings";
 
 function flatten(strings, prefix = "") {
@@ -73,6 +73,10 @@ test("every term of the catalog has a word", () => {
 });
 
 test("zero is singular in French and plural in English", () => {
-  expect(translator("fr", "common")("setCount", { count: 0 })).toBe("0 série");
-  expect(translator("en", "common")("setCount", { count: 0 })).toBe("0 sets");
+  expect(getTranslator("fr", "common")("setCount", { count: 0 })).toBe(
+    "0 série",
+  );
+  expect(getTranslator("en", "common")("setCount", { count: 0 })).toBe(
+    "0 sets",
+  );
 });

@@ -1,10 +1,10 @@
 import type { Language } from "../catalog/types";
-import { workoutName } from "../catalog/workouts";
+import { getBundledWorkoutName } from "../catalog/workouts";
 import { isFullBody } from "../training/building/movements";
 import { parseBuiltTemplateId } from "../training/building/templateId";
 import type { BodyRegion } from "../training/history/balance";
 import type { Workout } from "../training/types";
-import { translator } from "./index";
+import { getTranslator } from "./index";
 
 type NameFields = Pick<
   Workout,
@@ -17,7 +17,7 @@ export function formatRegions(
   regions: readonly BodyRegion[],
   language: Language,
 ): string {
-  const t = translator(language, "common");
+  const t = getTranslator(language, "common");
   const names = regions.map((region) => t(`muscleGroup.${region}`));
   return [names.slice(0, -1).join(", "), ...names.slice(-1)]
     .filter(Boolean)
@@ -29,7 +29,7 @@ export function getBuiltWorkoutName(
   language: Language,
 ): string {
   return isFullBody(regions)
-    ? translator(language, "common")("muscleGroup.full_body")
+    ? getTranslator(language, "common")("muscleGroup.full_body")
     : formatRegions(regions, language);
 }
 
@@ -38,7 +38,7 @@ export function findWorkoutName(
   workout: NameFields,
   language: Language,
 ): string | undefined {
-  const name = workoutName(workout, language);
+  const name = getBundledWorkoutName(workout, language);
   const regions = parseBuiltTemplateId(workout.templateId);
   return name || regions.length === 0
     ? name
@@ -52,6 +52,6 @@ export function getWorkoutName(
 ): string {
   return (
     findWorkoutName(workout, language) ??
-    translator(language, "common")(`muscleGroup.${workout.muscleGroup}`)
+    getTranslator(language, "common")(`muscleGroup.${workout.muscleGroup}`)
   );
 }

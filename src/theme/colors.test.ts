@@ -1,4 +1,4 @@
-import { palettes, toneColor, toneFill } from "./colors";
+import { palettes, getToneColor, getToneFill } from "./colors";
 
 function channels(color, ground) {
   if (color.startsWith("#")) {
@@ -32,7 +32,7 @@ test.each(Object.entries(palettes))(
       ),
       ...["live", "record", "danger"].map((tone) => [
         tone,
-        toneFill(colors, tone),
+        getToneFill(colors, tone),
       ]),
       ["onInk", colors.ink],
       ["mutedOnInk", colors.ink],
@@ -40,7 +40,7 @@ test.each(Object.entries(palettes))(
     ];
     const tooPale = pairs.filter(([tone, fill]) =>
       [colors.page, colors.card].some(
-        (ground) => contrast(toneColor(colors, tone), fill, ground) < 4.5,
+        (ground) => contrast(getToneColor(colors, tone), fill, ground) < 4.5,
       ),
     );
     expect(tooPale).toEqual([]);

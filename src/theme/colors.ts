@@ -80,13 +80,13 @@ const TONES = {
 /** The colours that text and icons come in. */
 export type Tone = keyof typeof TONES;
 
-export function toneColor(colors: Colors, tone: Tone): string {
+export function getToneColor(colors: Colors, tone: Tone): string {
   return colors[TONES[tone]];
 }
 
 /** The tones that have a pale fill to stand on. */
 export type TintedTone = "ink" | "live" | "record" | "danger";
 
-export function toneFill(colors: Colors, tone: TintedTone): string {
+export function getToneFill(colors: Colors, tone: TintedTone): string {
   return tone === "ink" ? colors.soft : colors[`${tone}Soft`];
 }

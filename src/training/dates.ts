@@ -19,7 +19,7 @@ export function getUtcOffsetAtLocalTime(localTime: number): number {
   return getUtcOffset(localTime - getUtcOffset(localTime) * MINUTE);
 }
 
-export function localDayAt(
+export function toLocalDay(
   instant: Instant,
   utcOffsetMin: number = getUtcOffset(instant),
 ): LocalDay {
@@ -29,14 +29,14 @@ export function localDayAt(
 // Day arithmetic runs in UTC, where no clock change makes a day short or long.
 
 export function addDays(day: LocalDay, count: number): LocalDay {
-  return localDayAt(Date.parse(day) + count * DAY, 0);
+  return toLocalDay(Date.parse(day) + count * DAY, 0);
 }
 
 export function listDays(from: LocalDay, count: number): LocalDay[] {
   return Array.from({ length: count }, (_, index) => addDays(from, index));
 }
 
-export function daysBetween(from: LocalDay, to: LocalDay): number {
+export function countDaysBetween(from: LocalDay, to: LocalDay): number {
   return (Date.parse(to) - Date.parse(from)) / DAY;
 }
 

@@ -45,7 +45,7 @@ export interface Profile extends EquipmentProfile {
   /** Following along speaks even without `voiceCoach`, unless this is set. */
   followAlongMuted: boolean;
   tempo: Tempo;
-  hasSeenPlateAdvice: boolean;
+  hasSeenPlateNotice: boolean;
 }
 
 export interface CustomExercise {

@@ -18,7 +18,7 @@ export function normalizeName(text: string): string {
 }
 
 /** Equal for spellings of one name. Signs count: "Dips +" is not "Dips -". */
-export function nameKey(name: string): string {
+export function toNameKey(name: string): string {
   return normalizeName(name)
     .normalize("NFKC")
     .toLowerCase()

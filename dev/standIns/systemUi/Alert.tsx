@@ -3,14 +3,14 @@ import { Modal, Pressable, StyleSheet, Text, View } from "react-native";
 import type { Confirmation } from "../../../src/services/systemUi/types";
 import { typography } from "../../../src/theme";
 import { useObserved } from "../../panel/parts";
-import { observable } from "../observable";
+import { createObservable } from "../observable";
 import { useSystemColors } from "./colors";
 
 interface OpenAlert extends Confirmation {
   resolve: (isConfirmed: boolean) => void;
 }
 
-const openAlert = observable<OpenAlert | null>(null);
+const openAlert = createObservable<OpenAlert | null>(null);
 
 export function confirm(confirmation: Confirmation): Promise<boolean> {
   answerAlert(false);

@@ -2,7 +2,7 @@ import {
   findBundledMetadata,
   fromCustomExercise,
 } from "../../../src/catalog/exercises";
-import { localDayAt } from "../../../src/training/dates";
+import { toLocalDay } from "../../../src/training/dates";
 import type { Workout } from "../../../src/training/types";
 import { groupBy, sumBy } from "../../../src/utils/collections";
 import { HOLD, MACHINE_DIP } from "../testExercises";
@@ -64,7 +64,7 @@ function pickWorkoutFields(
 
 function findBodyWeightKg(model: Model, instant: number): number | null {
   const entries = Object.entries(model.bodyWeightsByDay).sort();
-  const entry = entries.findLast(([day]) => day <= localDayAt(instant));
+  const entry = entries.findLast(([day]) => day <= toLocalDay(instant));
   return (entry ?? entries[0])?.[1] ?? null;
 }
 

@@ -3,7 +3,7 @@ import {
   getExerciseSteps,
   toKg,
 } from "../../../src/training/equipment/weights";
-import { oneRepMax } from "../../../src/training/history/totals";
+import { estimateOneRepMax } from "../../../src/training/history/totals";
 import { SIMULATED_LIFTERS } from "./lifters";
 import { simulateChallenge } from "./simulateChallenge";
 
@@ -13,7 +13,7 @@ const DIALS = NAMED_MODELS.flatMap((model) =>
 );
 
 function getBestOneRepMax({ sets }) {
-  return Math.max(...sets.map(oneRepMax));
+  return Math.max(...sets.map(estimateOneRepMax));
 }
 
 describe.each(DIALS)("on %s in %s", (dumbbellModel, units) => {

@@ -1,7 +1,7 @@
 import type { DumbbellModel, Units } from "../../../src/catalog/types";
 import { CHALLENGE } from "../../../src/catalog/programs";
 import { DAY } from "../../../src/training/dates";
-import { oneRepMax } from "../../../src/training/history/totals";
+import { estimateOneRepMax } from "../../../src/training/history/totals";
 import { SESSION_HISTORY_LIMIT } from "../../../src/training/progression/exerciseSessions";
 import { isLimitUnknown } from "../../../src/training/progression/findWeight";
 import type { ExerciseContext } from "../../../src/training/progression/planExercise";
@@ -74,7 +74,9 @@ export function simulateChallenge(
         exercise.id,
         [result.session, ...sessions].slice(0, SESSION_HISTORY_LIMIT),
       );
-      const oneRepMaxKg = Math.max(...result.session.sets.map(oneRepMax));
+      const oneRepMaxKg = Math.max(
+        ...result.session.sets.map(estimateOneRepMax),
+      );
       const wasEasy = isLimitUnknown(result.session.sets);
       knownLifts.set(exercise.id, { exercise, oneRepMaxKg, wasEasy });
       entries.push({ ...result, day, context });

@@ -1,4 +1,4 @@
-import { localDayAt } from "../../../src/training/dates";
+import { toLocalDay } from "../../../src/training/dates";
 import { getAmount } from "../../../src/training/measures";
 import { adaptRemainingSets } from "../../../src/training/progression/adaptSets";
 import { EFFORT_RPE } from "../../../src/training/progression/effort";
@@ -59,7 +59,7 @@ export function simulateSession(
   }
 
   const startedAt = lifter.now;
-  const localDay = localDayAt(startedAt);
+  const localDay = toLocalDay(startedAt);
   const session = { startedAt, localDay, reasonCode, sets };
   return { suggestion, session, hasMissedReps };
 }

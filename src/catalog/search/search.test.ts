@@ -1,6 +1,6 @@
 import { createKeywordGetter } from "../../i18n/searchKeywords";
 import { memoize } from "../../utils/memoize";
-import { bundledExercises, fromCustomExercise } from "../exercises";
+import { getBundledExercises, fromCustomExercise } from "../exercises";
 import { createExerciseSearch, NO_FILTER, type ExerciseFilter } from "./index";
 import { LANGUAGES, type Language } from "../types";
 
@@ -13,7 +13,7 @@ const own = fromCustomExercise({
 
 const getSearch = memoize((language: Language) =>
   createExerciseSearch(
-    [...bundledExercises(language), own],
+    [...getBundledExercises(language), own],
     language,
     createKeywordGetter(language),
   ),
@@ -68,7 +68,7 @@ test.each<[Language, string, string]>([
 test.each(LANGUAGES)(
   "in %s, no exercise drops out while its name is typed, and it ends first",
   (language) => {
-    const exercises = bundledExercises(language);
+    const exercises = getBundledExercises(language);
     const search = createExerciseSearch(
       exercises,
       language,

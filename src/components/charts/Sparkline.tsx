@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import Svg, { Circle, Polyline } from "react-native-svg";
-import { daysBetween } from "../../training/dates";
+import { countDaysBetween } from "../../training/dates";
 import type { DayValue } from "../../training/history/trends";
 
 const WIDTH = 56;
@@ -22,11 +22,12 @@ export function Sparkline({ points, color }: SparklineProps): ReactNode {
   if (!first || !last || first.day === last.day) return null;
   const values = points.map(({ value }) => value);
   const [min, max] = [Math.min(...values), Math.max(...values)];
-  const dayWidth = (WIDTH - 2 * DOT_RADIUS) / daysBetween(first.day, last.day);
+  const dayWidth =
+    (WIDTH - 2 * DOT_RADIUS) / countDaysBetween(first.day, last.day);
   const unitHeight =
     (HEIGHT - 2 * DOT_RADIUS) / Math.max(max - min, max * MIN_RANGE_SHARE);
   const getX = ({ day }: DayValue): number =>
-    DOT_RADIUS + daysBetween(first.day, day) * dayWidth;
+    DOT_RADIUS + countDaysBetween(first.day, day) * dayWidth;
   const getY = ({ value }: DayValue): number =>
     HEIGHT / 2 - (value - (min + max) / 2) * unitHeight;
 

@@ -8,7 +8,7 @@ import { useFormat } from "../../hooks/useFormat";
 import { useServices } from "../../hooks/useServices";
 import { useViewLength } from "../../hooks/useViewLength";
 import { space, useTheme } from "../../theme";
-import { daysBetween } from "../../training/dates";
+import { countDaysBetween } from "../../training/dates";
 import type { DayValue } from "../../training/history/trends";
 import type { LocalDay } from "../../training/types";
 import { Text } from "../Text";
@@ -77,7 +77,9 @@ export function TrendChart({
   );
   const markerWidth = barWidth ? barWidth * 1.5 : 2;
   const dateStyle =
-    daysBetween(series.from, series.to) > YEARLESS_DAYS ? "medium" : "short";
+    countDaysBetween(series.from, series.to) > YEARLESS_DAYS
+      ? "medium"
+      : "short";
 
   function spoken(point: DayValue): string {
     const { label, value } = read(point);

@@ -1,4 +1,4 @@
-import { addDays, daysBetween } from "../../training/dates";
+import { addDays, countDaysBetween } from "../../training/dates";
 import type { DateRange, DayValue } from "../../training/history/trends";
 import type { LocalDay } from "../../training/types";
 
@@ -76,11 +76,11 @@ export function layOut(
     bottom: 8,
     left: (String(top).length + (isPercent ? 4 : 2)) * DIGIT_WIDTH,
   };
-  const days = barDays ? points.length * barDays : daysBetween(from, to);
+  const days = barDays ? points.length * barDays : countDaysBetween(from, to);
   const dayWidth = (width - padding.left - padding.right) / days;
   const currentWeekX = barDays
     ? days - barDays
-    : daysBetween(from, currentWeek) - 0.5;
+    : countDaysBetween(from, currentWeek) - 0.5;
   const minTick = Math.min(...ticks);
   const unitHeight =
     (CHART_HEIGHT - padding.top - padding.bottom) / (top - minTick);
@@ -94,7 +94,7 @@ export function layOut(
     ticks,
     dates: [from, addDays(from, Math.floor(days / 2)), to],
     points: points.map((point) => {
-      const x = daysBetween(from, point.day) + barDays / 2;
+      const x = countDaysBetween(from, point.day) + barDays / 2;
       return {
         ...point,
         x,

@@ -5,7 +5,7 @@ import { useFormat } from "../../hooks/useFormat";
 import { useServices } from "../../hooks/useServices";
 import { useTapGuard } from "../../hooks/useTapGuard";
 import type { SystemPickerProps } from "../../services/systemUi/types";
-import { localDayAt } from "../../training/dates";
+import { toLocalDay } from "../../training/dates";
 import type { LocalDay } from "../../training/types";
 import { Button } from "../Button";
 import { Sheet } from "./Sheet";
@@ -69,7 +69,7 @@ export function DatePicker({
       mode="date"
       value={new Date(`${value}T12:00:00`)}
       maximumDate={maxDay ? new Date(`${maxDay}T23:59:59`) : undefined}
-      onPick={(date) => onPick(localDayAt(date.getTime()))}
+      onPick={(date) => onPick(toLocalDay(date.getTime()))}
       {...rest}
     />
   );

@@ -10,7 +10,7 @@ import type {
   NewSet,
   Workout,
 } from "../../training/types";
-import { weightKey } from "../../training/equipment/weights";
+import { toWeightKey } from "../../training/equipment/weights";
 import { groupBy } from "../../utils/collections";
 import { readBodyWeightsByDay } from "./bodyWeights";
 import { readExerciseMetadata } from "./exerciseMetadata";
@@ -95,7 +95,7 @@ function applyChange(
         ...set,
         workoutId: workout.id,
         setNo,
-        weightKey: weightKey(set.weightKg),
+        weightKey: toWeightKey(set.weightKg),
       };
     });
 

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { weightKey } from "../../training/equipment/weights";
+import { toWeightKey } from "../../training/equipment/weights";
 import type { LoggedSet, NewSet } from "../../training/types";
 import { groupBy } from "../../utils/collections";
 import { IN_LIST, insertRows, type Sql } from "../sql";
@@ -30,7 +30,7 @@ function encodeResults(sets: readonly NewSet[]): string {
   const entries = [...groupBy(sets, (set) => set.exerciseId)].map(
     ([exerciseId, group]) => [
       exerciseId,
-      group.map((set) => [set.reps, set.seconds, weightKey(set.weightKg)]),
+      group.map((set) => [set.reps, set.seconds, toWeightKey(set.weightKg)]),
     ],
   );
   return JSON.stringify(Object.fromEntries(entries));

@@ -1,6 +1,6 @@
 import { writeSampleHistory } from "../../../dev/sampleHistory";
 import { createTestServices } from "../../../dev/testing";
-import { addDays, localDayAt, startOfWeek } from "../../training/dates";
+import { addDays, toLocalDay, startOfWeek } from "../../training/dates";
 import { openDatabase } from "../database";
 import { readLongestStreak, readRecap } from "./recaps";
 import { readNewRecordCount } from "./reports";
@@ -81,7 +81,7 @@ test.each([0, 1, 6])(
     const countRun = (week) =>
       weeks.has(week) ? 1 + countRun(addDays(week, 7)) : 0;
     const expected = Math.max(...[...weeks].map(countRun));
-    const thisWeek = startOfWeek(localDayAt(services.now()), weekStart);
+    const thisWeek = startOfWeek(toLocalDay(services.now()), weekStart);
 
     expect(expected).toBeLessThan(weeks.size);
     expect(await readLongestStreak(sql, thisWeek)).toBe(expected);

@@ -1,5 +1,5 @@
 import { RECENT_DAY_COUNT } from "../../training/building/chooseRegions";
-import { addDays, localDayAt } from "../../training/dates";
+import { addDays, toLocalDay } from "../../training/dates";
 import type { ExerciseActivity } from "../../training/history/balance";
 import type { Instant, LocalDay } from "../../training/types";
 import type { Sql } from "../sql";
@@ -19,7 +19,7 @@ export async function readRecentTraining(
   sql: Sql,
   now: Instant,
 ): Promise<RecentTraining> {
-  const today = localDayAt(now);
+  const today = toLocalDay(now);
   // After a flight west, a past workout can be dated tomorrow.
   const dateRange = {
     from: addDays(today, -RECENT_DAY_COUNT),

@@ -5,7 +5,7 @@ import {
   createSet,
   createTimedSet,
 } from "../../../dev/testing/journalFixture";
-import { daysBetween } from "../../training/dates";
+import { countDaysBetween } from "../../training/dates";
 import {
   MAX_POINTS,
   getWeekBars,
@@ -56,7 +56,7 @@ describe("a volume chart of more weeks than MAX_POINTS", () => {
     const totalKg = sumBy(
       bars,
       ({ day, value }) =>
-        value * Math.min(weeksPerBar, (daysBetween(day, to) + 1) / 7),
+        value * Math.min(weeksPerBar, (countDaysBetween(day, to) + 1) / 7),
     );
     expect(totalKg).toBeCloseTo(sumBy(sets, (set) => set.reps * set.weightKg));
   });

@@ -18,7 +18,7 @@ type Switch =
   | "voiceCoach"
   | "followAlong"
   | "followAlongMuted"
-  | "hasSeenPlateAdvice";
+  | "hasSeenPlateNotice";
 
 /** Stored as JSON arrays. */
 type List = "extraEquipment" | "sparedAreas";
@@ -49,7 +49,7 @@ const PROFILE_TABLE = {
     "followAlong",
     "followAlongMuted",
     "tempo",
-    "hasSeenPlateAdvice",
+    "hasSeenPlateNotice",
   ],
 } as const;
 
@@ -69,7 +69,7 @@ export async function readProfile(sql: Sql): Promise<Profile | null> {
     voiceCoach: row.voiceCoach === 1,
     followAlong: row.followAlong === 1,
     followAlongMuted: row.followAlongMuted === 1,
-    hasSeenPlateAdvice: row.hasSeenPlateAdvice === 1,
+    hasSeenPlateNotice: row.hasSeenPlateNotice === 1,
   };
 }
 

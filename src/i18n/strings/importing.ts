@@ -34,8 +34,8 @@ export const importing = defineStrings({
       matched: "Matched",
       matchedHint:
         "Tap an exercise to change its match, or if you counted its weight differently.",
-      own: "New exercises of your own",
-      ownHint: "They keep their names, and their own records and charts.",
+      custom: "New exercises of your own",
+      customHint: "They keep their names, and their own records and charts.",
       upTo: "up to {{weight}}",
       halved: "halved",
       action_one: "Import {{count, number}} set",
@@ -48,7 +48,7 @@ export const importing = defineStrings({
     },
     match: {
       importAs: "Import as",
-      own: "A new exercise of my own",
+      custom: "A new exercise of my own",
       withDumbbells: "With dumbbells",
       pick: "Choose an exercise",
       muscleGroup: "Muscle group",
@@ -106,8 +106,8 @@ export const importing = defineStrings({
       matched: "Associés",
       matchedHint:
         "Touchez un exercice pour changer son association, ou si vous comptiez son poids autrement.",
-      own: "Nouveaux exercices personnels",
-      ownHint:
+      custom: "Nouveaux exercices personnels",
+      customHint:
         "Ils gardent leur nom, leurs propres records et leurs graphiques.",
       upTo: "jusqu’à {{weight}}",
       halved: "divisé par deux",
@@ -121,7 +121,7 @@ export const importing = defineStrings({
     },
     match: {
       importAs: "Importer comme",
-      own: "Un nouvel exercice personnel",
+      custom: "Un nouvel exercice personnel",
       withDumbbells: "Avec haltères",
       pick: "Choisir un exercice",
       muscleGroup: "Groupe musculaire",
@@ -180,8 +180,8 @@ export const importing = defineStrings({
       matched: "Zugeordnet",
       matchedHint:
         "Tippe auf eine Übung, um die Zuordnung zu ändern oder wenn du ihr Gewicht anders gezählt hast.",
-      own: "Neue eigene Übungen",
-      ownHint: "Sie behalten ihren Namen und eigene Rekorde und Diagramme.",
+      custom: "Neue eigene Übungen",
+      customHint: "Sie behalten ihren Namen und eigene Rekorde und Diagramme.",
       upTo: "bis {{weight}}",
       halved: "halbiert",
       action_one: "{{count, number}} Satz importieren",
@@ -194,7 +194,7 @@ export const importing = defineStrings({
     },
     match: {
       importAs: "Importieren als",
-      own: "Neue eigene Übung",
+      custom: "Neue eigene Übung",
       withDumbbells: "Mit Kurzhanteln",
       pick: "Übung wählen",
       muscleGroup: "Muskelgruppe",
@@ -252,8 +252,8 @@ export const importing = defineStrings({
       matched: "Asociados",
       matchedHint:
         "Toca un ejercicio para cambiar su asociación, o si contabas su peso de otra forma.",
-      own: "Nuevos ejercicios propios",
-      ownHint: "Conservan su nombre y sus propios récords y gráficos.",
+      custom: "Nuevos ejercicios propios",
+      customHint: "Conservan su nombre y sus propios récords y gráficos.",
       upTo: "hasta {{weight}}",
       halved: "a la mitad",
       action_one: "Importar {{count, number}} serie",
@@ -266,7 +266,7 @@ export const importing = defineStrings({
     },
     match: {
       importAs: "Importar como",
-      own: "Un nuevo ejercicio propio",
+      custom: "Un nuevo ejercicio propio",
       withDumbbells: "Con mancuernas",
       pick: "Elegir un ejercicio",
       muscleGroup: "Grupo muscular",
@@ -325,8 +325,8 @@ export const importing = defineStrings({
       matched: "Abbinati",
       matchedHint:
         "Tocca un esercizio per cambiarne l’abbinamento, o se ne contavi il peso in un altro modo.",
-      own: "Nuovi esercizi personali",
-      ownHint: "Mantengono il nome e i propri record e grafici.",
+      custom: "Nuovi esercizi personali",
+      customHint: "Mantengono il nome e i propri record e grafici.",
       upTo: "fino a {{weight}}",
       halved: "dimezzato",
       action_one: "Importa {{count, number}} serie",
@@ -339,7 +339,7 @@ export const importing = defineStrings({
     },
     match: {
       importAs: "Importa come",
-      own: "Un nuovo esercizio personale",
+      custom: "Un nuovo esercizio personale",
       withDumbbells: "Con manubri",
       pick: "Scegli un esercizio",
       muscleGroup: "Gruppo muscolare",

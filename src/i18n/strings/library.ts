@@ -13,7 +13,7 @@ export const library = defineStrings({
       primary: "Primary",
       secondary: "Secondary",
     },
-    facts: {
+    metadata: {
       dumbbells_one: "{{count}} dumbbell",
       dumbbells_other: "{{count}} dumbbells",
       perSide: "Reps per side",
@@ -79,7 +79,7 @@ export const library = defineStrings({
       primary: "Principaux",
       secondary: "Secondaires",
     },
-    facts: {
+    metadata: {
       dumbbells_one: "{{count}} haltère",
       dumbbells_other: "{{count}} haltères",
       perSide: "Répétitions par côté",
@@ -145,7 +145,7 @@ export const library = defineStrings({
       primary: "Zielmuskeln",
       secondary: "Hilfsmuskeln",
     },
-    facts: {
+    metadata: {
       dumbbells_one: "{{count}} Hantel",
       dumbbells_other: "{{count}} Hanteln",
       perSide: "Wdh. pro Seite",
@@ -211,7 +211,7 @@ export const library = defineStrings({
       primary: "Principales",
       secondary: "Secundarios",
     },
-    facts: {
+    metadata: {
       dumbbells_one: "{{count}} mancuerna",
       dumbbells_other: "{{count}} mancuernas",
       perSide: "Repeticiones por lado",
@@ -277,7 +277,7 @@ export const library = defineStrings({
       primary: "Principali",
       secondary: "Secondari",
     },
-    facts: {
+    metadata: {
       dumbbells_one: "{{count}} manubrio",
       dumbbells_other: "{{count}} manubri",
       perSide: "Ripetizioni per lato",

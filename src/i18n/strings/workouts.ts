@@ -33,7 +33,7 @@ export const workouts = defineStrings({
         "You already have a plan for this workout that you haven’t done yet.",
       action: "Replace",
     },
-    plateAdvice: {
+    plateNotice: {
       title: "Check that the plates are locked",
       message:
         "After each turn of the dial, lift the dumbbell just off its base and make sure that no plate is loose.",
@@ -76,7 +76,7 @@ export const workouts = defineStrings({
       message: "Vous avez déjà un plan pour cette séance, pas encore réalisé.",
       action: "Remplacer",
     },
-    plateAdvice: {
+    plateNotice: {
       title: "Vérifiez que les disques sont verrouillés",
       message:
         "Après chaque réglage, soulevez à peine l’haltère de son socle et assurez-vous qu’aucun disque ne bouge.",
@@ -120,7 +120,7 @@ export const workouts = defineStrings({
         "Du hast für dieses Training schon einen Plan, der noch offen ist.",
       action: "Ersetzen",
     },
-    plateAdvice: {
+    plateNotice: {
       title: "Prüfe, ob die Scheiben verriegelt sind",
       message:
         "Heb die Hantel nach jedem Verstellen kurz aus der Ablage und achte darauf, dass keine Scheibe locker ist.",
@@ -163,7 +163,7 @@ export const workouts = defineStrings({
       message: "Ya tienes un plan pendiente para este entrenamiento.",
       action: "Sustituir",
     },
-    plateAdvice: {
+    plateNotice: {
       title: "Comprueba que los discos están bloqueados",
       message:
         "Tras cada ajuste, levanta un poco la mancuerna de su base y asegúrate de que ningún disco está suelto.",
@@ -206,7 +206,7 @@ export const workouts = defineStrings({
       message: "Hai già un piano ancora da fare per questo allenamento.",
       action: "Sostituisci",
     },
-    plateAdvice: {
+    plateNotice: {
       title: "Controlla che i dischi siano bloccati",
       message:
         "Dopo ogni regolazione, solleva appena il manubrio dalla base e assicurati che nessun disco sia allentato.",

@@ -1,4 +1,4 @@
-import { modelName } from "../../catalog/dials";
+import { getModelName } from "../../catalog/dials";
 import { LOW_LATENCY_SCAN } from "./library";
 import { looksLikeDumbbell } from "./profile";
 import type { Radio } from "./radio";
@@ -21,7 +21,7 @@ export async function scan(
         // The advertised name is current, where iOS may have cached the other.
         const name = device.localName ?? device.name ?? "";
         if (looksLikeDumbbell(name, serviceUUIDs ?? []))
-          onFound({ id, rssi, name: name.trim() || modelName("connected") });
+          onFound({ id, rssi, name: name.trim() || getModelName("connected") });
       }),
     );
   });

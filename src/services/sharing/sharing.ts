@@ -23,7 +23,7 @@ export function createSharing({
     },
     async shareImage(view) {
       // The receiving app may read the file after the sheet has closed, so it
-      // stays, in the one folder that "Delete all my data" empties.
+      // stays, in the one directory that "Delete all my data" empties.
       const capture = await viewShot.captureRef(view, { format: "png" });
       const uri = await moveToCache(capture, "detent-record.png");
       await fileSheet.shareAsync(uri, {

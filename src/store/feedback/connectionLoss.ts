@@ -1,4 +1,4 @@
-import { translator } from "../../i18n";
+import { getTranslator } from "../../i18n";
 import { MINUTE } from "../../training/dates";
 import type { Instant } from "../../training/types";
 import { selectConnectionStatus } from "../sensor/selectors";
@@ -33,7 +33,7 @@ export function announceConnectionLoss(listen: Listen): void {
       announcedAt = services.now();
 
       const language = selectLanguage(state);
-      const message = translator(
+      const message = getTranslator(
         language,
         "sensorStatus",
       )("connectionLost.title");
@@ -67,7 +67,7 @@ export function speakConnectionChanges(listen: Listen): void {
         if (lossSpokenAt !== null && now - lossSpokenAt < MIN_INTERVAL_MS)
           return;
         lossSpokenAt = now;
-        const t = translator(language, "sensorStatus");
+        const t = getTranslator(language, "sensorStatus");
         await speakSentences(services, state, [t("connectionLost.title")]);
       } else if (
         selectConnectionStatus(state) === "connected" &&
@@ -76,7 +76,7 @@ export function speakConnectionChanges(listen: Listen): void {
       ) {
         lossSpokenAt = null;
         restoredAt = now;
-        const t = translator(language, "coach");
+        const t = getTranslator(language, "coach");
         await speakSentences(services, state, [t("spoken.connectionRestored")]);
       }
     },

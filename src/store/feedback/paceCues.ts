@@ -1,5 +1,5 @@
 import { shallowEqual } from "react-redux";
-import { translator } from "../../i18n";
+import { getTranslator } from "../../i18n";
 import type { Services } from "../../services/types";
 import {
   isAlternating,
@@ -47,7 +47,7 @@ function speakNumber(
 }
 
 function callSideSwitch(services: Services, state: RootState): Promise<void> {
-  const message = translator(
+  const message = getTranslator(
     selectLanguage(state),
     "activeSet",
   )("timer.switchSides");

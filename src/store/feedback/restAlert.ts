@@ -1,5 +1,5 @@
 import { createSelector, lruMemoize } from "@reduxjs/toolkit";
-import { translator } from "../../i18n";
+import { getTranslator } from "../../i18n";
 import type { RestAlert } from "../../services/restAlerts/types";
 import { appOpened } from "../lifecycle";
 import { selectLanguage } from "../profile/selectors";
@@ -13,7 +13,7 @@ const selectRestAlert = createSelector(
   [selectRestDeadline, selectNextSetText, selectLanguage],
   (at, body, language): RestAlert | null => {
     if (at === null || body === null) return null;
-    const t = translator(language, "cues");
+    const t = getTranslator(language, "cues");
     return { at, title: t("restOver"), body, channelName: t("channel") };
   },
   // The default cache would keep an entry for every deadline.

@@ -1,4 +1,4 @@
-import { translator } from "../../i18n";
+import { getTranslator } from "../../i18n";
 import { selectExerciseGetter } from "../profile/selectors";
 import type { Listen } from "../types";
 import { restEnded, setLogged } from "../workout/slice";
@@ -11,7 +11,7 @@ export function announceWorkoutEvents(listen: Listen): void {
     effect: (_action, { getState, extra: { services } }) => {
       const nextSetText = selectNextSetText(getState());
       if (nextSetText === null || !services.device.isInForeground()) return;
-      const t = translator(selectFormat(getState()).language, "cues");
+      const t = getTranslator(selectFormat(getState()).language, "cues");
       services.device.announce(`${t("restOver")}. ${nextSetText}`);
     },
   });
@@ -23,7 +23,7 @@ export function announceWorkoutEvents(listen: Listen): void {
       { getState, extra: { services } },
     ) => {
       const format = selectFormat(getState());
-      const t = translator(format.language, "player");
+      const t = getTranslator(format.language, "player");
       const { loadType } = selectExerciseGetter(getState())(set.exerciseId);
       const lift = format.set(set, loadType);
       const result = t(records.length > 0 ? "newRecord" : "setLogged", {
@@ -31,7 +31,7 @@ export function announceWorkoutEvents(listen: Listen): void {
       });
       const { rest } = activeWorkout.plan;
       const next = rest
-        ? translator(format.language, "common")("restLength.spoken", {
+        ? getTranslator(format.language, "common")("restLength.spoken", {
             seconds: rest.lengthSec,
           })
         : selectNextSetText(getState());

@@ -1,5 +1,5 @@
 import { createSelector } from "@reduxjs/toolkit";
-import { translator } from "../../i18n";
+import { getTranslator } from "../../i18n";
 import { createFormat, type Format } from "../../i18n/format";
 import { createSetResult } from "../../training/measures";
 import { selectTargetWeightKg } from "../sensor/playerStatus";
@@ -27,7 +27,7 @@ export const selectNextSetText: (state: RootState) => string | null =
     [selectCurrentSet, selectTargetWeightKg, selectFormat],
     (set, weightKg, format) => {
       if (!set) return null;
-      const t = translator(format.language, "cues");
+      const t = getTranslator(format.language, "cues");
       return t(`nextSet.${set.kind}`, {
         exercise: set.exercise.name,
         number: set.number,

@@ -1,5 +1,5 @@
 import type { LoadType } from "../../catalog/types";
-import { translator } from "../../i18n";
+import { getTranslator } from "../../i18n";
 import type { Format } from "../../i18n/format";
 import { fromKg, isSameWeight } from "../../training/equipment/weights";
 import { createSetResult, getMeasure } from "../../training/measures";
@@ -7,7 +7,7 @@ import type { Measure } from "../../training/types";
 import { selectExerciseGetter } from "../profile/selectors";
 import { selectTargetWeightKg } from "../sensor/playerStatus";
 import type { RootState } from "../types";
-import { selectDialAdvice } from "../workout/dialAdvice";
+import { selectDialInstruction } from "../workout/dialInstruction";
 import {
   selectActiveWorkout,
   selectCurrentSet,
@@ -22,7 +22,7 @@ function formatLoad(
   weightKg: number,
   loadType: LoadType,
 ): string {
-  const t = translator(language, "cues");
+  const t = getTranslator(language, "cues");
   if (isSameWeight(weightKg, 0)) return t("spoken.bodyweight");
   // Voices spell out "lb" and "kg", so the units are written as words.
   const weight = t(`spoken.${units}`, {
@@ -42,11 +42,11 @@ function formatLift(
   const { language } = format;
   const amount =
     measure.metric === "reps"
-      ? translator(language, "coach")("spoken.reps", { count: measure.reps })
-      : translator(language, "cues")("spoken.seconds", {
+      ? getTranslator(language, "coach")("spoken.reps", { count: measure.reps })
+      : getTranslator(language, "cues")("spoken.seconds", {
           count: measure.seconds,
         });
-  const sides = perSide ? ` ${translator(language, "sets")("perSide")}` : "";
+  const sides = perSide ? ` ${getTranslator(language, "sets")("perSide")}` : "";
   return `${amount}${sides}, ${formatLoad(format, weightKg, loadType)}`;
 }
 
@@ -56,7 +56,7 @@ export function selectSetSpeech(state: RootState): string | null {
   if (!set) return null;
   const { exercise } = set;
   const format = selectFormat(state);
-  const t = translator(format.language, "cues");
+  const t = getTranslator(format.language, "cues");
   // The fields hold what the user entered, but a sensed set's hold the count so far.
   const fieldValues = selectSensedDraft(state) ? null : selectSetValues(state);
   const target =
@@ -77,10 +77,10 @@ export function selectSetSpeech(state: RootState): string | null {
 
 /** Null unless the current set needs a turn of the dial. */
 export function selectDialSpeech(state: RootState): string | null {
-  if (selectDialAdvice(state) !== "turnDial") return null;
+  if (selectDialInstruction(state) !== "turnDial") return null;
   const format = selectFormat(state);
   const weight = formatLoad(format, selectTargetWeightKg(state), "dumbbell");
-  return `${translator(format.language, "player")("turnDial", { weight })}.`;
+  return `${getTranslator(format.language, "player")("turnDial", { weight })}.`;
 }
 
 /** Null unless the current set is of another exercise than the latest one. */
@@ -88,7 +88,7 @@ export function selectNextExerciseSpeech(state: RootState): string | null {
   const exercise = selectCurrentSet(state)?.exercise;
   const latestSet = selectActiveWorkout(state)?.sets.at(-1);
   if (!exercise || exercise.id === latestSet?.exerciseId) return null;
-  const t = translator(selectFormat(state).language, "cues");
+  const t = getTranslator(selectFormat(state).language, "cues");
   return t("spoken.next", { exercise: exercise.name });
 }
 
@@ -104,5 +104,5 @@ export function selectRecordSpeech(state: RootState): string | null {
     record.weightKg,
     exercise,
   );
-  return `${translator(format.language, "player")("newRecord", { lift })}.`;
+  return `${getTranslator(format.language, "player")("newRecord", { lift })}.`;
 }

@@ -1,5 +1,5 @@
 import { createAction } from "@reduxjs/toolkit";
-import { translator } from "../../i18n";
+import { getTranslator } from "../../i18n";
 import type { TimerCue } from "../../training/workout/draft/timed";
 import { selectLanguage } from "../profile/selectors";
 import type { Listen } from "../types";
@@ -21,7 +21,7 @@ export function playTimerCues(listen: Listen): void {
       const language = selectLanguage(state);
       const switchesSides =
         cue === "target" && selectRunningTimer(state)?.side === "first";
-      const t = translator(language, "activeSet");
+      const t = getTranslator(language, "activeSet");
       const message = t(
         switchesSides ? "timer.switchSides" : `timer.cue.${cue}`,
       );

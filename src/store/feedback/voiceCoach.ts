@@ -1,4 +1,4 @@
-import { translator } from "../../i18n";
+import { getTranslator } from "../../i18n";
 import type { Services } from "../../services/types";
 import { getCountedDraft } from "../../training/sensor/sensedDraft";
 import {
@@ -73,7 +73,7 @@ function selectTopic(state: RootState): string | null {
 
 function selectPhaseSentences(state: RootState): (string | null)[] {
   const language = selectLanguage(state);
-  const t = translator(language, "coach");
+  const t = getTranslator(language, "coach");
   const set = selectCurrentSet(state);
   switch (selectPhase(state)) {
     case "rest":
@@ -88,7 +88,7 @@ function selectPhaseSentences(state: RootState): (string | null)[] {
       if (!selectNeedsCountCheck(state)) return [];
       return [
         selectIsConnectionLost(state)
-          ? `${translator(language, "sensorStatus")("connectionLost.title")}.`
+          ? `${getTranslator(language, "sensorStatus")("connectionLost.title")}.`
           : null,
         t("spoken.checkCount"),
       ];
@@ -152,7 +152,7 @@ export function coachByVoice(listen: Listen): void {
       if (secondsLeft !== REST_COUNTDOWN_SEC || !selectIsVoiceOn(state)) return;
       const startsNext = selectFollowAlongStatus(state) !== "waiting";
       previewedSpeech = startsNext ? selectSetSpeech(state) : null;
-      const t = translator(selectLanguage(state), "coach");
+      const t = getTranslator(selectLanguage(state), "coach");
       await speakSentences(services, state, [
         t("spoken.tenSeconds"),
         previewedSpeech,

@@ -3,7 +3,7 @@ import { startFollowingAlong } from "../../../dev/testing/followAlongApp";
 import { HOUR, MINUTE } from "../../training/dates";
 import { createTemplateItem } from "../../training/templates/templates";
 import { playerFocusChanged } from "../sensor/slice";
-import { selectDialAdvice } from "../workout/dialAdvice";
+import { selectDialInstruction } from "../workout/dialInstruction";
 import { rateSet } from "../workout/effortThunks";
 import { saveWorkout } from "../workout/lifecycleThunks";
 import { correctSet, undoSet } from "../workout/setThunks";
@@ -99,7 +99,7 @@ test("a rating that changes the weight is also the tap for that turn of the dial
   const app = await startFollowingAlong([createTemplateItem("floor-press")]);
   await app.runUntilStatus("resting");
   await rateLatestSet(app, "easy");
-  expect(app.select(selectDialAdvice)).toBe("turnDial");
+  expect(app.select(selectDialInstruction)).toBe("turnDial");
   await app.runSeconds(61);
   expect(app.getStatus()).toBe("pacing");
 });

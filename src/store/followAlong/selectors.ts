@@ -21,7 +21,7 @@ import {
 import { selectProfile } from "../profile/selectors";
 import { selectIsSensorActive } from "../sensor/selectors";
 import type { RootState } from "../types";
-import { selectDialAdvice } from "../workout/dialAdvice";
+import { selectDialInstruction } from "../workout/dialInstruction";
 import {
   selectActiveWorkout,
   selectCurrentSet,
@@ -108,7 +108,8 @@ function selectNeedsConfirmation(state: RootState): boolean {
   if (hasStarted || latestSet.id === state.followAlong.confirmedSetId)
     return false;
   return (
-    isBetweenExercises(activeWorkout) || selectDialAdvice(state) === "turnDial"
+    isBetweenExercises(activeWorkout) ||
+    selectDialInstruction(state) === "turnDial"
   );
 }
 

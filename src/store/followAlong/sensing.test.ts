@@ -6,7 +6,7 @@ import { createTemplateItem } from "../../training/templates/templates";
 import { getLoggingCountdownSec } from "../../training/workout/followAlong";
 import { updateProfile } from "../profile/thunks";
 import { selectSensedSetEnd } from "../sensor/setEnd";
-import { selectDialAdvice } from "../workout/dialAdvice";
+import { selectDialInstruction } from "../workout/dialInstruction";
 import { enterValues } from "../workout/draftThunks";
 import { rateSet } from "../workout/effortThunks";
 import { discardWorkout } from "../workout/lifecycleThunks";
@@ -103,7 +103,7 @@ test("a rating that raises the weight asks for a turn of the connected dial", as
   await app.liftReps(10);
   await app.runUntilStatus("resting");
   await app.dispatch(rateSet(app.getActiveWorkout().sets[0].id, "easy"));
-  expect(app.select(selectDialAdvice)).toBe("turnDial");
+  expect(app.select(selectDialInstruction)).toBe("turnDial");
 });
 
 test("a rating after a lost connection gives the paced set the advised weight", async () => {

@@ -19,7 +19,7 @@ import {
 import { selectSensedSetEnd } from "../sensor/setEnd";
 import { logSetIfOver } from "../sensor/thunks";
 import type { AppThunk, RootState } from "../types";
-import { selectDialAdvice } from "../workout/dialAdvice";
+import { selectDialInstruction } from "../workout/dialInstruction";
 import {
   selectActiveWorkout,
   selectCurrentSet,
@@ -56,7 +56,7 @@ function createPacedDrafts(
     startsAt: getFirstRepTime(set, {
       now,
       sinceLastActionMs: now - Math.max(tappedAt, workout.updatedAt),
-      needsDialTurn: !isResumed && selectDialAdvice(state) === "turnDial",
+      needsDialTurn: !isResumed && selectDialInstruction(state) === "turnDial",
     }),
     firstBeat: getResumeBeat(
       selectPacePosition(state)?.completedBeats ?? 0,

@@ -3,7 +3,7 @@ import {
   createJournalFixture,
   type JournalFixture,
 } from "../../../dev/testing/journalFixture";
-import { addDays, localDayAt } from "../../training/dates";
+import { addDays, toLocalDay } from "../../training/dates";
 import type { LoggedSet, PersonalRecord, Workout } from "../../training/types";
 import { groupBy, sumBy } from "../../utils/collections";
 import { selectExerciseGetter } from "../profile/selectors";
@@ -72,7 +72,7 @@ async function applyOperation(
   { kind, sets, targetIndex, daysAgo }: Operation,
 ) {
   const { dispatch, services } = journal;
-  const day = addDays(localDayAt(services.now()), -daysAgo);
+  const day = addDays(toLocalDay(services.now()), -daysAgo);
   const storedSets = await readSetsInOrder(journal);
   const target = storedSets[targetIndex % storedSets.length];
   if (kind === "save" || !target) return journal.logSavedWorkout(sets);

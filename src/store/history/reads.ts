@@ -35,7 +35,7 @@ import { waitForRecentTraining } from "../home/reads";
 import { reading, reads } from "../reads";
 import type { AppThunk, StoreContext } from "../types";
 
-function cursorAfter(page: JournalEntry[]): JournalCursor | undefined {
+function getNextCursor(page: JournalEntry[]): JournalCursor | undefined {
   const last = page[PAGE_SIZE - 1];
   return last && { startedAt: last.startedAt, id: last.id };
 }
@@ -59,7 +59,7 @@ const progressReads = reads.injectEndpoints({
       >({
         infiniteQueryOptions: {
           initialPageParam: null,
-          getNextPageParam: cursorAfter,
+          getNextPageParam: getNextCursor,
         },
         queryFn: reading((sql, { queryArg, pageParam }) =>
           "matches" in queryArg

@@ -6,7 +6,7 @@ import {
 import { launchPairedApp } from "../../../dev/testing/sensorApp";
 import { DEFAULT_EXERCISE_TRAITS } from "../../catalog/exercises";
 import { readWorkoutReport } from "../../db/history/reports";
-import { addDays, localDayAt } from "../../training/dates";
+import { addDays, toLocalDay } from "../../training/dates";
 import { createTemplateItem } from "../../training/templates/templates";
 import { toKg } from "../../training/equipment/weights";
 import { saveCustomExercise } from "./thunks";
@@ -43,7 +43,7 @@ async function logHistory(weightKg, exerciseId = CUSTOM_ID) {
   await app.dispatch(
     logPastWorkout({
       id: REPEAT_SOURCE.workoutId,
-      day: addDays(localDayAt(app.services.now()), -2),
+      day: addDays(toLocalDay(app.services.now()), -2),
       hour: 18,
       minutes: 45,
       sets: ["a", "b"].map((id) => ({

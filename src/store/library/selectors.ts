@@ -1,5 +1,8 @@
 import { createSelector } from "@reduxjs/toolkit";
-import { bundledExercises, fromCustomExercise } from "../../catalog/exercises";
+import {
+  getBundledExercises,
+  fromCustomExercise,
+} from "../../catalog/exercises";
 import {
   createExerciseSearch,
   NO_FILTER,
@@ -37,7 +40,7 @@ export const selectExerciseSearch = createSelector(
 export const selectHistoryExercises = createSelector(
   [selectCustomExercises, selectLanguage],
   (customExercises, language) => [
-    ...bundledExercises(language),
+    ...getBundledExercises(language),
     ...customExercises.map(fromCustomExercise),
   ],
 );

@@ -1,5 +1,5 @@
 import { launchTestApp } from "../../../dev/testing";
-import { weightKey } from "../../training/equipment/weights";
+import { toWeightKey } from "../../training/equipment/weights";
 import { selectDial } from "./selectors";
 import { saveCustomDial, updateProfile } from "./thunks";
 
@@ -15,8 +15,8 @@ test.each([
       units: fromUnits,
     });
     await app.dispatch(saveCustomDial("other", fromUnits, steps));
-    const expectedKeys = app.select(selectDial).map(weightKey);
+    const expectedKeys = app.select(selectDial).map(toWeightKey);
     await app.dispatch(updateProfile({ units: toUnits }));
-    expect(app.select(selectDial).map(weightKey)).toEqual(expectedKeys);
+    expect(app.select(selectDial).map(toWeightKey)).toEqual(expectedKeys);
   },
 );

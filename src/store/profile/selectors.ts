@@ -1,7 +1,7 @@
 import { createSelector } from "@reduxjs/toolkit";
 import { getStandardSteps } from "../../catalog/dials";
 import {
-  bundledExercises,
+  getBundledExercises,
   DEFAULT_EXERCISE_TRAITS,
   fromCustomExercise,
 } from "../../catalog/exercises";
@@ -12,7 +12,7 @@ import type {
   Units,
 } from "../../catalog/types";
 import { BUILT_IN_WORKOUTS } from "../../catalog/workouts";
-import { translator } from "../../i18n";
+import { getTranslator } from "../../i18n";
 import { findWorkoutName } from "../../i18n/workoutName";
 import { convertSteps } from "../../training/equipment/customDial";
 import { DEFAULT_REST_SEC } from "../../training/limits";
@@ -48,7 +48,7 @@ export const DEFAULT_PROFILE: Profile = {
   followAlong: false,
   followAlongMuted: false,
   tempo: "normal",
-  hasSeenPlateAdvice: false,
+  hasSeenPlateNotice: false,
 };
 
 export function selectIsOnboarded(state: RootState): boolean {
@@ -109,7 +109,7 @@ export function selectCustomExercises(state: RootState): CustomExercise[] {
 
 const selectBundledExercises = createSelector(
   [selectLanguage],
-  bundledExercises,
+  getBundledExercises,
 );
 
 /** The exercises on offer, in the app's language. Archived ones are left out. */
@@ -135,7 +135,7 @@ export const selectExerciseGetter: (state: RootState) => ExerciseGetter =
         ]),
       );
       // An id can be unknown just after a deletion, or in a backup from a later catalog.
-      const name = translator(language, "common")("unknownExercise");
+      const name = getTranslator(language, "common")("unknownExercise");
       return (id) =>
         byId.get(id) ??
         fromCustomExercise({
@@ -175,7 +175,7 @@ export const selectCustomTemplates: (state: RootState) => Template[] =
         const name =
           catalogName ??
           template.name ??
-          translator(language, "common")(`muscleGroup.${muscleGroup}`);
+          getTranslator(language, "common")(`muscleGroup.${muscleGroup}`);
         return { ...template, name, source: "user" };
       }),
   );

@@ -29,7 +29,7 @@ import {
   writeTemplate,
   writeTemplateOrder,
 } from "../../db/templates/templates";
-import { localDayAt } from "../../training/dates";
+import { toLocalDay } from "../../training/dates";
 import { areSameSteps } from "../../training/equipment/customDial";
 import type { Profile, StoredTemplate } from "../../training/types";
 import type { AppThunk } from "../types";
@@ -91,7 +91,7 @@ export function completeOnboarding(answers: ProfileAnswers): AppThunk {
         const units = services.device.units;
         await writeProfile(sql, { ...DEFAULT_PROFILE, units, ...answers, id });
         if (answers.bodyWeightKg) {
-          const day = localDayAt(services.now());
+          const day = toLocalDay(services.now());
           await writeBodyWeight(sql, { day, weightKg: answers.bodyWeightKg });
         }
       }),

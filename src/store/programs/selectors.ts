@@ -1,6 +1,6 @@
 import { createSelector } from "@reduxjs/toolkit";
 import { findCatalogDay, PROGRAMS } from "../../catalog/programs";
-import { daysBetween, localDayAt } from "../../training/dates";
+import { countDaysBetween, toLocalDay } from "../../training/dates";
 import {
   getDayState,
   getDueDay,
@@ -178,7 +178,7 @@ export function selectLapsedDays(state: RootState): number | null {
   )
     return null;
   const since = enrollment.lastWorkoutAt ?? enrollment.startedAt;
-  return daysBetween(localDayAt(since), localDayAt(openedAt));
+  return countDaysBetween(toLocalDay(since), toLocalDay(openedAt));
 }
 
 /** Whether saving the active workout would complete a program day with sets missing. */

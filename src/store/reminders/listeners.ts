@@ -1,5 +1,5 @@
 import { readLatestWorkout } from "../../db/history/journal";
-import { translator } from "../../i18n";
+import { getTranslator } from "../../i18n";
 import type { Reminder } from "../../services/reminders/types";
 import {
   getReminderTimes,
@@ -51,7 +51,7 @@ function createTrainingReminder(
   lastWorkoutDay: LocalDay | undefined,
   now: Instant,
 ): Reminder {
-  const t = translator(selectLanguage(state), "reminders");
+  const t = getTranslator(selectLanguage(state), "reminders");
   const dueDay = selectDueDay(state);
   const trainedDay =
     selectActiveWorkout(state)?.workout.localDay ?? lastWorkoutDay;
@@ -102,7 +102,7 @@ function createUnsavedReminder(state: RootState): Reminder | null {
   const isEnabled =
     selectHasPermission(state) && selectSchedule(state).remindsToSave;
   if (!isEnabled || unsavedSince === null) return null;
-  const t = translator(selectLanguage(state), "reminders");
+  const t = getTranslator(selectLanguage(state), "reminders");
   return {
     times: [unsavedSince + UNSAVED_REMINDER_DELAY_MS],
     title: t("unsaved.title"),

@@ -1,6 +1,6 @@
 import { createSelector } from "@reduxjs/toolkit";
 import type { Language, MuscleGroup } from "../../catalog/types";
-import { translator } from "../../i18n";
+import { getTranslator } from "../../i18n";
 import { createDumbbellItems } from "../../training/routines/dumbbellItems";
 import {
   findRoutines,
@@ -17,7 +17,7 @@ import {
 } from "../../training/templates/templateDraft";
 import type { Template, TemplateItem } from "../../training/types";
 import { findDumbbellVersions } from "../../transfer/matching/dumbbellVersions";
-import { nameKey } from "../../utils/text";
+import { toNameKey } from "../../utils/text";
 import { selectCanDoExercise } from "../profile/equipment";
 import {
   selectCustomExercises,
@@ -44,7 +44,8 @@ function getTemplateId(workout: PastWorkout): string {
 function isSavedAs(offer: RoutineOffer, { id, name }: Template): boolean {
   return (
     offer.workouts.some((workout) => getTemplateId(workout) === id) ||
-    (id.startsWith(TEMPLATE_ID_PREFIX) && nameKey(name) === nameKey(offer.name))
+    (id.startsWith(TEMPLATE_ID_PREFIX) &&
+      toNameKey(name) === toNameKey(offer.name))
   );
 }
 
@@ -52,12 +53,12 @@ function createName(
   groups: readonly MuscleGroup[],
   language: Language,
 ): string {
-  const t = translator(language, "common");
+  const t = getTranslator(language, "common");
   const namingGroups = getNamingGroups(groups);
   if (namingGroups.length === 0)
     return groups.some((group) => group === "legs" || group === "full_body")
       ? t("muscleGroup.full_body")
-      : translator(language, "routines")("upperBody");
+      : getTranslator(language, "routines")("upperBody");
   return namingGroups.map((group) => t(`muscleGroup.${group}`)).join(" + ");
 }
 

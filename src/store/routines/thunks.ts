@@ -1,5 +1,5 @@
 import { writeTemplate } from "../../db/templates/templates";
-import { translator } from "../../i18n";
+import { getTranslator } from "../../i18n";
 import { getUsualDaysPerWeek } from "../../training/routines/findRoutines";
 import { selectLanguage } from "../profile/selectors";
 import { changeSetup } from "../profile/thunks";
@@ -33,7 +33,7 @@ export function saveRoutines(
 
     const templateIds = offers.map(({ id }) => id);
     const id = `rotation-${templateIds[0]}`;
-    const name = translator(
+    const name = getTranslator(
       selectLanguage(getState()),
       "programList",
     )("defaultName");

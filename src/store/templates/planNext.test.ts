@@ -7,7 +7,7 @@ import {
 } from "../../../dev/testing/journalFixture";
 import { createTemplateItem } from "../../training/templates/templates";
 import { toKg } from "../../training/equipment/weights";
-import { addDays, localDayAt } from "../../training/dates";
+import { addDays, toLocalDay } from "../../training/dates";
 import { isPendingPlan } from "../../training/templates/planNext";
 import { editJournalSet, logPastWorkout } from "../history/journalThunks";
 import { selectCustomTemplates } from "../profile/selectors";
@@ -219,7 +219,7 @@ describe("a pending plan", () => {
     await journal.dispatch(
       logPastWorkout({
         id: "past",
-        day: addDays(localDayAt(journal.services.now()), -5),
+        day: addDays(toLocalDay(journal.services.now()), -5),
         hour: 18,
         minutes: 45,
         sets: [

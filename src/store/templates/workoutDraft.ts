@@ -1,5 +1,5 @@
 import { findCatalogDay } from "../../catalog/programs";
-import { workoutName } from "../../catalog/workouts";
+import { getBundledWorkoutName } from "../../catalog/workouts";
 import { readWorkoutWithSets } from "../../db/history/reports";
 import type { WorkoutWithSets } from "../../db/history/storedTotals";
 import type { Sql } from "../../db/sql";
@@ -135,7 +135,7 @@ async function readRepeatDraft(
     ...EMPTY_WORKOUT_DRAFT,
     // A repeat stands outside the program, so a day's title becomes its own name.
     name: workout.programDay
-      ? (workoutName(workout, selectLanguage(state)) ?? null)
+      ? (getBundledWorkoutName(workout, selectLanguage(state)) ?? null)
       : workout.name,
     muscleGroup: workout.muscleGroup,
     templateId: workout.templateId,
@@ -166,8 +166,8 @@ export function loadWorkoutDraft(
 
 /** A repeat's fixed weights come from history, not from a template. */
 const REPEAT_REASON_CODES: Partial<Record<ReasonCode, ReasonCode>> = {
-  own_weight: "repeat",
-  nearest_to_own: "nearest_to_repeat",
+  custom_weight: "repeat",
+  nearest_to_custom: "nearest_to_repeat",
 };
 
 export async function readSuggestions(

@@ -11,7 +11,7 @@ import {
   readPairedDevice,
   writePairedDevice,
 } from "../../db/profile/pairedDevice";
-import { DAY, localDayAt } from "../../training/dates";
+import { DAY, toLocalDay } from "../../training/dates";
 import { createTemplateItem } from "../../training/templates/templates";
 import { getColumnNames, TABLE_NAMES } from "../../transfer/backup/tables";
 import { estimateBackupBytes } from "../../transfer/backup/estimateBackupBytes";
@@ -230,7 +230,7 @@ test("a backup of MAX_SET_COUNT imported sets extrapolates to under MAX_HISTORY_
   const setCount = 1200;
   const setsPerWorkout = 12;
   const rows = Array.from({ length: setCount }, (_, index) => {
-    const day = localDayAt(Math.floor(index / setsPerWorkout) * DAY, 0);
+    const day = toLocalDay(Math.floor(index / setsPerWorkout) * DAY, 0);
     return `${day},Garage special,Back,22.5,10`;
   });
   const app = await launchTestApp();

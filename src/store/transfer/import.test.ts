@@ -6,7 +6,7 @@ import {
   queryValues,
 } from "../../../dev/testing/importFixture";
 import { LANGUAGES } from "../../catalog/types";
-import { DAY, localDayAt } from "../../training/dates";
+import { DAY, toLocalDay } from "../../training/dates";
 import { createTemplateItem } from "../../training/templates/templates";
 import {
   MAX_FILE_BYTES,
@@ -48,7 +48,7 @@ test("an import keeps other equipment apart, builds records and queues no health
 
 /** Imports one Floor Press workout of the previous day. Each of `setRows` is "set order,weight,reps". */
 async function importFloorPressSets(app, setRows) {
-  const day = localDayAt(app.services.now() - DAY);
+  const day = toLocalDay(app.services.now() - DAY);
   const rows = setRows.map(
     (row) => `${day} 18:00:00,Chest,30min,Floor Press (Dumbbell),${row}`,
   );

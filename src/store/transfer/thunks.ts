@@ -5,7 +5,7 @@ import {
   type ImportContents,
 } from "../../db/history/deleteImport";
 import type { Sql } from "../../db/sql";
-import { localDayAt } from "../../training/dates";
+import { toLocalDay } from "../../training/dates";
 import {
   decodeBackupFile,
   encodeBackupFile,
@@ -74,7 +74,7 @@ export function shareBackup(onProgress: OnProgress = ignoreProgress): AppThunk {
       scaleProgress(onProgress, 0.85, 1),
     );
     await onProgress(1);
-    const name = `${BACKUP_FORMAT}-${localDayAt(now)}.${type}`;
+    const name = `${BACKUP_FORMAT}-${toLocalDay(now)}.${type}`;
     await services.files.share({ name, type, chunks });
   };
 }
@@ -99,7 +99,7 @@ export function shareCsv(
       ),
     );
     if (chunks === null) return false;
-    const name = `detent-sets-${localDayAt(services.now())}.csv`;
+    const name = `detent-sets-${toLocalDay(services.now())}.csv`;
     await services.files.share({ name, type: "csv", chunks });
     return true;
   };
@@ -159,7 +159,7 @@ export function pickImport(
       fileName: file.name,
       log: await parseLog(file.bytes, scaleProgress(onProgress, 0, 0.7)),
       language: selectLanguage(getState()),
-      today: localDayAt(services.now()),
+      today: toLocalDay(services.now()),
     };
     return db.read((sql) =>
       draftImport(sql, parsedFile, scaleProgress(onProgress, 0.7, 1)),

@@ -4,7 +4,7 @@ import {
   TEST_START,
 } from "../../../dev/testing";
 import { findBundledMetadata } from "../../catalog/exercises";
-import { HOUR, MINUTE, SECOND, localDayAt } from "../../training/dates";
+import { HOUR, MINUTE, SECOND, toLocalDay } from "../../training/dates";
 import { createTemplateItem } from "../../training/templates/templates";
 import { deleteJournalSet, editJournalSet } from "../history/journalThunks";
 import { saveBodyWeight } from "../profile/bodyWeight";
@@ -191,7 +191,7 @@ describe("calories", () => {
   const factor = findBundledMetadata("bench-press").caloriesPerRepFactor;
 
   function logBodyWeight(weightKg) {
-    const day = localDayAt(app.services.now());
+    const day = toLocalDay(app.services.now());
     return app.dispatch(saveBodyWeight({ day, weightKg }));
   }
 

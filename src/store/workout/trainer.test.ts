@@ -1,5 +1,5 @@
 import { launchTestApp } from "../../../dev/testing";
-import { DAY, localDayAt } from "../../training/dates";
+import { DAY, toLocalDay } from "../../training/dates";
 import { createTemplateItem } from "../../training/templates/templates";
 import {
   deleteWorkout,
@@ -163,7 +163,7 @@ test("a weight typed into a template is kept after a workout", async () => {
   await app.completeWorkout(TEMPLATE_SOURCE);
   expect(await loadNextSuggestion(TEMPLATE_SOURCE)).toMatchObject({
     weightKg: 15,
-    reasonCode: "own_weight",
+    reasonCode: "custom_weight",
   });
 });
 
@@ -223,7 +223,7 @@ describe('a weight from "Plan next"', () => {
     await app.dispatch(
       logPastWorkout({
         id: "past",
-        day: localDayAt(app.services.now() - DAY),
+        day: toLocalDay(app.services.now() - DAY),
         hour: 18,
         minutes: 45,
         sets: [

@@ -6,7 +6,7 @@ import {
 import { readUncheckedLifts } from "../../db/history/importedWeights";
 import { readStartTimesSince } from "../../db/history/workouts";
 import type { Sql } from "../../db/sql";
-import { localDayAt } from "../../training/dates";
+import { toLocalDay } from "../../training/dates";
 import { EXERCISE_BREAK } from "../../training/progression/breaks";
 import { getEffort } from "../../training/progression/effort";
 import { KNOWN_LIFT_MAX_AGE } from "../../training/progression/firstSets";
@@ -74,8 +74,8 @@ export async function readTrainer(
     readLatestExerciseSessions(sql, exerciseIds, now, {
       heaviestItemOnly: true,
     }),
-    readStartTimesSince(sql, localDayAt(now - EXERCISE_BREAK)),
-    readUncheckedLifts(sql, localDayAt(now)),
+    readStartTimesSince(sql, toLocalDay(now - EXERCISE_BREAK)),
+    readUncheckedLifts(sql, toLocalDay(now)),
   ]);
   // Weights that may be twice what was lifted count for nothing until the user has answered.
   const suspectedIds = selectSuspectedPairSums(state, uncheckedLifts).map(

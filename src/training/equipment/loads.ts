@@ -6,7 +6,7 @@ import {
   isOnDial,
   snapToDial,
   toKg,
-  weightKey,
+  toWeightKey,
 } from "./weights";
 
 /** The fields of an exercise that determine which weights it takes. */
@@ -29,7 +29,7 @@ function getPlateSteps(weightKg: number, units: Units): DialSteps {
   );
   return [
     0,
-    ...steps.filter((step) => weightKey(step) > 0 && step <= WEIGHT_KG.max),
+    ...steps.filter((step) => toWeightKey(step) > 0 && step <= WEIGHT_KG.max),
   ];
 }
 
@@ -91,6 +91,6 @@ export function isImplausibleCorrection(
   return (
     !isSnapped &&
     loggedKg > 0 &&
-    weightKey(correctedKg) > weightKey(2 * loggedKg)
+    toWeightKey(correctedKg) > toWeightKey(2 * loggedKg)
   );
 }

@@ -15,15 +15,15 @@ export function fromKg(weightKg: number, units: Units): number {
 }
 
 /** Weights are compared and grouped by this integer: the nearest 0.05 lb. */
-export function weightKey(weightKg: number): number {
+export function toWeightKey(weightKg: number): number {
   return Math.round(fromKg(weightKg, "lb") * KEYS_PER_LB);
 }
 
-/** The weight that one unit of `weightKey` stands for. */
+/** The weight that one unit of `toWeightKey` stands for. */
 export const KG_PER_WEIGHT_KEY = toKg(1 / KEYS_PER_LB, "lb");
 
 export function isSameWeight(aKg: number, bKg: number): boolean {
-  return weightKey(aKg) === weightKey(bKg);
+  return toWeightKey(aKg) === toWeightKey(bKg);
 }
 
 /** The dial's steps, and 0 for an exercise that can be done unloaded. */
@@ -53,12 +53,12 @@ export function getStepAbove(
   weightKg: number,
   steps: DialSteps,
 ): number | undefined {
-  return steps.find((step) => weightKey(step) > weightKey(weightKg));
+  return steps.find((step) => toWeightKey(step) > toWeightKey(weightKg));
 }
 
 export function getStepBelow(
   weightKg: number,
   steps: DialSteps,
 ): number | undefined {
-  return steps.findLast((step) => weightKey(step) < weightKey(weightKg));
+  return steps.findLast((step) => toWeightKey(step) < toWeightKey(weightKg));
 }

@@ -50,13 +50,15 @@ export function addGuidedWarmUp<Item extends TemplateItem>(
 ): (Item | TemplateItem)[] {
   if (items.length === 0) return [];
   const exercises = items.map((item) => getExercise(item.exerciseId));
-  const hasOwnMoves = exercises.some(({ category }) => category === "warmup");
+  const hasWarmUpMoves = exercises.some(
+    ({ category }) => category === "warmup",
+  );
   const isLegWorkout = exercises.every(
     ({ muscleGroup }) => muscleGroup === "legs" || muscleGroup === "core",
   );
   const moves = (isLegWorkout ? LEG_MOVE_IDS : GENERAL_MOVE_IDS)
     .map(getExercise)
-    .filter((move) => !hasOwnMoves && canDo(move))
+    .filter((move) => !hasWarmUpMoves && canDo(move))
     .map(createMoveItem);
   const liftIndex = exercises.findIndex(isLoadedLift);
   return [

@@ -4,7 +4,7 @@ import type {
   MuscleGroup,
 } from "../../catalog/types";
 import { maxBy, sumBy } from "../../utils/collections";
-import { daysBetween } from "../dates";
+import { countDaysBetween } from "../dates";
 import type { LocalDay } from "../types";
 
 /** A common guide for muscle growth: about this many working sets per group and week. */
@@ -85,7 +85,7 @@ export function getRegionLoads(
   return countRegionSets(activity, getExercise).map(({ region, setCount }) => {
     const gaps = activity
       .filter(({ exerciseId }) => worksRegion(getExercise(exerciseId), region))
-      .map(({ lastDay }) => daysBetween(lastDay, today));
+      .map(({ lastDay }) => countDaysBetween(lastDay, today));
     const daysSince = gaps.length > 0 ? Math.min(...gaps) : null;
     return { region, setCount, daysSince };
   });

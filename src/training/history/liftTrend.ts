@@ -1,6 +1,6 @@
 import { maxBy } from "../../utils/collections";
-import { daysBetween } from "../dates";
-import { weightKey } from "../equipment/weights";
+import { countDaysBetween } from "../dates";
+import { toWeightKey } from "../equipment/weights";
 import { getMeasure } from "../measures";
 import {
   getDirection,
@@ -49,7 +49,7 @@ function isTrial(set: ScoredSet, next: ScoredSet | undefined): boolean {
   return (
     next !== undefined &&
     next.strength > set.strength * (1 + TRIAL.minGain) &&
-    daysBetween(set.day, next.day) <= TRIAL.maxDays
+    countDaysBetween(set.day, next.day) <= TRIAL.maxDays
   );
 }
 
@@ -78,7 +78,9 @@ export function findLevelSet(
   if (!latest) return undefined;
   const candidates = sets
     .slice(-LEVEL_WORKOUT_COUNT)
-    .filter(({ day }) => daysBetween(day, latest.day) <= LEVEL_MAX_AGE_DAYS);
+    .filter(
+      ({ day }) => countDaysBetween(day, latest.day) <= LEVEL_MAX_AGE_DAYS,
+    );
   return maxBy(candidates, (set) => set.strength);
 }
 
@@ -101,7 +103,7 @@ function isNewBest(
     other.strength * STRENGTH_TOLERANCE < set.strength;
   const compareLoad = (other: ScoredSet): number =>
     getDirection(exercise) *
-    (weightKey(other.weightKg) - weightKey(set.weightKg));
+    (toWeightKey(other.weightKg) - toWeightKey(set.weightKg));
   return (
     earlierSets.every(isWeaker) ||
     earlierSets.every((other) =>

@@ -1,6 +1,6 @@
 import type { Exercise } from "../../catalog/types";
 import { namesTwoDumbbells } from "../equipment/namedEquipment";
-import { weightKey } from "../equipment/weights";
+import { toWeightKey } from "../equipment/weights";
 import type { DialSteps, SetResult } from "../types";
 
 /** An imported set whose weight may be one dumbbell's or the sum of two. */
@@ -57,7 +57,7 @@ export function looksLikePairSum(
     (exercise.startWeightKg || DEFAULT_START_KG) *
     (areSumsUsual ? MIN_RATIO_WHERE_SUMS_ARE_USUAL : MIN_RATIO);
   return (
-    weightKey(weightKg) >= weightKey(minKg) ||
-    weightKey(weightKg) > weightKey(Math.max(...dial))
+    toWeightKey(weightKg) >= toWeightKey(minKg) ||
+    toWeightKey(weightKg) > toWeightKey(Math.max(...dial))
   );
 }

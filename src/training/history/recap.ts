@@ -1,5 +1,10 @@
 import { sumBy } from "../../utils/collections";
-import { addDays, daysBetween, startOfWeek, type WeekStart } from "../dates";
+import {
+  addDays,
+  countDaysBetween,
+  startOfWeek,
+  type WeekStart,
+} from "../dates";
 import type { LocalDay, Workout, WorkoutTotals } from "../types";
 import { getKnownDurationSec } from "./pastWorkouts";
 import { getMonthRange, type DateRange } from "./trends";
@@ -31,7 +36,7 @@ export function getComparisonRange(
 ): DateRange {
   const to = addDays(dateRange.from, -1);
   const from = period === "month" ? getMonthRange(to).from : addDays(to, -6);
-  const matchingDay = addDays(from, daysBetween(dateRange.from, today));
+  const matchingDay = addDays(from, countDaysBetween(dateRange.from, today));
   const isPartial = today < dateRange.to && matchingDay < to;
   return { from, to: isPartial ? matchingDay : to };
 }
@@ -42,7 +47,7 @@ export function countPlannedWorkouts(
   workoutsPerWeek: number,
   startDay: LocalDay,
 ): number {
-  const dayCount = daysBetween(startDay > from ? startDay : from, to) + 1;
+  const dayCount = countDaysBetween(startDay > from ? startDay : from, to) + 1;
   return Math.round((workoutsPerWeek * Math.max(0, dayCount)) / 7);
 }
 

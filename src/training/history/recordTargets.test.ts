@@ -1,4 +1,4 @@
-import { weightKey } from "../equipment/weights";
+import { toWeightKey } from "../equipment/weights";
 import { findExerciseRecords } from "./records";
 import { findRecordInReach, getRecordDialState } from "./recordTargets";
 
@@ -10,7 +10,7 @@ function createRecords(results, loadType = "dumbbell") {
     reps,
     seconds,
     weightKg,
-    weightKey: weightKey(weightKg),
+    weightKey: toWeightKey(weightKg),
   }));
   return findExerciseRecords(sets, loadType);
 }

@@ -1,5 +1,5 @@
 import { maxBy } from "../../utils/collections";
-import { isSameWeight, getStepAbove, weightKey } from "../equipment/weights";
+import { isSameWeight, getStepAbove, toWeightKey } from "../equipment/weights";
 import { createMeasure, getAmount, getMeasure } from "../measures";
 import { INCREMENT } from "../progression/loadScale";
 import type {
@@ -55,7 +55,7 @@ export function findRecordInReach(
 ): RecordInReach | null {
   if (set.kind !== "working") return null;
   const { metric } = set.target;
-  const key = weightKey(set.weightKg);
+  const key = toWeightKey(set.weightKg);
   const earlierRecords = records.filter(
     (record) =>
       record.workoutId !== workoutId && getMeasure(record).metric === metric,

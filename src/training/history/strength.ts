@@ -1,5 +1,5 @@
 import { groupBy, maxBy, sumBy } from "../../utils/collections";
-import { addDays, daysBetween } from "../dates";
+import { addDays, countDaysBetween } from "../dates";
 import type { LoadedExercise } from "../progression/loadScale";
 import type { LocalDay } from "../types";
 import {
@@ -38,7 +38,7 @@ function getMembership({ points }: LiftTrend): {
 } {
   const days = points.map(({ day }) => day);
   const [previousDay, lastDay] = days.slice(-2) as [LocalDay, LocalDay];
-  const intervalDays = daysBetween(previousDay, lastDay);
+  const intervalDays = countDaysBetween(previousDay, lastDay);
   return {
     firstDay: days[0] ?? previousDay,
     dueDay: addDays(lastDay, Math.max(MIN_INTERVAL_DAYS, intervalDays)),

@@ -40,7 +40,7 @@ function getVolume({ reps, weightKg }: Lift, loadType: LoadType): number {
   return loadType === "assisted" ? 0 : reps * weightKg;
 }
 
-export function oneRepMax({ reps, weightKg }: Lift): number {
+export function estimateOneRepMax({ reps, weightKg }: Lift): number {
   return reps === 1 ? weightKg : weightKg * (1 + reps / EPLEY_REPS);
 }
 
@@ -112,7 +112,7 @@ export function getExerciseTotals(
     volumeKg: sumBy(sets, (set) => getVolume(set, loadType)),
     bestWeightKg: findBestWeightKg(countedSets, loadType),
     bestOneRepMaxKg:
-      loadType === "assisted" ? null : findMax(repSets.map(oneRepMax)),
+      loadType === "assisted" ? null : findMax(repSets.map(estimateOneRepMax)),
     bestReps: findMax(repSets.map((set) => set.reps)),
     bestSeconds: findMax(countedSets.flatMap((set) => set.seconds ?? [])),
   };

@@ -1,6 +1,11 @@
 import type { LoadType } from "../../catalog/types";
 import { groupBy } from "../../utils/collections";
-import { addDays, daysBetween, startOfWeek, type WeekStart } from "../dates";
+import {
+  addDays,
+  countDaysBetween,
+  startOfWeek,
+  type WeekStart,
+} from "../dates";
 import type { LocalDay, PersonalRecord } from "../types";
 
 export const CHART_RANGES = ["1m", "3m", "6m", "1y", "all"] as const;
@@ -66,11 +71,11 @@ export interface DayValue {
 
 /** `today`, or tomorrow if a flight west has put `latestDay` there. */
 export function getCalendarEnd(today: LocalDay, latestDay: LocalDay): LocalDay {
-  return daysBetween(today, latestDay) === 1 ? latestDay : today;
+  return countDaysBetween(today, latestDay) === 1 ? latestDay : today;
 }
 
 function isInactive(today: LocalDay, latestDay: LocalDay): boolean {
-  return daysBetween(latestDay, today) > INACTIVE_AFTER_DAYS;
+  return countDaysBetween(latestDay, today) > INACTIVE_AFTER_DAYS;
 }
 
 /**
@@ -90,7 +95,7 @@ export function getChartDateRange(
       : getCalendarEnd(today, trained.to);
   const days =
     range === "all"
-      ? Math.max(RANGE_DAYS["1m"], daysBetween(trained.from, to))
+      ? Math.max(RANGE_DAYS["1m"], countDaysBetween(trained.from, to))
       : RANGE_DAYS[range];
   return { from: startOfWeek(addDays(to, -days), weekStart), to };
 }
@@ -100,13 +105,13 @@ export function getInitialRange(
   today: LocalDay,
   trained: DateRange,
 ): ChartRange {
-  if (daysBetween(trained.from, today) <= RANGE_DAYS["1m"]) return "1m";
-  return daysBetween(trained.to, today) <= RANGE_DAYS["3m"] ? "3m" : "all";
+  if (countDaysBetween(trained.from, today) <= RANGE_DAYS["1m"]) return "1m";
+  return countDaysBetween(trained.to, today) <= RANGE_DAYS["3m"] ? "3m" : "all";
 }
 
 /** Reserves two of MAX_POINTS for the first and the latest day. */
 export function getDaysPerPoint({ from, to }: DateRange): number {
-  return Math.ceil((daysBetween(from, to) + 1) / (MAX_POINTS - 2));
+  return Math.ceil((countDaysBetween(from, to) + 1) / (MAX_POINTS - 2));
 }
 
 /** Beyond MAX_POINTS, keeps the first of `points` and the last of each interval of days. */
@@ -116,7 +121,7 @@ export function downsamplePoints(points: readonly DayValue[]): DayValue[] {
   if (!first || !last || points.length <= MAX_POINTS) return [...points];
   const dayCount = getDaysPerPoint({ from: first.day, to: last.day });
   const intervals = groupBy(rest, ({ day }) =>
-    Math.floor(daysBetween(first.day, day) / dayCount),
+    Math.floor(countDaysBetween(first.day, day) / dayCount),
   );
   return [first, ...[...intervals.values()].flatMap((each) => each.slice(-1))];
 }
@@ -133,7 +138,7 @@ export function getWeekBars(
 ): WeekBars {
   const from = startOfWeek(dateRange.from, weekStart);
   const to = addDays(startOfWeek(dateRange.to, weekStart), 6);
-  const weeks = (daysBetween(from, to) + 1) / 7;
+  const weeks = (countDaysBetween(from, to) + 1) / 7;
   return { from, to, weeks, weeksPerBar: Math.ceil(weeks / MAX_POINTS) };
 }
 
@@ -158,8 +163,8 @@ export function countElapsedWeeks(
   firstDay: LocalDay,
   today: LocalDay,
 ): number {
-  const weekCount = Math.ceil((daysBetween(firstDay, to) + 1) / 7);
-  const futureDayCount = Math.max(0, daysBetween(today, to));
+  const weekCount = Math.ceil((countDaysBetween(firstDay, to) + 1) / 7);
+  const futureDayCount = Math.max(0, countDaysBetween(today, to));
   return Math.max(1, Math.min(weeks, weekCount) - futureDayCount / 7);
 }
 

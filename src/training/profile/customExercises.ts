@@ -1,5 +1,5 @@
 import type { ExerciseTraits } from "../../catalog/exercises";
-import { nameKey, normalizeName } from "../../utils/text";
+import { toNameKey, normalizeName } from "../../utils/text";
 import type { CustomExercise } from "../types";
 
 export const MAX_NAME_LENGTH = 80;
@@ -30,9 +30,9 @@ export function getExerciseNameError(
   { id, name }: { id?: string; name: string },
   existing: readonly Named[],
 ): "missing" | "taken" | "archived" | null {
-  const key = nameKey(name);
+  const key = toNameKey(name);
   if (key === "") return "missing";
-  const namesakes = existing.filter((other) => nameKey(other.name) === key);
+  const namesakes = existing.filter((other) => toNameKey(other.name) === key);
   // An imported exercise may already share a name, and keeps it.
   if (namesakes.length === 0 || namesakes.some((other) => other.id === id))
     return null;

@@ -1,5 +1,5 @@
 import { findCatalogProgram } from "../../catalog/programs";
-import { DAY, daysBetween } from "../dates";
+import { DAY, countDaysBetween } from "../dates";
 import type { Instant, LocalDay } from "../types";
 import type { Enrollment, StoredEnrollment } from "./types";
 
@@ -63,5 +63,5 @@ export function hasLapsed(
 
 /** Training today would leave no rest day since the last workout. */
 export function isBackToBack(lastDay: LocalDay, today: LocalDay): boolean {
-  return daysBetween(lastDay, today) <= 1;
+  return countDaysBetween(lastDay, today) <= 1;
 }

@@ -1,6 +1,6 @@
 import type { LoadType } from "../../catalog/types";
 import { groupBy } from "../../utils/collections";
-import { countsForRecords, oneRepMax } from "../history/totals";
+import { countsForRecords, estimateOneRepMax } from "../history/totals";
 import { getAmount, getMeasure } from "../measures";
 import type { LoggedSet } from "../types";
 
@@ -34,7 +34,7 @@ function hasOneRepMax(set: LoggedSet, loadType: LoadType): boolean {
 /** Positive if `a` is the better set: by one-rep max, or else by weight and then by reps or seconds. */
 function compareSets(a: LoggedSet, b: LoggedSet, loadType: LoadType): number {
   if (hasOneRepMax(a, loadType) && hasOneRepMax(b, loadType))
-    return oneRepMax(a) - oneRepMax(b);
+    return estimateOneRepMax(a) - estimateOneRepMax(b);
   const sign = loadType === "assisted" ? -1 : 1;
   return (
     sign * (a.weightKey - b.weightKey) || getSetAmount(a) - getSetAmount(b)
@@ -64,7 +64,7 @@ function getLiftGain(
   loadType: LoadType,
 ): number | null {
   if (hasOneRepMax(first, loadType) && hasOneRepMax(last, loadType))
-    return getGain(oneRepMax(first), oneRepMax(last));
+    return getGain(estimateOneRepMax(first), estimateOneRepMax(last));
   return first.weightKey === last.weightKey
     ? getGain(getSetAmount(first), getSetAmount(last))
     : null;

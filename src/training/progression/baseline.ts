@@ -1,5 +1,5 @@
 import { sumBy } from "../../utils/collections";
-import { isSameWeight, weightKey } from "../equipment/weights";
+import { isSameWeight, toWeightKey } from "../equipment/weights";
 import { isFailedAttempt } from "../history/totals";
 import { clamp } from "../limits";
 import type { ExerciseSession, SessionSet, TemplateSet } from "../types";
@@ -19,7 +19,7 @@ function hasMixedWeights(
   sets: readonly Pick<TemplateSet, "weightKg">[],
 ): boolean {
   const keys = sets.flatMap(({ weightKg }) =>
-    weightKg === null ? [] : [weightKey(weightKg)],
+    weightKg === null ? [] : [toWeightKey(weightKg)],
   );
   return new Set(keys).size > 1;
 }

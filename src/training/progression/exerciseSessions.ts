@@ -1,5 +1,5 @@
 import { groupBy, sumBy } from "../../utils/collections";
-import { weightKey } from "../equipment/weights";
+import { toWeightKey } from "../equipment/weights";
 import { getAmount, getMeasure } from "../measures";
 import type { ExerciseSession, SessionSet, SetResult } from "../types";
 import { getEffort, type Effort } from "./effort";
@@ -20,7 +20,7 @@ export function getWorkingLoad(
   { direction }: Pick<LoadScale, "direction">,
 ): SetLoad {
   const workingSets = [
-    ...groupBy(sets, (set) => weightKey(set.weightKg)).values(),
+    ...groupBy(sets, (set) => toWeightKey(set.weightKg)).values(),
   ].reduce((best, group) => {
     const order =
       group.length - best.length ||

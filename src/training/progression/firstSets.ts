@@ -1,7 +1,7 @@
 import type { ExerciseMetadata, Level } from "../../catalog/types";
 import { sumBy } from "../../utils/collections";
 import { DAY } from "../dates";
-import { getEquivalentWeight, oneRepMax } from "../history/totals";
+import { getEquivalentWeight, estimateOneRepMax } from "../history/totals";
 import type { TargetRange, TemplateSet } from "../types";
 import {
   findStepWithin,
@@ -40,7 +40,7 @@ function getCatalogRatio({ exercise, oneRepMaxKg }: KnownLift): number {
     weightKg: exercise.startWeightKg,
     reps: exercise.startTarget,
   };
-  return oneRepMaxKg / oneRepMax(startLift);
+  return oneRepMaxKg / estimateOneRepMax(startLift);
 }
 
 /** Returns the lifter's multiple of the catalog's weights, mostly from related lifts, or null without any. */

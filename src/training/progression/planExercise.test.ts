@@ -6,7 +6,7 @@ import {
 } from "../../../dev/testing/trainerFixture";
 import { DAY } from "../dates";
 import { toKg } from "../equipment/weights";
-import { oneRepMax } from "../history/totals";
+import { estimateOneRepMax } from "../history/totals";
 import { createTemplateItem } from "../templates/templates";
 import { planExercise } from "./planExercise";
 
@@ -67,7 +67,7 @@ describe("a first weight", () => {
   test("comes from a related lift", () => {
     const knownLift = {
       exercise: getExercise("goblet-squat"),
-      oneRepMaxKg: oneRepMax({ reps: 10, weightKg: toKg(40, "lb") }),
+      oneRepMaxKg: estimateOneRepMax({ reps: 10, weightKg: toKg(40, "lb") }),
       wasEasy: false,
     };
     expect(
@@ -390,7 +390,7 @@ describe("a template's weights", () => {
 
   test("apply every time if they are fixed", () => {
     expect(plan({ item: createItem("fixed", PYRAMID), history })).toBe(
-      "12x20 10x25 8x30 own_weight",
+      "12x20 10x25 8x30 custom_weight",
     );
   });
 

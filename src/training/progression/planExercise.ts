@@ -105,8 +105,8 @@ function getGivenWeightReason(
     ({ weightKg }, index) =>
       weightKg === null || isSameWeight(weightKg, sets[index]?.weightKg ?? 0),
   );
-  if (!isExact) return "nearest_to_own";
-  return item.weightMode === "once" ? "planned" : "own_weight";
+  if (!isExact) return "nearest_to_custom";
+  return item.weightMode === "once" ? "planned" : "custom_weight";
 }
 
 /** Plans every set of `templateItem`. */

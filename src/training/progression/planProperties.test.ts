@@ -4,7 +4,7 @@ import {
   createSession,
   TEST_LIFTER,
 } from "../../../dev/testing/trainerFixture";
-import { getExerciseSteps, weightKey } from "../equipment/weights";
+import { getExerciseSteps, toWeightKey } from "../equipment/weights";
 import { getAmount } from "../measures";
 import { createTemplateItem } from "../templates/templates";
 import { planExercise } from "./planExercise";
@@ -65,7 +65,7 @@ const trainerCase = fc
         steps: getExerciseSteps(exercise, dial),
         hasFailedAttempt: repCounts.includes(0),
         weightChange: Math.sign(
-          weightKey(plan.sets[0].weightKg) - weightKey(lastKg),
+          toWeightKey(plan.sets[0].weightKg) - toWeightKey(lastKg),
         ),
         repChange: Math.sign(sum(targets) - sum(repCounts)),
       };

@@ -3,7 +3,7 @@ import {
   getUtcOffsetAtLocalTime,
   HOUR,
   listDays,
-  localDayAt,
+  toLocalDay,
   MINUTE,
 } from "../dates";
 import type { Range } from "../limits";
@@ -73,7 +73,7 @@ export function getReminderTimes(
   lastWorkoutDay: LocalDay | undefined,
   now: Instant,
 ): Instant[] {
-  return listDays(localDayAt(now), REMINDER_DAY_COUNT)
+  return listDays(toLocalDay(now), REMINDER_DAY_COUNT)
     .filter((day) => isTrainingDay(weekdays, day) && day !== lastWorkoutDay)
     .map((day) => Date.parse(day) + reminderMinute * MINUTE)
     .map((localTime) => localTime - getUtcOffsetAtLocalTime(localTime) * MINUTE)

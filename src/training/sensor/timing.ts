@@ -1,5 +1,5 @@
 import { SECOND } from "../dates";
-import { weightKey } from "../equipment/weights";
+import { toWeightKey } from "../equipment/weights";
 import type { Instant } from "../types";
 import type { SensedDraft } from "../workout/draft/types";
 import { isSameSuperset } from "../workout/setOrder";
@@ -117,7 +117,7 @@ export function getDropSetDeadline(
     set?.kind === "drop" && set.itemId === previousSet.itemId;
   const allowsDropSet =
     lastCountedRep.plannedSetId === previousSet.id &&
-    weightKey(dialKg) < weightKey(lastCountedRep.dialKg) &&
+    toWeightKey(dialKg) < toWeightKey(lastCountedRep.dialKg) &&
     previousSet.kind !== "warmup" &&
     !isDropPlanned &&
     !areSupersetPartners(previousSet, set);

@@ -1,6 +1,6 @@
 import type { ExerciseMetadata, LoadType, Units } from "../../catalog/types";
 import { getWeightSteps, type ExerciseLoad } from "../equipment/loads";
-import { getStepAbove, getStepBelow, weightKey } from "../equipment/weights";
+import { getStepAbove, getStepBelow, toWeightKey } from "../equipment/weights";
 import { getAmount, getMeasure } from "../measures";
 import { INCREMENT } from "../progression/loadScale";
 import type {
@@ -17,7 +17,7 @@ import { constrainItemWeights, getMainSets, releaseWeights } from "./templates";
 
 /** Orders weights by difficulty. Less assistance is harder. */
 function getDifficulty(weightKg: number, loadType: LoadType): number {
-  return weightKey(weightKg) * (loadType === "assisted" ? -1 : 1);
+  return toWeightKey(weightKg) * (loadType === "assisted" ? -1 : 1);
 }
 
 /** Returns the weight of the item's hardest working set, or null if the item has no weights. */

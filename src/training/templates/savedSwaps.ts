@@ -11,7 +11,7 @@ export type Replacements = Readonly<Record<string, ExerciseMetadata>>;
 
 /** False for the reason code of an item with fixed weights, which saved swaps skip. */
 export function allowsSavedSwap(reasonCode: ReasonCode | undefined): boolean {
-  return reasonCode !== "own_weight" && reasonCode !== "nearest_to_own";
+  return reasonCode !== "custom_weight" && reasonCode !== "nearest_to_custom";
 }
 
 /** Skips an item that has fixed weights, or whose replacement is already in the workout. */

@@ -1,6 +1,6 @@
 import type { CatalogItem, ExerciseMetadata } from "../../catalog/types";
 import { constrainWeight, type ExerciseLoad } from "../equipment/loads";
-import { weightKey } from "../equipment/weights";
+import { toWeightKey } from "../equipment/weights";
 import type {
   DialSteps,
   TargetRange,
@@ -94,7 +94,7 @@ export function convertItemRanges(
 export function hasUniformWeight(
   sets: readonly Pick<TemplateSet, "weightKg">[],
 ): boolean {
-  const keys = sets.map(({ weightKg }) => weightKg && weightKey(weightKg));
+  const keys = sets.map(({ weightKg }) => weightKg && toWeightKey(weightKg));
   return new Set(keys).size <= 1;
 }
 

@@ -1,5 +1,5 @@
 import { sumBy } from "../../utils/collections";
-import { HOUR, localDayAt, MINUTE, SECOND, getUtcOffset } from "../dates";
+import { HOUR, toLocalDay, MINUTE, SECOND, getUtcOffset } from "../dates";
 import type { Instant, NewSet, Workout } from "../types";
 
 const EXPIRY_MS = 12 * HOUR;
@@ -22,7 +22,7 @@ export function createWorkout(
     endedAt: null,
     updatedAt: fields.startedAt,
     editedAt: null,
-    localDay: localDayAt(fields.startedAt, utcOffsetMin),
+    localDay: toLocalDay(fields.startedAt, utcOffsetMin),
     utcOffsetMin,
     bodyWeightKg: null,
     note: "",

@@ -10,8 +10,8 @@ import { getItemSets, getLoggedSets, type Progress } from "./plan";
 import { getSwapTemplate } from "./swap";
 
 const USER_WEIGHT_REASONS: readonly ReasonCode[] = [
-  "own_weight",
-  "nearest_to_own",
+  "custom_weight",
+  "nearest_to_custom",
   "planned",
 ];
 const REPEAT_REASONS: readonly ReasonCode[] = ["repeat", "nearest_to_repeat"];

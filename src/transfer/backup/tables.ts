@@ -34,7 +34,7 @@ import {
   UTC_OFFSET_MIN,
 } from "../limits";
 
-function wholeIn({ min, max }: Range): z.ZodNumber {
+function createIntegerSchema({ min, max }: Range): z.ZodNumber {
   return z.int().min(min).max(max);
 }
 
@@ -50,17 +50,17 @@ const text = z.string();
 const flag = z.literal([0, 1]);
 const count = z.int().min(0);
 const amount = z.number().min(0).max(1e12);
-export const instant = wholeIn(STORED_INSTANT);
+export const instant = createIntegerSchema(STORED_INSTANT);
 const localDay = z.iso.date();
 const muscleGroup = z.enum(MUSCLE_GROUPS);
 const programDay = z.int().min(1);
-const restSec = wholeIn({ min: 0, max: REST_SEC.max });
+const restSec = createIntegerSchema({ min: 0, max: REST_SEC.max });
 const supersetId = z.int().nullable();
 const setKind = z.enum(SET_KINDS);
 const targetRange = {
   metric: z.enum(METRICS),
-  rangeMin: wholeIn(FILE_REPS),
-  rangeMax: wholeIn(FILE_REPS),
+  rangeMin: createIntegerSchema(FILE_REPS),
+  rangeMax: createIntegerSchema(FILE_REPS),
 };
 const loggedSet = z.object({
   workoutId: id,
@@ -69,8 +69,8 @@ const loggedSet = z.object({
   plannedSetId: z.int().nullable(),
   sequence: z.int(),
   kind: setKind,
-  reps: wholeIn(FILE_REPS),
-  seconds: wholeIn(FILE_SET_SECONDS).nullable(),
+  reps: createIntegerSchema(FILE_REPS),
+  seconds: createIntegerSchema(FILE_SET_SECONDS).nullable(),
   weightKg: amount,
   rpe: z.number().min(RPE.min).max(RPE.max).multipleOf(RPE_STEP).nullable(),
   supersetId,
@@ -88,21 +88,21 @@ export const TABLES = {
     dumbbellModel: z.enum(DUMBBELL_MODELS),
     seenRecapWeek: localDay.nullable(),
     healthSync: flag,
-    restDefaultSec: wholeIn(REST_SEC),
+    restDefaultSec: createIntegerSchema(REST_SEC),
     experience: z.enum(LEVELS),
     isCalendarFolded: flag,
     dumbbellCount: z.literal(DUMBBELL_COUNTS),
     bench: z.enum(BENCH_KINDS),
     extraEquipment: createJsonArraySchema(EXTRA_EQUIPMENT),
     sparedAreas: createJsonArraySchema(SPARED_AREAS),
-    workoutMinutes: wholeIn(WORKOUT_MINUTES).nullable(),
+    workoutMinutes: createIntegerSchema(WORKOUT_MINUTES).nullable(),
     guidedWarmUp: flag,
     dialFreeSupersets: flag,
     voiceCoach: flag,
     followAlong: flag,
     followAlongMuted: flag,
     tempo: z.enum(TEMPOS),
-    hasSeenPlateAdvice: flag,
+    hasSeenPlateNotice: flag,
   }),
   body_weights: z.object({ day: localDay, weightKg: amount.positive() }),
   custom_dial_steps: z.object({
@@ -169,17 +169,17 @@ export const TABLES = {
   rotations: z.object({
     id,
     name,
-    daysPerWeek: wholeIn(ROTATION_DAYS_PER_WEEK),
+    daysPerWeek: createIntegerSchema(ROTATION_DAYS_PER_WEEK),
   }),
   rotation_templates: z.object({
     rotationId: id,
     templateId: id,
     position: z.int(),
   }),
-  training_days: z.object({ weekday: wholeIn({ min: 0, max: 6 }) }),
+  training_days: z.object({ weekday: createIntegerSchema({ min: 0, max: 6 }) }),
   reminder_settings: z.object({
     id: z.literal(1),
-    reminderMinute: wholeIn(MINUTE_OF_DAY),
+    reminderMinute: createIntegerSchema(MINUTE_OF_DAY),
     remindsToTrain: flag,
     remindsToSave: flag,
   }),
@@ -204,7 +204,7 @@ export const TABLES = {
     updatedAt: instant,
     editedAt: instant.nullable(),
     localDay,
-    utcOffsetMin: wholeIn(UTC_OFFSET_MIN),
+    utcOffsetMin: createIntegerSchema(UTC_OFFSET_MIN),
     bodyWeightKg: amount.positive().nullable(),
     note: text,
     healthRecordId: text.nullable(),
@@ -229,7 +229,7 @@ export const TABLES = {
     itemId: z.int(),
     kind: setKind,
     ...targetRange,
-    target: wholeIn(FILE_REPS),
+    target: createIntegerSchema(FILE_REPS),
     weightKg: amount,
     restSec: restSec.nullable(),
     isSkipped: flag,

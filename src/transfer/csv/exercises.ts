@@ -1,6 +1,6 @@
 import { LOAD_TYPES } from "../../catalog/types";
 import { memoize } from "../../utils/memoize";
-import { fold, nameKey, normalizeName } from "../../utils/text";
+import { fold, toNameKey, normalizeName } from "../../utils/text";
 import { TransferError } from "../errors";
 import { readNumber } from "./numbers";
 import type { Row } from "./table";
@@ -30,7 +30,7 @@ function appendEquipment(name: string, equipment: string): string {
 /** The reader returns one object for all rows of an exercise. */
 export function createExerciseReader(): (row: Row) => FileExercise {
   const exercises = new Map<string, FileExercise>();
-  const getNameKey = memoize(nameKey);
+  const getNameKey = memoize(toNameKey);
   return (row) => {
     const equipment = row.text("equipment");
     const name = getNameKey(appendEquipment(row.text("exercise"), equipment));

@@ -155,7 +155,7 @@ export interface Header {
 }
 
 /** `Weight (kg)`, `weight_lbs` and a bare `kg` all title the weight. */
-function unitsInTitle(title: string): Units | null {
+function parseTitleUnits(title: string): Units | null {
   const words = title
     .split(" ")
     .filter((word) => !TITLES.weight.includes(word));
@@ -193,7 +193,7 @@ function findTracker(titles: string[], at: Header["at"]): Tracker | null {
 function findColumns(titles: readonly string[]): (Column | undefined)[] {
   const italianLayout = findItalianLayout(titles);
   const columns = titles.map((title, index): Column | undefined => {
-    if (unitsInTitle(title)) return "weight";
+    if (parseTitleUnits(title)) return "weight";
     // Beside the date, "Time" is a time of day, not the length of a set.
     if (title === "time" && TITLES.date.includes(titles[index - 1] ?? ""))
       return undefined;
@@ -223,7 +223,7 @@ export function readHeader(cells: readonly string[]): Header | null {
     if (column && titles.indexOf(title) < index) repeated = cells[index];
     if (column) at[column] ??= index;
     if (column === "weight") {
-      weightColumns.push({ index, units: unitsInTitle(title) });
+      weightColumns.push({ index, units: parseTitleUnits(title) });
     } else if (
       !(column && at[column] === index) &&
       !REDUNDANT_TITLES.includes(title)

@@ -1,6 +1,6 @@
 import { findBundledMetadata } from "../../catalog/exercises";
 import type { ComparedSet } from "../../db/history/importVersions";
-import { weightKey } from "../../training/equipment/weights";
+import { toWeightKey } from "../../training/equipment/weights";
 import { groupBy } from "../../utils/collections";
 import type { PlannedSet } from "./types";
 
@@ -10,7 +10,8 @@ const WEIGHT_KEY_TOLERANCE = 2;
 /** A stored weight may have been halved or not, so either form of the file's matches. */
 function hasSameWeight(stored: ComparedSet, planned: PlannedSet): boolean {
   return [planned.weightKg, planned.loggedKg].some(
-    (kg) => Math.abs(weightKey(kg) - stored.weightKey) <= WEIGHT_KEY_TOLERANCE,
+    (kg) =>
+      Math.abs(toWeightKey(kg) - stored.weightKey) <= WEIGHT_KEY_TOLERANCE,
   );
 }
 

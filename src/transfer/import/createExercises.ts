@@ -4,7 +4,7 @@ import { UNITS } from "../../catalog/types";
 import { writeCustomExercises } from "../../db/profile/customExercises";
 import { readCustomDials, readProfile } from "../../db/profile/profile";
 import type { Sql } from "../../db/sql";
-import { toKg, weightKey } from "../../training/equipment/weights";
+import { toKg, toWeightKey } from "../../training/equipment/weights";
 import { inferLoadType } from "../../training/history/inferLoadType";
 import { groupBy } from "../../utils/collections";
 import type { FileExercise } from "../csv/types";
@@ -44,7 +44,7 @@ function getExerciseTraits(
     hasPositiveWeight: sets.some(({ read }) => read.weight.value > 0),
     hasNegativeWeight: sets.some(({ read }) => read.weight.value < 0),
     exceedsDial: sets.some(
-      ({ weightKg }) => weightKey(weightKg) > weightKey(topStepKg),
+      ({ weightKg }) => toWeightKey(weightKg) > toWeightKey(topStepKg),
     ),
   });
   const loadType =

@@ -6,7 +6,7 @@ import {
 import { readCustomExercises } from "../../db/profile/customExercises";
 import type { Sql } from "../../db/sql";
 import { isCustomPairLift } from "../../training/history/pairSums";
-import { nameKey } from "../../utils/text";
+import { toNameKey } from "../../utils/text";
 import type { TrainingLog } from "../csv/types";
 import { guessMuscleGroup } from "../matching/guessMuscleGroup";
 import { matchCatalog } from "../matching/matchCatalog";
@@ -36,7 +36,7 @@ function createChoices(
 ): Choice[] {
   const customIds = new Set(customExercises.map(({ id }) => id));
   const customIdsByName = new Map(
-    customExercises.map(({ id, name }) => [nameKey(name), id]),
+    customExercises.map(({ id, name }) => [toNameKey(name), id]),
   );
 
   function keepIfExists(id: string | null | undefined): string | null {
@@ -56,7 +56,7 @@ function createChoices(
     const knownId =
       keepIfExists(id) ??
       keepIfExists(earlier.get(key)?.matchedId) ??
-      customIdsByName.get(nameKey(name));
+      customIdsByName.get(toNameKey(name));
     const match = assistedExercises.has(exercise) ? null : matchCatalog(name);
     // An unknown id is a custom exercise from another phone, whatever its name.
     const matchedId = match?.certain && !id ? match.exerciseId : null;

@@ -1,5 +1,5 @@
 import { findBundledMetadata } from "../../catalog/exercises";
-import { localDayAt } from "../../training/dates";
+import { toLocalDay } from "../../training/dates";
 import { toKg } from "../../training/equipment/weights";
 import { isLoggedPerDumbbell } from "../../training/history/pairSums";
 import type { LocalDay } from "../../training/types";
@@ -54,7 +54,7 @@ export function getTopSets(
       .sort((a, b) => b.weightKg - a.weightKg)
       .slice(0, 1)
       .map(({ set: { reps, seconds }, weightKg }) => ({
-        day: localDayAt(start, 0),
+        day: toLocalDay(start, 0),
         reps,
         seconds,
         weightKg,

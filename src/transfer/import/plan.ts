@@ -1,4 +1,4 @@
-import { addDays, localDayAt } from "../../training/dates";
+import { addDays, toLocalDay } from "../../training/dates";
 import { sumBy } from "../../utils/collections";
 import { memoize } from "../../utils/memoize";
 import { TransferError } from "../errors";
@@ -19,7 +19,7 @@ function convertWorkouts(draft: ImportDraft): ConvertedWorkout[] {
   const choices = new Map(draft.choices.map((each) => [each.exercise, each]));
   const getRule = memoize((choice: Choice) => getPairRule(choice, draft));
   return draft.log.workouts.map((workout) => {
-    const day = localDayAt(workout.start, 0);
+    const day = toLocalDay(workout.start, 0);
     const fileSets = workout.sets.map((read): PlannedSet => {
       const choice = choices.get(read.exercise) as Choice;
       const loggedKg = getLoggedKg(read, draft);

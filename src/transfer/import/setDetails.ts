@@ -1,5 +1,5 @@
 import type { LoadType } from "../../catalog/types";
-import { translator } from "../../i18n";
+import { getTranslator } from "../../i18n";
 import { RPE, toRpe } from "../../training/history/rpe";
 import type { NewSet } from "../../training/types";
 import type { FileSet } from "../csv/types";
@@ -40,7 +40,7 @@ export function getSetDetails(
     note: joinNote([
       isFailure &&
         rpe !== RPE.max &&
-        translator(draft.language, "importing")("toFailure"),
+        getTranslator(draft.language, "importing")("toFailure"),
       set.rpe && statedRpe === null && `RPE ${set.rpe}`,
       value < 0 && !isAssistance && `${value} ${units ?? draft.units}`,
       formatNoteSeconds(set),

@@ -36,7 +36,7 @@ export function findMuscleGroupByName(
   return MUSCLE_GROUPS.find((group) => group === category.toLowerCase());
 }
 
-function hintIn(text: string): MuscleGroup | undefined {
+function findMuscleHint(text: string): MuscleGroup | undefined {
   const folded = fold(text);
   return HINTS.find(([, pattern]) => pattern.test(folded))?.[0];
 }
@@ -46,8 +46,8 @@ export function guessMuscleGroup(name: string, category: string): MuscleGroup {
   return (
     findMuscleGroupByName(category) ??
     findBundledMetadata(matchCatalog(name)?.exerciseId ?? "")?.muscleGroup ??
-    hintIn(category) ??
-    hintIn(name) ??
+    findMuscleHint(category) ??
+    findMuscleHint(name) ??
     "full_body"
   );
 }

@@ -1,4 +1,7 @@
-import { bundledExercises, findBundledMetadata } from "../../catalog/exercises";
+import {
+  getBundledExercises,
+  findBundledMetadata,
+} from "../../catalog/exercises";
 import { ALIASES } from "../../catalog/names";
 import { guessMuscleGroup } from "./guessMuscleGroup";
 import { matchCatalog } from "./matchCatalog";
@@ -10,7 +13,7 @@ test.each([
   ["es", "Mancuerna"],
   ["it", "Manubrio"],
 ])("every %s catalog name finds its own exercise", (language, dumbbell) => {
-  const exercises = bundledExercises(language);
+  const exercises = getBundledExercises(language);
   expect(
     exercises.map(({ name }) => [name, matchCatalog(`${name} (${dumbbell})`)]),
   ).toEqual(
@@ -19,7 +22,7 @@ test.each([
 });
 
 test("every English catalog name matches in the plural", () => {
-  const unmatched = bundledExercises("en").filter(({ id, name }) => {
+  const unmatched = getBundledExercises("en").filter(({ id, name }) => {
     const plural = name + (/(s|ch)$/.test(name) ? "es" : "s");
     return matchCatalog(plural)?.exerciseId !== id;
   });
@@ -27,7 +30,9 @@ test("every English catalog name matches in the plural", () => {
 });
 
 test("every exercise has an alias", () => {
-  expect(bundledExercises("en").filter(({ id }) => !ALIASES[id])).toEqual([]);
+  expect(getBundledExercises("en").filter(({ id }) => !ALIASES[id])).toEqual(
+    [],
+  );
 });
 
 test("every alias leads to its exercise in the catalog", () => {
@@ -75,7 +80,7 @@ test.each([
   "Langhantel",
   "Polea",
 ])("no name with (%s) matches", (equipment) => {
-  const matches = bundledExercises("en").filter(({ name }) =>
+  const matches = getBundledExercises("en").filter(({ name }) =>
     matchCatalog(`${name} (${equipment})`),
   );
   expect(matches).toEqual([]);

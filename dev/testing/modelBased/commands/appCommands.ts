@@ -8,7 +8,7 @@ import {
   deleteBodyWeight,
   saveBodyWeight,
 } from "../../../../src/store/profile/bodyWeight";
-import { localDayAt } from "../../../../src/training/dates";
+import { toLocalDay } from "../../../../src/training/dates";
 import { updateProfile } from "../../../../src/store/profile/thunks";
 import { applyExpiry } from "../model";
 import { selectUnloggedSet } from "../unloggedSet";
@@ -60,7 +60,7 @@ export const APP_COMMANDS = {
   }),
   changeBodyWeight({ app, random }) {
     const weightKg = pickRandom([null, 56, 91], random);
-    const day = localDayAt(app.services.now());
+    const day = toLocalDay(app.services.now());
     return {
       thunk: weightKg
         ? saveBodyWeight({ day, weightKg })

@@ -3,7 +3,7 @@ import {
   findNamedLoadType,
   getNamedDumbbellCount,
 } from "../../../training/equipment/namedEquipment";
-import { toKg, weightKey } from "../../../training/equipment/weights";
+import { toKg, toWeightKey } from "../../../training/equipment/weights";
 import { inferLoadType } from "../../../training/history/inferLoadType";
 import { updateRows, type Sql } from "../../sql";
 import { parseImportedNote, visitImportedNotes } from "./importedNotes";
@@ -59,7 +59,7 @@ async function readTopStepKg(sql: Sql): Promise<number> {
 }
 
 async function storeLoadTypes(sql: Sql): Promise<void> {
-  const topStepKey = weightKey(await readTopStepKg(sql));
+  const topStepKey = toWeightKey(await readTopStepKg(sql));
   const idsWithAssistance = new Set<string>();
   await visitImportedNotes(sql, (sets) => {
     for (const set of sets) {
@@ -75,7 +75,7 @@ async function storeLoadTypes(sql: Sql): Promise<void> {
       hasSets: setCount > 0,
       hasPositiveWeight: maxSetKg > 0 || maxTemplateKg > 0,
       hasNegativeWeight: idsWithAssistance.has(id),
-      exceedsDial: weightKey(Math.max(latestKg, maxTemplateKg)) > topStepKey,
+      exceedsDial: toWeightKey(Math.max(latestKg, maxTemplateKg)) > topStepKey,
     });
     // A light cable or machine lift fits the dial too, but is not done on it.
     const loadType =

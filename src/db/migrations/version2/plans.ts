@@ -99,6 +99,8 @@ export const plans: Subject = {
         WHEN 'build_up' THEN 'add_reps'
         WHEN 'reps_before_retry' THEN 'reps_before_jump'
         WHEN 'reps_at_top' THEN 'at_top'
+        WHEN 'own_weight' THEN 'custom_weight'
+        WHEN 'nearest_to_own' THEN 'nearest_to_custom'
         ELSE advice END
     FROM v1_plan_items;
 

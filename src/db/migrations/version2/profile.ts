@@ -23,7 +23,7 @@ export const profile: Subject = {
       followAlong INTEGER NOT NULL DEFAULT 0 CHECK (followAlong IN (0, 1)),
       followAlongMuted INTEGER NOT NULL DEFAULT 0 CHECK (followAlongMuted IN (0, 1)),
       tempo TEXT NOT NULL DEFAULT 'normal',
-      hasSeenPlateAdvice INTEGER NOT NULL DEFAULT 0 CHECK (hasSeenPlateAdvice IN (0, 1))
+      hasSeenPlateNotice INTEGER NOT NULL DEFAULT 0 CHECK (hasSeenPlateNotice IN (0, 1))
     ) STRICT;
     CREATE UNIQUE INDEX one_profile ON profile (id IS NOT NULL);
 

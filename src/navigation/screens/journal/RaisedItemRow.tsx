@@ -9,7 +9,7 @@ import { formatPlannedSets } from "../../../i18n/plannedSets";
 import { useAppSelector } from "../../../store/hooks";
 import { selectExerciseGetter } from "../../../store/profile/selectors";
 import { LIMITED_FONT_SCALE, space } from "../../../theme";
-import { weightKey } from "../../../training/equipment/weights";
+import { toWeightKey } from "../../../training/equipment/weights";
 import { hasUniformWeight } from "../../../training/templates/templates";
 import { INCREMENT } from "../../../training/progression/loadScale";
 import { getHardestWeight } from "../../../training/templates/planNext";
@@ -61,7 +61,7 @@ function Increment({
       </Text>
     );
   }
-  const keyChange = weightKey(weightKg) - weightKey(previousKg);
+  const keyChange = toWeightKey(weightKg) - toWeightKey(previousKg);
   const isOnDial = loadType === "dumbbell";
   return (
     <>

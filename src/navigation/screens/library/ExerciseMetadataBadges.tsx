@@ -15,8 +15,8 @@ export function ExerciseMetadataBadges({
 
   function getLoadLabel(): string {
     if (dumbbells === 0) return t("common:equipment.bodyweight");
-    if (exercise.allowsOneDumbbell) return t("facts.oneOrTwoDumbbells");
-    return t("facts.dumbbells", { count: dumbbells });
+    if (exercise.allowsOneDumbbell) return t("metadata.oneOrTwoDumbbells");
+    return t("metadata.dumbbells", { count: dumbbells });
   }
 
   return (
@@ -24,17 +24,19 @@ export function ExerciseMetadataBadges({
       <Badge label={t(`common:level.${exercise.level}`)} />
       <Badge label={getLoadLabel()} />
       {dumbbells > 0 && exercise.allowsBodyweight && (
-        <Badge label={t("facts.unloaded")} />
+        <Badge label={t("metadata.unloaded")} />
       )}
       {exercise.equipment.map((item) => (
         <Badge key={item} label={t(`common:equipment.${item}`)} />
       ))}
-      {exercise.isOnFloor && <Badge label={t("facts.onFloor")} />}
+      {exercise.isOnFloor && <Badge label={t("metadata.onFloor")} />}
       {isTimed && (
-        <Badge label={t(perSide ? "facts.timedPerSide" : "facts.timed")} />
+        <Badge
+          label={t(perSide ? "metadata.timedPerSide" : "metadata.timed")}
+        />
       )}
-      {!isTimed && perSide && <Badge label={t("facts.perSide")} />}
-      {exercise.alternatesSides && <Badge label={t("facts.alternating")} />}
+      {!isTimed && perSide && <Badge label={t("metadata.perSide")} />}
+      {exercise.alternatesSides && <Badge label={t("metadata.alternating")} />}
     </View>
   );
 }

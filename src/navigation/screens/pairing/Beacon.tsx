@@ -9,7 +9,7 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 import { Icon, type IconShape } from "../../../components";
-import { radius, space, stroke, toneFill, useTheme } from "../../../theme";
+import { radius, space, stroke, getToneFill, useTheme } from "../../../theme";
 import { clamp } from "../../../training/limits";
 import { DumbbellArt } from "./DumbbellArt";
 
@@ -55,7 +55,7 @@ export function Beacon({ state, icon }: BeaconProps): ReactElement {
         style={[
           styles.disc,
           styles.core,
-          { backgroundColor: toneFill(colors, tone) },
+          { backgroundColor: getToneFill(colors, tone) },
         ]}
       />
       <View style={styles.art}>

@@ -19,7 +19,7 @@ import {
   selectSensedDialKg,
 } from "../../../store/sensor/selectors";
 import { space } from "../../../theme";
-import { localDayAt } from "../../../training/dates";
+import { toLocalDay } from "../../../training/dates";
 
 export function DeviceCard({
   device: { name, batteryPct, lastSeenAt },
@@ -33,7 +33,7 @@ export function DeviceCard({
   const dialKg = useAppSelector(selectSensedDialKg);
   const isBatteryLow = useAppSelector(selectIsBatteryLow);
   const isConnected = status === "connected";
-  const lastDay = localDayAt(lastSeenAt);
+  const lastDay = toLocalDay(lastSeenAt);
   return (
     <Card style={styles.card}>
       <View style={styles.heading}>

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { modelName } from "../../../catalog/dials";
+import { getModelName } from "../../../catalog/dials";
 import { Button } from "../../../components";
 import { preventLineBreaks } from "../../../utils/text";
 import { useProfileEditor } from "../settings/useProfileEditor";
@@ -10,11 +10,11 @@ import { PairingFrame } from "./PairingFrame";
 export function ManualModel(): ReactElement {
   const { t } = useTranslation(["pairing", "dials"]);
   const { profile, change } = useProfileEditor();
-  const connectedName = modelName("connected");
+  const connectedName = getModelName("connected");
   const ownedName =
     profile.dumbbellModel === "other"
       ? t("dials:otherInSentence")
-      : modelName(profile.dumbbellModel);
+      : getModelName(profile.dumbbellModel);
   const names = {
     model: preventLineBreaks(ownedName),
     connected: preventLineBreaks(connectedName),

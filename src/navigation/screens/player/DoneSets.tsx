@@ -20,7 +20,7 @@ import {
   radius,
   space,
   stroke,
-  toneFill,
+  getToneFill,
   useTheme,
 } from "../../../theme";
 import { getMeasure } from "../../../training/measures";
@@ -78,7 +78,7 @@ function DoneSet({
         style={[
           styles.set,
           isCompact ? styles.compactSet : styles.wideSet,
-          { backgroundColor: toneFill(colors, isRecord ? "record" : "ink") },
+          { backgroundColor: getToneFill(colors, isRecord ? "record" : "ink") },
         ]}
         onPress={() => onEdit(set)}
       >

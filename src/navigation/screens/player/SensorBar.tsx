@@ -13,7 +13,7 @@ import {
   LIMITED_FONT_SCALE,
   radius,
   space,
-  toneFill,
+  getToneFill,
   useTheme,
   type TintedTone,
 } from "../../../theme";
@@ -44,7 +44,7 @@ export function SensorBar({
   const { colors } = useTheme();
   useAnnouncement(isAlert ? `${title}. ${message}` : null);
   const isInverted = tone === "onInk";
-  const backgroundColor = isInverted ? colors.ink : toneFill(colors, tone);
+  const backgroundColor = isInverted ? colors.ink : getToneFill(colors, tone);
   return (
     <Touchable style={[styles.bar, { backgroundColor }]} {...touchableProps}>
       <Icon icon={icon} tone={tone} size={18} bold />

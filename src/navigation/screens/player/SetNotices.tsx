@@ -14,7 +14,7 @@ import {
 import { useAnnouncement } from "../../../hooks/useAnnouncement";
 import { useFormat } from "../../../hooks/useFormat";
 import { useAppSelector } from "../../../store/hooks";
-import { selectDialAdvice } from "../../../store/workout/dialAdvice";
+import { selectDialInstruction } from "../../../store/workout/dialInstruction";
 import {
   selectCountingDraft,
   selectFollowingSet,
@@ -74,13 +74,14 @@ export function FollowingSetNotice({ set }: { set: UpcomingSet }): ReactNode {
   );
 }
 
-/** A set that follows no rest gets its dial advice here. With the sensor live, its row gives it. */
+/** A set that follows no rest gets its dial instruction here. With the sensor live, its row gives it. */
 export function DialNotice({ set }: { set: UpcomingSet }): ReactNode {
   const { t } = useTranslation("player");
   const format = useFormat();
   const mustTurn = useAppSelector(
     (state) =>
-      selectDialAdvice(state) === "turnDial" && !selectCountingDraft(state),
+      selectDialInstruction(state) === "turnDial" &&
+      !selectCountingDraft(state),
   );
   if (!mustTurn || !set.startsWithoutRest) return null;
   return (

@@ -7,12 +7,12 @@ import { ExerciseVideo } from "../../../components/exercise/ExerciseVideo";
 import { useFormat } from "../../../hooks/useFormat";
 import { useAppSelector } from "../../../store/hooks";
 import { selectTargetWeightKg } from "../../../store/sensor/playerStatus";
-import { selectDialAdvice } from "../../../store/workout/dialAdvice";
+import { selectDialInstruction } from "../../../store/workout/dialInstruction";
 import type { UpcomingSet } from "../../../store/workout/selectors";
 import { LIMITED_FONT_SCALE, MINIMAL_FONT_SCALE, space } from "../../../theme";
 import { createSetResult } from "../../../training/measures";
 import type { LoggedSet } from "../../../training/types";
-import { DialAdvice, DialTurn } from "./DialAdvice";
+import { DialInstruction, DialTurn } from "./DialInstruction";
 import { usePlayerLayout } from "./usePlayerLayout";
 import { useSetLabel } from "./useSetLabel";
 
@@ -31,7 +31,7 @@ export function UpNext({ next, previous }: UpNextProps): ReactElement {
   const getSetLabel = useSetLabel();
   const { isTall, fitsSetupWithDial } = usePlayerLayout();
   const targetKg = useAppSelector(selectTargetWeightKg);
-  const mustTurn = useAppSelector(selectDialAdvice) === "turnDial";
+  const mustTurn = useAppSelector(selectDialInstruction) === "turnDial";
   const { exercise, target } = next;
   const isNewExercise = previous?.exerciseId !== exercise.id;
   const showsSetup =
@@ -114,7 +114,7 @@ export function UpNext({ next, previous }: UpNextProps): ReactElement {
           {exercise.setup}
         </Text>
       )}
-      <DialAdvice />
+      <DialInstruction />
     </Card>
   );
 }

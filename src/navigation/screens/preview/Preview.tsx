@@ -18,7 +18,7 @@ import { useDayOverline } from "../programs/useDayOverline";
 import { PairQuestionCard } from "../repairs/PairQuestionCard";
 import { FitNotice } from "./FitNotice";
 import { GuidedWarmUp } from "./GuidedWarmUp";
-import { PlateAdvice } from "./PlateAdvice";
+import { PlateNotice } from "./PlateNotice";
 import { PreviewActions } from "./PreviewActions";
 import { PreviewList } from "./PreviewList";
 import { PreviewOptions } from "./PreviewOptions";
@@ -102,7 +102,7 @@ export function Preview({
           message={t("fitting:empty.message")}
         />
       )}
-      <PlateAdvice />
+      <PlateNotice />
       {exercises[0] && (
         <>
           <PreviewList

@@ -3,7 +3,7 @@ import { useJournalDateRangeQuery } from "../../../store/history/reads";
 import { useAppSelector } from "../../../store/hooks";
 import { selectActiveEnrollment } from "../../../store/programs/selectors";
 import { selectWeeklyGoal } from "../../../store/schedule/selectors";
-import { daysBetween, localDayAt } from "../../../training/dates";
+import { countDaysBetween, toLocalDay } from "../../../training/dates";
 import { countPlannedWorkouts } from "../../../training/history/recap";
 import type { DateRange } from "../../../training/history/trends";
 
@@ -16,8 +16,11 @@ export function usePlannedCount(dateRange: DateRange): number {
   const weeklyGoal = useAppSelector(selectWeeklyGoal) ?? 0;
   const enrollment = useAppSelector(selectActiveEnrollment);
   const firstDay = useJournalDateRangeQuery().data?.from ?? today;
-  if (!enrollment && daysBetween(dateRange.to, today) > MAX_SCHEDULE_AGE_DAYS)
+  if (
+    !enrollment &&
+    countDaysBetween(dateRange.to, today) > MAX_SCHEDULE_AGE_DAYS
+  )
     return 0;
-  const startDay = enrollment ? localDayAt(enrollment.resumedAt) : firstDay;
+  const startDay = enrollment ? toLocalDay(enrollment.resumedAt) : firstDay;
   return countPlannedWorkouts(dateRange, weeklyGoal, startDay);
 }

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import Svg, { Line } from "react-native-svg";
 import { getTickProps } from "../../../components/dialGeometry";
 import { useTheme } from "../../../theme";
-import { weightKey } from "../../../training/equipment/weights";
+import { toWeightKey } from "../../../training/equipment/weights";
 import type { DialSteps } from "../../../training/types";
 
 const SIZE = 46;
@@ -18,7 +18,7 @@ interface SmallDialProps {
 export function SmallDial({ dial, heaviestKg }: SmallDialProps): ReactElement {
   const { colors } = useTheme();
   const nextIndex = dial.filter(
-    (stepKg) => weightKey(stepKg) <= weightKey(heaviestKg),
+    (stepKg) => toWeightKey(stepKg) <= toWeightKey(heaviestKg),
   ).length;
 
   function getColor(index: number): string {

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { radius, toneColor, useTheme, type Tone } from "../../../theme";
+import { radius, getToneColor, useTheme, type Tone } from "../../../theme";
 
 const HEIGHT = 16;
 const TICK_WIDTH = 2;
@@ -12,7 +12,7 @@ interface DialRulerProps {
 
 /** A dial unrolled: a tick for each step, placed and sized by its weight. */
 export function DialRuler({ steps, tone }: DialRulerProps): ReactElement {
-  const backgroundColor = toneColor(useTheme().colors, tone);
+  const backgroundColor = getToneColor(useTheme().colors, tone);
   const lightest = Math.min(...steps);
   const weightRange = Math.max(...steps) - lightest || 1;
   return (

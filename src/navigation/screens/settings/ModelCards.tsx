@@ -3,7 +3,7 @@ import Dumbbell from "lucide-react-native/icons/dumbbell";
 import Shapes from "lucide-react-native/icons/shapes";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { modelName } from "../../../catalog/dials";
+import { getModelName } from "../../../catalog/dials";
 import {
   NAMED_MODELS,
   type NamedModel,
@@ -46,7 +46,7 @@ function NamedModelCard({
   return (
     <>
       <OptionCard
-        label={modelName(model)}
+        label={getModelName(model)}
         hint={senses ? t("model.sensing") : undefined}
         icon={senses ? Bluetooth : Dumbbell}
         selected={selected}

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Banner, Group, Row, Screen } from "../../../components";
 import { useFormat } from "../../../hooks/useFormat";
 import type { PickedBackup } from "../../../store/transfer/thunks";
-import { localDayAt } from "../../../training/dates";
+import { toLocalDay } from "../../../training/dates";
 import {
   DATA_CATEGORIES,
   type DataCategory,
@@ -48,7 +48,7 @@ export function BackupPreview({
     <Screen
       title={t("restore.backupFrom", {
         day: preventLineBreaks(
-          format.day(localDayAt(backup.document.createdAt)),
+          format.day(toLocalDay(backup.document.createdAt)),
         ),
       })}
       subtitle={replaces ? t("restore.replaces") : undefined}

@@ -11,7 +11,7 @@ import { groupBy } from "../../../utils/collections";
 import { preventLineBreaks } from "../../../utils/text";
 import { ExpandableRows } from "./ExpandableRows";
 
-const KINDS = ["unsure", "matched", "own"] as const;
+const KINDS = ["unsure", "matched", "custom"] as const;
 type Kind = (typeof KINDS)[number];
 
 /** Years of training come to hundreds of names, so the rarest wait behind a tap. */
@@ -24,7 +24,7 @@ interface MatchGroupsProps {
 
 function getMatchKind({ choice }: ExercisePreview): Kind {
   if (choice.exerciseId) return "matched";
-  return choice.unsure ? "unsure" : "own";
+  return choice.unsure ? "unsure" : "custom";
 }
 
 function MatchGroup({
@@ -42,7 +42,7 @@ function MatchGroup({
     setCount,
     heaviestKg,
   }: ExercisePreview): string {
-    const facts = [
+    const details = [
       !choice.exerciseId && t(`common:muscleGroup.${choice.muscleGroup}`),
       t("common:setCount", { count: setCount }),
       heaviestKg > 0 &&
@@ -56,8 +56,8 @@ function MatchGroup({
       .filter(Boolean)
       .join(" · ");
     return choice.exerciseId
-      ? `→ ${getExercise(choice.exerciseId).name}\n${facts}`
-      : facts;
+      ? `→ ${getExercise(choice.exerciseId).name}\n${details}`
+      : details;
   }
 
   return (

@@ -75,7 +75,7 @@ export function MatchSheet({
           );
         })}
         <TickRow
-          label={t("match.own")}
+          label={t("match.custom")}
           selected={choice.exerciseId === null}
           onPress={() => importAs(null)}
         />

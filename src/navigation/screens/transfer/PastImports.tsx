@@ -13,7 +13,7 @@ import { useFormat } from "../../../hooks/useFormat";
 import { useAppDispatch } from "../../../store/hooks";
 import { usePastImportsQuery } from "../../../store/transfer/reads";
 import { inspectImport, undoImport } from "../../../store/transfer/thunks";
-import { localDayAt } from "../../../training/dates";
+import { toLocalDay } from "../../../training/dates";
 import { preventLineBreaks } from "../../../utils/text";
 import type { TransferTask } from "./useTransferTask";
 
@@ -86,7 +86,7 @@ export function PastImports({
           key={id}
           testID="past-import"
           label={`${tracker === "Spreadsheet" ? t("spreadsheet") : tracker} · ${t("common:workoutCount", { count: workoutCount })}`}
-          hint={`${format.day(localDayAt(importedAt))}\n${fileName}`}
+          hint={`${format.day(toLocalDay(importedAt))}\n${fileName}`}
           trailing={
             <IconButton
               icon={Undo2}

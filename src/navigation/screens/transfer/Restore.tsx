@@ -12,7 +12,7 @@ import {
   useConfirm,
   useToast,
 } from "../../../components";
-import { translator } from "../../../i18n";
+import { getTranslator } from "../../../i18n";
 import { useAppDispatch, useAppSelector } from "../../../store/hooks";
 import { selectIsOnboarded } from "../../../store/profile/selectors";
 import {
@@ -50,7 +50,7 @@ export function Restore(): ReactElement {
     task.run(async (onProgress) => {
       if (replaces && !(await confirmReplacement())) return;
       const language = await dispatch(restore(backup, onProgress));
-      toast(translator(language, "yourData")("restore.done"));
+      toast(getTranslator(language, "yourData")("restore.done"));
       // From onboarding, the navigator moves on by itself once there is a profile.
       if (replaces) navigation.reset({ routes: [{ name: "Tabs" }] });
     });

@@ -8,9 +8,9 @@ import { useAppSelector } from "../../../store/hooks";
 import { selectDial } from "../../../store/profile/selectors";
 import { selectTargetWeightKg } from "../../../store/sensor/playerStatus";
 import {
-  selectDialAdvice,
+  selectDialInstruction,
   selectDialPositionKg,
-} from "../../../store/workout/dialAdvice";
+} from "../../../store/workout/dialInstruction";
 import {
   LIMITED_FONT_SCALE,
   MINIMAL_FONT_SCALE,
@@ -49,13 +49,13 @@ export function DialTurn({ clip }: { clip: ReactNode }): ReactElement {
 }
 
 /** Says that the set after the rest needs no turn of the dial. */
-export function DialAdvice(): ReactNode {
+export function DialInstruction(): ReactNode {
   const { t } = useTranslation("player");
   const { colors } = useTheme();
   const format = useFormat();
-  const advice = useAppSelector(selectDialAdvice);
+  const instruction = useAppSelector(selectDialInstruction);
   const weightKg = useAppSelector(selectTargetWeightKg);
-  if (!advice || advice === "turnDial") return null;
+  if (!instruction || instruction === "turnDial") return null;
   return (
     <View
       testID="dial-advice"
@@ -68,9 +68,9 @@ export function DialAdvice(): ReactNode {
         tone="muted"
         style={styles.fill}
       >
-        {t(advice, { weight: preventLineBreaks(format.weight(weightKg)) })}
+        {t(instruction, { weight: preventLineBreaks(format.weight(weightKg)) })}
       </Text>
-      {advice === "keepDial" && <SensorDialBadge />}
+      {instruction === "keepDial" && <SensorDialBadge />}
     </View>
   );
 }

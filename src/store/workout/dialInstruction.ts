@@ -34,7 +34,7 @@ export function selectDialPositionKg(state: RootState): number | null {
 }
 
 /** Null unless the current set has a dumbbell load. */
-export function selectDialAdvice(
+export function selectDialInstruction(
   state: RootState,
 ): "turnDial" | "keepDial" | "noDumbbell" | null {
   if (selectCurrentSet(state)?.exercise.loadType !== "dumbbell") return null;

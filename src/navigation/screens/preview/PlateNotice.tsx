@@ -8,18 +8,18 @@ import { selectProfile } from "../../../store/profile/selectors";
 import { updateProfile } from "../../../store/profile/thunks";
 
 /** Appears in one Preview only, and stays until that closes. */
-export function PlateAdvice(): ReactNode {
+export function PlateNotice(): ReactNode {
   const { t } = useTranslation("workouts");
   const dispatch = useAppDispatch();
   const { logger } = useServices();
-  const { hasSeenPlateAdvice } = useAppSelector(selectProfile);
-  const [isVisible] = useState(!hasSeenPlateAdvice);
+  const { hasSeenPlateNotice } = useAppSelector(selectProfile);
+  const [isVisible] = useState(!hasSeenPlateNotice);
 
   useEffect(() => {
     if (!isVisible) return;
-    // After a failed write the advice only appears again, so the user is not told.
-    dispatch(updateProfile({ hasSeenPlateAdvice: true })).catch(
-      (error: unknown) => logger.logError("preview.savePlateAdvice", error),
+    // After a failed write the notice only appears again, so the user is not told.
+    dispatch(updateProfile({ hasSeenPlateNotice: true })).catch(
+      (error: unknown) => logger.logError("preview.savePlateNotice", error),
     );
   }, [dispatch, isVisible, logger]);
 
@@ -28,8 +28,8 @@ export function PlateAdvice(): ReactNode {
       <Banner
         tone="record"
         icon={Lock}
-        title={t("plateAdvice.title")}
-        message={t("plateAdvice.message")}
+        title={t("plateNotice.title")}
+        message={t("plateNotice.message")}
       />
     )
   );
