@@ -116,21 +116,31 @@ test("a new run during rest ends the rest and counts whole", async ({
   await expect(getTextbox(page, "Reps")).toHaveValue("3");
 });
 
-test("a workout without a tap reaches the Summary once no drop set follows", async ({
-  page,
-}) => {
-  await page.clock.install();
-  await startPairedWorkout(page);
-  for (let index = 0; index < 9; index++) {
-    await page.clock.fastForward(60_000);
-    await performReps(page, 10 + index);
-    await expect(getTextbox(page, "Reps")).toHaveValue(String(10 + index));
-  }
-  await setDial(page, 5);
-  await expect(getButton(page, /^Finish/)).toBeVisible();
-  await page.clock.fastForward(15_000);
+test.describe("after a lower weight ends the final set", () => {
+  test.beforeEach(async ({ page }) => {
+    await page.clock.install();
+    await startPairedWorkout(page);
+    for (let index = 0; index < 9; index++) {
+      await page.clock.fastForward(60_000);
+      await performReps(page, 10 + index);
+      await expect(getTextbox(page, "Reps")).toHaveValue(String(10 + index));
+    }
+    await setDial(page, 5);
+    await expect(getButton(page, /^Finish/)).toBeVisible();
+  });
 
-  await expect(page.getByTestId("summary")).toBeVisible();
+  test("the Summary opens once no drop set follows", async ({ page }) => {
+    await page.clock.fastForward(15_000);
+
+    await expect(page.getByTestId("summary")).toBeVisible();
+  });
+
+  test("a run within the drop set window adds a set", async ({ page }) => {
+    await page.clock.runFor(2_000);
+    await performReps(page, 6);
+
+    await expect(getTextbox(page, "Reps")).toHaveValue("6");
+  });
 });
 
 test("two reps before a weight change are logged only on request", async ({

@@ -53,6 +53,11 @@ export function selectIsBatteryLow(state: RootState): boolean {
   return (selectPairedDevice(state)?.batteryPct ?? 100) <= LOW_BATTERY_PCT;
 }
 
+/** True from an input's arrival until it is consumed, which follows the commit of its commands. */
+export function selectHasPendingSensorInput(state: RootState): boolean {
+  return state.sensor.backlog.length > 0;
+}
+
 /** A command of the sensor's state machine could not be written. */
 export function selectHasSensorWriteFailed(state: RootState): boolean {
   return state.sensor.hasWriteFailed;

@@ -3,6 +3,7 @@ import { useEffect, useRef } from "react";
 import { useServices } from "../../../hooks/useServices";
 import { selectFollowAlongStatus } from "../../../store/followAlong/selectors";
 import { useAppSelector } from "../../../store/hooks";
+import { selectHasPendingSensorInput } from "../../../store/sensor/selectors";
 import { selectDropSetDeadline } from "../../../store/sensor/setEnd";
 import { selectActiveWorkout } from "../../../store/workout/selectors";
 import { isPlanFinished } from "../../../training/workout/plan";
@@ -27,9 +28,15 @@ export function useSummaryAfterFinalSet(): void {
   const opensAt = useAppSelector((state) =>
     finishedWorkoutId === null ? null : selectDropSetDeadline(state),
   );
+  // The weight change that logs the final set affects the deadline only once it is consumed.
+  const canOpen =
+    useAppSelector(
+      (state) =>
+        finishedWorkoutId !== null && !selectHasPendingSensorInput(state),
+    ) && isFocused;
   useEffect(() => {
     if (finishedWorkoutId === null) hasOpened.current = false;
-    if (finishedWorkoutId === null || !isFocused || hasOpened.current) return;
+    if (finishedWorkoutId === null || !canOpen || hasOpened.current) return;
 
     function openOnce(workoutId: string): void {
       hasOpened.current = true;
@@ -42,5 +49,5 @@ export function useSummaryAfterFinalSet(): void {
       opensAt - services.now(),
     );
     return () => clearTimeout(timeout);
-  }, [finishedWorkoutId, isFocused, opensAt, openSummary, services]);
+  }, [finishedWorkoutId, canOpen, opensAt, openSummary, services]);
 }
