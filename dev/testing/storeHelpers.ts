@@ -4,6 +4,7 @@ import {
   completeOnboarding,
   type ProfileAnswers,
 } from "../../src/store/profile/thunks";
+import { reads } from "../../src/store/reads";
 import { startWorkout } from "../../src/store/workout/lifecycleThunks";
 import { EMPTY_WORKOUT_DRAFT } from "../../src/store/templates/workoutDraft";
 import { selectCurrentSet } from "../../src/store/workout/selectors";
@@ -18,11 +19,32 @@ export function flushListeners(): Promise<void> {
   return new Promise((resolve) => setImmediate(resolve));
 }
 
+/** Weak, so that a test with thousands of launches does not retain them. A pending timer retains its store. */
+const launchedStores: WeakRef<AppStore>[] = [];
+
+/** RTK Query keeps an unused result behind a 60-second timer, which would keep Jest from exiting. */
+function clearCacheTimers(): void {
+  for (const store of launchedStores.splice(0))
+    store.deref()?.dispatch(reads.util.resetApiState());
+}
+
+// Scripts use these helpers too, outside Jest.
+(globalThis as { afterEach?: (hook: () => void) => void }).afterEach?.(
+  clearCacheTimers,
+);
+
+/** Launches a store whose timers are cleared when the test ends. */
+export async function launchTestStore(services: Services): Promise<AppStore> {
+  const store = await launchStore(services);
+  launchedStores.push(new WeakRef(store));
+  return store;
+}
+
 export async function launchOnboardedStore(
   services: Services,
   answers: ProfileAnswers = {},
 ): Promise<AppStore> {
-  const store = await launchStore(services);
+  const store = await launchTestStore(services);
   await store.dispatch(completeOnboarding({ units: "kg", ...answers }));
   await flushListeners();
   return store;

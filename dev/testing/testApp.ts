@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import type { Services } from "../../src/services/types";
-import { launchStore, type AppStore } from "../../src/store/launch";
+import type { AppStore } from "../../src/store/launch";
 import type { ProfileAnswers } from "../../src/store/profile/thunks";
 import type { AppThunk, RootState } from "../../src/store/types";
 import {
@@ -24,7 +24,12 @@ import type {
 } from "../../src/training/types";
 import type { EnteredValues } from "../../src/training/workout/draft/types";
 import { connectFaultySql, type FaultySql } from "./faultySql";
-import { flushListeners, launchOnboardedStore, logSet } from "./storeHelpers";
+import {
+  flushListeners,
+  launchOnboardedStore,
+  launchTestStore,
+  logSet,
+} from "./storeHelpers";
 import { createTestServices, type TestServices } from "./testServices";
 
 type DraftSource = WorkoutSource | TemplateItem[];
@@ -104,7 +109,7 @@ export async function launchTestApp(
       await dumbbell.disconnect();
       services.clock.advance(elapsedMs);
       connection = connectFaultySql(services.sql);
-      store = await launchStore(processServices);
+      store = await launchTestStore(processServices);
       await flushListeners();
     },
     async suspendAndResume(elapsedMs) {
