@@ -105,6 +105,15 @@ const TAP_CAPTURING_SCROLL_VIEW = {
   message:
     "Set keyboardShouldPersistTaps. By default, a tap on any descendant, even in a sheet, only closes the keyboard.",
 };
+const UNGUARDED_CONTROL = {
+  selector: [
+    "ImportDeclaration[source.value=/^(react-native|@react-navigation|@gorhom)/] > ImportSpecifier[importKind!='type'][imported.name=/(Pressable|Button|^Link|Switch|TextInput)$|^Touchable/]",
+    "JSXOpeningElement[name.name=/Text$/] > JSXAttribute[name.name='onPress']",
+    "JSXAttribute[name.name=/^on(TouchEnd|ResponderRelease)$/]",
+  ].join(", "),
+  message:
+    "Use Touchable, SwitchRow or Input, which guard against a second tap.",
+};
 
 const SOURCE_SYNTAX = [
   ITERATOR_HELPER,
@@ -203,8 +212,24 @@ export default defineConfig(
       "no-console": "error",
       "no-restricted-globals": ["error", DEV_FLAG, ...NETWORK_GLOBALS],
       "no-restricted-properties": ["error", ...MISSING_IN_HERMES],
-      "no-restricted-syntax": ["error", ...SOURCE_SYNTAX, DROPPED_ERROR],
+      "no-restricted-syntax": [
+        "error",
+        ...SOURCE_SYNTAX,
+        DROPPED_ERROR,
+        UNGUARDED_CONTROL,
+      ],
       "@typescript-eslint/no-non-null-assertion": "error",
+    },
+  },
+  {
+    // These wrap the platform's controls.
+    files: [
+      "src/components/{Input,Touchable}.tsx",
+      "src/components/overlays/ModalFrame.tsx",
+      "src/services/systemUi/systemUi.tsx",
+    ],
+    rules: {
+      "no-restricted-syntax": ["error", ...SOURCE_SYNTAX, DROPPED_ERROR],
     },
   },
   {

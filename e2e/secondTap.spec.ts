@@ -8,6 +8,7 @@ import {
   getTextbox,
 } from "./support/locators";
 import { advanceToRestDeadline } from "./support/rest";
+import { pauseWrites } from "./support/storage";
 import {
   completeSet,
   logSet,
@@ -167,6 +168,71 @@ for (const [reducedMotion, intervalMs] of [
     });
   });
 }
+
+test.describe("training days", () => {
+  const getWeekday = (page, name) => page.getByRole("checkbox", { name });
+
+  test.beforeEach(async ({ page }) => {
+    await openApp(page, { lang: "en" });
+    await getButton(page, "Training days").click();
+  });
+
+  test("a double tap turns a weekday on", async ({ page }) => {
+    await doubleTap(getWeekday(page, "Wednesday"), { intervalMs: 150 });
+    await expect(getWeekday(page, "Wednesday")).toBeChecked();
+  });
+
+  test("quick taps on the facing edges of two weekdays both count", async ({
+    page,
+  }) => {
+    await getWeekday(page, "Monday").click({ trial: true });
+    await getWeekday(page, "Monday").evaluate(async (monday) => {
+      const { right, y, height } = monday.getBoundingClientRect();
+      const { left } = monday.nextElementSibling.getBoundingClientRect();
+      const clientY = y + height / 2;
+      for (const clientX of [right - 2, left + 2]) {
+        document
+          .elementFromPoint(clientX, clientY)
+          .dispatchEvent(
+            new MouseEvent("click", { bubbles: true, clientX, clientY }),
+          );
+        await new Promise((resolve) => setTimeout(resolve, 100));
+      }
+    });
+    await expect(page.getByRole("checkbox", { checked: true })).toHaveCount(2);
+  });
+});
+
+test.describe("Add a set", () => {
+  test.beforeEach(async ({ page }) => {
+    await openApp(page, { lang: "en" });
+    await startWorkout(page);
+  });
+
+  test("is disabled while its write is slow", async ({ page }) => {
+    const resumeWrites = await pauseWrites(page);
+    await getButton(page, "Add a set").click();
+    await expect(getButton(page, "Add a set")).toBeDisabled();
+    await resumeWrites();
+    await expect(page.getByTestId("player")).toContainText("Set 1 of 4");
+    await expect(getButton(page, "Add a set")).toBeEnabled();
+  });
+
+  test("ignores a second tap that was hit-tested before the guard rendered", async ({
+    page,
+  }) => {
+    await getButton(page, "Add a set").click({ trial: true });
+    await getButton(page, "Add a set").evaluate((button) => {
+      const { x, y } = button.getBoundingClientRect();
+      const init = { bubbles: true, clientX: x + 20, clientY: y + 20 };
+      button.dispatchEvent(new MouseEvent("click", init));
+      button.dispatchEvent(new MouseEvent("click", init));
+    });
+    // Writes run in order, so both would precede this one.
+    await logSet(page);
+    await expect(page.getByTestId("player")).toContainText("Set 2 of 4");
+  });
+});
 
 test.describe("when the rest runs out", () => {
   test.beforeEach(async ({ page }) => {

@@ -86,3 +86,21 @@ export async function runSqlAtNextLaunch(page: Page, script: string) {
 export function setDatabaseVersion(page: Page, version: number) {
   return runSqlAtNextLaunch(page, `PRAGMA user_version = ${version};`);
 }
+
+/** Keeps later transactions pending at COMMIT, until the returned function is called. */
+export async function pauseWrites(page: Page) {
+  const resume = await page.evaluateHandle(() => {
+    const postMessage = Worker.prototype.postMessage;
+    const heldCalls: (() => void)[] = [];
+    Worker.prototype.postMessage = function (message) {
+      const send = () => postMessage.call(this, message);
+      if (message.data?.source === "COMMIT") heldCalls.push(send);
+      else send();
+    };
+    return () => {
+      Worker.prototype.postMessage = postMessage;
+      for (const send of heldCalls) send();
+    };
+  });
+  return () => resume.evaluate((resumeWrites) => resumeWrites());
+}

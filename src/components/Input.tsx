@@ -6,7 +6,9 @@ import {
   TextInput,
   type FocusEvent,
   type TextInputProps,
+  type TextInputSubmitEditingEvent,
 } from "react-native";
+import { useTapGuard } from "../hooks/useTapGuard";
 import {
   MAX_FONT_SCALE,
   radius,
@@ -27,11 +29,13 @@ export function Input({
   value,
   onChangeText,
   onFocus,
+  onSubmitEditing,
   style,
   ...rest
 }: InputProps): ReactElement {
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
+  const tapGuard = useTapGuard();
   const inputRef = useRef<TextInput>(null);
 
   // In a `Portal`, a new `value` arrives one commit after the keystroke. Without
@@ -51,12 +55,19 @@ export function Input({
     onFocus?.(event);
   }
 
+  function handleSubmit(event: TextInputSubmitEditingEvent): void {
+    // The closing keyboard reveals the controls behind its return key.
+    tapGuard?.blockScreen();
+    onSubmitEditing?.(event);
+  }
+
   return (
     <TextInput
       ref={inputRef}
       value={pendingText ?? value}
       onChangeText={handleChangeText}
       onFocus={handleFocus}
+      onSubmitEditing={handleSubmit}
       keyboardAppearance={scheme}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.muted}

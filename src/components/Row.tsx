@@ -99,7 +99,7 @@ interface SwitchRowProps extends RowBasics {
   onChange: (value: boolean) => void;
 }
 
-/** The whole row is the switch, so the system's control in it is hidden from screen readers. */
+/** The whole row is the switch, so the system's control in it takes no touches and is hidden from screen readers. */
 export function SwitchRow({
   value,
   onChange,
@@ -108,11 +108,10 @@ export function SwitchRow({
   const { colors } = useTheme();
   const { Switch } = useServices().systemUi;
   const toggle = (
-    <View aria-hidden>
+    <View aria-hidden style={styles.switch}>
       <Switch
         value={value}
         disabled={Boolean(rest.disabled)}
-        onValueChange={onChange}
         trackColor={{ false: colors.track, true: colors.live }}
         thumbColor={colors.thumb}
       />
@@ -147,4 +146,5 @@ const styles = StyleSheet.create({
     columnGap: space.md,
   },
   centred: { justifyContent: "center" },
+  switch: { pointerEvents: "none" },
 });

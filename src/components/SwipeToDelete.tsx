@@ -5,6 +5,7 @@ import Swipeable, {
   type SwipeableMethods,
 } from "react-native-gesture-handler/ReanimatedSwipeable";
 import { useServices } from "../hooks/useServices";
+import { useTapGuard } from "../hooks/useTapGuard";
 import { size, space, useTheme } from "../theme";
 import { Icon } from "./Icon";
 
@@ -25,11 +26,13 @@ export function SwipeToDelete({
 }: SwipeToDeleteProps): ReactElement {
   const { colors } = useTheme();
   const { haptics } = useServices();
+  const tapGuard = useTapGuard();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const deletionRef = useRef<unknown>(null);
 
   function deleteRow(): void {
     haptics.tick();
+    tapGuard?.blockScreen();
     deletionRef.current = onDelete();
   }
 

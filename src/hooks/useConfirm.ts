@@ -11,6 +11,8 @@ export function useConfirm(): (options: ConfirmOptions) => Promise<boolean> {
   const { systemUi } = useServices();
   const tapGuard = useTapGuard();
   return async ({ cancelLabel, ...rest }) => {
+    // The alert takes a moment to appear.
+    tapGuard?.blockScreen();
     const isConfirmed = await systemUi.confirm({
       ...rest,
       cancelLabel: cancelLabel ?? t("cancel"),

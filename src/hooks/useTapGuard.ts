@@ -1,16 +1,34 @@
 import { createContext, use } from "react";
 
+/** In page coordinates. */
+export interface Rectangle {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
+export interface Tap {
+  /** Where a second tap is blocked. Null for a press that has no position. */
+  area: Rectangle | "screen" | null;
+  /** Disables the tapped control while a slow task that it started is pending. */
+  setIsBusy?: (isBusy: boolean) => void;
+}
+
 export interface TapGuard {
-  /** Briefly blocks touches near a point, given in page coordinates. */
-  blockAround(point: { pageX: number; pageY: number }): void;
+  /** Briefly blocks touches in the area of `tap`. */
+  guardTap(tap: Tap): void;
   /** Briefly blocks all touches, after a tap whose position is unknown. */
   blockScreen(): void;
+  /** Extends the guard of the tap that is being handled, if any, until `task` settles. */
+  holdUntil(task: Promise<unknown>): void;
+  isBlocked(point: { pageX: number; pageY: number }): boolean;
 }
 
 /** Null on the error screens, which render outside the provider. */
 export const TapGuardContext = createContext<TapGuard | null>(null);
 
-/** `Touchable` and `useConfirm` call it. Only a tap that uses neither has to. */
+/** The kit and `useAttempt` call it. A screen does only for a task that `useAttempt` does not await. */
 export function useTapGuard(): TapGuard | null {
   return use(TapGuardContext);
 }

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { Modal, Pressable, StyleSheet, Text, View } from "react-native";
 import type { Confirmation } from "../../../src/services/systemUi/types";
 import { typography } from "../../../src/theme";
@@ -9,6 +9,9 @@ import { useSystemColors } from "./colors";
 interface OpenAlert extends Confirmation {
   resolve: (isConfirmed: boolean) => void;
 }
+
+/** As on a phone, an alert takes no touches while it appears. */
+const PRESENTATION_MS = 350;
 
 const openAlert = createObservable<OpenAlert | null>(null);
 
@@ -59,7 +62,13 @@ function AlertButton({
 export function AlertHost(): ReactNode {
   const alert = useObserved(openAlert);
   const colors = useSystemColors();
+  const [presentedAlert, setPresentedAlert] = useState<OpenAlert | null>(null);
+  useEffect(() => {
+    const timer = setTimeout(() => setPresentedAlert(alert), PRESENTATION_MS);
+    return () => clearTimeout(timer);
+  }, [alert]);
   if (!alert) return null;
+  const pointerEvents = alert === presentedAlert ? "auto" : "none";
   return (
     <Modal
       transparent
@@ -81,7 +90,7 @@ export function AlertHost(): ReactNode {
               </Text>
             ) : null}
           </View>
-          <View style={styles.buttons}>
+          <View style={[styles.buttons, { pointerEvents }]}>
             <AlertButton label={alert.cancelLabel} answer={false} />
             <AlertButton
               label={alert.confirmLabel}

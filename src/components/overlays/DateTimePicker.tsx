@@ -31,7 +31,17 @@ function SystemPicker({
   const { Picker, pickerPresentation } = useServices().systemUi;
   const tapGuard = useTapGuard();
   const [draft, setDraft] = useState(value);
-  const pickerProps = { ...options, locale, value: draft, onDismiss: onClose };
+  const pickerProps = {
+    ...options,
+    locale,
+    value: draft,
+    onDismiss: closePicker,
+  };
+
+  function closePicker(): void {
+    tapGuard?.blockScreen();
+    onClose();
+  }
 
   function submitValue(picked: Date): void {
     tapGuard?.blockScreen();

@@ -1,44 +1,43 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from "react";
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
-import { TapGuardContext, type TapGuard } from "../../hooks/useTapGuard";
-
-/** Longer than Android's double-tap timeout of 300 ms. */
-const GUARD_MS = 350;
-/** How far from the first tap a second one is assumed to land, in points. */
-const GUARD_RADIUS = 44;
+import { StyleSheet, View } from "react-native";
+import { TapGuardContext } from "../../hooks/useTapGuard";
+import { createTapGuard, type TapGuardState } from "./tapGuard";
 
 /**
  * After a tap, covers its position with a transparent view, so that a second
- * tap cannot act on what the first revealed. Taps elsewhere are not delayed.
+ * tap neither repeats it nor acts on what it revealed. Taps elsewhere are not delayed.
  */
 export function TapGuardProvider({
   children,
 }: {
   children: ReactNode;
 }): ReactElement {
-  const [area, setArea] = useState<StyleProp<ViewStyle>>(null);
-  const [tapGuard] = useState<TapGuard>(() => ({
-    blockAround: ({ pageX, pageY }) =>
-      setArea([
-        styles.aroundTap,
-        { left: pageX - GUARD_RADIUS, top: pageY - GUARD_RADIUS },
-      ]),
-    blockScreen: () => setArea([StyleSheet.absoluteFill]),
-  }));
+  const [state, setState] = useState<TapGuardState | null>(null);
+  const [tapGuard] = useState(() => createTapGuard(setState));
 
   // The timer starts after the render, so a slow screen does not shorten the guard.
   useEffect(() => {
-    if (!area) return;
-    const timer = setTimeout(() => setArea(null), GUARD_MS);
+    if (!state) return;
+    const timer = setTimeout(
+      () => tapGuard.expireState(state),
+      state.durationMs,
+    );
     return () => clearTimeout(timer);
-  }, [area]);
+  }, [state, tapGuard]);
 
+  const area = state?.tap.area;
   return (
     <TapGuardContext value={tapGuard}>
       {children}
       {area && (
         <View style={[StyleSheet.absoluteFill, styles.container]}>
-          <View testID="tap-guard" collapsable={false} style={area} />
+          <View
+            testID="tap-guard"
+            collapsable={false}
+            style={
+              area === "screen" ? StyleSheet.absoluteFill : [styles.area, area]
+            }
+          />
         </View>
       )}
     </TapGuardContext>
@@ -47,9 +46,5 @@ export function TapGuardProvider({
 
 const styles = StyleSheet.create({
   container: { overflow: "hidden", pointerEvents: "box-none" },
-  aroundTap: {
-    position: "absolute",
-    width: 2 * GUARD_RADIUS,
-    height: 2 * GUARD_RADIUS,
-  },
+  area: { position: "absolute" },
 });

@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { Banner, Card, Group, Icon, Logo, SwitchRow } from "../../components";
 import { useDashboardName } from "../../hooks/useDashboardName";
 import { useServices } from "../../hooks/useServices";
+import { useTapGuard } from "../../hooks/useTapGuard";
 import type { HealthAccess } from "../../services/health/types";
 import { readHealthAccess } from "../../store/health/thunks";
 import { useAppDispatch, useAppSelector } from "../../store/hooks";
@@ -17,16 +18,17 @@ export function HealthStep({ flow, profile, change }: StepProps): ReactElement {
   const dashboard = useDashboardName();
   const dispatch = useAppDispatch();
   const { logger } = useServices();
+  const tapGuard = useTapGuard();
   const isDenied = useAppSelector((state) => state.health.access === "denied");
   const [access, setAccess] = useState<HealthAccess | null>(null);
 
   async function enableSync(): Promise<void> {
-    const answer = await dispatch(readHealthAccess("requestPermission")).catch(
-      (error): HealthAccess => {
-        logger.logError("health.requestPermission", error);
-        return "unavailable";
-      },
-    );
+    const request = dispatch(readHealthAccess("requestPermission"));
+    tapGuard?.holdUntil(request);
+    const answer = await request.catch((error): HealthAccess => {
+      logger.logError("health.requestPermission", error);
+      return "unavailable";
+    });
     setAccess(answer);
     // The profile keeps the choice after a denial, so that Settings shows how to grant access.
     change({ healthSync: answer !== "unavailable" });

@@ -4,8 +4,19 @@ import { Alert, Platform, Switch } from "react-native";
 import type { Confirmation, SystemPickerProps, SystemUi } from "./types";
 
 const IOS_DISPLAYS = { date: "inline", time: "spinner" } as const;
+/**
+ * An Android dialog takes touches at once, so the second tap of a double tap would answer or
+ * dismiss it. It opens after the double-tap timeout. iOS ignores touches while it presents one.
+ */
+const DIALOG_DELAY_MS = Platform.OS === "android" ? 300 : 0;
 
-function confirm({
+async function confirm(confirmation: Confirmation): Promise<boolean> {
+  if (DIALOG_DELAY_MS > 0)
+    await new Promise((resolve) => setTimeout(resolve, DIALOG_DELAY_MS));
+  return showAlert(confirmation);
+}
+
+function showAlert({
   title,
   message,
   confirmLabel,

@@ -5,11 +5,13 @@ import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import { Group, Row, useToast } from "../../../components";
 import { useServices } from "../../../hooks/useServices";
+import { useTapGuard } from "../../../hooks/useTapGuard";
 
 export function ErrorLogGroup(): ReactElement {
   const { t } = useTranslation("about");
   const { logger, sharing } = useServices();
   const toast = useToast();
+  const tapGuard = useTapGuard();
 
   async function shareLog(): Promise<void> {
     try {
@@ -28,7 +30,10 @@ export function ErrorLogGroup(): ReactElement {
       <Row
         label={t("errorLog.share")}
         icon={Bug}
-        onPress={() => void shareLog()}
+        onPress={() => {
+          const share = shareLog();
+          tapGuard?.holdUntil(share);
+        }}
       />
     </Group>
   );

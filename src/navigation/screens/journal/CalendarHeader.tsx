@@ -89,7 +89,7 @@ export function CalendarHeader({
           onPress={() => onShow(addDays(dateRange.to, 1))}
         />
         <IconButton
-          isRepeatable
+          guardsOnlyItself
           icon={unit === "week" ? UnfoldVertical : FoldVertical}
           label={t(`calendar.${unit}.toggle`)}
           variant="plain"

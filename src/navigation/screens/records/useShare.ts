@@ -5,6 +5,7 @@ import { useToast } from "../../../components";
 import type { DatedRecord } from "../../../db/history/reports";
 import { useFormat } from "../../../hooks/useFormat";
 import { useServices } from "../../../hooks/useServices";
+import { useTapGuard } from "../../../hooks/useTapGuard";
 import { useAppSelector } from "../../../store/hooks";
 import { selectExerciseGetter } from "../../../store/profile/selectors";
 import { formatTextCard } from "./recordWords";
@@ -20,15 +21,19 @@ export function useShare(): Share {
   const toast = useToast();
   const format = useFormat();
   const getExercise = useAppSelector(selectExerciseGetter);
-  function report(error: unknown): void {
-    logger.logError("record.share", error);
-    toast(t("shareFailed"));
+  const tapGuard = useTapGuard();
+  function watchShare(share: Promise<void>): void {
+    tapGuard?.holdUntil(share);
+    share.catch((error: unknown) => {
+      logger.logError("record.share", error);
+      toast(t("shareFailed"));
+    });
   }
   return {
     text: (records) =>
-      void sharing
-        .shareText(formatTextCard(records, getExercise, format))
-        .catch(report),
-    image: (card) => void sharing.shareImage(card).catch(report),
+      watchShare(
+        sharing.shareText(formatTextCard(records, getExercise, format)),
+      ),
+    image: (card) => watchShare(sharing.shareImage(card)),
   };
 }

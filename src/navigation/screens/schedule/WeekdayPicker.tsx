@@ -28,7 +28,7 @@ export function WeekdayPicker({
         return (
           <Touchable
             key={day}
-            isRepeatable
+            guardsOnlyItself
             role="checkbox"
             aria-checked={isSelected}
             aria-label={format.day(day, "weekday")}

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Group, Row, useConfirm, useToast } from "../../../components";
 import { useDashboardName } from "../../../hooks/useDashboardName";
 import { useServices } from "../../../hooks/useServices";
+import { useTapGuard } from "../../../hooks/useTapGuard";
 import { useAppDispatch } from "../../../store/hooks";
 import { deleteAllData } from "../../../store/wipe";
 
@@ -13,6 +14,7 @@ export function DeleteDataGroup(): ReactElement {
   const confirm = useConfirm();
   const toast = useToast();
   const { logger } = useServices();
+  const tapGuard = useTapGuard();
 
   async function askAndDelete(): Promise<void> {
     const agreed = await confirm({
@@ -22,7 +24,9 @@ export function DeleteDataGroup(): ReactElement {
       destructive: true,
     });
     if (!agreed) return;
-    await dispatch(deleteAllData()).catch((error) => {
+    const deletion = dispatch(deleteAllData());
+    tapGuard?.holdUntil(deletion);
+    await deletion.catch((error) => {
       logger.logError("wipe", error);
       toast(t("failed"));
     });
