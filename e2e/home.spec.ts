@@ -1,5 +1,5 @@
 import { expect, openApp, restartApp, test } from "./support";
-import { getButton, getHeading, getSwitch } from "./support/locators";
+import { getButton, getHeading, getSwitch, getTab } from "./support/locators";
 import {
   endWorkout,
   logSet,
@@ -61,7 +61,8 @@ test("training days bring reminders after an explanation, and rest days", async 
   const getPromptCount = () =>
     page.evaluate(() => window.standIns.reminders.promptCount.get());
   await trainChest(page);
-  await getButton(page, "Training days").click();
+  await getTab(page, "Settings").click();
+  await getButton(page, /^Training days/).click();
   await getCheckbox(page, "Wednesday").click();
   await getSwitch(page, /^Remind me/).click();
   await expect(page.getByText("Allow notifications?")).toBeVisible();

@@ -83,7 +83,9 @@ test.describe("a workout that is heavier than the dial", () => {
   });
 
   test("is repeated with weights that ignore the dial", async ({ page }) => {
-    await getButton(page, "Repeat").click();
+    await getButton(page, "Plan next").click();
+    await getRadio(page, "Repeat").click();
+    await expect(getRadio(page, "Repeat")).toBeChecked();
     await getButton(page, "Start").click();
     const weightField = getTextbox(page, "Weight");
     await expect(weightField).toHaveValue("20");
@@ -99,8 +101,8 @@ test.describe("a workout that is heavier than the dial", () => {
   test("is planned one plate increment heavier", async ({ page }) => {
     await getButton(page, "Plan next").click();
 
-    await expect(page.getByTestId("planned-exercise").first()).toContainText(
-      "80 kg → 82.5 kg",
+    await expect(page.getByTestId("preview-row").first()).toContainText(
+      /82\.5\skg.*One step harder than 80\skg/s,
     );
   });
 

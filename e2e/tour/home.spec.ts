@@ -26,6 +26,7 @@ test("today's workout and training days", async ({
   page,
   language,
   clickButton,
+  openTab,
   inspectScreen,
 }) => {
   await page.clock.install({ time: WEDNESDAY_NOON });
@@ -35,16 +36,18 @@ test("today's workout and training days", async ({
   await inspectScreen("home-muscles", "home:regions.title");
   await clickButton("done");
 
+  await openTab("Settings");
   await clickButton("reminders:days.title");
   await page.getByRole("checkbox").last().click();
   await page.evaluate(() =>
     window.standIns.reminders.grantsPermission.set(false),
   );
-  await page.getByRole("switch").click();
+  await page.getByRole("dialog").getByRole("switch").click();
   await page.getByTestId("confirm").click();
   await inspectScreen("training-days", "reminders:permission.refused");
   await clickButton("done");
   await page.getByRole("dialog").waitFor({ state: "hidden" });
+  await openTab("Home");
   await inspectScreen("home-rest-day", "home:status.rest", {
     scrollTarget: page.getByTestId("week-strip"),
   });
@@ -58,10 +61,14 @@ test("Home with a planned workout", async ({
 }) => {
   await openApp(page, { lang: language, history: 300 });
   await page.getByTestId("last-workout").click();
-  await clickButton("journal:plan.action");
-  await clickButton("done");
+  await clickButton("planNext:action");
+  await clickButton("planNext:save");
+  await page.getByTestId("set-row").first().waitFor();
   await clickButton("back");
   await inspectScreen("home-planned", "home:planReason", {
     scrollTarget: page.getByTestId("today"),
   });
+  await clickButton("home:another");
+  const planRow = page.getByTestId("plan-row");
+  await inspectScreen("home-plan-row", planRow, { scrollTarget: planRow });
 });

@@ -4,7 +4,7 @@ import { pickExercise } from "../support/library";
 import { getTextbox } from "../support/locators";
 import { test } from "./fixture";
 
-test.beforeEach(async ({ page, language, openTab, clickButton }) => {
+test.beforeEach(async ({ page, language, translate, openTab, clickButton }) => {
   await openApp(page, { lang: language, units: "kg" });
   await openTab("Settings");
   await clickButton("yourData:importWorkouts");
@@ -18,7 +18,7 @@ test.beforeEach(async ({ page, language, openTab, clickButton }) => {
   await (await fileChooser).setFiles(file);
   await page.getByTestId("pair-question").getByRole("radio").first().click();
   await clickButton("importing:preview.action", { count: 30 });
-  await page.getByTestId("found-routines").waitFor();
+  await page.getByText(translate("routines:open")).waitFor();
 });
 
 test("found routines", async ({ page, clickButton, inspectScreen }) => {

@@ -71,10 +71,15 @@ test.describe("with a year of history", () => {
     await page.getByTestId("set-row").first().click();
     await inspectScreen("journal-edit-set", "journal:deleteSet");
     await clickButton("close");
-    await clickButton("journal:plan.action");
+    await clickButton("planNext:action");
+    await inspectScreen("preview-plan-next", "planNext:save");
+    await page.getByRole("radio").last().click();
     await inspectScreen(
-      "journal-plan-next",
-      page.getByTestId("planned-exercise"),
+      "preview-repeat",
+      page
+        .getByRole("radio")
+        .last()
+        .and(page.getByRole("radio", { checked: true })),
     );
   });
 

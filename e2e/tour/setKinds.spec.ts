@@ -32,7 +32,8 @@ test("a workout with every kind of set", async ({
   await inspectScreen("journal-edit-timed-set", "journal:deleteSet");
   await clickButton("close");
 
-  await clickButton("journal:repeat");
+  await clickButton("planNext:action");
+  await inspectScreen("preview-plan-set-kinds", "planNext:save");
   await clickButton("start");
   const skipRest = page.getByTestId("skip-rest");
   await clickButton("player:completeSet");

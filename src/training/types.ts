@@ -103,7 +103,7 @@ export interface TemplateItem {
 export interface PlanSource {
   /** Plans with the same origin replace one another. */
   origin: string;
-  /** The workout whose weights were raised. Null in a plan of database version 1. */
+  /** The workout whose corrections it follows. Null if the user changed its exercises or sets, and in a plan of database version 1. */
   workoutId: string | null;
   plannedAt: Instant;
 }

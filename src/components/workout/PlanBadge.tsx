@@ -6,11 +6,11 @@ import { Badge } from "../Badge";
 
 /** Tells a template made by "Plan next" from the workout whose name it shares. */
 export function PlanBadge({ template }: { template: Template }): ReactNode {
-  const { t } = useTranslation("workouts");
+  const { t } = useTranslation("planNext");
   if (!template.plannedFrom) return null;
   return isPendingPlan(template) ? (
-    <Badge tone="live" label={t("planned")} />
+    <Badge tone="live" label={t("pending")} />
   ) : (
-    <Badge label={t("planDone")} />
+    <Badge label={t("done")} />
   );
 }

@@ -26,7 +26,6 @@ export const home = defineStrings({
     },
     start: "Start workout",
     planReason: "You planned this one in your journal.",
-    otherThanPlan: "Suggest something else",
     reason: {
       untrained: "You haven’t trained these muscles lately.",
       rested:
@@ -50,7 +49,6 @@ export const home = defineStrings({
     resume: "Resume workout",
     records: "Records",
     myWorkouts: "My workouts",
-    planned: "Planned next",
   },
   fr: {
     streak_one: "semaine d’affilée",
@@ -77,7 +75,6 @@ export const home = defineStrings({
     },
     start: "Commencer la séance",
     planReason: "Vous l’avez prévue dans votre journal.",
-    otherThanPlan: "Proposer autre chose",
     reason: {
       untrained: "Vous n’avez pas travaillé ces muscles récemment.",
       rested:
@@ -101,7 +98,6 @@ export const home = defineStrings({
     resume: "Reprendre la séance",
     records: "Records",
     myWorkouts: "Mes séances",
-    planned: "Prochaines séances",
   },
   de: {
     streak_one: "Woche in Folge",
@@ -128,7 +124,6 @@ export const home = defineStrings({
     },
     start: "Training starten",
     planReason: "Du hast es in deinem Tagebuch geplant.",
-    otherThanPlan: "Etwas anderes vorschlagen",
     reason: {
       untrained: "Diese Muskeln hast du zuletzt nicht trainiert.",
       rested:
@@ -152,7 +147,6 @@ export const home = defineStrings({
     resume: "Training fortsetzen",
     records: "Rekorde",
     myWorkouts: "Meine Trainings",
-    planned: "Als Nächstes geplant",
   },
   es: {
     streak_one: "semana seguida",
@@ -179,7 +173,6 @@ export const home = defineStrings({
     },
     start: "Empezar entrenamiento",
     planReason: "Lo planificaste en tu diario.",
-    otherThanPlan: "Sugerir otra cosa",
     reason: {
       untrained: "No has entrenado estos músculos últimamente.",
       rested: "Hace al menos {{dayCount}} días que no entrenas estos músculos.",
@@ -202,7 +195,6 @@ export const home = defineStrings({
     resume: "Reanudar entrenamiento",
     records: "Récords",
     myWorkouts: "Mis entrenamientos",
-    planned: "Próximos planes",
   },
   it: {
     streak_one: "settimana di fila",
@@ -229,7 +221,6 @@ export const home = defineStrings({
     },
     start: "Inizia l’allenamento",
     planReason: "L’hai pianificato nel tuo diario.",
-    otherThanPlan: "Proponi qualcos’altro",
     reason: {
       untrained: "Non hai allenato questi muscoli di recente.",
       rested: "Non alleni questi muscoli da almeno {{dayCount}} giorni.",
@@ -253,6 +244,5 @@ export const home = defineStrings({
     resume: "Riprendi l’allenamento",
     records: "Record",
     myWorkouts: "I miei allenamenti",
-    planned: "In programma",
   },
 });

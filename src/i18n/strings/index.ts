@@ -23,6 +23,7 @@ export { journal } from "./journal";
 export { library } from "./library";
 export { onboarding } from "./onboarding";
 export { pairing } from "./pairing";
+export { planNext } from "./planNext";
 export { player } from "./player";
 export { programList } from "./programList";
 export { programs } from "./programs";

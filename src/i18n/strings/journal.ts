@@ -27,7 +27,6 @@ export const journal = defineStrings({
         toggle: "Show the whole month",
       },
     },
-    repeat: "Repeat",
     date: "Date",
     name: "Name",
     editDetails: "Edit name and time",
@@ -60,14 +59,6 @@ export const journal = defineStrings({
       minutes: "Duration (min)",
       fromTemplate: "Fill in from a workout",
     },
-    plan: {
-      action: "Plan next",
-      title: "Planned for next time",
-      where: "You’ll find it on Home and under “{{group}}”.",
-      atTop: "Stays, because your dial goes no higher.",
-      aboveTop: "Your dial goes no higher.",
-      delete: "Delete plan",
-    },
   },
   fr: {
     view: {
@@ -95,7 +86,6 @@ export const journal = defineStrings({
         toggle: "Afficher tout le mois",
       },
     },
-    repeat: "Refaire",
     date: "Date",
     name: "Nom",
     editDetails: "Modifier le nom et l’horaire",
@@ -129,15 +119,6 @@ export const journal = defineStrings({
       minutes: "Durée (min)",
       fromTemplate: "Remplir d’après une séance",
     },
-    plan: {
-      action: "Planifier la suite",
-      title: "Prévu pour la prochaine fois",
-      where:
-        "Vous retrouverez ce plan sur l’accueil et dans «\u00a0{{group}}\u00a0».",
-      atTop: "Inchangé : votre molette ne va pas plus haut.",
-      aboveTop: "Votre molette ne va pas plus haut.",
-      delete: "Supprimer le plan",
-    },
   },
   de: {
     view: {
@@ -165,7 +146,6 @@ export const journal = defineStrings({
         toggle: "Ganzen Monat zeigen",
       },
     },
-    repeat: "Wiederholen",
     date: "Datum",
     name: "Name",
     editDetails: "Name und Zeit ändern",
@@ -200,14 +180,6 @@ export const journal = defineStrings({
       minutes: "Dauer (Min.)",
       fromTemplate: "Aus einem Training übernehmen",
     },
-    plan: {
-      action: "Nächstes planen",
-      title: "Fürs nächste Mal geplant",
-      where: "Du findest den Plan auf der Startseite und unter „{{group}}“.",
-      atTop: "Bleibt, weil deine Hantel nicht schwerer geht.",
-      aboveTop: "Schwerer geht deine Hantel nicht.",
-      delete: "Plan löschen",
-    },
   },
   es: {
     view: {
@@ -235,7 +207,6 @@ export const journal = defineStrings({
         toggle: "Mostrar todo el mes",
       },
     },
-    repeat: "Repetir",
     date: "Fecha",
     name: "Nombre",
     editDetails: "Editar nombre y hora",
@@ -269,14 +240,6 @@ export const journal = defineStrings({
       minutes: "Duración (min)",
       fromTemplate: "Rellenar con un entrenamiento",
     },
-    plan: {
-      action: "Planear el siguiente",
-      title: "Planeado para la próxima vez",
-      where: "Lo encontrarás en Inicio y en «{{group}}».",
-      atTop: "Se mantiene: tu dial no sube más.",
-      aboveTop: "Tu dial no sube más.",
-      delete: "Eliminar plan",
-    },
   },
   it: {
     view: {
@@ -304,7 +267,6 @@ export const journal = defineStrings({
         toggle: "Mostra tutto il mese",
       },
     },
-    repeat: "Ripeti",
     date: "Data",
     name: "Nome",
     editDetails: "Modifica nome e orario",
@@ -337,14 +299,6 @@ export const journal = defineStrings({
       hour: "Ora di inizio",
       minutes: "Durata (min)",
       fromTemplate: "Compila da un allenamento",
-    },
-    plan: {
-      action: "Pianifica il prossimo",
-      title: "In programma per la prossima volta",
-      where: "Lo trovi nella Home e in «{{group}}».",
-      atTop: "Resta uguale: la ghiera non va oltre.",
-      aboveTop: "La ghiera non va oltre.",
-      delete: "Elimina piano",
     },
   },
 });

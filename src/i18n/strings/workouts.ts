@@ -3,7 +3,6 @@ import { defineStrings } from "../defineStrings";
 export const workouts = defineStrings({
   en: {
     title: "Muscle Group Workouts",
-    planned: "Planned",
     custom: "Your own",
     needsBench: "Bench",
     startEmpty: "Start an empty workout",
@@ -27,18 +26,11 @@ export const workouts = defineStrings({
       insteadOf: "Instead of {{name}}",
     },
     unlessNoted: "{{reason}}, unless noted",
-    replacePlan: {
-      title: "Replace your plan?",
-      message:
-        "You already have a plan for this workout that you haven’t done yet.",
-      action: "Replace",
-    },
     plateNotice: {
       title: "Check that the plates are locked",
       message:
         "After each turn of the dial, lift the dumbbell just off its base and make sure that no plate is loose.",
     },
-    planDone: "Plan done",
     picker: {
       hint: "Tap the circles to add several",
       add_one: "Add {{count}} exercise",
@@ -47,7 +39,6 @@ export const workouts = defineStrings({
   },
   fr: {
     title: "Séances par muscle",
-    planned: "Prévue",
     custom: "Personnelle",
     needsBench: "Banc",
     startEmpty: "Commencer une séance libre",
@@ -71,17 +62,11 @@ export const workouts = defineStrings({
       insteadOf: "À la place de\u00a0: {{name}}",
     },
     unlessNoted: "{{reason}}, sauf mention contraire",
-    replacePlan: {
-      title: "Remplacer votre plan ?",
-      message: "Vous avez déjà un plan pour cette séance, pas encore réalisé.",
-      action: "Remplacer",
-    },
     plateNotice: {
       title: "Vérifiez que les disques sont verrouillés",
       message:
         "Après chaque réglage, soulevez à peine l’haltère de son socle et assurez-vous qu’aucun disque ne bouge.",
     },
-    planDone: "Plan réalisé",
     picker: {
       hint: "Touchez les cercles pour en ajouter plusieurs",
       add_one: "Ajouter {{count}} exercice",
@@ -90,7 +75,6 @@ export const workouts = defineStrings({
   },
   de: {
     title: "Training nach Muskelgruppe",
-    planned: "Geplant",
     custom: "Eigenes",
     needsBench: "Bank",
     startEmpty: "Freies Training starten",
@@ -114,18 +98,11 @@ export const workouts = defineStrings({
       insteadOf: "Statt {{name}}",
     },
     unlessNoted: "{{reason}}, wenn nicht anders angegeben",
-    replacePlan: {
-      title: "Deinen Plan ersetzen?",
-      message:
-        "Du hast für dieses Training schon einen Plan, der noch offen ist.",
-      action: "Ersetzen",
-    },
     plateNotice: {
       title: "Prüfe, ob die Scheiben verriegelt sind",
       message:
         "Heb die Hantel nach jedem Verstellen kurz aus der Ablage und achte darauf, dass keine Scheibe locker ist.",
     },
-    planDone: "Plan erledigt",
     picker: {
       hint: "Mit den Kreisen wählst du mehrere",
       add_one: "{{count}} Übung hinzufügen",
@@ -134,7 +111,6 @@ export const workouts = defineStrings({
   },
   es: {
     title: "Entrenamientos por grupo muscular",
-    planned: "Planeado",
     custom: "Propio",
     needsBench: "Banco",
     startEmpty: "Empezar un entrenamiento libre",
@@ -158,17 +134,11 @@ export const workouts = defineStrings({
       insteadOf: "En lugar de {{name}}",
     },
     unlessNoted: "{{reason}}, salvo que se indique",
-    replacePlan: {
-      title: "¿Sustituir tu plan?",
-      message: "Ya tienes un plan pendiente para este entrenamiento.",
-      action: "Sustituir",
-    },
     plateNotice: {
       title: "Comprueba que los discos están bloqueados",
       message:
         "Tras cada ajuste, levanta un poco la mancuerna de su base y asegúrate de que ningún disco está suelto.",
     },
-    planDone: "Plan hecho",
     picker: {
       hint: "Toca los círculos para añadir varios",
       add_one: "Añadir {{count}} ejercicio",
@@ -177,7 +147,6 @@ export const workouts = defineStrings({
   },
   it: {
     title: "Allenamenti per muscolo",
-    planned: "Pianificato",
     custom: "Personale",
     needsBench: "Panca",
     startEmpty: "Inizia un allenamento libero",
@@ -201,17 +170,11 @@ export const workouts = defineStrings({
       insteadOf: "Al posto di {{name}}",
     },
     unlessNoted: "{{reason}}, salvo dove indicato",
-    replacePlan: {
-      title: "Sostituire il piano?",
-      message: "Hai già un piano ancora da fare per questo allenamento.",
-      action: "Sostituisci",
-    },
     plateNotice: {
       title: "Controlla che i dischi siano bloccati",
       message:
         "Dopo ogni regolazione, solleva appena il manubrio dalla base e assicurati che nessun disco sia allentato.",
     },
-    planDone: "Piano svolto",
     picker: {
       hint: "Tocca i cerchi per aggiungerne più di uno",
       add_one: "Aggiungi {{count}} esercizio",

@@ -45,9 +45,7 @@ function getChestExpress() {
 }
 
 async function planNext(workoutId) {
-  const { template } = await journal.dispatch(
-    buildNextPlan(await journal.readReport(workoutId)),
-  );
+  const { template } = await journal.dispatch(buildNextPlan(workoutId));
   await journal.dispatch(saveTemplate(template));
   return journal.select(selectPendingPlans)[0];
 }

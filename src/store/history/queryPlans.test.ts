@@ -92,8 +92,7 @@ const OPERATIONS: Record<string, Operation> = {
   correctWorkout: ({ dispatch, workout }) =>
     dispatch(correctWorkout(workout.id, { day: "2026-01-02" })),
   deleteWorkout: ({ dispatch, workout }) => dispatch(deleteWorkout(workout.id)),
-  buildNextPlan: ({ dispatch, workout, sets }) =>
-    dispatch(buildNextPlan({ workout, sets })),
+  buildNextPlan: ({ dispatch, workout }) => dispatch(buildNextPlan(workout.id)),
 };
 
 /** Returns the query plan steps of every statement that `operation` executes. */

@@ -12,10 +12,10 @@ import { isPendingPlan } from "../../training/templates/planNext";
 import { editJournalSet, logPastWorkout } from "../history/journalThunks";
 import { selectCustomTemplates } from "../profile/selectors";
 import { saveTemplate, updateProfile } from "../profile/thunks";
-import { saveWorkout } from "../workout/lifecycleThunks";
+import { saveWorkout, startWorkout } from "../workout/lifecycleThunks";
 import { loadSuggestions, type WorkoutDraft } from "./workoutDraft";
 import type { WorkoutSource } from "../../training/types";
-import { buildNextPlan } from "./planNext";
+import { buildNextPlan, selectDraftRaiser } from "./planNext";
 
 const CHEST = { templateId: "chest-complete", muscleGroup: "chest" } as const;
 
@@ -32,9 +32,14 @@ function createSetInLb(weightLb: number) {
   return createSet(10, toKg(weightLb, "lb"));
 }
 
+async function loadRaisedDraft(workoutId: string) {
+  const draft = await journal.loadWorkoutDraft({ kind: "repeat", workoutId });
+  return journal.select(selectDraftRaiser)(draft);
+}
+
 async function planNext(workoutId: string) {
-  const report = await journal.readReport(workoutId);
-  const plan = await journal.dispatch(buildNextPlan(report));
+  const { items } = await loadRaisedDraft(workoutId);
+  const plan = await journal.dispatch(buildNextPlan(workoutId, items));
   await journal.dispatch(saveTemplate(plan.template));
   return plan;
 }
@@ -174,6 +179,59 @@ test.each([
     expect(getCustomTemplates()[0].name).toBe(expected);
   },
 );
+
+describe("a raised copy that is started without being saved", () => {
+  async function completeRaisedCopy(workoutId: string) {
+    await journal.dispatch(startWorkout(await loadRaisedDraft(workoutId)));
+    await journal.logSet();
+    await journal.dispatch(saveWorkout());
+  }
+
+  test("suggests the raised weight", async () => {
+    const workoutId = await journal.logSavedWorkout([createSetInLb(20)]);
+    const draft = await loadRaisedDraft(workoutId);
+    const [{ sets }] = await journal.dispatch(loadSuggestions(draft));
+    expect(sets).toMatchObject([{ weightKg: toKg(22.5, "lb") }]);
+  });
+
+  test("stores no template", async () => {
+    await completeRaisedCopy(
+      await journal.logSavedWorkout([createSetInLb(20)]),
+    );
+    expect(getCustomTemplates()).toEqual([]);
+  });
+
+  test("does not consume a heavier plan of the same template", async () => {
+    const templateId = (await logAndPlan([createSetInLb(10)])).template.id;
+    const draft = { ...CHEST, templateId };
+    const olderId = await journal.logSavedWorkout([createSetInLb(15)], draft);
+    await logAndPlan([createSetInLb(25)], draft);
+    await completeRaisedCopy(olderId);
+    expect(getPlannedWeights()).toEqual([toKg(30, "lb")]);
+  });
+});
+
+describe("a plan that was changed in the Preview", () => {
+  let workoutId: string;
+
+  beforeEach(async () => {
+    workoutId = await journal.logSavedWorkout([20, 20].map(createSetInLb));
+    const [item] = (await loadRaisedDraft(workoutId)).items;
+    const trimmedItems = [{ ...item, sets: item.sets.slice(1) }];
+    const plan = await journal.dispatch(buildNextPlan(workoutId, trimmedItems));
+    await journal.dispatch(saveTemplate(plan.template));
+  });
+
+  test("keeps the change after a correction of its workout", async () => {
+    const [set] = (await journal.readReport(workoutId)).sets;
+    await journal.dispatch(editJournalSet(workoutId, set.id, { reps: 9 }));
+    expect(getPlannedWeights()).toHaveLength(1);
+  });
+
+  test("is reported before the same workout overwrites it", async () => {
+    expect((await planNext(workoutId)).replacesPendingPlan).toBe(true);
+  });
+});
 
 describe("a pending plan", () => {
   beforeEach(() => logAndPlan([createSetInLb(20)]));

@@ -1,10 +1,11 @@
+import { createSelector } from "@reduxjs/toolkit";
 import { readWorkoutWithSets } from "../../db/history/reports";
-import type { WorkoutWithSets } from "../../db/history/storedTotals";
 import type { Sql } from "../../db/sql";
 import { writeTemplateItems } from "../../db/templates/templates";
 import {
   findConsumedItems,
   getPlanOrigin,
+  hasRaisedSets,
   isPendingPlan,
   raiseItem,
   type SavedWorkout,
@@ -18,63 +19,100 @@ import {
   selectUnits,
 } from "../profile/selectors";
 import type { AppThunk, RootState } from "../types";
-import { readRepeatItems } from "./workoutDraft";
+import { readRepeatItems, type WorkoutDraft } from "./workoutDraft";
 
 export interface NextPlan {
   template: StoredTemplate;
-  /** The template's items before they were raised, in the same order. */
-  previousItems: TemplateItem[];
-  /** Saving it overwrites a pending plan that was made from another workout. */
+  /** Saving it overwrites a pending plan that is not a plain copy of the same workout. */
   replacesPendingPlan: boolean;
 }
 
-function raiseItems(
-  state: RootState,
-  items: readonly TemplateItem[],
-): TemplateItem[] {
-  const getExercise = selectExerciseGetter(state);
-  return items.map((item) =>
-    raiseItem(
-      item,
-      getExercise(item.exerciseId),
-      selectDial(state),
-      selectUnits(state),
-    ),
+type ItemRaiser = (items: readonly TemplateItem[]) => TemplateItem[];
+
+const selectItemRaiser: (state: RootState) => ItemRaiser = createSelector(
+  [selectExerciseGetter, selectDial, selectUnits],
+  (getExercise, dial, units): ItemRaiser =>
+    (items) =>
+      items.map((item) =>
+        raiseItem(item, getExercise(item.exerciseId), dial, units),
+      ),
+);
+
+type DraftRaiser = (draft: WorkoutDraft) => WorkoutDraft;
+
+/** Makes the draft of a repeat one increment harder. */
+export const selectDraftRaiser: (state: RootState) => DraftRaiser =
+  createSelector(
+    [selectItemRaiser, selectCustomTemplates],
+    (raiseItems, templates): DraftRaiser =>
+      (draft) => {
+        // A workout with this id would consume the template's own raised sets.
+        const hasPendingTemplate = templates.some(
+          (template) =>
+            template.id === draft.templateId && hasRaisedSets(template),
+        );
+        return {
+          ...draft,
+          templateId: hasPendingTemplate ? null : draft.templateId,
+          items: raiseItems(draft.items),
+        };
+      },
   );
+
+/**
+ * Builds a template of the workout, one increment harder, for `saveTemplate` to store.
+ * `shownItems` are the raised items after the Preview's swaps and fitting.
+ */
+export function buildNextPlan(
+  workoutId: string,
+  shownItems?: TemplateItem[],
+): AppThunk<NextPlan> {
+  return (_dispatch, getState, { db, services }) =>
+    db.read(async (sql) => {
+      const state = getState();
+      const source = await readWorkoutWithSets(sql, workoutId);
+      if (!source) throw new Error(`No workout has the id "${workoutId}"`);
+      const { workout } = source;
+      const previousItems = await readRepeatItems(sql, state, source);
+      const raisedItems = selectItemRaiser(state)(previousItems);
+      const items = shownItems ?? raisedItems;
+      const templates = selectCustomTemplates(state);
+      const origin = getPlanOrigin(workout, previousItems, templates);
+      const earlierPlan = templates.find(
+        ({ plannedFrom }) => plannedFrom?.origin === origin,
+      );
+      return {
+        template: {
+          // The id stays, so that workouts done from the earlier plan keep their origin.
+          id: earlierPlan?.id ?? services.newId(),
+          name: workout.name,
+          muscleGroup: workout.muscleGroup,
+          plannedFrom: {
+            origin,
+            // A rebuild after a correction would revert the user's changes.
+            workoutId: hasSameLayout(items, raisedItems) ? workoutId : null,
+            plannedAt: services.now(),
+          },
+          items,
+        },
+        replacesPendingPlan:
+          earlierPlan !== undefined &&
+          isPendingPlan(earlierPlan) &&
+          earlierPlan.plannedFrom?.workoutId !== workoutId,
+      };
+    });
 }
 
-/** Builds a template of the workout, one increment harder. `saveTemplate` stores it. */
-export function buildNextPlan(source: WorkoutWithSets): AppThunk<NextPlan> {
-  return async (_dispatch, getState, { db, services }) => {
-    const { workout } = source;
-    const previousItems = await db.read((sql) =>
-      readRepeatItems(sql, getState(), source),
-    );
-    const templates = selectCustomTemplates(getState());
-    const origin = getPlanOrigin(workout, previousItems, templates);
-    const earlierPlan = templates.find(
-      ({ plannedFrom }) => plannedFrom?.origin === origin,
-    );
-    return {
-      template: {
-        // The id stays, so that workouts done from the earlier plan keep their origin.
-        id: earlierPlan?.id ?? services.newId(),
-        name: workout.name,
-        muscleGroup: workout.muscleGroup,
-        plannedFrom: {
-          origin,
-          workoutId: workout.id,
-          plannedAt: services.now(),
-        },
-        items: raiseItems(getState(), previousItems),
-      },
-      previousItems,
-      replacesPendingPlan:
-        earlierPlan !== undefined &&
-        isPendingPlan(earlierPlan) &&
-        earlierPlan.plannedFrom?.workoutId !== workout.id,
-    };
-  };
+/** Whether both lists have the same exercises and set counts, in order. */
+function hasSameLayout(a: TemplateItem[], b: TemplateItem[]): boolean {
+  return (
+    a.length === b.length &&
+    a.every(
+      ({ exerciseId, sets }, index) =>
+        exerciseId === b[index]?.exerciseId &&
+        sets.length === b[index].sets.length,
+    )
+  );
 }
 
 /** Hands the raised sets that `workout` consumed to the trainer. */
@@ -111,7 +149,8 @@ export async function rebuildPendingPlan(
   const consumedIds = plan.items
     .filter(({ weightMode }) => weightMode !== "once")
     .map(({ exerciseId }) => exerciseId);
-  const items = raiseItems(state, await readRepeatItems(sql, state, source));
+  const raiseItems = selectItemRaiser(state);
+  const items = raiseItems(await readRepeatItems(sql, state, source));
   await writeTemplateItems(
     sql,
     plan.id,

@@ -99,14 +99,16 @@ export function parsePlanOrigin(
     : { templateId: origin, programId: null, programDay: null };
 }
 
+export function hasRaisedSets({ items }: Pick<Template, "items">): boolean {
+  return items.some((item) => item.weightMode === "once");
+}
+
 /** Whether the template is a plan with raised sets that have yet to be done. */
 export function isPendingPlan({
   plannedFrom,
   items,
 }: Pick<Template, "plannedFrom" | "items">): boolean {
-  return (
-    plannedFrom !== null && items.some((item) => item.weightMode === "once")
-  );
+  return plannedFrom !== null && hasRaisedSets({ items });
 }
 
 export interface SavedWorkout {

@@ -1,10 +1,8 @@
-import { useState, type ReactElement, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
+import { useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { Screen, SectionHeading } from "../../../components";
+import { Screen } from "../../../components";
 import { selectPendingPlans } from "../../../store/home/selectors";
 import { useAppSelector } from "../../../store/hooks";
-import { selectCustomTemplates } from "../../../store/profile/selectors";
 import { selectDueDay } from "../../../store/programs/selectors";
 import {
   selectActiveWorkout,
@@ -12,7 +10,6 @@ import {
 } from "../../../store/workout/selectors";
 import { space } from "../../../theme";
 import type { Template } from "../../../training/types";
-import { WorkoutCard } from "../muscleGroups/WorkoutCard";
 import { PairingPrompt } from "../pairing/PairingPrompt";
 import { RecapOffer } from "../recap/RecapOffer";
 import { NotificationOffer } from "../schedule/NotificationOffer";
@@ -20,38 +17,12 @@ import { LastWorkoutCard } from "../summary/LastWorkoutCard";
 import { ActiveWorkoutCard } from "./ActiveWorkoutCard";
 import { HomeHeader } from "./HomeHeader";
 import { Links } from "./Links";
+import { PlanRows } from "./PlanRows";
 import { Tiles } from "./Tiles";
 import { Today } from "./Today";
 import { WeekStrip } from "./WeekStrip";
 
-const MAX_CUSTOM_WORKOUT_COUNT = 3;
-
-function TemplateSection({
-  title,
-  templates,
-}: {
-  title: string;
-  templates: Template[];
-}): ReactNode {
-  return (
-    templates.length > 0 && (
-      <>
-        <SectionHeading title={title} style={styles.heading} />
-        {templates.map((template) => (
-          <WorkoutCard
-            key={template.id}
-            testID="home-workout"
-            template={template}
-          />
-        ))}
-      </>
-    )
-  );
-}
-
 export function Home(): ReactElement {
-  const { t } = useTranslation("home");
-  const customTemplates = useAppSelector(selectCustomTemplates);
   const pendingPlans = useAppSelector(selectPendingPlans);
   const dueDay = useAppSelector(selectDueDay);
   const hasActiveWorkout = useAppSelector(selectHasActiveWorkout);
@@ -80,26 +51,18 @@ export function Home(): ReactElement {
       <PairingPrompt />
       <RecapOffer />
       <Tiles />
-      <Links />
-      <TemplateSection
-        title={t("planned")}
-        templates={pendingPlans.filter(
+      <PlanRows
+        plans={pendingPlans.filter(
           (plan) => plan !== leadingPlan && plan.id !== activeTemplateId,
         )}
       />
+      <Links />
       <LastWorkoutCard />
       <NotificationOffer />
-      <TemplateSection
-        title={t("myWorkouts")}
-        templates={customTemplates
-          .filter(({ plannedFrom }) => !plannedFrom)
-          .slice(0, MAX_CUSTOM_WORKOUT_COUNT)}
-      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   content: { gap: space.md },
-  heading: { marginTop: space.sm },
 });

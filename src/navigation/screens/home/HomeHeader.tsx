@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import Trophy from "lucide-react-native/icons/trophy";
-import { useState, type ReactElement, type ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { IconButton, Text } from "../../../components";
@@ -12,7 +11,6 @@ import { useConsistencyQuery } from "../../../store/history/reads";
 import { useAppSelector } from "../../../store/hooks";
 import { selectWeeklyGoal } from "../../../store/schedule/selectors";
 import { MINIMAL_FONT_SCALE, space } from "../../../theme";
-import { TrainingDaysSheet } from "../schedule/TrainingDaysSheet";
 
 /** Without a streak it shows the date, so that nobody is greeted by a zero. */
 function Streak(): ReactNode {
@@ -65,27 +63,18 @@ function Streak(): ReactNode {
 }
 
 export function HomeHeader(): ReactElement {
-  const { t } = useTranslation(["home", "reminders"]);
+  const { t } = useTranslation("home");
   const navigation = useNavigation();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <View style={styles.row}>
       <View style={styles.fill}>
         <Streak />
       </View>
       <IconButton
-        icon={CalendarClock}
-        label={t("reminders:days.title")}
-        onPress={() => setIsSheetOpen(true)}
-      />
-      <IconButton
         icon={Trophy}
         label={t("records")}
         onPress={() => navigation.navigate("Records")}
       />
-      {isSheetOpen && (
-        <TrainingDaysSheet onClose={() => setIsSheetOpen(false)} />
-      )}
     </View>
   );
 }

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Moon from "lucide-react-native/icons/moon";
+import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { CHALLENGE } from "../../../catalog/programs";
 import { Banner, Button } from "../../../components";
 import { useToday } from "../../../hooks/useToday";
@@ -87,8 +87,8 @@ function PlanCard({
       <Button
         variant="plain"
         size="small"
-        label={t("otherThanPlan")}
-        style={styles.decline}
+        icon={RefreshCw}
+        label={t("another")}
         onPress={onDecline}
       />
     </TodayCard>
@@ -164,7 +164,3 @@ export function Today({ dueDay, plan, onDeclinePlan }: TodayProps): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  decline: { flexShrink: 1 },
-});

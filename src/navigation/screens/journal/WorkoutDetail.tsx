@@ -38,7 +38,7 @@ import { ShareRecordSheet } from "../records/ShareRecordSheet";
 import { WorkoutOverview } from "../summary/WorkoutOverview";
 import { DetailsSheet } from "./DetailsSheet";
 import { HealthSyncNote } from "./HealthSyncNote";
-import { NextSteps } from "./NextSteps";
+import { PlanNextButton } from "./PlanNextButton";
 import { SavedWorkoutNote } from "./SavedWorkoutNote";
 import { SetsEditor } from "./SetsEditor";
 
@@ -124,7 +124,7 @@ function SavedWorkout({
       }
     >
       <WorkoutOverview workout={workout} sets={sets} />
-      <NextSteps workout={workout} sets={sets} />
+      <PlanNextButton workoutId={id} />
       <SetsEditor
         startedAt={workout.startedAt}
         sets={sets}

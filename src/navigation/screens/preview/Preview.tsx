@@ -2,13 +2,20 @@ import type { StaticScreenProps } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Button, EmptyState, Screen, Stat } from "../../../components";
+import {
+  Button,
+  EmptyState,
+  Screen,
+  SegmentedControl,
+  Stat,
+} from "../../../components";
 import { useWorkoutName } from "../../../hooks/useWorkoutName";
 import { selectDayNote } from "../../../store/programs/days";
 import { selectDayState } from "../../../store/programs/selectors";
 import { useAppSelector } from "../../../store/hooks";
 import { getAllSuggestions } from "../../../store/templates/preparedWorkout";
 import { space } from "../../../theme";
+import { hasRaisedSets } from "../../../training/templates/planNext";
 import { releaseWeights } from "../../../training/templates/templates";
 import type { WorkoutSource } from "../../../training/types";
 import { sumBy } from "../../../utils/collections";
@@ -18,6 +25,7 @@ import { useDayOverline } from "../programs/useDayOverline";
 import { PairQuestionCard } from "../repairs/PairQuestionCard";
 import { FitNotice } from "./FitNotice";
 import { GuidedWarmUp } from "./GuidedWarmUp";
+import { PlanFooter } from "./PlanFooter";
 import { PlateNotice } from "./PlateNotice";
 import { PreviewActions } from "./PreviewActions";
 import { PreviewList } from "./PreviewList";
@@ -30,7 +38,7 @@ import { WarmUp } from "./WarmUp";
 export function Preview({
   route,
 }: StaticScreenProps<{ source: WorkoutSource }>): ReactElement {
-  const { t } = useTranslation(["common", "workouts", "fitting"]);
+  const { t } = useTranslation(["common", "workouts", "fitting", "planNext"]);
   const getWorkoutName = useWorkoutName();
   const getDayOverline = useDayOverline();
   const { source } = route.params;
@@ -38,7 +46,8 @@ export function Preview({
   const isLocked = useAppSelector(
     (state) => programDay && selectDayState(state, programDay) === "locked",
   );
-  const { shown, customTemplate, fit, swapItem } = usePreview(source);
+  const { shown, customTemplate, fit, swapItem, setIsRaised } =
+    usePreview(source);
   const note = useAppSelector(
     (state) =>
       programDay &&
@@ -53,10 +62,27 @@ export function Preview({
         {shown === null && <EmptyState title={t("workouts:gone")} />}
       </Screen>
     );
-  const { draft, warmUpMoves, exercises, minutes } = shown;
+  const { draft, previousItems, warmUpMoves, exercises, minutes } = shown;
   const { muscleGroup, items } = draft;
   const name = getWorkoutName(draft);
   const isUnsuitable = items.length === 0 && fit.changes.length > 0;
+  const suggestions = getAllSuggestions(shown);
+
+  function renderFooter(): ReactElement {
+    const start = (): void => begin(draft, suggestions);
+    if (programDay && isLocked) return <LockedDayFooter {...programDay} />;
+    if (source.kind === "repeat" && hasRaisedSets(draft))
+      return (
+        <PlanFooter
+          workoutId={source.workoutId}
+          items={items}
+          onStart={start}
+        />
+      );
+    return (
+      <Button label={t("start")} disabled={isUnsuitable} onPress={start} />
+    );
+  }
 
   return (
     <Screen
@@ -73,17 +99,7 @@ export function Preview({
           customTemplate={customTemplate}
         />
       }
-      footer={
-        programDay && isLocked ? (
-          <LockedDayFooter {...programDay} />
-        ) : (
-          <Button
-            label={t("start")}
-            disabled={isUnsuitable}
-            onPress={() => begin(draft, getAllSuggestions(shown))}
-          />
-        )
-      }
+      footer={renderFooter()}
     >
       <View style={styles.stats}>
         <Stat label={t("duration")} value={t("minutes", { minutes })} />
@@ -93,6 +109,17 @@ export function Preview({
           value={String(sumBy(exercises, ({ sets }) => sets.length))}
         />
       </View>
+      {source.kind === "repeat" && (
+        <SegmentedControl
+          label={t("planNext:choice.label")}
+          options={[
+            { value: "raise", label: t("planNext:choice.raise") },
+            { value: "repeat", label: t("planNext:choice.repeat") },
+          ]}
+          value={previousItems ? "raise" : "repeat"}
+          onChange={(choice) => setIsRaised(choice === "raise")}
+        />
+      )}
       {programDay && <DayNotice {...programDay} />}
       <PairQuestionCard exerciseIds={items.map((item) => item.exerciseId)} />
       <FitNotice fit={fit} />
@@ -107,6 +134,8 @@ export function Preview({
         <>
           <PreviewList
             suggestions={exercises}
+            items={items}
+            previousItems={previousItems}
             onSwap={setSwapIndex}
             onReplace={swapItem}
           />

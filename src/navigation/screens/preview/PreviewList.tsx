@@ -6,11 +6,13 @@ import type { Exercise } from "../../../catalog/types";
 import { Card, Divider, Icon, Text } from "../../../components";
 import { SupersetLabel } from "../../../components/workout/SupersetLabel";
 import { useFormat } from "../../../hooks/useFormat";
+import { formatIncrement } from "../../../i18n/increment";
 import { formatReason } from "../../../i18n/reason";
 import { useAppSelector } from "../../../store/hooks";
 import { selectExerciseGetter } from "../../../store/profile/selectors";
 import type { PreparedExercise } from "../../../store/templates/preparedWorkout";
 import { space } from "../../../theme";
+import type { TemplateItem } from "../../../training/types";
 import { groupItems } from "../../../training/workout/setOrder";
 import { findMajority } from "../../../utils/collections";
 import { AvoidedNotice } from "../effort/AvoidedNotice";
@@ -19,6 +21,10 @@ import { VariationButton } from "./VariationButton";
 
 interface PreviewListProps {
   suggestions: readonly PreparedExercise[];
+  /** The draft's items. */
+  items: readonly TemplateItem[];
+  /** What `items` were raised from, if they were. */
+  previousItems: readonly TemplateItem[] | null;
   onSwap: (index: number) => void;
   onReplace: (index: number, replacement: Exercise) => void;
 }
@@ -26,6 +32,8 @@ interface PreviewListProps {
 /** The workout's exercises. A reason that most of them share appears once, above them. */
 export function PreviewList({
   suggestions,
+  items,
+  previousItems,
   onSwap,
   onReplace,
 }: PreviewListProps): ReactElement {
@@ -41,7 +49,16 @@ export function PreviewList({
       supersetId,
     } = suggestion;
     const exercise = getExercise(exerciseId);
-    const reason = formatReason(reasonCode, lastSession, exercise, format);
+    const item = items[index];
+    const previousItem = previousItems?.find(
+      (previous) => previous.exerciseId === exerciseId,
+    );
+    const increment =
+      item &&
+      previousItem &&
+      formatIncrement(item, previousItem, exercise, format);
+    const reason =
+      increment ?? formatReason(reasonCode, lastSession, exercise, format);
     return { index, suggestion, supersetId, exercise, reason };
   });
   const reasons = rows.map(({ reason }) => reason);

@@ -5,6 +5,7 @@ import { useAppDispatch, useAppSelector } from "../../../store/hooks";
 import { useJournalDateRangeQuery } from "../../../store/history/reads";
 import { selectCustomTemplates } from "../../../store/profile/selectors";
 import { selectFitContext } from "../../../store/templates/fitting";
+import { selectDraftRaiser } from "../../../store/templates/planNext";
 import {
   loadPreparedWorkout,
   type PreparedWorkout,
@@ -18,11 +19,17 @@ import {
   swapDraftItems,
   type Replacements,
 } from "../../../training/templates/savedSwaps";
-import type { Template, WorkoutSource } from "../../../training/types";
+import type {
+  Template,
+  TemplateItem,
+  WorkoutSource,
+} from "../../../training/types";
 import { usePreviewFit, type PreviewFit } from "./usePreviewFit";
 
 interface Shown extends PreparedWorkout {
   draft: WorkoutDraft;
+  /** The saved workout's items that `draft` was raised from. Null unless it was raised. */
+  previousItems: TemplateItem[] | null;
 }
 
 interface PreviewState {
@@ -31,6 +38,8 @@ interface PreviewState {
   customTemplate: Template | undefined;
   fit: PreviewFit;
   swapItem: (index: number, replacement: Exercise) => void;
+  /** Chooses between a saved workout's raised copy and its unchanged one. */
+  setIsRaised: (isRaised: boolean) => void;
 }
 
 export function usePreview(source: WorkoutSource): PreviewState {
@@ -44,14 +53,23 @@ export function usePreview(source: WorkoutSource): PreviewState {
   const { requestId: historyRequestId } = useJournalDateRangeQuery();
   const [loadedDraft, setLoadedDraft] = useState<WorkoutDraft | null>();
   const [swaps, setSwaps] = useState<Replacements>({});
-  const fit = usePreviewFit(loadedDraft);
+  const [isRaised, setIsRaised] = useState(true);
+  const raiseDraft = useAppSelector((state) =>
+    source.kind === "repeat" && isRaised ? selectDraftRaiser(state) : null,
+  );
+  const baseDraft = useMemo(
+    () => (loadedDraft && raiseDraft ? raiseDraft(loadedDraft) : loadedDraft),
+    [loadedDraft, raiseDraft],
+  );
+  const previousItems = loadedDraft && raiseDraft ? loadedDraft.items : null;
+  const fit = usePreviewFit(baseDraft);
   const draft = useMemo(
     () =>
-      loadedDraft && {
-        ...loadedDraft,
+      baseDraft && {
+        ...baseDraft,
         items: swapDraftItems(fit.items ?? [], swaps),
       },
-    [loadedDraft, fit.items, swaps],
+    [baseDraft, fit.items, swaps],
   );
   const [shown, setShown] = useState<Shown>();
   const [failure, setFailure] = useState<unknown>();
@@ -75,9 +93,9 @@ export function usePreview(source: WorkoutSource): PreviewState {
   useEffect(() => {
     if (!draft) return;
     dispatch(loadPreparedWorkout(draft))
-      .then((prepared) => setShown({ draft, ...prepared }))
+      .then((prepared) => setShown({ draft, previousItems, ...prepared }))
       .catch(setFailure);
-  }, [dispatch, draft, today, historyRequestId, fitContext]);
+  }, [dispatch, draft, previousItems, today, historyRequestId, fitContext]);
 
   function swapItem(index: number, replacement: Exercise): void {
     if (shown)
@@ -87,5 +105,5 @@ export function usePreview(source: WorkoutSource): PreviewState {
       });
   }
 
-  return { shown: draft && shown, customTemplate, fit, swapItem };
+  return { shown: draft && shown, customTemplate, fit, swapItem, setIsRaised };
 }

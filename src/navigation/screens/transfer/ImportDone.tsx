@@ -5,7 +5,6 @@ import { StyleSheet, View } from "react-native";
 import { Button, Screen, Text } from "../../../components";
 import { space } from "../../../theme";
 import type { ImportPlan } from "../../../transfer/import/types";
-import { FoundRoutinesRow } from "../routines/FoundRoutinesRow";
 import { useRoutineOffers } from "../routines/useRoutineOffers";
 import { FileSummary } from "./FileSummary";
 
@@ -48,17 +47,25 @@ export function ImportDone({ fileName, plan }: ImportDoneProps): ReactElement {
         </Text>
         <Text tone="muted">{t("done.message")}</Text>
       </View>
-      <FoundRoutinesRow />
       <FileSummary
         fileName={fileName}
         days={plan.days}
         setCount={plan.setCount}
         exerciseCount={plan.exercises.length}
       />
+      {hasRoutines && (
+        <View style={styles.routines}>
+          <Text variant="heading">
+            {t("routines:found", { count: offers.length })}
+          </Text>
+          <Text tone="muted">{offers.map(({ name }) => name).join(" · ")}</Text>
+        </View>
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   words: { gap: space.md },
+  routines: { gap: space.xs },
 });

@@ -1,0 +1,107 @@
+import { defineStrings } from "../defineStrings";
+
+export const planNext = defineStrings({
+  en: {
+    action: "Plan next",
+    hint: "Do it again, one step harder or as it was.",
+    choice: { label: "Difficulty", raise: "One step harder", repeat: "Repeat" },
+    harderThan: "One step harder than {{previous}}",
+    longer: "One step harder: {{amount}} more",
+    atTop: "Your dial goes no higher",
+    save: "Save plan",
+    saved: "Planned. You’ll find it on Home.",
+    replace: {
+      title: "Replace your plan?",
+      message:
+        "You already have a plan for this workout that you haven’t done yet.",
+      action: "Replace",
+    },
+    pending: "Planned",
+    done: "Plan done",
+  },
+  fr: {
+    action: "Planifier la suite",
+    hint: "Refaites-la, un cran plus dur ou à l’identique.",
+    choice: {
+      label: "Difficulté",
+      raise: "Un cran plus dur",
+      repeat: "Refaire",
+    },
+    harderThan: "Un cran plus dur que {{previous}}",
+    longer: "Un cran plus dur\u00a0: {{amount}} de plus",
+    atTop: "Votre molette ne va pas plus haut",
+    save: "Garder le plan",
+    saved: "Séance prévue. Elle vous attend sur l’accueil.",
+    replace: {
+      title: "Remplacer votre plan\u00a0?",
+      message: "Vous avez déjà un plan pour cette séance, pas encore réalisé.",
+      action: "Remplacer",
+    },
+    pending: "Prévue",
+    done: "Plan réalisé",
+  },
+  de: {
+    action: "Nächstes planen",
+    hint: "Mach es noch mal, eine Stufe schwerer oder genauso.",
+    choice: {
+      label: "Schwierigkeit",
+      raise: "Eine Stufe schwerer",
+      repeat: "Wiederholen",
+    },
+    harderThan: "Eine Stufe schwerer als {{previous}}",
+    longer: "Eine Stufe schwerer: {{amount}} mehr",
+    atTop: "Schwerer geht deine Hantel nicht",
+    save: "Plan speichern",
+    saved: "Geplant. Du findest es auf der Startseite.",
+    replace: {
+      title: "Deinen Plan ersetzen?",
+      message:
+        "Du hast für dieses Training schon einen Plan, der noch offen ist.",
+      action: "Ersetzen",
+    },
+    pending: "Geplant",
+    done: "Plan erledigt",
+  },
+  es: {
+    action: "Planear el siguiente",
+    hint: "Hazlo otra vez, un paso más difícil o igual.",
+    choice: {
+      label: "Dificultad",
+      raise: "Un paso más difícil",
+      repeat: "Repetir",
+    },
+    harderThan: "Un paso más difícil que {{previous}}",
+    longer: "Un paso más difícil: {{amount}} más",
+    atTop: "Tu dial no sube más",
+    save: "Guardar plan",
+    saved: "Planeado. Lo encontrarás en Inicio.",
+    replace: {
+      title: "¿Sustituir tu plan?",
+      message: "Ya tienes un plan pendiente para este entrenamiento.",
+      action: "Sustituir",
+    },
+    pending: "Planeado",
+    done: "Plan hecho",
+  },
+  it: {
+    action: "Pianifica il prossimo",
+    hint: "Rifallo, uno scatto più difficile o uguale.",
+    choice: {
+      label: "Difficoltà",
+      raise: "Più difficile",
+      repeat: "Ripeti",
+    },
+    harderThan: "Uno scatto più difficile di {{previous}}",
+    longer: "Uno scatto più difficile: {{amount}} in più",
+    atTop: "La ghiera non va oltre",
+    save: "Salva piano",
+    saved: "Pianificato. Lo trovi nella Home.",
+    replace: {
+      title: "Sostituire il piano?",
+      message: "Hai già un piano ancora da fare per questo allenamento.",
+      action: "Sostituisci",
+    },
+    pending: "Pianificato",
+    done: "Piano svolto",
+  },
+});
