@@ -1,4 +1,5 @@
 import { launchTestApp } from "../../../dev/testing";
+import { selectProgramDraft } from "../templates/workoutDraft";
 import { selectDayItems, selectDayNote, selectWeekNote } from "./days";
 
 describe("a day's note", () => {
@@ -51,4 +52,16 @@ test.each([
     selectDayItems(state, { programId: "upper-lower", day: 1 }),
   );
   expect(items[3].exerciseId).toBe(expectedId);
+});
+
+test("a day starts with the exercises that its row lists", async () => {
+  const app = await launchTestApp({ extraEquipment: ["pullUpBar"] });
+  const draft = app.select((state) =>
+    selectProgramDraft(state, "upper-lower", 1),
+  );
+  expect(draft.items).toEqual(
+    app.select((state) =>
+      selectDayItems(state, { programId: "upper-lower", day: 1 }),
+    ),
+  );
 });

@@ -13,7 +13,6 @@ import {
   applySavedSwaps,
   type DraftItem,
 } from "../../training/templates/savedSwaps";
-import { fromCatalogItems } from "../../training/templates/templates";
 import type {
   Instant,
   TemplateItem,
@@ -71,14 +70,15 @@ export function selectProgramDraft(
     const draft = template && selectTemplateDraft(state, template.id);
     return draft ? { ...draft, programId, programDay: day } : null;
   }
+  const programDays = selectProgramDays(state, programId);
   const draft = {
     ...EMPTY_WORKOUT_DRAFT,
     programId,
     programDay: day,
     isEasyDay: catalogDay.isEasy,
-    items: fromCatalogItems(catalogDay.items),
+    items: [...(programDays[day - 1] ?? [])],
   };
-  return fitDraft(state, draft, selectProgramDays(state, programId));
+  return fitDraft(state, draft, programDays);
 }
 
 function selectTemplateDraft(
