@@ -75,7 +75,7 @@ test("the form names what is wrong, and asks before losing what was typed", asyn
   await expect(getTextbox(page, "Name")).toHaveValue("bench  PRESS");
   await getButton(page, "Back").click();
   await page.getByTestId("confirm").click();
-  await page.getByRole("checkbox", { name: "Mine" }).click();
+  await page.getByRole("checkbox", { name: "Your own" }).click();
   await expect(page.getByText("No exercises found")).toBeVisible();
 });
 

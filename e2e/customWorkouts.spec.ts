@@ -137,14 +137,12 @@ test("leaving asks only if something changed", async ({ page }) => {
 });
 
 test("workouts are copied, reordered and deleted", async ({ page }) => {
-  await getButton(page, "Start from a copy").click();
-  await page.getByRole("button", { name: "Chest Express" }).click();
-  await expect(getTextbox(page, "Name")).toHaveValue("Chest Express (copy)");
-  await getTextbox(page, "Name").fill("First");
+  await draftWorkout(page, "First", ["Hammer Curl"]);
   await saveTemplate(page);
   for (const name of ["Second", "Third"]) {
     await chooseMenuAction(page, "First", "Duplicate");
-    await expect(page.getByTestId("template-item")).toHaveCount(3);
+    await expect(getTextbox(page, "Name")).toHaveValue("First (copy)");
+    await expect(page.getByTestId("template-item")).toHaveCount(1);
     await getTextbox(page, "Name").fill(name);
     await saveTemplate(page);
   }
@@ -169,7 +167,7 @@ test("a changed Preview is saved as a custom workout", async ({ page }) => {
   await openPreview(page);
   await getButton(page, "Swap Floor Press").click();
   await pickExercise(page, "Bench Press");
-  await page.getByRole("button", { name: /^Save as/ }).click();
+  await getButton(page, "Save to My workouts").click();
   await getTextbox(page, "Name").fill("On the bench");
   await saveTemplate(page);
 

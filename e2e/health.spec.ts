@@ -106,5 +106,5 @@ test("Settings explains that the health dashboard is unavailable", async ({
   await openApp(page, { health: "missing" });
   await getTab(page, "Settings").click();
   await expect(getSwitch(page, "Health sync")).toBeDisabled();
-  await expect(page.getByText("isn’t available on this device")).toBeVisible();
+  await expect(page.getByText("isn’t available on this phone")).toBeVisible();
 });

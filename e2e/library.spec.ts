@@ -64,7 +64,7 @@ test("filters narrow the list, and an empty one leads back to all", async ({
   );
   await expect(page.getByText("Bench Press")).toBeHidden();
 
-  await page.getByRole("checkbox", { name: "Mine" }).click();
+  await page.getByRole("checkbox", { name: "Your own" }).click();
   await getButton(page, "Show all exercises").click();
   await expect(page.getByText("Bench Press")).toBeInViewport();
 });

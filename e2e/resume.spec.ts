@@ -1,5 +1,5 @@
 import { expect, openApp, restartApp, setForeground, test } from "./support";
-import { getButton, getTab } from "./support/locators";
+import { getButton, getSwitch, getTab } from "./support/locators";
 import { injectRenderError, RENDER_ERROR_PATTERN } from "./support/renderError";
 import {
   completeSet,
@@ -24,6 +24,13 @@ async function restartAndResume(page) {
   await restartApp(page);
   await page.getByTestId("resume-workout").click();
 }
+
+test("the voice coach stays on after a restart", async ({ page }) => {
+  await getSwitch(page, "Voice coach").click();
+  await expect(getSwitch(page, "Voice coach")).toBeChecked();
+  await restartAndResume(page);
+  await expect(getSwitch(page, "Voice coach")).toBeChecked();
+});
 
 test("a restart after every step loses and duplicates no set", async ({
   page,

@@ -16,7 +16,7 @@ test("the chart's exercise list distinguishes a custom exercise from a bundled o
   await page.getByTestId("chart-exercise").click();
 
   await expect(page.getByRole("dialog").getByRole("radio")).toHaveText([
-    /^Bench PressYour exercise · Aug/,
+    /^Bench PressYour own · Aug/,
     /^Bench PressJul/,
   ]);
 });

@@ -18,7 +18,7 @@ test("check 7: new record", async ({ page }) => {
   await logFloorPress(page, [22.5]);
 
   await expect(page.getByTestId("new-record")).toContainText(
-    /Floor Press.*Heaviest weight.*was 20\skg.*22\.5\skg/,
+    /Floor Press.*Best weight.*was 20\skg.*22\.5\skg/,
   );
   await getButton(page, "Share").click();
   await expect(page.getByTestId("shared-text")).toHaveText(

@@ -62,7 +62,7 @@ test("a superset and its rest reach the Preview", async ({ page }) => {
   await draftWorkout(page, "Pair", ["Bench Press", "Hammer Curl"]);
   await page.getByTestId("template-item").first().click();
   await getSwitch(page, /^Superset with the next/).click();
-  await getSwitch(page, /^Custom rest/).click();
+  await getSwitch(page, /^Your own rest/).click();
   await saveAndPreview(page);
   await expect(page.getByText("Superset", { exact: true })).toBeVisible();
   await expect(page.getByTestId("preview-row")).toContainText([

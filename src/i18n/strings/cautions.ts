@@ -6,12 +6,12 @@ export const cautions = defineStrings({
     overhead: {
       title: "Overhead: check the plates are locked",
       message:
-        "Selector plates can come loose. Before each set, check the dial and the plates close to the floor, and keep the weight clear of your face.",
+        "Plates can come loose. Before each set, check the dial and the plates close to the floor, and keep the weight clear of your face.",
     },
     fastLift: {
       title: "Fast lift: check the plates are locked",
       message:
-        "A jolt can shake selector plates loose. Keep people and pets well away, and never drop the dumbbell.",
+        "A jolt can shake the plates loose. Keep people and pets well away, and never drop the dumbbell.",
     },
     plateGrip: {
       title: "Keep your hands off the dials",
@@ -21,12 +21,12 @@ export const cautions = defineStrings({
     plateContact: {
       title: "Don’t knock the dumbbells together",
       message:
-        "Pressure can unlock or damage selector plates. Leave a small gap between adjustable dumbbells.",
+        "Pressure can unlock or damage the plates. Leave a small gap between adjustable dumbbells.",
     },
     bodySupport: {
       title: "Never lean on the dumbbell",
       message:
-        "A selector dumbbell can roll or break under your body weight. Support yourself with your hands on the floor.",
+        "An adjustable dumbbell can roll or break under your body weight. Support yourself with your hands on the floor.",
     },
   },
   fr: {

@@ -65,7 +65,7 @@ export const cues = defineStrings({
       next: "Als Nächstes: {{exercise}}.",
       bodyweight: "ohne Gewicht",
       added: "plus {{weight}}",
-      assistance: "{{weight}} Unterstützung",
+      assistance: "{{weight}} Hilfe",
       seconds_one: "{{count}} Sekunde",
       seconds_other: "{{count}} Sekunden",
       lb_one: "{{value}} Pfund",

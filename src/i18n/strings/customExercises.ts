@@ -83,7 +83,7 @@ export const customExercises = defineStrings({
       external: "Otro material",
     },
     loadHint: {
-      dumbbell: "Los pesos siguen los pasos de tu selector.",
+      dumbbell: "Los pesos siguen los pasos de tu dial.",
       bodyweight: "Puedes añadir lastre en cualquier serie.",
       assisted: "Registras la ayuda: cuanta menos, mejor.",
       external: "Cualquier peso, como el de una barra o una máquina.",

@@ -8,10 +8,9 @@ export const customWorkouts = defineStrings({
     empty: {
       title: "No workouts of your own yet",
       message:
-        "Pick the exercises, sets and reps. The trainer can suggest the weights.",
+        "Create one, or open any workout and tap its bookmark. The trainer can suggest the weights.",
       action: "Create a workout",
     },
-    copyExisting: "Start from a copy",
     copyName: "{{name}} (copy)",
     options: "Options for {{name}}",
     duplicate: "Duplicate",
@@ -43,7 +42,7 @@ export const customWorkouts = defineStrings({
     addSet: "Add set",
     removeSet: "Remove set",
     rest: {
-      label: "Custom rest",
+      label: "Your own rest",
       default: "Otherwise your default, {{length}}",
       perSet: "After each set",
       perRound: "After each round",
@@ -67,10 +66,9 @@ export const customWorkouts = defineStrings({
     empty: {
       title: "Aucune séance personnelle",
       message:
-        "Choisissez les exercices, les séries et les répétitions. Le coach peut suggérer les charges.",
+        "Créez-en une, ou ouvrez une séance et touchez son signet. Le coach peut suggérer les charges.",
       action: "Créer une séance",
     },
-    copyExisting: "Partir d’une copie",
     copyName: "{{name}} (copie)",
     options: "Options pour {{name}}",
     duplicate: "Dupliquer",
@@ -103,7 +101,7 @@ export const customWorkouts = defineStrings({
     addSet: "Ajouter une série",
     removeSet: "Retirer la série",
     rest: {
-      label: "Repos personnalisé",
+      label: "Repos personnel",
       default: "Sinon, votre repos par défaut : {{length}}",
       perSet: "Après chaque série",
       perRound: "Après chaque tour",
@@ -127,10 +125,9 @@ export const customWorkouts = defineStrings({
     empty: {
       title: "Noch keine eigenen Trainings",
       message:
-        "Wähle Übungen, Sätze und Wiederholungen. Die Gewichte kann der Trainer vorschlagen.",
+        "Erstelle eins, oder öffne ein Training und tippe auf das Lesezeichen. Die Gewichte kann der Trainer vorschlagen.",
       action: "Training erstellen",
     },
-    copyExisting: "Mit einer Kopie beginnen",
     copyName: "{{name}} (Kopie)",
     options: "Optionen für {{name}}",
     duplicate: "Duplizieren",
@@ -187,10 +184,9 @@ export const customWorkouts = defineStrings({
     empty: {
       title: "Aún no tienes entrenamientos propios",
       message:
-        "Elige ejercicios, series y repeticiones. El entrenador puede sugerir los pesos.",
+        "Crea uno, o abre cualquier entrenamiento y toca su marcador. El entrenador puede sugerir los pesos.",
       action: "Crear un entrenamiento",
     },
-    copyExisting: "Empezar con una copia",
     copyName: "{{name}} (copia)",
     options: "Opciones de {{name}}",
     duplicate: "Duplicar",
@@ -222,7 +218,7 @@ export const customWorkouts = defineStrings({
     addSet: "Añadir serie",
     removeSet: "Quitar serie",
     rest: {
-      label: "Descanso personalizado",
+      label: "Descanso propio",
       default: "Si no, el predeterminado: {{length}}",
       perSet: "Tras cada serie",
       perRound: "Tras cada ronda",
@@ -246,10 +242,9 @@ export const customWorkouts = defineStrings({
     empty: {
       title: "Nessun allenamento personale",
       message:
-        "Scegli esercizi, serie e ripetizioni. Il coach può suggerire i pesi.",
+        "Creane uno, o apri un allenamento e tocca il segnalibro. Il coach può suggerire i pesi.",
       action: "Crea un allenamento",
     },
-    copyExisting: "Parti da una copia",
     copyName: "{{name}} (copia)",
     options: "Opzioni per {{name}}",
     duplicate: "Duplica",
@@ -263,7 +258,7 @@ export const customWorkouts = defineStrings({
     addExercise: "Aggiungi esercizio",
     noExercises: "Aggiungi almeno un esercizio.",
     exerciseRemoved: "Esercizio rimosso",
-    saved: "Salvato tra i tuoi allenamenti",
+    saved: "Salvato in «I miei allenamenti»",
     suggested: "Peso suggerito",
     letTrainer: "Fai suggerire al coach",
     letTrainerHint: "Un peso che segue i tuoi progressi",
@@ -282,7 +277,7 @@ export const customWorkouts = defineStrings({
     addSet: "Aggiungi serie",
     removeSet: "Rimuovi serie",
     rest: {
-      label: "Recupero personalizzato",
+      label: "Recupero personale",
       default: "Altrimenti quello predefinito: {{length}}",
       perSet: "Dopo ogni serie",
       perRound: "Dopo ogni giro",

@@ -81,7 +81,7 @@ export const dials = defineStrings({
     other: "Andere Hantel",
     otherInSentence: "Hantel",
     otherHint: "Drehgriff, Block, Scheiben oder eigene Stufen",
-    editions: "Welche Zahlen zeigt dein Drehrad?",
+    editions: "Welche Zahlen zeigt dein Rad?",
     check: "Vergleiche die Zahlen mit deiner Hantel.",
     kind: {
       even: "{{max}}, gleichmäßige Stufen",
@@ -118,7 +118,7 @@ export const dials = defineStrings({
   es: {
     other: "Otra mancuerna",
     otherInSentence: "mancuerna",
-    otherHint: "Mango giratorio, bloque, discos o tus propios pesos",
+    otherHint: "Mango giratorio, bloque, discos o tus propios pasos",
     editions: "¿Qué números tiene tu dial?",
     check: "Compara los números con los de tu mancuerna.",
     kind: {
@@ -131,7 +131,7 @@ export const dials = defineStrings({
       magnets: "Con dos imanes extra, {{max}}",
     },
     replace: {
-      title: "¿Sustituir tus pesos?",
+      title: "¿Sustituir tus pasos?",
       message: "Habías indicado: {{steps}}",
       action: "Sustituir",
     },
@@ -143,12 +143,12 @@ export const dials = defineStrings({
       by: "Paso ({{units}})",
       addOn: "Peso extra ({{units}})",
       addOnHint:
-        "Opcional. Un disco pequeño o un imán que se suma a cualquier peso.",
+        "Opcional. Un disco pequeño o un imán que se suma a cualquier paso.",
       addOnCount: "Pesos extra por mancuerna",
-      use: "Usar estos pesos",
+      use: "Usar estos pasos",
       error: {
         unreadable: "Escribe un número en desde, hasta y paso.",
-        notAscending: "El último peso debe ser mayor que el primero.",
+        notAscending: "El último paso debe pesar más que el primero.",
         addOn: "Escribe un peso como 1,25 o déjalo vacío.",
       },
     },

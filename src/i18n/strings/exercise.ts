@@ -4,14 +4,14 @@ export const exercise = defineStrings({
   en: {
     search: "Search exercises",
     results: "Results",
-    custom: "Your exercise",
+    custom: "Your own",
     figure: "Muscles worked: {{muscles}}",
     idleFigure: "No muscles worked",
     filter: {
       hasVideo: "Has video",
       onlyFitting: "Only what fits",
       noBench: "No bench",
-      customOnly: "Mine",
+      customOnly: "Your own",
       equipment: "Equipment",
     },
     noMatch: {
@@ -37,14 +37,14 @@ export const exercise = defineStrings({
   fr: {
     search: "Rechercher un exercice",
     results: "Résultats",
-    custom: "Votre exercice",
+    custom: "Personnel",
     figure: "Muscles sollicités : {{muscles}}",
     idleFigure: "Aucun muscle sollicité",
     filter: {
       hasVideo: "Avec vidéo",
       onlyFitting: "Adaptés à moi",
       noBench: "Sans banc",
-      customOnly: "Perso",
+      customOnly: "Personnels",
       equipment: "Matériel",
     },
     noMatch: {
@@ -104,14 +104,14 @@ export const exercise = defineStrings({
   es: {
     search: "Buscar ejercicios",
     results: "Resultados",
-    custom: "Ejercicio propio",
+    custom: "Propio",
     figure: "Músculos trabajados: {{muscles}}",
     idleFigure: "Ningún músculo trabajado",
     filter: {
       hasVideo: "Con vídeo",
       onlyFitting: "Solo los que me van",
       noBench: "Sin banco",
-      customOnly: "Míos",
+      customOnly: "Propios",
       equipment: "Material",
     },
     noMatch: {
@@ -137,14 +137,14 @@ export const exercise = defineStrings({
   it: {
     search: "Cerca esercizi",
     results: "Risultati",
-    custom: "Esercizio tuo",
+    custom: "Personale",
     figure: "Muscoli coinvolti: {{muscles}}",
     idleFigure: "Nessun muscolo coinvolto",
     filter: {
       hasVideo: "Con video",
       onlyFitting: "Solo adatti a me",
       noBench: "Senza panca",
-      customOnly: "Miei",
+      customOnly: "Personali",
       equipment: "Attrezzatura",
     },
     noMatch: {

@@ -10,7 +10,7 @@ export const fitting = defineStrings({
     replacedCount_one: "{{count}} exercise replaced",
     replacedCount_other: "{{count}} exercises replaced",
     trimmed: "Trimmed to about {{minutes}}\u00a0min",
-    nothingSuitable: "{{group}}: nothing else suitable",
+    nothingSuitable: "{{group}}: nothing else fits",
     removed: "Left out to save time",
     shortened: "{{sets}} instead of {{originalSetCount}}",
     leftOut: "Left out",
@@ -21,7 +21,7 @@ export const fitting = defineStrings({
       pain: "You said it hurt",
     },
     empty: {
-      title: "Nothing here suits you",
+      title: "Nothing here fits",
       message: "Choose another workout, or check My equipment in Settings.",
     },
     options: "Options",

@@ -16,9 +16,9 @@ export const health = defineStrings({
         "Permission was denied. Allow workouts and calories for Detent in the settings of {{dashboard}}, and sync comes back on.",
       unavailable: {
         appleHealth:
-          "{{dashboard}} isn’t available on this device. Everything else works without it.",
+          "{{dashboard}} isn’t available on this phone. Everything else works without it.",
         healthConnect:
-          "{{dashboard}} isn’t available on this device. Install or update it to sync your workouts.",
+          "{{dashboard}} isn’t available on this phone. Install or update it to sync your workouts.",
       },
     },
     state: {
@@ -44,9 +44,9 @@ export const health = defineStrings({
         "L’accès a été refusé. Dans {{dashboard}}, autorisez les séances et les calories pour Detent, et la synchronisation reprendra.",
       unavailable: {
         appleHealth:
-          "{{dashboard}} n’est pas disponible sur cet appareil. Tout le reste fonctionne sans cette app.",
+          "{{dashboard}} n’est pas disponible sur ce téléphone. Tout le reste fonctionne sans cette app.",
         healthConnect:
-          "{{dashboard}} n’est pas disponible sur cet appareil. Installez l’app ou mettez-la à jour pour synchroniser vos séances.",
+          "{{dashboard}} n’est pas disponible sur ce téléphone. Installez l’app ou mettez-la à jour pour synchroniser vos séances.",
       },
     },
     state: {
@@ -73,9 +73,9 @@ export const health = defineStrings({
         "Der Zugriff wurde abgelehnt. Erlaube Detent in {{dashboard}} Trainings und Kalorien, dann läuft die Synchronisierung wieder.",
       unavailable: {
         appleHealth:
-          "{{dashboard}} ist auf diesem Gerät nicht verfügbar. Alles andere funktioniert auch ohne.",
+          "{{dashboard}} ist auf diesem Handy nicht verfügbar. Alles andere funktioniert auch ohne.",
         healthConnect:
-          "{{dashboard}} ist auf diesem Gerät nicht verfügbar. Installiere oder aktualisiere die App, um Trainings zu übertragen.",
+          "{{dashboard}} ist auf diesem Handy nicht verfügbar. Installiere oder aktualisiere die App, um Trainings zu übertragen.",
       },
     },
     state: {
@@ -105,9 +105,9 @@ export const health = defineStrings({
         "Se ha denegado el permiso. En {{dashboard}}, permite a Detent escribir entrenamientos y calorías, y la sincronización volverá.",
       unavailable: {
         appleHealth:
-          "{{dashboard}} no está disponible en este dispositivo. Todo lo demás funciona sin ella.",
+          "{{dashboard}} no está disponible en este móvil. Todo lo demás funciona sin ella.",
         healthConnect:
-          "{{dashboard}} no está disponible en este dispositivo. Instala o actualiza la app para sincronizar tus entrenamientos.",
+          "{{dashboard}} no está disponible en este móvil. Instala o actualiza la app para sincronizar tus entrenamientos.",
       },
     },
     state: {
@@ -134,9 +134,9 @@ export const health = defineStrings({
         "Il permesso è stato negato. In {{dashboard}} consenti a Detent allenamenti e calorie, e la sincronizzazione riprenderà.",
       unavailable: {
         appleHealth:
-          "{{dashboard}} non è disponibile su questo dispositivo. Tutto il resto funziona comunque.",
+          "{{dashboard}} non è disponibile su questo telefono. Tutto il resto funziona comunque.",
         healthConnect:
-          "{{dashboard}} non è disponibile su questo dispositivo. Installa o aggiorna l’app per sincronizzare gli allenamenti.",
+          "{{dashboard}} non è disponibile su questo telefono. Installa o aggiorna l’app per sincronizzare gli allenamenti.",
       },
     },
     state: {

@@ -29,12 +29,12 @@ export const onboarding = defineStrings({
       denied:
         "Access wasn’t granted, so sync stays off. You can set it up later in Settings.",
       unavailable:
-        "Health sync isn’t available on this device. Everything else works without it.",
+        "Health sync isn’t available on this phone. Everything else works without it.",
     },
     you: {
       title: "A little about you",
       subtitle:
-        "So that your first workout fits. Your answers stay on this device.",
+        "So that your first workout fits. Your answers stay on this phone.",
       finish: "Finish",
     },
   },
@@ -67,12 +67,12 @@ export const onboarding = defineStrings({
       denied:
         "L’accès n’a pas été accordé : la synchronisation reste désactivée. Vous pourrez l’activer dans les réglages.",
       unavailable:
-        "La synchronisation n’est pas disponible sur cet appareil. Tout le reste fonctionne sans elle.",
+        "La synchronisation n’est pas disponible sur ce téléphone. Tout le reste fonctionne sans elle.",
     },
     you: {
       title: "Parlez-nous de vous",
       subtitle:
-        "Pour une première séance à votre mesure. Vos réponses restent sur cet appareil.",
+        "Pour une première séance à votre mesure. Vos réponses restent sur ce téléphone.",
       finish: "Terminer",
     },
   },
@@ -89,7 +89,7 @@ export const onboarding = defineStrings({
     units: {
       title: "Pfund oder Kilogramm?",
       subtitle:
-        "Wähle, was auf deinem Drehrad steht. Du kannst jederzeit wechseln.",
+        "Wähle, was auf deinem Rad steht. Du kannst jederzeit wechseln.",
     },
     model: {
       title: "Welche Hanteln benutzt du?",
@@ -104,12 +104,12 @@ export const onboarding = defineStrings({
       denied:
         "Der Zugriff wurde nicht erlaubt, daher bleibt die Synchronisierung aus. Du kannst sie später in den Einstellungen einrichten.",
       unavailable:
-        "Die Synchronisierung ist auf diesem Gerät nicht verfügbar. Alles andere funktioniert auch ohne.",
+        "Die Synchronisierung ist auf diesem Handy nicht verfügbar. Alles andere funktioniert auch ohne.",
     },
     you: {
       title: "Kurz zu dir",
       subtitle:
-        "Damit dein erstes Training passt. Deine Angaben bleiben auf diesem Gerät.",
+        "Damit dein erstes Training passt. Deine Angaben bleiben auf diesem Handy.",
       finish: "Fertig",
     },
   },
@@ -141,12 +141,12 @@ export const onboarding = defineStrings({
       denied:
         "No se ha concedido el acceso, así que la sincronización sigue desactivada. Puedes activarla más tarde en Ajustes.",
       unavailable:
-        "La sincronización no está disponible en este dispositivo. Todo lo demás funciona sin ella.",
+        "La sincronización no está disponible en este móvil. Todo lo demás funciona sin ella.",
     },
     you: {
       title: "Un poco sobre ti",
       subtitle:
-        "Para que tu primer entrenamiento sea a tu medida. Tus respuestas se quedan en este dispositivo.",
+        "Para que tu primer entrenamiento sea a tu medida. Tus respuestas se quedan en este móvil.",
       finish: "Terminar",
     },
   },
@@ -178,12 +178,12 @@ export const onboarding = defineStrings({
       denied:
         "L’accesso non è stato concesso, quindi la sincronizzazione resta spenta. Potrai attivarla nelle Impostazioni.",
       unavailable:
-        "La sincronizzazione non è disponibile su questo dispositivo. Tutto il resto funziona comunque.",
+        "La sincronizzazione non è disponibile su questo telefono. Tutto il resto funziona comunque.",
     },
     you: {
       title: "Qualcosa su di te",
       subtitle:
-        "Per un primo allenamento su misura. Le risposte restano su questo dispositivo.",
+        "Per un primo allenamento su misura. Le risposte restano su questo telefono.",
       finish: "Fine",
     },
   },

@@ -195,7 +195,7 @@ export const pairing = defineStrings({
     scanning: {
       heading: "Buscando…",
       message:
-        "Levanta la mancuerna para activarla y mantenla cerca del teléfono.",
+        "Levanta la mancuerna para activarla y mantenla cerca del móvil.",
     },
     choose: {
       heading: "Elige tu mancuerna",
@@ -205,7 +205,7 @@ export const pairing = defineStrings({
     noneFound: {
       heading: "No hay mancuernas cerca",
       message:
-        "Comprueba que la tuya esté cargada, activa y sin conectar a otro teléfono.",
+        "Comprueba que la tuya esté cargada, activa y sin conectar a otro móvil.",
     },
     nearby: "Cerca",
     signal: {

@@ -79,7 +79,7 @@ export const player = defineStrings({
     setsDone: "Séries faites : {{done}} sur {{total}}",
     setsSkipped_one: "{{count}} passée",
     setsSkipped_other: "{{count}} passées",
-    howTo: "Comment faire",
+    howTo: "Exécution",
     addNote: "Ajouter une note",
     rest: "Repos",
     skipRest: "Passer le repos",

@@ -4,7 +4,7 @@ import { defineStrings } from "../defineStrings";
 export const programList = defineStrings({
   en: {
     title: "Programs",
-    started: "Under way",
+    started: "In progress",
     catalog: "Choose a program",
     weekCount: "{{weeks}} weeks",
     daysPerWeek_one: "{{count}} day a week",
@@ -13,7 +13,7 @@ export const programList = defineStrings({
     activeAt: "Day {{day}} is next",
     pausedAt: "Paused at day {{day}}",
     rotation: "Rotation",
-    rotations: "Your rotations",
+    rotations: "My rotations",
     aboutRotations:
       "A rotation brings up the workouts you choose in turn, for as long as you like.",
     newRotation: "New rotation",
@@ -43,7 +43,7 @@ export const programList = defineStrings({
     activeAt: "À suivre : jour {{day}}",
     pausedAt: "En pause au jour {{day}}",
     rotation: "Rotation",
-    rotations: "Vos rotations",
+    rotations: "Mes rotations",
     aboutRotations:
       "Une rotation propose tour à tour les séances de votre choix, aussi longtemps que vous voulez.",
     newRotation: "Nouvelle rotation",
@@ -53,7 +53,7 @@ export const programList = defineStrings({
     noWorkouts: "Ajoutez au moins une séance.",
     moveUp: "Monter {{name}}",
     remove: "Retirer {{name}}",
-    upNext: "À suivre",
+    upNext: "Ensuite",
     recent: "Derniers jours",
     emptyTitle: "Plus aucune séance",
     emptyMessage:
@@ -73,7 +73,7 @@ export const programList = defineStrings({
     activeAt: "Als Nächstes: Tag {{day}}",
     pausedAt: "Pausiert bei Tag {{day}}",
     rotation: "Rotation",
-    rotations: "Deine Rotationen",
+    rotations: "Meine Rotationen",
     aboutRotations:
       "In einer Rotation kommen die Trainings deiner Wahl der Reihe nach dran, so lange du willst.",
     newRotation: "Neue Rotation",
@@ -103,7 +103,7 @@ export const programList = defineStrings({
     activeAt: "Toca el día {{day}}",
     pausedAt: "En pausa en el día {{day}}",
     rotation: "Rotación",
-    rotations: "Tus rotaciones",
+    rotations: "Mis rotaciones",
     aboutRotations:
       "Una rotación te propone por turnos los entrenamientos que elijas, todo el tiempo que quieras.",
     newRotation: "Nueva rotación",
@@ -133,7 +133,7 @@ export const programList = defineStrings({
     activeAt: "Prossimo: giorno {{day}}",
     pausedAt: "In pausa al giorno {{day}}",
     rotation: "Rotazione",
-    rotations: "Le tue rotazioni",
+    rotations: "Le mie rotazioni",
     aboutRotations:
       "Una rotazione ti propone a turno gli allenamenti che scegli, per tutto il tempo che vuoi.",
     newRotation: "Nuova rotazione",

@@ -8,7 +8,7 @@ export const records = defineStrings({
     count_one: "{{count, number}} record",
     count_other: "{{count, number}} records",
     kind: {
-      max_weight: "Heaviest weight",
+      max_weight: "Best weight",
       max_reps_at_weight: "Most reps · {{weight}}",
       max_volume: "Best set",
       max_duration_at_weight: "Longest time · {{weight}}",
@@ -85,7 +85,7 @@ export const records = defineStrings({
     count_one: "{{count, number}} Rekord",
     count_other: "{{count, number}} Rekorde",
     kind: {
-      max_weight: "Höchstes Gewicht",
+      max_weight: "Max. Gewicht",
       max_reps_at_weight: "Meiste Wdh. · {{weight}}",
       max_volume: "Bester Satz",
       max_duration_at_weight: "Längste Zeit · {{weight}}",

@@ -144,15 +144,15 @@ export const reminders = defineStrings({
     permission: {
       question: "¿Permitir notificaciones?",
       explanation:
-        "Detent las usa para tus recordatorios y para avisar del fin de un descanso con el teléfono bloqueado. Nada sale de tu teléfono, que te pedirá permiso ahora.",
+        "Detent las usa para tus recordatorios y para avisar del fin de un descanso con el móvil bloqueado. Nada sale de tu móvil, que te pedirá permiso ahora.",
       allow: "Permitir notificaciones",
       needed:
-        "Necesarias para los recordatorios y los avisos de descanso con el teléfono bloqueado.",
-      refused: "Están desactivadas. Toca para abrir los ajustes del teléfono.",
+        "Necesarias para los recordatorios y los avisos de descanso con el móvil bloqueado.",
+      refused: "Están desactivadas. Toca para abrir los ajustes del móvil.",
       notNow: "Ahora no",
     },
     offer: {
-      title: "¿Bloqueas el teléfono entre series?",
+      title: "¿Bloqueas el móvil entre series?",
       message:
         "Una notificación puede avisarte cuando acaba un descanso o queda un entrenamiento sin guardar.",
       accept: "Avisarme",

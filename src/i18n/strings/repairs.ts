@@ -48,7 +48,7 @@ export const repairs = defineStrings({
         assistance:
           "In one the weight helps you, and in the other you lift it, so the records would be wrong. Choose another exercise.",
         activeWorkout:
-          "This exercise is in your current workout. Finish the workout first.",
+          "This exercise is in the workout in progress. Finish it first.",
       },
     },
   },
@@ -181,7 +181,7 @@ export const repairs = defineStrings({
       hint: "Si es el mismo ejercicio con dos nombres",
       title: "Combinar ejercicios",
       scope:
-        "Se elimina «{{source}}» con sus indicaciones. Sus series, récords, nota y sustituciones se trasladan, y tus entrenamientos se ajustan.",
+        "Se elimina «{{source}}» con sus indicaciones. Sus series, récords, nota y cambios se trasladan, y tus entrenamientos se ajustan.",
       confirm: "Combinar",
       done: "Combinado con {{target}}",
       load: {

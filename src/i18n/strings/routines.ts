@@ -14,7 +14,7 @@ export const routines = defineStrings({
     save_other: "Save {{count}} workouts",
     dumbbells: {
       label: "Dumbbell versions",
-      hint: "For barbell, cable and machine lifts. Each keeps its own history.",
+      hint: "For barbell, cable and machine exercises. Each keeps its own history.",
       insteadOf: "Instead of {{name}}",
       keep: "Keep {{name}}",
       convert: "Use dumbbells for {{name}}",

@@ -20,7 +20,7 @@ export const sensorErrors = defineStrings({
     noBluetooth: {
       heading: "Bluetooth isn’t available",
       message:
-        "This device has no Bluetooth Low Energy. You can still log every set by hand.",
+        "This phone has no Bluetooth Low Energy. You can still log every set by hand.",
     },
     unsupported: {
       heading: "This dumbbell is not supported",
@@ -51,7 +51,7 @@ export const sensorErrors = defineStrings({
     noBluetooth: {
       heading: "Bluetooth indisponible",
       message:
-        "Cet appareil n’a pas le Bluetooth Low Energy. Vous pouvez saisir chaque série à la main.",
+        "Ce téléphone n’a pas le Bluetooth Low Energy. Vous pouvez saisir chaque série à la main.",
     },
     unsupported: {
       heading: "Haltère non pris en charge",
@@ -82,7 +82,7 @@ export const sensorErrors = defineStrings({
     noBluetooth: {
       heading: "Bluetooth nicht verfügbar",
       message:
-        "Dieses Gerät hat kein Bluetooth Low Energy. Du kannst jeden Satz von Hand eintragen.",
+        "Dieses Handy hat kein Bluetooth Low Energy. Du kannst jeden Satz von Hand eintragen.",
     },
     unsupported: {
       heading: "Hantel wird nicht unterstützt",
@@ -108,12 +108,12 @@ export const sensorErrors = defineStrings({
     locationOff: {
       heading: "Ubicación desactivada",
       message:
-        "Este teléfono solo encuentra dispositivos Bluetooth con la ubicación activada. Detent nunca consulta dónde estás.",
+        "Este móvil solo encuentra dispositivos Bluetooth con la ubicación activada. Detent nunca consulta dónde estás.",
     },
     noBluetooth: {
       heading: "Bluetooth no disponible",
       message:
-        "Este dispositivo no tiene Bluetooth Low Energy. Puedes anotar cada serie a mano.",
+        "Este móvil no tiene Bluetooth Low Energy. Puedes anotar cada serie a mano.",
     },
     unsupported: {
       heading: "Mancuerna no compatible",
@@ -144,7 +144,7 @@ export const sensorErrors = defineStrings({
     noBluetooth: {
       heading: "Bluetooth non disponibile",
       message:
-        "Questo dispositivo non ha il Bluetooth Low Energy. Puoi inserire ogni serie a mano.",
+        "Questo telefono non ha il Bluetooth Low Energy. Puoi inserire ogni serie a mano.",
     },
     unsupported: {
       heading: "Manubrio non supportato",

@@ -28,7 +28,7 @@ export const settings = defineStrings({
     dial: {
       label: "Dial steps",
       standard: "Standard",
-      custom: "Custom",
+      custom: "Your own",
       explanation: "Match the numbers on your dial. Tap a step to remove it.",
       add: "New step ({{units}})",
       count_one: "{{count}} step",
@@ -47,10 +47,6 @@ export const settings = defineStrings({
     rest: {
       label: "Rest default",
       hint: "Your usual rest between sets.",
-    },
-    voice: {
-      label: "Voice coach",
-      hint: "Announces each set, the dial and records",
     },
     bodyWeight: {
       label: "Body weight",
@@ -92,7 +88,7 @@ export const settings = defineStrings({
     dial: {
       label: "Crans de la molette",
       standard: "Standard",
-      custom: "Personnalisés",
+      custom: "Personnels",
       explanation:
         "Reproduisez les chiffres de votre molette. Touchez un cran pour le retirer.",
       add: "Nouveau cran ({{units}})",
@@ -112,10 +108,6 @@ export const settings = defineStrings({
     rest: {
       label: "Repos par défaut",
       hint: "Votre repos habituel entre les séries.",
-    },
-    voice: {
-      label: "Coach vocal",
-      hint: "Annonce chaque série, la molette et les records",
     },
     bodyWeight: {
       label: "Poids corporel",
@@ -157,9 +149,9 @@ export const settings = defineStrings({
     dial: {
       label: "Gewichtsstufen",
       standard: "Standard",
-      custom: "Angepasst",
+      custom: "Eigene",
       explanation:
-        "Übernimm die Zahlen von deinem Drehrad. Tippe auf eine Stufe, um sie zu entfernen.",
+        "Übernimm die Zahlen von deinem Rad. Tippe auf eine Stufe, um sie zu entfernen.",
       add: "Neue Stufe ({{units}})",
       count_one: "{{count}} Stufe",
       count_other: "{{count}} Stufen",
@@ -177,10 +169,6 @@ export const settings = defineStrings({
     rest: {
       label: "Standardpause",
       hint: "Deine übliche Pause zwischen Sätzen.",
-    },
-    voice: {
-      label: "Sprachansagen",
-      hint: "Sagt jeden Satz, das Gewicht und Rekorde an",
     },
     bodyWeight: {
       label: "Körpergewicht",
@@ -220,20 +208,20 @@ export const settings = defineStrings({
       run: "{{from}}–{{to}} en pasos de {{by}}",
     },
     dial: {
-      label: "Pesos del dial",
+      label: "Pasos del dial",
       standard: "Estándar",
-      custom: "Personalizados",
-      explanation: "Copia los números de tu dial. Toca un peso para quitarlo.",
-      add: "Nuevo peso ({{units}})",
-      count_one: "{{count}} peso",
-      count_other: "{{count}} pesos",
+      custom: "Propios",
+      explanation: "Copia los números de tu dial. Toca un paso para quitarlo.",
+      add: "Nuevo paso ({{units}})",
+      count_one: "{{count}} paso",
+      count_other: "{{count}} pasos",
       remove: "Quitar {{weight}}",
       clear: "Quitar todos",
       reset: "Restablecer",
       error: {
         unreadable: "Escribe un peso, por ejemplo 7 o 12,5.",
-        tooMany: "Un dial admite {{max}} pesos como máximo.",
-        tooFew: "Hacen falta al menos {{min}} pesos.",
+        tooMany: "Un dial admite {{max}} pasos como máximo.",
+        tooFew: "Hacen falta al menos {{min}} pasos.",
       },
     },
     outOfRange:
@@ -241,10 +229,6 @@ export const settings = defineStrings({
     rest: {
       label: "Descanso habitual",
       hint: "Tu descanso habitual entre series.",
-    },
-    voice: {
-      label: "Entrenador por voz",
-      hint: "Anuncia cada serie, el dial y los récords",
     },
     bodyWeight: {
       label: "Peso corporal",
@@ -286,7 +270,7 @@ export const settings = defineStrings({
     dial: {
       label: "Scatti della ghiera",
       standard: "Standard",
-      custom: "Personalizzati",
+      custom: "Personali",
       explanation:
         "Riporta i numeri della tua ghiera. Tocca uno scatto per rimuoverlo.",
       add: "Nuovo scatto ({{units}})",
@@ -306,10 +290,6 @@ export const settings = defineStrings({
     rest: {
       label: "Recupero predefinito",
       hint: "Il tuo recupero abituale tra le serie.",
-    },
-    voice: {
-      label: "Coach vocale",
-      hint: "Annuncia ogni serie, la ghiera e i record",
     },
     bodyWeight: {
       label: "Peso corporeo",

@@ -6,7 +6,7 @@ export const strength = defineStrings({
     verdict: {
       up: "You got {{percent}} stronger.",
       level: "Your strength held steady.",
-      down: "Your lifts went down {{percent}}.",
+      down: "Your strength went down {{percent}}.",
     },
     basis_one:
       "Estimated from your best sets in the one exercise you repeated.",
@@ -28,7 +28,7 @@ export const strength = defineStrings({
     verdict: {
       up: "Vous avez gagné {{percent}} de force.",
       level: "Votre force est restée stable.",
-      down: "Vos résultats ont baissé de {{percent}}.",
+      down: "Votre force a baissé de {{percent}}.",
     },
     basis_one: "Estimé d’après vos meilleures séries du seul exercice répété.",
     basis_other:
@@ -49,7 +49,7 @@ export const strength = defineStrings({
     verdict: {
       up: "Du bist {{percent}} stärker geworden.",
       level: "Du hast deine Kraft gehalten.",
-      down: "Deine Leistung sank um {{percent}}.",
+      down: "Deine Kraft sank um {{percent}}.",
     },
     basis_one:
       "Geschätzt aus deinen besten Sätzen in einer wiederholten Übung.",
@@ -71,7 +71,7 @@ export const strength = defineStrings({
     verdict: {
       up: "Has ganado un {{percent}} de fuerza.",
       level: "Has mantenido tu fuerza.",
-      down: "Tus marcas han bajado un {{percent}}.",
+      down: "Tu fuerza ha bajado un {{percent}}.",
     },
     basis_one: "Estimado con tus mejores series del único ejercicio repetido.",
     basis_other:
@@ -92,7 +92,7 @@ export const strength = defineStrings({
     verdict: {
       up: "La tua forza è cresciuta: +{{percent}}.",
       level: "La tua forza è rimasta stabile.",
-      down: "I tuoi risultati sono scesi: −{{percent}}.",
+      down: "La tua forza è scesa: −{{percent}}.",
     },
     basis_one: "Stima dalle tue serie migliori nell’unico esercizio ripetuto.",
     basis_other:

@@ -7,7 +7,7 @@ export const workouts = defineStrings({
     needsBench: "Bench",
     startEmpty: "Start an empty workout",
     exercises: "Exercises",
-    saveAsCustom: "Save as my workout",
+    saveAsCustom: "Save to My workouts",
     gone: "This workout no longer exists",
     conflict: {
       title: "A workout is in progress",
@@ -43,7 +43,7 @@ export const workouts = defineStrings({
     needsBench: "Banc",
     startEmpty: "Commencer une séance libre",
     exercises: "Exercices",
-    saveAsCustom: "Enregistrer dans mes séances",
+    saveAsCustom: "Enregistrer dans Mes séances",
     gone: "Cette séance n’existe plus",
     conflict: {
       title: "Une séance est en cours",
@@ -79,7 +79,7 @@ export const workouts = defineStrings({
     needsBench: "Bank",
     startEmpty: "Freies Training starten",
     exercises: "Übungen",
-    saveAsCustom: "Als eigenes Training speichern",
+    saveAsCustom: "Unter „Meine Trainings“ speichern",
     gone: "Dieses Training gibt es nicht mehr",
     conflict: {
       title: "Ein Training läuft schon",
@@ -115,7 +115,7 @@ export const workouts = defineStrings({
     needsBench: "Banco",
     startEmpty: "Empezar un entrenamiento libre",
     exercises: "Ejercicios",
-    saveAsCustom: "Guardar como entrenamiento propio",
+    saveAsCustom: "Guardar en Mis entrenamientos",
     gone: "Este entrenamiento ya no existe",
     conflict: {
       title: "Hay un entrenamiento en curso",
@@ -151,7 +151,7 @@ export const workouts = defineStrings({
     needsBench: "Panca",
     startEmpty: "Inizia un allenamento libero",
     exercises: "Esercizi",
-    saveAsCustom: "Salva tra i miei allenamenti",
+    saveAsCustom: "Salva in «I miei allenamenti»",
     gone: "Questo allenamento non esiste più",
     conflict: {
       title: "C’è un allenamento in corso",

@@ -32,8 +32,8 @@ export const yourData = defineStrings({
       carryOnHint:
         "Journal, records, programs and settings return as they were.",
       backupFrom: "Backup from {{day}}",
-      templates: "Own workouts",
-      customExercises: "Own exercises",
+      templates: "My workouts",
+      customExercises: "Your own exercises",
       exerciseNotes: "Exercise notes",
       bodyWeights: "Body weight entries",
       programDays: "Program days done",
@@ -79,7 +79,7 @@ export const yourData = defineStrings({
       carryOnHint:
         "Journal, records, programmes et réglages reviennent tels quels.",
       backupFrom: "Sauvegarde du {{day}}",
-      templates: "Séances personnelles",
+      templates: "Mes séances",
       customExercises: "Exercices personnels",
       exerciseNotes: "Notes sur les exercices",
       bodyWeights: "Pesées",
@@ -127,7 +127,7 @@ export const yourData = defineStrings({
       carryOnHint:
         "Tagebuch, Rekorde, Programme und Einstellungen sind wieder da.",
       backupFrom: "Backup vom {{day}}",
-      templates: "Eigene Trainings",
+      templates: "Meine Trainings",
       customExercises: "Eigene Übungen",
       exerciseNotes: "Notizen zu Übungen",
       bodyWeights: "Gewichtseinträge",
@@ -145,7 +145,7 @@ export const yourData = defineStrings({
   es: {
     title: "Tus datos",
     footnote:
-      "Detent no usa cuentas, así que tu historial solo está en este teléfono. Guarda una copia en otro lugar.",
+      "Detent no usa cuentas, así que tu historial solo está en este móvil. Guarda una copia en otro lugar.",
     backUp: "Crear una copia",
     backUpHint: "Todo, en un solo archivo",
     backupFailed: "No se ha creado la copia",
@@ -165,7 +165,7 @@ export const yourData = defineStrings({
     restore: {
       title: "Restaurar una copia",
       intro:
-        "Recupera todo desde una copia de Detent, en este teléfono o en uno nuevo.",
+        "Recupera todo desde una copia de Detent, en este móvil o en uno nuevo.",
       choose: "Elige el archivo",
       chooseHint: "Su nombre empieza por «detent-backup».",
       review: "Revisa su contenido",
@@ -174,7 +174,7 @@ export const yourData = defineStrings({
       carryOnHint:
         "El diario, los récords, los programas y los ajustes vuelven como estaban.",
       backupFrom: "Copia del {{day}}",
-      templates: "Entrenamientos propios",
+      templates: "Mis entrenamientos",
       customExercises: "Ejercicios propios",
       exerciseNotes: "Notas de ejercicios",
       bodyWeights: "Pesajes",
@@ -221,7 +221,7 @@ export const yourData = defineStrings({
       carryOnHint:
         "Diario, record, programmi e impostazioni tornano com’erano.",
       backupFrom: "Backup del {{day}}",
-      templates: "Allenamenti personali",
+      templates: "I miei allenamenti",
       customExercises: "Esercizi personali",
       exerciseNotes: "Note sugli esercizi",
       bodyWeights: "Pesate",

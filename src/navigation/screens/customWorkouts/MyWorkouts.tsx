@@ -1,26 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
 import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
-import Copy from "lucide-react-native/icons/copy";
 import ListChecks from "lucide-react-native/icons/list-checks";
 import Plus from "lucide-react-native/icons/plus";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import {
-  AddCard,
-  EmptyState,
-  IconButton,
-  ListScreen,
-} from "../../../components";
+import { EmptyState, IconButton, ListScreen } from "../../../components";
 import { useWrite } from "../../../hooks/useWrite";
 import { useAppSelector } from "../../../store/hooks";
 import { selectCustomTemplates } from "../../../store/profile/selectors";
 import { reorderTemplates } from "../../../store/profile/thunks";
-import { selectWorkoutFitter } from "../../../store/templates/fitting";
-import { space } from "../../../theme";
 import type { Template } from "../../../training/types";
 import { moveElement } from "../../../utils/collections";
-import { TemplateSheet } from "../journal/TemplateSheet";
 import { FoundRoutinesRow } from "../routines/FoundRoutinesRow";
 import { CustomWorkoutCard } from "./CustomWorkoutCard";
 import { CustomWorkoutMenu } from "./CustomWorkoutMenu";
@@ -32,24 +22,16 @@ export function MyWorkouts(): ReactElement {
   const navigation = useNavigation();
   const write = useWrite();
   const templates = useAppSelector(selectCustomTemplates);
-  const fit = useAppSelector(selectWorkoutFitter);
   const [menuId, setMenuId] = useState<string | null>(null);
-  const [isCopying, setIsCopying] = useState(false);
   const menuIndex = templates.findIndex(({ id }) => id === menuId);
   const chosen = templates[menuIndex];
 
   function openEditor(params: TemplateEditorParams): void {
     setMenuId(null);
-    setIsCopying(false);
     navigation.navigate("TemplateEditor", params);
   }
 
-  function duplicateTemplate(template: Template): void {
-    const { name, muscleGroup } = template;
-    const items =
-      template.source === "builtin"
-        ? fit(template.items).items
-        : template.items;
+  function duplicateTemplate({ name, muscleGroup, items }: Template): void {
     openEditor({
       draft: { name: t("copyName", { name }), muscleGroup, items },
     });
@@ -99,23 +81,8 @@ export function MyWorkouts(): ReactElement {
             action={{ label: t("empty.action"), onPress: () => openEditor({}) }}
           />
         }
-        ListFooterComponent={
-          <View style={styles.footer}>
-            <FoundRoutinesRow />
-            <AddCard
-              icon={Copy}
-              label={t("copyExisting")}
-              onPress={() => setIsCopying(true)}
-            />
-          </View>
-        }
+        ListFooterComponent={<FoundRoutinesRow />}
       />
-      {isCopying && (
-        <TemplateSheet
-          onPick={duplicateTemplate}
-          onClose={() => setIsCopying(false)}
-        />
-      )}
       {chosen && (
         <CustomWorkoutMenu
           template={chosen}
@@ -137,7 +104,3 @@ export function MyWorkouts(): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { gap: space.md },
-});

@@ -1,12 +1,8 @@
-import {
-  useNavigation,
-  type StaticScreenProps,
-} from "@react-navigation/native";
+import type { StaticScreenProps } from "@react-navigation/native";
 import Play from "lucide-react-native/icons/play";
-import Plus from "lucide-react-native/icons/plus";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { MUSCLE_GROUPS, type MuscleGroup } from "../../../catalog/types";
 import { Button, Chip, ChipRow, ListScreen } from "../../../components";
 import { useAppSelector } from "../../../store/hooks";
@@ -19,8 +15,7 @@ import { WorkoutCard } from "./WorkoutCard";
 export function MuscleGroups({
   route,
 }: StaticScreenProps<{ group: MuscleGroup } | undefined>): ReactElement {
-  const { t } = useTranslation(["workouts", "customWorkouts", "common"]);
-  const navigation = useNavigation();
+  const { t } = useTranslation(["workouts", "common"]);
   const templates = useAppSelector(selectTemplates);
   const { begin, conflictDialog } = useBeginWorkout();
   const [muscleGroup, setMuscleGroup] = useState(
@@ -49,26 +44,14 @@ export function MuscleGroups({
           <WorkoutCard testID="workout-card" template={item} />
         )}
         ListFooterComponent={
-          <View style={styles.more}>
-            <Button
-              variant="outlined"
-              size="medium"
-              icon={Plus}
-              label={t("customWorkouts:new")}
-              onPress={() =>
-                navigation.navigate("TemplateEditor", {
-                  draft: { muscleGroup },
-                })
-              }
-            />
-            <Button
-              variant="plain"
-              size="medium"
-              icon={Play}
-              label={t("startEmpty")}
-              onPress={() => begin(EMPTY_WORKOUT_DRAFT)}
-            />
-          </View>
+          <Button
+            variant="outlined"
+            size="medium"
+            icon={Play}
+            label={t("startEmpty")}
+            onPress={() => begin(EMPTY_WORKOUT_DRAFT)}
+            style={styles.startEmpty}
+          />
         }
       />
       {conflictDialog}
@@ -77,5 +60,5 @@ export function MuscleGroups({
 }
 
 const styles = StyleSheet.create({
-  more: { gap: space.xs, marginTop: space.xs },
+  startEmpty: { marginTop: space.xs },
 });

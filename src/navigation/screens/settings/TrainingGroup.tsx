@@ -1,14 +1,7 @@
-import AudioLines from "lucide-react-native/icons/audio-lines";
 import Timer from "lucide-react-native/icons/timer";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  Button,
-  Group,
-  RestLengthControl,
-  Sheet,
-  SwitchRow,
-} from "../../../components";
+import { Button, Group, RestLengthControl, Sheet } from "../../../components";
 import { useFormat } from "../../../hooks/useFormat";
 import { ExactAlarmRow } from "./ExactAlarmRow";
 import { SheetRow } from "./SheetRow";
@@ -42,13 +35,6 @@ export function TrainingGroup(): ReactElement {
         )}
       </SheetRow>
       <ExactAlarmRow />
-      <SwitchRow
-        label={t("voice.label")}
-        hint={t("voice.hint")}
-        icon={AudioLines}
-        value={profile.voiceCoach}
-        onChange={(voiceCoach) => void change({ voiceCoach })}
-      />
       <SavedSwapsRow />
     </Group>
   );
