@@ -27,7 +27,12 @@ export const sensorStatus = defineStrings({
       title: "Dumbbell optional",
       message: "Three reps with it add its weight.",
     },
+    pacedSet: {
+      title: "The trainer counts this set",
+      message: "Your dumbbell is connected.",
+    },
     manualEntry: "Enter by hand for now.",
+    pacedEntry: "The trainer counts for now.",
     dialReading: "Dial at {{weight}}",
     live: {
       ready: "Ready. Start lifting.",
@@ -73,7 +78,12 @@ export const sensorStatus = defineStrings({
       title: "Haltère facultatif",
       message: "Trois répétitions ajoutent son poids.",
     },
+    pacedSet: {
+      title: "Le coach compte cette série",
+      message: "Votre haltère est connecté.",
+    },
     manualEntry: "Saisissez à la main.",
+    pacedEntry: "Le coach compte en attendant.",
     dialReading: "Molette sur {{weight}}",
     live: {
       ready: "Prêt. À vous de jouer.",
@@ -108,7 +118,7 @@ export const sensorStatus = defineStrings({
       message: "Tippe, um es erneut zu versuchen.",
     },
     trial: {
-      title: "Auch {{lift}} erfassen?",
+      title: "Auch {{lift}} eintragen?",
       message: "Das sah nach Ausprobieren aus.",
     },
     manualSet: {
@@ -119,7 +129,12 @@ export const sensorStatus = defineStrings({
       title: "Hantel optional",
       message: "Ab drei Wdh. zählt ihr Gewicht.",
     },
+    pacedSet: {
+      title: "Diesen Satz zählt der Trainer",
+      message: "Deine Hantel ist verbunden.",
+    },
     manualEntry: "Trag solange selbst ein.",
+    pacedEntry: "Solange zählt der Trainer.",
     dialReading: "Rad auf {{weight}}",
     live: {
       ready: "Bereit. Leg los.",
@@ -130,7 +145,7 @@ export const sensorStatus = defineStrings({
       setOver: "Drei Wdh. starten den nächsten Satz.",
       mayMissReps: "Evtl. fehlen Wdh. Prüf die Zahl.",
       awaitingRep: "Ab der nächsten Wdh. zählt er neu.",
-      loggedByDial: "Voriger Satz erfasst.",
+      loggedByDial: "Voriger Satz eingetragen.",
       noReps: "Noch keine Wdh. Leg los oder trag ein.",
       bodyweight: "Ohne Hantel: Trag die Wdh. selbst ein.",
     },
@@ -165,7 +180,12 @@ export const sensorStatus = defineStrings({
       title: "Mancuerna opcional",
       message: "Tres repeticiones añaden su peso.",
     },
+    pacedSet: {
+      title: "El entrenador cuenta esta serie",
+      message: "Tu mancuerna está conectada.",
+    },
     manualEntry: "Anota a mano por ahora.",
+    pacedEntry: "Por ahora cuenta el entrenador.",
     dialReading: "Dial en {{weight}}",
     live: {
       ready: "Todo listo. Empieza.",
@@ -211,7 +231,12 @@ export const sensorStatus = defineStrings({
       title: "Manubrio facoltativo",
       message: "Tre ripetizioni aggiungono il suo peso.",
     },
+    pacedSet: {
+      title: "Il coach conta questa serie",
+      message: "Il manubrio è connesso.",
+    },
     manualEntry: "Per ora inserisci a mano.",
+    pacedEntry: "Per ora conta il coach.",
     dialReading: "Ghiera su {{weight}}",
     live: {
       ready: "Tutto pronto. Inizia.",

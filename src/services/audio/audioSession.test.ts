@@ -209,6 +209,25 @@ test("a count during an announcement is dropped, not delayed", async () => {
   ]);
 });
 
+test("a count does not cancel an announcement that is about to start", async () => {
+  const { phone, session } = setUp();
+  void session.speak("Check the reps", "en");
+  session.speakCount("1", "en");
+  await jest.runAllTimersAsync();
+  expect(phone.calls.filter((call) => call.includes("speak"))).toEqual([
+    "350 speak en Check the reps",
+  ]);
+});
+
+test("a count right after an announcement is stopped is spoken", async () => {
+  const { phone, session } = setUp();
+  void session.speak("Floor Press", "en");
+  await jest.advanceTimersByTimeAsync(1000);
+  session.stopSpeaking();
+  session.speakCount("1", "en");
+  expect(phone.calls).toContain("1000 speak en 1");
+});
+
 test("stopped speech gives the music back even if the library reports no stop", async () => {
   const { phone, music, session } = setUp();
   phone.faults.neverFinishes = true;

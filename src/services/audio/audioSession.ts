@@ -83,7 +83,9 @@ export function createAudioSession({
   let areVideosPaused = false;
   let hasSetDuckMode = false;
   let latestSpeechId = 0;
-  let isPlaying = false;
+  let isBeeping = false;
+  /** An announcement is playing or waiting, and has not been stopped. */
+  let isAnnouncing = false;
   let endUtterance: (() => void) | undefined;
 
   async function pauseVideos(): Promise<void> {
@@ -115,13 +117,11 @@ export function createAudioSession({
     sound: (player: SoundPlayer) => Promise<void>,
   ): Promise<void> {
     let player: SoundPlayer | undefined;
-    isPlaying = true;
     try {
       await beginDucking();
       player = audio.createAudioPlayer(source);
       await sound(player);
     } finally {
-      isPlaying = false;
       player?.pause();
       await delay(SESSION_RELEASE_MS);
       player?.remove();
@@ -139,26 +139,29 @@ export function createAudioSession({
     );
   }
 
-  function beep(player: SoundPlayer): Promise<void> {
-    return waitUntilDone(BEEP_TIMEOUT_MS, (done) => {
+  async function beep(player: SoundPlayer): Promise<void> {
+    isBeeping = true;
+    await waitUntilDone(BEEP_TIMEOUT_MS, (done) => {
       player.addListener("playbackStatusUpdate", (status) => {
         if (status.didJustFinish) done();
       });
       player.play();
-    });
+    }).finally(() => (isBeeping = false));
   }
 
   function stopSpeaking(): void {
     latestSpeechId += 1;
+    isAnnouncing = false;
     // iOS sends no event for an utterance that is stopped before it has started.
     endUtterance?.();
     speech.stop().catch((error) => logger.logError("audio.stopSpeech", error));
   }
 
-  function speak(text: string, language: Language): Promise<void> {
+  async function speak(text: string, language: Language): Promise<void> {
     stopSpeaking();
     const speechId = latestSpeechId;
-    return enqueue(async () => {
+    isAnnouncing = true;
+    await enqueue(async () => {
       if (speechId !== latestSpeechId) return;
       // Speech takes no audio focus of its own, so looped silence holds it.
       await playWithDucking(sounds.silence, async (player) => {
@@ -177,6 +180,7 @@ export function createAudioSession({
         });
       });
     });
+    if (speechId === latestSpeechId) isAnnouncing = false;
   }
 
   void enqueue(restoreMixing);
@@ -185,7 +189,7 @@ export function createAudioSession({
     beep: () => enqueue(() => playWithDucking(sounds.beep, beep)),
     speak,
     speakCount(text, language) {
-      if (isPlaying) return;
+      if (isBeeping || isAnnouncing) return;
       // The library would queue it behind a count that is still being spoken.
       stopSpeaking();
       speech.speak(text, { language });

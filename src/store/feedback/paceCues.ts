@@ -11,11 +11,13 @@ import {
   selectPacedSet,
   selectPacePosition,
   selectSensedPosition,
+  selectSensedSet,
 } from "../followAlong/selectors";
 import { selectLanguage } from "../profile/selectors";
+import { listenToSettledState } from "../sensor/settledState";
 import type { Listen, RootState } from "../types";
+import { selectCountingDraft } from "../workout/selectors";
 import { selectIsVoiceOn } from "./selectors";
-import { hasSensedRep } from "./ticks";
 import { speakSentences } from "./voiceCoach";
 
 /** The last seconds of a count-in or a hold, which are counted aloud. */
@@ -33,6 +35,15 @@ function shouldCount(
     return !isAlternating(set) || side === "first";
   return (
     displayedNumber <= COUNTED_SEC || displayedNumber % HOLD_INTERVAL_SEC === 0
+  );
+}
+
+/** Also true for the rep that starts another set, whose count may be the lower one. */
+function hasCountedRep(state: RootState, previousState: RootState): boolean {
+  const { lastCountedRep } = state.sensor.memory;
+  return (
+    lastCountedRep !== previousState.sensor.memory.lastCountedRep &&
+    Boolean(selectCountingDraft(state)?.count)
   );
 }
 
@@ -90,19 +101,21 @@ export function playPaceCues(listen: Listen): void {
     },
   });
 
-  listen({
-    predicate: (_action, state, previousState) =>
-      selectFollowAlongStatus(state) !== "off" &&
-      hasSensedRep(state, previousState),
-    effect: async (_action, { getState, extra: { services } }) => {
-      const position = selectSensedPosition(getState());
+  listenToSettledState(listen, {
+    predicate: ({ state, previousState }) =>
+      hasCountedRep(state, previousState) &&
+      selectFollowAlongStatus(state) !== "off",
+    effect: async ({ state }, services) => {
+      const position = selectSensedPosition(state);
+      const set = selectSensedSet(state);
+      if (!position || !set) return;
       // Counts are dropped during an announcement, which is obsolete once the user lifts.
-      if (selectFollowAlongStatus(getState()) === "sensing")
+      if (selectFollowAlongStatus(state) === "sensing")
         services.audio.stopSpeaking();
-      if (position?.phase === "switchingSides")
-        await callSideSwitch(services, getState());
-      else if (position)
-        speakNumber(services, getState(), position.displayedNumber);
+      if (position.phase === "switchingSides")
+        await callSideSwitch(services, state);
+      else if (shouldCount(position, set))
+        speakNumber(services, state, position.displayedNumber);
     },
   });
 }

@@ -1,3 +1,4 @@
+import { OUR_DUMBBELL } from "../../../dev/standIns/dumbbellWorld";
 import { createTestServices } from "../../../dev/testing";
 import {
   flushListeners,
@@ -6,6 +7,8 @@ import {
   startShortWorkout,
 } from "../../../dev/testing/storeHelpers";
 import { MINUTE } from "../../training/dates";
+import { playerFocusChanged } from "../sensor/slice";
+import { pairDumbbell } from "../sensor/thunks";
 import { checkRest } from "../workout/restThunks";
 
 let services, store, announcements;
@@ -46,4 +49,19 @@ test("a rest that ends in the background is not announced", async () => {
   services.setForeground(false);
   await finishRest();
   expect(announcements.slice(1)).toEqual([]);
+});
+
+test("a set that the dial logs is announced with the next set's new weight", async () => {
+  services = createTestServices();
+  services.device.announce = (message) => announcements.push(message);
+  store = await launchOnboardedStore(services, { dumbbellModel: "connected" });
+  await store.dispatch(pairDumbbell(OUR_DUMBBELL));
+  await startShortWorkout(store);
+  store.dispatch(playerFocusChanged(true));
+  for (let index = 0; index < 10; index++) services.dumbbell.rep();
+  services.dumbbell.dial(12.5);
+  await flushListeners();
+  expect(announcements.at(-1)).toBe(
+    "Set logged: 10 × 10 kg. Bench Press, set 2 of 2: 10 × 12.5 kg",
+  );
 });

@@ -1,5 +1,6 @@
 import { getTranslator } from "../../i18n";
 import { selectExerciseGetter } from "../profile/selectors";
+import { selectIsSettled } from "../sensor/settledState";
 import type { Listen } from "../types";
 import { restEnded, setLogged } from "../workout/slice";
 import { selectFormat, selectNextSetText } from "./selectors";
@@ -18,10 +19,13 @@ export function announceWorkoutEvents(listen: Listen): void {
 
   listen({
     actionCreator: setLogged,
-    effect: (
+    effect: async (
       { payload: { activeWorkout, set, records } },
-      { getState, extra: { services } },
+      { condition, getState, extra: { services } },
     ) => {
+      // The weight change that logged the set also gives the next set its weight.
+      if (!selectIsSettled(getState()))
+        await condition((_action, state) => selectIsSettled(state));
       const format = selectFormat(getState());
       const t = getTranslator(format.language, "player");
       const { loadType } = selectExerciseGetter(getState())(set.exerciseId);

@@ -95,7 +95,9 @@ export function selectNextExerciseSpeech(state: RootState): string | null {
 /** Null unless the latest set broke a record. */
 export function selectRecordSpeech(state: RootState): string | null {
   const record = selectFreshRecord(state);
-  if (!record) return null;
+  // In a superset, a record stays fresh until the round's end.
+  const latestSet = selectActiveWorkout(state)?.sets.at(-1);
+  if (!record || record.setId !== latestSet?.id) return null;
   const format = selectFormat(state);
   const exercise = selectExerciseGetter(state)(record.exerciseId);
   const lift = formatLift(

@@ -154,6 +154,68 @@ test("a workout loaded at launch is not announced again", async () => {
   expect(getUtterances()).toHaveLength(1);
 });
 
+describe("with the connected dumbbell", () => {
+  let app;
+  beforeEach(async () => {
+    app = await launchPairedApp();
+    services = app.services;
+    await app.dispatch(updateProfile({ voiceCoach: true }));
+    await app.startWorkout([
+      createItem("floor-press", 2),
+      createItem("floor-fly", 2, 5),
+    ]);
+    await app.liftReps(10);
+  });
+
+  test("a set that the dial starts is announced at the new weight", async () => {
+    await app.setDial(12.5);
+    expect(getUtterances().slice(1)).toEqual([
+      expect.stringContaining("set 2 of 2: 10 reps, 12.5 kilos."),
+    ]);
+  });
+
+  test("a turn to the next exercise's weight is not asked for again", async () => {
+    await app.waitSeconds(60);
+    await app.liftReps(10);
+    await app.setDial(5);
+    expect(getUtterances().at(-1)).toBe("speak en: Rest. Next: Floor Fly.");
+  });
+
+  test("a set that a run starts in the rest is not announced over its reps", async () => {
+    await app.completeSet();
+    await app.waitSeconds(20);
+    await app.liftReps(3);
+    expect(getUtterances().at(-1)).toBe("speak en: Rest.");
+  });
+});
+
+test("a record in a superset is announced once", async () => {
+  const app = await launchTestApp({ voiceCoach: true });
+  services = app.services;
+  await app.startWorkout(
+    ["floor-press", "floor-fly"].map((exerciseId) => ({
+      ...createItem(exerciseId),
+      supersetId: 1,
+    })),
+  );
+  for (const weightKg of [10, 10, 12.5, 10]) await app.logSet({ weightKg });
+  expect(
+    getUtterances()
+      .join()
+      .match(/New record/g),
+  ).toHaveLength(1);
+});
+
+test("a rest that waits for a tap has no call at ten seconds", async () => {
+  const app = await startFollowingAlong([
+    createItem("floor-press", 1),
+    createItem("floor-fly", 1, 5),
+  ]);
+  await app.runUntilStatus("waiting");
+  app.getStore().dispatch(restCountedDown({ secondsLeft: 10 }));
+  expect(app.getSpeech("speak").at(-1)).toContain("Turn the dial to 5 kilos.");
+});
+
 test("a new exercise is announced with its planned weight, not the dial's", async () => {
   const app = await launchPairedApp();
   services = app.services;

@@ -1,6 +1,7 @@
 import { getTranslator } from "../../i18n";
 import type { Services } from "../../services/types";
 import { getCountedDraft } from "../../training/sensor/sensedDraft";
+import { getRestLeftMs } from "../../training/workout/rest";
 import {
   selectFollowAlongStatus,
   selectIsFollowingAlong,
@@ -10,6 +11,7 @@ import { appBackgrounded } from "../lifecycle";
 import { selectLanguage, selectProfile } from "../profile/selectors";
 import { updateProfile } from "../profile/thunks";
 import { selectIsConnectionLost } from "../sensor/selectors";
+import { listenToSettledState } from "../sensor/settledState";
 import { playerFocusChanged } from "../sensor/slice";
 import type { AppThunk, Listen, RootState } from "../types";
 import {
@@ -19,7 +21,7 @@ import {
   selectHasActiveWorkout,
   selectRest,
 } from "../workout/selectors";
-import { restEnded, setLogged, workoutLoaded } from "../workout/slice";
+import { workoutLoaded } from "../workout/slice";
 import { selectIsVoiceOn } from "./selectors";
 import {
   selectDialSpeech,
@@ -55,9 +57,13 @@ export async function speakSentences(
 
 type Phase = "rest" | "waiting" | "paused" | "set" | "finished";
 
+function selectLoggedSetCount(state: RootState): number {
+  return selectActiveWorkout(state)?.sets.length ?? 0;
+}
+
 function selectPhase(state: RootState): Phase {
   if (selectRest(state)) return "rest";
-  const hasSets = Boolean(selectActiveWorkout(state)?.sets.length);
+  const hasSets = selectLoggedSetCount(state) > 0;
   if (hasSets && !selectCurrentSet(state) && selectIsFollowingAlong(state))
     return "finished";
   const status = selectFollowAlongStatus(state);
@@ -107,39 +113,36 @@ export function coachByVoice(listen: Listen): void {
   /** What was said about the next set in the last seconds of the running rest. */
   let previewedSpeech: string | null = null;
 
-  listen({
-    predicate: (_action, state, previousState) =>
+  listenToSettledState(listen, {
+    predicate: ({ state, previousState }) =>
       selectTopic(state) !== selectTopic(previousState),
-    effect: async (action, { getState, extra: { services } }) => {
+    effect: async ({ action, state, previousState }, services) => {
       services.audio.stopSpeaking();
-      const state = getState();
       const wasPreviewed =
-        restEnded.match(action) &&
+        getRestLeftMs(selectRest(previousState), services.now()) === 0 &&
         selectPhase(state) === "set" &&
         previewedSpeech === selectSetSpeech(state);
       previewedSpeech = null;
       // A workout found at launch is not under way yet.
       if (wasPreviewed || workoutLoaded.match(action)) return;
+      const hasLoggedSet =
+        selectLoggedSetCount(state) > selectLoggedSetCount(previousState);
       await speakSentences(services, state, [
-        setLogged.match(action) ? selectRecordSpeech(state) : null,
+        hasLoggedSet ? selectRecordSpeech(state) : null,
         ...selectPhaseSentences(state),
       ]);
     },
   });
 
   // A rating or a correction can change the next weight during the rest.
-  listen({
-    predicate: (_action, state, previousState) =>
+  listenToSettledState(listen, {
+    predicate: ({ state, previousState }) =>
       selectTopic(state) !== null &&
       selectTopic(state) === selectTopic(previousState) &&
       selectPhase(state) === "rest" &&
       selectDialSpeech(state) !== selectDialSpeech(previousState),
-    effect: async (_action, { getState, extra: { services } }) => {
-      services.audio.stopSpeaking();
-      await speakSentences(services, getState(), [
-        selectDialSpeech(getState()),
-      ]);
-    },
+    effect: ({ state }, services) =>
+      speakSentences(services, state, [selectDialSpeech(state)]),
   });
 
   listen({
@@ -150,8 +153,9 @@ export function coachByVoice(listen: Listen): void {
     ) => {
       const state = getState();
       if (secondsLeft !== REST_COUNTDOWN_SEC || !selectIsVoiceOn(state)) return;
-      const startsNext = selectFollowAlongStatus(state) !== "waiting";
-      previewedSpeech = startsNext ? selectSetSpeech(state) : null;
+      // No set starts before the awaited tap, and the dial instruction may still be playing.
+      if (selectFollowAlongStatus(state) === "waiting") return;
+      previewedSpeech = selectSetSpeech(state);
       const t = getTranslator(selectLanguage(state), "coach");
       await speakSentences(services, state, [
         t("spoken.tenSeconds"),

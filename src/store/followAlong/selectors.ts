@@ -1,7 +1,7 @@
 import { createSelector } from "@reduxjs/toolkit";
 import { createMeasure, getMeasure } from "../../training/measures";
 import {
-  convertRepsToCount,
+  createSensedDraft,
   getCountedDraft,
   usesSensor,
 } from "../../training/sensor/sensedDraft";
@@ -63,13 +63,27 @@ export const selectPacePosition: (state: RootState) => PacePosition | null =
       draft && set && getPacePosition(draft.pace, set, draft.advancedTo),
   );
 
-/** The sensor's count in the same form, with any correction that the user made. */
+/** `selectPacedSet` for a set that the sensor counts, whose field shows the count and not the target. */
+export const selectSensedSet: (state: RootState) => PacedSet | null =
+  createSelector(
+    [
+      selectCurrentSet,
+      (state: RootState) => selectSensedDraft(state)?.enteredReps,
+    ],
+    (set, enteredReps) =>
+      set && {
+        exercise: set.exercise,
+        target: enteredReps ? createMeasure("reps", enteredReps) : set.target,
+      },
+  );
+
+/** The sensor's count as a position, with any correction that the user made. */
 export const selectSensedPosition: (state: RootState) => PacePosition | null =
-  createSelector([selectSensedDraft, selectPacedSet], (draft, set) => {
-    if (!set) return null;
-    const correction = convertRepsToCount(draft?.repOffset ?? 0, set.exercise);
-    return getSensedPosition((draft?.count ?? 0) + correction, set);
-  });
+  createSelector(
+    [selectSensedDraft, selectSensedSet],
+    (draft, set) =>
+      set && getSensedPosition(draft ?? createSensedDraft(0), set),
+  );
 
 /** The reps or seconds paced so far in the current set. Null before the first. */
 export const selectPacedMeasure: (state: RootState) => Measure | null =

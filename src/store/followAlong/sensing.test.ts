@@ -11,7 +11,7 @@ import { enterValues } from "../workout/draftThunks";
 import { rateSet } from "../workout/effortThunks";
 import { discardWorkout } from "../workout/lifecycleThunks";
 import { selectRestDeadline } from "../workout/selectors";
-import { selectProvisionalSets } from "./selectors";
+import { selectProvisionalSets, selectSensedPosition } from "./selectors";
 
 let app;
 beforeEach(async () => {
@@ -36,6 +36,92 @@ test("with the sensor live, nothing is paced", async () => {
 test("sensed reps are counted aloud", async () => {
   await app.liftReps(3);
   expect(app.getSpeech("count")).toEqual(["1", "2", "3"]);
+});
+
+describe("a sensed one-sided set of 6 reps", () => {
+  async function startOneSidedSet(exerciseId = "one-arm-row") {
+    await app.dispatch(discardWorkout());
+    await app.startWorkout([createTemplateItem(exerciseId, 2, 6, 10)]);
+    app.services.effects.length = 0;
+  }
+
+  function getCues() {
+    return app.services.effects
+      .filter((effect) => /^(count|speak) /.test(effect))
+      .map((effect) => effect.replace(/^\w+ en: /, ""))
+      .join(" ");
+  }
+
+  test("starts on the first side", async () => {
+    await startOneSidedSet();
+    expect(app.select(selectSensedPosition).side).toBe("first");
+  });
+
+  test.each([
+    ["at its target", [6, 6], "1 2 3 4 5 Switch sides 1 2 3 4 5 6"],
+    ["without a pause", [12], "1 2 3 4 5 Switch sides 1 2 3 4 5 6"],
+    ["short of its target", [4, 4], "1 2 3 4 1 2 3 4"],
+    ["past its target", [7, 3], "1 2 3 4 5 Switch sides 1 1 2 3"],
+    ["at the later of two pauses", [4, 2, 3], "1 2 3 4 1 2 1 2 3"],
+    ["only once", [6, 2, 2], "1 2 3 4 5 Switch sides 1 2 3 4"],
+  ])("changes sides %s", async (_name, repCounts, expectedCues) => {
+    await startOneSidedSet();
+    for (const repCount of repCounts) {
+      await app.liftReps(repCount);
+      await app.waitSeconds(6);
+    }
+    expect(getCues()).toBe(expectedCues);
+  });
+
+  test("stays on its side after one unsensed rep", async () => {
+    await startOneSidedSet();
+    await app.liftReps(3);
+    await app.liftReps(1, 6);
+    expect(getCues()).toBe("1 2 3 4");
+  });
+
+  test("changes sides at a total that was entered beforehand", async () => {
+    await startOneSidedSet();
+    await app.dispatch(enterValues({ reps: 4 }));
+    await app.liftReps(5);
+    expect(getCues()).toBe("1 2 3 Switch sides 1");
+  });
+
+  test("gets one count for each pair of alternating reps", async () => {
+    await startOneSidedSet("reverse-lunge");
+    await app.liftReps(12);
+    expect(getCues()).toBe("1 2 3 4 5 6");
+  });
+});
+
+describe("a turn of the dial after a set", () => {
+  beforeEach(async () => {
+    await app.liftReps(10);
+    await app.waitSeconds(4);
+    await app.setDial(7.5);
+  });
+
+  test("starts the rest, from the last rep", () => {
+    expect(app.select(selectRestDeadline)).toBe(
+      app.services.now() + 56 * SECOND,
+    );
+  });
+
+  test("still allows a drop set", async () => {
+    await app.liftReps(6);
+    await app.runUntilStatus("waiting");
+    expect(app.describeSets()).toEqual([
+      "floor-press 10 × 10",
+      "floor-press 6 × 7.5 drop",
+    ]);
+  });
+
+  test("leaves the third rep of that drop set audible", async () => {
+    await app.liftReps(3);
+    expect(
+      app.services.effects.findLast((effect) => /speak|count/.test(effect)),
+    ).toBe("count en: 3");
+  });
 });
 
 test("a sensed set logs itself, and its rest runs from the last rep", async () => {
@@ -84,6 +170,29 @@ test("a dumbbell that connects during the count-in takes the set over", async ()
   await app.runSeconds(2);
   await app.restoreConnection();
   expect(app.getStatus()).toBe("sensing");
+});
+
+test("a set that the dumbbell took over in the count-in logs itself", async () => {
+  await app.dropConnection();
+  await app.runSeconds(2);
+  await app.restoreConnection();
+  await app.liftReps(10);
+  await app.runSeconds(20);
+  expect(app.describeSets()).toEqual(["floor-press 10 × 10"]);
+});
+
+test("a paced set does not ask for an entry once the dumbbell is back", async () => {
+  await app.dropConnection();
+  await app.runUntilBeat(4);
+  await app.restoreConnection();
+  expect(app.getSensorStatus()).toBe("pacedSet");
+});
+
+test("a paced set without weight shows no sensor status", async () => {
+  await app.dispatch(discardWorkout());
+  await app.startWorkout([createItem("dead-bug", 2, 0)]);
+  await app.runUntilBeat(1);
+  expect(app.getSensorStatus()).toBe("hidden");
 });
 
 test("a dumbbell that connects in mid-set adds nothing to the paced reps", async () => {

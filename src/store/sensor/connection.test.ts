@@ -125,6 +125,12 @@ describe("a dumbbell that is unreachable at the start of a workout", () => {
     expect(app.getSensorStatus()).toBe("notConnected");
   });
 
+  test("is not reported as lost after a relaunch", async () => {
+    const app = await startDisconnectedWorkout();
+    await app.relaunch();
+    expect(app.getSensorStatus()).toBe("notConnected");
+  });
+
   test("logs no set from reps that were entered before it connected", async () => {
     const app = await startDisconnectedWorkout();
     await app.dispatch(enterValues({ reps: 12 }));

@@ -2,6 +2,7 @@ import { createSelector } from "@reduxjs/toolkit";
 import type { SensorContext, SensorState } from "../../training/sensor/types";
 import type { ActiveWorkout } from "../../training/types";
 import { getItem, getLatestPlannedSet } from "../../training/workout/plan";
+import { selectProfile } from "../profile/selectors";
 import type { RootState } from "../types";
 import {
   selectActiveWorkout,
@@ -29,13 +30,15 @@ export const selectSensorContext: (state: RootState) => SensorContext =
       selectCurrentSet,
       selectFollowingSet,
       selectTargetWeightKg,
+      (state: RootState) => selectProfile(state).followAlong,
     ],
-    (activeWorkout, set, followingSet, targetWeightKg) => ({
+    (activeWorkout, set, followingSet, targetWeightKg, isFollowingAlong) => ({
       rest: activeWorkout?.plan.rest ?? null,
       previousSet: activeWorkout && getPreviousSet(activeWorkout),
       set,
       followingSet,
       targetWeightKg,
+      isFollowingAlong,
     }),
   );
 

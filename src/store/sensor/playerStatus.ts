@@ -52,6 +52,7 @@ export type PlayerSensorStatus =
   | "connectionLost"
   | "writeFailed"
   | "manualSet"
+  | "pacedSet"
   | "bodyweight"
   | "optionalLoad"
   | "trialOffered";
@@ -120,6 +121,8 @@ export function selectPlayerSensorStatus(state: RootState): PlayerSensorStatus {
 
   const draft = selectDraft(state);
   if (draft?.mode === "sensed") return selectSensedSetStatus(state, set, draft);
+  if (draft?.mode === "paced")
+    return selectSetValues(state)?.weightKg === 0 ? "hidden" : "pacedSet";
   if (draft?.mode !== "manual" || draft.origin === "offlineEntry")
     return "manualSet";
   return set.weightKg === 0 ? "optionalLoad" : "awaitingRep";

@@ -41,7 +41,7 @@ export function selectIsPlayerFocused(state: RootState): boolean {
   return state.sensor.isPlayerFocused;
 }
 
-/** False for a dumbbell that has not connected since the workout started. */
+/** False for a dumbbell that has not connected since the launch or the workout's start. */
 export function selectIsConnectionLost(state: RootState): boolean {
   return (
     selectConnectionStatus(state) === "reconnecting" &&

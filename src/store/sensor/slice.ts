@@ -6,7 +6,7 @@ import { workoutStarted } from "../workout/slice";
 
 interface SensorSliceState {
   connection: Connection;
-  /** The workout started without a connection, and none has been made since. */
+  /** The app launched or the workout started without a connection, and none has been made since. */
   isAwaitingConnection: boolean;
   isPlayerFocused: boolean;
   memory: SensorMemory;
@@ -17,7 +17,7 @@ interface SensorSliceState {
 
 const initialState: SensorSliceState = {
   connection: { status: "disconnected" },
-  isAwaitingConnection: false,
+  isAwaitingConnection: true,
   isPlayerFocused: false,
   memory: INITIAL_SENSOR_MEMORY,
   backlog: [],

@@ -52,12 +52,13 @@ export function applyDialWeight(
   dialKg: number,
   context: SensorContext,
 ): Transition {
-  const { set, followingSet } = context;
+  const { set, followingSet, isFollowingAlong } = context;
   const draft = getCountedDraft(state.draft);
-  const then = followingSet?.itemId === set?.itemId ? "continue" : "rest";
+  // A user who follows along has no Complete Set with which to start the rest.
+  const continues = followingSet?.itemId === set?.itemId && !isFollowingAlong;
   const ended =
     draft && isEndedByDial(draft, dialKg)
-      ? endSet(state, then, context)
+      ? endSet(state, continues ? "continue" : "rest", context)
       : { state };
   return ended.command
     ? ended
@@ -67,12 +68,12 @@ export function applyDialWeight(
 /** Marks a set in which the user may have lifted while the sensor was not live. */
 function markConnectionGap(
   draft: SetDraft | null,
-  wasSetShown: boolean,
+  mayHaveLifted: boolean,
   { set }: SensorContext,
 ): SetDraft | null {
   if (!set || draft?.mode !== "sensed") return draft;
   if (draft.count > 0) return { ...draft, mayMissReps: true };
-  return wasSetShown
+  return mayHaveLifted
     ? convertToManual(draft, "connectionGap", set.exercise)
     : draft;
 }
@@ -93,7 +94,9 @@ export function applyWeight(
     const wasSetShown =
       (isPlayerInFront || before.dialReadAt > 0) &&
       getRestLeftMs(context.rest, ts) === 0;
-    const draft = markConnectionGap(state.draft, wasSetShown, context);
+    // The sensor takes a paced set over only during its count-in, before any rep.
+    const mayHaveLifted = wasSetShown && before.draft?.mode !== "paced";
+    const draft = markConnectionGap(state.draft, mayHaveLifted, context);
     return { state: { ...state, draft } };
   }
   return isSameWeight(before.dialKg, weightKg)

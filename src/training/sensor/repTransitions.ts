@@ -82,10 +82,14 @@ function assignPendingReps(
   if (addsLoad && pendingCount < MIN_SET_REPS) return state;
 
   const count = draft.count + pendingCount;
+  const repTimes = [
+    ...draft.repTimes,
+    ...Array<Instant>(pendingCount).fill(ts),
+  ];
   return {
     ...state,
     run: { ...state.run, pendingCount: 0 },
-    draft: { ...draft, count, repTimes: [...draft.repTimes, ts] },
+    draft: { ...draft, count, repTimes },
     lastCountedRep: { plannedSetId: set.id, dialKg: draft.dialKg, ts },
   };
 }

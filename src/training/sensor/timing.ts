@@ -37,16 +37,16 @@ function areSupersetPartners(
 }
 
 /** Returns the median interval between the reps or, without one, the planned rep time. */
-function getUsualIntervalMs(
+export function getUsualIntervalMs(
   { repTimes }: SensedDraft,
-  set: CurrentSet,
+  secondsPerRep: number,
 ): number {
   const intervals = repTimes
     .map((ts, index) => ts - (repTimes[index - 1] ?? ts))
     .filter((intervalMs) => intervalMs >= MIN_REP_INTERVAL_MS)
     .sort((a, b) => a - b);
   const median = intervals[Math.floor(intervals.length / 2)];
-  return median ?? set.exercise.secondsPerRep * SECOND;
+  return median ?? secondsPerRep * SECOND;
 }
 
 function getStillnessMs(
@@ -55,9 +55,9 @@ function getStillnessMs(
   followingSet: PositionedSet | null,
 ): number {
   if (!hasReachedTarget(draft, set)) return STILLNESS_BELOW_TARGET_MS;
-  return areSupersetPartners(set, followingSet)
-    ? Math.min(STILLNESS_AT_TARGET_MS, 2 * getUsualIntervalMs(draft, set))
-    : STILLNESS_AT_TARGET_MS;
+  if (!areSupersetPartners(set, followingSet)) return STILLNESS_AT_TARGET_MS;
+  const intervalMs = getUsualIntervalMs(draft, set.exercise.secondsPerRep);
+  return Math.min(STILLNESS_AT_TARGET_MS, 2 * intervalMs);
 }
 
 export interface SetEnd {

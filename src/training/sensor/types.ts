@@ -63,6 +63,7 @@ export interface SensorContext {
   followingSet: PositionedSet | null;
   /** The weight that the Player advises for `set`. */
   targetWeightKg: number;
+  isFollowingAlong: boolean;
 }
 
 export type SensorCommand =

@@ -12,6 +12,7 @@ import { View } from "react-native";
 import { MountGuard } from "../../../components";
 import { useFormat } from "../../../hooks/useFormat";
 import { useWrite } from "../../../hooks/useWrite";
+import { selectFollowAlongStatus } from "../../../store/followAlong/selectors";
 import { useAppSelector } from "../../../store/hooks";
 import { flushBacklog } from "../../../store/sensor/backlog";
 import {
@@ -54,6 +55,27 @@ function SensedSetBar({ status }: { status: SensedSetStatus }): ReactElement {
   );
 }
 
+/** Says who counts while the dumbbell cannot. */
+function useFallbackMessage(): string {
+  const { t } = useTranslation("sensorStatus");
+  const status = useAppSelector(selectFollowAlongStatus);
+  const showsFields = status === "off" || status === "paused";
+  return t(showsFields ? "manualEntry" : "pacedEntry");
+}
+
+function ConnectingBar(): ReactElement {
+  const { t } = useTranslation("pairing");
+  const message = useFallbackMessage();
+  return (
+    <PairingLink
+      tone="ink"
+      icon={BluetoothSearching}
+      title={t("status.connecting")}
+      message={message}
+    />
+  );
+}
+
 function ConnectionBanner(): ReactElement {
   const { t } = useTranslation(["sensorStatus", "sensorErrors"]);
   const errorKind = useAppSelector(selectConnectionErrorKind);
@@ -61,6 +83,7 @@ function ConnectionBanner(): ReactElement {
   const isMidSet = useAppSelector((state) =>
     Boolean(selectSensedDraft(state)?.count),
   );
+  const fallbackMessage = useFallbackMessage();
 
   function getBarProps(): Omit<SensorBarProps, "message"> {
     const failure = { tone: "danger", icon: BluetoothOff } as const;
@@ -76,7 +99,7 @@ function ConnectionBanner(): ReactElement {
     <View testID="connection-banner" role="alert">
       <PairingLink
         isAlert={!isLost}
-        message={t(isMidSet ? "connectionLost.midSet" : "manualEntry")}
+        message={isMidSet ? t("connectionLost.midSet") : fallbackMessage}
         {...getBarProps()}
       />
     </View>
@@ -126,18 +149,20 @@ function TrialOffer(): ReactNode {
 const NOTICE_ICONS = {
   unpaired: Bluetooth,
   manualSet: Pencil,
+  pacedSet: BluetoothConnected,
   optionalLoad: PersonStanding,
 };
 
 /** The Player's sensor row. It renders nothing for a manual model. */
 export function SensorStatus(): ReactNode {
-  const { t } = useTranslation(["sensorStatus", "pairing", "common"]);
+  const { t } = useTranslation(["sensorStatus", "common"]);
   const status = useAppSelector(selectPlayerSensorStatus);
   switch (status) {
     case "hidden":
       return null;
     case "unpaired":
     case "manualSet":
+    case "pacedSet":
     case "optionalLoad":
       return (
         <PairingLink
@@ -148,14 +173,7 @@ export function SensorStatus(): ReactNode {
         />
       );
     case "connecting":
-      return (
-        <PairingLink
-          tone="ink"
-          icon={BluetoothSearching}
-          title={t("pairing:status.connecting")}
-          message={t("manualEntry")}
-        />
-      );
+      return <ConnectingBar />;
     case "bodyweight":
       return (
         <PairingLink

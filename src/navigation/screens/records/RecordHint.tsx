@@ -5,6 +5,7 @@ import { Badge } from "../../../components";
 import { useFormat } from "../../../hooks/useFormat";
 import { useExerciseRecordsQuery } from "../../../store/history/reads";
 import { useAppSelector } from "../../../store/hooks";
+import { selectPlayerSensorStatus } from "../../../store/sensor/playerStatus";
 import {
   selectActiveWorkout,
   selectSetValues,
@@ -26,8 +27,11 @@ export function RecordHint({ set, fallback }: RecordHintProps): ReactNode {
   const workoutId = useAppSelector(
     (state) => selectActiveWorkout(state)?.workout.id,
   );
-  const weightKg = useAppSelector(
-    (state) => selectSetValues(state)?.weightKg ?? set.weightKg,
+  // A dial that has yet to be turned shows the previous exercise's weight.
+  const weightKg = useAppSelector((state) =>
+    selectPlayerSensorStatus(state) === "dialMismatch"
+      ? set.weightKg
+      : (selectSetValues(state)?.weightKg ?? set.weightKg),
   );
   const { currentData: records } = useExerciseRecordsQuery(set.exercise.id);
   const isMeantToBeEasy =

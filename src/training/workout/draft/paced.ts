@@ -2,8 +2,10 @@ import type { ExerciseMetadata } from "../../../catalog/types";
 import { SECOND } from "../../dates";
 import { getAmount } from "../../measures";
 import type { ReasonCode } from "../../progression/reasonCodes";
+import { convertRepsToCount } from "../../sensor/sensedDraft";
+import { getFirstSideReps } from "../../sensor/sides";
 import type { Instant, Measure, Tempo } from "../../types";
-import type { Pace } from "./types";
+import type { Pace, SensedDraft } from "./types";
 
 const SIDE_SWITCH_MS = 7 * SECOND;
 /** A lowering of three seconds is about this much longer than a usual one. */
@@ -146,15 +148,22 @@ export function getResumeBeat(completedBeats: number, set: PacedSet): number {
 
 /** Describes a set that the sensor counts. It shows the latest finished rep, not the one in progress. */
 export function getSensedPosition(
-  sensedCount: number,
-  set: PacedSet,
+  draft: SensedDraft,
+  { exercise, target }: PacedSet,
 ): PacePosition {
+  const { count, repOffset } = draft;
+  const sensedCount = count + convertRepsToCount(repOffset ?? 0, exercise);
+  const targetReps = getAmount(target);
+  // The pauses between reps do not locate the sides of a corrected count.
+  const reps =
+    repOffset === null
+      ? getFirstSideReps(draft, targetReps, exercise.secondsPerRep)
+      : targetReps;
+  const set: PacedSet = { exercise, target: { metric: "reps", reps } };
   const { side, sideBeats } = locateBeat(Math.max(0, sensedCount - 1), set);
   const displayedNumber = sensedCount === 0 ? 0 : sideBeats + 1;
   const endsFirstSide =
-    side === "first" &&
-    !isAlternating(set) &&
-    sensedCount === getAmount(set.target);
+    side === "first" && !isAlternating(set) && sensedCount === reps;
   const phase = endsFirstSide ? "switchingSides" : "working";
   return { phase, completedBeats: sensedCount, displayedNumber, side };
 }

@@ -21,7 +21,7 @@ export interface SensedDraft {
   mode: "sensed";
   /** Every sensed rep, of either side. */
   count: number;
-  /** When `count` rose. Reps that were added together have one entry. */
+  /** When each rep was added to `count`. Migrated reps have no entry. */
   repTimes: Instant[];
   dialKg: number;
   /** A total entered before the first rep. Sensed reps do not add to it, but may exceed it. */

@@ -7,6 +7,7 @@ import {
   selectPacedDraft,
   selectPacePosition,
   selectSensedPosition,
+  selectSensedSet,
 } from "../../../../store/followAlong/selectors";
 import { useAppSelector } from "../../../../store/hooks";
 import { selectTargetWeightKg } from "../../../../store/sensor/playerStatus";
@@ -65,9 +66,10 @@ function PacedCount({ set }: { set: UpcomingSet }): ReactNode {
   );
 }
 
-function SensedCount({ set }: { set: UpcomingSet }): ReactNode {
+function SensedCount(): ReactNode {
   const { t } = useTranslation(["coach", "activeSet"]);
   const format = useFormat();
+  const set = useAppSelector(selectSensedSet);
   const position = useAppSelector(selectSensedPosition);
   const targetKg = useAppSelector(selectTargetWeightKg);
   const setEnd = useAppSelector(selectSensedSetEnd);
@@ -75,7 +77,7 @@ function SensedCount({ set }: { set: UpcomingSet }): ReactNode {
     (now) => (setEnd && getLoggingCountdownSec(setEnd, now)) ?? 0,
     TICK_MS,
   );
-  if (!position) return null;
+  if (!set || !position) return null;
   const { phase, side, displayedNumber, completedBeats } = position;
 
   function getHeading(): string | null {
@@ -100,6 +102,6 @@ function SensedCount({ set }: { set: UpcomingSet }): ReactNode {
 /** Replaces the fields while the coach or the dumbbell counts. */
 export function HandsFreeCount({ set }: { set: UpcomingSet }): ReactNode {
   const status = useAppSelector(selectFollowAlongStatus);
-  if (status === "sensing") return <SensedCount set={set} />;
+  if (status === "sensing") return <SensedCount />;
   return status === "pacing" && <PacedCount set={set} />;
 }

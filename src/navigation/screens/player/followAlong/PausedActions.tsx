@@ -1,5 +1,5 @@
 import Play from "lucide-react-native/icons/play";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useAnnouncement } from "../../../../hooks/useAnnouncement";
 import { useFormat } from "../../../../hooks/useFormat";
@@ -24,8 +24,12 @@ export function PausedActions({
   const format = useFormat();
   const measure = useAppSelector(selectPacedMeasure);
   const needsCountCheck = useAppSelector(selectNeedsCountCheck);
+  // A correction ends the check, but must not put Resume in the position of Complete Set.
+  const [checkedSetId, setCheckedSetId] = useState<number>();
+  const isCheckedSet = checkedSetId === plannedSetId;
+  if (needsCountCheck && !isCheckedSet) setCheckedSetId(plannedSetId);
   useAnnouncement(t("paused"));
-  if (needsCountCheck) return <SetActions plannedSetId={plannedSetId} />;
+  if (isCheckedSet) return <SetActions plannedSetId={plannedSetId} />;
   return (
     <ActionPair
       secondary={
