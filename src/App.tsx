@@ -16,6 +16,7 @@ import { ErrorBoundary } from "./shell/ErrorBoundary";
 import { LocaleProvider } from "./shell/LocaleProvider";
 import { ThemeProvider } from "./shell/ThemeProvider";
 import { ErrorScreen } from "./shell/ErrorScreen";
+import { UpgradeScreen } from "./shell/UpgradeScreen";
 import { useLaunch } from "./shell/useLaunch";
 import { UserLocale } from "./shell/UserLocale";
 import { FONT_FILES } from "./theme/fonts";
@@ -51,6 +52,13 @@ function Launcher({ services }: AppProps): ReactNode {
   }, [isWaiting]);
 
   if (isWaiting) return null;
+  if (launch.status === "upgrading") {
+    return (
+      <LocaleProvider language={launch.language} units={services.device.units}>
+        <UpgradeScreen progress={launch.progress} />
+      </LocaleProvider>
+    );
+  }
   if (launch.status === "failed") {
     const isNewer = launch.error instanceof NewerDatabaseError;
     // A failed open can leave the SQLite module unusable, so a retry reloads the app.

@@ -1,10 +1,13 @@
+import { VERSION_1_SCHEMA } from "../../src/db/migrations/version1";
 import { openApp } from "../support";
 import { performReps, setDial } from "../support/dumbbell";
 import {
   failDatabaseOpen,
   failNewStatements,
   failNextWrite,
+  runSqlAtNextLaunch,
 } from "../support/storage";
+import { stallLaunchAtProgressBar } from "../support/slowLaunch";
 import { test } from "./fixture";
 
 test("a database that does not open", async ({
@@ -16,6 +19,16 @@ test("a database that does not open", async ({
   await failDatabaseOpen(page);
   await openApp(page);
   await inspectScreen("launch-unopened", "shell:unopened.title");
+});
+
+test("a long upgrade", async ({ page, inspectScreen }) => {
+  await runSqlAtNextLaunch(
+    page,
+    `${VERSION_1_SCHEMA} PRAGMA user_version = 1;`,
+  );
+  await stallLaunchAtProgressBar(page);
+  await page.goto("/");
+  await inspectScreen("launch-upgrading", page.getByRole("progressbar"));
 });
 
 test("a failed read", async ({

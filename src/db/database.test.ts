@@ -75,31 +75,33 @@ describe("a later migration", () => {
   });
 
   test("keeps the child rows of a table that it rebuilds", async () => {
-    await openDatabase(connection, [...MIGRATIONS, rebuildTemplates]);
+    await openDatabase(connection, {
+      migrations: [...MIGRATIONS, rebuildTemplates],
+    });
     expect(await readTemplateItems()).toHaveLength(1);
   });
 
   test("leaves foreign keys enforced", async () => {
-    await openDatabase(connection, [...MIGRATIONS, rebuildTemplates]);
+    await openDatabase(connection, {
+      migrations: [...MIGRATIONS, rebuildTemplates],
+    });
     await connection.run("DELETE FROM templates");
     expect(await readTemplateItems()).toEqual([]);
   });
 
   test("leaves a schema that emptyAllTables can empty", async () => {
-    const db = await openDatabase(connection, [
-      ...MIGRATIONS,
-      rebuildTemplates,
-    ]);
+    const db = await openDatabase(connection, {
+      migrations: [...MIGRATIONS, rebuildTemplates],
+    });
     await db.write(emptyAllTables);
     expect(await readTemplateItems()).toEqual([]);
   });
 
   test("is rolled back if it orphans a row", async () => {
     await expect(
-      openDatabase(connection, [
-        ...MIGRATIONS,
-        (sql) => sql.exec("DELETE FROM templates"),
-      ]),
+      openDatabase(connection, {
+        migrations: [...MIGRATIONS, (sql) => sql.exec("DELETE FROM templates")],
+      }),
     ).rejects.toThrow("foreign key of table template_items");
     expect(await connection.all("SELECT * FROM templates")).toHaveLength(1);
   });
@@ -182,6 +184,6 @@ test("a failed checkpoint is reported, and the database still opens", async () =
       ? Promise.reject(error)
       : memorySql.exec(script);
   const onShrinkError = jest.fn();
-  await openDatabase({ ...memorySql, exec }, MIGRATIONS, onShrinkError);
+  await openDatabase({ ...memorySql, exec }, { onShrinkError });
   expect(onShrinkError).toHaveBeenCalledWith(error);
 });

@@ -1,3 +1,8 @@
+import {
+  ignoreProgress,
+  scaleProgress,
+  type OnProgress,
+} from "../utils/progress";
 import { createQueue } from "../utils/queue";
 import { rebuildDerivedData } from "./history/derivedData";
 import { migrate, MIGRATIONS, type Migration } from "./migrate";
@@ -46,7 +51,7 @@ async function runInTransaction<Result>(
 }
 
 /**
- * Shrinks a file that a migration or an undone import has left largely empty,
+ * Shrinks a file that an undone import or a restore has left largely empty,
  * since Android stops backing up an app above 25 MB.
  */
 async function reclaimFreePages(sql: Sql): Promise<void> {
@@ -64,25 +69,40 @@ async function shrinkFiles(sql: Sql, onError: ErrorHandler): Promise<void> {
   await sql.exec("PRAGMA wal_checkpoint(TRUNCATE)").catch(onError);
 }
 
+interface OpenOptions {
+  migrations?: readonly Migration[];
+  /** Called only while an older database is upgraded. */
+  onUpgradeProgress?: OnProgress;
+  onShrinkError?: ErrorHandler;
+}
+
 /** Migrates the connection and puts it behind one queue, so that transactions never overlap. */
 export async function openDatabase(
   sql: Sql,
-  migrations: readonly Migration[] = MIGRATIONS,
-  onShrinkError: ErrorHandler = () => undefined,
+  {
+    migrations = MIGRATIONS,
+    onUpgradeProgress = ignoreProgress,
+    onShrinkError = () => undefined,
+  }: OpenOptions = {},
 ): Promise<Database> {
   // Foreign keys are off during migration. Otherwise the DROP TABLE of a table
   // rebuild would cascade, and delete every row that refers to that table.
+  // secure_delete would overwrite each dropped page, which the VACUUM below discards.
   await sql.exec(`
     PRAGMA journal_mode = WAL;
     PRAGMA journal_size_limit = ${WAL_SIZE_LIMIT_BYTES};
-    PRAGMA secure_delete = ON;
+    PRAGMA secure_delete = OFF;
     PRAGMA cache_size = -${PAGE_CACHE_KIB};
     PRAGMA foreign_keys = OFF;
   `);
-  await runInTransaction(sql, async () => {
-    if (await migrate(sql, migrations)) await rebuildDerivedData(sql);
+  const isUpgraded = await runInTransaction(sql, async () => {
+    const onMigrationProgress = scaleProgress(onUpgradeProgress, 0, 0.35);
+    if (!(await migrate(sql, migrations, onMigrationProgress))) return false;
+    await rebuildDerivedData(sql, scaleProgress(onUpgradeProgress, 0.35, 0.85));
+    return true;
   });
-  await sql.exec("PRAGMA foreign_keys = ON");
+  await sql.exec("PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON");
+  if (isUpgraded) await sql.exec("VACUUM").catch(onShrinkError);
   await shrinkFiles(sql, onShrinkError);
 
   const enqueue = createQueue();

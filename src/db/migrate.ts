@@ -1,7 +1,13 @@
+import {
+  ignoreProgress,
+  scaleProgress,
+  type OnProgress,
+} from "../utils/progress";
 import { migrateToVersion2, VERSION_2_SCHEMA } from "./migrations/version2";
 import { findForeignKeyViolation, type Sql } from "./sql";
 
-export type Migration = (sql: Sql) => Promise<void>;
+/** Must also fill the derived columns of `sets`. Totals and records are rebuilt afterward. */
+export type Migration = (sql: Sql, onProgress: OnProgress) => Promise<void>;
 
 /** The nth migration takes version n to n + 1. A released one never changes. */
 export const MIGRATIONS: readonly Migration[] = [migrateToVersion2];
@@ -18,11 +24,12 @@ export class NewerDatabaseError extends Error {
 
 /**
  * Runs the pending `migrations` in the caller's transaction, with foreign keys
- * off. Resolves to whether the schema changed.
+ * off. Resolves to whether any ran.
  */
 export async function migrate(
   sql: Sql,
   migrations: readonly Migration[] = MIGRATIONS,
+  onProgress: OnProgress = ignoreProgress,
 ): Promise<boolean> {
   const latestVersion = migrations.length + 1;
   const [row] = await sql.all<{ user_version: number }>("PRAGMA user_version");
@@ -34,8 +41,17 @@ export async function migrate(
     await sql.exec(BASELINE.schema);
     version = BASELINE.version;
   }
-  for (const runMigration of migrations.slice(version - 1))
-    await runMigration(sql);
+  const pending = migrations.slice(version - 1);
+  for (const [index, runMigration] of pending.entries()) {
+    await runMigration(
+      sql,
+      scaleProgress(
+        onProgress,
+        index / pending.length,
+        (index + 1) / pending.length,
+      ),
+    );
+  }
   const violation = await findForeignKeyViolation(sql);
   if (violation) {
     throw new Error(
@@ -43,5 +59,5 @@ export async function migrate(
     );
   }
   await sql.exec(`PRAGMA user_version = ${latestVersion}`);
-  return true;
+  return pending.length > 0;
 }

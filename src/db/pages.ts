@@ -1,4 +1,4 @@
-import type { Sql, SqlValue } from "./sql";
+import { readManyRows, type Sql, type SqlValue } from "./sql";
 
 const ROWS_PER_PAGE = 2000;
 
@@ -28,10 +28,13 @@ export async function visitPages<Row>(
   const hasRowid = clusteredKey.length === 0;
   const key = hasRowid ? ["rowid"] : clusteredKey;
   const selected = hasRowid ? [...columns, "rowid AS rowid"] : columns;
+  const resultColumns = hasRowid ? [...columns, "rowid"] : columns;
   const isAfterCursor = `(${key.join()}) > (${key.map(() => "?").join()})`;
   let cursor: SqlValue[] = [];
   for (;;) {
-    const rows = await sql.all<Row & Record<string, SqlValue>>(
+    const rows = await readManyRows<Row & Record<string, SqlValue>>(
+      sql,
+      resultColumns,
       `SELECT ${selected.join()} FROM ${table}
        WHERE ${condition} AND ${cursor.length > 0 ? isAfterCursor : "TRUE"}
        ORDER BY ${key.join()} LIMIT ${ROWS_PER_PAGE}`,

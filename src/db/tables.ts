@@ -18,6 +18,24 @@ export async function readSchemaNames(
 }
 
 /**
+ * Runs `fillTable` without the indexes of `table` that enforce no constraint. Building
+ * an index afterward is faster than inserting its entries in random order.
+ */
+export async function runWithoutIndexes(
+  sql: Sql,
+  table: string,
+  fillTable: () => Promise<void>,
+): Promise<void> {
+  const indexes = await sql.all<Omit<SchemaEntry, "type">>(
+    "SELECT name, sql AS definition FROM sqlite_schema WHERE tbl_name = ? AND sql GLOB 'CREATE INDEX *'",
+    [table],
+  );
+  for (const { name } of indexes) await sql.exec(`DROP INDEX ${name}`);
+  await fillTable();
+  for (const { definition } of indexes) await sql.exec(definition);
+}
+
+/**
  * Drops and recreates every table in `sqlite_schema`, and defers foreign keys
  * to the end of the caller's transaction. DROP TABLE frees whole pages, whereas
  * DELETE visits each row of a table that has a foreign key.

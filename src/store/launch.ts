@@ -4,8 +4,8 @@ import {
   type Store,
 } from "@reduxjs/toolkit";
 import { openDatabase } from "../db/database";
-import { MIGRATIONS } from "../db/migrate";
 import type { Services } from "../services/types";
+import type { OnProgress } from "../utils/progress";
 import { createQueue } from "../utils/queue";
 import {
   appBackgrounded,
@@ -53,12 +53,15 @@ function createStore(context: StoreContext): AppStore {
 }
 
 /** Opens the database and returns a store that holds what the first screen needs. */
-export async function launchStore(services: Services): Promise<AppStore> {
-  const db = await openDatabase(
-    await services.connectSql(),
-    MIGRATIONS,
-    (error) => services.logger.logError("database.shrink", error),
-  );
+export async function launchStore(
+  services: Services,
+  onUpgradeProgress?: OnProgress,
+): Promise<AppStore> {
+  const db = await openDatabase(await services.connectSql(), {
+    onUpgradeProgress,
+    onShrinkError: (error) =>
+      services.logger.logError("database.shrink", error),
+  });
   const store = createStore({ db, services, runExclusive: createQueue() });
   const { dispatch } = store;
 

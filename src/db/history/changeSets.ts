@@ -24,8 +24,8 @@ import { readWorkouts } from "./workouts";
 /** One per workout. With nothing to put or remove, it refreshes what follows from the workout's row. */
 export interface SetChange {
   workoutId: string;
-  /** Sets to add, or to replace where the id is known. "all" rewrites the stored sets. */
-  put?: readonly NewSet[] | "all";
+  /** Sets to add, or to replace where the id is known. */
+  put?: readonly NewSet[];
   remove?: readonly string[] | "all";
   /** The workout as stored, if the caller has it. It saves reading it again. */
   stored?: WorkoutWithSets;
@@ -58,7 +58,7 @@ const DERIVED_COLUMNS = [
   "healthSyncState",
 ] as const;
 
-const WORKOUTS_AT_ONCE = 250;
+export const WORKOUTS_PER_CHUNK = 250;
 
 /** Returns the timestamps and health sync state that a change gives `workout`. */
 function getChangeMetadata(workout: Workout, why: Cause): Partial<Workout> {
@@ -140,7 +140,7 @@ async function readStoredWorkouts(
     return {
       workout,
       sets,
-      put: put === "all" ? sets : put,
+      put,
       removed: sets.filter(({ id }) => remove === "all" || remove.includes(id)),
     };
   });
@@ -224,7 +224,7 @@ export async function changeSets(
   onStored?: (workouts: readonly WorkoutWithSets[]) => void,
 ): Promise<void> {
   const writer = createSetWriter(sql, why);
-  for (const chunk of inChunks(changes, WORKOUTS_AT_ONCE)) {
+  for (const chunk of inChunks(changes, WORKOUTS_PER_CHUNK)) {
     const workouts = await writer.writeChunk(chunk);
     onStored?.(workouts);
   }

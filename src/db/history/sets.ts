@@ -1,7 +1,7 @@
 import { countsForRecords } from "../../training/history/totals";
 import { getAmount, getMeasure } from "../../training/measures";
 import type { LoggedSet, Workout } from "../../training/types";
-import { IN_LIST, upsertRows, type Sql } from "../sql";
+import { IN_LIST, readManyRows, upsertRows, type Sql } from "../sql";
 
 /** The columns of a set that are not derived. */
 export const ENTERED_SET_COLUMNS = [
@@ -36,7 +36,9 @@ export function readSets(
   sql: Sql,
   workoutIds: readonly string[],
 ): Promise<LoggedSet[]> {
-  return sql.all(
+  return readManyRows(
+    sql,
+    COLUMNS,
     `SELECT ${SET_COLUMNS} FROM sets WHERE workoutId ${IN_LIST}
      ORDER BY workoutId, sequence, setNo`,
     [JSON.stringify(workoutIds)],

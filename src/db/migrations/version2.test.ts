@@ -14,7 +14,7 @@ import {
 } from "../../store/workout/selectors";
 import { decodeBackupFile } from "../../transfer/backup/backupFile";
 import { upgradeBackup } from "../../transfer/backup/upgradeBackup";
-import { CancelledError } from "../../transfer/progress";
+import { CancelledError } from "../../utils/progress";
 import { openDatabase } from "../database";
 import { readSchemaNames } from "../tables";
 
@@ -186,6 +186,15 @@ test("a sensor count survives the migration", async () => {
     weightKg: 12.5,
     source: "sensor",
   });
+});
+
+test("the migration derives the columns of a set as a restore does", async () => {
+  const [migratedSets, restoredSets] = await Promise.all(
+    [await launchOn(openFixture("resting")), await launchFromBackup()].map(
+      ({ sql }) => sql.all("SELECT * FROM sets"),
+    ),
+  );
+  expect(migratedSets).toEqual(restoredSets);
 });
 
 test("a migrated database has the schema of a new one", async () => {

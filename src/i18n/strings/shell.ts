@@ -8,6 +8,11 @@ export const shell = defineStrings({
       Journal: "Journal",
       Settings: "Settings",
     },
+    upgrading: {
+      title: "Updating your journal",
+      message:
+        "This happens once, for the new version. Keep Detent open. If you close it, nothing is lost.",
+    },
     unopened: {
       title: "Your journal couldn’t be opened",
       message:
@@ -34,6 +39,11 @@ export const shell = defineStrings({
       Exercises: "Exercices",
       Journal: "Journal",
       Settings: "Réglages",
+    },
+    upgrading: {
+      title: "Mise à jour de votre journal",
+      message:
+        "Cela n’arrive qu’une fois, pour la nouvelle version. Gardez Detent ouvert. Si vous le fermez, rien n’est perdu.",
     },
     unopened: {
       title: "Impossible d’ouvrir votre journal",
@@ -62,6 +72,11 @@ export const shell = defineStrings({
       Journal: "Tagebuch",
       Settings: "Einstellungen",
     },
+    upgrading: {
+      title: "Dein Tagebuch wird aktualisiert",
+      message:
+        "Das passiert einmalig für die neue Version. Lass Detent geöffnet. Wenn du die App schließt, geht nichts verloren.",
+    },
     unopened: {
       title: "Dein Tagebuch lässt sich nicht öffnen",
       message:
@@ -89,6 +104,11 @@ export const shell = defineStrings({
       Journal: "Diario",
       Settings: "Ajustes",
     },
+    upgrading: {
+      title: "Actualizando tu diario",
+      message:
+        "Solo ocurre una vez, para la nueva versión. Mantén Detent abierto. Si lo cierras, no se pierde nada.",
+    },
     unopened: {
       title: "No se ha podido abrir tu diario",
       message:
@@ -115,6 +135,11 @@ export const shell = defineStrings({
       Exercises: "Esercizi",
       Journal: "Diario",
       Settings: "Impostazioni",
+    },
+    upgrading: {
+      title: "Aggiornamento del diario",
+      message:
+        "Succede una sola volta, per la nuova versione. Tieni aperto Detent. Se lo chiudi, non perdi nulla.",
     },
     unopened: {
       title: "Impossibile aprire il tuo diario",

@@ -4,7 +4,7 @@ import { importCsv, queryValues } from "../../../dev/testing/importFixture";
 import { DAY } from "../../training/dates";
 import { createBackup } from "../../transfer/backup/createBackup";
 import { parseBackup } from "../../transfer/backup/parseBackup";
-import { ignoreProgress } from "../../transfer/progress";
+import { ignoreProgress } from "../../utils/progress";
 import { restore, shareCsv } from "./thunks";
 
 test("an RPE of 8,5 survives export, import and restore", async () => {

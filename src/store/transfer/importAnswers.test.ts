@@ -7,10 +7,7 @@ import {
 } from "../../../dev/testing/importFixture";
 import { applyAnswers, getAnswers } from "../../transfer/import/draft";
 import { MAX_HISTORY_BYTES } from "../../transfer/limits";
-import {
-  CancelledError,
-  createProgressReporter,
-} from "../../transfer/progress";
+import { CancelledError, createProgressReporter } from "../../utils/progress";
 import {
   pickBackup,
   restore,

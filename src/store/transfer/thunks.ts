@@ -15,7 +15,7 @@ import {
   type BackupComparison,
 } from "../../transfer/backup/compareBackup";
 import { createBackup } from "../../transfer/backup/createBackup";
-import { BACKUP_FORMAT } from "../../transfer/backup/format";
+import { BACKUP_FORMAT, BACKUP_VERSION } from "../../transfer/backup/format";
 import {
   assertRestorable,
   parseBackup,
@@ -33,7 +33,7 @@ import {
   ignoreProgress,
   scaleProgress,
   type OnProgress,
-} from "../../transfer/progress";
+} from "../../utils/progress";
 import { requestHealthAccess } from "../health/thunks";
 import { reloadFromDatabase } from "../reload";
 import {
@@ -114,16 +114,17 @@ export function pickBackup(
     if (!file) return null;
     const decoded = await decodeBackupFile(
       file.bytes,
-      scaleProgress(onProgress, 0, 0.2),
+      scaleProgress(onProgress, 0, 0.1),
     );
+    const upgradedShare = decoded.version < BACKUP_VERSION ? 0.9 : 0.1;
     const upgraded = await upgradeBackup(
       decoded,
       services.connectScratchSql,
-      scaleProgress(onProgress, 0.2, 0.6),
+      scaleProgress(onProgress, 0.1, upgradedShare),
     );
     const backup = await parseBackup(
       upgraded,
-      scaleProgress(onProgress, 0.6, 1),
+      scaleProgress(onProgress, upgradedShare, 1),
     );
     const comparison = await db.read((sql) => compareBackup(sql, backup));
     return { ...comparison, fileName: file.name, backup };

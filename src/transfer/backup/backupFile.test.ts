@@ -2,7 +2,7 @@ import { unzipSync, zipSync } from "fflate";
 import { launchTestApp } from "../../../dev/testing";
 import { saveExerciseNote } from "../../store/profile/thunks";
 import { MAX_UNZIPPED_BYTES } from "../limits";
-import { ignoreProgress } from "../progress";
+import { ignoreProgress } from "../../utils/progress";
 import { decodeBackupFile, encodeBackupFile } from "./backupFile";
 import { createBackup } from "./createBackup";
 import { parseDocument, serializeDocument } from "./document";

@@ -2,7 +2,7 @@ import type { OutgoingFile } from "../../services/files/types";
 import { sumBy } from "../../utils/collections";
 import { MAX_FILE_BYTES, MAX_UNZIPPED_BYTES } from "../limits";
 import { TransferError } from "../errors";
-import { ignoreProgress, type OnProgress } from "../progress";
+import { ignoreProgress, type OnProgress } from "../../utils/progress";
 import { readOpening, sliceBytes } from "../text";
 import {
   parseDocument,

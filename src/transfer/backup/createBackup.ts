@@ -1,7 +1,7 @@
 import { visitPages } from "../../db/pages";
 import type { Sql, SqlValue } from "../../db/sql";
 import type { Instant } from "../../training/types";
-import { ignoreProgress, type OnProgress } from "../progress";
+import { ignoreProgress, type OnProgress } from "../../utils/progress";
 import type { BackupDocument } from "./document";
 import { BACKUP_VERSION } from "./format";
 import { getColumnNames, TABLE_NAMES } from "./tables";

@@ -5,7 +5,7 @@ import { isInProgress } from "../../training/programs/enrollment";
 import { sumBy } from "../../utils/collections";
 import { MAX_FILE_ROW_COUNT, MAX_HISTORY_BYTES } from "../limits";
 import { TransferError } from "../errors";
-import type { OnProgress } from "../progress";
+import type { OnProgress } from "../../utils/progress";
 import { createDamageError, type BackupDocument } from "./document";
 import { createTableVisitor, type VisitTable } from "./rowBatches";
 import {

@@ -11,12 +11,12 @@ import {
   type Sql,
   type SqlValue,
 } from "../../db/sql";
-import { emptyAllTables } from "../../db/tables";
+import { emptyAllTables, runWithoutIndexes } from "../../db/tables";
 import { insertWorkouts, readTotalSetCount } from "../../db/history/workouts";
 import { createWorkout } from "../../training/workout/lifecycle";
 import { groupBy } from "../../utils/collections";
 import { TransferError } from "../errors";
-import { scaleProgress, type OnProgress } from "../progress";
+import { scaleProgress, type OnProgress } from "../../utils/progress";
 import { createDamageError, rethrowInsertError } from "./document";
 import type { Backup } from "./parseBackup";
 import { createTableVisitor, type VisitTable } from "./rowBatches";
@@ -42,12 +42,14 @@ async function restoreTable(
     );
   } else if (table === "sets") {
     const writer = createSetWriter(sql, { cause: "transfer" });
-    await visitTable(table, TABLES.sets, (batch) => {
-      const setsByWorkout = groupBy(batch.getRows(), (set) => set.workoutId);
-      return writer.writeChunk(
-        [...setsByWorkout].map(([workoutId, put]) => ({ workoutId, put })),
-      );
-    });
+    await runWithoutIndexes(sql, table, () =>
+      visitTable(table, TABLES.sets, (batch) => {
+        const setsByWorkout = groupBy(batch.getRows(), (set) => set.workoutId);
+        return writer.writeChunk(
+          [...setsByWorkout].map(([workoutId, put]) => ({ workoutId, put })),
+        );
+      }),
+    );
     await writer.refreshRecords();
   } else {
     await visitTable(table, TABLES[table], (batch) => {

@@ -1,7 +1,8 @@
 import { z } from "zod";
+import { toObjects } from "../../db/sql";
 import { sumBy } from "../../utils/collections";
 import { memoize } from "../../utils/memoize";
-import type { OnProgress } from "../progress";
+import type { OnProgress } from "../../utils/progress";
 import { decodeText } from "../text";
 import { createDamageError, parseJson, type BackupDocument } from "./document";
 
@@ -37,26 +38,6 @@ function findInvalidRow(
   return getArraySchema(schema).safeParse(changes).success
     ? -1
     : rows.findIndex((row) => !schema.safeParse(row[columnIndex]).success);
-}
-
-function toObjects<Row>(
-  rows: readonly unknown[][],
-  fileColumns: readonly string[],
-  columns: readonly string[],
-): Row[] {
-  const indexes = columns.map((name) => ({
-    name,
-    index: fileColumns.indexOf(name),
-  }));
-  // Copies of one object share its layout, which is faster and smaller than adding keys.
-  const blank = Object.fromEntries<unknown>(
-    columns.map((name) => [name, null]),
-  );
-  return rows.map((values) => {
-    const row = { ...blank };
-    for (const { name, index } of indexes) row[name] = values[index];
-    return row as Row;
-  });
 }
 
 /** The visitor parses one batch at a time. Its progress reaches 1 once it has visited every table. */

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { migrate } from "../../db/migrate";
+import { migrate, MIGRATIONS } from "../../db/migrate";
 import { VERSION_1_SCHEMA } from "../../db/migrations/version1";
 import {
   findForeignKeyViolation,
@@ -9,7 +9,7 @@ import {
   type SqlValue,
 } from "../../db/sql";
 import { readSchemaNames } from "../../db/tables";
-import { scaleProgress, type OnProgress } from "../progress";
+import { scaleProgress, type OnProgress } from "../../utils/progress";
 import { createBackup } from "./createBackup";
 import {
   createDamageError,
@@ -75,17 +75,6 @@ async function loadTable(
   );
 }
 
-/** Awaits `onStep` before each script, so that a long migration yields and can be canceled. */
-function withScriptSteps(sql: Sql, onStep: () => ReturnType<OnProgress>): Sql {
-  return {
-    ...sql,
-    async exec(script) {
-      await onStep();
-      await sql.exec(script);
-    },
-  };
-}
-
 /** Returns `backup` at `BACKUP_VERSION`. An older one is loaded into a scratch database, which is then migrated. */
 export async function upgradeBackup(
   backup: BackupDocument,
@@ -95,12 +84,15 @@ export async function upgradeBackup(
   if (backup.version === BACKUP_VERSION) return backup;
   const sql = await connectScratchSql();
   try {
-    await sql.exec(
-      `PRAGMA foreign_keys = OFF; PRAGMA user_version = 1; ${VERSION_1_SCHEMA}`,
-    );
+    // The index enforces nothing, and filling it would slow the load.
+    await sql.exec(`
+      PRAGMA foreign_keys = OFF;
+      PRAGMA user_version = 1;
+      ${VERSION_1_SCHEMA}
+      DROP INDEX sets_best_first;`);
     const visitTable = createTableVisitor(
       backup,
-      scaleProgress(onProgress, 0, 0.5),
+      scaleProgress(onProgress, 0, 0.4),
     );
     for (const table of await readSchemaNames(sql, "table")) {
       if (!OMITTED_TABLES.has(table))
@@ -109,11 +101,11 @@ export async function upgradeBackup(
     const violation = await findForeignKeyViolation(sql);
     if (violation) throw createDamageError(violation.table);
 
-    await migrate(withScriptSteps(sql, () => onProgress(0.6)));
+    await migrate(sql, MIGRATIONS, scaleProgress(onProgress, 0.4, 0.75));
     return await createBackup(
       sql,
       backup.createdAt,
-      scaleProgress(onProgress, 0.7, 1),
+      scaleProgress(onProgress, 0.75, 1),
     );
   } finally {
     await sql.close();

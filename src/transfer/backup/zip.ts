@@ -1,7 +1,7 @@
 import { Inflate, Zip, ZipDeflate, ZipPassThrough } from "fflate";
 import { MAX_UNZIPPED_BYTES, MAX_UNZIPPED_MB } from "../limits";
 import { TransferError } from "../errors";
-import type { OnProgress } from "../progress";
+import type { OnProgress } from "../../utils/progress";
 import { sliceBytes, type ByteChunk } from "../text";
 import { BACKUP_FORMAT } from "./format";
 

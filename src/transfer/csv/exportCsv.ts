@@ -13,7 +13,7 @@ import {
 } from "../../training/workout/lifecycle";
 import { groupBy } from "../../utils/collections";
 import { memoize } from "../../utils/memoize";
-import type { OnProgress } from "../progress";
+import type { OnProgress } from "../../utils/progress";
 import { writeWallTime } from "./dates";
 import { guardText } from "./formulas";
 

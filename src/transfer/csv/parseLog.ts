@@ -1,6 +1,10 @@
 import { HISTORY_FULL, MAX_FILE_ROW_COUNT, MAX_SET_COUNT } from "../limits";
 import { TransferError } from "../errors";
-import { ignoreProgress, scaleProgress, type OnProgress } from "../progress";
+import {
+  ignoreProgress,
+  scaleProgress,
+  type OnProgress,
+} from "../../utils/progress";
 import { createSetCountReader } from "./setCounts";
 import { createSetReader } from "./sets";
 import { findHeader, readRowChunks, type Row } from "./table";

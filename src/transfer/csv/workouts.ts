@@ -14,7 +14,7 @@ import {
   within,
 } from "../limits";
 import type { Cell } from "../errors";
-import type { OnProgress } from "../progress";
+import type { OnProgress } from "../../utils/progress";
 import { createDateReader, writeWallTime, type FileDate } from "./dates";
 import { isBlankOrZero, readNumber, readWorkoutSeconds } from "./numbers";
 import type { Row } from "./table";

@@ -4,7 +4,7 @@ import { IN_LIST, inChunks, type Sql } from "../../db/sql";
 import { HOUR } from "../../training/dates";
 import { groupBy } from "../../utils/collections";
 import type { FileWorkout, TrainingLog } from "../csv/types";
-import type { OnProgress } from "../progress";
+import type { OnProgress } from "../../utils/progress";
 import { getBaseKey } from "./sourceKeys";
 import type { ImportDraft, StoredSet, StoredWorkout } from "./types";
 

@@ -10,7 +10,7 @@ import { toNameKey } from "../../utils/text";
 import type { TrainingLog } from "../csv/types";
 import { guessMuscleGroup } from "../matching/guessMuscleGroup";
 import { matchCatalog } from "../matching/matchCatalog";
-import { ignoreProgress, type OnProgress } from "../progress";
+import { ignoreProgress, type OnProgress } from "../../utils/progress";
 import { readCandidates } from "./candidates";
 import { mayBePairSum } from "./pairs";
 import type { Choice, ImportDraft, PairRule } from "./types";

@@ -15,7 +15,11 @@ import { groupBy, sumBy } from "../../utils/collections";
 import { estimateBackupBytes } from "../backup/estimateBackupBytes";
 import { HISTORY_FULL, MAX_HISTORY_BYTES, MAX_SET_COUNT } from "../limits";
 import { TransferError } from "../errors";
-import { ignoreProgress, scaleProgress, type OnProgress } from "../progress";
+import {
+  ignoreProgress,
+  scaleProgress,
+  type OnProgress,
+} from "../../utils/progress";
 import { readCandidates } from "./candidates";
 import { createExercises } from "./createExercises";
 import { planImport } from "./plan";

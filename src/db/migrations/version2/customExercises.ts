@@ -27,20 +27,21 @@ interface ExerciseWeights {
 }
 
 const EXERCISE_WEIGHTS = `
-  WITH per_workout AS (
-    SELECT exerciseId, startedAt, max(weightKg) AS weightKg
-    FROM v1_sets JOIN v1_workouts ON v1_workouts.id = workoutId
-    WHERE state = 'completed' AND type = 'working' AND reps > 0
+  WITH per_workout AS MATERIALIZED (
+    SELECT workoutId, exerciseId, count(*) AS setCount, max(weightKg) AS weightKg,
+      max(weightKg) FILTER (WHERE type = 'working' AND reps > 0) AS workingKg
+    FROM v1_sets WHERE exerciseId IN (SELECT id FROM v1_own_exercises)
     GROUP BY workoutId, exerciseId)
   SELECT id, name, coalesce(setCount, 0) AS setCount, coalesce(logged.weightKg, 0) AS maxSetKg,
-    coalesce(planned.weightKg, 0) AS maxTemplateKg, coalesce(latest.weightKg, 0) AS latestKg
+    coalesce(planned.weightKg, 0) AS maxTemplateKg, coalesce(latest.workingKg, 0) AS latestKg
   FROM v1_own_exercises
-  LEFT JOIN (SELECT exerciseId AS id, count(*) AS setCount, max(weightKg) AS weightKg
-    FROM v1_sets GROUP BY exerciseId) AS logged USING (id)
+  LEFT JOIN (SELECT exerciseId AS id, sum(setCount) AS setCount, max(weightKg) AS weightKg
+    FROM per_workout GROUP BY exerciseId) AS logged USING (id)
   LEFT JOIN (SELECT exerciseId AS id, max(weightKg) AS weightKg
     FROM v1_template_items GROUP BY exerciseId) AS planned USING (id)
-  LEFT JOIN (SELECT exerciseId AS id, max(startedAt), weightKg
-    FROM per_workout GROUP BY exerciseId) AS latest USING (id)`;
+  LEFT JOIN (SELECT exerciseId AS id, max(startedAt), workingKg
+    FROM per_workout JOIN v1_workouts ON v1_workouts.id = workoutId
+    WHERE state = 'completed' AND workingKg IS NOT NULL GROUP BY exerciseId) AS latest USING (id)`;
 
 /** Returns the heaviest step of the user's model, among its stock and its custom steps. */
 async function readTopStepKg(sql: Sql): Promise<number> {

@@ -1,9 +1,9 @@
 import type { Units } from "../../../catalog/types";
-import { toKg } from "../../../training/equipment/weights";
+import { toKg, toWeightKey } from "../../../training/equipment/weights";
 import { RPE, toRpe } from "../../../training/history/rpe";
 import type { SetKind } from "../../../training/types";
 import { visitPages } from "../../pages";
-import { updateRows, type Sql } from "../../sql";
+import { updateRows, type Sql, type SqlValue } from "../../sql";
 
 // An import into version 1 wrote a set's note as up to four parts in this order:
 // "Drop set · RPE 8.5 · -30 kg · the user's text". The label is in the app's language.
@@ -20,6 +20,7 @@ interface ImportedSet {
   id: string;
   exerciseId: string;
   kind: SetKind;
+  reps: number;
   weightKg: number;
   note: string;
 }
@@ -58,7 +59,7 @@ export function visitImportedNotes(
   sql: Sql,
   onPage: (sets: ImportedSet[]) => void | Promise<void>,
 ): Promise<void> {
-  return visitPages(
+  return visitPages<Omit<ImportedSet, "kind"> & { type: SetKind }>(
     sql,
     {
       table: "v1_sets",
@@ -66,22 +67,35 @@ export function visitImportedNotes(
         "workoutId",
         "id",
         "exerciseId",
-        "type AS kind",
+        "type",
+        "reps",
         "weightKg",
         "note",
       ],
       // Only the id of an imported set contains a slash.
       condition: "note <> '' AND instr(id, '/') > 0",
     },
-    onPage,
+    (rows) => onPage(rows.map((row) => ({ ...row, kind: row.type }))),
   );
 }
 
+const CONVERTED_COLUMNS = [
+  "kind",
+  "rpe",
+  "weightKg",
+  "note",
+  "weightKey",
+  "recordMetric",
+  "recordAmount",
+] as const;
+
+type ConvertedSet = Record<
+  "workoutId" | "id" | (typeof CONVERTED_COLUMNS)[number],
+  SqlValue
+>;
+
 /** A part stays in the note unless a field now holds its value. */
-function convertSet(
-  set: ImportedSet,
-  isAssisted: boolean,
-): ImportedSet & { rpe: number | null } {
+function convertSet(set: ImportedSet, isAssisted: boolean): ConvertedSet {
   const parsed = parseImportedNote(set);
   const { failure, assistance } = parsed;
   const statedRpe = toRpe(Number(parsed.rpe?.[1]));
@@ -92,15 +106,21 @@ function convertSet(
     !isAssisted && assistance?.[0],
     parsed.userText,
   ];
+  const kind = parsed.isDrop ? "drop" : set.kind;
+  const weightKg =
+    isAssisted && assistance
+      ? toKg(Number(assistance[1]), assistance[2] as Units)
+      : set.weightKg;
+  const isCounted = kind === "working" && set.reps > 0;
   return {
     ...set,
-    kind: parsed.isDrop ? "drop" : set.kind,
+    kind,
     rpe,
-    weightKg:
-      isAssisted && assistance
-        ? toKg(Number(assistance[1]), assistance[2] as Units)
-        : set.weightKg,
+    weightKg,
     note: remainingParts.filter(Boolean).join(SEPARATOR),
+    weightKey: toWeightKey(weightKg),
+    recordMetric: isCounted ? "reps" : null,
+    recordAmount: isCounted ? set.reps : null,
   };
 }
 
@@ -115,7 +135,7 @@ export async function moveImportedNotesToFields(sql: Sql): Promise<void> {
       "sets",
       {
         key: ["workoutId", "id"],
-        columns: ["kind", "rpe", "weightKg", "note"],
+        columns: CONVERTED_COLUMNS,
       },
       sets.map((set) => convertSet(set, assistedIds.has(set.exerciseId))),
     ),

@@ -34,6 +34,10 @@ export const imports: Subject = {
     SELECT *, matchedId FROM v1_import_matches;`,
 };
 
+// An imported set's id is "<batch id>/<index>". "0" is the character after "/".
+const IS_SET_OF_BATCH = `sets.workoutId = workouts.id
+  AND sets.id > batch.id || '/' AND sets.id < batch.id || '0'`;
+
 export const importVersions: Subject = {
   schema: `
     -- What each import wrote to a workout. Later edits never change it.
@@ -68,17 +72,17 @@ export const importVersions: Subject = {
       PRIMARY KEY (workoutId, id)
     ) STRICT, WITHOUT ROWID;`,
 
-  // An imported set's id is "<batch id>/<index>", and a source key is "<tracker> <start>".
+  // A source key is "<tracker> <start>".
   copyRows: `
     INSERT INTO import_versions (workoutId, importBatchId, wallStart, isReplacement, results)
-    SELECT workoutId, batchId,
+    SELECT workouts.id, batch.id,
       coalesce(1000 * unixepoch(substr(sourceKey, instr(sourceKey, ' ') + 1, 16)),
         startedAt + 60000 * utcOffsetMin),
-      0, json_group_object(exerciseId, json(results))
-    FROM (
-      SELECT workoutId, substr(id, 1, instr(id, '/') - 1) AS batchId, exerciseId,
-        json_group_array(json_array(reps, NULL, CAST(round(weightKg / 0.45359237 * 20) AS INTEGER))) AS results
-      FROM sets WHERE batchId IN (SELECT id FROM import_batches) GROUP BY 1, 2, 3
-    ) JOIN workouts ON workouts.id = workoutId
-    GROUP BY 1, 2;`,
+      0,
+      (SELECT json_group_object(exerciseId, json(results)) FROM (
+        SELECT exerciseId,
+          json_group_array(json_array(reps, NULL, CAST(round(weightKg / 0.45359237 * 20) AS INTEGER))) AS results
+        FROM sets WHERE ${IS_SET_OF_BATCH} GROUP BY exerciseId))
+    FROM workouts CROSS JOIN import_batches AS batch
+    WHERE EXISTS (SELECT 1 FROM sets WHERE ${IS_SET_OF_BATCH});`,
 };

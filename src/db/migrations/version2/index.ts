@@ -1,5 +1,6 @@
+import type { OnProgress } from "../../../utils/progress";
 import type { Sql } from "../../sql";
-import { readSchemaNames } from "../../tables";
+import { readSchemaNames, runWithoutIndexes } from "../../tables";
 import { avoidedExercises } from "./avoidedExercises";
 import { bodyWeights } from "./bodyWeights";
 import { customExercises } from "./customExercises";
@@ -44,17 +45,23 @@ const SUBJECTS: readonly Subject[] = [
 export const VERSION_2_SCHEMA = SUBJECTS.map(({ schema }) => schema).join("");
 
 /** Renames each table to `v1_<name>`, creates and fills the new tables, and drops every `v1_` table. */
-export async function migrateToVersion2(sql: Sql): Promise<void> {
+export async function migrateToVersion2(
+  sql: Sql,
+  onProgress: OnProgress,
+): Promise<void> {
   for (const index of await readSchemaNames(sql, "index"))
     await sql.exec(`DROP INDEX ${index}`);
   for (const table of await readSchemaNames(sql, "table"))
     await sql.exec(`ALTER TABLE ${table} RENAME TO v1_${table}`);
 
   await sql.exec(VERSION_2_SCHEMA);
-  for (const { copyRows, convertRows } of SUBJECTS) {
-    if (copyRows) await sql.exec(copyRows);
-    await convertRows?.(sql);
-  }
+  await runWithoutIndexes(sql, "sets", async () => {
+    for (const [index, { copyRows, convertRows }] of SUBJECTS.entries()) {
+      await onProgress(index / SUBJECTS.length);
+      if (copyRows) await sql.exec(copyRows);
+      await convertRows?.(sql);
+    }
+  });
 
   for (const table of await readSchemaNames(sql, "table")) {
     if (table.startsWith("v1_")) await sql.exec(`DROP TABLE ${table}`);

@@ -37,11 +37,14 @@ export const sets: Subject = {
 
   copyRows: `
     INSERT INTO sets (workoutId, id, exerciseId, plannedSetId, sequence, kind, reps, weightKg,
-      source, note, completedAt, setNo, weightKey, workoutStartedAt)
+      source, note, completedAt, setNo, weightKey, workoutStartedAt, recordMetric, recordAmount)
     SELECT s.workoutId, s.id, s.exerciseId, planned.id, s.sequence, s.type, s.reps, s.weightKg,
       s.source, s.note, s.completedAt, s.setNo, s.weightKey,
-      (SELECT startedAt FROM v1_workouts WHERE id = s.workoutId)
+      workout.startedAt,
+      iif(s.type = 'working' AND s.reps > 0, 'reps', NULL),
+      iif(s.type = 'working' AND s.reps > 0, s.reps, NULL)
     FROM v1_sets AS s
+    LEFT JOIN v1_workouts AS workout ON workout.id = s.workoutId
     LEFT JOIN v1_planned_sets AS planned ON planned.workoutId = s.workoutId AND planned.setId = s.id;`,
 
   convertRows: moveImportedNotesToFields,

@@ -8,7 +8,7 @@ import {
   CancelledError,
   createProgressReporter,
   type OnProgress,
-} from "../../../transfer/progress";
+} from "../../../utils/progress";
 
 export interface TransferTask {
   busy: boolean;
