@@ -230,6 +230,30 @@ test.describe("a saved workout of 10 × 15 kg and 10 × 20 kg", () => {
     await expect(page.getByTestId("preview-row")).toContainText("22.5 kg");
   });
 
+  test("Save plan asks before replacing a newer workout's plan", async ({
+    page,
+  }) => {
+    await getButton(page, "Back").click();
+    await getTab(page, "Home").click();
+    await saveFloorPress(page, [10]);
+    await openLatestWorkout(page);
+    await getButton(page, "Plan next").click();
+    await getButton(page, "Save plan").click();
+    await expect(getButton(page, "Plan next")).toBeVisible();
+    await getButton(page, "Back").click();
+
+    await page.getByTestId("journal-row").nth(1).click();
+    await getButton(page, "Plan next").click();
+    await getButton(page, "Save plan").click();
+    await expect(page.getByText("Replace your plan?")).toBeVisible();
+    await page.getByTestId("confirm").click();
+
+    await expect(getButton(page, "Plan next")).toBeVisible();
+    await restartApp(page);
+    await page.getByTestId("today-start").click();
+    await expect(page.getByTestId("preview-row")).toContainText("22.5 kg");
+  });
+
   test("Repeat starts with the logged weights", async ({ page }) => {
     await getButton(page, "Plan next").click();
     await getRadio(page, "Repeat").click();

@@ -174,7 +174,8 @@ test.describe("training days", () => {
 
   test.beforeEach(async ({ page }) => {
     await openApp(page, { lang: "en" });
-    await getButton(page, "Training days").click();
+    await getTab(page, "Settings").click();
+    await getButton(page, /^Training days/).click();
   });
 
   test("a double tap turns a weekday on", async ({ page }) => {

@@ -94,14 +94,14 @@ test.describe("the dial editor", () => {
     await getTextbox(page, "New step (lb)").fill("12,5");
     await getButton(page, "Add").click();
     await getButton(page, "Save").click();
-    await expect(getButton(page, "Dial steps Custom")).toBeVisible();
+    await expect(getButton(page, "Dial steps Your own")).toBeVisible();
 
     await restartApp(page);
     await getTab(page, "Settings").click();
     await selectOption(page, /^Units/, "Kilograms (kg)");
     await expect(getButton(page, "Dial steps Standard")).toBeVisible();
     await selectOption(page, /^Units/, "Pounds (lb)");
-    await getButton(page, "Dial steps Custom").click();
+    await getButton(page, "Dial steps Your own").click();
     await expect(getButton(page, "Remove 12.5 lb")).toBeVisible();
     await expect(getButton(page, "Remove 90 lb")).toBeHidden();
 

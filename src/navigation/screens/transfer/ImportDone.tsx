@@ -47,12 +47,6 @@ export function ImportDone({ fileName, plan }: ImportDoneProps): ReactElement {
         </Text>
         <Text tone="muted">{t("done.message")}</Text>
       </View>
-      <FileSummary
-        fileName={fileName}
-        days={plan.days}
-        setCount={plan.setCount}
-        exerciseCount={plan.exercises.length}
-      />
       {hasRoutines && (
         <View style={styles.routines}>
           <Text variant="heading">
@@ -61,6 +55,12 @@ export function ImportDone({ fileName, plan }: ImportDoneProps): ReactElement {
           <Text tone="muted">{offers.map(({ name }) => name).join(" · ")}</Text>
         </View>
       )}
+      <FileSummary
+        fileName={fileName}
+        days={plan.days}
+        setCount={plan.setCount}
+        exerciseCount={plan.exercises.length}
+      />
     </Screen>
   );
 }
