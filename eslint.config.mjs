@@ -128,6 +128,16 @@ const DROPPED_ERROR = {
   message: "Pass the error to logger.logError, or rethrow it.",
 };
 
+const REAL_DATE = {
+  selector: [
+    "MemberExpression[object.name='Date'][property.name='now']",
+    "NewExpression[callee.name='Date'][arguments.length=0]",
+    "CallExpression[callee.property.name='install'][arguments.length=0]",
+  ].join(", "),
+  message:
+    "The page's date is not the real one. Use TEST_START, getPageTime or freezeDate from e2e/support/clock.",
+};
+
 const DEV_FLAG = {
   name: "__DEV__",
   message: "Inject development behaviour from dev/index.tsx.",
@@ -241,6 +251,11 @@ export default defineConfig(
       "src/utils/queue.ts",
     ],
     rules: { "no-restricted-syntax": ["error", ...SOURCE_SYNTAX] },
+  },
+  {
+    files: ["e2e/**"],
+    ignores: ["e2e/support/clock.ts"],
+    rules: { "no-restricted-syntax": ["error", REAL_DATE] },
   },
   {
     files: ["src/theme/**"],

@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 import { readFileSync } from "node:fs";
 import { expect, openApp, restartApp, test } from "./support";
+import { startTestClock } from "./support/clock";
 import {
   chooseFile,
   downloadFile,
@@ -77,6 +78,7 @@ test("onboarding restores another phone's backup, in that phone's language", asy
   baseURL,
 }) => {
   const oldPhone = await browser.newPage({ baseURL });
+  await startTestClock(oldPhone);
   await openApp(oldPhone, { lang: "de", history: 60 });
   await getTab(oldPhone, "Einstellungen").click();
   const backup = await downloadFile(oldPhone, /^Backup erstellen/);

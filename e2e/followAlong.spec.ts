@@ -1,11 +1,12 @@
 import type { Page } from "@playwright/test";
 import { expect, openApp, test } from "./support";
+import { TEST_START } from "./support/clock";
 import { advanceUntilVisible } from "./support/followAlong";
 import { getButton } from "./support/locators";
 import { openPreview } from "./support/workout";
 
 test.beforeEach(async ({ page }) => {
-  await page.clock.install();
+  await page.clock.install({ time: TEST_START });
   await openApp(page, { model: "manual_a", units: "lb", lang: "en" });
 });
 

@@ -8,7 +8,7 @@ import {
 } from "./support/files";
 import { findExercise } from "./support/library";
 import { getButton, getRadio, getSwitch, getTab } from "./support/locators";
-import { failNextWrite } from "./support/storage";
+import { failNextWrite, stallAtProgressBar } from "./support/storage";
 
 test.beforeEach(async ({ page }) => {
   await openApp(page, { units: "kg", lang: "en" });
@@ -137,8 +137,10 @@ test("a long import can be canceled, and adds nothing", async ({ page }) => {
   await getButton(page, /^Import workouts/).click();
   await chooseFile(page, createBenchLog(...rows));
   await getRadio(page, /^One dumbbell/).click();
+  const resumeImport = await stallAtProgressBar(page, "Importing…");
   await getButton(page, "Import 10,000 sets").click();
   await getButton(page, "Cancel").click();
+  await resumeImport();
 
   await expect(getButton(page, "Import 10,000 sets")).toBeEnabled();
   await getButton(page, "Back").click();

@@ -16,8 +16,12 @@ test("a second tab explains itself in the user's language, and opens once the fi
   await expect(secondTab.getByText("in another tab")).toBeVisible();
 
   await page.close();
-  await getButton(secondTab, "Erneut versuchen").click();
-  await expect(getTab(secondTab, "Einstellungen")).toBeVisible();
+  // The closed tab's SQLite worker holds the file until it has exited.
+  const retryButton = getButton(secondTab, "Erneut versuchen");
+  await expect(async () => {
+    if (await retryButton.isVisible()) await retryButton.click();
+    await expect(getTab(secondTab, "Einstellungen")).toBeVisible();
+  }).toPass();
 });
 
 test("a database from a newer version is refused and left whole", async ({
@@ -25,13 +29,13 @@ test("a database from a newer version is refused and left whole", async ({
 }) => {
   await openApp(page, { model: "manual_b" });
   await setDatabaseVersion(page, 999);
-  await openApp(page);
+  await restartApp(page);
   await expect(getHeading(page, "Detent needs an update")).toBeVisible();
   await restartApp(page);
   await expect(getHeading(page, "Detent needs an update")).toBeVisible();
 
   await setDatabaseVersion(page, MIGRATIONS.length + 1);
-  await openApp(page);
+  await restartApp(page);
   await getTab(page, "Settings").click();
   await expect(getButton(page, "Dumbbell model Selector 90")).toBeVisible();
 });

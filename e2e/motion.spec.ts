@@ -8,7 +8,7 @@ import {
   getTab,
   getTextbox,
 } from "./support/locators";
-import { readRestAlert } from "./support/rest";
+import { getRestDeadline } from "./support/rest";
 import {
   completeSet,
   endWorkout,
@@ -51,7 +51,7 @@ test.describe("in a workout", () => {
 
   test("each of a rest's last three seconds ticks", async ({ page }) => {
     await completeSet(page);
-    const { at: deadline } = await readRestAlert(page);
+    const deadline = await getRestDeadline(page);
     for (const [index, secondsLeft] of [4, 3, 2, 1].entries()) {
       await page.clock.setFixedTime(deadline - secondsLeft * 1000);
       await expect(page.getByTestId("rest-left")).toHaveText(
@@ -64,10 +64,14 @@ test.describe("in a workout", () => {
   test("a record gets a celebration that ends by itself", async ({ page }) => {
     await logSet(page, { weight: 20 });
     const celebration = page.getByTestId("celebration");
-    await Promise.all([
-      celebration.waitFor(),
-      completeSet(page, { weight: 30 }),
-    ]);
+    await page.evaluate(() => {
+      new MutationObserver(() => {
+        if (document.querySelector("[data-testid=celebration]"))
+          window.hasCelebrated = true;
+      }).observe(document.body, { subtree: true, childList: true });
+    });
+    await completeSet(page, { weight: 30 });
+    await page.waitForFunction(() => window.hasCelebrated);
     await expect(celebration).toBeHidden();
     await expect(page.getByTestId("live-record")).toBeVisible();
   });
@@ -95,13 +99,16 @@ test("with safe areas and the sensor row, the clip is above the cues at full wid
 }) => {
   await openApp(page, { ...PROFILE, model: "connected" });
   await startWorkout(page);
-  expect((await getButton(page, "Minimize").boundingBox()).y).toBeGreaterThan(
-    47,
-  );
-  const clip = await page.getByTestId("exercise-video").boundingBox();
-  const cues = await page.getByTestId("cues").boundingBox();
-  expect(clip.width).toBeGreaterThan(340);
-  expect(clip.y + clip.height).toBeLessThanOrEqual(cues.y);
+  // The Player measures itself before it sizes the clip.
+  await expect(async () => {
+    expect((await getButton(page, "Minimize").boundingBox()).y).toBeGreaterThan(
+      47,
+    );
+    const clip = await page.getByTestId("exercise-video").boundingBox();
+    const cues = await page.getByTestId("cues").boundingBox();
+    expect(clip.width).toBeGreaterThan(340);
+    expect(clip.y + clip.height).toBeLessThanOrEqual(cues.y);
+  }).toPass();
 });
 
 test.describe("in the Journal", () => {
@@ -182,7 +189,7 @@ test.describe("a sheet", () => {
     await row.hover();
     const { x, y, width, height } = await row.boundingBox();
     const session = await page.context().newCDPSession(page);
-    const startSec = Date.now() / 1000;
+    const startSec = (performance.timeOrigin + performance.now()) / 1000;
     const types = [
       "mousePressed",
       ...Array(6).fill("mouseMoved"),

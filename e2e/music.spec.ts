@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 import { expect, openApp, test } from "./support";
+import { TEST_START } from "./support/clock";
 import { advanceToRestDeadline } from "./support/rest";
 import { completeSet, startWorkout } from "./support/workout";
 
@@ -9,7 +10,7 @@ function readMusicHistory(page: Page) {
 
 // audioSession.test.ts asserts the exact library calls for each platform.
 test("check 10: music mixing", async ({ page }) => {
-  await page.clock.install();
+  await page.clock.install({ time: TEST_START });
   await openApp(page, { lang: "en" });
   await startWorkout(page);
   await completeSet(page);

@@ -1,9 +1,11 @@
 import type { Page } from "@playwright/test";
 import { expect, openApp, test } from "./support";
+import { TEST_START } from "./support/clock";
 import { getButton, getHeading, getRadio } from "./support/locators";
 import { completeSet, logSet, startWorkout } from "./support/workout";
 
 test.beforeEach(async ({ page }) => {
+  await page.clock.install({ time: TEST_START });
   await openApp(page, { lang: "en" });
   await startWorkout(page);
 });
@@ -69,6 +71,6 @@ test("the set after a skipped one keeps its number in the editor", async ({
 
 test("a Player left open for 13 hours saves its workout", async ({ page }) => {
   await logSet(page);
-  await page.clock.setFixedTime(Date.now() + 13 * 3_600_000);
+  await page.clock.fastForward("13:00:00");
   await expect(page.getByTestId("last-workout")).toBeVisible();
 });

@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 import { readFileSync } from "node:fs";
 import { LANGUAGES } from "../src/catalog/types";
 import { expect, openApp } from "./support";
+import { TEST_START } from "./support/clock";
 import { setFontScale } from "./support/fontScale";
 import { pickExercise } from "./support/library";
 import { getButton, getTextbox } from "./support/locators";
@@ -50,6 +51,7 @@ for (const language of LANGUAGES) {
 
     // Reaches the last of four sets, with the catalog's longest setup text next.
     test.beforeEach(async ({ page, translate, clickButton }) => {
+      await page.clock.setFixedTime(TEST_START);
       await openApp(page, { lang: language, units: "kg" });
       await clickButton("workouts:title");
       await clickButton("workouts:startEmpty");

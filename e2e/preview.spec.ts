@@ -1,6 +1,7 @@
 import { expect, openApp, restartApp, test } from "./support";
 import { pickExercise } from "./support/library";
 import { getButton, getSwitch, getTab } from "./support/locators";
+import { waitForIdleDatabase } from "./support/storage";
 import { openPreview } from "./support/workout";
 
 test.beforeEach(async ({ page }) => {
@@ -12,6 +13,7 @@ test("only the first Preview advises checking the plates", async ({ page }) => {
   const notice = page.getByText("Check that the plates are locked");
   await expect(notice).toBeVisible();
   await getButton(page, "Back").click();
+  await waitForIdleDatabase(page);
   await restartApp(page);
   await openPreview(page);
   await expect(getButton(page, "Start")).toBeVisible();

@@ -1,4 +1,5 @@
 import { expect, openApp, setForeground, test } from "./support";
+import { TEST_START } from "./support/clock";
 import { startChallenge } from "./support/challenge";
 import { getButton } from "./support/locators";
 
@@ -45,7 +46,7 @@ test("the resume prompt also shows on the program's own screen", async ({
   await getButton(page, "Start challenge").click();
   await getButton(page, "Leave challenge").waitFor();
   await setForeground(page, false);
-  await page.clock.setSystemTime(Date.now() + 16 * 86_400_000);
+  await page.clock.setSystemTime(TEST_START + 16 * 86_400_000);
   await setForeground(page, true);
   await expect(
     page.getByText("Days since you started the challenge"),

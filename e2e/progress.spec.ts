@@ -21,6 +21,7 @@ test.describe("with three months of history", () => {
 
   test("dragging across a chart reads an earlier point", async ({ page }) => {
     const reading = page.getByTestId("chart-reading").first();
+    await page.getByRole("img", { name: /^Strength/ }).waitFor();
     const latestReading = String(await reading.textContent());
     await dragElement(
       page,

@@ -1,4 +1,5 @@
 import { expect, openApp, test } from "./support";
+import { freezeDate, TEST_START } from "./support/clock";
 import { getButton } from "./support/locators";
 import {
   completeSet,
@@ -11,7 +12,7 @@ import {
 } from "./support/workout";
 
 test.beforeEach(async ({ page }) => {
-  await page.clock.install();
+  await page.clock.install({ time: TEST_START });
   await openApp(page, { model: "manual_a", units: "lb", lang: "en" });
   await startWorkout(page);
 });
@@ -26,7 +27,7 @@ test("rest ends by itself, so an on-target set takes one tap", async ({
 });
 
 test("an adjusted rest length applies to later rests", async ({ page }) => {
-  await page.clock.setFixedTime(Date.now());
+  await freezeDate(page);
   await completeSet(page);
   await getButton(page, "15 seconds more").click();
   await expect(page.getByTestId("rest-left")).toHaveText("1:15");
@@ -79,7 +80,7 @@ test("a short screen keeps the rest adjustable beside the effort question", asyn
   page,
 }) => {
   await page.setViewportSize({ width: 360, height: 640 });
-  await page.clock.setFixedTime(Date.now());
+  await freezeDate(page);
   await completeSet(page);
   await getButton(page, "15 seconds more").click();
   await expect(page.getByTestId("rest-left")).toHaveText("1:15");

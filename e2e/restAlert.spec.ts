@@ -1,7 +1,11 @@
 import { expect, openApp, test } from "./support";
 import { expectAnnouncement } from "./support/accessibility";
 import { getButton } from "./support/locators";
-import { advanceToRestDeadline, readRestAlert } from "./support/rest";
+import {
+  advanceToRestDeadline,
+  getRestDeadline,
+  readRestAlert,
+} from "./support/rest";
 import {
   completeSet,
   endWorkout,
@@ -22,11 +26,13 @@ test.beforeEach(async ({ page }) => {
 test("a rest schedules a notification that names the next set", async ({
   page,
 }) => {
-  expect(await readRestAlert(page)).toMatchObject({
-    at: START_TIME + 60_000,
-    title: "Rest is over",
-    body: NEXT_SET_TEXT,
-  });
+  await expect
+    .poll(() => readRestAlert(page))
+    .toMatchObject({
+      at: START_TIME + 60_000,
+      title: "Rest is over",
+      body: NEXT_SET_TEXT,
+    });
 });
 
 test("extending the rest moves the notification", async ({ page }) => {
@@ -37,13 +43,15 @@ test("extending the rest moves the notification", async ({ page }) => {
 });
 
 test("skipping the rest cancels the notification", async ({ page }) => {
+  await getRestDeadline(page);
   await skipRest(page);
-  expect(await readRestAlert(page)).toBeNull();
+  await expect.poll(() => readRestAlert(page)).toBeNull();
 });
 
 test("ending the workout cancels the notification", async ({ page }) => {
+  await getRestDeadline(page);
   await endWorkout(page);
-  expect(await readRestAlert(page)).toBeNull();
+  await expect.poll(() => readRestAlert(page)).toBeNull();
 });
 
 test("the end of a rest is announced to the screen reader", async ({

@@ -1,4 +1,5 @@
 import { expect, openApp, restartApp, test } from "./support";
+import { TEST_START } from "./support/clock";
 import { expectAnnouncement } from "./support/accessibility";
 import {
   getPermissionRequestCount,
@@ -106,7 +107,7 @@ test("a rep adds to a typed correction while the field has focus", async ({
 test("a new run during rest ends the rest and counts whole", async ({
   page,
 }) => {
-  await page.clock.install();
+  await page.clock.install({ time: TEST_START });
   await startPairedWorkout(page);
   await performReps(page, 8);
   await completeSet(page);
@@ -118,7 +119,7 @@ test("a new run during rest ends the rest and counts whole", async ({
 
 test.describe("after a lower weight ends the final set", () => {
   test.beforeEach(async ({ page }) => {
-    await page.clock.install();
+    await page.clock.install({ time: TEST_START });
     await startPairedWorkout(page);
     for (let index = 0; index < 9; index++) {
       await page.clock.fastForward(60_000);

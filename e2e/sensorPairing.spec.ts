@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 import { expect, openApp, test } from "./support";
+import { TEST_START } from "./support/clock";
 import {
   getPermissionRequestCount,
   startDumbbell,
@@ -27,7 +28,7 @@ function setBluetooth(page: Page, state: "on" | "bluetoothOff" | "denied") {
 }
 
 test("an empty scan times out and can be repeated", async ({ page }) => {
-  await page.clock.install();
+  await page.clock.install({ time: TEST_START });
   await openApp(page, { model: "connected" });
   await stopDumbbell(page);
   await openPairing(page);
@@ -54,7 +55,7 @@ test("the scan starts when Bluetooth is turned on", async ({ page }) => {
 test("the scan restarts when Bluetooth returns after a failed connection", async ({
   page,
 }) => {
-  await page.clock.install();
+  await page.clock.install({ time: TEST_START });
   await openApp(page, { model: "connected" });
   await openPairing(page);
   await expect(page.getByTestId("device-row")).toBeVisible();

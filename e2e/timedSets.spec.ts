@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 import { expect, openApp, setForeground, test } from "./support";
+import { getPageTime } from "./support/clock";
 import { startWorkoutWith } from "./support/emptyWorkout";
 import { getButton, getTextbox } from "./support/locators";
 
@@ -7,7 +8,7 @@ const COUNT_IN_SEC = 5;
 
 /** `Date.now()` stands still between calls. Timers keep running. */
 async function advanceClock(page: Page, seconds: number) {
-  const now = await page.evaluate(() => Date.now());
+  const now = await getPageTime(page);
   await page.clock.setFixedTime(now + seconds * 1000);
 }
 

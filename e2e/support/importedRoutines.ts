@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 import { createHevyCsv } from "../../dev/testing/hevyCsv";
 import { DAY } from "../../src/training/dates";
 import { restartApp } from "./app";
+import { TEST_START } from "./clock";
 import { runSqlAtNextLaunch } from "./storage";
 
 const PUSH = [
@@ -21,7 +22,7 @@ export const ROUTINES_CSV = createHevyCsv(
     ["Push", PUSH],
     ["Pull", PULL],
   ],
-  Date.now() - 2 * DAY,
+  TEST_START - 2 * DAY,
 );
 
 /** Restarts on Home with the import as release 1.2.0 left it, which never asked about pairs. */

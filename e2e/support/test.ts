@@ -1,7 +1,10 @@
 import { test as base, expect } from "@playwright/test";
 import { SKIP_PRELOAD_KEY } from "../../dev/browser/storageKeys";
+import { startTestClock } from "./clock";
 import { removeWhatHermesLacks } from "./hermes";
 import { resetInstallation } from "./resetInstallation";
+import { countDatabaseCalls } from "./storage";
+import { keepToastsOpen } from "./toasts";
 
 // Only React's development build says these, about libraries' SVG props.
 const DOM_PROP_WARNINGS = [
@@ -16,11 +19,17 @@ export const test = base.extend<{
   allowConsoleError: (pattern: RegExp) => void;
   /** Whether the page fetches every thumbnail at launch, which only an offline test needs. */
   preloadsThumbnails: boolean;
+  /** Whether a toast closes after its time, as on a phone. */
+  expiresToasts: boolean;
 }>({
   preloadsThumbnails: [false, { option: true }],
+  expiresToasts: [false, { option: true }],
 
-  page: async ({ page, preloadsThumbnails }, run) => {
+  page: async ({ page, preloadsThumbnails, expiresToasts }, run) => {
     await resetInstallation(page);
+    await startTestClock(page);
+    await countDatabaseCalls(page);
+    if (!expiresToasts) await keepToastsOpen(page);
     if (!preloadsThumbnails)
       await page.evaluate(
         (key) => sessionStorage.setItem(key, "true"),

@@ -24,10 +24,12 @@ test("starting the challenge", async ({ page, clickButton, inspectScreen }) => {
 
 test("starting another workout during a challenge day", async ({
   page,
+  translate,
   clickButton,
   inspectScreen,
 }) => {
   await clickButton("programs:start_challenge");
+  await page.getByText(translate("programs:leave_challenge")).waitFor();
   await page.getByTestId("challenge-day-1").click();
   await page.getByTestId("preview-row").first().waitFor();
   await clickButton("start");

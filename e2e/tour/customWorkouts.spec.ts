@@ -1,9 +1,11 @@
+import { TOAST_MS } from "../../src/hooks/useToast";
 import { openApp } from "../support";
+import { TEST_START } from "../support/clock";
 import { getRadio, getTextbox } from "../support/locators";
 import { test } from "./fixture";
 
-/** A toast covers the screen's title until it expires. */
-const TOAST_DURATION_MS = 5000;
+// A toast covers the screen's title until it expires.
+test.use({ expiresToasts: true });
 
 test("a workout with a superset and a pyramid", async ({
   page,
@@ -14,7 +16,7 @@ test("a workout with a superset and a pyramid", async ({
 }) => {
   const clickSwitch = (key: string) =>
     page.getByRole("switch", { name: translate(key) }).click();
-  await page.clock.install();
+  await page.clock.install({ time: TEST_START });
   await openApp(page, { lang: language, units: "lb" });
   await clickButton("home:myWorkouts");
   await clickButton("customWorkouts:empty.action");
@@ -48,7 +50,7 @@ test("a workout with a superset and a pyramid", async ({
 
   await clickButton("save");
   await page.getByTestId("toast").waitFor();
-  await page.clock.fastForward(TOAST_DURATION_MS);
+  await page.clock.fastForward(TOAST_MS);
   await page.getByTestId("own-workout").click();
   const rows = page.getByTestId("preview-row");
   await inspectScreen("preview-superset", rows, { scrollTarget: rows.last() });

@@ -1,4 +1,5 @@
 import { openApp } from "../support";
+import { getPageTime, TEST_START } from "../support/clock";
 import { advanceUntilVisible } from "../support/followAlong";
 import { test } from "./fixture";
 
@@ -9,9 +10,8 @@ test("following along", async ({
   clickButton,
   inspectScreen,
 }) => {
-  const startedAt = Date.now();
-  await page.clock.install();
-  await page.clock.setFixedTime(startedAt);
+  await page.clock.install({ time: TEST_START });
+  await page.clock.setFixedTime(TEST_START);
   await openApp(page, { lang: language });
   await clickButton("workouts:title");
   await page.getByTestId("workout-card").first().click();
@@ -21,7 +21,7 @@ test("following along", async ({
     "follow-count-in",
     page.getByTestId("hands-free-count").getByText("20"),
   );
-  await page.clock.setFixedTime(startedAt + 40_000);
+  await page.clock.setFixedTime(TEST_START + 40_000);
   await inspectScreen(
     "follow-reps",
     page.getByTestId("hands-free-count").getByText(/^\d$/),
@@ -30,7 +30,7 @@ test("following along", async ({
   await inspectScreen("follow-paused", page.getByTestId("resume"));
 
   await page.getByTestId("resume").click();
-  await page.clock.setSystemTime(startedAt + 41_000);
+  await page.clock.setSystemTime(TEST_START + 41_000);
   await advanceUntilVisible(page, page.getByText(translate("coach:ready")));
   await inspectScreen("follow-waiting", page.getByTestId("confirm-sets"));
   await clickButton("player:end");
@@ -59,11 +59,13 @@ test("following along with the sensor", async ({
   await inspectScreen("follow-options", "coach:tempo.slower");
   await clickButton("close");
 
+  const repTime = await getPageTime(page);
+  await page.clock.setFixedTime(repTime);
   await page.evaluate(() => {
     for (let index = 0; index < 10; index++) window.standIns.dumbbell.rep();
   });
   await page.getByTestId("hands-free-count").getByText("10").waitFor();
-  await page.clock.setFixedTime(Date.now() + 11_000);
+  await page.clock.setFixedTime(repTime + 11_000);
   await inspectScreen(
     "follow-sensed",
     page.getByText(translate("coach:loggingIn", { seconds: "" })),

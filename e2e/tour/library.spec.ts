@@ -1,15 +1,17 @@
+import { TOAST_MS } from "../../src/hooks/useToast";
 import { openApp } from "../support";
+import { TEST_START } from "../support/clock";
 import { pickExercise } from "../support/library";
 import { getRadio, getTextbox } from "../support/locators";
 import { test } from "./fixture";
 
 const LONG_EXERCISE_NAME =
   "Half-Kneeling Bottoms-Up Press (Slow Tempo, Each Side)";
-/** A toast covers the screen's title until it expires. */
-const TOAST_DURATION_MS = 5000;
+// A toast covers the screen's title until it expires.
+test.use({ expiresToasts: true });
 
 test.beforeEach(async ({ page, language }) => {
-  await page.clock.install();
+  await page.clock.install({ time: TEST_START });
   await openApp(page, { lang: language, history: 1500 });
 });
 
@@ -86,7 +88,7 @@ test("an own exercise", async ({
   await clickButton("save");
   await getTextbox(page, translate("exercise:search")).fill(LONG_EXERCISE_NAME);
   await pickExercise(page, LONG_EXERCISE_NAME);
-  await page.clock.fastForward(TOAST_DURATION_MS);
+  await page.clock.fastForward(TOAST_MS);
   await inspectScreen("exercise-own", "charts:noHistory");
 });
 
@@ -104,7 +106,7 @@ test("an own workout", async ({ page, clickButton, inspectScreen }) => {
   await clickButton("close");
   await clickButton("save");
   await page.getByTestId("toast").waitFor();
-  await page.clock.fastForward(TOAST_DURATION_MS);
+  await page.clock.fastForward(TOAST_MS);
   await inspectScreen("own-workouts", page.getByTestId("own-workout"));
   await clickButton("customWorkouts:options", { name: "Push A" });
   await inspectScreen("own-workout-menu", "customWorkouts:duplicate");

@@ -1,4 +1,5 @@
 import { openApp } from "../support";
+import { freezeDate, TEST_START } from "../support/clock";
 import {
   performReps,
   setDial,
@@ -29,7 +30,7 @@ test("pairing failures", async ({
   translate,
   inspectScreen,
 }) => {
-  await page.clock.install();
+  await page.clock.install({ time: TEST_START });
   await openApp(page, { lang: language, model: "connected" });
   await openTab("Settings");
   await stopDumbbell(page);
@@ -101,7 +102,7 @@ test("a connected workout", async ({
 }) => {
   await openApp(page, { lang: language, model: "connected", units: "kg" });
   // A fixed time keeps the rest from ending. The first leg exercise allows bodyweight.
-  await page.clock.setFixedTime(Date.now());
+  await freezeDate(page);
   await clickButton("workouts:title");
   await page
     .getByRole("radio", { name: translate("muscleGroup.legs") })

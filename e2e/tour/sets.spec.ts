@@ -1,4 +1,5 @@
 import { openApp, setForeground } from "../support";
+import { getPageTime } from "../support/clock";
 import { startWorkoutWith } from "../support/emptyWorkout";
 import { getRadio } from "../support/locators";
 import { test } from "./fixture";
@@ -7,7 +8,7 @@ test("a timed set", async ({ page, language, clickButton, inspectScreen }) => {
   await openApp(page, { lang: language });
   await startWorkoutWith(page, ["side-plank"], language);
   await inspectScreen("player-timed", "activeSet:timer.start");
-  const startTime = Date.now();
+  const startTime = await getPageTime(page);
   await page.clock.setFixedTime(startTime);
   await clickButton("activeSet:timer.start");
   await inspectScreen("player-timed-count-in", "activeSet:timer.getReady");

@@ -1,4 +1,4 @@
-import { openApp } from "../support";
+import { openApp, restartApp } from "../support";
 import { getButton } from "../support/locators";
 import { setDatabaseVersion } from "../support/storage";
 import { test } from "./fixture";
@@ -97,6 +97,6 @@ test("a database from a newer version", async ({
 }) => {
   await openApp(page, { lang: language });
   await setDatabaseVersion(page, 999);
-  await openApp(page);
+  await restartApp(page);
   await inspectScreen("launch-error", "shell:newer.title");
 });

@@ -1,5 +1,7 @@
 import { createContext, use, useEffect, useRef } from "react";
 
+export const TOAST_MS = 5000;
+
 export interface ToastOptions {
   onUndo?: () => void;
 }

@@ -7,7 +7,7 @@ import { phone, resetPhone } from "./phone";
 beforeAll(() => phone.sql.exec(""));
 
 beforeEach(async () => {
-  jest.useFakeTimers();
+  jest.useFakeTimers({ now: Date.UTC(2027, 0, 13, 12) });
   jest.clearAllMocks();
   jest.spyOn(Alert, "alert").mockImplementation();
   resetPhone();

@@ -6,10 +6,8 @@ import {
   type ReactNode,
 } from "react";
 import { useServices } from "../../hooks/useServices";
-import { ToastContext, type ShowToast } from "../../hooks/useToast";
+import { TOAST_MS, ToastContext, type ShowToast } from "../../hooks/useToast";
 import { Toast, type ToastProps } from "./Toast";
-
-const TOAST_MS = 5000;
 
 export function ToastProvider({
   children,
