@@ -1,7 +1,14 @@
 import SearchX from "lucide-react-native/icons/search-x";
-import { useEffect, useRef, type ReactElement } from "react";
+import {
+  createContext,
+  use,
+  useEffect,
+  useRef,
+  type ReactElement,
+} from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, type ListRenderItemInfo } from "react-native";
+import { shallowEqual } from "react-redux";
 import { NO_FILTER, type ExerciseFilter } from "../../catalog/search";
 import {
   getSectionKey,
@@ -11,8 +18,7 @@ import {
 import type { Exercise } from "../../catalog/types";
 import { useScrollable } from "../../hooks/useScrollable";
 import { useAppSelector } from "../../store/hooks";
-import { selectExerciseSearch } from "../../store/library/selectors";
-import { selectCanDoExercise } from "../../store/profile/equipment";
+import { selectMatchingExercises } from "../../store/library/selectors";
 import { space, useTheme } from "../../theme";
 import { EmptyState } from "../EmptyState";
 import { SectionHeading } from "../SectionHeading";
@@ -56,6 +62,15 @@ function getItemKey(item: ListItem): string {
   return isHeading(item) ? `heading-${item.titleKey}` : item.id;
 }
 
+type RenderFooter = (query: string) => ReactElement;
+
+/** Passes the query to the footer without changing a prop of the list. */
+const QueryContext = createContext("");
+
+function ListFooter({ render }: { render: RenderFooter }): ReactElement {
+  return render(use(QueryContext));
+}
+
 export interface ExerciseResultsProps extends Omit<
   ExerciseRowProps,
   "exercise"
@@ -67,7 +82,7 @@ export interface ExerciseResultsProps extends Omit<
   /** Gives each row a checkbox. */
   selection?: ExerciseSelection;
   excludedId?: string;
-  renderFooter?: (query: string) => ReactElement;
+  renderFooter?: RenderFooter;
 }
 
 export function ExerciseResults({
@@ -82,13 +97,12 @@ export function ExerciseResults({
 }: ExerciseResultsProps): ReactElement {
   const { t } = useTranslation(["exercise", "common"]);
   const backgroundColor = useTheme().colors[ground];
-  const search = useAppSelector(selectExerciseSearch);
-  const canDo = useAppSelector(selectCanDoExercise);
   const { ref: list, ...scrollProps } = useScrollable();
   const previousFilter = useRef(filter);
-  const exercises = search(filter).filter(
-    (exercise) =>
-      exercise.id !== excludedId && (!filter.onlyFitting || canDo(exercise)),
+  // Most keystrokes leave the results equal, and then the list does not render.
+  const exercises = useAppSelector(
+    (state) => selectMatchingExercises(state, filter, excludedId),
+    shallowEqual,
   );
   const isSearch = filter.query.trim() !== "";
   const items = buildListItems(exercises, isSearch);
@@ -124,35 +138,39 @@ export function ExerciseResults({
   }
 
   return (
-    <FlatList
-      ref={list}
-      {...scrollProps}
-      data={items}
-      keyExtractor={getItemKey}
-      renderItem={renderItem}
-      stickyHeaderIndices={items.flatMap((item, index) =>
-        isHeading(item) ? [index] : [],
-      )}
-      // On Android, clipping would toggle with the presence of sticky headers, which crashes.
-      removeClippedSubviews={false}
-      // Each keystroke replaces the results, so fewer are mounted ahead.
-      windowSize={isSearch ? 3 : 5}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-      ListFooterComponent={renderFooter?.(filter.query)}
-      ListEmptyComponent={
-        <EmptyState
-          icon={SearchX}
-          title={t("noMatch.title")}
-          message={t("noMatch.message")}
-          action={{
-            label: t("noMatch.action"),
-            onPress: () => onFilter(NO_FILTER),
-          }}
-          style={styles.empty}
-        />
-      }
-    />
+    <QueryContext value={filter.query}>
+      <FlatList
+        ref={list}
+        {...scrollProps}
+        data={items}
+        keyExtractor={getItemKey}
+        renderItem={renderItem}
+        stickyHeaderIndices={items.flatMap((item, index) =>
+          isHeading(item) ? [index] : [],
+        )}
+        // On Android, clipping would toggle with the presence of sticky headers, which crashes.
+        removeClippedSubviews={false}
+        // Each keystroke replaces the results, so fewer are mounted ahead.
+        windowSize={isSearch ? 3 : 5}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        ListFooterComponent={
+          renderFooter && <ListFooter render={renderFooter} />
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon={SearchX}
+            title={t("noMatch.title")}
+            message={t("noMatch.message")}
+            action={{
+              label: t("noMatch.action"),
+              onPress: () => onFilter(NO_FILTER),
+            }}
+            style={styles.empty}
+          />
+        }
+      />
+    </QueryContext>
   );
 }
 

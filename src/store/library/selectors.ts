@@ -6,12 +6,14 @@ import {
 import {
   createExerciseSearch,
   NO_FILTER,
+  type ExerciseFilter,
   type ExerciseSearch,
 } from "../../catalog/search";
 import type { Exercise, Language } from "../../catalog/types";
 import { createKeywordGetter } from "../../i18n/searchKeywords";
 import type { CustomExercise } from "../../training/types";
 import { groupBy } from "../../utils/collections";
+import { selectCanDoExercise } from "../profile/equipment";
 import {
   selectExercises,
   selectLanguage,
@@ -34,6 +36,21 @@ function createLocalizedSearch(
 export const selectExerciseSearch = createSelector(
   [selectExercises, selectLanguage],
   createLocalizedSearch,
+);
+
+export const selectMatchingExercises = createSelector(
+  [
+    selectExerciseSearch,
+    selectCanDoExercise,
+    (_state: RootState, filter: ExerciseFilter) => filter,
+    (_state: RootState, _filter: ExerciseFilter, excludedId?: string) =>
+      excludedId,
+  ],
+  (search, canDo, filter, excludedId) =>
+    search(filter).filter(
+      (exercise) =>
+        exercise.id !== excludedId && (!filter.onlyFitting || canDo(exercise)),
+    ),
 );
 
 /** Includes archived exercises, which keep their records and charts. */
