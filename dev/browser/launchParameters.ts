@@ -35,6 +35,7 @@ const LaunchParameters = z
     history: z.coerce.number().int().min(0),
     workouts: z.coerce.number().int().min(0),
     seed: z.coerce.number().int(),
+    notes: z.stringbool(),
     health: z.enum(HEALTH_ANSWERS),
   })
   .partial();
@@ -73,6 +74,7 @@ export async function applyLaunchParameters(
     await writeSampleHistory(sql, services, {
       setCount: parameters.history ?? 0,
       seed: parameters.seed,
+      hasNotes: parameters.notes,
     });
   });
   // From here a reload is a plain restart, even after "Delete all my data".

@@ -15,11 +15,14 @@ import {
   createWorkout,
 } from "../../src/training/workout/lifecycle";
 import { sumBy } from "../../src/utils/collections";
+import { createNote } from "./createNote";
 import { addVariety, createSets, type Random } from "./createSets";
 
 export interface SampleOptions {
   setCount: number;
   seed?: number;
+  /** Gives every workout a note. */
+  hasNotes?: boolean;
   /** The history ends on the day before. */
   now: Instant;
   dial: DialSteps;
@@ -90,6 +93,7 @@ function planWorkouts(setCount: number): SamplePlan[] {
 export function generateSampleHistory({
   setCount,
   seed = 1,
+  hasNotes = false,
   now,
   dial,
   newId,
@@ -134,6 +138,7 @@ export function generateSampleHistory({
       state: "completed",
       templateId: template.id,
       muscleGroup: template.muscleGroup,
+      note: hasNotes ? createNote(random) : "",
       startedAt,
       endedAt: getEndTime({ startedAt, endedAt: null }, sets),
     });

@@ -13,11 +13,11 @@ import { generateSampleHistory, type SampleOptions } from "./generate";
 export async function writeSampleHistory(
   sql: Sql,
   services: Pick<Services, "now" | "newId">,
-  size: Pick<SampleOptions, "setCount" | "seed">,
+  options: Pick<SampleOptions, "setCount" | "seed" | "hasNotes">,
 ): Promise<void> {
   const { dumbbellModel, units } = (await readProfile(sql)) ?? DEFAULT_PROFILE;
   const history = generateSampleHistory({
-    ...size,
+    ...options,
     now: services.now(),
     dial: getStandardSteps(dumbbellModel, units).map((step) =>
       toKg(step, units),

@@ -58,6 +58,8 @@ export function createQueryParser(
   }
 
   function parseTypo(word: string, length = word.length): Token[] | null {
+    // A number that differs by one digit is another number.
+    if (/^\d+$/.test(word)) return null;
     const corrections = findFuzzyIndices(
       vocabulary,
       word.slice(0, length),

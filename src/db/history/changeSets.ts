@@ -15,6 +15,7 @@ import { groupBy } from "../../utils/collections";
 import { readBodyWeightsByDay } from "./bodyWeights";
 import { readExerciseMetadata } from "./exerciseMetadata";
 import { queueHealthWork } from "./healthQueue";
+import { storeNoteWords } from "./noteWords";
 import { refreshRecords, storeLatestSetRecords } from "./records";
 import { deleteSets, readSets, upsertSets } from "./sets";
 import { inChunks, updateRows, type Sql } from "../sql";
@@ -182,6 +183,7 @@ async function writeChanges(
     workouts,
   );
   await storeExerciseTotals(sql, outcomes, getExercise);
+  await storeNoteWords(sql, outcomes);
   if (why.cause !== "transfer") {
     for (const { id, healthSyncState } of workouts) {
       if (healthSyncState === "pending")

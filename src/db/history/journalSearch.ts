@@ -1,4 +1,3 @@
-import type { Workout } from "../../training/types";
 import { IN_LIST, type Sql } from "../sql";
 import {
   PAGE_SIZE,
@@ -11,24 +10,22 @@ import {
 const TITLE_KEY = `json_object('name', name, 'muscleGroup', muscleGroup, 'templateId', templateId,
   'programId', programId, 'programDay', iif(templateId IS NULL, programDay, NULL))`;
 
-export interface JournalNote extends JournalCursor, Pick<Workout, "note"> {}
-
 export interface JournalTexts {
   /** Each distinct `TITLE_KEY`. */
   titleKeys: string[];
-  /** The notes of workouts and of their sets, newest first. */
-  notes: JournalNote[];
+  /** Each distinct folded word in the notes of workouts and of their sets. */
+  noteWords: string[];
 }
 
 /** A workout matches if it has any one of these. */
 export interface JournalMatches {
   titleKeys: string[];
   exerciseIds: string[];
-  /** Newest first. */
-  notedWorkouts: JournalCursor[];
+  /** Its `note_words` row contains a substring from each list. */
+  noteSubstrings: string[][];
 }
 
-/** Reads only indexes: it hops from one title to the next, and skips what has no note. */
+/** Titles come from a loose index scan, and the notes' words as one value. */
 export async function readJournalTexts(sql: Sql): Promise<JournalTexts> {
   const titles = await sql.all<{ titleKey: string }>(
     `WITH RECURSIVE titles (titleKey) AS (
@@ -39,21 +36,39 @@ export async function readJournalTexts(sql: Sql): Promise<JournalTexts> {
        FROM titles WHERE titleKey IS NOT NULL)
      SELECT titleKey FROM titles WHERE titleKey <> ''`,
   );
-  const notes = await sql.all<JournalNote>(
-    `SELECT id, startedAt, group_concat(note, ' ') AS note FROM (
-       SELECT id, startedAt, note FROM workouts INDEXED BY workouts_with_note
-       WHERE state = 'completed' AND note <> ''
-       UNION ALL
-       SELECT workoutId, workoutStartedAt, note FROM sets INDEXED BY sets_with_note WHERE note <> '')
-     GROUP BY startedAt, id ORDER BY startedAt DESC, id DESC`,
+  const [notes] = await sql.all<{ words: string | null }>(
+    "SELECT group_concat(words, '') AS words FROM note_words",
   );
-  return { titleKeys: titles.map(({ titleKey }) => titleKey), notes };
+  return {
+    titleKeys: titles.map(({ titleKey }) => titleKey),
+    noteWords: [...new Set(notes?.words?.trim().split(" "))],
+  };
+}
+
+/** Scans from `cursor` toward older notes, and stops after one page of matches. */
+async function readMatchingNoteIds(
+  sql: Sql,
+  substringLists: string[][],
+  cursor: JournalCursor,
+): Promise<{ id: string }[]> {
+  if (substringLists.some(({ length }) => length === 0)) return [];
+  return sql.all(
+    `WITH lists AS MATERIALIZED (SELECT key AS listIndex, value AS list FROM json_each(?3)),
+       substrings AS MATERIALIZED (SELECT listIndex, value AS substring FROM lists, json_each(list))
+     SELECT workoutId AS id FROM note_words
+     WHERE (startedAt, workoutId) < (?1, ?2) AND NOT EXISTS (
+       SELECT 1 FROM lists WHERE NOT EXISTS (
+         SELECT 1 FROM substrings
+         WHERE substrings.listIndex = lists.listIndex AND instr(words, substring)))
+     ORDER BY startedAt DESC, workoutId DESC LIMIT ${PAGE_SIZE}`,
+    [cursor.startedAt, cursor.id, JSON.stringify(substringLists)],
+  );
 }
 
 /** Newest first, from after the cursor. It reads at most one page per title and per exercise. */
 export async function readMatchingPage(
   sql: Sql,
-  { titleKeys, exerciseIds, notedWorkouts }: JournalMatches,
+  { titleKeys, exerciseIds, noteSubstrings }: JournalMatches,
   after: JournalCursor | null,
 ): Promise<JournalEntry[]> {
   const cursor = after ?? { startedAt: Number.MAX_SAFE_INTEGER, id: "" };
@@ -75,13 +90,7 @@ export async function readMatchingPage(
       JSON.stringify(exerciseIds),
     ],
   );
-  const noted = notedWorkouts
-    .filter(
-      ({ startedAt, id }) =>
-        startedAt < cursor.startedAt ||
-        (startedAt === cursor.startedAt && id < cursor.id),
-    )
-    .slice(0, PAGE_SIZE);
+  const noted = await readMatchingNoteIds(sql, noteSubstrings, cursor);
   const workoutIds = [...indexed, ...noted].map(({ id }) => id);
   return readJournalEntries(
     sql,

@@ -17,6 +17,7 @@ import {
   correctWorkout,
   restoreJournalSet,
 } from "./journalThunks";
+import { noteWorkout } from "./notes";
 
 // The expected values are recomputed from the `sets` table alone, in exact
 // pounds, with none of the app's record or total functions.
@@ -50,9 +51,11 @@ const operationArbitrary = fc.record({
     "deleteSet",
     "deleteAndRestoreSet",
     "correctWorkout",
+    "noteWorkout",
     "deleteWorkout",
   ),
   sets: fc.array(setArbitrary, { minLength: 1, maxLength: 4 }),
+  note: fc.constantFrom("", "slow", "tight"),
   targetIndex: fc.nat(),
   daysAgo: fc.integer({ min: 1, max: 4 }),
 });
@@ -69,7 +72,7 @@ function readSetsInOrder({ sql }: JournalFixture) {
 
 async function applyOperation(
   journal: JournalFixture,
-  { kind, sets, targetIndex, daysAgo }: Operation,
+  { kind, sets, note, targetIndex, daysAgo }: Operation,
 ) {
   const { dispatch, services } = journal;
   const day = addDays(toLocalDay(services.now()), -daysAgo);
@@ -104,6 +107,8 @@ async function applyOperation(
       return dispatch(restoreJournalSet(target));
     case "correctWorkout":
       return dispatch(correctWorkout(target.workoutId, { day }));
+    case "noteWorkout":
+      return dispatch(noteWorkout(target.workoutId, note));
     case "deleteWorkout":
       return dispatch(deleteWorkout(target.workoutId));
   }
@@ -256,5 +261,16 @@ test("stored chart totals equal a recomputation after any sequence of operations
           FILTER (WHERE isCounted AND reps > 0 AND sign > 0), 4) AS bestOneRepMaxKg
       FROM marked JOIN workouts ON workouts.id = workoutId
       GROUP BY workoutId, exerciseId ORDER BY workoutId, exerciseId`);
+    expect(actual).toEqual(expected);
+  }));
+
+test("stored note words equal the notes after any sequence of operations", () =>
+  checkInvariant(async ({ sql }) => {
+    const actual = await sql.all(
+      "SELECT workoutId, startedAt, trim(words) AS note FROM note_words ORDER BY 1",
+    );
+    const expected = await sql.all(
+      "SELECT id AS workoutId, startedAt, note FROM workouts WHERE note <> '' ORDER BY 1",
+    );
     expect(actual).toEqual(expected);
   }));

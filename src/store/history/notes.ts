@@ -1,13 +1,11 @@
-import { updateWorkout } from "../../db/history/workouts";
+import { updateWorkoutNote } from "../../db/history/noteWords";
 import { reads } from "../reads";
 import type { AppThunk } from "../types";
 
 /** It runs at each keystroke, so it refreshes no query. Dispatch `notesChanged` after the last. */
 export function noteWorkout(workoutId: string, note: string): AppThunk {
   return (_dispatch, _getState, { db, services }) =>
-    db.write((sql) =>
-      updateWorkout(sql, workoutId, { note, editedAt: services.now() }),
-    );
+    db.write((sql) => updateWorkoutNote(sql, workoutId, note, services.now()));
 }
 
 export function notesChanged(): ReturnType<typeof reads.util.invalidateTags> {

@@ -44,19 +44,19 @@ const dateRange = { from: "2026-01-01", to: "2026-01-31" };
 
 /** A full scan of a history table or of its alias, or a search constrained by `state` alone. */
 const UNBOUNDED_STEP =
-  /^SCAN (workouts|body_weights|sets|exercise_totals|plan_items|planned_sets|w|s|t|p)\b|workouts_by_day \(state=\?\)/;
+  /^SCAN (workouts|body_weights|sets|exercise_totals|note_words|plan_items|planned_sets|w|s|t|p)\b|workouts_by_day \(state=\?\)/;
 
 type Operation = (context: JournalFixture & WorkoutReport) => Promise<unknown>;
 
 const OPERATIONS: Record<string, Operation> = {
   readJournalPage: ({ sql, workout }) => readJournalPage(sql, {}, workout),
-  readMatchingPage: ({ sql, workout }) =>
+  readMatchingPage: ({ sql }) =>
     readMatchingPage(
       sql,
       {
         titleKeys: ["{}"],
         exerciseIds: [exerciseId],
-        notedWorkouts: [workout],
+        noteSubstrings: [["sore"]],
       },
       null,
     ),

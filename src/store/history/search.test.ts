@@ -2,6 +2,7 @@ import {
   createJournalFixture,
   createSet,
 } from "../../../dev/testing/journalFixture";
+import { changeSets } from "../../db/history/changeSets";
 import { PAGE_SIZE } from "../../db/history/journal";
 import {
   readJournalTexts,
@@ -57,6 +58,9 @@ describe("in a journal of three workouts", () => {
     ["a plural", "crunches", ["core"]],
     ["a note, without correcting it to a muscle group", "sore", ["legs"]],
     ["a note's words in any order", "effort hip", ["legs"]],
+    ["a note's word with a typo", "efort", ["legs"]],
+    ["nothing if a note lacks one of the words", "effort goblet", []],
+    ["nothing for a number that differs from a note's", "00", []],
     ["nothing for an exercise never done", "deadlift", []],
     ["nothing for SQL syntax", "' OR 9=9 --", []],
   ])("search finds %s", async (_name, query, expectedKeys) => {
@@ -70,12 +74,29 @@ describe("in a journal of three workouts", () => {
     expect(getIds(await searchJournal("kompakt"))).toEqual([ids.chest]);
   });
 
-  test("saving a note reads nothing back", async () => {
+  test("search finds words across the notes of a workout and its sets", async () => {
+    const { sets } = await journal.readReport(ids.legs);
+    const put = [{ ...sets[0], note: "Zögerlich" }];
+    await changeSets(journal.sql, [{ workoutId: ids.legs, put }], {
+      cause: "transfer",
+    });
+    expect(getIds(await searchJournal("zogerlich effort"))).toEqual([ids.legs]);
+  });
+
+  test("search no longer finds a word that was removed from a note", async () => {
+    await journal.dispatch(noteWorkout(ids.legs, "Left hip was fine"));
+    expect(await searchJournal("effort")).toEqual([]);
+  });
+
+  test("saving a note refetches no query", async () => {
     await journal.dispatch(subscribeToLatestWorkouts());
-    const readSpy = jest.spyOn(journal.sql, "all");
+    await journal.dispatch(waitForLatestWorkouts());
+    const expectedQueries = journal.select((state) => state.reads.queries);
     await journal.dispatch(noteWorkout(ids.core, "Fine"));
     await journal.dispatch(waitForLatestWorkouts());
-    expect(readSpy).not.toHaveBeenCalled();
+    expect(journal.select((state) => state.reads.queries)).toBe(
+      expectedQueries,
+    );
   });
 });
 

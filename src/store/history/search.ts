@@ -22,7 +22,7 @@ export const selectJournalSearch: (
     selectLanguage,
     (_state: RootState, texts: JournalTexts) => texts,
   ],
-  (exercises, language, { titleKeys, notes }): JournalSearch => {
+  (exercises, language, { titleKeys, noteWords }): JournalSearch => {
     const titles = titleKeys.map((key) => ({
       key,
       name: getWorkoutName(JSON.parse(key) as NamedWorkout, language),
@@ -30,18 +30,16 @@ export const selectJournalSearch: (
     const search = createCombinedSearch(
       exercises,
       createKeywordGetter(language),
-      [...titles.map(({ name }) => name), ...notes.map(({ note }) => note)],
+      titles.map(({ name }) => name),
+      noteWords,
     );
     return (query) => {
-      const { exerciseIds, texts } = search(query);
+      const { titles: matchingTitles, ...matches } = search(query);
       return {
-        exerciseIds,
+        ...matches,
         titleKeys: titles
-          .filter(({ name }) => texts.has(name))
+          .filter(({ name }) => matchingTitles.has(name))
           .map(({ key }) => key),
-        notedWorkouts: notes
-          .filter(({ note }) => texts.has(note))
-          .map(({ startedAt, id }) => ({ startedAt, id })),
       };
     };
   },

@@ -45,7 +45,7 @@ import {
   shareBackup,
 } from "./thunks";
 
-const REBUILT = ["records", "exercise_totals"];
+const REBUILT = ["records", "exercise_totals", "note_words"];
 const OF_THIS_PHONE = ["paired_device", "set_drafts", "health_queue"];
 const REBUILT_COLUMNS = {
   reminder_settings: ["hasAnsweredOffer"],

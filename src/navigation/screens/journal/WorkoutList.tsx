@@ -123,6 +123,7 @@ export function WorkoutList({
             testID="journal-search"
             label={t("search.label")}
             value={query}
+            maxLength={80}
             onChangeText={setQuery}
             onFocus={() => setIsSearchFocused(true)}
             onBlur={() => setIsSearchFocused(false)}
