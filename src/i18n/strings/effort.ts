@@ -55,7 +55,7 @@ export const effort = defineStrings({
     },
   },
   de: {
-    exerciseQuestion: "Wie war {{name}}?",
+    exerciseQuestion: "{{name}}: Wie war’s?",
     weightQuestion: "Wie ist dieses Gewicht?",
     setQuestion: "Wie war der Satz?",
     reps: { easy: "4+ Wdh. übrig", right: "1–3 übrig", hard: "Keine übrig" },

@@ -85,7 +85,7 @@ export const sets = defineStrings({
     effortLabel: "Anstrengung",
     effort: { easy: "Leicht", right: "Passend", hard: "Schwer" },
     timePerSide: "Zeit pro Seite",
-    supersetWith: "Supersatz mit {{exercises}}",
+    supersetWith: "Supersatz mit: {{exercises}}",
     kind: { warmup: "Aufwärmen", working: "Arbeitssatz", drop: "Dropsatz" },
     doubled: {
       title: "{{weight}} speichern?",

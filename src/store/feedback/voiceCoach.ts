@@ -6,6 +6,7 @@ import {
   selectFollowAlongStatus,
   selectIsFollowingAlong,
   selectNeedsCountCheck,
+  selectStartsOnRep,
 } from "../followAlong/selectors";
 import { appBackgrounded } from "../lifecycle";
 import { selectLanguage, selectProfile } from "../profile/selectors";
@@ -89,7 +90,10 @@ function selectPhaseSentences(state: RootState): (string | null)[] {
         selectDialSpeech(state),
       ];
     case "waiting":
-      return [selectDialSpeech(state), t("spoken.waiting")];
+      return [
+        selectDialSpeech(state),
+        selectStartsOnRep(state) ? selectSetSpeech(state) : t("spoken.waiting"),
+      ];
     case "paused":
       if (!selectNeedsCountCheck(state)) return [];
       return [

@@ -141,6 +141,11 @@ export function selectFollowAlongStatus(state: RootState): FollowAlongStatus {
   return selectIsSetSensed(state) ? "sensing" : "pacing";
 }
 
+/** Whether the awaited tap is optional: the first rep starts the set, and no paced set needs confirming. */
+export function selectStartsOnRep(state: RootState): boolean {
+  return selectIsSetSensed(state) && selectProvisionalSets(state).length === 0;
+}
+
 /** Whether a set is under way with no tap needed to log it. */
 export function selectIsHandsFree(state: RootState): boolean {
   const status = selectFollowAlongStatus(state);

@@ -265,6 +265,30 @@ test("the first rep ends the set's announcement", async () => {
   expect(app.services.effects).toContain("stop speaking");
 });
 
+describe("after the rest before a new exercise", () => {
+  beforeEach(async () => {
+    await app.dispatch(discardWorkout());
+    await app.startWorkout([
+      createItem("floor-press", 1),
+      createItem("floor-fly", 1),
+    ]);
+  });
+
+  test("a sensed set is announced, since its first rep starts it", async () => {
+    await app.liftReps(10);
+    await app.runSeconds(60);
+    expect(app.getSpeech("speak").at(-1)).toContain("Floor Fly, set 1 of 1");
+  });
+
+  test("the coach asks for the tap that confirms a paced set", async () => {
+    await app.dropConnection();
+    await app.runUntilStatus("waiting");
+    await app.restoreConnection();
+    await app.runSeconds(60);
+    expect(app.getSpeech("speak").at(-1)).toBe("Tap when you’re ready.");
+  });
+});
+
 test("the end of a sensed workout is announced", async () => {
   for (let index = 0; index < 3; index++) {
     await app.liftReps(10);
