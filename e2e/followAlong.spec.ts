@@ -1,12 +1,12 @@
 import type { Page } from "@playwright/test";
 import { expect, openApp, test } from "./support";
-import { TEST_START } from "./support/clock";
+import { advanceDate, TEST_START } from "./support/clock";
 import { advanceUntilVisible } from "./support/followAlong";
 import { getButton } from "./support/locators";
 import { openPreview } from "./support/workout";
 
 test.beforeEach(async ({ page }) => {
-  await page.clock.install({ time: TEST_START });
+  await page.clock.setFixedTime(TEST_START);
   await openApp(page, { model: "manual_a", units: "lb", lang: "en" });
 });
 
@@ -15,6 +15,11 @@ async function startFollowingAlong(page: Page) {
   await page.getByTestId("follow-along").click();
   await getButton(page, "Start").click();
   await expect(page.getByTestId("hands-free-count")).toHaveText(/\d/);
+}
+
+async function finishPacedSet(page: Page) {
+  await advanceDate(page, 60);
+  await expect(page.getByTestId("rest-left")).toBeVisible();
 }
 
 test("challenge day 1 takes at most 7 taps from Start to the Summary", async ({
@@ -47,11 +52,12 @@ test("a tap on the clip pauses, and offers to log the reps so far", async ({
 }) => {
   await openPreview(page);
   await startFollowingAlong(page);
-  await page.clock.fastForward("00:30");
-  await expect(page.getByTestId("hands-free")).toContainText("of 10 reps");
+  // The count-in takes 20 s, and a rep 3 s.
+  await advanceDate(page, 30);
+  await expect(page.getByTestId("hands-free")).toHaveText("4of 10 reps");
   await page.mouse.click(195, 280);
-  await page.getByRole("button", { name: /^Log \d reps/ }).click();
-  await expect(page.getByTestId("done-set")).toHaveAccessibleName(/: \d ×/);
+  await getButton(page, "Log 3 reps").click();
+  await expect(page.getByTestId("done-set")).toHaveAccessibleName(/: 3 ×/);
 });
 
 test("a tap on the top bar's clock pauses", async ({ page }) => {
@@ -65,7 +71,7 @@ test("a tap on the top bar's clock pauses", async ({ page }) => {
 test("the rest's large − corrects the paced set", async ({ page }) => {
   await openPreview(page);
   await startFollowingAlong(page);
-  await advanceUntilVisible(page, page.getByTestId("rest-left"));
+  await finishPacedSet(page);
   await getButton(page, "One rep fewer").click();
   await expect(page.getByTestId("done-set")).toHaveAccessibleName(/: 9 ×/);
 });
@@ -73,7 +79,7 @@ test("the rest's large − corrects the paced set", async ({ page }) => {
 test("no set is paced behind End's question", async ({ page }) => {
   await openPreview(page);
   await startFollowingAlong(page);
-  await advanceUntilVisible(page, page.getByTestId("rest-left"));
+  await finishPacedSet(page);
   await getButton(page, "End").click();
   await advanceUntilVisible(page, page.getByTestId("resume"));
   await page.getByTestId("confirm").click();
@@ -85,7 +91,7 @@ test("finishing a workout to start another first shows its unconfirmed sets", as
 }) => {
   await openPreview(page);
   await startFollowingAlong(page);
-  await advanceUntilVisible(page, page.getByTestId("rest-left"));
+  await finishPacedSet(page);
   await getButton(page, "Minimize").click();
   await openPreview(page);
   await getButton(page, "Start").click();

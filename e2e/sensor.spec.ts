@@ -1,5 +1,10 @@
 import { expect, openApp, restartApp, test } from "./support";
-import { TEST_START } from "./support/clock";
+import {
+  advanceDate,
+  freezeDate,
+  pauseClock,
+  TEST_START,
+} from "./support/clock";
 import { expectAnnouncement } from "./support/accessibility";
 import {
   getPermissionRequestCount,
@@ -9,7 +14,7 @@ import {
   startPairedWorkout,
   stopDumbbell,
 } from "./support/dumbbell";
-import { getButton, getTab, getTextbox } from "./support/locators";
+import { getButton, getSwitch, getTab, getTextbox } from "./support/locators";
 import {
   completeSet,
   endWorkout,
@@ -107,11 +112,11 @@ test("a rep adds to a typed correction while the field has focus", async ({
 test("a new run during rest ends the rest and counts whole", async ({
   page,
 }) => {
-  await page.clock.install({ time: TEST_START });
   await startPairedWorkout(page);
+  await freezeDate(page);
   await performReps(page, 8);
   await completeSet(page);
-  await page.clock.fastForward(20_000);
+  await advanceDate(page, 20);
   await performReps(page, 3);
 
   await expect(getTextbox(page, "Reps")).toHaveValue("3");
@@ -121,6 +126,8 @@ test.describe("after a lower weight ends the final set", () => {
   test.beforeEach(async ({ page }) => {
     await page.clock.install({ time: TEST_START });
     await startPairedWorkout(page);
+    // The Summary opens on a timer, so a frozen date would not hold the window open.
+    await pauseClock(page);
     for (let index = 0; index < 9; index++) {
       await page.clock.fastForward(60_000);
       await performReps(page, 10 + index);
@@ -132,6 +139,7 @@ test.describe("after a lower weight ends the final set", () => {
 
   test("the Summary opens once no drop set follows", async ({ page }) => {
     await page.clock.fastForward(15_000);
+    await page.clock.resume();
 
     await expect(page.getByTestId("summary")).toBeVisible();
   });
@@ -169,6 +177,7 @@ test("the dumbbell logs nothing while the Player is minimized", async ({
   await setDial(page, 15);
   await page.getByTestId("resume-workout").click();
 
+  await expect(getTextbox(page, "Weight")).toHaveValue("15");
   await expect(getTextbox(page, "Reps")).toHaveValue("0");
   await expect(page.getByTestId("done-set")).toHaveCount(0);
 });
@@ -207,6 +216,7 @@ test("a restart keeps the count and reconnects without a permission request", as
 
   await restartApp(page);
   await page.getByTestId("resume-workout").click();
+  await expect(page.getByTestId("sensor-badge")).toBeVisible();
   await performReps(page, 3);
 
   await expect(getTextbox(page, "Reps")).toHaveValue("8");
@@ -232,6 +242,38 @@ test("only the focused screen has the open-pairing test id", async ({
   await startWorkout(page);
 
   await expect(page.getByTestId("open-pairing")).toHaveCount(1);
+});
+
+test.describe("while following along", () => {
+  test.beforeEach(async ({ page }) => {
+    await startPairedWorkout(page);
+    await freezeDate(page);
+    await getButton(page, "Overview").click();
+    await getSwitch(page, /^Follow along/).click();
+    await expect(getSwitch(page, /^Follow along/)).toBeChecked();
+    await getButton(page, "Close").last().click();
+    await page.getByTestId("resume").click();
+    await expect(page.getByTestId("hands-free-count")).toHaveText("0");
+  });
+
+  test("the banner says that the trainer counts", async ({ page }) => {
+    await stopDumbbell(page);
+
+    await expect(page.getByTestId("connection-banner")).toContainText(
+      "The trainer counts for now.",
+    );
+  });
+
+  test("a corrected count is completed, not paced again", async ({ page }) => {
+    await performReps(page, 4);
+    await stopDumbbell(page);
+    await getTextbox(page, "Reps").fill("10");
+    await expect(page.getByText("Enter by hand for now.")).toBeVisible();
+
+    await expect(page.getByTestId("resume")).toHaveCount(0);
+    await completeSet(page);
+    await expect(page.getByTestId("done-set")).toHaveAccessibleName(/: 10 ×/);
+  });
 });
 
 test.describe("at 360 × 640", () => {

@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 import { expect, openApp, test } from "./support";
-import { TEST_START } from "./support/clock";
+import { pauseClock, TEST_START } from "./support/clock";
 import {
   getPermissionRequestCount,
   startDumbbell,
@@ -31,10 +31,14 @@ test("an empty scan times out and can be repeated", async ({ page }) => {
   await page.clock.install({ time: TEST_START });
   await openApp(page, { model: "connected" });
   await stopDumbbell(page);
-  await openPairing(page);
+  await getTab(page, "Settings").click();
+  await page.getByTestId("open-pairing").waitFor();
+  await pauseClock(page);
+  await page.getByTestId("open-pairing").click();
   await expect(getHeading(page, "Scanning…")).toBeVisible();
 
   await page.clock.fastForward(12_000);
+  await page.clock.resume();
   await expect(getHeading(page, "No dumbbells found")).toBeVisible();
 
   await startDumbbell(page);

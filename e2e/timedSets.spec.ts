@@ -1,16 +1,10 @@
 import type { Page } from "@playwright/test";
 import { expect, openApp, setForeground, test } from "./support";
-import { getPageTime } from "./support/clock";
+import { advanceDate, freezeDate } from "./support/clock";
 import { startWorkoutWith } from "./support/emptyWorkout";
 import { getButton, getTextbox } from "./support/locators";
 
 const COUNT_IN_SEC = 5;
-
-/** `Date.now()` stands still between calls. Timers keep running. */
-async function advanceClock(page: Page, seconds: number) {
-  const now = await getPageTime(page);
-  await page.clock.setFixedTime(now + seconds * 1000);
-}
 
 function getCountdown(page: Page) {
   return page.getByTestId("set-timer").getByRole("timer");
@@ -20,7 +14,7 @@ async function startHold(page: Page, exerciseId: string) {
   await openApp(page, { lang: "en" });
   await startWorkoutWith(page, [exerciseId]);
   await getTextbox(page, "Seconds").fill("30");
-  await advanceClock(page, 0);
+  await freezeDate(page);
   await getButton(page, "Start timer").click();
   await expect(getCountdown(page)).toHaveText(String(COUNT_IN_SEC));
 }
@@ -29,9 +23,9 @@ test("a plank counts down, counts on past its target and logs the time held", as
   page,
 }) => {
   await startHold(page, "plank");
-  await advanceClock(page, COUNT_IN_SEC + 10);
+  await advanceDate(page, COUNT_IN_SEC + 10);
   await expect(getCountdown(page)).toHaveText("0:20");
-  await advanceClock(page, 27);
+  await advanceDate(page, 27);
   await expect(getCountdown(page)).toHaveText("+0:07");
   await getButton(page, "Complete Set").click();
   await expect(page.getByTestId("done-set")).toHaveText("37 s");
@@ -40,10 +34,10 @@ test("a plank counts down, counts on past its target and logs the time held", as
 
 test("a side plank runs once for each side", async ({ page }) => {
   await startHold(page, "side-plank");
-  await advanceClock(page, COUNT_IN_SEC + 30);
+  await advanceDate(page, COUNT_IN_SEC + 30);
   await getButton(page, "Switch sides").click();
   await expect(page.getByText("Second side")).toBeVisible();
-  await advanceClock(page, COUNT_IN_SEC + 25);
+  await advanceDate(page, COUNT_IN_SEC + 25);
   await getButton(page, "Complete Set").click();
   await expect(page.getByTestId("done-set")).toHaveText("25 s");
 });
@@ -52,7 +46,7 @@ test("a side plank stopped on its first side continues with the second", async (
   page,
 }) => {
   await startHold(page, "side-plank");
-  await advanceClock(page, COUNT_IN_SEC + 20);
+  await advanceDate(page, COUNT_IN_SEC + 20);
   await getButton(page, "Stop").click();
   await getButton(page, "Switch sides").click();
   await expect(page.getByText("Second side")).toBeVisible();
@@ -62,9 +56,9 @@ test("a hold asks for its time after the app was in the background", async ({
   page,
 }) => {
   await startHold(page, "plank");
-  await advanceClock(page, COUNT_IN_SEC + 12);
+  await advanceDate(page, COUNT_IN_SEC + 12);
   await setForeground(page, false);
-  await advanceClock(page, 600);
+  await advanceDate(page, 600);
   await setForeground(page, true);
   await expect(page.getByText("How long did you hold?")).toBeVisible();
   await expect(getTextbox(page, "Seconds")).toHaveValue("12");

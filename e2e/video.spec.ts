@@ -158,7 +158,12 @@ test.describe("with the bundled thumbnails", () => {
     allowConsoleError,
   }) => {
     allowConsoleError(/ERR_INTERNET_DISCONNECTED/);
-    await page.waitForLoadState("networkidle");
+    // "networkidle" can precede the preload, while a slow machine compiles the bundle.
+    await page.waitForFunction(() =>
+      performance
+        .getEntriesByType("resource")
+        .some(({ name }) => name.includes("/thumbnails/floor-press.")),
+    );
     await context.setOffline(true);
     await startWorkout(page);
 

@@ -31,3 +31,16 @@ export function getPageTime(page: Page) {
 export async function freezeDate(page: Page) {
   await page.clock.setFixedTime(await getPageTime(page));
 }
+
+/** Moves the date on, and freezes it there. Timers keep running. */
+export async function advanceDate(page: Page, seconds: number) {
+  await page.clock.setFixedTime((await getPageTime(page)) + seconds * 1000);
+}
+
+/**
+ * Stops an installed clock's date and timers until `page.clock.resume()`. It skips
+ * a minute, because `pauseAt` rejects a time that has passed meanwhile.
+ */
+export async function pauseClock(page: Page) {
+  await page.clock.pauseAt((await getPageTime(page)) + 60_000);
+}

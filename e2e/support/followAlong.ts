@@ -1,15 +1,16 @@
 import { expect, type Locator, type Page } from "@playwright/test";
+import { advanceDate } from "./clock";
 
-/** Moves an installed clock on, in steps that are shorter than a rest. */
+/** `locator` must belong to a state that waits for a tap, since a slow page lets the date overshoot. */
 export async function advanceUntilVisible(page: Page, locator: Locator) {
   await expect
     .poll(
       async () => {
         if (await locator.isVisible()) return true;
-        await page.clock.fastForward("00:20");
+        await advanceDate(page, 60);
         return false;
       },
-      { intervals: [100], timeout: 60_000 },
+      { intervals: [200], timeout: 60_000 },
     )
     .toBe(true);
 }

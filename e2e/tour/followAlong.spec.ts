@@ -10,7 +10,6 @@ test("following along", async ({
   clickButton,
   inspectScreen,
 }) => {
-  await page.clock.install({ time: TEST_START });
   await page.clock.setFixedTime(TEST_START);
   await openApp(page, { lang: language });
   await clickButton("workouts:title");
@@ -30,7 +29,6 @@ test("following along", async ({
   await inspectScreen("follow-paused", page.getByTestId("resume"));
 
   await page.getByTestId("resume").click();
-  await page.clock.setSystemTime(TEST_START + 41_000);
   await advanceUntilVisible(page, page.getByText(translate("coach:ready")));
   await inspectScreen("follow-waiting", page.getByTestId("confirm-sets"));
   await clickButton("player:end");

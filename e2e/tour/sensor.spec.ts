@@ -1,5 +1,5 @@
 import { openApp } from "../support";
-import { freezeDate, TEST_START } from "../support/clock";
+import { freezeDate, pauseClock, TEST_START } from "../support/clock";
 import {
   performReps,
   setDial,
@@ -48,9 +48,11 @@ test("pairing failures", async ({
     "sensorErrors:bluetoothOff.heading",
   );
 
+  await pauseClock(page);
   await page.evaluate(() => window.standIns.dumbbell.setBluetooth("on"));
   await page.getByText(translate("pairing:scanning.heading")).waitFor();
   await page.clock.fastForward(SCAN_TIMEOUT_MS);
+  await page.clock.resume();
   await inspectScreen("pairing-none-found", "pairing:noneFound.heading");
 
   await page.evaluate(() => window.standIns.dumbbell.setOtherNearby(true));
@@ -117,6 +119,7 @@ test("a connected workout", async ({
   await page.getByTestId("open-pairing").click();
   await page.getByTestId("device-row").click();
   await clickButton("done");
+  await page.getByTestId("sensor-badge").waitFor();
   await setDial(page, 15);
   await performReps(page, 8);
   await inspectScreen("player-sensor", "sensorStatus:live.counting");
