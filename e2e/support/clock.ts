@@ -7,8 +7,7 @@ export const TEST_START = new Date("2027-01-13T12:00:00+01:00").getTime();
 function shiftDate(offsetMs: number) {
   const NativeDate = Date;
   const getNativeTime = Date.now;
-  NativeDate.now = () => getNativeTime() + offsetMs;
-  globalThis.Date = new Proxy(NativeDate, {
+  const ShiftedDate = new Proxy(NativeDate, {
     construct: (target, values, newTarget) =>
       Reflect.construct(
         target,
@@ -16,6 +15,10 @@ function shiftDate(offsetMs: number) {
         newTarget,
       ),
   });
+  // Once `page.clock` has replaced `Date`, it measures elapsed time with this function.
+  NativeDate.now = () =>
+    getNativeTime() + (globalThis.Date === ShiftedDate ? offsetMs : 0);
+  globalThis.Date = ShiftedDate;
 }
 
 /** Makes the date run on from `TEST_START`, across restarts, in the pages that load from now on. */
