@@ -47,6 +47,12 @@ test("a hold at its limit gets no advice on tempo", () => {
   ).toBe("1 × 60 s last time: that is long enough, so make it harder");
 });
 
+test("the top of the dial is named as the reason to stay", () => {
+  expect(getReasonText("at_top", createSession("16x25"))).toMatch(
+    "that is your heaviest weight",
+  );
+});
+
 test('easy assisted sets are not followed by "heavier"', () => {
   expect(
     getReasonText("finding_weight", createSession("10x40"), "en", {
@@ -58,7 +64,7 @@ test('easy assisted sets are not followed by "heavier"', () => {
 test("an easy day is not quoted as the basis of a plan", () => {
   const session = createSession("8x15", { reasonCode: "easy_day" });
   expect(getReasonText("add_reps", session)).toBe(
-    "After an easy day: on from the workout before it",
+    "Picks up where you were before the easy day",
   );
 });
 

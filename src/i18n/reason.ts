@@ -37,8 +37,10 @@ function formatWorkingSets(
 function getReasonKey(
   reasonCode: ReasonCode,
   { loadType, metric }: Pick<ExerciseMetadata, "loadType" | "metric">,
-): ReasonCode | "at_top_timed" {
+): ReasonCode | "at_top_timed" | "at_top_of_dial" {
   if (reasonCode === "at_top" && metric === "duration") return "at_top_timed";
+  if (reasonCode === "at_top" && loadType === "dumbbell")
+    return "at_top_of_dial";
   if (reasonCode === "finding_weight" && loadType === "assisted")
     return "less_assistance";
   return reasonCode;

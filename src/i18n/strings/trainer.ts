@@ -4,12 +4,14 @@ export const trainer = defineStrings({
   en: {
     setsAt: "{{sets}} at {{weight}}",
     lastTime: "{{last}} last time: {{reason}}",
-    afterEasyDay: "After an easy day: on from the workout before it",
+    afterEasyDay: "Picks up where you were before the easy day",
     reasons: {
       finding_weight: "that was easy, so try heavier",
       add_reps: "add a rep",
       add_time: "hold a little longer",
       reps_before_jump: "the next step is big, so more reps first",
+      easy_before_jump:
+        "the next step is a big jump, so it waits until you rate this Easy",
       step_up: "one step up",
       big_step_up: "one step up, so a lower target",
       less_assistance: "less assistance",
@@ -20,6 +22,8 @@ export const trainer = defineStrings({
       too_heavy: "too heavy for now, so go lighter",
       more_assistance: "take more assistance for now",
       at_top: "take three seconds to lower, or make it harder",
+      at_top_of_dial:
+        "that is your heaviest weight, so take three seconds to lower",
       at_top_timed: "that is long enough, so make it harder",
       at_bottom: "nothing is lighter, so build up from there",
       after_break: "easing back in after your break",
@@ -53,13 +57,15 @@ export const trainer = defineStrings({
   fr: {
     setsAt: "{{sets}} à {{weight}}",
     lastTime: "{{last}} la dernière fois : {{reason}}",
-    afterEasyDay: "Après une séance légère : on repart de celle d’avant",
+    afterEasyDay: "Vous reprenez où vous en étiez avant la séance légère",
     reasons: {
       finding_weight: "c’était facile, essayez plus lourd",
       add_reps: "une répétition de plus",
       add_time: "tenez un peu plus longtemps",
       reps_before_jump:
         "le cran suivant est grand, d’abord plus de répétitions",
+      easy_before_jump:
+        "le cran suivant est un grand saut, il attendra que vous répondiez Facile",
       step_up: "un cran de plus",
       big_step_up: "un cran de plus, donc un objectif plus bas",
       less_assistance: "moins d’assistance",
@@ -70,6 +76,8 @@ export const trainer = defineStrings({
       too_heavy: "trop lourd pour l’instant, allégez",
       more_assistance: "plus d’assistance pour l’instant",
       at_top: "descendez en trois secondes, ou corsez l’exercice",
+      at_top_of_dial:
+        "c’est votre charge la plus lourde, descendez en trois secondes",
       at_top_timed: "c’est assez long, corsez l’exercice",
       at_bottom: "rien de plus léger, progressez à partir de là",
       after_break: "reprise en douceur après votre pause",
@@ -105,13 +113,15 @@ export const trainer = defineStrings({
   de: {
     setsAt: "{{sets}} mit {{weight}}",
     lastTime: "Zuletzt {{last}}: {{reason}}",
-    afterEasyDay: "Nach dem leichten Tag: weiter ab dem Training davor",
+    afterEasyDay: "Weiter, wo du vor dem leichten Tag warst",
     reasons: {
       finding_weight: "Das war leicht, also schwerer",
       add_reps: "eine Wiederholung mehr",
       add_time: "etwas länger halten",
       reps_before_jump:
         "Die nächste Stufe ist groß, also erst mehr Wiederholungen",
+      easy_before_jump:
+        "Die nächste Stufe ist ein großer Sprung und kommt erst, wenn du mit Leicht antwortest",
       step_up: "eine Stufe höher",
       big_step_up: "eine Stufe höher, dafür ein kleineres Ziel",
       less_assistance: "weniger Unterstützung",
@@ -122,6 +132,7 @@ export const trainer = defineStrings({
       too_heavy: "noch zu schwer, also leichter",
       more_assistance: "vorerst mehr Unterstützung",
       at_top: "drei Sekunden absenken oder die Übung erschweren",
+      at_top_of_dial: "Mehr Gewicht hast du nicht, also drei Sekunden absenken",
       at_top_timed: "Das ist lang genug, erschwere die Übung",
       at_bottom: "Leichter geht es nicht, bau darauf auf",
       after_break: "sanfter Einstieg nach der Pause",
@@ -161,12 +172,14 @@ export const trainer = defineStrings({
   es: {
     setsAt: "{{sets}} con {{weight}}",
     lastTime: "{{last}} la última vez: {{reason}}",
-    afterEasyDay: "Tras un día suave: seguimos desde el entrenamiento anterior",
+    afterEasyDay: "Sigues donde estabas antes del día suave",
     reasons: {
       finding_weight: "fue fácil, prueba con más peso",
       add_reps: "una repetición más",
       add_time: "aguanta un poco más",
       reps_before_jump: "el siguiente paso es grande, antes más repeticiones",
+      easy_before_jump:
+        "el siguiente paso es un gran salto, llegará cuando respondas Fácil",
       step_up: "un paso más",
       big_step_up: "un paso más, con un objetivo más bajo",
       less_assistance: "menos asistencia",
@@ -177,6 +190,7 @@ export const trainer = defineStrings({
       too_heavy: "aún es demasiado, baja el peso",
       more_assistance: "más asistencia por ahora",
       at_top: "baja en tres segundos o hazlo más difícil",
+      at_top_of_dial: "es tu peso más alto, baja en tres segundos",
       at_top_timed: "ya es tiempo suficiente, hazlo más difícil",
       at_bottom: "no hay nada más ligero, avanza desde ahí",
       after_break: "vuelta suave tras la pausa",
@@ -213,13 +227,14 @@ export const trainer = defineStrings({
   it: {
     setsAt: "{{sets}} con {{weight}}",
     lastTime: "{{last}} l’ultima volta: {{reason}}",
-    afterEasyDay:
-      "Dopo un giorno leggero: si riparte dall’allenamento precedente",
+    afterEasyDay: "Riprendi da dove eri prima del giorno leggero",
     reasons: {
       finding_weight: "era facile, prova più pesante",
       add_reps: "una ripetizione in più",
       add_time: "tieni un po’ più a lungo",
       reps_before_jump: "il prossimo scatto è grande, prima più ripetizioni",
+      easy_before_jump:
+        "il prossimo scatto è un gran salto, arriverà quando risponderai Facile",
       step_up: "uno scatto in più",
       big_step_up: "uno scatto in più, quindi un obiettivo più basso",
       less_assistance: "meno assistenza",
@@ -230,6 +245,7 @@ export const trainer = defineStrings({
       too_heavy: "per ora è troppo, scendi di peso",
       more_assistance: "più assistenza per ora",
       at_top: "scendi in tre secondi o rendilo più difficile",
+      at_top_of_dial: "è il tuo peso più alto, scendi in tre secondi",
       at_top_timed: "la durata basta, rendilo più difficile",
       at_bottom: "non c’è nulla di più leggero, riparti da qui",
       after_break: "ripresa graduale dopo la pausa",

@@ -52,7 +52,8 @@ describe("the trainer's history", () => {
   });
 
   test("includes the workouts before the latest", async () => {
-    for (let index = 0; index < 3; index++) {
+    // A first workout, then three without a gain.
+    for (let index = 0; index < 4; index++) {
       await app.completeWorkout(ITEMS, { weightKg: 15, reps: 8 });
       app.services.clock.advance(2 * DAY);
     }

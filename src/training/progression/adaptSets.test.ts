@@ -4,11 +4,17 @@ import {
   printSets,
   TEST_LIFTER,
 } from "../../../dev/testing/trainerFixture";
+import { toKg } from "../equipment/weights";
 import { getAmount, getMeasure } from "../measures";
 import { adaptRemainingSets } from "./adaptSets";
 
 /** Returns the sets of `plannedText` that remain after those of `doneText`. */
-function adapt(plannedText, doneText, reasonCode = "add_reps") {
+function adapt(
+  plannedText,
+  doneText,
+  reasonCode = "add_reps",
+  dial = TEST_LIFTER.dial,
+) {
   let remainingSets = parseSets(plannedText).map((set) => {
     const target = getMeasure(set);
     const amount = getAmount(target);
@@ -17,6 +23,7 @@ function adapt(plannedText, doneText, reasonCode = "add_reps") {
   });
   const context = {
     ...TEST_LIFTER,
+    dial,
     exercise: getExercise("bench-press"),
     reasonCode,
   };
@@ -74,6 +81,11 @@ describe("while a first weight is being found", () => {
 
   test("Easy adds one step where that is more than 30%", () => {
     expect(adapt("10x5 10x5", "10x5@6", "first_time")).toBe("10x7.5");
+  });
+
+  test("Easy lowers the reps for a step that doubles the weight", () => {
+    const dial = [5, 10].map((weightLb) => toKg(weightLb, "lb"));
+    expect(adapt("12x5 12x5", "12x5@6", "first_time", dial)).toBe("8x10");
   });
 
   test("Easy on an estimate from other lifts also lowers the reps", () => {

@@ -5,9 +5,9 @@ import type { Measure, SuggestedSet } from "../types";
 import { getEffort } from "./effort";
 import { toSetLoad } from "./exerciseSessions";
 import {
-  findTrialWeight,
   fitRightSet,
   fitSafeSet,
+  fitTrialSet,
   getRatedStrength,
   isLimitUnknown,
   limitScale,
@@ -62,10 +62,7 @@ function getRatedCorrection(
     const steps = amount < range.min ? [weightKg] : scale.steps;
     return fitSafeSet(strength, range, { ...scale, steps });
   }
-  return {
-    weightKg: findTrialWeight(weightKg, scale),
-    amount: getRangeMiddle(range),
-  };
+  return fitTrialSet(weightKg, range, scale);
 }
 
 /** Returns the amount just done, less the drop that was planned from that set to `target`. */

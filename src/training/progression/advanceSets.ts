@@ -1,14 +1,21 @@
 import { sumBy } from "../../utils/collections";
 import { clamp } from "../limits";
 import type { TargetRange } from "../types";
-import { addAmount, filterWorkingWeight, stepUp } from "./changeLoad";
-import type { LoadScale } from "./loadScale";
+import {
+  addAmount,
+  filterLaggingSets,
+  filterWorkingWeight,
+  stepUp,
+} from "./changeLoad";
+import { getStrength, type LoadScale } from "./loadScale";
 import type { ReasonCode } from "./reasonCodes";
 import { getRangeTop, getTargetLimits } from "./targets";
 import type { WorkingPlan, WorkingSet } from "./types";
 
 /** A rating of Easy counts as this many more increments in every set. */
 const EASY_INCREMENTS = 2;
+/** A step is a jump if even its lowest target asks for over this multiple of the strength shown. */
+const JUMP_STRENGTH_RATIO = 1.2;
 
 /** Whether the sets at the working weight reach `getThreshold` on average. */
 function reaches(
@@ -50,6 +57,18 @@ function planStepUp(
   };
 }
 
+function isJump(
+  sets: readonly WorkingSet[],
+  raisedSets: readonly WorkingSet[],
+  scale: LoadScale,
+): boolean {
+  const getSetStrength = (set: WorkingSet): number => getStrength(set, scale);
+  return (
+    sumBy(raisedSets, getSetStrength) >
+    sumBy(sets, getSetStrength) * JUMP_STRENGTH_RATIO
+  );
+}
+
 function getAddReason(
   sets: readonly WorkingSet[],
   wasEasy: boolean,
@@ -62,7 +81,10 @@ function getAddReason(
     : "add_reps";
 }
 
-/** Double progression: more reps or seconds up to the top of the range, then the next step. */
+/**
+ * Double progression: more reps or seconds up to the top of the range, then the
+ * next step. A jump needs both the highest target and a rating of Easy.
+ */
 export function advanceSets(
   sets: WorkingSet[],
   wasEasy: boolean,
@@ -74,10 +96,20 @@ export function advanceSets(
     amount: set.amount + credit,
   }));
   const raisedPlan = planStepUp(creditedSets, scale);
-  if (raisedPlan) return raisedPlan;
-  if (isAtLimit(sets, scale)) return { sets, reasonCode: "at_top" };
+  if (raisedPlan && !isJump(sets, raisedPlan.sets, scale)) return raisedPlan;
+  if (isAtLimit(sets, scale)) {
+    if (!raisedPlan) return { sets, reasonCode: "at_top" };
+    return wasEasy ? raisedPlan : { sets, reasonCode: "easy_before_jump" };
+  }
+  const setsToRaise = wasEasy
+    ? filterWorkingWeight(sets, scale)
+    : filterLaggingSets(sets, scale);
   return {
-    sets: addAmount(sets, wasEasy ? EASY_INCREMENTS : 1, scale),
+    sets: sets.map((set) =>
+      setsToRaise.includes(set)
+        ? addAmount(set, wasEasy ? credit : scale.increment)
+        : set,
+    ),
     reasonCode: getAddReason(sets, wasEasy, scale),
   };
 }

@@ -2,6 +2,7 @@ import { sumBy } from "../../utils/collections";
 import { isSameWeight, toWeightKey } from "../equipment/weights";
 import { isFailedAttempt } from "../history/totals";
 import { clamp } from "../limits";
+import { getAmount } from "../measures";
 import type { ExerciseSession, SessionSet, TemplateSet } from "../types";
 import { getEffort } from "./effort";
 import { getWorkingLoad, toSetLoad } from "./exerciseSessions";
@@ -71,6 +72,11 @@ export function getUsualDrop(
   return Math.max(0, Math.round(meanDrop / increment) * increment);
 }
 
+/** True while the reps are rebuilt after a large step, which other targets should not undo. */
+function isPlannedBelowRange({ planned }: SessionSet): boolean {
+  return planned !== null && getAmount(planned.target) < planned.range.min;
+}
+
 /** Whether `session` trained the ranges and the shape that `templateSets` ask for. */
 export function matchesTemplate(
   session: ExerciseSession,
@@ -87,9 +93,10 @@ export function matchesTemplate(
     const { amount } = toSetLoad(set);
     const { min, max } = set.planned?.range ?? {};
     const hasSameRange = min === range.min && max === range.max;
-    const limits = set.planned
-      ? { min: range.min, max: getRangeTop(range) - 1 }
-      : getTargetLimits(range);
+    const limits =
+      set.planned && !isPlannedBelowRange(set)
+        ? { min: range.min, max: getRangeTop(range) - 1 }
+        : getTargetLimits(range);
     return hasSameRange || clamp(amount, limits) === amount;
   });
 }

@@ -23,24 +23,22 @@ export function filterWorkingWeight(
   return sets.filter((set) => isSameWeight(set.weightKg, weightKg));
 }
 
-/** Adds `incrementCount` increments to the sets at the working weight that are lowest in their ranges. */
-export function addAmount(
+/** Returns the sets at the working weight that are lowest in their ranges. */
+export function filterLaggingSets(
   sets: readonly WorkingSet[],
-  incrementCount: number,
   scale: LoadScale,
 ): WorkingSet[] {
   const getPosition = (set: WorkingSet): number =>
     set.amount - getRangeTop(set.range);
   const candidates = filterWorkingWeight(sets, scale);
   const lowestPosition = Math.min(...candidates.map(getPosition));
-  return sets.map((set) => {
-    const isLagging =
-      candidates.includes(set) && getPosition(set) === lowestPosition;
-    if (!isLagging) return set;
-    const limit = Math.max(set.amount, getTargetLimits(set.range).max);
-    const amount = set.amount + incrementCount * scale.increment;
-    return { ...set, amount: Math.min(amount, limit) };
-  });
+  return candidates.filter((set) => getPosition(set) === lowestPosition);
+}
+
+/** Adds `amount` reps or seconds to `set`, up to the limit of its range. */
+export function addAmount(set: WorkingSet, amount: number): WorkingSet {
+  const limit = Math.max(set.amount, getTargetLimits(set.range).max);
+  return { ...set, amount: Math.min(set.amount + amount, limit) };
 }
 
 /**

@@ -4,6 +4,7 @@ import { getAmount, getMeasure } from "../measures";
 import type { ExerciseSession, SessionSet, SetResult } from "../types";
 import { getEffort, type Effort } from "./effort";
 import { getStrength, type LoadScale } from "./loadScale";
+import { isFindingWeight } from "./reasonCodes";
 import type { SetLoad } from "./types";
 
 /** Enough sessions to find a stall among easy days. */
@@ -51,7 +52,7 @@ function getMeanStrength({ sets }: ExerciseSession, scale: LoadScale): number {
 
 /**
  * Whether each of the three latest `sessions` missed a target or was rated
- * hard, and none beat the session before them.
+ * hard, and none beat the session before them. The search for a first weight does not count.
  */
 export function hasStalled(
   sessions: readonly ExerciseSession[],
@@ -65,6 +66,7 @@ export function hasStalled(
   return latestSessions.every(
     (session) =>
       session.reasonCode !== "step_back" &&
+      !isFindingWeight(session.reasonCode) &&
       (session.sets.some(isShortOfTarget) ||
         getSessionEffort(session) === "hard") &&
       getMeanStrength(session, scale) <= referenceStrength + 1e-6,

@@ -56,12 +56,29 @@ export function limitScale(weightKg: number, scale: LoadScale): LoadScale {
 }
 
 /** Returns the step nearest to `MAX_CHANGE` above `weightKg`, and at least the next one, if there is any. */
-export function findTrialWeight(weightKg: number, scale: LoadScale): number {
+function findTrialWeight(weightKg: number, scale: LoadScale): number {
   const loadKg = Math.max(
     getLoadKg(weightKg, scale) + weightKg * MAX_CHANGE,
     getLoadKg(findHarderStep(weightKg, scale) ?? weightKg, scale),
   );
   return findNearestStep(loadKg, scale);
+}
+
+/** Returns the set that follows an Easy one at `lastKg`. Fewer reps pay for a step beyond `MAX_CHANGE`. */
+export function fitTrialSet(
+  lastKg: number,
+  range: TargetRange,
+  scale: LoadScale,
+): SetLoad {
+  const weightKg = findTrialWeight(lastKg, scale);
+  const middle = getRangeMiddle(range);
+  const maxStrength =
+    getStrength({ amount: middle, weightKg: lastKg }, scale) * (1 + MAX_CHANGE);
+  const amount = clamp(getAmountAt(maxStrength, weightKg, scale), {
+    min: getTargetLimits(range).min,
+    max: middle,
+  });
+  return { weightKg, amount };
 }
 
 /** Returns the hardest step that `strength` is known to manage, with fewer or more reps to match. */

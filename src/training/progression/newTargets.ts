@@ -17,12 +17,14 @@ import type { SetLoad, WorkingSet } from "./types";
 /**
  * Plans targets other than those of `lastSets`. An estimate from other reps is
  * uncertain, so the weight rises by at most two steps, or what `limitScale` allows.
+ * Unless `allowsLargeStep`, it rises only where the reps stay in their range.
  */
 export function fitSetsToNewTargets(
   strength: number,
   lastSets: readonly SetLoad[],
   templateSets: readonly TemplateSet[],
   scale: LoadScale,
+  { allowsLargeStep }: { allowsLargeStep: boolean },
 ): WorkingSet[] {
   const lastKg = findNearestStep(
     Math.max(...lastSets.map((set) => getLoadKg(set.weightKg, scale))),
@@ -44,7 +46,7 @@ export function fitSetsToNewTargets(
       const limits = { min: set.range.min, max: getRangeTop(set.range) };
       const easierKg = findEasierStep(set.weightKg, scale) ?? lastKg;
       // Only a single step up may be paid for with a target below the range.
-      if (set.amount >= limits.min || !isHarder(easierKg))
+      if (set.amount >= limits.min || (allowsLargeStep && !isHarder(easierKg)))
         return { ...set, amount: Math.min(set.amount, limits.max) };
       const amount = getAmountAt(getStrength(set, scale), easierKg, scale);
       return { ...set, weightKg: easierKg, amount: clamp(amount, limits) };

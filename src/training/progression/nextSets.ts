@@ -19,13 +19,14 @@ import {
   isShortOfTarget,
 } from "./exerciseSessions";
 import {
-  findTrialWeight,
   fitRightSet,
+  fitTrialSet,
   getRatedStrength,
   isLimitUnknown,
 } from "./findWeight";
 import {
   findEasierStep,
+  findHarderStep,
   findNearestStep,
   getLoadKg,
   getStrength,
@@ -37,7 +38,7 @@ import {
   isUninformedGuess,
   type ReasonCode,
 } from "./reasonCodes";
-import { getRangeMiddle, getTargetLimits } from "./targets";
+import { getTargetLimits } from "./targets";
 import type { SetLoad, WorkingPlan, WorkingSet } from "./types";
 
 const EASY_DAY_RATIO = 0.88;
@@ -96,19 +97,17 @@ function planAfterTrials(
     return { sets, reasonCode: "found_weight" };
   }
 
-  const weightKg = findTrialWeight(lastKg, scale);
   const wasUnderestimated =
     reasonCode === "heavy_start" &&
     trials.some((set) => !isSameWeight(set.weightKg, lastKg));
   const continuesSearch =
     (isUninformedGuess(reasonCode) || wasUnderestimated) &&
     isLimitUnknown(trials) &&
-    !isSameWeight(weightKg, lastKg);
+    findHarderStep(lastKg, scale) !== undefined;
   if (!continuesSearch) return null;
   const sets = templateSets.map(({ range }) => ({
     range,
-    weightKg,
-    amount: getRangeMiddle(range),
+    ...fitTrialSet(lastKg, range, scale),
   }));
   return { sets, reasonCode: "finding_weight" };
 }
@@ -130,6 +129,16 @@ function isBelowLimits(sets: readonly WorkingSet[], scale: LoadScale): boolean {
   return filterWorkingWeight(sets, scale).every(
     (set) => set.amount < getTargetLimits(set.range).min,
   );
+}
+
+function haveSameWeights(
+  sets: readonly SetLoad[],
+  otherSets: readonly SetLoad[],
+): boolean {
+  return sets.every((set, index) => {
+    const other = otherSets[index];
+    return other !== undefined && isSameWeight(set.weightKg, other.weightKg);
+  });
 }
 
 /** Plans the working sets of an exercise with history. The first rule that applies decides. */
@@ -163,16 +172,17 @@ export function planNextSets(context: ProgressionContext): WorkingPlan {
       isFailedAttempt(set) && isSameWeight(set.weightKg, lastLoad.weightKg),
   );
   if (hasOtherTargets) {
-    const growth = hasFailedAtWorkingWeight
-      ? 1
-      : SESSION_GROWTH[effort ?? "right"];
+    const lastEffort = hasFailedAtWorkingWeight ? "hard" : (effort ?? "right");
     const sets = fitSetsToNewTargets(
-      lastStrength * growth,
+      lastStrength * SESSION_GROWTH[lastEffort],
       lastSets,
       templateSets,
       scale,
+      { allowsLargeStep: lastEffort !== "hard" },
     );
-    return { sets, reasonCode: "new_rep_target" };
+    // At unchanged weights the targets continue from last time, whatever the range.
+    if (!haveSameWeights(sets, baseline))
+      return { sets, reasonCode: "new_rep_target" };
   }
 
   const sets = snapSets(baseline, scale);

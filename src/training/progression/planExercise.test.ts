@@ -133,6 +133,12 @@ describe("within the range", () => {
     );
   });
 
+  test("Easy adds them to every set, not only the one that lags", () => {
+    expect(plan({ history: ["9x20 8x20 7x20@6"] })).toBe(
+      "11x20 10x20 9x20 felt_easy",
+    );
+  });
+
   test("one set of three earns nothing", () => {
     expect(plan({ history: ["12x20"] })).toBe("12x20 12x20 12x20 hold");
   });
@@ -206,6 +212,14 @@ describe("after setbacks", () => {
   test("two stalled workouts change nothing", () => {
     expect(plan({ history: [missedSession, missedSession] })).toBe(
       "11x20 11x20 11x20 add_reps",
+    );
+  });
+
+  test("a hard first workout does not count toward a stall", () => {
+    const hardSets = "10x20 10x20 10x20@9.5";
+    const firstSession = createSession(hardSets, { reasonCode: "first_time" });
+    expect(plan({ history: [hardSets, hardSets, firstSession] })).toBe(
+      "10x20 10x20 10x20 felt_hard",
     );
   });
 
@@ -291,7 +305,63 @@ describe("other circumstances", () => {
   });
 });
 
+describe("on a coarse dial", () => {
+  const lifter = { dial: [5, 10, 15, 20, 25].map((lb) => toKg(lb, "lb")) };
+  const createRange = (reps) => ({ metric: "reps", min: reps, max: reps });
+
+  test.each([
+    ["17x5 17x5 17x5@6", "18x5 18x5 18x5 felt_easy"],
+    ["18x5 18x5 18x5", "18x5 18x5 18x5 easy_before_jump"],
+    ["18x5 18x5 18x5@6", "8x10 8x10 8x10 big_step_up"],
+    ["25x5 25x5 25x5", "8x10 8x10 8x10 big_step_up"],
+  ])("a step that doubles the weight: %s leads to %s", (sets, expected) => {
+    const exercise = getExercise("lateral-raise");
+    const history = [
+      createPlannedSession(sets, {
+        targetReps: 17,
+        plannedLb: 5,
+        range: createRange(12),
+      }),
+    ];
+    expect(plan({ exercise, range: 12, history, lifter })).toBe(expected);
+  });
+
+  test("a higher target does not undo a large step", () => {
+    const history = [
+      createPlannedSession("6x20 6x20 6x20", {
+        targetReps: 6,
+        range: createRange(8),
+      }),
+    ];
+    expect(plan({ range: 10, history, lifter })).toBe(
+      "7x20 7x20 7x20 add_reps",
+    );
+  });
+
+  test("a lower target takes no large step after Hard", () => {
+    const history = [
+      createPlannedSession("14x20 14x20 14x20@9.5", {
+        targetReps: 14,
+        range: createRange(10),
+      }),
+    ];
+    expect(plan({ range: 8, history, lifter })).toBe(
+      "14x20 14x20 14x20 felt_hard",
+    );
+  });
+});
+
 describe("other loads and metrics", () => {
+  test("a lower range does not lower a bodyweight target", () => {
+    const session = createPlannedSession("17x0 17x0 17x0", {
+      targetReps: 17,
+      plannedLb: 0,
+    });
+    expect(
+      plan({ exercise: getExercise("push-up"), range: 8, history: [session] }),
+    ).toBe("17x0 17x0 17x0 at_top");
+  });
+
   test("a hold gains five seconds", () => {
     expect(
       plan({

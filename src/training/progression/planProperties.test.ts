@@ -105,6 +105,7 @@ test.each([
   ["felt_hard", isUnchanged],
   ["hold", isUnchanged],
   ["at_top", isUnchanged],
+  ["easy_before_jump", isUnchanged],
   ["too_heavy", isLighter],
   ["step_back", isLess],
   ["after_break", isLess],

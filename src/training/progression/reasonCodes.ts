@@ -5,6 +5,7 @@ const SESSION_CODES = [
   "add_reps",
   "add_time",
   "reps_before_jump",
+  "easy_before_jump",
   "step_up",
   "big_step_up",
   "less_assistance",

@@ -32,6 +32,7 @@ export function filterGentler<Entry extends ExerciseMetadata>(
     .filter(
       (other) =>
         other.id !== exercise.harderId &&
+        other.easierId !== exercise.id &&
         !other.cautions.includes("plateContact") &&
         LEVELS.indexOf(other.level) <= LEVELS.indexOf(exercise.level) &&
         other.loadedJoints.every((joint) =>
