@@ -43,6 +43,8 @@ import type { SetLoad, WorkingPlan, WorkingSet } from "./types";
 
 const EASY_DAY_RATIO = 0.88;
 const STALL_RATIO = 0.9;
+/** Without a lighter step the reps take the whole reduction, and `STALL_RATIO` would cut ten to six. */
+const STALL_RATIO_AT_BOTTOM = 0.95;
 /** For a workout with other targets than the last. In a set of ten, a rep is 2.5%. */
 const SESSION_GROWTH: Record<Effort, number> = {
   easy: 1.07,
@@ -188,8 +190,10 @@ export function planNextSets(context: ProgressionContext): WorkingPlan {
   const sets = snapSets(baseline, scale);
   if (!isOnDial(lastLoad.weightKg, scale.steps))
     return { sets, reasonCode: "nearest_step" };
-  if (hasStalled(sessions, scale))
-    return planReducedSets(sets, STALL_RATIO, "step_back", scale);
+  if (hasStalled(sessions, scale)) {
+    const ratio = isAtBottom ? STALL_RATIO_AT_BOTTOM : STALL_RATIO;
+    return planReducedSets(sets, ratio, "step_back", scale);
+  }
   if (effort === "hard") return { sets, reasonCode: "felt_hard" };
   // One set says too little about three.
   const hasTooFewSets = lastSession.sets.length * 2 < templateSets.length;

@@ -223,6 +223,13 @@ describe("after setbacks", () => {
     );
   });
 
+  test("a stall without a lighter step takes two reps off ten", () => {
+    const history = Array(3).fill("10x0 10x0 10x0@9.5");
+    expect(plan({ exercise: getExercise("push-up"), history })).toBe(
+      "8x0 8x0 8x0 step_back",
+    );
+  });
+
   test("three stalled workouts bring a lighter one", () => {
     expect(plan({ history: Array(3).fill(missedSession) })).toBe(
       "10x17.5 10x17.5 10x17.5 step_back",
