@@ -1,12 +1,12 @@
 import type { LoadType } from "../../catalog/types";
-import { sumBy } from "../../utils/collections";
-import { isSameWeight } from "../equipment/weights";
+import { groupBy, sumBy } from "../../utils/collections";
+import { isSameWeight, toWeightKey } from "../equipment/weights";
 import type { SetResult } from "../types";
 import { findBestWeightKg, isFailedAttempt } from "./totals";
 
 export interface Change {
-  quantity: "weight" | "reps" | "seconds";
-  /** Kilograms, reps or seconds. 0 if nothing changed. */
+  quantity: "weight" | "reps" | "seconds" | "sets";
+  /** Kilograms, reps, seconds or sets. 0 if nothing changed. */
   difference: number;
   isImprovement: boolean;
 }
@@ -19,7 +19,32 @@ function findLiftedKg(
   return findBestWeightKg(completedSets, loadType);
 }
 
-/** Compares working sets. The best weight decides and, where that is the same, the total reps or seconds. */
+/** Sums the change in `quantity` over the sets that pair up by weight and order. */
+function sumPairedChanges(
+  previousSets: readonly SetResult[],
+  currentSets: readonly SetResult[],
+  quantity: "reps" | "seconds",
+): number {
+  const getWeightKey = (set: SetResult): number => toWeightKey(set.weightKg);
+  const previousByWeight = groupBy(previousSets, getWeightKey);
+  const changes = [...groupBy(currentSets, getWeightKey)].flatMap(
+    ([weightKey, sets]) =>
+      sets.map((set, index) => {
+        const previous = previousByWeight.get(weightKey)?.[index];
+        return previous ? (set[quantity] ?? 0) - (previous[quantity] ?? 0) : 0;
+      }),
+  );
+  return sumBy(changes, (change) => change);
+}
+
+function countCompletedSets(sets: readonly SetResult[]): number {
+  return sets.filter((set) => !isFailedAttempt(set)).length;
+}
+
+/**
+ * Compares working sets: by the best weight, then by the reps or seconds of
+ * corresponding sets, then by their number. A day with fewer sets can thus be a gain.
+ */
 export function compareSets(
   previousSets: readonly SetResult[],
   currentSets: readonly SetResult[],
@@ -39,8 +64,14 @@ export function compareSets(
   }
   const isTimed = currentSets.some((set) => set.seconds !== null);
   const quantity = isTimed ? "seconds" : "reps";
-  const getQuantity = (set: SetResult): number => set[quantity] ?? 0;
-  const difference =
-    sumBy(currentSets, getQuantity) - sumBy(previousSets, getQuantity);
+  const difference = sumPairedChanges(previousSets, currentSets, quantity);
+  const addedSetCount =
+    countCompletedSets(currentSets) - countCompletedSets(previousSets);
+  if (difference === 0 && addedSetCount !== 0)
+    return {
+      quantity: "sets",
+      difference: addedSetCount,
+      isImprovement: addedSetCount > 0,
+    };
   return { quantity, difference, isImprovement: difference > 0 };
 }

@@ -20,13 +20,14 @@ import { ChangeBadge } from "../progress/ChangeBadge";
 import { Section } from "../progress/Section";
 
 function ChangeVerdict({ change }: { change: Change }): ReactElement {
-  const { t } = useTranslation("summary");
+  const { t } = useTranslation(["summary", "common"]);
   const format = useFormat();
   if (change.difference === 0) return <Badge label={t("same")} />;
   const formatters: Record<Change["quantity"], (value: number) => string> = {
     weight: format.weight,
     reps: (reps) => format.measure({ metric: "reps", reps }),
     seconds: (seconds) => format.measure({ metric: "duration", seconds }),
+    sets: (count) => t("common:setCount", { count }),
   };
   return (
     <ChangeBadge
@@ -119,10 +120,11 @@ export function AgainstLastTime({
   sets,
   earlier,
 }: AgainstLastTimeProps): ReactElement {
-  const { t } = useTranslation("summary");
+  const { t } = useTranslation(["summary", "workouts"]);
   const getExercise = useAppSelector(selectExerciseGetter);
+  const hasEarlier = sets.some((set) => earlier[set.exerciseId]?.length);
   return (
-    <Section title={t("againstLast")}>
+    <Section title={t(hasEarlier ? "againstLast" : "workouts:exercises")}>
       <Card padded={false}>
         {[...groupBy(sets, (set) => set.exerciseId)].map(
           ([exerciseId, exerciseSets], index) => (
