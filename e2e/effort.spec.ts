@@ -1,5 +1,5 @@
 import { expect, openApp, test } from "./support";
-import { getTextbox } from "./support/locators";
+import { getButton, getTextbox } from "./support/locators";
 import {
   completeSet,
   endWorkout,
@@ -57,6 +57,16 @@ test("an exercise that hurt is swapped now and left out next time", async ({
   await expect(
     page.getByTestId("preview-row").filter({ has: floorPress }),
   ).toHaveCount(0);
+});
+
+test("an exercise can be stopped for pain before a set is logged", async ({
+  page,
+}) => {
+  await getButton(page, "Swap Floor Press").click();
+  await getButton(page, "It hurt").click();
+  await getButton(page, "Skip its other sets").click();
+  await expect(page.getByTestId("pain-sheet")).toBeHidden();
+  await expect(getButton(page, "Swap Floor Press")).toBeHidden();
 });
 
 test("the top of the dial offers a harder variation", async ({ page }) => {

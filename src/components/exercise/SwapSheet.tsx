@@ -1,4 +1,5 @@
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
+import Ban from "lucide-react-native/icons/ban";
 import Check from "lucide-react-native/icons/check";
 import Dumbbell from "lucide-react-native/icons/dumbbell";
 import { useState, type ReactElement, type ReactNode } from "react";
@@ -27,6 +28,8 @@ interface SwapSheetProps {
   canKeep?: boolean;
   /** The sheet stays until its owner hides it. */
   onPick: (exercise: Exercise, keep: boolean) => void;
+  /** Offers "It hurt" as the reason to swap. */
+  onPain?: () => void;
   onClose: () => void;
 }
 
@@ -44,9 +47,10 @@ function OpenSwapSheet({
   excludeIds = [],
   canKeep,
   onPick,
+  onPain,
   onClose,
 }: SwapSheetProps & { exercise: Exercise }): ReactElement {
-  const { t } = useTranslation(["exercise", "workouts"]);
+  const { t } = useTranslation(["exercise", "workouts", "effort"]);
   const exercises = useAppSelector(selectExercises);
   const canDo = useAppSelector(selectCanDoExercise);
   const [keep, setKeep] = useState(false);
@@ -88,8 +92,8 @@ function OpenSwapSheet({
       }
     >
       <View>
-        {hasUnfitting && (
-          <View style={styles.filter}>
+        <View style={styles.chips}>
+          {hasUnfitting && (
             <Chip
               role="checkbox"
               label={t("filter.onlyFitting")}
@@ -97,8 +101,16 @@ function OpenSwapSheet({
               selected={onlyFitting}
               onPress={() => setOnlyFitting(!onlyFitting)}
             />
-          </View>
-        )}
+          )}
+          {onPain && (
+            <Chip
+              role="button"
+              label={t("effort:pain.action")}
+              icon={Ban}
+              onPress={onPain}
+            />
+          )}
+        </View>
         {alternatives.map((alternative) => (
           <ExerciseRow
             key={alternative.id}
@@ -120,6 +132,11 @@ function OpenSwapSheet({
 }
 
 const styles = StyleSheet.create({
-  filter: { flexDirection: "row", paddingHorizontal: space.gutter },
+  chips: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: space.sm,
+    paddingHorizontal: space.gutter,
+  },
   empty: { marginHorizontal: space.gutter },
 });

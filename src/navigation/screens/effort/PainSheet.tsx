@@ -27,7 +27,7 @@ import type { SetToRate } from "../../../training/workout/setsToRate";
 const ALTERNATIVE_COUNT = 3;
 
 interface PainSheetProps {
-  subject: SetToRate;
+  subject: Pick<SetToRate, "item" | "isLast">;
   onClose: () => void;
 }
 
