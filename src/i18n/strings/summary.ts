@@ -21,8 +21,7 @@ export const summary = defineStrings({
     lastWorkout: "Last workout",
     noWorkouts: "No workouts yet",
     noWorkoutsHint: "Finish one and its summary will be here.",
-    keepDayOpenHint:
-      "Your sets are saved, and day {{day}} is there to do again.",
+    keepDayOpenHint: "To do day {{day}} again. Your sets are saved either way.",
   },
   fr: {
     complete: "Séance terminée",
@@ -45,7 +44,7 @@ export const summary = defineStrings({
     noWorkouts: "Aucune séance pour l’instant",
     noWorkoutsHint: "Votre premier bilan apparaîtra ici.",
     keepDayOpenHint:
-      "Vos séries sont enregistrées et le jour {{day}} reste à refaire.",
+      "Pour refaire le jour {{day}}. Vos séries sont enregistrées dans tous les cas.",
   },
   de: {
     complete: "Training abgeschlossen",
@@ -69,7 +68,7 @@ export const summary = defineStrings({
     noWorkoutsHint:
       "Nach deinem ersten Training steht hier die Zusammenfassung.",
     keepDayOpenHint:
-      "Deine Sätze werden gespeichert, und du kannst Tag {{day}} noch einmal machen.",
+      "Um Tag {{day}} noch einmal zu machen. Deine Sätze werden so oder so gespeichert.",
   },
   es: {
     complete: "Entrenamiento completado",
@@ -91,7 +90,8 @@ export const summary = defineStrings({
     lastWorkout: "Último entrenamiento",
     noWorkouts: "Aún no hay entrenamientos",
     noWorkoutsHint: "Termina uno y su resumen aparecerá aquí.",
-    keepDayOpenHint: "Tus series se guardan y el día {{day}} queda pendiente.",
+    keepDayOpenHint:
+      "Para repetir el día {{day}}. Tus series se guardan de todos modos.",
   },
   it: {
     complete: "Allenamento completato",
@@ -114,6 +114,6 @@ export const summary = defineStrings({
     noWorkouts: "Ancora nessun allenamento",
     noWorkoutsHint: "Completane uno e qui troverai il riepilogo.",
     keepDayOpenHint:
-      "Le serie vengono salvate e il giorno {{day}} resta da rifare.",
+      "Per rifare il giorno {{day}}. Le serie vengono salvate comunque.",
   },
 });

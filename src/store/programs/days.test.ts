@@ -27,11 +27,13 @@ describe("a day's note", () => {
       app.select((state) =>
         selectDayNote(state, { programId: "challenge", day: 14 }, changes),
       ),
-    ).toBeUndefined();
+    ).toMatch(/^Longer sets/);
   });
 
   test("counts no sets in a trimmed workout", async () => {
-    expect(await getChallengeNote(14, { workoutMinutes: 20 })).toBeUndefined();
+    expect(await getChallengeNote(14, { workoutMinutes: 20 })).toMatch(
+      /^Longer sets/,
+    );
   });
 });
 
