@@ -5,6 +5,11 @@ import { Badge, Icon, Text } from "../../../components";
 import { useFormat } from "../../../hooks/useFormat";
 import { space } from "../../../theme";
 
+function getSign(gain: number): string {
+  if (gain === 0) return "";
+  return gain > 0 ? "+" : "−";
+}
+
 interface BeforeAndAfterProps {
   name: string;
   before: string;
@@ -35,7 +40,7 @@ export function BeforeAndAfter({
       {gain !== null && (
         <Badge
           tone={gain > 0 ? "live" : "ink"}
-          label={`${gain > 0 ? "+" : ""}${format.percent(gain)}`}
+          label={`${getSign(gain)}${format.percent(Math.abs(gain))}`}
         />
       )}
     </View>

@@ -11,6 +11,7 @@ import {
 import type { ProgramReport } from "../../../db/programs/results";
 import { useFormat } from "../../../hooks/useFormat";
 import { useAppSelector } from "../../../store/hooks";
+import { selectAvoidedExerciseIds } from "../../../store/profile/avoidedExercises";
 import { selectExerciseGetter } from "../../../store/profile/selectors";
 import { space } from "../../../theme";
 import { getGain } from "../../../training/programs/finish";
@@ -27,9 +28,15 @@ export function LiftComparisons({
   const format = useFormat();
   const getExercise = useAppSelector(selectExerciseGetter);
   const [isExpanded, setIsExpanded] = useState(false);
+  const avoidedIds = useAppSelector(selectAvoidedExerciseIds);
+  // A lift that was dropped because it hurt has no final result to lead with.
+  const orderedLifts = [
+    ...lifts.filter(({ exerciseId }) => !avoidedIds.includes(exerciseId)),
+    ...lifts.filter(({ exerciseId }) => avoidedIds.includes(exerciseId)),
+  ];
   const visibleLifts = isExpanded
-    ? lifts
-    : lifts.slice(0, COLLAPSED_LIFT_COUNT);
+    ? orderedLifts
+    : orderedLifts.slice(0, COLLAPSED_LIFT_COUNT);
   return (
     <View style={styles.section}>
       <SectionHeading title={t("finish.comparison")} />

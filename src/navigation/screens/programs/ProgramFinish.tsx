@@ -33,6 +33,8 @@ import { ProgramDial } from "./ProgramDial";
 import { getWording } from "./wording";
 
 const RECOMMENDATION_COUNT = 2;
+const DIAL_SIZE = 120;
+const RAY_DISTANCE = 100;
 
 export function ProgramFinish({
   route,
@@ -74,8 +76,12 @@ export function ProgramFinish({
       }
     >
       <View style={styles.hero}>
-        <Celebration distance={130}>
-          <ProgramDial size={120} dayCount={program?.days.length ?? 0} isFull>
+        <Celebration distance={RAY_DISTANCE}>
+          <ProgramDial
+            size={DIAL_SIZE}
+            dayCount={program?.days.length ?? 0}
+            isFull
+          >
             <Trophy size={40} color={colors.record} strokeWidth={1.8} />
           </ProgramDial>
         </Celebration>
@@ -139,7 +145,12 @@ export function ProgramFinish({
 
 const styles = StyleSheet.create({
   next: { gap: space.sm },
-  hero: { alignItems: "center", gap: space.md },
+  hero: {
+    alignItems: "center",
+    gap: space.md,
+    // The scroll view clips the rays that travel beyond its top edge.
+    paddingTop: RAY_DISTANCE - DIAL_SIZE / 2,
+  },
   stats: {
     flexDirection: "row",
     flexWrap: "wrap",
