@@ -101,6 +101,17 @@ test("a 24 kg edition is chosen by its numbers", async ({ page }) => {
   );
 });
 
+test("dials of one kind and top weight are told apart by their steps", async ({
+  page,
+}) => {
+  await openStep(page, "model");
+  await getRadio(page, /Another dumbbell/).click();
+  await getRadio(page, /^Block with a pin, 50\slb · 19 steps/).click();
+  await expect(getRadio(page, /Another dumbbell/)).toContainText(
+    "5–50 lb in 2.5 lb steps",
+  );
+});
+
 test("another dumbbell is built from a range and an add-on", async ({
   page,
 }) => {

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { getDialEditions } from "../../../catalog/dials";
+import { getDialEditions, type DialEdition } from "../../../catalog/dials";
 import type { DumbbellModel, Units } from "../../../catalog/types";
 import { Group, TickRow } from "../../../components";
 import { areSameSteps } from "../../../training/equipment/customDial";
@@ -20,20 +20,37 @@ export function DialEditions({
   selectedSteps,
   onPick,
 }: DialEditionsProps): ReactNode {
-  const { t } = useTranslation("dials");
+  const { t } = useTranslation(["dials", "settings"]);
   const { formatStep, summarizeSteps } = useDialFormat(units);
   const editions = getDialEditions(model, units);
   if (editions.length === 0) return null;
+
+  function formatKind({ kind, steps }: DialEdition): string {
+    return t(`kind.${kind}`, { max: formatStep(Math.max(...steps)) });
+  }
+
+  /** The number of steps tells apart editions of one kind and top weight. */
+  function formatLabel(edition: DialEdition): string {
+    const label = formatKind(edition);
+    const isAmbiguous = editions.some(
+      (other) => other !== edition && formatKind(other) === label,
+    );
+    const count = edition.steps.length;
+    return isAmbiguous
+      ? `${label} · ${t("settings:dial.count", { count })}`
+      : label;
+  }
+
   return (
     <View role="radiogroup" aria-label={t("editions")}>
       <Group footnote={t("check")}>
-        {editions.map(({ kind, steps }) => (
+        {editions.map((edition) => (
           <TickRow
-            key={steps.join()}
-            label={t(`kind.${kind}`, { max: formatStep(Math.max(...steps)) })}
-            hint={summarizeSteps(steps)}
-            selected={areSameSteps(steps, selectedSteps)}
-            onPress={() => onPick(steps)}
+            key={edition.steps.join()}
+            label={formatLabel(edition)}
+            hint={summarizeSteps(edition.steps)}
+            selected={areSameSteps(edition.steps, selectedSteps)}
+            onPress={() => onPick(edition.steps)}
           />
         ))}
       </Group>
