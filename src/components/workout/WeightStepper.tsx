@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import type { ExerciseMetadata } from "../../catalog/types";
 import { useFormat } from "../../hooks/useFormat";
 import { useAppSelector } from "../../store/hooks";
-import { selectDial } from "../../store/profile/selectors";
+import { selectDial, selectProfile } from "../../store/profile/selectors";
 import {
   constrainWeight,
   getWeightSteps,
@@ -33,6 +33,7 @@ export function WeightStepper({
   const { t } = useTranslation(["common", "sets"]);
   const format = useFormat();
   const dial = useAppSelector(selectDial);
+  const { dumbbellCount } = useAppSelector(selectProfile);
   const steps = getWeightSteps(value, exercise, dial, format.units);
   const labels =
     exercise.loadType === "assisted"
@@ -46,7 +47,8 @@ export function WeightStepper({
   function getHint(): string | undefined {
     if (value === 0) return t("bodyweight");
     if (exercise.loadType === "bodyweight") return t("sets:added");
-    return exercise.dumbbells === 2 ? t("sets:perDumbbell") : undefined;
+    const usesPair = exercise.dumbbells === 2 && dumbbellCount === 2;
+    return usesPair ? t("sets:perDumbbell") : undefined;
   }
 
   function snapTypedWeight(typed: number): number {

@@ -143,3 +143,14 @@ test("ten minutes with a warm-up and five-minute rests still hold an exercise", 
     buildWorkout({ regions: ["legs", "back"] }, 10, context).items,
   ).toHaveLength(1);
 });
+
+test("one dumbbell's press gives way to another loaded press", () => {
+  const oneDumbbell = createFitContext({ dumbbellCount: 1, bench: "none" });
+  const canDo = (exercise) =>
+    oneDumbbell.canDo(exercise) && exercise.id !== "one-arm-floor-press";
+  const { items } = buildWorkout({ regions: ["chest"] }, 20, {
+    ...oneDumbbell,
+    canDo,
+  });
+  expect(items[0].exerciseId).toBe("two-hand-floor-press");
+});

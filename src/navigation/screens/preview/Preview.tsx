@@ -84,14 +84,18 @@ export function Preview({
     );
   }
 
+  function getOverline(): string | undefined {
+    if (programDay) return getDayOverline(programDay);
+    // A built workout's name lists all of its muscle groups.
+    return source.kind === "built"
+      ? undefined
+      : t(`muscleGroup.${muscleGroup}`);
+  }
+
   return (
     <Screen
       title={name}
-      overline={
-        programDay
-          ? getDayOverline(programDay)
-          : t(`muscleGroup.${muscleGroup}`)
-      }
+      overline={getOverline()}
       subtitle={note ?? undefined}
       actions={
         <PreviewActions
