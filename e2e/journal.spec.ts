@@ -22,6 +22,17 @@ test("check 1: empty journal", async ({ page }) => {
   await expect(getRadio(page, "Progress")).toHaveCount(0);
 });
 
+test("the latest workout is whole under a calendar of six weeks", async ({
+  page,
+}) => {
+  await page.clock.setSystemTime(new Date("2027-01-31T12:00:00+01:00"));
+  await saveFloorPress(page, [20]);
+  await getTab(page, "Journal").click();
+
+  await expect(page.getByTestId("calendar")).toContainText("January 2027");
+  await expect(page.getByTestId("journal-row")).toBeInViewport({ ratio: 1 });
+});
+
 test("a past workout is logged from a template at a chosen time", async ({
   page,
 }) => {

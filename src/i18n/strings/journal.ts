@@ -10,7 +10,6 @@ export const journal = defineStrings({
     emptyHint:
       "Finish your first workout, and your calendar, records and charts start here.",
     chooseWorkout: "Choose a workout",
-    latest: "Latest",
     upTo: "{{date}} and earlier",
     showAll: "Show all",
     restDay: "Nothing logged on this day",
@@ -69,7 +68,6 @@ export const journal = defineStrings({
     emptyHint:
       "Terminez votre première séance : calendrier, records et graphiques commenceront ici.",
     chooseWorkout: "Choisir une séance",
-    latest: "Récentes",
     upTo: "{{date}} et avant",
     showAll: "Tout afficher",
     restDay: "Aucune séance ce jour-là",
@@ -129,7 +127,6 @@ export const journal = defineStrings({
     emptyHint:
       "Mit deinem ersten Training beginnen hier Kalender, Rekorde und Diagramme.",
     chooseWorkout: "Training wählen",
-    latest: "Neueste",
     upTo: "{{date}} und früher",
     showAll: "Alle zeigen",
     restDay: "Kein Training an diesem Tag",
@@ -190,7 +187,6 @@ export const journal = defineStrings({
     emptyHint:
       "Termina tu primer entrenamiento y aquí empezarán tu calendario, tus récords y tus gráficos.",
     chooseWorkout: "Elegir un entrenamiento",
-    latest: "Recientes",
     upTo: "{{date}} y antes",
     showAll: "Mostrar todo",
     restDay: "Nada registrado este día",
@@ -250,7 +246,6 @@ export const journal = defineStrings({
     emptyHint:
       "Completa il primo allenamento: qui inizieranno calendario, record e grafici.",
     chooseWorkout: "Scegli un allenamento",
-    latest: "Recenti",
     upTo: "{{date}} e prima",
     showAll: "Mostra tutto",
     restDay: "Nessun allenamento in questo giorno",

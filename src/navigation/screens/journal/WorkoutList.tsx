@@ -29,6 +29,8 @@ import { useJournalSearch } from "./useJournalSearch";
 /** About one screen of cards, each of which reads its records. */
 const BATCH_SIZE = 4;
 
+const CARD_GAP = 10;
+
 function renderEntry({ item }: { item: JournalEntry }): ReactElement {
   return (
     <View style={styles.entry}>
@@ -73,12 +75,14 @@ export function WorkoutList({
     useJournalInfiniteQuery(matches ? { matches } : dateRange);
   const entries = data?.pages.flat();
 
-  function getTitle(): string {
+  /** The unfiltered list has no title, which leaves room for its first card under six weeks. */
+  function getTitle(): string | null {
     if (matches) return t("search.results");
     if (selectedDay) return format.day(selectedDay, "long");
     const date = format.day(lastDay, isCalendarFolded ? "medium" : "monthYear");
-    return hidesLaterWorkouts ? t("upTo", { date }) : t("latest");
+    return hidesLaterWorkouts ? t("upTo", { date }) : null;
   }
+  const title = getTitle();
 
   function showDay(day: LocalDay | null): void {
     setChosenDay(day);
@@ -143,17 +147,19 @@ export function WorkoutList({
           <ReadFailure
             of={searchRead.isError ? searchRead : { isError, refetch }}
           />
-          <SectionHeading title={getTitle()} style={styles.heading}>
-            {!matches && (selectedDay !== null || hidesLaterWorkouts) && (
-              <Button
-                variant="plain"
-                size="small"
-                label={t("showAll")}
-                onPress={() => showDay(null)}
-                style={styles.showAll}
-              />
-            )}
-          </SectionHeading>
+          {title !== null && (
+            <SectionHeading title={title} style={styles.heading}>
+              {!matches && (
+                <Button
+                  variant="plain"
+                  size="small"
+                  label={t("showAll")}
+                  onPress={() => showDay(null)}
+                  style={styles.showAll}
+                />
+              )}
+            </SectionHeading>
+          )}
         </View>
       }
       ListEmptyComponent={entries && emptyState}
@@ -163,8 +169,8 @@ export function WorkoutList({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.gutter, paddingBottom: space.lg },
-  header: { gap: space.md },
-  heading: { minHeight: size.target, marginTop: -space.sm },
+  header: { gap: CARD_GAP, paddingBottom: CARD_GAP },
+  heading: { minHeight: size.target, marginVertical: -CARD_GAP },
   showAll: { paddingHorizontal: 0 },
-  entry: { paddingBottom: 10 },
+  entry: { paddingBottom: CARD_GAP },
 });
