@@ -9,6 +9,7 @@ import {
   getTab,
   getTextbox,
 } from "./support/locators";
+import { logSet } from "./support/workout";
 
 test.beforeEach(async ({ page }) => {
   await openApp(page, { model: "manual_a", units: "kg", lang: "en" });
@@ -47,6 +48,25 @@ test("My workouts offers the routines later, and saves the chosen ones", async (
   ]);
   await getButton(page, "Back").click();
   await expect(page.getByTestId("own-workout")).toHaveText([/Pull/]);
+});
+
+test("the Player asks about a pair's sum only on reaching that exercise", async ({
+  page,
+}) => {
+  await forgetPairAnswer(page);
+  await openMyWorkouts(page);
+  await page.getByTestId("found-routines").click();
+  await getButton(page, "Save 2 workouts").click();
+  await expect(page.getByTestId("pair-sum-question")).toBeVisible();
+  await getButton(page, "Start").click();
+
+  await logSet(page);
+  await logSet(page);
+  await getButton(page, "Complete Set").click();
+
+  await expect(page.getByTestId("pair-sum-examples")).toContainText(
+    "Garage DB raise",
+  );
 });
 
 test("the Preview asks about each weight that looks like a pair's sum", async ({

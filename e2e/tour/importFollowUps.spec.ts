@@ -37,6 +37,11 @@ test("found routines", async ({ page, clickButton, inspectScreen }) => {
     page.getByTestId("pair-sum-question"),
   );
   await clickButton("start");
+  // The question waits for the second exercise.
+  for (let setIndex = 0; setIndex < 3; setIndex++) {
+    await clickButton("player:completeSet");
+    if (setIndex < 2) await page.getByTestId("skip-rest").click();
+  }
   await inspectScreen("player-pair-sum", page.getByTestId("pair-sum-examples"));
 });
 

@@ -4,7 +4,10 @@ import { shallowEqual } from "react-redux";
 import { Dialog, Text } from "../../../components";
 import { useAppSelector } from "../../../store/hooks";
 import type { RootState } from "../../../store/types";
-import { selectActiveWorkout } from "../../../store/workout/selectors";
+import {
+  selectActiveWorkout,
+  selectCurrentSet,
+} from "../../../store/workout/selectors";
 import { hasOpenSets } from "../../../training/workout/plan";
 import { usePauseFollowAlong } from "../player/followAlong/hooks";
 import { usePairQuestion } from "./usePairQuestion";
@@ -16,7 +19,7 @@ function selectOpenExerciseIds(state: RootState): string[] {
   ).map((item) => item.exerciseId);
 }
 
-/** Asks in the Player about an exercise that was added, swapped in, or left unanswered in the Preview. */
+/** Asks once the workout reaches an exercise that was added, swapped in, or left unanswered in the Preview. */
 export function PairQuestionDialog(): ReactNode {
   const { t } = useTranslation("repairs");
   const openIds = useAppSelector(selectOpenExerciseIds, shallowEqual);
@@ -24,8 +27,12 @@ export function PairQuestionDialog(): ReactNode {
   const question = usePairQuestion(
     openIds.filter((id) => !postponedIds.includes(id)),
   );
-  usePauseFollowAlong(question !== null);
-  if (!question) return null;
+  const currentId = useAppSelector(
+    (state) => selectCurrentSet(state)?.exercise.id,
+  );
+  const isDue = question?.exerciseIds.some((id) => id === currentId) ?? false;
+  usePauseFollowAlong(isDue);
+  if (!question || !isDue) return null;
 
   const { exerciseIds, title, message, examples, actions } = question;
   const postponeQuestion = (): void =>
