@@ -87,3 +87,7 @@ test.each([
     expect(format.time(Date.UTC(2026, 0, 5, 0, 5), 0)).toMatch(expected);
   },
 );
+
+test("a weight has no grouping separator, which an input would read as a decimal one", () => {
+  expect(createFormat("en", "kg").weightValue(1010)).toBe("1010");
+});

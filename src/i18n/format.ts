@@ -95,6 +95,14 @@ export function createFormat(
     (maximumFractionDigits: number) =>
       new Intl.NumberFormat(locale, { maximumFractionDigits }),
   );
+  // A weight is also shown in inputs, where a grouping separator would be read as a decimal one.
+  const weights = memoize(
+    (maximumFractionDigits: number) =>
+      new Intl.NumberFormat(locale, {
+        maximumFractionDigits,
+        useGrouping: false,
+      }),
+  );
   const percents = memoize(
     (style: "percent") => new Intl.NumberFormat(locale, { style }),
   );
@@ -126,7 +134,8 @@ export function createFormat(
     const value = fromKg(weightKg, units);
     // A dial's 11.25 keeps both decimals; a converted 11.3398 needs only one.
     const isExact = Math.abs(value - Number(value.toFixed(2))) < 1e-6;
-    return number(value, isExact ? 2 : 1);
+    const maxDecimals = isExact ? 2 : 1;
+    return weights(maxDecimals).format(roundHalfUp(value, maxDecimals));
   }
 
   function weight(weightKg: number): string {

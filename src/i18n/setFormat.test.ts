@@ -46,6 +46,11 @@ test("consecutive sets share their weight", () => {
   expect(formatSets(sets, "dumbbell")).toBe("10/8 × 20 kg · 12/9 reps");
 });
 
+test("unloaded sets that end in a single rep are plural", () => {
+  const sets = [createSet(4, 0), createSet(1, 0)];
+  expect(formatSets(sets, "bodyweight")).toBe("4/1 reps");
+});
+
 test("twelve sets at one weight can wrap", () => {
   const text = format.sets(Array(12).fill(createSet(10, 20)), "dumbbell");
   expect(text.split(" · ")).toHaveLength(3);

@@ -83,16 +83,13 @@ export function createSetFormat(
   function formatRun(run: Run, loadType: LoadType): string {
     const { weightKg } = run[0];
     const isLoaded = !isSameWeight(weightKg, 0);
-    const amounts = run
-      .map(getMeasure)
-      .map((measure, index) =>
-        isLoaded || index < run.length - 1
-          ? formatAmount(measure)
-          : formatMeasure(measure),
-      )
-      .join("/");
-    return isLoaded
-      ? `${amounts} × ${formatLoad(weightKg, loadType)}`
+    const measures = run.map(getMeasure);
+    const amounts = measures.map(formatAmount).join("/");
+    if (isLoaded) return `${amounts} × ${formatLoad(weightKg, loadType)}`;
+    const firstMeasure = getMeasure(run[0]);
+    if (run.length === 1) return formatMeasure(firstMeasure);
+    return firstMeasure.metric === "reps"
+      ? t("repList", { reps: amounts })
       : amounts;
   }
 
