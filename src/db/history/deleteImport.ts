@@ -1,6 +1,7 @@
 import type { NewSet, Workout } from "../../training/types";
 import { groupBy } from "../../utils/collections";
 import { IN_LIST, inChunks, type Sql } from "../sql";
+import { hasAmendments, revertAmendments } from "./amendedSets";
 import { createSetWriter } from "./changeSets";
 import { deleteWorkouts } from "./deleteWorkouts";
 import { ENTERED_SET_COLUMNS } from "./sets";
@@ -9,6 +10,8 @@ import { ENTERED_SET_COLUMNS } from "./sets";
 export interface ImportContents {
   workoutCount: number;
   setCount: number;
+  /** Whether it added a superset or a time to a set that was already stored. */
+  hasAmendedSets: boolean;
   edited: Workout[];
 }
 
@@ -28,13 +31,14 @@ function selectLaterImport(workoutId: string, condition = "TRUE"): string {
     ORDER BY later.rowid LIMIT 1)`;
 }
 
-const LATER_IMPORT = selectLaterImport("workouts.id");
+// An import that only amended sets has no results, and would inherit an empty workout.
+const LATER_IMPORT = selectLaterImport("workouts.id", "results <> '{}'");
 const LATER_REPLACEMENT = selectLaterImport(
   "replaced_sets.workoutId",
   "isReplacement",
 );
 
-/** Reads the ids of the workouts that the import created and no later one wrote to. */
+/** Reads the ids of the workouts that the import created and no later one added sets to. */
 async function readExclusiveWorkoutIds(
   sql: Sql,
   batchId: string,
@@ -58,6 +62,7 @@ export async function readImportContents(
   return {
     workoutCount: (await readExclusiveWorkoutIds(sql, batchId)).length,
     setCount: sets?.count ?? 0,
+    hasAmendedSets: await hasAmendments(sql, batchId),
     edited: await sql.all(
       `SELECT * FROM workouts WHERE id IN (${TOUCHED_WORKOUT_IDS})
        AND editedAt IS NOT NULL ORDER BY startedAt DESC`,
@@ -75,6 +80,7 @@ async function revertSharedWorkouts(sql: Sql, batchId: string): Promise<void> {
      WHERE importBatchId = ?1`,
     [batchId],
   );
+  await revertAmendments(sql, batchId);
   const workouts = await sql.all<{ workoutId: string }>(TOUCHED_WORKOUT_IDS, [
     batchId,
   ]);
@@ -108,6 +114,18 @@ async function revertSharedWorkouts(sql: Sql, batchId: string): Promise<void> {
   );
 }
 
+/** The user may have deleted the sets that another import wrote to a shared workout. */
+async function deleteEmptiedWorkouts(sql: Sql, batchId: string): Promise<void> {
+  const rows = await sql.all<{ id: string }>(
+    `SELECT id FROM workouts WHERE id IN (${TOUCHED_WORKOUT_IDS}) AND setCount = 0`,
+    [batchId],
+  );
+  await deleteWorkouts(
+    sql,
+    rows.map(({ id }) => id),
+  );
+}
+
 /** Deletes the exercises that the import created, unless the user has used them since. */
 async function deleteUnusedExercises(sql: Sql, batchId: string): Promise<void> {
   await sql.run(
@@ -137,6 +155,7 @@ async function deleteUnusedExercises(sql: Sql, batchId: string): Promise<void> {
 export async function deleteImport(sql: Sql, batchId: string): Promise<void> {
   await deleteWorkouts(sql, await readExclusiveWorkoutIds(sql, batchId));
   await revertSharedWorkouts(sql, batchId);
+  await deleteEmptiedWorkouts(sql, batchId);
   await deleteUnusedExercises(sql, batchId);
   await sql.run("DELETE FROM import_batches WHERE id = ?", [batchId]);
 }

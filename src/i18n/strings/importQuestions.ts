@@ -10,6 +10,8 @@ export const importQuestions = defineStrings({
       result: "{{weight}} per dumbbell",
       oneBefore: "I used to log one dumbbell",
       bothBefore: "I used to log both together",
+      onlyNew:
+        "This halves only the new sets. You can halve earlier imports on each exercise’s page.",
       changedOn: "Date of the change",
     },
     duplicates: {
@@ -60,6 +62,8 @@ export const importQuestions = defineStrings({
       result: "{{weight}} par haltère",
       oneBefore: "Avant, je notais un seul haltère",
       bothBefore: "Avant, je notais les deux ensemble",
+      onlyNew:
+        "Seules les nouvelles séries sont divisées par deux. Pour les imports précédents, ouvrez la page de chaque exercice.",
       changedOn: "Date du changement",
     },
     duplicates: {
@@ -110,6 +114,8 @@ export const importQuestions = defineStrings({
       result: "{{weight}} pro Hantel",
       oneBefore: "Früher habe ich eine Hantel notiert",
       bothBefore: "Früher habe ich beide zusammen notiert",
+      onlyNew:
+        "Das halbiert nur die neuen Sätze. Frühere Importe halbierst du auf der Seite der jeweiligen Übung.",
       changedOn: "Tag der Umstellung",
     },
     duplicates: {
@@ -160,6 +166,8 @@ export const importQuestions = defineStrings({
       result: "{{weight}} por mancuerna",
       oneBefore: "Antes anotaba una mancuerna",
       bothBefore: "Antes anotaba las dos juntas",
+      onlyNew:
+        "Solo se dividen entre dos las series nuevas. Para las importaciones anteriores, abre la página de cada ejercicio.",
       changedOn: "Fecha del cambio",
     },
     duplicates: {
@@ -210,6 +218,8 @@ export const importQuestions = defineStrings({
       result: "{{weight}} per manubrio",
       oneBefore: "Prima segnavo un manubrio",
       bothBefore: "Prima li segnavo insieme",
+      onlyNew:
+        "Vengono dimezzate solo le serie nuove. Per le importazioni precedenti, apri la pagina di ogni esercizio.",
       changedOn: "Data del cambio",
     },
     duplicates: {

@@ -27,6 +27,10 @@ export const importing = defineStrings({
         "{{count, number}} workout is already in your journal, and won’t be added again.",
       known_other:
         "{{count, number}} workouts are already in your journal, and won’t be added again.",
+      extended_one:
+        "{{count, number}} workout in your journal gains sets, supersets or times that it lacks.",
+      extended_other:
+        "{{count, number}} workouts in your journal gain sets, supersets or times that they lack.",
       nothingNew: "Everything in this file is already in your journal.",
       unsure: "Were these with dumbbells?",
       unsureHint:
@@ -67,6 +71,8 @@ export const importing = defineStrings({
       undoLabel: "Undo the import of {{fileName}}",
       confirmTitle: "Undo this import?",
       confirmMessage: "This removes what it added: {{counts}}.",
+      amended:
+        "The supersets and times that it added to earlier sets are removed.",
       edited: "Your later edits to these go too:",
       more: "and {{more, number}} more",
       keep: "Keep",
@@ -99,6 +105,10 @@ export const importing = defineStrings({
         "{{count, number}} séance est déjà dans votre journal et ne sera pas ajoutée à nouveau.",
       known_other:
         "{{count, number}} séances sont déjà dans votre journal et ne seront pas ajoutées à nouveau.",
+      extended_one:
+        "{{count, number}} séance de votre journal reçoit des séries, supersets ou durées qui lui manquent.",
+      extended_other:
+        "{{count, number}} séances de votre journal reçoivent des séries, supersets ou durées qui leur manquent.",
       nothingNew: "Tout le contenu de ce fichier est déjà dans votre journal.",
       unsure: "Avec des haltères ?",
       unsureHint:
@@ -140,6 +150,8 @@ export const importing = defineStrings({
       undoLabel: "Annuler l’import de {{fileName}}",
       confirmTitle: "Annuler cet import ?",
       confirmMessage: "Ce qu’il a ajouté sera retiré : {{counts}}.",
+      amended:
+        "Les supersets et durées qu’il a ajoutés à des séries antérieures seront retirés.",
       edited: "Vos modifications de ces séances seront aussi perdues :",
       more: "et {{more, number}} de plus",
       keep: "Conserver",
@@ -173,6 +185,10 @@ export const importing = defineStrings({
         "{{count, number}} Training hast du schon, es kommt nicht noch einmal hinzu.",
       known_other:
         "{{count, number}} Trainings hast du schon, sie kommen nicht noch einmal hinzu.",
+      extended_one:
+        "{{count, number}} Training in deinem Tagebuch wird um fehlende Sätze, Supersätze oder Zeiten ergänzt.",
+      extended_other:
+        "{{count, number}} Trainings in deinem Tagebuch werden um fehlende Sätze, Supersätze oder Zeiten ergänzt.",
       nothingNew: "Alles aus dieser Datei hast du schon.",
       unsure: "Mit Kurzhanteln gemacht?",
       unsureHint:
@@ -213,6 +229,8 @@ export const importing = defineStrings({
       undoLabel: "Import von {{fileName}} rückgängig machen",
       confirmTitle: "Import rückgängig machen?",
       confirmMessage: "Dabei werden entfernt: {{counts}}.",
+      amended:
+        "Supersätze und Zeiten, die er bei früheren Sätzen ergänzt hat, werden entfernt.",
       edited: "Auch deine späteren Änderungen hieran gehen verloren:",
       more: "und {{more, number}} mehr",
       keep: "Behalten",
@@ -245,6 +263,10 @@ export const importing = defineStrings({
         "{{count, number}} entrenamiento ya está en tu diario y no se añadirá de nuevo.",
       known_other:
         "{{count, number}} entrenamientos ya están en tu diario y no se añadirán de nuevo.",
+      extended_one:
+        "{{count, number}} entrenamiento de tu diario recibe series, superseries o tiempos que le faltan.",
+      extended_other:
+        "{{count, number}} entrenamientos de tu diario reciben series, superseries o tiempos que les faltan.",
       nothingNew: "Todo lo de este archivo ya está en tu diario.",
       unsure: "¿Con mancuernas?",
       unsureHint:
@@ -285,6 +307,8 @@ export const importing = defineStrings({
       undoLabel: "Deshacer la importación de {{fileName}}",
       confirmTitle: "¿Deshacer esta importación?",
       confirmMessage: "Se quitará lo que añadió: {{counts}}.",
+      amended:
+        "Se quitarán las superseries y los tiempos que añadió a series anteriores.",
       edited: "También se perderán tus cambios posteriores en:",
       more: "y {{more, number}} más",
       keep: "Conservar",
@@ -318,6 +342,10 @@ export const importing = defineStrings({
         "{{count, number}} allenamento è già nel diario e non verrà aggiunto di nuovo.",
       known_other:
         "{{count, number}} allenamenti sono già nel diario e non verranno aggiunti di nuovo.",
+      extended_one:
+        "{{count, number}} allenamento del diario riceve serie, superserie o tempi che gli mancano.",
+      extended_other:
+        "{{count, number}} allenamenti del diario ricevono serie, superserie o tempi mancanti.",
       nothingNew: "Tutto il contenuto di questo file è già nel diario.",
       unsure: "Con i manubri?",
       unsureHint:
@@ -358,6 +386,8 @@ export const importing = defineStrings({
       undoLabel: "Annulla l’importazione di {{fileName}}",
       confirmTitle: "Annullare questa importazione?",
       confirmMessage: "Verrà rimosso ciò che ha aggiunto: {{counts}}.",
+      amended:
+        "Verranno rimossi le superserie e i tempi che ha aggiunto a serie precedenti.",
       edited: "Andranno perse anche le tue modifiche a:",
       more: "e {{more, number}} in più",
       keep: "Mantieni",

@@ -196,6 +196,39 @@ describe("a file whose timed sets, supersets and times were left out before", ()
     });
   });
 
+  test("takes them out again when it is undone", async () => {
+    const query = "SELECT id, supersetId, note FROM sets ORDER BY sequence";
+    const expectedSets = await app.queryRows(query);
+    await importCsv(app, FULL_LOG);
+    await undoImportAt(app, 1);
+    expect(await app.queryRows(query)).toEqual(expectedSets);
+  });
+
+  test("takes them out of sets that a later import has replaced", async () => {
+    await importCsv(app, FULL_LOG);
+    await importCsv(app, createHevyLog({ kg: 20 }), { resolution: "replace" });
+    await undoImportAt(app, 1);
+    await undoImportAt(app, 1);
+    expect(await app.queryRows("SELECT supersetId, note FROM sets")).toEqual([
+      { supersetId: null, note: "" },
+      { supersetId: null, note: "" },
+    ]);
+  });
+
+  test("leaves no empty workout if it added no set and the first import is undone", async () => {
+    await importCsv(app, createHevyLog({}, { reps: 6, seconds: 30 }));
+    await undoImportAt(app, 0);
+    expect(await app.queryRows("SELECT id FROM workouts")).toEqual([]);
+  });
+
+  test("leaves no empty workout if its set is deleted and the first import is undone", async () => {
+    await importCsv(app, FULL_LOG);
+    const [set] = await app.queryRows("SELECT * FROM sets WHERE reps = 0");
+    await app.dispatch(deleteJournalSet(set.workoutId, set.id));
+    await undoImportAt(app, 0);
+    expect(await app.queryRows("SELECT id FROM workouts")).toEqual([]);
+  });
+
   test("does not bring back a set that the user deleted", async () => {
     const [set] = await app.queryRows("SELECT * FROM sets WHERE reps = 6");
     await app.dispatch(deleteJournalSet(set.workoutId, set.id));

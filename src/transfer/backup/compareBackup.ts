@@ -6,6 +6,7 @@ import {
   WORKOUT_SUMMARY_COLUMNS,
   type Backup,
   type LoadedTables,
+  type SetSums,
 } from "./parseBackup";
 import { getColumnNames, type TableName } from "./tables";
 
@@ -43,6 +44,14 @@ async function readLoadedTables(sql: Sql): Promise<LoadedTables> {
   return tables as LoadedTables;
 }
 
+async function readSetSums(sql: Sql): Promise<Map<string, SetSums>> {
+  const rows = await sql.all<SetSums & { workoutId: string }>(
+    `SELECT workoutId, count(*) AS setCount, total(weightKey) AS weightKeySum
+     FROM sets GROUP BY workoutId`,
+  );
+  return new Map(rows.map(({ workoutId, ...sums }) => [workoutId, sums]));
+}
+
 function excludeDiscarded(
   workouts: LoadedTables["workouts"],
 ): LoadedTables["workouts"] {
@@ -50,7 +59,10 @@ function excludeDiscarded(
 }
 
 /** Returns one string per item, which changes whenever the user changes that item. */
-function getFingerprints(tables: LoadedTables): Record<DataCategory, string[]> {
+function getFingerprints(
+  tables: LoadedTables,
+  setSumsByWorkoutId: ReadonlyMap<string, SetSums>,
+): Record<DataCategory, string[]> {
   const itemsByTemplateId = groupBy(
     tables.template_items,
     (item) => item.templateId,
@@ -62,7 +74,13 @@ function getFingerprints(tables: LoadedTables): Record<DataCategory, string[]> {
   return {
     workouts: excludeDiscarded(tables.workouts).map(
       ({ id, state, updatedAt, editedAt }) =>
-        JSON.stringify([id, state, updatedAt, editedAt]),
+        JSON.stringify([
+          id,
+          state,
+          updatedAt,
+          editedAt,
+          setSumsByWorkoutId.get(id),
+        ]),
     ),
     templates: tables.templates.map(({ id, name, muscleGroup }) =>
       JSON.stringify([
@@ -84,10 +102,13 @@ function getFingerprints(tables: LoadedTables): Record<DataCategory, string[]> {
 
 export async function compareBackup(
   sql: Sql,
-  { tables }: Backup,
+  { tables, setSumsByWorkoutId }: Backup,
 ): Promise<BackupComparison> {
-  const backupFingerprints = getFingerprints(tables);
-  const storedFingerprints = getFingerprints(await readLoadedTables(sql));
+  const backupFingerprints = getFingerprints(tables, setSumsByWorkoutId);
+  const storedFingerprints = getFingerprints(
+    await readLoadedTables(sql),
+    await readSetSums(sql),
+  );
 
   const held = {} as Record<DataCategory, number>;
   const lost = {} as Record<DataCategory, number>;

@@ -2,6 +2,7 @@ import type { z } from "zod";
 import { findBundledMetadata } from "../../catalog/exercises";
 import { findCatalogProgram } from "../../catalog/programs";
 import { isInProgress } from "../../training/programs/enrollment";
+import { toWeightKey } from "../../training/equipment/weights";
 import { sumBy } from "../../utils/collections";
 import { MAX_FILE_ROW_COUNT, MAX_HISTORY_BYTES } from "../limits";
 import { TransferError } from "../errors";
@@ -47,12 +48,19 @@ export interface LoadedTables extends Pick<
   >[];
 }
 
+/** Sums of a workout's sets. An import or a repair changes these, and none of the workout's timestamps. */
+export interface SetSums {
+  setCount: number;
+  weightKeySum: number;
+}
+
 /** A backup of the current version whose every value has been checked. */
 export interface Backup {
   document: BackupDocument;
   tables: LoadedTables;
   setCount: number;
   exerciseCount: number;
+  setSumsByWorkoutId: ReadonlyMap<string, SetSums>;
 }
 
 function checkEach<Row>(
@@ -141,18 +149,20 @@ async function loadTables(
 async function checkSets(
   visitTable: VisitTable,
   workouts: LoadedTables["workouts"],
-): Promise<Pick<Backup, "setCount" | "exerciseCount">> {
+): Promise<Pick<Backup, "setCount" | "exerciseCount" | "setSumsByWorkoutId">> {
   const workoutIds = new Set(
     workouts.filter(({ state }) => state !== "discarded").map(({ id }) => id),
   );
   const exerciseIds = new Set<string>();
+  const setSumsByWorkoutId = new Map<string, SetSums>();
   let current = { workoutId: "", setIds: new Set<string>() };
   let setCount = 0;
   await visitTable("sets", TABLES.sets, (batch) => {
-    for (const { workoutId, id, exerciseId } of batch.getRows([
+    for (const { workoutId, id, exerciseId, weightKg } of batch.getRows([
       "workoutId",
       "id",
       "exerciseId",
+      "weightKg",
     ])) {
       if (workoutId !== current.workoutId) {
         if (!workoutIds.has(workoutId))
@@ -164,9 +174,16 @@ async function checkSets(
       current.setIds.add(id);
       exerciseIds.add(exerciseId);
       setCount++;
+      const sums = setSumsByWorkoutId.get(workoutId) ?? {
+        setCount: 0,
+        weightKeySum: 0,
+      };
+      sums.setCount++;
+      sums.weightKeySum += toWeightKey(weightKg);
+      setSumsByWorkoutId.set(workoutId, sums);
     }
   });
-  return { setCount, exerciseCount: exerciseIds.size };
+  return { setCount, exerciseCount: exerciseIds.size, setSumsByWorkoutId };
 }
 
 /** Checks every value of `document`, which must have the current version. A `TransferError` names a bad one. */

@@ -249,6 +249,14 @@ export const TABLES = {
     results: text,
   }),
   provisional_sets: z.object({ workoutId: id, setId: id }),
+  amended_sets: z.object({
+    workoutId: id,
+    setId: id,
+    importBatchId: id,
+    addedSupersetId: supersetId,
+    previousNote: text,
+    amendedNote: text,
+  }),
   replaced_sets: loggedSet.extend({ importBatchId: id }),
   done_days: z.object({ enrollmentId: id, day: programDay, workoutId: id }),
 };

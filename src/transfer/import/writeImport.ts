@@ -1,3 +1,4 @@
+import { insertAmendments } from "../../db/history/amendedSets";
 import { createSetWriter, type SetChange } from "../../db/history/changeSets";
 import { readExerciseMetadata } from "../../db/history/exerciseMetadata";
 import { getImportedSetId, insertImportBatch } from "../../db/history/imports";
@@ -108,7 +109,13 @@ async function writeWorkouts(
     const writes = chunk.map((planned) => {
       const target = planned.target && targets.get(planned.target.id)?.[0];
       const workout = target ?? createWorkout(planned);
-      return { planned, workout, sets: createSets(planned, workout) };
+      const sets = createSets(planned, workout);
+      const storedSets = targetSets.get(workout.id) ?? [];
+      const mergedSets =
+        planned.target?.isReplaced === false
+          ? mergeSets(storedSets, sets, planned)
+          : null;
+      return { planned, workout, sets, storedSets, mergedSets };
     });
 
     await insertWorkouts(
@@ -125,12 +132,19 @@ async function writeWorkouts(
         sets,
       })),
     );
+    await insertAmendments(
+      sql,
+      batch.id,
+      writes.flatMap(({ workout, storedSets, mergedSets }) =>
+        mergedSets ? { workoutId: workout.id, storedSets, mergedSets } : [],
+      ),
+    );
     await writer.writeChunk(
-      writes.map(({ planned, workout, sets }): SetChange => {
+      writes.map(({ workout, sets, storedSets, mergedSets }): SetChange => {
         const workoutId = workout.id;
-        const stored = { workout, sets: targetSets.get(workoutId) ?? [] };
-        return planned.target?.isReplaced === false
-          ? { workoutId, stored, put: mergeSets(stored.sets, sets, planned) }
+        const stored = { workout, sets: storedSets };
+        return mergedSets
+          ? { workoutId, stored, put: mergedSets }
           : { workoutId, stored, put: sets, remove: "all" };
       }),
     );

@@ -52,6 +52,17 @@ export const importVersions: Subject = {
       PRIMARY KEY (workoutId, importBatchId)
     ) STRICT, WITHOUT ROWID;
 
+    -- What an import added to a stored set, which undoing it removes.
+    CREATE TABLE amended_sets (
+      workoutId TEXT NOT NULL REFERENCES workouts ON DELETE CASCADE,
+      setId TEXT NOT NULL,
+      importBatchId TEXT NOT NULL REFERENCES import_batches ON DELETE CASCADE,
+      addedSupersetId INTEGER,
+      previousNote TEXT NOT NULL,
+      amendedNote TEXT NOT NULL,
+      PRIMARY KEY (workoutId, setId, importBatchId)
+    ) STRICT, WITHOUT ROWID;
+
     -- The sets that an import replaced, which undoing it brings back.
     CREATE TABLE replaced_sets (
       workoutId TEXT NOT NULL REFERENCES workouts ON DELETE CASCADE,

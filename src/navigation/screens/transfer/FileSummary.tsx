@@ -44,8 +44,12 @@ export function FileSummary({
       <Divider />
       <View style={styles.stats}>
         <Stat label={t("workouts")} value={format.number(days.length)} />
-        <Stat label={t("common:sets")} value={format.number(setCount)} />
-        <Stat label={t("exercises")} value={format.number(exerciseCount)} />
+        {setCount > 0 && (
+          <>
+            <Stat label={t("common:sets")} value={format.number(setCount)} />
+            <Stat label={t("exercises")} value={format.number(exerciseCount)} />
+          </>
+        )}
       </View>
     </Card>
   );

@@ -1,5 +1,6 @@
 import { usePreventRemove } from "@react-navigation/native";
 import CircleCheck from "lucide-react-native/icons/circle-check";
+import ListPlus from "lucide-react-native/icons/list-plus";
 import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner, Button, Screen, useConfirm } from "../../../components";
@@ -47,6 +48,9 @@ export function ImportPreview({
   );
   const { tracker } = draft.log;
   const workoutCount = plan.workouts.length;
+  const extendedCount = plan.workouts.filter(
+    ({ target }) => target?.isReplaced === false,
+  ).length;
 
   function choose(changed: Choice): void {
     const choices = draft.choices.map((choice) =>
@@ -98,7 +102,7 @@ export function ImportPreview({
         )
       }
     >
-      {plan.setCount > 0 && (
+      {workoutCount > 0 && (
         <FileSummary
           fileName={draft.fileName}
           days={plan.days}
@@ -111,6 +115,7 @@ export function ImportPreview({
           draft={draft}
           exercise={plan.pairExercise}
           rule={draft.pairRule}
+          isReimport={plan.knownCount + extendedCount > 0}
           onChange={(pairRule) => onChange({ pairRule })}
         />
       )}
@@ -119,6 +124,12 @@ export function ImportPreview({
         areIncluded={draft.includesFuture}
         onChange={(includesFuture) => onChange({ includesFuture })}
       />
+      {extendedCount > 0 && (
+        <Banner
+          icon={ListPlus}
+          message={t("preview.extended", { count: extendedCount })}
+        />
+      )}
       {plan.knownCount > 0 && (
         <Banner
           tone="live"

@@ -22,6 +22,8 @@ interface PairQuestionProps {
   exercise: FileExercise;
   /** Null until the user answers: a wrong default would double every weight. */
   rule: PairRule | null;
+  /** Some of the file's workouts are already stored, and keep their weights. */
+  isReimport?: boolean;
   onChange: (rule: PairRule) => void;
 }
 
@@ -29,6 +31,7 @@ export function PairQuestion({
   draft,
   exercise,
   rule,
+  isReimport = false,
   onChange,
 }: PairQuestionProps): ReactElement | null {
   const { t } = useTranslation("importQuestions");
@@ -69,6 +72,11 @@ export function PairQuestion({
           />
         ))}
       </View>
+      {isReimport && rule?.halved && (
+        <Text variant="bodySmall" tone="muted">
+          {t("pair.onlyNew")}
+        </Text>
+      )}
       {rule && (topSets.length > 1 || changedOn !== null) && (
         <Group>
           <SwitchRow

@@ -34,15 +34,20 @@ export function PastImports({
   function formatUndoWarning({
     workoutCount,
     setCount,
+    hasAmendedSets,
     edited,
   }: ImportContents): string {
-    const workouts = t("common:workoutCount", { count: workoutCount });
-    const sets = t("common:setCount", { count: setCount });
-    const lines = [
-      t("past.confirmMessage", {
-        counts: [workouts, sets].map(preventLineBreaks).join(", "),
-      }),
-    ];
+    const counts = [
+      workoutCount > 0 ? t("common:workoutCount", { count: workoutCount }) : [],
+      t("common:setCount", { count: setCount }),
+    ]
+      .flat()
+      .map(preventLineBreaks)
+      .join(", ");
+    const lines: string[] = [];
+    if (setCount > 0 || !hasAmendedSets)
+      lines.push(t("past.confirmMessage", { counts }));
+    if (hasAmendedSets) lines.push(t("past.amended"));
     if (edited.length > 0) lines.push("", t("past.edited"));
     for (const { name, localDay } of edited.slice(0, MAX_LISTED_WORKOUTS)) {
       lines.push(`${name ?? t("common:workout")} · ${format.day(localDay)}`);
