@@ -8,6 +8,7 @@ import {
 } from "react-native-safe-area-context";
 import { Provider } from "react-redux";
 import { OverlayProvider } from "./components/overlays/OverlayProvider";
+import { TapGuardProvider } from "./components/overlays/TapGuardProvider";
 import { ServicesContext } from "./hooks/useServices";
 import { Navigation } from "./navigation/Navigation";
 import { NewerDatabaseError } from "./db/migrate";
@@ -33,7 +34,9 @@ export function App({ services }: AppProps): ReactElement {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ThemeProvider>
           <ServicesContext value={services}>
-            <Launcher services={services} />
+            <TapGuardProvider>
+              <Launcher services={services} />
+            </TapGuardProvider>
           </ServicesContext>
         </ThemeProvider>
       </SafeAreaProvider>

@@ -1,5 +1,5 @@
 import { VERSION_1_SCHEMA } from "../../src/db/migrations/version1";
-import { openApp } from "../support";
+import { openApp, restartApp } from "../support";
 import { performReps, setDial } from "../support/dumbbell";
 import {
   failDatabaseOpen,
@@ -17,7 +17,7 @@ test("a database that does not open", async ({
 }) => {
   await openApp(page, { lang: language });
   await failDatabaseOpen(page);
-  await openApp(page);
+  await restartApp(page);
   await inspectScreen("launch-unopened", "shell:unopened.title");
 });
 

@@ -57,7 +57,7 @@ export function Input({
 
   function handleSubmit(event: TextInputSubmitEditingEvent): void {
     // The closing keyboard reveals the controls behind its return key.
-    tapGuard?.blockScreen();
+    tapGuard.blockScreen();
     onSubmitEditing?.(event);
   }
 

@@ -32,7 +32,7 @@ export function SwipeToDelete({
 
   function deleteRow(): void {
     haptics.tick();
-    tapGuard?.blockScreen();
+    tapGuard.blockScreen();
     deletionRef.current = onDelete();
   }
 

@@ -58,9 +58,9 @@ export function Touchable({
     // A press by keyboard or TalkBack has no position.
     const touch = event?.nativeEvent.pageX ? event.nativeEvent : null;
     // While JavaScript is busy, a phone hit-tests a second tap before the guard's view is mounted.
-    if (touch && tapGuard?.isBlocked(touch)) return;
+    if (touch && tapGuard.isBlocked(touch)) return;
     if (!isRepeatable)
-      tapGuard?.guardTap({ area: touch && getGuardArea(touch), setIsBusy });
+      tapGuard.guardTap({ area: touch && getGuardArea(touch), setIsBusy });
     onPress?.(event);
   }
 

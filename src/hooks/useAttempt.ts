@@ -12,7 +12,7 @@ export function useAttempt(): (write: Promise<unknown>) => Promise<boolean> {
   const tapGuard = useTapGuard();
   return useCallback(
     async (write) => {
-      tapGuard?.holdUntil(write);
+      tapGuard.holdUntil(write);
       try {
         await write;
         return true;

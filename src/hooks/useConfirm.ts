@@ -12,12 +12,12 @@ export function useConfirm(): (options: ConfirmOptions) => Promise<boolean> {
   const tapGuard = useTapGuard();
   return async ({ cancelLabel, ...rest }) => {
     // The alert takes a moment to appear.
-    tapGuard?.blockScreen();
+    tapGuard.blockScreen();
     const isConfirmed = await systemUi.confirm({
       ...rest,
       cancelLabel: cancelLabel ?? t("cancel"),
     });
-    tapGuard?.blockScreen();
+    tapGuard.blockScreen();
     return isConfirmed;
   };
 }

@@ -25,10 +25,11 @@ export interface TapGuard {
   isBlocked(point: { pageX: number; pageY: number }): boolean;
 }
 
-/** Null on the error screens, which render outside the provider. */
 export const TapGuardContext = createContext<TapGuard | null>(null);
 
 /** The kit and `useAttempt` call it. A screen does only for a task that `useAttempt` does not await. */
-export function useTapGuard(): TapGuard | null {
-  return use(TapGuardContext);
+export function useTapGuard(): TapGuard {
+  const tapGuard = use(TapGuardContext);
+  if (!tapGuard) throw new Error("TapGuardProvider is missing.");
+  return tapGuard;
 }

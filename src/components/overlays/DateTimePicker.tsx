@@ -39,12 +39,12 @@ function SystemPicker({
   };
 
   function closePicker(): void {
-    tapGuard?.blockScreen();
+    tapGuard.blockScreen();
     onClose();
   }
 
   function submitValue(picked: Date): void {
-    tapGuard?.blockScreen();
+    tapGuard.blockScreen();
     onPick(picked);
     onClose();
   }

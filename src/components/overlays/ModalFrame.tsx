@@ -64,7 +64,7 @@ export function ModalFrame({
         aria-label={t("dismiss")}
         testID="backdrop"
         onPress={() => {
-          tapGuard?.blockScreen();
+          tapGuard.blockScreen();
           onDismiss();
         }}
         style={StyleSheet.absoluteFill}

@@ -24,7 +24,7 @@ export function HealthStep({ flow, profile, change }: StepProps): ReactElement {
 
   async function enableSync(): Promise<void> {
     const request = dispatch(readHealthAccess("requestPermission"));
-    tapGuard?.holdUntil(request);
+    tapGuard.holdUntil(request);
     const answer = await request.catch((error): HealthAccess => {
       logger.logError("health.requestPermission", error);
       return "unavailable";

@@ -32,7 +32,7 @@ export function ErrorLogGroup(): ReactElement {
         icon={Bug}
         onPress={() => {
           const share = shareLog();
-          tapGuard?.holdUntil(share);
+          tapGuard.holdUntil(share);
         }}
       />
     </Group>

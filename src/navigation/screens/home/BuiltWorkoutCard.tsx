@@ -100,7 +100,6 @@ export function BuiltWorkoutCard({
           onPress={() => setIsSheetOpen(true)}
         />
         <Button
-          isRepeatable
           variant="plain"
           size="small"
           icon={RefreshCw}

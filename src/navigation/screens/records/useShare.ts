@@ -23,7 +23,7 @@ export function useShare(): Share {
   const getExercise = useAppSelector(selectExerciseGetter);
   const tapGuard = useTapGuard();
   function watchShare(share: Promise<void>): void {
-    tapGuard?.holdUntil(share);
+    tapGuard.holdUntil(share);
     share.catch((error: unknown) => {
       logger.logError("record.share", error);
       toast(t("shareFailed"));

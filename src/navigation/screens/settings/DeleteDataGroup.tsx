@@ -25,7 +25,7 @@ export function DeleteDataGroup(): ReactElement {
     });
     if (!agreed) return;
     const deletion = dispatch(deleteAllData());
-    tapGuard?.holdUntil(deletion);
+    tapGuard.holdUntil(deletion);
     await deletion.catch((error) => {
       logger.logError("wipe", error);
       toast(t("failed"));

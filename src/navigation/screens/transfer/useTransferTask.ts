@@ -2,6 +2,7 @@ import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../../hooks/useFormat";
 import { useServices } from "../../../hooks/useServices";
+import { useTapGuard } from "../../../hooks/useTapGuard";
 import { formatTransferError } from "../../../transfer/formatTransferError";
 import { TransferError } from "../../../transfer/errors";
 import {
@@ -26,6 +27,7 @@ export function useTransferTask(): TransferTask {
   const { t } = useTranslation();
   const { language } = useFormat();
   const { logger } = useServices();
+  const tapGuard = useTapGuard();
   const controller = useRef<AbortController | null>(null);
   const [busy, setBusy] = useState(false);
   const [progress, setProgress] = useState<number | null>(null);
@@ -36,7 +38,14 @@ export function useTransferTask(): TransferTask {
     controller.current = new AbortController();
     setBusy(true);
     setFailure(null);
-    work(createProgressReporter(controller.current.signal, setProgress))
+    let hasShownProgress = false;
+    function showProgress(share: number): void {
+      // The progress bar comes with Cancel, which may replace the button that started the work.
+      if (!hasShownProgress) tapGuard.blockScreen();
+      hasShownProgress = true;
+      setProgress(share);
+    }
+    work(createProgressReporter(controller.current.signal, showProgress))
       .catch((error: unknown) => {
         if (error instanceof CancelledError) return;
         logger.logError("transfer", error);
