@@ -87,7 +87,7 @@ test("a dial that differs is entered on the model step", async ({ page }) => {
   await advanceSteps(page, 3);
   await getButton(page, "Skip").click();
   await getTab(page, "Settings").click();
-  await expect(getButton(page, "Dial steps Custom")).toBeVisible();
+  await expect(getButton(page, "Dial steps Your own")).toBeVisible();
 });
 
 test("a 24 kg edition is chosen by its numbers", async ({ page }) => {

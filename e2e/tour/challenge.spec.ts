@@ -95,5 +95,5 @@ test("finishing the challenge", async ({
   });
   await clickButton("done");
   await getButton(page, CHALLENGE.name[language]).click();
-  await inspectScreen("challenge-completed", "programs:finish.results");
+  await inspectScreen("challenge-completed", "programFinish:results");
 });

@@ -25,6 +25,7 @@ export { onboarding } from "./onboarding";
 export { pairing } from "./pairing";
 export { planNext } from "./planNext";
 export { player } from "./player";
+export { programFinish } from "./programFinish";
 export { programList } from "./programList";
 export { programs } from "./programs";
 export { recap } from "./recap";

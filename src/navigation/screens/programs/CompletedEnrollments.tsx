@@ -14,7 +14,7 @@ export function CompletedEnrollments({
 }: {
   programId: string;
 }): ReactNode {
-  const { t } = useTranslation("programs");
+  const { t } = useTranslation("programFinish");
   const navigation = useNavigation();
   const format = useFormat();
   const { currentData: completed = [] } =
@@ -22,13 +22,13 @@ export function CompletedEnrollments({
   if (completed.length === 0) return null;
   return (
     <View style={styles.section}>
-      <SectionHeading title={t("finish.earlier", getWording(programId))} />
+      <SectionHeading title={t("earlier", getWording(programId))} />
       <Group>
         {completed.map(({ enrollmentId, localDay }) => (
           <Row
             key={enrollmentId}
             icon={Trophy}
-            label={t("finish.results")}
+            label={t("results")}
             hint={format.day(localDay, "long")}
             onPress={() =>
               navigation.navigate("ProgramFinish", { programId, enrollmentId })

@@ -24,7 +24,7 @@ export function LiftComparisons({
   lifts,
   dayVolume,
 }: Pick<ProgramReport, "lifts" | "dayVolume">): ReactElement {
-  const { t } = useTranslation("programs");
+  const { t } = useTranslation("programFinish");
   const format = useFormat();
   const getExercise = useAppSelector(selectExerciseGetter);
   const [isExpanded, setIsExpanded] = useState(false);
@@ -39,11 +39,11 @@ export function LiftComparisons({
     : orderedLifts.slice(0, COLLAPSED_LIFT_COUNT);
   return (
     <View style={styles.section}>
-      <SectionHeading title={t("finish.comparison")} />
+      <SectionHeading title={t("comparison")} />
       <Card padded={false}>
         {dayVolume && (
           <BeforeAndAfter
-            name={t("finish.dayVolume")}
+            name={t("dayVolume")}
             before={format.volume(dayVolume.firstKg)}
             after={format.volume(dayVolume.lastKg)}
             gain={getGain(dayVolume.firstKg, dayVolume.lastKg)}
@@ -69,14 +69,14 @@ export function LiftComparisons({
             <Button
               variant="plain"
               size="medium"
-              label={t("finish.showAll", { total: lifts.length })}
+              label={t("showAll", { total: lifts.length })}
               onPress={() => setIsExpanded(true)}
             />
           </>
         )}
       </Card>
       <Text variant="caption" tone="muted">
-        {t("finish.gainNote")}
+        {t("gainNote")}
       </Text>
     </View>
   );

@@ -42,7 +42,7 @@ export function ProgramFinish({
   programId: string;
   enrollmentId: string;
 }>): ReactElement {
-  const { t } = useTranslation(["programs", "common"]);
+  const { t } = useTranslation(["programFinish", "programs", "common"]);
   const { colors } = useTheme();
   const navigation = useNavigation();
   const format = useFormat();
@@ -53,7 +53,7 @@ export function ProgramFinish({
   const report = read.currentData;
   const enrollments = useAppSelector(selectEnrollments);
   const nextIds = getNextProgramIds(programId, enrollments);
-  const overline = t("finish.overline", getWording(programId));
+  const overline = t("overline", getWording(programId));
 
   return (
     <Screen
@@ -62,7 +62,7 @@ export function ProgramFinish({
       footer={
         <FooterTray
           secondary={{
-            label: t("finish.nextProgram"),
+            label: t("nextProgram"),
             onPress: () =>
               navigation.navigate("Program", {
                 programId: nextIds[0] ?? programId,
@@ -89,7 +89,7 @@ export function ProgramFinish({
           {overline}
         </Text>
         <Text role="heading" variant="headlineSmall" align="center">
-          {t("finish.headline")}
+          {t("headline")}
         </Text>
       </View>
       <ReadFailure of={read} />
@@ -98,18 +98,18 @@ export function ProgramFinish({
           <Card style={styles.stats}>
             <Stat
               align="center"
-              label={t("finish.totalVolume")}
+              label={t("totalVolume")}
               value={format.volumeValue(report.volumeKg)}
               unit={format.units}
             />
             <Stat
               align="center"
-              label={t("workouts")}
+              label={t("programs:workouts")}
               value={String(report.workoutCount)}
             />
             <Stat
               align="center"
-              label={t("finish.records")}
+              label={t("records")}
               value={format.number(report.recordCount)}
             />
           </Card>
@@ -117,13 +117,13 @@ export function ProgramFinish({
         </>
       )}
       <View style={styles.next}>
-        <SectionHeading title={t("finish.next")} />
+        <SectionHeading title={t("next")} />
         {nextIds.slice(0, RECOMMENDATION_COUNT).map((id) => (
           <ProgramCard key={id} programId={id} />
         ))}
       </View>
       {report && report.bestSets.length > 0 && (
-        <Group title={t("finish.bests")}>
+        <Group title={t("bests")}>
           {report.bestSets.map((set) => (
             <Row
               key={set.exerciseId}
