@@ -31,6 +31,23 @@ test("a superset takes one tap a set, and rests after the round", async ({
   await expect(page.getByTestId("up-next")).toContainText("Round 2 of 3");
 });
 
+test("a superset's rest shows both sets of its round", async ({ page }) => {
+  await editInOverview(page, () =>
+    getButton(page, "Superset with the next").click(),
+  );
+  await getButton(page, "Complete Set").click();
+  await page.getByText("Rest, then Floor Press").waitFor();
+  await completeSet(page);
+  await expect(page.getByTestId("done-set")).toHaveText([/Floor Press$/, /lb/]);
+});
+
+test("a done set's editor adds a drop set", async ({ page }) => {
+  await completeSet(page, { weight: 20 });
+  await page.getByTestId("done-set").click();
+  await getButton(page, "Add a drop set").click();
+  await expect(page.getByTestId("last-time")).toHaveText(/10\s×\s15\slb/);
+});
+
 test("an exercise moved down gives way to the next", async ({ page }) => {
   await editInOverview(page, async () => {
     await getButton(page, "Move down").click();

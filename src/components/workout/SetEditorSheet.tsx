@@ -1,4 +1,5 @@
-import { useState, type ReactElement, type ReactNode } from "react";
+import TrendingDown from "lucide-react-native/icons/trending-down";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { shallowEqual } from "react-redux";
@@ -40,11 +41,11 @@ interface SetEditorSheetProps {
   /** The sheet closes once the write succeeds, and keeps the values if it fails. */
   onSave: (values: EditedSet) => Promise<unknown>;
   removal?: { label: string; onPress: () => Promise<unknown> };
+  /** Offers to follow the set with a drop set. */
+  onAddDropSet?: () => Promise<unknown>;
   /** Offers to join, split or move the logged set `setId`. */
   regrouping?: RegroupOptions & { setId: string };
   onClose: () => void;
-  /** Further actions, below the fields. */
-  children?: ReactNode;
 }
 
 /** Mount it while a set is being edited. */
@@ -54,11 +55,11 @@ export function SetEditorSheet({
   loggedKg = weightKg,
   onSave,
   removal,
+  onAddDropSet,
   regrouping,
   onClose,
-  children,
 }: SetEditorSheetProps): ReactElement {
-  const { t } = useTranslation(["sets", "common", "regroup"]);
+  const { t } = useTranslation(["sets", "activeSet", "common", "regroup"]);
   const attempt = useAttempt();
   const confirm = useConfirm();
   const format = useFormat();
@@ -93,7 +94,11 @@ export function SetEditorSheet({
 
   return (
     <Sheet
-      title={t("editTitle", { number: setNo })}
+      title={
+        kind === "working"
+          ? t("editTitle", { number: setNo })
+          : t(`kind.${kind}`)
+      }
       subtitle={exercise.name}
       unsaved={isUnsaved}
       onClose={onClose}
@@ -123,7 +128,16 @@ export function SetEditorSheet({
           onChange={(changedRpe) => setValues({ ...values, rpe: changedRpe })}
         />
       )}
-      {children}
+      {onAddDropSet && (
+        <Button
+          variant="outlined"
+          size="small"
+          icon={TrendingDown}
+          label={t("activeSet:addDropSet")}
+          disabled={isWriting || isUnsaved}
+          onPress={() => void closeAfter(onAddDropSet())}
+        />
+      )}
       {(regrouping || removal) && (
         <View style={styles.actions}>
           {regrouping && (

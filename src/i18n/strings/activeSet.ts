@@ -9,6 +9,8 @@ export const activeSet = defineStrings({
     nextAfterRest: "Rest, then {{name}}",
     skipped: "Skipped",
     setSkipped: "Set skipped",
+    addRound: "Add a round",
+    addDropSet: "Add a drop set",
     unpair: "Leave the superset",
     timer: {
       start: "Start timer",
@@ -32,6 +34,8 @@ export const activeSet = defineStrings({
     nextAfterRest: "Repos, puis {{name}}",
     skipped: "Passée",
     setSkipped: "Série passée",
+    addRound: "Ajouter un tour",
+    addDropSet: "Ajouter une série dégressive",
     unpair: "Retirer du superset",
     timer: {
       start: "Démarrer",
@@ -56,6 +60,8 @@ export const activeSet = defineStrings({
     nextAfterRest: "Pause, dann {{name}}",
     skipped: "Übersprungen",
     setSkipped: "Satz übersprungen",
+    addRound: "Runde hinzufügen",
+    addDropSet: "Dropsatz hinzufügen",
     unpair: "Aus dem Supersatz lösen",
     timer: {
       start: "Zeit starten",
@@ -80,6 +86,8 @@ export const activeSet = defineStrings({
     nextAfterRest: "Descanso y luego {{name}}",
     skipped: "Omitida",
     setSkipped: "Serie omitida",
+    addRound: "Añadir ronda",
+    addDropSet: "Añadir serie descendente",
     unpair: "Sacar de la superserie",
     timer: {
       start: "Iniciar",
@@ -103,6 +111,8 @@ export const activeSet = defineStrings({
     nextAfterRest: "Recupero, poi {{name}}",
     skipped: "Saltata",
     setSkipped: "Serie saltata",
+    addRound: "Aggiungi un giro",
+    addDropSet: "Aggiungi una serie a scalare",
     unpair: "Togli dalla superserie",
     timer: {
       start: "Avvia",

@@ -25,8 +25,10 @@ import {
   hasOpenSets,
 } from "../../training/workout/plan";
 import {
+  withDropSetAdded,
   withExercisesAdded,
   withJumpTo,
+  withRoundAdded,
   withSetAdded,
   withSetChanged,
   withSetsRestored,
@@ -46,7 +48,10 @@ import {
 import { selectExerciseGetter } from "../profile/selectors";
 import type { AppThunk } from "../types";
 import { selectMuscleGroup } from "./muscleGroup";
-import { selectAdaptationContextGetter } from "./selectors";
+import {
+  selectAdaptationContextGetter,
+  selectDropSetWeightKg,
+} from "./selectors";
 import { planChanged } from "./slice";
 import { readTrainer } from "./trainer";
 import {
@@ -117,6 +122,20 @@ export function jumpToExercise(itemId: number): AppThunk {
 
 export function addSet(itemId: number): AppThunk {
   return editPlan((progress) => withSetAdded(progress, itemId));
+}
+
+export function addRound(): AppThunk {
+  return editPlan(withRoundAdded);
+}
+
+/** A no-op unless a drop set can follow the logged set `setId`. */
+export function addDropSet(setId: string): AppThunk {
+  return editPlan((progress, { state }) => {
+    const weightKg = selectDropSetWeightKg(state, setId);
+    return weightKg === null
+      ? progress.plan
+      : withDropSetAdded(progress, weightKg);
+  });
 }
 
 export function moveExercise(itemId: number, direction: Direction): AppThunk {

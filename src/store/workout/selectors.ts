@@ -27,7 +27,10 @@ import {
   getLatestPlannedSet,
   getOpenSets,
 } from "../../training/workout/plan";
-import { getPrefilledSet } from "../../training/workout/prefill";
+import {
+  findDropSetWeight,
+  getPrefilledSet,
+} from "../../training/workout/prefill";
 import {
   getSetOrdinal,
   getSupersetRound,
@@ -197,4 +200,25 @@ export const selectRunningTimer: (state: RootState) => TargetedTimer | null =
 /** A record that the latest set broke. */
 export function selectFreshRecord(state: RootState): NewRecord | undefined {
   return state.workout.freshRecords[0];
+}
+
+/** Whether `setId` broke a record, and is the latest set or in its superset round. */
+export function selectIsFreshRecord(state: RootState, setId: string): boolean {
+  return state.workout.freshRecords.some((record) => record.setId === setId);
+}
+
+/** Null unless `setId` is the latest logged set, no drop set is due, and an easier step exists. */
+export function selectDropSetWeightKg(
+  state: RootState,
+  setId: string,
+): number | null {
+  const activeWorkout = selectActiveWorkout(state);
+  const set = activeWorkout?.sets.at(-1);
+  if (!activeWorkout || set?.id !== setId || set.kind === "warmup") return null;
+  if (selectCurrentSet(state)?.kind === "drop") return null;
+  const itemId = getLatestPlannedSet(activeWorkout)?.itemId;
+  const item = itemId !== undefined && getItem(activeWorkout.plan, itemId);
+  return item
+    ? findDropSetWeight(set, selectAdaptationContextGetter(state)(item))
+    : null;
 }

@@ -10,7 +10,7 @@ import type { SetDrafts } from "../../training/workout/draft/types";
 interface WorkoutState {
   activeWorkout: ActiveWorkout | null;
   drafts: SetDrafts;
-  /** The records that the latest set broke. */
+  /** The records of the sets since the last rest, the latest set's first. */
   freshRecords: NewRecord[];
 }
 
@@ -73,9 +73,9 @@ export const workoutSlice = createSlice({
     planChanged: reduceChange,
     setLogged(state, { payload }: PayloadAction<SetLogged>) {
       // A record early in a superset round waits for the rest screen, which shows it.
-      const keepsRecords =
-        payload.startedWithoutRest && payload.records.length === 0;
-      const records = keepsRecords ? state.freshRecords : payload.records;
+      const records = payload.startedWithoutRest
+        ? [...payload.records, ...state.freshRecords]
+        : payload.records;
       return applyChange(state, { ...payload, records });
     },
     setCorrected: reduceChange,

@@ -1,7 +1,10 @@
 import { createItem, launchTestApp } from "../../../dev/testing";
 import { SECOND } from "../../training/dates";
 import { getRestLeftMs } from "../../training/workout/rest";
+import { getLatestRoundSets } from "../../training/workout/setPosition";
 import {
+  addDropSet,
+  addRound,
   addSet,
   changeSetKind,
   jumpToExercise,
@@ -16,6 +19,7 @@ import {
   selectCurrentSet,
   selectFollowingSet,
   selectFreshRecord,
+  selectIsFreshRecord,
   selectRest,
 } from "./selectors";
 import { undoSet } from "./setThunks";
@@ -92,6 +96,37 @@ describe("a superset of A×3 and B×2", () => {
     await app.logSet({ weightKg: 15 });
     await logSets(1);
     expect(app.select(selectFreshRecord).exerciseId).toBe(EXERCISE_IDS.A);
+  });
+
+  test("marks the records of both A and B in the rest", async () => {
+    await logSets(2);
+    await app.logSet({ weightKg: 15 });
+    await app.logSet({ weightKg: 15 });
+    const marks = getLatestRoundSets(app.getActiveWorkout()).map(({ id }) =>
+      app.select((state) => selectIsFreshRecord(state, id)),
+    );
+    expect(marks).toEqual([true, true]);
+  });
+
+  test("lists the sets of the latest round", async () => {
+    await logSets(4);
+    expect(getLatestRoundSets(app.getActiveWorkout())).toMatchObject([
+      { exerciseId: EXERCISE_IDS.A, setNo: 2 },
+      { exerciseId: EXERCISE_IDS.B, setNo: 2 },
+    ]);
+  });
+
+  test("gains a set of each with a round", async () => {
+    await logSets(4);
+    await app.dispatch(addRound());
+    expect(await playRemainingSets()).toBe("AB A");
+  });
+
+  test("takes a drop set before the next round", async () => {
+    await logSets(1);
+    await app.logSet({ weightKg: 10 });
+    await app.dispatch(addDropSet(app.getActiveWorkout().sets.at(-1).id));
+    expect(await playRemainingSets()).toBe("B AB A");
   });
 
   test("keeps its order after a kill in mid-round", async () => {

@@ -1,6 +1,6 @@
 import { getMainSets } from "../templates/templates";
 import type { Plan, PlannedExercise, PlannedSet } from "../types";
-import { continueAtItem } from "./arrangement";
+import { continueAtGroup, continueAtItem } from "./arrangement";
 import {
   appendExercises,
   getCurrentPlannedSet,
@@ -11,6 +11,7 @@ import {
   hasOpenSets,
   type Progress,
 } from "./plan";
+import { getLatestRound } from "./setPosition";
 
 function patchSets(
   plan: Plan,
@@ -58,6 +59,17 @@ export function withSetAdded(progress: Progress, itemId: number): Plan {
       ? getCurrentPlannedSet(progress)?.itemId
       : itemId,
   );
+}
+
+/** Adds a set to each item of the latest superset round. */
+export function withRoundAdded(progress: Progress): Plan {
+  const { items } = getLatestRound(progress);
+  if (items.length === 0) return progress.plan;
+  const plan = items.reduce(
+    (edited, { id }) => withSetAdded({ ...progress, plan: edited }, id),
+    progress.plan,
+  );
+  return continueAtGroup(plan, items[0]?.id);
 }
 
 export function withSetInserted(

@@ -1,11 +1,12 @@
 import { constrainWeight } from "../equipment/loads";
+import { getMeasure } from "../measures";
 import {
   adaptRemainingSets,
   type AdaptationContext,
 } from "../progression/adaptSets";
 import { getAuxiliaryWeight } from "../progression/auxiliarySets";
-import { createLoadScale } from "../progression/loadScale";
-import type { PlannedSet, SetKind } from "../types";
+import { createLoadScale, getLoadKg } from "../progression/loadScale";
+import type { LoggedSet, PlannedSet, SetKind } from "../types";
 import { getItemSets, getLoggedSets, type Progress } from "./plan";
 
 /**
@@ -62,4 +63,22 @@ export function getWeightForKind(
   const { metric } = set.target;
   const scale = createLoadScale(context.exercise, metric, [weightKg], context);
   return getAuxiliaryWeight(kind, weightKg, scale);
+}
+
+/** Returns the weight of a drop set after `set`, or null if no step is easier. */
+export function findDropSetWeight(
+  set: LoggedSet,
+  context: AdaptationContext,
+): number | null {
+  const { metric } = getMeasure(set);
+  const scale = createLoadScale(
+    context.exercise,
+    metric,
+    [set.weightKg],
+    context,
+  );
+  const weightKg = getAuxiliaryWeight("drop", set.weightKg, scale);
+  return getLoadKg(weightKg, scale) < getLoadKg(set.weightKg, scale)
+    ? weightKg
+    : null;
 }

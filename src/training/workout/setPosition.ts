@@ -1,6 +1,7 @@
-import type { LoggedSet, Plan, PlannedSet } from "../types";
+import type { LoggedSet, Plan, PlanItem, PlannedSet } from "../types";
 import {
   getItemSets,
+  getLatestPlannedSet,
   getPlannedSet,
   orderPlannedSets,
   type Progress,
@@ -43,6 +44,33 @@ export function getSupersetRound(plan: Plan, set: PlannedSet): Ordinal | null {
     isSameSuperset(item, entry.item),
   );
   return lastEntry ? { number: entry.round, count: lastEntry.round } : null;
+}
+
+/** Returns the items that have a set in the superset round of the latest logged set, and that round's sets. */
+export function getLatestRound(progress: Progress): {
+  items: PlanItem[];
+  plannedSetIds: number[];
+} {
+  const entries = orderPlannedSets(progress.plan);
+  const latestId = getLatestPlannedSet(progress)?.id;
+  const latest = entries.find(({ set }) => set.id === latestId);
+  const roundEntries = entries.filter(
+    ({ item, round }) =>
+      round === latest?.round && isSameSuperset(item, latest.item),
+  );
+  return {
+    items: [...new Set(roundEntries.map(({ item }) => item))],
+    plannedSetIds: roundEntries.map(({ set }) => set.id),
+  };
+}
+
+/** Returns the logged sets of `getLatestRound`, or null unless they are of several exercises. */
+export function getLatestRoundSets(progress: Progress): LoggedSet[] | null {
+  const { items, plannedSetIds } = getLatestRound(progress);
+  const sets = items
+    .flatMap(({ id }) => getNumberedSets(progress, id))
+    .filter((set) => plannedSetIds.some((id) => id === set.plannedSetId));
+  return new Set(sets.map((set) => set.exerciseId)).size > 1 ? sets : null;
 }
 
 /** False if either set is missing: no rest precedes the first set or follows the last. */

@@ -3,8 +3,12 @@ import { useTranslation } from "react-i18next";
 import { SetEditorSheet } from "../../../components/workout/SetEditorSheet";
 import { selectProvisionalSets } from "../../../store/followAlong/selectors";
 import { useAppDispatch, useAppSelector } from "../../../store/hooks";
+import { addDropSet } from "../../../store/workout/planThunks";
 import { regroupSet } from "../../../store/workout/regroupThunks";
-import { selectActiveWorkout } from "../../../store/workout/selectors";
+import {
+  selectActiveWorkout,
+  selectDropSetWeightKg,
+} from "../../../store/workout/selectors";
 import { correctSet, undoSet } from "../../../store/workout/setThunks";
 import type { LoggedSet } from "../../../training/types";
 
@@ -22,6 +26,9 @@ export function ActiveSetEditor({
   const isProvisional = useAppSelector((state) =>
     selectProvisionalSets(state).some(({ id }) => id === set.id),
   );
+  const allowsDropSet = useAppSelector(
+    (state) => selectDropSetWeightKg(state, set.id) !== null,
+  );
   return (
     <SetEditorSheet
       set={set}
@@ -31,6 +38,11 @@ export function ActiveSetEditor({
         label: t("undoSet"),
         onPress: () => dispatch(undoSet(set.id)),
       }}
+      onAddDropSet={
+        allowsDropSet && !isProvisional
+          ? () => dispatch(addDropSet(set.id))
+          : undefined
+      }
       regrouping={
         activeWorkout && !isProvisional
           ? {

@@ -2,24 +2,21 @@ import Bluetooth from "lucide-react-native/icons/bluetooth";
 import Check from "lucide-react-native/icons/check";
 import Flame from "lucide-react-native/icons/flame";
 import Pencil from "lucide-react-native/icons/pencil";
-import Plus from "lucide-react-native/icons/plus";
 import TrendingDown from "lucide-react-native/icons/trending-down";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Icon, IconButton, Text, Touchable } from "../../../components";
+import { Icon, Text, Touchable } from "../../../components";
 import { FadeIn } from "../../../components/Fade";
 import { useFormat } from "../../../hooks/useFormat";
-import { useWrite } from "../../../hooks/useWrite";
 import { useAppSelector } from "../../../store/hooks";
 import { selectExerciseGetter } from "../../../store/profile/selectors";
 import { addSet } from "../../../store/workout/planThunks";
-import { selectFreshRecord } from "../../../store/workout/selectors";
+import { selectIsFreshRecord } from "../../../store/workout/selectors";
 import {
   LIMITED_FONT_SCALE,
   radius,
   space,
-  stroke,
   getToneFill,
   useTheme,
 } from "../../../theme";
@@ -30,6 +27,7 @@ import type {
   LoggedSet,
   PlanItem,
 } from "../../../training/types";
+import { AddButton } from "./AddButton";
 import { CorrectionButton } from "./followAlong/CorrectionButton";
 
 const SOURCE_ICONS = {
@@ -60,8 +58,8 @@ function DoneSet({
   const format = useFormat();
   const { loadType } = useAppSelector(selectExerciseGetter)(set.exerciseId);
   const lift = format.set(set, loadType);
-  const isRecord = useAppSelector(
-    (state) => selectFreshRecord(state)?.setId === set.id,
+  const isRecord = useAppSelector((state) =>
+    selectIsFreshRecord(state, set.id),
   );
   return (
     <FadeIn
@@ -126,8 +124,6 @@ export function DoneSets({
   onEdit,
 }: DoneSetsProps): ReactElement {
   const { t } = useTranslation("player");
-  const { colors } = useTheme();
-  const write = useWrite();
   const sets = getNumberedSets(activeWorkout, item.id);
   const correctedSet = correctsLastSet ? sets.at(-1) : undefined;
   return (
@@ -150,13 +146,7 @@ export function DoneSets({
       {correctedSet ? (
         <CorrectionButton set={correctedSet} direction={1} />
       ) : (
-        <IconButton
-          icon={Plus}
-          variant="plain"
-          label={t("addSet")}
-          style={[styles.add, { borderColor: colors.outline }]}
-          onPress={() => void write(addSet(item.id))}
-        />
+        <AddButton label={t("addSet")} thunk={addSet(item.id)} />
       )}
     </View>
   );
@@ -182,9 +172,4 @@ const styles = StyleSheet.create({
   centered: { justifyContent: "center" },
   compactSet: { paddingHorizontal: space.xs },
   setLine: { flexDirection: "row", alignItems: "center", gap: 3 },
-  add: {
-    borderRadius: radius.row,
-    borderStyle: "dashed",
-    borderWidth: stroke.outline,
-  },
 });

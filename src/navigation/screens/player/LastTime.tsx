@@ -10,7 +10,7 @@ import type { UpcomingSet } from "../../../store/workout/selectors";
 import { createSetResult } from "../../../training/measures";
 import type { ActiveWorkout } from "../../../training/types";
 
-/** The matching set from last time or, where there is none, today's target. */
+/** The matching set from last time or, where there is none or that was an easy day, today's target. */
 export function LastTime({
   activeWorkout,
   set,
@@ -27,7 +27,9 @@ export function LastTime({
   });
   const lastSession = sessions?.[set.exercise.id]?.[0];
   const matching =
-    set.kind === "working" ? lastSession?.sets[set.number - 1] : undefined;
+    set.kind === "working" && lastSession?.reasonCode !== "easy_day"
+      ? lastSession?.sets[set.number - 1]
+      : undefined;
   const lift = matching ?? createSetResult(set.target, targetKg);
   return (
     sessions && (

@@ -14,9 +14,11 @@ import {
 import { space } from "../../../theme";
 import type { LoggedSet } from "../../../training/types";
 import { getItem, getLatestPlannedSet } from "../../../training/workout/plan";
+import { getLatestRoundSets } from "../../../training/workout/setPosition";
 import { getSetsToRate } from "../../../training/workout/setsToRate";
 import { useEffortPrompt } from "../effort/useEffortPrompt";
 import { ActiveSetEditor } from "./ActiveSetEditor";
+import { DoneRound } from "./DoneRound";
 import { DoneSets } from "./DoneSets";
 import { HandsFreeCount } from "./followAlong/HandsFreeCount";
 import { usePauseFollowAlong } from "./followAlong/hooks";
@@ -53,6 +55,11 @@ export function PlayerBody(): ReactNode {
   const activeSet = isBetweenSets ? null : set;
   const shownSet = activeSet ?? getLatestPlannedSet(activeWorkout);
   const doneSetsItem = shownSet && getItem(plan, shownSet.itemId);
+  // Following along corrects the latest set with − and + instead.
+  const roundSets =
+    isBetweenSets && status === "off"
+      ? getLatestRoundSets(activeWorkout)
+      : null;
   return (
     <View style={styles.column}>
       <FadeOut isHidden={!activeSet}>
@@ -103,7 +110,8 @@ export function PlayerBody(): ReactNode {
           onEdit={setEdited}
         />
       )}
-      {doneSetsItem && !isHandsFree && (
+      {roundSets && <DoneRound sets={roundSets} onEdit={setEdited} />}
+      {doneSetsItem && !roundSets && !isHandsFree && (
         <DoneSets
           activeWorkout={activeWorkout}
           item={doneSetsItem}

@@ -86,7 +86,7 @@ export function RestView({
   const { fitsSliderWithQuestion } = usePlayerLayout();
   return (
     <>
-      {next && <UpNext next={next} previous={sets.at(-1)} />}
+      {next && <UpNext next={next} loggedSets={sets} />}
       {plan.rest ? (
         <RestTimer
           rest={plan.rest}

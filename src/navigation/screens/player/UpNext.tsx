@@ -21,11 +21,12 @@ const MAX_SETUP_LINES = 4;
 
 interface UpNextProps {
   next: UpcomingSet;
-  previous: Pick<LoggedSet, "exerciseId"> | undefined;
+  /** The workout's logged sets. */
+  loggedSets: readonly LoggedSet[];
 }
 
-/** Leads with the dial when the weight changes. Before a new exercise it shows the clip and the setup too. */
-export function UpNext({ next, previous }: UpNextProps): ReactElement {
+/** Leads with the dial when the weight changes. Another exercise adds its clip, and its first set the setup. */
+export function UpNext({ next, loggedSets }: UpNextProps): ReactElement {
   const { t } = useTranslation(["player", "sets"]);
   const format = useFormat();
   const getSetLabel = useSetLabel();
@@ -33,9 +34,11 @@ export function UpNext({ next, previous }: UpNextProps): ReactElement {
   const targetKg = useAppSelector(selectTargetWeightKg);
   const mustTurn = useAppSelector(selectDialInstruction) === "turnDial";
   const { exercise, target } = next;
-  const isNewExercise = previous?.exerciseId !== exercise.id;
+  const isNewExercise = loggedSets.at(-1)?.exerciseId !== exercise.id;
   const showsSetup =
-    isNewExercise && exercise.setup !== "" && (fitsSetupWithDial || !mustTurn);
+    !loggedSets.some(({ exerciseId }) => exerciseId === exercise.id) &&
+    exercise.setup !== "" &&
+    (fitsSetupWithDial || !mustTurn);
   const sides = exercise.perSide ? ` ${t("sets:perSide")}` : "";
 
   const name = (
