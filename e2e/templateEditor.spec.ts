@@ -48,6 +48,18 @@ test("each set keeps its own kind, target and weight", async ({ page }) => {
   );
 });
 
+test("a pyramid is typed while the trainer stays on", async ({ page }) => {
+  await draftWorkout(page, "Pyramid", ["Bench Press"]);
+  await page.getByTestId("template-item").click();
+  await getButton(page, /^Edit each set/).click();
+  await getButton(page, /^Set 3/).click();
+  await getTextbox(page, "Weight").fill("50");
+  await getButton(page, "Done").click();
+  await expect(page.getByTestId("template-item")).toContainText(
+    "10 × 50 lb The trainer adjusts the weights",
+  );
+});
+
 test("a rep range is typed digit by digit", async ({ page }) => {
   await draftWorkout(page, "Range", ["Bench Press"]);
   await page.getByTestId("template-item").click();

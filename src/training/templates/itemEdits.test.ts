@@ -1,5 +1,10 @@
 import { findBundledMetadata } from "../../catalog/exercises";
-import { areStraightSets, patchSets, resizeSets } from "./itemEdits";
+import {
+  areStraightSets,
+  changeSetWeight,
+  patchSets,
+  resizeSets,
+} from "./itemEdits";
 import { createRange } from "./ranges";
 import { swapDraftItem } from "./savedSwaps";
 import {
@@ -36,6 +41,11 @@ test("an entered weight makes a plan's weights fixed", () => {
 test("a set that becomes a warm-up loses its proportion", () => {
   const item = patchSets(releaseWeights(PYRAMID), { kind: "warmup" }, 0);
   expect(getWeights(item)).toEqual([null, 20, 20]);
+});
+
+test("one set's weight turns suggested weights into proportions", () => {
+  const item = changeSetWeight(releaseWeights(STRAIGHT), STRAIGHT.sets, 0, 15);
+  expect(item).toEqual({ ...PYRAMID, weightMode: "relative" });
 });
 
 describe("releaseWeights", () => {

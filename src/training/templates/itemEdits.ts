@@ -13,6 +13,10 @@ export function areStraightSets(sets: readonly TemplateSet[]): boolean {
   );
 }
 
+export function hasWeights(sets: readonly TemplateSet[]): boolean {
+  return sets.some(({ weightKg }) => weightKg !== null);
+}
+
 /** Removes sets from the end, or appends copies of the last working set. */
 export function resizeSets(item: TemplateItem, setCount: number): TemplateItem {
   const lastSet =
@@ -45,6 +49,24 @@ export function patchSets(
       : set,
   );
   return { ...item, sets, weightMode };
+}
+
+/**
+ * Changes the weight of one of `weighedSets`, which are the item's sets with their
+ * suggested weights. A relative item stays relative, so the weights are its proportions.
+ */
+export function changeSetWeight(
+  item: TemplateItem,
+  weighedSets: TemplateSet[],
+  setIndex: number,
+  weightKg: number,
+): TemplateItem {
+  if (item.weightMode !== "relative")
+    return patchSets(item, { weightKg }, setIndex);
+  const sets = weighedSets.map((set, index) =>
+    index === setIndex ? { ...set, weightKg } : set,
+  );
+  return { ...item, sets };
 }
 
 /** Gives the item's sets the weights of `weighedSets`, for every workout. */

@@ -79,9 +79,12 @@ export function ItemSheet({
           />
           <TargetFields
             exercise={exercise}
-            set={firstSet}
-            weightMode={item.weightMode}
-            onChange={(patch) => changeItem(patchSets(item, patch))}
+            range={firstSet.range}
+            weightKg={item.weightMode === "relative" ? null : firstSet.weightKg}
+            onRangeChange={(range) => changeItem(patchSets(item, { range }))}
+            onWeightChange={(weightKg) =>
+              changeItem(patchSets(item, { weightKg }))
+            }
           />
         </>
       )}

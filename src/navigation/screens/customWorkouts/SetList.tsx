@@ -11,12 +11,14 @@ import { useFormat } from "../../../hooks/useFormat";
 import { space } from "../../../theme";
 import { TARGET_SETS } from "../../../training/limits";
 import {
+  changeSetWeight,
   patchSets,
   removeSet,
   resizeSets,
 } from "../../../training/templates/itemEdits";
 import type { TemplateItem, TemplateSet } from "../../../training/types";
 import { TargetFields } from "./TargetFields";
+import { useWeighedSets } from "./useWeighedSets";
 
 interface SetListProps {
   item: TemplateItem;
@@ -33,7 +35,7 @@ export function SetList({
   const { t } = useTranslation(["customWorkouts", "sets"]);
   const format = useFormat();
   const [expandedIndex, setExpandedIndex] = useState<number | null>(null);
-  const { sets, weightMode } = item;
+  const sets = useWeighedSets(item);
 
   function formatSet({ kind, range, weightKg }: TemplateSet): string {
     const prefix = kind === "working" ? "" : `${t(`sets:kind.${kind}`)} · `;
@@ -56,9 +58,12 @@ export function SetList({
         />
         <TargetFields
           exercise={exercise}
-          set={set}
-          weightMode={weightMode}
-          onChange={(patch) => onChange(patchSets(item, patch, index))}
+          range={set.range}
+          weightKg={set.weightKg}
+          onRangeChange={(range) => onChange(patchSets(item, { range }, index))}
+          onWeightChange={(weightKg) =>
+            onChange(changeSetWeight(item, sets, index, weightKg))
+          }
         />
         {sets.length > TARGET_SETS.min && (
           <Button

@@ -5,21 +5,24 @@ import { MeasureStepper } from "../../../components/workout/MeasureStepper";
 import { WeightStepper } from "../../../components/workout/WeightStepper";
 import { createMeasure, getAmount } from "../../../training/measures";
 import { shiftRange, TARGET_LIMITS } from "../../../training/templates/ranges";
-import type { TemplateSet, WeightMode } from "../../../training/types";
+import type { TargetRange } from "../../../training/types";
 
 interface TargetFieldsProps {
   exercise: Exercise;
-  set: TemplateSet;
-  weightMode: WeightMode;
-  onChange: (patch: Partial<TemplateSet>) => void;
+  range: TargetRange;
+  /** Null hides the weight field. */
+  weightKg: number | null;
+  onRangeChange: (range: TargetRange) => void;
+  onWeightChange: (weightKg: number) => void;
 }
 
-/** The two ends of a set's range and, unless the trainer suggests it, its weight. */
+/** The two ends of a set's range, and its weight. */
 export function TargetFields({
   exercise,
-  set: { range, weightKg },
-  weightMode,
-  onChange,
+  range,
+  weightKg,
+  onRangeChange,
+  onWeightChange,
 }: TargetFieldsProps): ReactElement {
   const { t } = useTranslation("customWorkouts");
   const limits = TARGET_LIMITS[range.metric];
@@ -29,9 +32,7 @@ export function TargetFields({
         exercise={exercise}
         limits={limits}
         value={createMeasure(range.metric, range.min)}
-        onChange={(min) =>
-          onChange({ range: shiftRange(range, getAmount(min)) })
-        }
+        onChange={(min) => onRangeChange(shiftRange(range, getAmount(min)))}
       />
       <MeasureStepper
         exercise={exercise}
@@ -41,15 +42,13 @@ export function TargetFields({
         increaseLabel={t("range.widen")}
         limits={{ ...limits, min: range.min }}
         value={createMeasure(range.metric, range.max)}
-        onChange={(max) =>
-          onChange({ range: { ...range, max: getAmount(max) } })
-        }
+        onChange={(max) => onRangeChange({ ...range, max: getAmount(max) })}
       />
-      {weightMode !== "relative" && weightKg !== null && (
+      {weightKg !== null && (
         <WeightStepper
           exercise={exercise}
           value={weightKg}
-          onChange={(changedKg) => onChange({ weightKg: changedKg })}
+          onChange={onWeightChange}
         />
       )}
     </>

@@ -2,15 +2,15 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type ScrollView } from "react-native";
 import type { AnimatedRef } from "react-native-reanimated";
-import { Card, SwipeToDelete, Text, Touchable } from "../../../components";
-import { ExerciseThumbnail } from "../../../components/exercise";
+import { Card, SwipeToDelete, Touchable } from "../../../components";
+import { ExerciseLabel } from "../../../components/exercise/ExerciseLabel";
 import { SupersetLabel } from "../../../components/workout/SupersetLabel";
 import { useFormat } from "../../../hooks/useFormat";
 import { formatPlannedSets } from "../../../i18n/plannedSets";
 import { useAppSelector } from "../../../store/hooks";
 import { selectExerciseGetter } from "../../../store/profile/selectors";
-import { LIMITED_FONT_SCALE, MINIMAL_FONT_SCALE, space } from "../../../theme";
-import { hasUniformWeight } from "../../../training/templates/templates";
+import { space } from "../../../theme";
+import { hasWeights } from "../../../training/templates/itemEdits";
 import type { TemplateItem } from "../../../training/types";
 import { groupItems } from "../../../training/workout/setOrder";
 import { ItemSheet } from "./ItemSheet";
@@ -84,31 +84,23 @@ function ItemRow({ item, onPress }: ItemRowProps): ReactElement {
   const exercise = useAppSelector(selectExerciseGetter)(item.exerciseId);
   const isSuggested =
     item.weightMode === "relative" && exercise.loadType !== "bodyweight";
-  const suggestionText = hasUniformWeight(item.sets)
-    ? ` · ${t("suggested")}`
-    : `\n${t("adjusted")}`;
+  const suggestionText = hasWeights(item.sets)
+    ? `\n${t("adjusted")}`
+    : ` · ${t("suggested")}`;
+  const caption = [
+    formatPlannedSets(item.sets, exercise, format).join("\n") +
+      (isSuggested ? suggestionText : ""),
+    ...(item.restSec === null
+      ? []
+      : [t("sets:rest", { length: format.clock(item.restSec) })]),
+  ].join("\n");
   return (
     <Touchable
       testID="template-item"
       onPress={onPress}
       style={[styles.line, styles.item]}
     >
-      <ExerciseThumbnail exercise={exercise} size={56} />
-      <View style={styles.texts}>
-        <Text variant="label" maxFontSizeMultiplier={MINIMAL_FONT_SCALE}>
-          {exercise.name}
-        </Text>
-        <Text
-          variant="caption"
-          tone="muted"
-          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-        >
-          {formatPlannedSets(item.sets, exercise, format).join("\n")}
-          {isSuggested && suggestionText}
-          {item.restSec !== null &&
-            `\n${t("sets:rest", { length: format.clock(item.restSec) })}`}
-        </Text>
-      </View>
+      <ExerciseLabel exercise={exercise} caption={caption} />
     </Touchable>
   );
 }
@@ -116,6 +108,5 @@ function ItemRow({ item, onPress }: ItemRowProps): ReactElement {
 const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "center" },
   members: { flex: 1 },
-  item: { gap: space.md, padding: space.sm, paddingRight: 0 },
-  texts: { flex: 1, gap: space.xxs },
+  item: { padding: space.sm, paddingRight: 0 },
 });

@@ -7,7 +7,7 @@ import {
   EMPTY_WORKOUT_DRAFT,
   loadSuggestions,
 } from "../../../store/templates/workoutDraft";
-import { fixWeights } from "../../../training/templates/itemEdits";
+import { fixWeights, hasWeights } from "../../../training/templates/itemEdits";
 import {
   hasUniformWeight,
   releaseWeights,
@@ -27,9 +27,9 @@ export function TrainerRow({ item, onChange }: TrainerRowProps): ReactElement {
 
   /** A set with no weight yet starts at the one that the trainer suggests today. */
   async function turnTrainerOff(): Promise<void> {
-    const hasWeights = item.sets.every(({ weightKg }) => weightKg !== null);
+    const isWeighed = item.sets.every(({ weightKg }) => weightKg !== null);
     const items = [
-      hasWeights ? { ...item, weightMode: "fixed" as const } : item,
+      isWeighed ? { ...item, weightMode: "fixed" as const } : item,
     ];
     const [suggestion] = await dispatch(
       loadSuggestions({ ...EMPTY_WORKOUT_DRAFT, items }),
@@ -39,9 +39,11 @@ export function TrainerRow({ item, onChange }: TrainerRowProps): ReactElement {
 
   function getHint(): string {
     if (item.weightMode === "once") return t("weightOnce");
-    return t(
-      hasUniformWeight(item.sets) ? "letTrainerHint" : "keepsProportions",
-    );
+    const keepsProportions =
+      item.weightMode === "relative"
+        ? hasWeights(item.sets)
+        : !hasUniformWeight(item.sets);
+    return t(keepsProportions ? "keepsProportions" : "letTrainerHint");
   }
 
   return (

@@ -4,11 +4,11 @@ import CircleCheck from "lucide-react-native/icons/circle-check";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Icon, Text, Touchable } from "../../../components";
-import { ExerciseThumbnail } from "../../../components/exercise/ExerciseThumbnail";
+import { Icon, Touchable } from "../../../components";
+import { ExerciseLabel } from "../../../components/exercise/ExerciseLabel";
 import { useAppSelector } from "../../../store/hooks";
 import { selectExerciseGetter } from "../../../store/profile/selectors";
-import { LIMITED_FONT_SCALE, space } from "../../../theme";
+import { space } from "../../../theme";
 import {
   getItemSets,
   getLoggedSets,
@@ -33,6 +33,10 @@ export function OverviewItem({
   const plannedSets = getItemSets(activeWorkout.plan, item.id);
   const loggedCount = getLoggedSets(activeWorkout, item.id).length;
   const skippedCount = plannedSets.filter((set) => set.isSkipped).length;
+  const caption = [
+    t("setsDone", { done: loggedCount, total: plannedSets.length }),
+    ...(skippedCount > 0 ? [t("setsSkipped", { count: skippedCount })] : []),
+  ].join(" · ");
 
   return (
     <View testID="overview-item">
@@ -41,21 +45,7 @@ export function OverviewItem({
         style={styles.head}
         onPress={onToggle}
       >
-        <ExerciseThumbnail exercise={exercise} size={48} />
-        <View style={styles.text}>
-          <Text variant="labelSmall" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
-            {exercise.name}
-          </Text>
-          <Text
-            variant="caption"
-            tone="muted"
-            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-          >
-            {t("setsDone", { done: loggedCount, total: plannedSets.length })}
-            {skippedCount > 0 &&
-              ` · ${t("setsSkipped", { count: skippedCount })}`}
-          </Text>
-        </View>
+        <ExerciseLabel exercise={exercise} caption={caption} />
         {!hasOpenSets(activeWorkout, item.id) && loggedCount > 0 && (
           <Icon icon={CircleCheck} tone="live" />
         )}
@@ -89,6 +79,5 @@ const styles = StyleSheet.create({
     padding: space.sm,
     paddingRight: space.md,
   },
-  text: { flex: 1 },
   actions: { paddingHorizontal: space.md, paddingBottom: space.sm },
 });

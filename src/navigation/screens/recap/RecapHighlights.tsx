@@ -1,15 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Button, Card, Group, Row, Text } from "../../../components";
-import { ExerciseThumbnail } from "../../../components/exercise";
+import { ExerciseLabel } from "../../../components/exercise/ExerciseLabel";
 import type { RecapReport } from "../../../db/history/recaps";
 import type { DatedRecord } from "../../../db/history/reports";
 import { useFormat } from "../../../hooks/useFormat";
 import { useAppSelector } from "../../../store/hooks";
 import { selectExerciseGetter } from "../../../store/profile/selectors";
-import { LIMITED_FONT_SCALE, MINIMAL_FONT_SCALE, space } from "../../../theme";
+import { MINIMAL_FONT_SCALE, space } from "../../../theme";
 import type { LiftChange } from "../../../training/history/liftTrend";
 import { preventLineBreaks } from "../../../utils/text";
 import { Section } from "../progress/Section";
@@ -41,19 +41,10 @@ export function RecapHighlights({
         onPress={() => navigation.navigate("ExerciseHistory", { exerciseId })}
         style={styles.gain}
       >
-        <ExerciseThumbnail exercise={exercise} size={52} />
-        <View style={styles.gainText}>
-          <Text variant="labelSmall" maxFontSizeMultiplier={MINIMAL_FONT_SCALE}>
-            {exercise.name}
-          </Text>
-          <Text
-            variant="caption"
-            tone="muted"
-            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-          >
-            {formatLiftChange(gain, exercise.loadType, format)}
-          </Text>
-        </View>
+        <ExerciseLabel
+          exercise={exercise}
+          caption={formatLiftChange(gain, exercise.loadType, format)}
+        />
         <Text
           variant="heading"
           tone="live"
@@ -114,5 +105,4 @@ const styles = StyleSheet.create({
     gap: space.md,
     padding: space.md,
   },
-  gainText: { flex: 1, gap: space.xxs },
 });
