@@ -5,7 +5,10 @@ import {
 import {
   findTrendSet,
   LIGHT_REASON_CODES,
+  showsStrength,
+  type LightPlan,
 } from "../../training/history/trendSets";
+import type { LoadedExercise } from "../../training/progression/loadScale";
 import type { LoggedSet, Workout } from "../../training/types";
 import { groupBy } from "../../utils/collections";
 import { IN_LIST, insertRows, type Sql } from "../sql";
@@ -34,19 +37,34 @@ const COLUMNS = [
   "trendWeightKg",
 ] as const;
 
-/** Returns a predicate for the sets of `workoutIds` that were planned with one of `LIGHT_REASON_CODES`. */
-async function readLightSets(
+type LightPlanGetter = (set: LoggedSet) => LightPlan | undefined;
+
+/** Returns a lookup for the sets of `workoutIds` that were planned with one of `LIGHT_REASON_CODES`. */
+async function readLightPlans(
   sql: Sql,
   workoutIds: readonly string[],
-): Promise<(set: LoggedSet) => boolean> {
-  const rows = await sql.all<{ workoutId: string; id: number }>(
-    `SELECT p.workoutId, p.id FROM planned_sets AS p
+): Promise<LightPlanGetter> {
+  const rows = await sql.all<LightPlan & { workoutId: string; id: number }>(
+    `SELECT p.workoutId, p.id, p.weightKg, i.reasonCode FROM planned_sets AS p
      CROSS JOIN plan_items AS i ON i.workoutId = p.workoutId AND i.id = p.itemId
      WHERE p.workoutId ${IN_LIST} AND i.reasonCode ${IN_LIST}`,
     [JSON.stringify(workoutIds), JSON.stringify(LIGHT_REASON_CODES)],
   );
-  const keys = new Set(rows.map((row) => `${row.workoutId} ${row.id}`));
-  return (set) => keys.has(`${set.workoutId} ${set.plannedSetId}`);
+  const plans = new Map(rows.map((row) => [`${row.workoutId} ${row.id}`, row]));
+  return (set) => plans.get(`${set.workoutId} ${set.plannedSetId}`);
+}
+
+/** Returns those of one exercise's `sets` that may stand for it in the strength trend. */
+function getTrendCandidates(
+  sets: readonly LoggedSet[],
+  exercise: LoadedExercise,
+  getLightPlan: LightPlanGetter,
+): LoggedSet[] {
+  const workingSets = sets.filter(({ kind }) => kind === "working");
+  const plan = workingSets[0] && getLightPlan(workingSets[0]);
+  return plan && showsStrength(workingSets, plan, exercise)
+    ? workingSets
+    : workingSets.filter((set) => !getLightPlan(set));
 }
 
 /** A workout reaches charts and suggestions only once it is completed. */
@@ -60,13 +78,13 @@ export async function storeExerciseTotals(
   );
   if (completed.length === 0) return;
   const workoutIds = completed.map(({ workout }) => workout.id);
-  const isLight = await readLightSets(sql, workoutIds);
+  const getLightPlan = await readLightPlans(sql, workoutIds);
   const rows = completed.flatMap(({ workout, sets }) =>
     [...groupBy(sets, (set) => set.exerciseId)].map(
       ([exerciseId, exerciseSets]) => {
         const exercise = getExercise(exerciseId);
         const trendSet = findTrendSet(
-          exerciseSets.filter((set) => !isLight(set)),
+          getTrendCandidates(exerciseSets, exercise, getLightPlan),
           exercise,
         );
         return {

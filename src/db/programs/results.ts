@@ -1,6 +1,6 @@
 import { findBundledMetadata } from "../../catalog/exercises";
 import { findCatalogDay } from "../../catalog/programs";
-import { countRecords } from "../../training/history/records";
+import { countRecords, isHeldBy } from "../../training/history/records";
 import {
   compareLifts,
   findBestSets,
@@ -28,7 +28,7 @@ export interface ProgramReport {
   lifts: LiftComparison[];
   /** Null unless the first and last workouts have the same sets. */
   dayVolume: { firstKg: number; lastKg: number } | null;
-  /** The best set of each exercise in which a record was broken. */
+  /** The best set of each exercise, where that set broke a record. */
   bestSets: LoggedSet[];
 }
 
@@ -85,9 +85,7 @@ export async function readProgramReport(
   const recordsByWorkout = await Promise.all(
     workouts.map((workout) => readNewRecords(sql, workout, getSets(workout))),
   );
-  const recordExerciseIds = new Set(
-    recordsByWorkout.flat().map((record) => record.exerciseId),
-  );
+  const records = recordsByWorkout.flat();
   // An easy day is light on purpose, so it says nothing about strength.
   const fullWorkouts = workouts.filter(
     ({ programId, programDay }) =>
@@ -111,6 +109,6 @@ export async function readProgramReport(
     bestSets: findBestSets(
       workouts.flatMap(getSets).filter(isLift),
       getExercise,
-    ).filter((set) => recordExerciseIds.has(set.exerciseId)),
+    ).filter((set) => records.some((record) => isHeldBy(record, set))),
   };
 }

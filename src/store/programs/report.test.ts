@@ -49,6 +49,16 @@ test("a best is 10 × 35, not the 8 × 35 that first reached the weight", async 
   ]);
 });
 
+test("a first day's set is no new best after a record at a lighter weight", async () => {
+  for (const lift of [
+    createLift(10, 35),
+    createLift(9, 30),
+    createLift(10, 30),
+  ])
+    await completeDay([lift]);
+  expect((await readReport()).bestSets).toEqual([]);
+});
+
 test("10 × 35 is compared rather than a weaker 1 × 40", async () => {
   await completeDay([createLift(10, 25)]);
   await completeDay([createLift(1, 40), createLift(10, 35)]);

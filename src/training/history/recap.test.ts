@@ -32,7 +32,21 @@ test.each([
         getPeriodRange(period, "2026-03-04", 1),
         3,
         startDay,
+        0,
       ),
     ).toBe(expected);
+  },
+);
+
+test.each([
+  [4, 4],
+  [5, 4],
+])(
+  "%d workouts in a week begun on its second day count against a plan of %d",
+  (doneCount, expected) => {
+    const week = getPeriodRange("week", "2026-03-04", 1);
+    expect(countPlannedWorkouts(week, 4, "2026-03-03", doneCount)).toBe(
+      expected,
+    );
   },
 );

@@ -5,6 +5,7 @@ import {
   startOfWeek,
   type WeekStart,
 } from "../dates";
+import { clamp } from "../limits";
 import type { LocalDay, Workout, WorkoutTotals } from "../types";
 import { getKnownDurationSec } from "./pastWorkouts";
 import { getMonthRange, type DateRange } from "./trends";
@@ -41,14 +42,23 @@ export function getComparisonRange(
   return { from, to: isPartial ? matchingDay : to };
 }
 
-/** Returns the workouts that a program, followed since `startDay`, calls for in `dateRange`. */
+/**
+ * Returns the workouts that a plan, followed since `startDay`, calls for in `dateRange`.
+ * A late start asks for fewer, but `doneCount` exceeds only the whole period's plan.
+ */
 export function countPlannedWorkouts(
   { from, to }: DateRange,
   workoutsPerWeek: number,
   startDay: LocalDay,
+  doneCount: number,
 ): number {
-  const dayCount = countDaysBetween(startDay > from ? startDay : from, to) + 1;
-  return Math.round((workoutsPerWeek * Math.max(0, dayCount)) / 7);
+  if (startDay > to) return 0;
+  const countSince = (day: LocalDay): number =>
+    Math.round((workoutsPerWeek * (countDaysBetween(day, to) + 1)) / 7);
+  return clamp(doneCount, {
+    min: countSince(startDay > from ? startDay : from),
+    max: countSince(from),
+  });
 }
 
 export function sumWorkouts(workouts: readonly Workout[]): PeriodTotals {

@@ -143,6 +143,17 @@ export function findNewRecords(
   });
 }
 
+/** Omits a best set that is also a rep record, since both then describe the same gain. */
+export function omitImpliedRecords(records: readonly NewRecord[]): NewRecord[] {
+  const repRecordSetIds = records
+    .filter(({ kind }) => kind === "max_reps_at_weight")
+    .map(({ setId }) => setId);
+  return records.filter(
+    ({ kind, setId }) =>
+      kind !== "max_volume" || !repRecordSetIds.includes(setId),
+  );
+}
+
 /** Counts each exercise once, however many of its records one workout broke. */
 export function countRecords(records: readonly PersonalRecord[]): number {
   return new Set(records.map((record) => record.exerciseId)).size;

@@ -5,6 +5,7 @@ import {
   getChartDateRange,
   getInitialMonth,
   getMonthRange,
+  getInitialRange,
   getWeekBars,
 } from "./trends";
 
@@ -87,8 +88,24 @@ test.each([
   "on %s, a weekly average since January 5 covers %d weeks",
   (today, expected) => {
     const weekBars = getWeekBars({ from: "2025-11-03", to: today }, 1);
-    expect(countElapsedWeeks(weekBars, "2026-01-05", today)).toBeCloseTo(
-      expected,
-    );
+    expect(
+      countElapsedWeeks(weekBars, { from: "2026-01-05", to: today }, today),
+    ).toBeCloseTo(expected);
   },
 );
+
+test("a week without a workout yet does not lower the weekly average", () => {
+  const today = "2026-01-13";
+  const weekBars = getWeekBars({ from: "2025-11-03", to: today }, 1);
+  const trained = { from: "2026-01-05", to: "2026-01-09" };
+  expect(countElapsedWeeks(weekBars, trained, today)).toBe(1);
+});
+
+test.each([
+  ["2026-02-20", "1m"],
+  ["2026-01-20", "all"],
+  ["2025-10-20", "3m"],
+])("on March 1, a history since %s opens at %s", (from, expected) => {
+  const today = "2026-03-01";
+  expect(getInitialRange(today, { from, to: today })).toBe(expected);
+});

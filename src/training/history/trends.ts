@@ -100,12 +100,14 @@ export function getChartDateRange(
   return { from: startOfWeek(addDays(to, -days), weekStart), to };
 }
 
-/** Three months, unless one holds everything or three hold nothing. */
+/** Three months, unless the history is shorter or three months hold none of it. */
 export function getInitialRange(
   today: LocalDay,
   trained: DateRange,
 ): ChartRange {
-  if (countDaysBetween(trained.from, today) <= RANGE_DAYS["1m"]) return "1m";
+  const historyDayCount = countDaysBetween(trained.from, today);
+  if (historyDayCount <= RANGE_DAYS["1m"]) return "1m";
+  if (historyDayCount < RANGE_DAYS["3m"]) return "all";
   return countDaysBetween(trained.to, today) <= RANGE_DAYS["3m"] ? "3m" : "all";
 }
 
@@ -157,15 +159,21 @@ export function getWeeklyVolumes(
   });
 }
 
-/** Returns the divisor of a weekly average. It has no week before `firstDay`, and no day after `today`. */
+/**
+ * Returns the divisor of a weekly average. It has no week before `trained.from` and
+ * no day after `today`, and the current week counts from its first workout.
+ */
 export function countElapsedWeeks(
   { to, weeks }: WeekBars,
-  firstDay: LocalDay,
+  trained: DateRange,
   today: LocalDay,
 ): number {
-  const weekCount = Math.ceil((countDaysBetween(firstDay, to) + 1) / 7);
-  const futureDayCount = Math.max(0, countDaysBetween(today, to));
-  return Math.max(1, Math.min(weeks, weekCount) - futureDayCount / 7);
+  const weekCount = Math.ceil((countDaysBetween(trained.from, to) + 1) / 7);
+  const isWeekUnstarted = today <= to && countDaysBetween(trained.to, to) >= 7;
+  const omittedDayCount = isWeekUnstarted
+    ? 7
+    : Math.max(0, countDaysBetween(today, to));
+  return Math.max(1, Math.min(weeks, weekCount) - omittedDayCount / 7);
 }
 
 export function getMonthRange(day: LocalDay): DateRange {

@@ -11,7 +11,7 @@ import {
 import { LiftRow } from "./LiftRow";
 import { Section } from "./Section";
 
-const COLLAPSED_ROW_COUNT = 5;
+export const COLLAPSED_ROW_COUNT = 5;
 
 interface LiftListProps {
   lifts: readonly LiftTrend[];

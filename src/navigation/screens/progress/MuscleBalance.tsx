@@ -21,7 +21,6 @@ import {
   getWeekBars,
   type DateRange,
 } from "../../../training/history/trends";
-import type { LocalDay } from "../../../training/types";
 import { ReadFailure } from "./ReadFailure";
 import { RegionFigure } from "./RegionFigure";
 import { Section } from "./Section";
@@ -68,15 +67,15 @@ interface MuscleBalanceProps {
   /** Within `dateRange`. */
   activity: readonly ExerciseActivity[];
   dateRange: DateRange;
-  /** The day of the journal's first workout. */
-  firstDay: LocalDay;
+  /** From the journal's first workout to its latest. */
+  trained: DateRange;
 }
 
 /** Sets per muscle group against the weekly guide, in this week or on average. */
 export function MuscleBalance({
   activity,
   dateRange,
-  firstDay,
+  trained,
 }: MuscleBalanceProps): ReactElement {
   const { t } = useTranslation(["balance", "charts", "recap"]);
   const { weekStart } = useServices().device;
@@ -91,7 +90,7 @@ export function MuscleBalance({
     choseWeek ?? weekActivity.some(({ setCount }) => setCount > 0);
   const weekCount = countElapsedWeeks(
     getWeekBars(dateRange, weekStart),
-    firstDay,
+    trained,
     today,
   );
   const setCounts = showsWeek

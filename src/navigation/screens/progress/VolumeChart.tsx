@@ -15,7 +15,6 @@ import {
   type DateRange,
   type WorkMetric,
 } from "../../../training/history/trends";
-import type { LocalDay } from "../../../training/types";
 import { toKg } from "../../../training/equipment/weights";
 import { ReadFailure } from "./ReadFailure";
 import { Section } from "./Section";
@@ -34,13 +33,13 @@ function getAxisUnit(metric: WorkMetric, units: Units): number {
 
 interface VolumeChartProps {
   dateRange: DateRange;
-  /** The day of the journal's first workout. */
-  firstDay: LocalDay;
+  /** From the journal's first workout to its latest. */
+  trained: DateRange;
 }
 
 export function VolumeChart({
   dateRange,
-  firstDay,
+  trained,
 }: VolumeChartProps): ReactElement {
   const { t } = useTranslation(["charts", "common"]);
   const { colors } = useTheme();
@@ -94,7 +93,7 @@ export function VolumeChart({
               label: t("weeklyAverage"),
               value: formatWork(
                 trend.metric,
-                trend.total / countElapsedWeeks(trend, firstDay, today),
+                trend.total / countElapsedWeeks(trend, trained, today),
                 format,
               ),
             }}

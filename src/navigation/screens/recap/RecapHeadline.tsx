@@ -14,7 +14,7 @@ export function RecapHeadline({
   report: RecapReport;
 }): ReactElement {
   const { t } = useTranslation(["recap", "common"]);
-  const plannedCount = usePlannedCount(dateRange);
+  const plannedCount = usePlannedCount(dateRange, totals.workoutCount);
 
   function formatHeadline(done: number): string {
     if (plannedCount === 0) return t("common:workoutCount", { count: done });

@@ -11,7 +11,10 @@ import type { DateRange } from "../../../training/history/trends";
 const MAX_SCHEDULE_AGE_DAYS = 31;
 
 /** Returns the workouts planned for `dateRange`, or 0 if no plan is known for it. */
-export function usePlannedCount(dateRange: DateRange): number {
+export function usePlannedCount(
+  dateRange: DateRange,
+  doneCount: number,
+): number {
   const today = useToday();
   const weeklyGoal = useAppSelector(selectWeeklyGoal) ?? 0;
   const enrollment = useAppSelector(selectActiveEnrollment);
@@ -22,5 +25,5 @@ export function usePlannedCount(dateRange: DateRange): number {
   )
     return 0;
   const startDay = enrollment ? toLocalDay(enrollment.resumedAt) : firstDay;
-  return countPlannedWorkouts(dateRange, weeklyGoal, startDay);
+  return countPlannedWorkouts(dateRange, weeklyGoal, startDay, doneCount);
 }

@@ -7,7 +7,10 @@ import { useFormat } from "../../../hooks/useFormat";
 import { useAppSelector } from "../../../store/hooks";
 import { selectExerciseGetter } from "../../../store/profile/selectors";
 import { space } from "../../../theme";
-import { countRecords } from "../../../training/history/records";
+import {
+  countRecords,
+  omitImpliedRecords,
+} from "../../../training/history/records";
 import type { NewRecord } from "../../../training/types";
 import { groupBy } from "../../../utils/collections";
 import { preventLineBreaks } from "../../../utils/text";
@@ -75,7 +78,7 @@ export function NewRecords({
                 {getExercise(exerciseId).name}
               </Text>
             </View>
-            {exerciseRecords.map((record) => (
+            {omitImpliedRecords(exerciseRecords).map((record) => (
               <RecordLine
                 key={`${record.kind} ${record.weightKey}`}
                 record={record}
