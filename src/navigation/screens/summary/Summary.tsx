@@ -135,11 +135,6 @@ function WorkoutSummary({ workout, plan, sets }: ActiveWorkout): ReactElement {
         </Celebration>
       </View>
 
-      <WorkoutOverview
-        workout={{ ...workout, endedAt: getEndTime(workout, sets) }}
-        sets={sets}
-      />
-      <ProvisionalSets />
       {canKeepDayOpen && (
         <Group>
           <SwitchRow
@@ -150,6 +145,11 @@ function WorkoutSummary({ workout, plan, sets }: ActiveWorkout): ReactElement {
           />
         </Group>
       )}
+      <WorkoutOverview
+        workout={{ ...workout, endedAt: getEndTime(workout, sets) }}
+        sets={sets}
+      />
+      <ProvisionalSets />
       <ReadFailure of={read.isError ? read : sessionsRead} />
       {report && <NewRecords records={report.newRecords} />}
       {question}
