@@ -175,7 +175,7 @@ export const dials = defineStrings({
     },
     builder: {
       title: "Crea da un intervallo",
-      hint: "Da, a e passo, con eventuali pesi extra",
+      hint: "Inizio, fine e passo, con eventuali pesi extra",
       from: "Da ({{units}})",
       to: "A ({{units}})",
       by: "Passo ({{units}})",
@@ -185,7 +185,7 @@ export const dials = defineStrings({
       addOnCount: "Pesi extra per manubrio",
       use: "Usa questi scatti",
       error: {
-        unreadable: "Inserisci un numero per da, a e passo.",
+        unreadable: "Inserisci un numero per inizio, fine e passo.",
         notAscending: "L’ultimo scatto deve pesare più del primo.",
         addOn: "Inserisci un peso come 1,25 o lascia vuoto.",
       },

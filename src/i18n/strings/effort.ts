@@ -26,7 +26,7 @@ export const effort = defineStrings({
   },
   fr: {
     exerciseQuestion: "{{name}} : c’était comment ?",
-    weightQuestion: "Cette charge vous va ?",
+    weightQuestion: "Cette charge, c’était comment ?",
     setQuestion: "Cette série, c’était comment ?",
     reps: { easy: "Encore 4+", right: "Encore 1–3", hard: "Plus rien" },
     duration: {

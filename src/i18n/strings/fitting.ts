@@ -129,7 +129,7 @@ export const fitting = defineStrings({
     replacedCount_one: "{{count}} ejercicio sustituido",
     replacedCount_other: "{{count}} ejercicios sustituidos",
     trimmed: "Recortado a unos {{minutes}}\u00a0min",
-    nothingSuitable: "{{group}}: no hay nada más adecuado",
+    nothingSuitable: "{{group}}: no hay otra opción adecuada",
     removed: "Se omite para ahorrar tiempo",
     shortened: "{{sets}} en lugar de {{originalSetCount}}",
     leftOut: "Se omite",

@@ -117,7 +117,7 @@ export const onboarding = defineStrings({
     progress: "Paso {{step}} de {{total}}",
     welcome: {
       overline: "Te damos la bienvenida a Detent",
-      title: "Más fuerte, clic a clic.",
+      title: "Más fuerte, clic\u00a0a\u00a0clic.",
       message:
         "Tu entrenador para mancuernas ajustables. Guía cada serie, lleva la cuenta y sabe cuándo subir de peso.",
       start: "Empezar",
