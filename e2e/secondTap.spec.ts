@@ -1,5 +1,6 @@
 import { expect, openApp, test } from "./support";
 import { doubleTap } from "./support/gestures";
+import { draftWorkout, openMyWorkouts } from "./support/library";
 import {
   getButton,
   getHeading,
@@ -201,6 +202,25 @@ test.describe("training days", () => {
       }
     });
     await expect(page.getByRole("checkbox", { checked: true })).toHaveCount(2);
+  });
+});
+
+test.describe("in a workout's last exercise", () => {
+  test.beforeEach(async ({ page }) => {
+    await openApp(page, { lang: "en" });
+    await openMyWorkouts(page);
+    await draftWorkout(page, "Mixed", ["Shrug", "Squat", "Hammer Curl"]);
+    await getButton(page, /^Hammer Curl/).click();
+  });
+
+  test("a double tap on Move up moves it once", async ({ page }) => {
+    await doubleTap(getButton(page, "Move up"), { intervalMs: 150 });
+    await expect(page.getByText("Position 2 of 3")).toBeVisible();
+  });
+
+  test("a double tap on the stepper of sets adds two", async ({ page }) => {
+    await doubleTap(getButton(page, /^Increase.*Sets/), { isRepeatable: true });
+    await expect(getTextbox(page, "Sets")).toHaveValue("5");
   });
 });
 

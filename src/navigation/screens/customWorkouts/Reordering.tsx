@@ -100,7 +100,6 @@ export function PositionRow<Item>({
             icon={ArrowUp}
             label={t("moveUp")}
             variant="soft"
-            isRepeatable
             disabled={index === 0}
             onPress={() => moveItem(-1)}
           />
@@ -108,7 +107,6 @@ export function PositionRow<Item>({
             icon={ArrowDown}
             label={t("moveDown")}
             variant="soft"
-            isRepeatable
             disabled={index === items.length - 1}
             onPress={() => moveItem(1)}
           />
