@@ -221,6 +221,7 @@ test("a later export adds only what is new, as matched before, and can be undone
   expect(await app.dispatch(inspectImport(later))).toEqual({
     workoutCount: 1,
     setCount: 2,
+    hasAmendedSets: false,
     edited: [],
   });
   await app.dispatch(undoImport(later));
