@@ -17,6 +17,9 @@ const PAGE_CACHE_KIB = 32_000;
 /** SQLite's automatic checkpoint runs at about this size, but never shrinks the file. */
 const WAL_SIZE_LIMIT_BYTES = 4 * 1024 * 1024;
 
+/** SQLite's default. */
+const CHECKPOINT_PAGE_COUNT = 1000;
+
 const MAX_FREE_PAGE_SHARE = 0.2;
 
 type Work<Result> = (sql: Sql) => Promise<Result>;
@@ -76,6 +79,30 @@ interface OpenOptions {
   onShrinkError?: ErrorHandler;
 }
 
+/** Runs the pending migrations in one transaction, and compacts the file if there were any. */
+async function upgradeDatabase(
+  sql: Sql,
+  { migrations, onUpgradeProgress, onShrinkError }: Required<OpenOptions>,
+): Promise<void> {
+  // With foreign keys on, the DROP TABLE of a table rebuild would delete every row
+  // that refers to that table. secure_delete and a checkpoint would only write
+  // pages that VACUUM then discards.
+  await sql.exec(`
+    PRAGMA foreign_keys = OFF;
+    PRAGMA secure_delete = OFF;
+    PRAGMA wal_autocheckpoint = 0;
+  `);
+  const isUpgraded = await runInTransaction(sql, async () => {
+    const onMigrationProgress = scaleProgress(onUpgradeProgress, 0, 0.2);
+    if (!(await migrate(sql, migrations, onMigrationProgress))) return false;
+    await rebuildDerivedData(sql, scaleProgress(onUpgradeProgress, 0.2, 0.7));
+    return true;
+  });
+  if (!isUpgraded) return;
+  await onUpgradeProgress(0.85);
+  await sql.exec("VACUUM").catch(onShrinkError);
+}
+
 /** Migrates the connection and puts it behind one queue, so that transactions never overlap. */
 export async function openDatabase(
   sql: Sql,
@@ -85,24 +112,17 @@ export async function openDatabase(
     onShrinkError = () => undefined,
   }: OpenOptions = {},
 ): Promise<Database> {
-  // Foreign keys are off during migration. Otherwise the DROP TABLE of a table
-  // rebuild would cascade, and delete every row that refers to that table.
-  // secure_delete would overwrite each dropped page, which the VACUUM below discards.
   await sql.exec(`
     PRAGMA journal_mode = WAL;
     PRAGMA journal_size_limit = ${WAL_SIZE_LIMIT_BYTES};
-    PRAGMA secure_delete = OFF;
     PRAGMA cache_size = -${PAGE_CACHE_KIB};
-    PRAGMA foreign_keys = OFF;
   `);
-  const isUpgraded = await runInTransaction(sql, async () => {
-    const onMigrationProgress = scaleProgress(onUpgradeProgress, 0, 0.35);
-    if (!(await migrate(sql, migrations, onMigrationProgress))) return false;
-    await rebuildDerivedData(sql, scaleProgress(onUpgradeProgress, 0.35, 0.85));
-    return true;
-  });
-  await sql.exec("PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON");
-  if (isUpgraded) await sql.exec("VACUUM").catch(onShrinkError);
+  await upgradeDatabase(sql, { migrations, onUpgradeProgress, onShrinkError });
+  await sql.exec(`
+    PRAGMA foreign_keys = ON;
+    PRAGMA secure_delete = ON;
+    PRAGMA wal_autocheckpoint = ${CHECKPOINT_PAGE_COUNT};
+  `);
   await shrinkFiles(sql, onShrinkError);
 
   const enqueue = createQueue();
