@@ -6,6 +6,7 @@ import type {
 } from "expo-audio";
 import type * as ExpoSpeech from "expo-speech";
 import type { Language } from "../../catalog/types";
+import { delay } from "../../utils/delay";
 import { createQueue } from "../../utils/queue";
 import type { Logger } from "../logger/types";
 import type { AudioSession, PausableVideo } from "./types";
@@ -53,10 +54,6 @@ const SESSION_RELEASE_MS = 300;
 // A phone call or a locked screen can swallow the event that ends a sound.
 const BEEP_TIMEOUT_MS = 3000;
 const SPEECH_TIMEOUT_MS = 20_000;
-
-function delay(milliseconds: number): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, milliseconds));
-}
 
 function waitUntilDone(
   timeoutMs: number,

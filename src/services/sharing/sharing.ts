@@ -1,7 +1,14 @@
 import type * as ExpoSharing from "expo-sharing";
 import type { Share } from "react-native";
 import type * as ViewShot from "react-native-view-shot";
+import { delay } from "../../utils/delay";
 import type { Sharing } from "./types";
+
+/**
+ * On iOS, `Share.share` does not settle if the user picks an app and cancels
+ * there, which would leave the caller's control disabled.
+ */
+export const TEXT_SHEET_TIMEOUT_MS = 2000;
 
 export interface SharingLibraries {
   textSheet: Pick<typeof Share, "share">;
@@ -19,7 +26,10 @@ export function createSharing({
 }: SharingLibraries): Sharing {
   return {
     async shareText(text) {
-      await textSheet.share({ message: text });
+      await Promise.race([
+        textSheet.share({ message: text }),
+        delay(TEXT_SHEET_TIMEOUT_MS),
+      ]);
     },
     async shareImage(view) {
       // The receiving app may read the file after the sheet has closed, so it

@@ -1,6 +1,7 @@
 import DateTimePicker from "@react-native-community/datetimepicker";
 import { useCallback, useEffect, useRef, type ReactElement } from "react";
 import { Alert, Platform, Switch } from "react-native";
+import { delay } from "../../utils/delay";
 import type { Confirmation, SystemPickerProps, SystemUi } from "./types";
 
 const IOS_DISPLAYS = { date: "inline", time: "spinner" } as const;
@@ -11,8 +12,7 @@ const IOS_DISPLAYS = { date: "inline", time: "spinner" } as const;
 const DIALOG_DELAY_MS = Platform.OS === "android" ? 300 : 0;
 
 async function confirm(confirmation: Confirmation): Promise<boolean> {
-  if (DIALOG_DELAY_MS > 0)
-    await new Promise((resolve) => setTimeout(resolve, DIALOG_DELAY_MS));
+  if (DIALOG_DELAY_MS > 0) await delay(DIALOG_DELAY_MS);
   return showAlert(confirmation);
 }
 
