@@ -33,6 +33,12 @@ function getPlateSteps(weightKg: number, units: Units): DialSteps {
   ];
 }
 
+/** Returns the nearest whole number of plate increments in `units`. */
+export function roundToPlates(weightKg: number, units: Units): number {
+  const incrementKg = toKg(PLATE_INCREMENT[units], units);
+  return Math.round(weightKg / incrementKg) * incrementKg;
+}
+
 /** Returns the dial's steps for a dumbbell load, and otherwise plate increments around `weightKg`. */
 export function getWeightSteps(
   weightKg: number,

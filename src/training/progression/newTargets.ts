@@ -42,13 +42,17 @@ export function fitSetsToNewTargets(
 
   return fitSetsToStrength(strength, templateSets, { ...scale, steps }).map(
     (set) => {
-      if (!isHarder(set.weightKg)) return set;
       const limits = { min: set.range.min, max: getRangeTop(set.range) };
-      const easierKg = findEasierStep(set.weightKg, scale) ?? lastKg;
+      const easierKg = findEasierStep(set.weightKg, scale) ?? set.weightKg;
+      const amount = getAmountAt(getStrength(set, scale), easierKg, scale);
+      if (!isHarder(set.weightKg)) {
+        const reachesRange =
+          set.amount < limits.min && clamp(amount, limits) === amount;
+        return reachesRange ? { ...set, weightKg: easierKg, amount } : set;
+      }
       // Only a single step up may be paid for with a target below the range.
       if (set.amount >= limits.min || (allowsLargeStep && !isHarder(easierKg)))
         return { ...set, amount: Math.min(set.amount, limits.max) };
-      const amount = getAmountAt(getStrength(set, scale), easierKg, scale);
       return { ...set, weightKg: easierKg, amount: clamp(amount, limits) };
     },
   );

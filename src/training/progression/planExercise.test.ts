@@ -64,6 +64,11 @@ describe("a first weight", () => {
     );
   });
 
+  test("of other equipment is a whole number of plates", () => {
+    const exercise = { ...PRESS, loadType: "external", startWeightKg: 10 };
+    expect(plan({ exercise })).toBe("10x20 10x20 10x20 first_time");
+  });
+
   test("comes from a related lift", () => {
     const knownLift = {
       exercise: getExercise("goblet-squat"),
@@ -292,6 +297,17 @@ describe("other circumstances", () => {
     const range = { metric: "reps", min: 6, max: 8 };
     expect(plan({ history: [session], range })).toBe(
       "8x25 8x25 8x25 new_rep_target",
+    );
+  });
+
+  test("a higher range takes the step that brings the reps inside it", () => {
+    const session = createPlannedSession("6x50 6x50 6x50", {
+      targetReps: 6,
+      plannedLb: 50,
+      range: { metric: "reps", min: 6, max: 8 },
+    });
+    expect(plan({ history: [session] })).toBe(
+      "11x45 11x45 11x45 new_rep_target",
     );
   });
 

@@ -1,5 +1,5 @@
 import type { ExerciseMetadata, Metric } from "../../catalog/types";
-import { constrainWeight } from "../equipment/loads";
+import { constrainWeight, roundToPlates } from "../equipment/loads";
 import { isSameWeight } from "../equipment/weights";
 import { clamp } from "../limits";
 import { createMeasure, getMeasure } from "../measures";
@@ -126,7 +126,8 @@ export function planExercise(
   const metric = workingSets[0]?.range.metric ?? exercise.metric;
   const sessions = filterSessions(context.sessions, metric);
   const referenceWeightsKg = (sessions[0] ?? item).sets.map(
-    (set) => set.weightKg ?? exercise.startWeightKg,
+    (set) =>
+      set.weightKg ?? roundToPlates(exercise.startWeightKg, lifter.units),
   );
   const scale = createLoadScale(exercise, metric, referenceWeightsKg, lifter);
   const plan = planWorkingSets(workingSets, { ...context, sessions }, scale);
