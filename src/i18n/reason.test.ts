@@ -68,6 +68,13 @@ test("an easy day is not quoted as the basis of a plan", () => {
   );
 });
 
+test("a step back is still explained after an easy day", () => {
+  const session = createSession("8x15", { reasonCode: "easy_day" });
+  expect(getReasonText("step_back", session)).toMatch(
+    /^Before the easy day: no gain/,
+  );
+});
+
 test.each(LANGUAGES)("every code has a distinct reason in %s", (language) => {
   const reasons = REASON_CODES.map((reasonCode) =>
     getReasonText(reasonCode, createSession("10x20"), language),

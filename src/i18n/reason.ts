@@ -11,6 +11,13 @@ import type { ExerciseSession } from "../training/types";
 import type { Format } from "./format";
 import { getTranslator } from "./index";
 
+/** Reasons for a plan that is easier than the session it builds on. */
+const SETBACK_CODES: readonly ReasonCode[] = [
+  "step_back",
+  "too_heavy",
+  "more_assistance",
+];
+
 /** Words the sets at the working weight: "3 × 10 at 20 lb", or "10 / 9 / 8 at 20 lb". */
 function formatWorkingSets(
   session: ExerciseSession,
@@ -57,7 +64,10 @@ export function formatReason(
   const reason = t(`reasons.${getReasonKey(reasonCode, exercise)}`);
   if (!lastSession || !followsLastSession(reasonCode)) return reason;
   // The plan builds on the session before an easy day, which is not "last time".
-  if (lastSession.reasonCode === "easy_day") return t("afterEasyDay");
+  if (lastSession.reasonCode === "easy_day")
+    return SETBACK_CODES.includes(reasonCode)
+      ? t("beforeEasyDay", { reason })
+      : t("afterEasyDay");
   const last = formatWorkingSets(lastSession, exercise, format);
   return t("lastTime", { last, reason });
 }

@@ -101,7 +101,7 @@ export const customWorkouts = defineStrings({
     addSet: "Ajouter une série",
     removeSet: "Retirer la série",
     rest: {
-      label: "Repos personnel",
+      label: "Repos personnalisé",
       default: "Sinon, votre repos par défaut : {{length}}",
       perSet: "Après chaque série",
       perRound: "Après chaque tour",

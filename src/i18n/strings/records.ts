@@ -16,7 +16,7 @@ export const records = defineStrings({
     },
     repsByWeight: "Most reps at each weight",
     holdsByWeight: "Longest time at each weight",
-    nextStep: "Next: {{weight}}",
+    nextStep: "Next record: {{weight}}",
     topOfDial: "Top of the dial",
     dialLabel: "{{reached}} of {{total}} steps lifted. Heaviest: {{set}}.",
     inReach: "Record at {{amount}}",
@@ -54,7 +54,7 @@ export const records = defineStrings({
     },
     repsByWeight: "Max. de répétitions par charge",
     holdsByWeight: "Durée maximale par charge",
-    nextStep: "Ensuite\u00a0: {{weight}}",
+    nextStep: "Prochain record\u00a0: {{weight}}",
     topOfDial: "Dernier cran",
     dialLabel:
       "Crans soulevés\u00a0: {{reached}} sur {{total}}. Le plus lourd\u00a0: {{set}}.",
@@ -93,7 +93,7 @@ export const records = defineStrings({
     },
     repsByWeight: "Meiste Wdh. je Gewicht",
     holdsByWeight: "Längste Zeit je Gewicht",
-    nextStep: "Als Nächstes: {{weight}}",
+    nextStep: "Nächster Rekord: {{weight}}",
     topOfDial: "Höchste Stufe",
     dialLabel:
       "{{reached}} von {{total}} Stufen gehoben. Am schwersten: {{set}}.",
@@ -132,7 +132,7 @@ export const records = defineStrings({
     },
     repsByWeight: "Más repeticiones por peso",
     holdsByWeight: "Tiempo máximo por peso",
-    nextStep: "Siguiente: {{weight}}",
+    nextStep: "Próximo récord: {{weight}}",
     topOfDial: "Último paso",
     dialLabel:
       "{{reached}} de {{total}} pasos levantados. El más pesado: {{set}}.",
@@ -171,7 +171,7 @@ export const records = defineStrings({
     },
     repsByWeight: "Più ripetizioni per peso",
     holdsByWeight: "Tempo massimo per peso",
-    nextStep: "Prossimo: {{weight}}",
+    nextStep: "Prossimo record: {{weight}}",
     topOfDial: "Ultimo scatto",
     dialLabel:
       "Scatti sollevati: {{reached}} su {{total}}. Il più pesante: {{set}}.",

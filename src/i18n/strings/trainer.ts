@@ -4,6 +4,7 @@ export const trainer = defineStrings({
   en: {
     setsAt: "{{sets}} at {{weight}}",
     lastTime: "{{last}} last time: {{reason}}",
+    beforeEasyDay: "Before the easy day: {{reason}}",
     afterEasyDay: "Picks up where you were before the easy day",
     reasons: {
       finding_weight: "that was easy, so try heavier",
@@ -57,6 +58,7 @@ export const trainer = defineStrings({
   fr: {
     setsAt: "{{sets}} à {{weight}}",
     lastTime: "{{last}} la dernière fois : {{reason}}",
+    beforeEasyDay: "Avant la séance légère\u00a0: {{reason}}",
     afterEasyDay: "Vous reprenez où vous en étiez avant la séance légère",
     reasons: {
       finding_weight: "c’était facile, essayez plus lourd",
@@ -113,6 +115,7 @@ export const trainer = defineStrings({
   de: {
     setsAt: "{{sets}} mit {{weight}}",
     lastTime: "Zuletzt {{last}}: {{reason}}",
+    beforeEasyDay: "Vor dem leichten Tag: {{reason}}",
     afterEasyDay: "Weiter, wo du vor dem leichten Tag warst",
     reasons: {
       finding_weight: "Das war leicht, also schwerer",
@@ -172,6 +175,7 @@ export const trainer = defineStrings({
   es: {
     setsAt: "{{sets}} con {{weight}}",
     lastTime: "{{last}} la última vez: {{reason}}",
+    beforeEasyDay: "Antes del día suave: {{reason}}",
     afterEasyDay: "Sigues donde estabas antes del día suave",
     reasons: {
       finding_weight: "fue fácil, prueba con más peso",
@@ -227,6 +231,7 @@ export const trainer = defineStrings({
   it: {
     setsAt: "{{sets}} con {{weight}}",
     lastTime: "{{last}} l’ultima volta: {{reason}}",
+    beforeEasyDay: "Prima del giorno leggero: {{reason}}",
     afterEasyDay: "Riprendi da dove eri prima del giorno leggero",
     reasons: {
       finding_weight: "era facile, prova più pesante",

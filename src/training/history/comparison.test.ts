@@ -1,4 +1,4 @@
-import { compareSets } from "./comparison";
+import { compareSets, findComparisonSession } from "./comparison";
 
 const createSet = (reps, weightKg) => ({ reps, seconds: null, weightKg });
 const createHold = (seconds) => ({ reps: 0, seconds, weightKg: 0 });
@@ -68,4 +68,9 @@ test("timed sets are compared by their seconds", () => {
       "bodyweight",
     ),
   ).toEqual({ quantity: "seconds", difference: 15, isImprovement: true });
+});
+
+test("the workout after an easy day is compared with the one before it", () => {
+  const sessions = [{ reasonCode: "easy_day" }, { reasonCode: "add_reps" }];
+  expect(findComparisonSession(sessions)).toBe(sessions[1]);
 });

@@ -1,7 +1,7 @@
 import type { LoadType } from "../../catalog/types";
 import { groupBy, sumBy } from "../../utils/collections";
 import { isSameWeight, toWeightKey } from "../equipment/weights";
-import type { SetResult } from "../types";
+import type { ExerciseSession, SetResult } from "../types";
 import { findBestWeightKg, isFailedAttempt } from "./totals";
 
 export interface Change {
@@ -9,6 +9,15 @@ export interface Change {
   /** Kilograms, reps, seconds or sets. 0 if nothing changed. */
   difference: number;
   isImprovement: boolean;
+}
+
+/** Returns the latest of `sessions`, which are newest first, that was not an easy day. */
+export function findComparisonSession(
+  sessions: readonly ExerciseSession[],
+): ExerciseSession | undefined {
+  return (
+    sessions.find(({ reasonCode }) => reasonCode !== "easy_day") ?? sessions[0]
+  );
 }
 
 function findLiftedKg(

@@ -13,6 +13,8 @@ export type ChartRange = (typeof CHART_RANGES)[number];
 
 /** Whole weeks, to which a range adds the current one. */
 const RANGE_DAYS = { "1m": 28, "3m": 91, "6m": 182, "1y": 364 };
+/** A history up to this long would leave much of a three-month chart empty. */
+const SHORT_HISTORY_DAYS = 70;
 const INACTIVE_AFTER_DAYS = 30;
 
 /** However long the history, a chart draws no more than this. */
@@ -100,14 +102,14 @@ export function getChartDateRange(
   return { from: startOfWeek(addDays(to, -days), weekStart), to };
 }
 
-/** Three months, unless the history is shorter or three months hold none of it. */
+/** Three months, unless the history is much shorter or three months hold none of it. */
 export function getInitialRange(
   today: LocalDay,
   trained: DateRange,
 ): ChartRange {
   const historyDayCount = countDaysBetween(trained.from, today);
   if (historyDayCount <= RANGE_DAYS["1m"]) return "1m";
-  if (historyDayCount < RANGE_DAYS["3m"]) return "all";
+  if (historyDayCount <= SHORT_HISTORY_DAYS) return "all";
   return countDaysBetween(trained.to, today) <= RANGE_DAYS["3m"] ? "3m" : "all";
 }
 

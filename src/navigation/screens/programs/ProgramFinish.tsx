@@ -116,12 +116,15 @@ export function ProgramFinish({
           {report.lifts.length > 0 && <LiftComparisons {...report} />}
         </>
       )}
-      <View style={styles.next}>
-        <SectionHeading title={t("next")} />
-        {nextIds.slice(0, RECOMMENDATION_COUNT).map((id) => (
-          <ProgramCard key={id} programId={id} />
-        ))}
-      </View>
+      {/* The report goes above these cards, and would move them under a finger. */}
+      {!read.isLoading && (
+        <View style={styles.next}>
+          <SectionHeading title={t("next")} />
+          {nextIds.slice(0, RECOMMENDATION_COUNT).map((id) => (
+            <ProgramCard key={id} programId={id} />
+          ))}
+        </View>
+      )}
       {report && report.bestSets.length > 0 && (
         <Group title={t("bests")}>
           {report.bestSets.map((set) => (

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text, Touchable } from "../../../components";
 import { useFormat } from "../../../hooks/useFormat";
+import { useToday } from "../../../hooks/useToday";
 import { MINIMAL_FONT_SCALE, radius, useTheme } from "../../../theme";
 import { CHART_RANGES } from "../../../training/history/trends";
 import type { ChartRangeState } from "./useChartRange";
@@ -16,7 +17,9 @@ export function RangeControl({
   const { t } = useTranslation("charts");
   const { colors } = useTheme();
   const format = useFormat();
-  const dayStyle = range === "1y" || range === "all" ? "medium" : "short";
+  const isEarlierYear = dateRange.from.slice(0, 4) < useToday().slice(0, 4);
+  const dayStyle =
+    range === "1y" || (range === "all" && isEarlierYear) ? "medium" : "short";
   return (
     <View style={styles.line}>
       <Text

@@ -7,17 +7,22 @@ import { ExerciseThumbnail } from "../../../components/exercise";
 import { useFormat } from "../../../hooks/useFormat";
 import { useAppSelector } from "../../../store/hooks";
 import { selectExerciseGetter } from "../../../store/profile/selectors";
+import { selectActiveWorkout } from "../../../store/workout/selectors";
 import { LIMITED_FONT_SCALE, space } from "../../../theme";
-import { compareSets, type Change } from "../../../training/history/comparison";
+import {
+  compareSets,
+  findComparisonSession,
+  type Change,
+} from "../../../training/history/comparison";
 import type {
   ExerciseSession,
   LoggedSet,
   SetKind,
-  SetResult,
 } from "../../../training/types";
 import { groupBy } from "../../../utils/collections";
 import { ChangeBadge } from "../progress/ChangeBadge";
 import { Section } from "../progress/Section";
+import { useLastPresent } from "./useLastPresent";
 
 function ChangeVerdict({ change }: { change: Change }): ReactElement {
   const { t } = useTranslation(["summary", "common"]);
@@ -41,20 +46,45 @@ function ChangeVerdict({ change }: { change: Change }): ReactElement {
 interface ExerciseComparisonProps {
   exercise: Exercise;
   sets: readonly LoggedSet[];
-  /** The working sets of the previous session, if there was one. */
-  previousSets: readonly SetResult[] | undefined;
+  /** The exercise's sessions before this workout, the latest first. */
+  sessions: readonly ExerciseSession[];
+  /** The trainer planned less on purpose, so no change is shown. */
+  isEasyDay: boolean;
 }
 
 function ExerciseComparison({
   exercise,
   sets,
-  previousSets,
+  sessions,
+  isEasyDay,
 }: ExerciseComparisonProps): ReactElement {
   const { t } = useTranslation(["summary", "sets"]);
   const format = useFormat();
   const { loadType } = exercise;
   const setsByKind = groupBy(sets, (set) => set.kind);
   const workingSets = setsByKind.get("working");
+  const previous = findComparisonSession(sessions);
+
+  function renderVerdict(currentSets: LoggedSet[]): ReactElement {
+    if (!previous) return <Badge label={t("firstTime")} />;
+    if (isEasyDay) return <Badge label={t("easyDay")} />;
+    return (
+      <ChangeVerdict
+        change={compareSets(previous.sets, currentSets, loadType)}
+      />
+    );
+  }
+
+  /** A session before an easy day was not "last time", so it gets its date. */
+  function formatSession(session: ExerciseSession): string {
+    const text = format.sets(session.sets, loadType);
+    return session === sessions[0]
+      ? t("lastTime", { sets: text })
+      : t("labeledSets", {
+          label: format.day(session.localDay, "short"),
+          sets: text,
+        });
+  }
 
   function renderCaption(kind: SetKind): ReactNode {
     const kindSets = setsByKind.get(kind);
@@ -90,19 +120,13 @@ function ExerciseComparison({
             <Text variant="bodySmall" style={styles.sets}>
               {format.sets(workingSets, loadType)}
             </Text>
-            {previousSets ? (
-              <ChangeVerdict
-                change={compareSets(previousSets, workingSets, loadType)}
-              />
-            ) : (
-              <Badge label={t("firstTime")} />
-            )}
+            {renderVerdict(workingSets)}
           </View>
         )}
         {renderCaption("drop")}
-        {previousSets && (
+        {previous && (
           <Text variant="caption" tone="muted">
-            {t("lastTime", { sets: format.sets(previousSets, loadType) })}
+            {formatSession(previous)}
           </Text>
         )}
       </View>
@@ -122,6 +146,9 @@ export function AgainstLastTime({
 }: AgainstLastTimeProps): ReactElement {
   const { t } = useTranslation(["summary", "workouts"]);
   const getExercise = useAppSelector(selectExerciseGetter);
+  const items =
+    useLastPresent(useAppSelector(selectActiveWorkout))?.plan.items ?? [];
+  const isEasyDay = items.some(({ reasonCode }) => reasonCode === "easy_day");
   const hasEarlier = sets.some((set) => earlier[set.exerciseId]?.length);
   return (
     <Section title={t(hasEarlier ? "againstLast" : "workouts:exercises")}>
@@ -133,7 +160,8 @@ export function AgainstLastTime({
               <ExerciseComparison
                 exercise={getExercise(exerciseId)}
                 sets={exerciseSets}
-                previousSets={earlier[exerciseId]?.[0]?.sets}
+                sessions={earlier[exerciseId] ?? []}
+                isEasyDay={isEasyDay}
               />
             </View>
           ),
