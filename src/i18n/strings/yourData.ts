@@ -4,7 +4,7 @@ export const yourData = defineStrings({
   en: {
     title: "Your data",
     footnote:
-      "Detent has no account, so your history lives only on this phone. Keep a backup somewhere else.",
+      "Detent has no account. Your history is on this phone, and in the phone’s own backup if you use one. Keep a copy somewhere else.",
     backUp: "Back up",
     backUpHint: "Everything, in one file",
     backupFailed: "No backup was made",
@@ -50,7 +50,7 @@ export const yourData = defineStrings({
   fr: {
     title: "Vos données",
     footnote:
-      "Detent fonctionne sans compte : votre historique n’existe que sur ce téléphone. Gardez une sauvegarde ailleurs.",
+      "Detent fonctionne sans compte. Votre historique est sur ce téléphone, et dans sa sauvegarde système si vous en avez une. Gardez une copie ailleurs.",
     backUp: "Sauvegarder",
     backUpHint: "Tout, dans un seul fichier",
     backupFailed: "Aucune sauvegarde créée",
@@ -97,7 +97,7 @@ export const yourData = defineStrings({
   de: {
     title: "Deine Daten",
     footnote:
-      "Detent hat kein Konto, dein Verlauf liegt nur auf diesem Handy. Bewahre ein Backup woanders auf.",
+      "Detent hat kein Konto. Dein Verlauf liegt auf diesem Handy und, falls du eins nutzt, in dessen System-Backup. Bewahre eine Kopie woanders auf.",
     backUp: "Backup erstellen",
     backUpHint: "Alles in einer Datei",
     backupFailed: "Kein Backup erstellt",
@@ -145,7 +145,7 @@ export const yourData = defineStrings({
   es: {
     title: "Tus datos",
     footnote:
-      "Detent no usa cuentas, así que tu historial solo está en este móvil. Guarda una copia en otro lugar.",
+      "Detent no usa cuentas. Tu historial está en este móvil y, si la usas, en su copia de seguridad del sistema. Guarda una copia en otro lugar.",
     backUp: "Crear una copia",
     backUpHint: "Todo, en un solo archivo",
     backupFailed: "No se ha creado la copia",
@@ -192,7 +192,7 @@ export const yourData = defineStrings({
   it: {
     title: "I tuoi dati",
     footnote:
-      "Detent non usa account, quindi il tuo storico è solo su questo telefono. Conserva un backup altrove.",
+      "Detent non usa account. Il tuo storico è su questo telefono e, se lo usi, nel suo backup di sistema. Conserva una copia altrove.",
     backUp: "Crea un backup",
     backUpHint: "Tutto, in un solo file",
     backupFailed: "Nessun backup creato",
