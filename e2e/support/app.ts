@@ -19,19 +19,27 @@ export async function openApp(page: Page, parameters: LaunchParameters = {}) {
   await waitForFirstScreen(page);
 }
 
+/** Runs in the page. Opening a file for writing fails while a worker holds it. */
+async function assertFilesUnlocked() {
+  const directories = [await navigator.storage.getDirectory()];
+  for (const directory of directories) {
+    for await (const entry of directory.values()) {
+      if (entry.kind === "directory") directories.push(entry);
+      else await (await entry.createWritable()).abort();
+    }
+  }
+}
+
 /** Kills the app and launches it again. */
 export async function restartApp(page: Page) {
-  // A busy SQLite worker can outlive its page, and keep the database file locked.
-  await expect
-    .poll(
-      async () => {
-        await page.reload();
-        await waitForFirstScreen(page);
-        return page.getByText("NoModificationAllowedError").count();
-      },
-      { timeout: LAUNCH_TIMEOUT_MS },
-    )
-    .toBe(0);
+  await page.goto("/blank.html");
+  // A busy SQLite worker can outlive its page, and keep the database files locked.
+  await expect(() => page.evaluate(assertFilesUnlocked)).toPass({
+    intervals: [20],
+    timeout: LAUNCH_TIMEOUT_MS,
+  });
+  await page.goto("/");
+  await waitForFirstScreen(page);
 }
 
 /** Sends the app to the background, or brings it back. */
