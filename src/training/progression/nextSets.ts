@@ -52,6 +52,12 @@ const SESSION_GROWTH: Record<Effort, number> = {
   hard: 1,
 };
 
+const INCREASE_CODES: readonly ReasonCode[] = [
+  "add_reps",
+  "add_time",
+  "reps_before_jump",
+];
+
 export interface ProgressionContext {
   templateSets: readonly TemplateSet[];
   /** Newest first, without easy days. */
@@ -200,5 +206,12 @@ export function planNextSets(context: ProgressionContext): WorkingPlan {
 
   if (hasTooFewSets || hasFailedAtWorkingWeight)
     return { sets, reasonCode: "hold" };
-  return advanceSets(sets, effort === "easy", scale);
+  const plan = advanceSets(sets, effort === "easy", scale);
+  // Sets beyond last time's lag the most, so they may take the whole increase.
+  const repeatsLastSets = sets
+    .slice(0, lastSets.length)
+    .every((set, index) => set.amount === plan.sets[index]?.amount);
+  return repeatsLastSets && INCREASE_CODES.includes(plan.reasonCode)
+    ? { ...plan, reasonCode: "new_rep_target" }
+    : plan;
 }

@@ -281,6 +281,13 @@ describe("an easy day", () => {
 });
 
 describe("other circumstances", () => {
+  test("an added set that takes the whole increase is not called an added rep", () => {
+    const history = ["8x20 8x20 8x20", "10x20 9x20 8x20", "10x20 8x20 6x20"];
+    expect(
+      plan({ item: createTemplateItem(PRESS.id, 4, RANGE), history }),
+    ).toBe("8x20 8x20 8x20 8x20 new_rep_target");
+  });
+
   test("another range gets an equivalent weight", () => {
     const session = createPlannedSession("12x20 12x20 12x20", {
       targetReps: 12,
