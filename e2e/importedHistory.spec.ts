@@ -79,7 +79,7 @@ test.describe("a workout that is heavier than the dial", () => {
     await getButton(page, "Save").click();
     await page.getByTestId("confirm").click();
 
-    await expect(heavySet).toContainText("5 × 5,000 kg");
+    await expect(heavySet).toContainText("5 × 5000 kg");
   });
 
   test("is repeated with weights that ignore the dial", async ({ page }) => {
