@@ -1,7 +1,7 @@
 import { expect, openApp, test } from "./support";
 import { expectAnnouncement } from "./support/accessibility";
 import { getButton, getRadio, getTab } from "./support/locators";
-import { CLOCK_START, scrollToLowerCharts } from "./support/progress";
+import { CLOCK_START } from "./support/progress";
 
 test.beforeEach(async ({ page }) => {
   await page.clock.install({ time: CLOCK_START });
@@ -12,7 +12,6 @@ test.beforeEach(async ({ page }) => {
 test("the All range charts a history of several years", async ({ page }) => {
   await getRadio(page, "Progress").click();
   await getRadio(page, "All").click();
-  await scrollToLowerCharts(page);
 
   await expect(page.getByTestId("chart")).toContainText(["2024", "2024"]);
 });

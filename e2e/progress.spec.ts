@@ -1,11 +1,7 @@
 import { expect, openApp, restartApp, test } from "./support";
 import { dragElement } from "./support/gestures";
 import { getButton, getRadio, getTab, getTextbox } from "./support/locators";
-import {
-  CLOCK_START,
-  saveFloorPress,
-  scrollToLowerCharts,
-} from "./support/progress";
+import { CLOCK_START, saveFloorPress } from "./support/progress";
 import { startWorkout } from "./support/workout";
 
 test.beforeEach(({ page }) => page.clock.install({ time: CLOCK_START }));
@@ -37,7 +33,6 @@ test.describe("with three months of history", () => {
   });
 
   test("the groups that are behind lead to a workout", async ({ page }) => {
-    await scrollToLowerCharts(page);
     await page.getByTestId("catch-up").click();
     await expect(page.getByTestId("preview-row").first()).toBeVisible();
   });

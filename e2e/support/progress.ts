@@ -21,11 +21,3 @@ export async function openLatestWorkout(page: Page) {
   await getTab(page, "Journal").click();
   await page.getByTestId("journal-row").first().click();
 }
-
-/** With a long list of exercises, the sections after the recaps render only once Progress scrolls. */
-export async function scrollToLowerCharts(page: Page) {
-  await page
-    .getByTestId("open-recap-month")
-    .evaluate((element) => element.scrollIntoView());
-  await page.getByTestId("muscle-balance").waitFor();
-}

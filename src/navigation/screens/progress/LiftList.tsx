@@ -11,7 +11,7 @@ import {
 import { LiftRow } from "./LiftRow";
 import { Section } from "./Section";
 
-export const COLLAPSED_ROW_COUNT = 5;
+const COLLAPSED_ROW_COUNT = 5;
 
 interface LiftListProps {
   lifts: readonly LiftTrend[];
