@@ -27,11 +27,13 @@ export function createKeywordGetter(
     ],
     secondary: [
       ...exercise.secondaryMuscles.flatMap(getMuscleLabels),
-      ...exercise.equipment.flatMap((item) => getLabels(`equipment.${item}`)),
       ...(exercise.loadType === "bodyweight"
         ? getLabels("equipment.bodyweight")
         : []),
       ...(exercise.loadType === "dumbbell" ? DUMBBELL_WORDS : []),
     ],
+    equipment: exercise.equipment.flatMap((item) =>
+      getLabels(`equipment.${item}`),
+    ),
   });
 }

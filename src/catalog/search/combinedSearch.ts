@@ -36,7 +36,11 @@ export function createCombinedSearch(
 ): CombinedSearch {
   // Helping muscles and equipment would match nearly every workout.
   const entries = exercises.map((exercise) =>
-    createSearchEntry(exercise, { ...getKeywords(exercise), secondary: [] }),
+    createSearchEntry(exercise, {
+      ...getKeywords(exercise),
+      secondary: [],
+      equipment: [],
+    }),
   );
   const titleEntries = [...new Set(titles)].map((title) => {
     const words = splitWords(title);

@@ -10,6 +10,7 @@ import { buildPrefixText, includesInfix, splitWords, stemWord } from "./words";
 export interface Keywords {
   primary: string[];
   secondary: string[];
+  equipment: string[];
 }
 
 /** A name or a keyword, prepared for matching. */
@@ -27,7 +28,7 @@ export interface SearchEntry {
   names: Phrase[];
   /** Every word that finds the exercise. */
   words: string[];
-  /** The ways in which a stem can match, the best first. */
+  /** The ways in which a stem can match, the best first and the equipment last. */
   matchers: ((stem: string) => boolean)[];
 }
 
@@ -57,22 +58,27 @@ export function createSearchEntry(
   ].map(parsePhrase);
   const primary = keywords.primary.map(parsePhrase);
   const secondary = keywords.secondary.map(parsePhrase);
+  const equipment = keywords.equipment.map(parsePhrase);
 
   const nameText = parsePhrase(name).prefixText;
   const allNamesText = joinPrefixTexts(names);
   const primaryText = joinPrefixTexts(primary);
   const secondaryText = joinPrefixTexts(secondary);
+  const equipmentText = joinPrefixTexts(equipment);
   const infixText = names.flatMap(({ words }) => words).join(" ");
   return {
     exercise,
     names,
-    words: [...names, ...primary, ...secondary].flatMap(({ words }) => words),
+    words: [...names, ...primary, ...secondary, ...equipment].flatMap(
+      ({ words }) => words,
+    ),
     matchers: [
       (stem) => nameText.includes(` ${stem}`),
       (stem) => primaryText.includes(` ${stem}`),
       (stem) => allNamesText.includes(` ${stem}`),
       (stem) => includesInfix(infixText, stem),
       (stem) => secondaryText.includes(` ${stem}`),
+      (stem) => equipmentText.includes(` ${stem}`),
     ],
   };
 }
@@ -87,6 +93,18 @@ function isWholeName(name: Phrase, tokens: readonly Token[]): boolean {
       ({ stems, isOptional }) =>
         isOptional || stems.some((stem) => name.stems.includes(stem)),
     )
+  );
+}
+
+/** Whether `entry` has each required token without the words of its equipment. */
+export function matchesWithoutEquipment(
+  { matchers }: SearchEntry,
+  tokens: readonly Token[],
+): boolean {
+  const otherMatchers = matchers.slice(0, -1);
+  return tokens.every(
+    ({ stems, isOptional }) =>
+      isOptional || otherMatchers.some((matches) => stems.some(matches)),
   );
 }
 

@@ -1,5 +1,10 @@
 import type { Exercise, Language } from "../types";
-import { createSearchEntry, rankEntry, type Keywords } from "./entries";
+import {
+  createSearchEntry,
+  matchesWithoutEquipment,
+  rankEntry,
+  type Keywords,
+} from "./entries";
 import { passesFilter, type ExerciseFilter } from "./filter";
 import { createQueryParser } from "./query";
 import { findFuzzyIndices, splitWords } from "./words";
@@ -53,7 +58,11 @@ function createTextSearch(
   return (query) => {
     const tokens = parseQuery(query);
     if (tokens.length === 0) return exercises;
-    const matches = entries
+    // Equipment is a fallback, or "bench press" would list every press on a bench.
+    const directMatches = entries.filter((entry) =>
+      matchesWithoutEquipment(entry, tokens),
+    );
+    const matches = (directMatches.length > 0 ? directMatches : entries)
       .map((entry) => ({
         exercise: entry.exercise,
         rank: rankEntry(entry, tokens),

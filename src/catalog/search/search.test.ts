@@ -139,6 +139,14 @@ test("an exercise that the catalog lacks finds nothing", () => {
   expect(find("en", "leg press")).toEqual([]);
 });
 
+test("equipment adds nothing to a query that names exercises", () => {
+  expect(find("en", "bench press")).not.toContain("skull-crusher");
+});
+
+test("equipment finds exercises for a query that names none", () => {
+  expect(find("en", "bench hip thrust")).toContain("hip-thrust");
+});
+
 test("a category finds its exercises", () => {
   expect(find("de", "aufwärmen")).toContain("arm-circles");
 });
