@@ -1,12 +1,12 @@
 import { memo, useId, type ReactElement } from "react";
-import { Defs, LinearGradient, Stop } from "react-native-svg";
+import { Defs, LinearGradient, Path, Stop } from "react-native-svg";
 import { VictoryArea } from "victory-native/lib/components/victory-area";
 import { VictoryAxis } from "victory-native/lib/components/victory-axis";
-import { VictoryBar } from "victory-native/lib/components/victory-bar";
 import { VictoryScatter } from "victory-native/lib/components/victory-scatter";
 import { useFormat } from "../../hooks/useFormat";
 import { fonts, typography, useTheme } from "../../theme";
 import {
+  buildBarsPath,
   omitCrowdedPoints,
   type ChartLayout,
   type PlacedPoint,
@@ -36,6 +36,7 @@ export const Plot = memo(function Plot({
   const format = useFormat();
   const gradientId = useId();
   const layer = { ...frame, standalone: false };
+  const isCurrent = ({ left }: PlacedPoint): boolean => left > currentWeekLeft;
   const data = points.map(toDatum);
   const dots =
     points.length > MAX_DOT_COUNT
@@ -63,20 +64,19 @@ export const Plot = memo(function Plot({
         }}
       />
       {barWidth ? (
-        <VictoryBar
-          {...layer}
-          data={points
-            .filter(({ value }) => value > 0)
-            .map((point) => ({
-              ...toDatum(point),
-              fill: point.left > currentWeekLeft ? color : colors.faint,
-            }))}
-          barWidth={barWidth}
-          cornerRadius={{ top: Math.min(4, barWidth / 2) }}
-          style={{
-            data: { fill: ({ datum }) => (datum as { fill: string }).fill },
-          }}
-        />
+        <>
+          <Path
+            d={buildBarsPath(
+              points.filter((point) => !isCurrent(point)),
+              barWidth,
+            )}
+            fill={colors.faint}
+          />
+          <Path
+            d={buildBarsPath(points.filter(isCurrent), barWidth)}
+            fill={color}
+          />
+        </>
       ) : (
         <>
           <Defs>

@@ -7,6 +7,8 @@ const MOST_GAPS = 4;
 /** The space above and below a line, as a share of its height. */
 const MARGIN_SHARE = 0.1;
 const DIGIT_WIDTH = 6.5;
+const BOTTOM_PADDING = 8;
+const MAX_BAR_RADIUS = 4;
 
 export interface Series extends DateRange {
   /** In the units that the axis shows. */
@@ -73,7 +75,7 @@ export function layOut(
   const padding = {
     top: 8,
     right: 8,
-    bottom: 8,
+    bottom: BOTTOM_PADDING,
     left: (String(top).length + (isPercent ? 4 : 2)) * DIGIT_WIDTH,
   };
   const days = barDays ? points.length * barDays : countDaysBetween(from, to);
@@ -106,6 +108,28 @@ export function layOut(
     currentWeekLeft:
       currentWeek <= to ? padding.left + currentWeekX * dayWidth : undefined,
   };
+}
+
+/** Returns all bars as one SVG path, which is one native view however many there are. */
+export function buildBarsPath(
+  points: readonly PlacedPoint[],
+  barWidth: number,
+): string {
+  return points
+    .filter(({ bottom }) => bottom > 0)
+    .map(({ left, bottom: height }) => {
+      const radius = Math.min(MAX_BAR_RADIUS, barWidth / 2, height);
+      const arc = `a${radius} ${radius} 0 0 1 ${radius}`;
+      return [
+        `M${left - barWidth / 2} ${CHART_HEIGHT - BOTTOM_PADDING}`,
+        `v${radius - height}`,
+        `${arc} ${-radius}`,
+        `h${barWidth - 2 * radius}`,
+        `${arc} ${radius}`,
+        `v${height - radius}z`,
+      ].join("");
+    })
+    .join("");
 }
 
 export function findNearestPoint(

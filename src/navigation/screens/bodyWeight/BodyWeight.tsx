@@ -89,7 +89,9 @@ export function BodyWeight(): ReactElement {
             <Text variant="label">{format.weight(entry.weightKg)}</Text>
           </Card>
         )}
-        windowSize={5}
+        windowSize={3}
+        // The rows are light, so the first render fills the window.
+        initialNumToRender={20}
         contentContainerStyle={styles.content}
         ListHeaderComponent={header}
       />
