@@ -40,7 +40,7 @@ export function parseImportedNote(set: {
 }): ImportedNote {
   const parts = set.note.split(SEPARATOR);
   function takePart(pattern: RegExp): RegExpExecArray | null {
-    const match = pattern.exec(parts[0] ?? "");
+    const match = pattern.exec(parts[0]?.normalize("NFC") ?? "");
     if (match) parts.shift();
     return match;
   }
